@@ -1,0 +1,58 @@
+const ES_MODULE_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@gorhom',
+  '@shopify/flash-list',
+  'mobx',
+  'ky',
+  'p-limit',
+  'yocto-queue',
+  'd3-',
+  'internmap',
+  'supercluster',
+  'kdbush',
+  'geojson-vt',
+];
+
+const sharedOptions = {
+  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/benchmarks'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`,
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+  setupFilesAfterEnv: ['<rootDir>/dev/testing/setupTests.js'],
+};
+
+const UI_TEST_PATTERN = '/src/(App|components/|navigators/|screens/).*\\.test\\.js$';
+
+function createPlatformProject(platform) {
+  return {
+    ...sharedOptions,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: null,
+    testRegex: UI_TEST_PATTERN,
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFiles: ['<rootDir>/dev/testing/setupNativeLibraries.js'],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: 'node',
+      testEnvironment: 'node',
+      testRegex: '\\.test\\.js$',
+      testPathIgnorePatterns: [UI_TEST_PATTERN],
+    },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};
