@@ -1,0 +1,50 @@
+import { getBaseName, getParentPath, splitFileName } from '@/core/paths';
+import { createSortKey, foldText } from '@/core/text';
+
+/** The select list of a file object. It needs table `files` under that name. */
+export const FILE_COLUMNS = `
+  files.row_id AS rowId, files.source_id AS sourceId, files.path,
+  files.directory_path AS directoryPath, files.name, files.ext, files.relative_uri AS relativeUri,
+  files.media_type AS mediaType, files.size_bytes AS sizeBytes, files.mtime,
+  files.display_date AS displayDate, files.index_state AS indexState, files.error_code AS errorCode,
+  files.format, files.is_raw AS isRaw, files.width, files.height, files.aspect, files.orientation,
+  files.is_hdr AS isHdr, files.duration_sec AS durationSec,
+  nullif(lower(hex(files.hash)), '') AS hash, files.is_location_redacted AS isLocationRedacted,
+  files.sidecar_name AS sidecarName, files.thumbnail_name AS thumbnailName,
+  files.placeholder_color AS placeholderColor, files.taken_at AS takenAt,
+  files.taken_at_subseconds AS takenAtSubseconds, files.taken_at_offset AS takenAtOffset,
+  files.camera, files.lens, files.iso, files.aperture, files.exposure_sec AS exposureSec,
+  files.focal_length_mm AS focalLengthMm, files.lat, files.lon, files.altitude_m AS altitudeM,
+  files.iptc_keywords AS iptcKeywords, files.iptc_caption AS iptcCaption,
+  (SELECT json_group_array(tag) FROM file_tags
+    WHERE file_tags.source_id = files.source_id AND file_tags.path = files.path) AS tags`;
+
+/** Converts a row of FILE_COLUMNS to a file object: an ImageFile with its Metadata fields. */
+export function toFile(row) {
+  return {
+    ...row,
+    id: `${row.sourceId}/${row.path}`,
+    isRaw: row.isRaw === 1,
+    isHdr: row.isHdr === 1,
+    isLocationRedacted: row.isLocationRedacted === 1,
+    iptcKeywords: JSON.parse(row.iptcKeywords),
+    tags: JSON.parse(row.tags),
+  };
+}
+
+/** Returns every column of table `files` that depends on where the file is. */
+export function buildLocationColumns({ sourceId, path, relativeUri }) {
+  const name = getBaseName(path);
+  const directoryPath = getParentPath(path);
+  return {
+    source_id: sourceId,
+    path,
+    directory_path: directoryPath,
+    name,
+    ext: splitFileName(name).extension.slice(1).toLowerCase(),
+    relative_uri: relativeUri,
+    folded_name: foldText(name),
+    folded_directory_path: foldText(directoryPath),
+    name_sort_key: createSortKey(name),
+  };
+}

@@ -1,0 +1,51 @@
+import { CodedError } from '@/core/errors';
+import { createFiles } from './migrations/index/001-files';
+import { createEmbeddings } from './migrations/index/002-embeddings';
+import { createBrowsingIndexes } from './migrations/index/003-browsing';
+import { createLayouts } from './migrations/index/004-layouts';
+import { createDuplicateGroups } from './migrations/index/005-duplicates';
+import { createLocationIndex } from './migrations/index/006-location';
+import { createSources } from './migrations/user/001-sources';
+import { createTags } from './migrations/user/002-tags';
+import { createOperations } from './migrations/user/003-operations';
+import { createProtectedDirectories } from './migrations/user/004-protectedDirectories';
+import { createSearchQueries } from './migrations/user/005-searchQueries';
+
+/** A released migration never changes: append a new one. */
+const MIGRATIONS_BY_SCHEMA = {
+  user: [
+    createSources,
+    createTags,
+    createOperations,
+    createProtectedDirectories,
+    createSearchQueries,
+  ],
+  main: [
+    createFiles,
+    createEmbeddings,
+    createBrowsingIndexes,
+    createLayouts,
+    createDuplicateGroups,
+    createLocationIndex,
+  ],
+};
+
+/** Applies the missing migrations of each schema in one transaction. */
+export async function migrateDatabase(database, migrationsBySchema = MIGRATIONS_BY_SCHEMA) {
+  for (const [schemaName, migrations] of Object.entries(migrationsBySchema)) {
+    const [{ user_version: version }] = await database.query(`PRAGMA ${schemaName}.user_version`);
+    if (version > migrations.length) {
+      throw new CodedError(
+        'DATABASE_TOO_NEW',
+        `Schema ${schemaName} has version ${version}, supported version is ${migrations.length}`,
+      );
+    }
+    if (version < migrations.length) {
+      const statements = [
+        ...migrations.slice(version).flat(),
+        `PRAGMA ${schemaName}.user_version = ${migrations.length}`,
+      ];
+      await database.executeBatch(statements.map((sql) => [sql, []]));
+    }
+  }
+}
