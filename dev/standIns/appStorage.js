@@ -1,0 +1,47 @@
+import { existsSync } from 'node:fs';
+import fs from 'node:fs/promises';
+import path from 'node:path';
+import { pathToFileURL } from 'node:url';
+import { CodedError } from '@/core/errors';
+import { withCodedErrors } from './hostErrors';
+
+const ASSET_DIRECTORY = path.resolve(__dirname, '../../assets');
+
+async function measureDirectory(directory) {
+  const names = await fs.readdir(directory, { recursive: true });
+  const allStats = await Promise.all(names.map((name) => fs.stat(path.join(directory, name))));
+  return allStats.reduce((total, stats) => total + (stats.isFile() ? stats.size : 0), 0);
+}
+
+function readAsset(assetPath) {
+  if (!path.posix.normalize(assetPath).startsWith('map/')) {
+    throw new CodedError('NOT_FOUND', `assetPath must be under map/, received ${assetPath}`);
+  }
+  return fs.readFile(path.join(ASSET_DIRECTORY, assetPath), 'utf8');
+}
+
+export function createAppStorageStandIn({ indexDirectory, cacheDirectory, resolveHostPath }) {
+  const writeFile = (uri, content) => fs.writeFile(resolveHostPath(uri), content);
+
+  return {
+    indexDirectoryUri: pathToFileURL(indexDirectory).href,
+    cacheDirectoryUri: pathToFileURL(cacheDirectory).href,
+    ...withCodedErrors({
+      makeDirectory: async (uri) => {
+        await fs.mkdir(resolveHostPath(uri), { recursive: true });
+      },
+      writeFile,
+      writeText: writeFile,
+      readFile: async (uri) => new Uint8Array(await fs.readFile(resolveHostPath(uri))),
+      hasEntry: (uri) => existsSync(resolveHostPath(uri)),
+      moveFile: (uri, destinationUri) =>
+        fs.rename(resolveHostPath(uri), resolveHostPath(destinationUri)),
+      importFile: (uri, destinationUri) =>
+        fs.copyFile(resolveHostPath(uri), resolveHostPath(destinationUri)),
+      deleteEntry: (uri) => fs.rm(resolveHostPath(uri), { recursive: true, force: true }),
+      getDirectorySize: (uri) => measureDirectory(resolveHostPath(uri)),
+      readAsset,
+    }),
+    getDisplayUri: (uri) => uri,
+  };
+}

@@ -1,0 +1,3 @@
+export function createEmbeddingServiceFake() {
+  return { endpoint: null };
+}

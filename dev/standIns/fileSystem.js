@@ -1,0 +1,183 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { createReadStream, constants as fileConstants } from 'node:fs';
+import fs from 'node:fs/promises';
+import path from 'node:path';
+import { pipeline } from 'node:stream/promises';
+import { setTimeout as delay } from 'node:timers/promises';
+import { CodedError } from '@/core/errors';
+import { getBaseName, getParentPath, joinPath, splitFileName } from '@/core/paths';
+import { foldText } from '@/core/text';
+import { withCodedErrors } from './hostErrors';
+
+const HASH_CHUNK_BYTES = 1024 * 1024;
+
+async function readEntry({ uri, hostPath, volume }) {
+  const stats = await fs.stat(hostPath);
+  return {
+    uri,
+    name: path.basename(hostPath),
+    isDirectory: stats.isDirectory(),
+    sizeBytes: stats.isDirectory() ? null : stats.size,
+    mtime: volume?.hasMtime === false ? null : Math.floor(stats.mtimeMs),
+  };
+}
+
+async function readNameKeys(directory) {
+  const toKey = directory.volume.isCaseInsensitive ? foldText : (name) => name;
+  const keys = new Set((await fs.readdir(directory.hostPath)).map(toKey));
+  return { has: (name) => keys.has(toKey(name)) };
+}
+
+/** Returns the child called `name`, or "name (1)" on a collision, as Android does silently. */
+async function getUnusedChild(directory, name) {
+  if (name.includes('/') || name === '.' || name === '..') {
+    throw new CodedError('IO_ERROR', `name must be one path segment, received ${name}`);
+  }
+  const existingNames = await readNameKeys(directory);
+  const { stem, extension } = splitFileName(name);
+  let unusedName = name;
+  for (let counter = 1; existingNames.has(unusedName); counter += 1) {
+    unusedName = `${stem} (${counter})${extension}`;
+  }
+  return directory.getChild(unusedName);
+}
+
+function assertFreeSpace(volume) {
+  if (volume.isFull) {
+    throw new CodedError('NO_SPACE', `Volume ${volume.name} is full`);
+  }
+}
+
+/** The fileSystem port on host directories. `picker` supplies what the user picks next. */
+export function createFileSystemStandIn({ volumes, picker, trashDirectory }) {
+  async function openDocument(uri) {
+    if (uri.startsWith('file://')) {
+      return { uri, hostPath: volumes.resolveHostPath(uri) };
+    }
+    const document = volumes.resolveDocument(uri);
+    if (document.volume.delayMs > 0) {
+      await delay(document.volume.delayMs);
+    }
+    return document;
+  }
+
+  async function restoreAccess(accessToken) {
+    const { volume, volumePath, uri, hostPath } = await openDocument(accessToken);
+    await fs.access(hostPath).catch((cause) => {
+      throw new CodedError('SOURCE_UNREACHABLE', `Root ${hostPath} does not exist`, { cause });
+    });
+    return {
+      accessToken,
+      rootUri: uri,
+      baseUri: accessToken,
+      name: getBaseName(volumePath) || volume.name,
+      kind: volume.kind,
+      locationKey: joinPath(volume.mountId, volumePath),
+      trashSupport: volume.trashSupport ?? (volume.hasTrash ? 'supported' : 'unsupported'),
+      isCloudBacked: volume.isCloudBacked,
+    };
+  }
+
+  async function listDirectory(uri) {
+    const directory = await openDocument(uri);
+    const children = await fs.readdir(directory.hostPath, { withFileTypes: true });
+    // Document providers expose neither symbolic links nor device files.
+    const documents = children.filter((child) => child.isFile() || child.isDirectory());
+    return Promise.all(documents.map((child) => readEntry(directory.getChild(child.name))));
+  }
+
+  async function readRange(uri, position, length) {
+    const fileHandle = await fs.open((await openDocument(uri)).hostPath);
+    try {
+      const bytes = new Uint8Array(length);
+      const { bytesRead } = await fileHandle.read(bytes, 0, length, position);
+      return bytesRead === length ? bytes : bytes.slice(0, bytesRead);
+    } finally {
+      await fileHandle.close();
+    }
+  }
+
+  async function hashFile(uri) {
+    const { hostPath } = await openDocument(uri);
+    const hash = createHash('sha256');
+    await pipeline(createReadStream(hostPath, { highWaterMark: HASH_CHUNK_BYTES }), hash);
+    return hash.digest('hex');
+  }
+
+  async function copyFile(uri, directoryUri, name) {
+    const original = await openDocument(uri);
+    const directory = await openDocument(directoryUri);
+    assertFreeSpace(directory.volume);
+    const copy = await getUnusedChild(directory, name);
+    await fs.copyFile(original.hostPath, copy.hostPath, fileConstants.COPYFILE_EXCL);
+    const mtime = directory.volume.preservesMtime
+      ? (await fs.stat(original.hostPath)).mtime
+      : new Date();
+    await fs.utimes(copy.hostPath, mtime, mtime);
+    return readEntry(copy);
+  }
+
+  async function moveEntry(uri, parentUri, directoryUri) {
+    const document = await openDocument(uri);
+    const parent = await openDocument(parentUri);
+    const directory = await openDocument(directoryUri);
+    if (!document.volume.canMove || document.treeUri !== directory.treeUri) {
+      throw new CodedError('MOVE_UNSUPPORTED', `The provider cannot move uri ${uri}`);
+    }
+    if (parent.volumePath !== getParentPath(document.volumePath)) {
+      throw new CodedError('IO_ERROR', `parentUri ${parentUri} is not the parent of uri ${uri}`);
+    }
+    const name = getBaseName(document.volumePath);
+    if ((await readNameKeys(directory)).has(name)) {
+      throw new CodedError('ALREADY_EXISTS', `Name ${name} exists in ${directory.hostPath}`);
+    }
+    await fs.rename(document.hostPath, directory.getChild(name).hostPath);
+    return readEntry(directory.getChild(name));
+  }
+
+  async function renameEntry(uri, name) {
+    const document = await openDocument(uri);
+    const renamedDocument = await getUnusedChild(document.getParent(), name);
+    await fs.rename(document.hostPath, renamedDocument.hostPath);
+    return readEntry(renamedDocument);
+  }
+
+  async function makeDirectory(parentUri, name) {
+    const parent = await openDocument(parentUri);
+    assertFreeSpace(parent.volume);
+    const directory = await getUnusedChild(parent, name);
+    await fs.mkdir(directory.hostPath);
+    return readEntry(directory);
+  }
+
+  async function trashEntry(uri) {
+    const { volume, hostPath } = await openDocument(uri);
+    if (!volume.hasTrash) {
+      throw new CodedError('TRASH_UNSUPPORTED', `Volume ${volume.name} has no trash`);
+    }
+    const trashPath = path.join(trashDirectory, randomUUID(), path.basename(hostPath));
+    await fs.cp(hostPath, trashPath, { recursive: true, preserveTimestamps: true });
+    await fs.rm(hostPath, { recursive: true });
+  }
+
+  return {
+    ...withCodedErrors({
+      pickDirectory: picker.takeDirectory,
+      pickFile: picker.takeFile,
+      restoreAccess,
+      releaseAccess: volumes.releaseAccess,
+      listDirectory,
+      statFile: async (uri) => readEntry(await openDocument(uri)),
+      prepareRead: async (uri) => fs.access((await openDocument(uri)).hostPath),
+      readRange,
+      hashFile,
+      copyFile,
+      moveEntry,
+      renameEntry,
+      makeDirectory,
+      trashEntry,
+      deleteEntry: async (uri) => fs.rm((await openDocument(uri)).hostPath, { recursive: true }),
+    }),
+    getDisplayUri: (uri) => uri,
+  };
+}

@@ -1,0 +1,3 @@
+export function createEmbeddingIndexService() {
+  return { start: async () => {} };
+}

@@ -1,0 +1,3 @@
+export function createFileOperationService() {
+  return { start: async () => {} };
+}

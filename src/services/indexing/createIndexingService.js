@@ -1,0 +1,3 @@
+export function createIndexingService() {
+  return { start: async () => {} };
+}

@@ -1,0 +1,3 @@
+export function createSearchService() {
+  return { start: async () => {} };
+}

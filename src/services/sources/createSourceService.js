@@ -1,0 +1,3 @@
+export function createSourceService() {
+  return { start: async () => {} };
+}

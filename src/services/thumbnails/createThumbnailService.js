@@ -1,0 +1,9 @@
+export function createThumbnailService({ appStorage }) {
+  const directoryUri = `${appStorage.indexDirectoryUri}/thumbnails`;
+
+  function getThumbnailUri(thumbnailName) {
+    return `${directoryUri}/${thumbnailName}`;
+  }
+
+  return { getThumbnailUri };
+}
