@@ -1,0 +1,58 @@
+import { createCorruptionError } from './corruption';
+
+const utf8Decoder = new TextDecoder();
+
+/** Returns the unsigned integer of `byteCount` bytes at `offset`. Exact up to 2 ** 53. */
+export function readUint(bytes, offset, byteCount, isLittleEndian = false) {
+  if (offset < 0 || offset + byteCount > bytes.length) {
+    throw createCorruptionError(`offset ${offset} is outside a block of length ${bytes.length}`);
+  }
+  let value = 0;
+  for (let index = 0; index < byteCount; index += 1) {
+    value = value * 256 + bytes[offset + (isLittleEndian ? byteCount - 1 - index : index)];
+  }
+  return value;
+}
+
+/** Returns a short identifier, such as a box type, with one character for each byte. */
+export function readAscii(bytes, offset, length) {
+  return String.fromCharCode.apply(null, bytes.subarray(offset, offset + length));
+}
+
+export function hasSignature(bytes, signature, offset = 0) {
+  for (let index = 0; index < signature.length; index += 1) {
+    if (bytes[offset + index] !== signature.charCodeAt(index)) {
+      return false;
+    }
+  }
+  return true;
+}
+
+/** Returns the first offset of `signature` at or after `startOffset`, or -1. */
+export function findSignature(bytes, signature, startOffset = 0) {
+  const firstByte = signature.charCodeAt(0);
+  let offset = bytes.indexOf(firstByte, startOffset);
+  while (offset !== -1 && !hasSignature(bytes, signature, offset)) {
+    offset = bytes.indexOf(firstByte, offset + 1);
+  }
+  return offset;
+}
+
+export function decodeUtf8(bytes) {
+  return utf8Decoder.decode(bytes);
+}
+
+/** Returns one byte for each character of `text`. */
+export function encodeLatin1(text) {
+  return Uint8Array.from(text, (character) => character.charCodeAt(0));
+}
+
+export function concatenateBytes(parts) {
+  const bytes = new Uint8Array(parts.reduce((total, part) => total + part.length, 0));
+  let offset = 0;
+  for (const part of parts) {
+    bytes.set(part, offset);
+    offset += part.length;
+  }
+  return bytes;
+}

@@ -1,0 +1,143 @@
+import pako from 'pako';
+import { createMemoryReader } from '../byteReader';
+import {
+  concatenateBytes,
+  decodeUtf8,
+  findSignature,
+  hasSignature,
+  readAscii,
+  readUint,
+} from '../bytes';
+import { assertElementCount, createCorruptionError, readOptionalPart } from '../corruption';
+import { MAX_BLOCK_BYTES } from '../limits';
+import { findIptcResource } from '../metadata/iptc';
+import { readExifBlock } from '../tiff/directories';
+import { isHdrTransferFunction } from './transferFunctions';
+
+export const PNG_SIGNATURE = '\x89PNG\r\n\x1a\n';
+
+const TEXT_CHUNK_TYPES = ['tEXt', 'zTXt', 'iTXt'];
+const MAX_KEYWORD_LENGTH = 79;
+const TAIL_LENGTH = 128 * 1024;
+
+/** Resolves with the chunks from `startPosition` to the next image data, or to the end. */
+async function listChunks(reader, startPosition) {
+  const chunks = [];
+  let position = startPosition;
+  while (true) {
+    assertElementCount(chunks.length, 'PNG chunk');
+    const header = await reader.read(position, 8);
+    const chunk = {
+      type: readAscii(header, 4, 4),
+      position: position + 8,
+      length: readUint(header, 0, 4),
+    };
+    chunks.push(chunk);
+    if (chunk.type === 'IDAT' || chunk.type === 'IEND') {
+      return chunks;
+    }
+    position = chunk.position + chunk.length + 4;
+  }
+}
+
+/**
+ * Resolves with the chunks behind the image data. That data can be thousands of small chunks, and
+ * following them would read the whole file, so the file's tail is searched.
+ */
+async function listTrailingChunks(reader, imageDataPosition) {
+  const tailPosition = Math.max(imageDataPosition, reader.sizeBytes - TAIL_LENGTH);
+  const tail = await reader.readAtMost(tailPosition, TAIL_LENGTH);
+  const typeOffsets = [...TEXT_CHUNK_TYPES, 'eXIf']
+    .map((type) => findSignature(tail, type, 4))
+    .filter((offset) => offset !== -1);
+  return typeOffsets.length > 0
+    ? listChunks(reader, tailPosition + Math.min(...typeOffsets) - 4)
+    : [];
+}
+
+function inflateText(bytes) {
+  const inflater = new pako.Inflate();
+  const parts = [];
+  let totalLength = 0;
+  inflater.onData = (part) => {
+    totalLength += part.length;
+    if (totalLength > MAX_BLOCK_BYTES) {
+      throw createCorruptionError(`A PNG text chunk inflates to over ${MAX_BLOCK_BYTES} bytes`);
+    }
+    parts.push(part);
+  };
+  inflater.push(bytes, true);
+  return concatenateBytes(parts);
+}
+
+/** Returns the text of a chunk, given the bytes that follow its keyword. */
+function extractText(type, bytes) {
+  if (type === 'iTXt') {
+    const languageEnd = bytes.indexOf(0, 2);
+    const text = bytes.subarray(bytes.indexOf(0, languageEnd + 1) + 1);
+    return bytes[0] === 1 ? inflateText(text) : text;
+  }
+  return type === 'zTXt' ? inflateText(bytes.subarray(1)) : bytes;
+}
+
+/** Resolves with the bytes of the text chunk named `keyword`, or null. */
+function readText(reader, chunks, keyword) {
+  return readOptionalPart(async () => {
+    for (const { type, position, length } of chunks) {
+      const start = await reader.readAtMost(position, Math.min(length, MAX_KEYWORD_LENGTH + 1));
+      if (hasSignature(start, `${keyword}\0`)) {
+        const bytes = await reader.readBlock(position, length);
+        return bytes && extractText(type, bytes.subarray(keyword.length + 1));
+      }
+    }
+    return null;
+  });
+}
+
+/** ImageMagick and Exiv2 store a block as text: its name, its length, then hexadecimal lines. */
+async function readRawProfile(reader, textChunks, name) {
+  const text = await readText(reader, textChunks, `Raw profile type ${name}`);
+  if (!text) {
+    return null;
+  }
+  const digits = decodeUtf8(text).split('\n').slice(3).join('');
+  return Uint8Array.from(digits.match(/[0-9a-f]{2}/gi) ?? [], (pair) => parseInt(pair, 16));
+}
+
+async function readExif(reader, exifChunk, textChunks) {
+  if (exifChunk) {
+    return readExifBlock(reader.slice(exifChunk.position, exifChunk.length));
+  }
+  const profile =
+    (await readRawProfile(reader, textChunks, 'exif')) ??
+    (await readRawProfile(reader, textChunks, 'APP1'));
+  return profile && readExifBlock(createMemoryReader(profile));
+}
+
+export async function readPng(reader) {
+  const leadingChunks = await listChunks(reader, PNG_SIGNATURE.length);
+  const imageData = leadingChunks[leadingChunks.length - 1];
+  if (leadingChunks[0].type !== 'IHDR' || imageData.type !== 'IDAT') {
+    throw createCorruptionError('The PNG lacks its IHDR or IDAT chunk');
+  }
+  const imageHeader = await reader.read(leadingChunks[0].position, 8);
+  const trailingChunks = await readOptionalPart(() =>
+    listTrailingChunks(reader, imageData.position),
+  );
+  const chunks = leadingChunks.concat(trailingChunks ?? []);
+  const textChunks = chunks.filter(({ type }) => TEXT_CHUNK_TYPES.includes(type));
+  const exifChunk = chunks.find(({ type }) => type === 'eXIf');
+  const colorChunk = leadingChunks.find(({ type }) => type === 'cICP');
+  const iptcProfile = await readRawProfile(reader, textChunks, 'iptc');
+  return {
+    format: 'png',
+    width: readUint(imageHeader, 0, 4),
+    height: readUint(imageHeader, 4, 4),
+    // Decoders take the orientation from an eXIf chunk only.
+    orientation: exifChunk ? null : 1,
+    isHdr: colorChunk && isHdrTransferFunction((await reader.read(colorChunk.position, 2))[1]),
+    exif: await readExif(reader, exifChunk, textChunks),
+    xmp: await readText(reader, textChunks, 'XML:com.adobe.xmp'),
+    iptc: iptcProfile && (findIptcResource(iptcProfile) ?? iptcProfile),
+  };
+}

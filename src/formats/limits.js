@@ -1,0 +1,25 @@
+// docs/formats.md states these limits.
+
+const KIB = 1024;
+const MIB = 1024 * KIB;
+const GIB = 1024 * MIB;
+
+/** The length of the `header` that callers of readMediaInfo have read. */
+export const HEADER_BYTES = 64 * KIB;
+
+export const MAX_IMAGE_BYTES = 4 * GIB;
+export const MAX_PIXEL_COUNT = 1_000_000_000;
+export const MAX_PREVIEW_BYTES = 48 * MIB;
+/** One EXIF, XMP or IPTC block, after decompression. */
+export const MAX_BLOCK_BYTES = 2 * MIB;
+
+/** The range reads of one readMediaInfo call. */
+export const MAX_READ_COUNT = 256;
+export const MAX_READ_BYTES = 32 * MIB;
+/** Segments, chunks, boxes or entries in one list. */
+export const MAX_ELEMENT_COUNT = 4096;
+export const MAX_TIFF_DIRECTORY_COUNT = 32;
+
+/** TIFF decoding in JavaScript. */
+export const MAX_TIFF_PIXEL_COUNT = 64_000_000;
+export const MAX_TIFF_BLOCK_BYTES = 32 * MIB;

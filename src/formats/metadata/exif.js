@@ -1,0 +1,103 @@
+import { formatCameraName } from './cameraName';
+import { compactExif } from './compactExif';
+import { exifr } from './exifr';
+import {
+  parseCaptureTime,
+  parseIso,
+  parseLens,
+  parseLocation,
+  parsePositiveNumber,
+} from './values';
+
+const MAIN_TAG = { make: 0x010f, model: 0x0110, orientation: 0x0112 };
+const EXIF_TAG = {
+  exposureTime: 0x829a,
+  fNumber: 0x829d,
+  iso: 0x8827,
+  recommendedExposureIndex: 0x8832,
+  dateTimeOriginal: 0x9003,
+  dateTimeDigitized: 0x9004,
+  offsetTimeOriginal: 0x9011,
+  offsetTimeDigitized: 0x9012,
+  shutterSpeedValue: 0x9201,
+  apertureValue: 0x9202,
+  focalLength: 0x920a,
+  subsecTimeOriginal: 0x9291,
+  subsecTimeDigitized: 0x9292,
+  lensModel: 0xa434,
+};
+const GPS_TAG = { latRef: 1, lat: 2, lonRef: 3, lon: 4, altitudeRef: 5, altitude: 6 };
+
+// TIFF/EP, which some RAW formats follow, puts EXIF tags into the main directory.
+const COPIED_TAGS = {
+  main: [...Object.values(MAIN_TAG), ...Object.values(EXIF_TAG)],
+  exif: Object.values(EXIF_TAG),
+  gps: Object.values(GPS_TAG),
+};
+
+// exifr caches its compiled options by the identity of this object.
+const EXIFR_OPTIONS = {
+  translateKeys: false,
+  translateValues: false,
+  reviveValues: false,
+  mergeOutput: false,
+};
+
+/** The 16-bit ISO tag saturates at this value. */
+const MAX_SHORT_ISO = 65535;
+
+function getFirstValue(value) {
+  return typeof value === 'object' ? value[0] : value;
+}
+
+function getIso(tags) {
+  const iso = parseIso(getFirstValue(tags[EXIF_TAG.iso]));
+  const exposureIndex = parseIso(tags[EXIF_TAG.recommendedExposureIndex]);
+  return iso === null || iso === MAX_SHORT_ISO ? (exposureIndex ?? iso) : iso;
+}
+
+/** Some writers store unused minutes or seconds as 0/0, which exifr's own conversion makes NaN. */
+function toDegrees(value, reference) {
+  const [degrees, minutes, seconds] = Array.isArray(value) ? value : [value];
+  const sign = /^[SW]/i.test(reference) ? -1 : 1;
+  return sign * (degrees + (minutes || 0) / 60 + (seconds || 0) / 3600);
+}
+
+function getLocation(gps) {
+  const altitudeSign = getFirstValue(gps[GPS_TAG.altitudeRef]) === 1 ? -1 : 1;
+  return parseLocation(
+    toDegrees(gps[GPS_TAG.lat], gps[GPS_TAG.latRef]),
+    toDegrees(gps[GPS_TAG.lon], gps[GPS_TAG.lonRef]),
+    altitudeSign * gps[GPS_TAG.altitude],
+  );
+}
+
+/** Resolves with the metadata record of EXIF `directories`, and their `orientation`. */
+export async function parseExif(directories) {
+  const output = await exifr.parse(await compactExif(directories, COPIED_TAGS), EXIFR_OPTIONS);
+  const tags = { ...output?.ifd0, ...output?.exif };
+  const orientation = tags[MAIN_TAG.orientation];
+  return {
+    orientation: [1, 2, 3, 4, 5, 6, 7, 8].includes(orientation) ? orientation : null,
+    captureTime: parseCaptureTime(tags[EXIF_TAG.dateTimeOriginal], {
+      subseconds: tags[EXIF_TAG.subsecTimeOriginal],
+      offset: tags[EXIF_TAG.offsetTimeOriginal],
+    }),
+    creationTime: parseCaptureTime(tags[EXIF_TAG.dateTimeDigitized], {
+      subseconds: tags[EXIF_TAG.subsecTimeDigitized],
+      offset: tags[EXIF_TAG.offsetTimeDigitized],
+    }),
+    camera: formatCameraName(tags[MAIN_TAG.make], tags[MAIN_TAG.model]),
+    lens: parseLens(tags[EXIF_TAG.lensModel]),
+    iso: getIso(tags),
+    // apertureValue and shutterSpeedValue are in APEX units.
+    aperture:
+      parsePositiveNumber(tags[EXIF_TAG.fNumber]) ??
+      parsePositiveNumber(Math.round(10 * 2 ** ((tags[EXIF_TAG.apertureValue] || NaN) / 2)) / 10),
+    exposureSec:
+      parsePositiveNumber(tags[EXIF_TAG.exposureTime]) ??
+      parsePositiveNumber(2 ** -(tags[EXIF_TAG.shutterSpeedValue] || NaN)),
+    focalLengthMm: parsePositiveNumber(tags[EXIF_TAG.focalLength]),
+    location: getLocation(output?.gps ?? {}),
+  };
+}
