@@ -41,12 +41,18 @@ function getTexts(value) {
   return [value ?? []].flat().map(repairEncoding);
 }
 
-/** Resolves with the metadata record of an IPTC-IIM block. */
-export async function parseIptc(block) {
-  // A copy, because exifr reads a truncated value on into the rest of the underlying buffer.
-  const datasets = await exifr.sidecar(new Uint8Array(block), {}, 'iptc').catch((cause) => {
+function parseDatasets(block) {
+  try {
+    // A copy, because exifr reads a truncated value on into the rest of the underlying buffer.
+    return exifr.segmentParsers.get('iptc').parse(new Uint8Array(block));
+  } catch (cause) {
     throw createCorruptionError(`The IPTC block of length ${block.length} is invalid`, cause);
-  });
+  }
+}
+
+/** Returns the metadata record of an IPTC-IIM block. */
+export function parseIptc(block) {
+  const datasets = parseDatasets(block);
   const [date] = getTexts(datasets.DateCreated);
   const [time = '000000'] = getTexts(datasets.TimeCreated);
   return {
