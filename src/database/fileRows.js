@@ -1,11 +1,13 @@
 import { getBaseName, getParentPath, splitFileName } from '@/core/paths';
 import { createSortKey, foldText } from '@/core/text';
+import { toWallClock } from '@/core/wallClock';
 
 /** The select list of a file object. It needs table `files` under that name. */
 export const FILE_COLUMNS = `
   files.row_id AS rowId, files.source_id AS sourceId, files.path,
   files.directory_path AS directoryPath, files.name, files.ext, files.relative_uri AS relativeUri,
-  files.media_type AS mediaType, files.size_bytes AS sizeBytes, files.mtime,
+  files.media_type AS mediaType, files.size_bytes AS sizeBytes,
+  coalesce(files.original_mtime, files.mtime) AS mtime, files.mtime AS providerMtime,
   files.display_date AS displayDate, files.index_state AS indexState, files.error_code AS errorCode,
   files.format, files.is_raw AS isRaw, files.width, files.height, files.aspect, files.orientation,
   files.is_hdr AS isHdr, files.duration_sec AS durationSec,
@@ -47,4 +49,9 @@ export function buildLocationColumns({ sourceId, path, relativeUri }) {
     folded_directory_path: foldText(directoryPath),
     name_sort_key: createSortKey(name),
   };
+}
+
+/** Returns the value of column display_date. `mtime` is that of the file object. */
+export function toDisplayDate({ takenAt = null, mtime }) {
+  return takenAt ?? (mtime === null ? '' : toWallClock(mtime));
 }

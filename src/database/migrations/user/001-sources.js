@@ -1,4 +1,5 @@
 export const createSources = [
+  // status is idle, indexing or ready. Reachability is checked on every launch, not stored.
   `CREATE TABLE user.sources (
     id TEXT PRIMARY KEY,
     access_token TEXT NOT NULL,

@@ -1,0 +1,170 @@
+import { getParentPath } from '@/core/paths';
+import { buildLocationColumns, toDisplayDate } from './fileRows';
+import { buildDescendantCondition, buildInCondition, buildInsert, buildUpdate } from './sql';
+
+const PAGE_SIZE = 2000;
+
+const KNOWN_FILE_COLUMNS = `row_id AS rowId, name, relative_uri AS relativeUri,
+  size_bytes AS sizeBytes, mtime, sidecar_name AS sidecarName,
+  sidecar_relative_uri AS sidecarRelativeUri, sidecar_version AS sidecarVersion`;
+
+const UNREAD_COLUMNS = {
+  index_state: 'pending',
+  error_code: null,
+  attempt_count: 0,
+  header_hash: null,
+  hash: null,
+  is_location_redacted: 0,
+  thumbnail_name: null,
+};
+
+export function buildRowCondition(rowId) {
+  return { sql: 'row_id = ?', parameters: [rowId] };
+}
+
+function buildSidecarColumns({ sidecarName, sidecarRelativeUri, sidecarVersion }) {
+  return {
+    sidecar_name: sidecarName,
+    sidecar_relative_uri: sidecarRelativeUri,
+    sidecar_version: sidecarVersion,
+  };
+}
+
+// A listed file is what a directory listing says about a file, with its sourceId and path.
+
+export function buildFileInsert(listedFile) {
+  return buildInsert('files', {
+    ...buildLocationColumns(listedFile),
+    ...buildSidecarColumns(listedFile),
+    media_type: listedFile.mediaType,
+    size_bytes: listedFile.sizeBytes ?? 0,
+    mtime: listedFile.mtime,
+    display_date: toDisplayDate(listedFile),
+  });
+}
+
+/** Stores what the listing says about a row. Another sidecar queues its metadata step. */
+export function buildFileUpdate(rowId, listedFile) {
+  const condition = buildRowCondition(rowId);
+  return [
+    [
+      `UPDATE files SET index_state = 'pending' WHERE row_id = ? AND sidecar_version IS NOT ?`,
+      [rowId, listedFile.sidecarVersion],
+    ],
+    buildUpdate(
+      'files',
+      { ...buildLocationColumns(listedFile), ...buildSidecarColumns(listedFile) },
+      condition,
+    ),
+  ];
+}
+
+/** Drops everything that was computed from the pixels or bytes of the rows, and queues them. */
+export function buildContentReset(rowIds) {
+  const condition = buildInCondition('row_id', rowIds);
+  return [
+    [`DELETE FROM file_features WHERE ${condition.sql}`, condition.parameters],
+    [`DELETE FROM embeddings WHERE ${condition.sql}`, condition.parameters],
+    buildUpdate('files', UNREAD_COLUMNS, condition),
+  ];
+}
+
+export function buildVersionUpdate(rowId, { sizeBytes, mtime }) {
+  const columns = { size_bytes: sizeBytes ?? 0, mtime, original_mtime: null };
+  return buildUpdate('files', columns, buildRowCondition(rowId));
+}
+
+export function buildFileDelete(rowIds) {
+  const { sql, parameters } = buildInCondition('row_id', rowIds);
+  return [`DELETE FROM files WHERE ${sql}`, parameters];
+}
+
+export function buildDirectoryUpsert({ sourceId, path, relativeUri }) {
+  return [
+    `INSERT INTO directories (source_id, path, parent_path, relative_uri) VALUES (?, ?, ?, ?)
+     ON CONFLICT (source_id, path) DO UPDATE SET relative_uri = excluded.relative_uri`,
+    [sourceId, path, path === '' ? null : getParentPath(path), relativeUri],
+  ];
+}
+
+export function buildDirectoryDelete(sourceId, path) {
+  const { sql, parameters } = buildDescendantCondition('path', path);
+  return [
+    `DELETE FROM directories WHERE source_id = ? AND (path = ? OR (${sql}))`,
+    [sourceId, path, ...parameters],
+  ];
+}
+
+export function createListingRepository(database) {
+  /** Returns the indexed files of one directory by name. */
+  async function getKnownFiles(sourceId, directoryPath) {
+    const filesByName = new Map();
+    let page = [];
+    do {
+      page = await database.query(
+        `SELECT ${KNOWN_FILE_COLUMNS} FROM files INDEXED BY files_by_directory
+         WHERE source_id = ? AND directory_path = ? AND row_id > ? ORDER BY row_id LIMIT ?`,
+        [sourceId, directoryPath, page.at(-1)?.rowId ?? 0, PAGE_SIZE],
+      );
+      page.forEach((file) => filesByName.set(file.name, file));
+    } while (page.length === PAGE_SIZE);
+    return filesByName;
+  }
+
+  /** Returns the relativeUri of the subdirectories of `parentPath`, or of the root, by path. */
+  async function getKnownDirectories(sourceId, parentPath) {
+    const rows = await database.query(
+      'SELECT path, relative_uri FROM directories WHERE source_id = ? AND parent_path IS ?',
+      [sourceId, parentPath],
+    );
+    return new Map(rows.map((row) => [row.path, row.relative_uri]));
+  }
+
+  async function getRowIdsBelow(sourceId, directoryPath) {
+    const { sql, parameters } = buildDescendantCondition('path', directoryPath);
+    const [{ rowIds }] = await database.query(
+      `SELECT json_group_array(row_id) AS rowIds FROM files WHERE source_id = ? AND ${sql}`,
+      [sourceId, ...parameters],
+    );
+    return JSON.parse(rowIds);
+  }
+
+  async function getThumbnailNames(rowIds) {
+    const { sql, parameters } = buildInCondition('row_id', rowIds);
+    const rows = await database.query(`SELECT thumbnail_name FROM files WHERE ${sql}`, parameters);
+    return rows.map((row) => row.thumbnail_name);
+  }
+
+  /** Returns the unread files that have the size and mtime of one of `missingRowIds`. */
+  function getMoveCandidates(sourceId, missingRowIds) {
+    const { sql, parameters } = buildInCondition('row_id', missingRowIds);
+    return database.query(
+      `SELECT ${KNOWN_FILE_COLUMNS}, source_id AS sourceId, path FROM files
+       WHERE source_id = ? AND index_state = 'pending' AND header_hash IS NULL
+         AND (size_bytes, mtime) IN
+           (SELECT size_bytes, mtime FROM files WHERE ${sql} AND header_hash IS NOT NULL)
+       ORDER BY row_id`,
+      [sourceId, ...parameters],
+    );
+  }
+
+  /** Returns what identifies the content of those of `rowIds` that have been read. */
+  function getFingerprints(rowIds) {
+    const { sql, parameters } = buildInCondition('row_id', rowIds);
+    return database.query(
+      `SELECT row_id AS rowId, source_id AS sourceId, path, size_bytes AS sizeBytes, mtime,
+         lower(hex(header_hash)) AS headerHash
+       FROM files WHERE ${sql} AND header_hash IS NOT NULL`,
+      parameters,
+    );
+  }
+
+  return {
+    getKnownFiles,
+    getKnownDirectories,
+    getRowIdsBelow,
+    getThumbnailNames,
+    getMoveCandidates,
+    getFingerprints,
+  };
+}

@@ -1,0 +1,208 @@
+import { foldText } from '@/core/text';
+import { FILE_COLUMNS, toDisplayDate, toFile } from './fileRows';
+import { buildRowCondition } from './listingRepository';
+import { buildInCondition, buildUpdate } from './sql';
+
+const MAX_ATTEMPT_COUNT = 2;
+
+// Written as index files_by_state spells its last column.
+const CONDITIONS_BY_STEP = {
+  metadata: `index_state = 'pending'`,
+  thumbnail: `index_state = 'metadata' AND (thumbnail_name IS NULL) = 1`,
+  hash: `index_state = 'metadata' AND (thumbnail_name IS NULL) = 0`,
+};
+
+const foldOptionalText = (text) => (text === null ? null : foldText(text));
+
+function buildMetadataColumns(metadata) {
+  return {
+    taken_at: metadata.takenAt,
+    taken_at_subseconds: metadata.takenAtSubseconds,
+    taken_at_offset: metadata.takenAtOffset,
+    camera: metadata.camera,
+    folded_camera: foldOptionalText(metadata.camera),
+    lens: metadata.lens,
+    folded_lens: foldOptionalText(metadata.lens),
+    iso: metadata.iso,
+    aperture: metadata.aperture,
+    exposure_sec: metadata.exposureSec,
+    focal_length_mm: metadata.focalLengthMm,
+    lat: metadata.lat,
+    lon: metadata.lon,
+    altitude_m: metadata.altitudeM,
+    iptc_keywords: JSON.stringify(metadata.iptcKeywords),
+    iptc_caption: metadata.iptcCaption,
+    folded_caption: foldOptionalText(metadata.iptcCaption),
+  };
+}
+
+export function buildMetadataUpdate(file, { info, headerHash, isLocationRedacted }) {
+  const { rowId } = file;
+  const { width, height, metadata } = info;
+  const columns = {
+    ...buildMetadataColumns(metadata),
+    index_state: 'metadata',
+    size_bytes: info.sizeBytes,
+    display_date: toDisplayDate({ takenAt: metadata.takenAt, mtime: file.mtime }),
+    media_type: info.mediaType,
+    format: info.format,
+    is_raw: Number(info.isRaw),
+    width,
+    height,
+    aspect: width && height ? width / height : null,
+    orientation: info.orientation,
+    is_hdr: Number(info.isHdr),
+    duration_sec: info.durationSec,
+    is_location_redacted: Number(isLocationRedacted || file.isLocationRedacted),
+  };
+  return [
+    buildUpdate('files', columns, buildRowCondition(rowId)),
+    ['UPDATE files SET header_hash = unhex(?) WHERE row_id = ?', [headerHash, rowId]],
+    ['DELETE FROM file_keywords WHERE row_id = ?', [rowId]],
+    ...metadata.iptcKeywords.map((keyword) => [
+      'INSERT OR IGNORE INTO file_keywords (row_id, folded_keyword, keyword) VALUES (?, ?, ?)',
+      [rowId, foldText(keyword), keyword],
+    ]),
+  ];
+}
+
+/** Makes the next scan treat the sidecar of a row as changed. */
+export function buildSidecarReset(rowId) {
+  return ['UPDATE files SET sidecar_version = NULL WHERE row_id = ?', [rowId]];
+}
+
+export function buildThumbnailUpdate(rowId, thumbnailName, features) {
+  const columns = { thumbnail_name: thumbnailName, placeholder_color: features.placeholderColor };
+  return [
+    buildUpdate('files', columns, buildRowCondition(rowId)),
+    [
+      `INSERT OR REPLACE INTO file_features (row_id, p_hash, color_vector, luma, oriented_hashes)
+       VALUES (?, ?, ?, ?, ?)`,
+      [rowId, features.pHash, features.colorVector, features.luma, features.orientedHashes],
+    ],
+  ];
+}
+
+/** Stores `hash`, unless the row has changed or moved since `file` was read from the index. */
+export function buildHashUpdate(file, { hash, isLocationRedacted }) {
+  return [
+    `UPDATE files SET hash = unhex(?), is_location_redacted = max(is_location_redacted, ?)
+     WHERE row_id = ? AND path = ? AND size_bytes = ? AND mtime IS ?`,
+    [hash, Number(isLocationRedacted), file.rowId, file.path, file.sizeBytes, file.providerMtime],
+  ];
+}
+
+export function buildCompletionUpdate(rowId) {
+  return [
+    `UPDATE files SET error_code = NULL, attempt_count = 0, index_state =
+       iif(EXISTS (SELECT 1 FROM embeddings WHERE row_id = files.row_id), 'embedded', 'hashed')
+     WHERE row_id = ? AND hash IS NOT NULL`,
+    [rowId],
+  ];
+}
+
+export function buildFailureUpdate(rowId, errorCode) {
+  return [
+    `UPDATE files SET index_state = 'failed', error_code = ?, attempt_count = attempt_count + 1
+     WHERE row_id = ?`,
+    [errorCode, rowId],
+  ];
+}
+
+export function buildRetryUpdate(sourceId) {
+  return [
+    `UPDATE files SET index_state = 'pending', error_code = NULL
+     WHERE source_id = ? AND index_state = 'failed' AND attempt_count < ?`,
+    [sourceId, MAX_ATTEMPT_COUNT],
+  ];
+}
+
+export function buildAttemptReset(sourceId) {
+  return [
+    `UPDATE files SET attempt_count = 0 WHERE source_id = ? AND index_state = 'failed'`,
+    [sourceId],
+  ];
+}
+
+/** Queues the metadata and the hash of the files that were read with their GPS tags zeroed. */
+export function buildRedactionReset(sourceId) {
+  return [
+    `UPDATE files SET index_state = 'pending', hash = NULL, is_location_redacted = 0
+     WHERE source_id = ? AND is_location_redacted = 1`,
+    [sourceId],
+  ];
+}
+
+export function createPipelineRepository(database) {
+  /** Returns up to `limit` files that wait for `stepName`, among `rowIds` when that is given. */
+  async function getQueuedFiles({ sourceId, stepName, rowIds, limit }) {
+    const selection = rowIds ? buildInCondition('row_id', rowIds) : { sql: 'TRUE', parameters: [] };
+    const rows = await database.query(
+      `SELECT ${FILE_COLUMNS}, sidecar_relative_uri AS sidecarRelativeUri
+       FROM files ${rowIds ? 'NOT INDEXED' : 'INDEXED BY files_by_state'}
+       WHERE source_id = ? AND ${CONDITIONS_BY_STEP[stepName]} AND ${selection.sql} LIMIT ?`,
+      [sourceId, ...selection.parameters, limit],
+    );
+    return rows.map(toFile);
+  }
+
+  /** Returns the row ids of the failed files of one source, or of all, in path order. */
+  async function getFailedRowIds(sourceIds) {
+    const { sql, parameters } = buildInCondition('source_id', sourceIds);
+    const [{ rowIds }] = await database.query(
+      `SELECT json_group_array(row_id ORDER BY source_id, path) AS rowIds FROM files
+       WHERE ${sql} AND index_state = 'failed'`,
+      parameters,
+    );
+    return JSON.parse(rowIds);
+  }
+
+  async function hasRedactedFiles(sourceId) {
+    const rows = await database.query(
+      'SELECT 1 FROM files WHERE source_id = ? AND is_location_redacted = 1 LIMIT 1',
+      [sourceId],
+    );
+    return rows.length > 0;
+  }
+
+  /** Returns, for each source with a finished scan, the greatest row id at that time. */
+  async function getFinishedScans() {
+    const rows = await database.query('SELECT source_id, last_row_id FROM finished_scans');
+    return new Map(rows.map((row) => [row.source_id, row.last_row_id]));
+  }
+
+  function recordFinishedScan(sourceId) {
+    return database.executeBatch([
+      [
+        `INSERT OR REPLACE INTO finished_scans (source_id, last_row_id)
+         SELECT ?, coalesce(max(row_id), 0) FROM files`,
+        [sourceId],
+      ],
+    ]);
+  }
+
+  function findFilesByHash(hash, afterRowId) {
+    return database.query(
+      'SELECT source_id AS sourceId, path FROM files WHERE hash = unhex(?) AND row_id > ?',
+      [hash, afterRowId],
+    );
+  }
+
+  /** Returns the bytes that the rows of the index occupy; free pages are reused, not counted. */
+  async function getDatabaseSize() {
+    const [{ page_count: pageCount }] = await database.query('PRAGMA main.page_count');
+    const [{ freelist_count: freeCount }] = await database.query('PRAGMA main.freelist_count');
+    const [{ page_size: pageSize }] = await database.query('PRAGMA main.page_size');
+    return (pageCount - freeCount) * pageSize;
+  }
+
+  return {
+    getQueuedFiles,
+    getFailedRowIds,
+    hasRedactedFiles,
+    getFinishedScans,
+    recordFinishedScan,
+    findFilesByHash,
+    getDatabaseSize,
+  };
+}

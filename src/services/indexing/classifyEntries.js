@@ -1,0 +1,114 @@
+import { joinPath, splitFileName } from '@/core/paths';
+import { foldText } from '@/core/text';
+import { getMediaType } from '@/formats/mediaTypes';
+
+const ENTRIES_PER_SLICE = 200;
+const NON_ASCII_PATTERN = /[^ -~]/;
+const SIDECAR_PATTERN = /\.xmp$/i;
+
+/** Thumbnail caches, recycle bins and snapshots of NAS and desktop systems, in lower case. */
+const SYSTEM_DIRECTORY_NAMES = new Set([
+  '@eadir',
+  '@recycle',
+  '@recycle.bin',
+  '@recently-snapshot',
+  '@sharebin',
+  '@tmp',
+  '#recycle',
+  '#snapshot',
+  '$recycle.bin',
+  '__macosx',
+  'lost+found',
+  'lost.dir',
+  'network trash folder',
+  'recycler',
+  'system volume information',
+  'temporary items',
+]);
+
+// The system photo library is never read, also where it is a directory on a drive.
+const LIBRARY_PACKAGE_PATTERN = /\.(photoslibrary|lrdata)$/i;
+
+function isIgnoredEntry({ name, isDirectory }) {
+  return (
+    name.startsWith('.') ||
+    (isDirectory &&
+      (SYSTEM_DIRECTORY_NAMES.has(name.toLowerCase()) || LIBRARY_PACKAGE_PATTERN.test(name)))
+  );
+}
+
+/** Returns `name` in NFC, unless that is the name of another entry in the directory. */
+function normalizeName(name, providerNames) {
+  // On Hermes, normalize is a call into the platform.
+  const normalizedName = NON_ASCII_PATTERN.test(name) ? name.normalize('NFC') : name;
+  return providerNames.has(normalizedName) ? name : normalizedName;
+}
+
+/** `a.jpg.xmp` belongs to one file and takes precedence over `a.xmp`. */
+function findSidecar(fileName, sidecarsByName) {
+  if (sidecarsByName.size === 0) {
+    return undefined;
+  }
+  const foldedName = foldText(fileName);
+  return (
+    sidecarsByName.get(`${foldedName}.xmp`) ??
+    sidecarsByName.get(`${splitFileName(foldedName).stem}.xmp`)
+  );
+}
+
+/** A computation that sorts the `entries` of one directory into `{ directories, files }`. */
+export function* classifyEntries({ sourceId, directoryPath, entries, toRelativeUri }) {
+  const providerNames = new Set();
+  const sidecarsByName = new Map();
+  for (let index = 0; index < entries.length; index += 1) {
+    const entry = entries[index];
+    providerNames.add(entry.name);
+    if (!entry.isDirectory && SIDECAR_PATTERN.test(entry.name)) {
+      sidecarsByName.set(foldText(entry.name), entry);
+    }
+    if (index % ENTRIES_PER_SLICE === 0) {
+      yield;
+    }
+  }
+
+  const directories = [];
+  const files = [];
+  // Some cloud providers allow several entries with one name; a path can identify only the first.
+  const usedNames = new Set();
+
+  function addEntry(entry) {
+    const name = normalizeName(entry.name, providerNames);
+    const mediaType = entry.isDirectory ? null : getMediaType(name);
+    if (isIgnoredEntry(entry) || usedNames.has(name) || (!entry.isDirectory && !mediaType)) {
+      return;
+    }
+    usedNames.add(name);
+    const path = joinPath(directoryPath, name);
+    const relativeUri = toRelativeUri(entry.uri);
+    if (entry.isDirectory) {
+      directories.push({ sourceId, path, relativeUri });
+      return;
+    }
+    const sidecar = findSidecar(name, sidecarsByName);
+    files.push({
+      sourceId,
+      path,
+      name,
+      relativeUri,
+      mediaType,
+      sizeBytes: entry.sizeBytes,
+      mtime: entry.mtime,
+      sidecarName: sidecar ? sidecar.name.normalize('NFC') : null,
+      sidecarRelativeUri: sidecar ? toRelativeUri(sidecar.uri) : null,
+      sidecarVersion: sidecar ? `${sidecar.sizeBytes}:${sidecar.mtime}` : null,
+    });
+  }
+
+  for (let index = 0; index < entries.length; index += 1) {
+    addEntry(entries[index]);
+    if (index % ENTRIES_PER_SLICE === 0) {
+      yield;
+    }
+  }
+  return { directories, files };
+}

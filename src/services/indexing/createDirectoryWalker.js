@@ -1,0 +1,176 @@
+import { CodedError, throwIfCancelled } from '@/core/errors';
+import {
+  buildContentReset,
+  buildDirectoryUpsert,
+  buildFileInsert,
+  buildFileUpdate,
+  buildVersionUpdate,
+  createListingRepository,
+} from '@/database/listingRepository';
+import { createBatchWriter, splitIntoBatches } from './batches';
+import { classifyEntries } from './classifyEntries';
+
+const LISTING_CONCURRENCY = 4;
+const WRITE_BATCH_SIZE = 250;
+const COMPARISONS_PER_SLICE = 1000;
+
+/** A size or mtime that the provider does not report is no evidence of a change. */
+function hasContentChanged(knownFile, { sizeBytes, mtime }) {
+  return (
+    (sizeBytes !== null && sizeBytes !== knownFile.sizeBytes) ||
+    (mtime !== null && mtime !== knownFile.mtime)
+  );
+}
+
+function hasEntryChanged(knownFile, listedFile) {
+  return (
+    knownFile.relativeUri !== listedFile.relativeUri ||
+    knownFile.sidecarName !== listedFile.sidecarName ||
+    knownFile.sidecarRelativeUri !== listedFile.sidecarRelativeUri ||
+    knownFile.sidecarVersion !== listedFile.sidecarVersion
+  );
+}
+
+/** A computation that returns the differences, and leaves the missing files in `knownFiles`. */
+function* compareFiles(listedFiles, knownFiles) {
+  const differences = [];
+  for (let index = 0; index < listedFiles.length; index += 1) {
+    const listedFile = listedFiles[index];
+    const knownFile = knownFiles.get(listedFile.name);
+    knownFiles.delete(listedFile.name);
+    const isModified = knownFile !== undefined && hasContentChanged(knownFile, listedFile);
+    if (!knownFile || isModified || hasEntryChanged(knownFile, listedFile)) {
+      differences.push({ listedFile, rowId: knownFile?.rowId ?? null, isModified });
+    }
+    if (index % COMPARISONS_PER_SLICE === 0) {
+      yield;
+    }
+  }
+  return differences;
+}
+
+function buildDifferenceStatements({ listedFile, rowId, isModified }) {
+  if (rowId === null) {
+    return [buildFileInsert(listedFile)];
+  }
+  const statements = buildFileUpdate(rowId, listedFile);
+  return isModified ? [...statements, buildVersionUpdate(rowId, listedFile)] : statements;
+}
+
+/** Lists a source and stores its new and changed files. It reports missing ones and removes none. */
+export function createDirectoryWalker(services) {
+  const { database, scheduler, sources, thumbnails } = services;
+  const repository = createListingRepository(database);
+  const writeBatch = createBatchWriter(services);
+
+  /** Rejects with the source's access error, or with LISTING_FAILED while it is reachable. */
+  async function listRoot(sourceId) {
+    try {
+      return await sources.listDirectory(sources.getSource(sourceId).uri);
+    } catch (cause) {
+      const message = `Cannot list the root of source ${sourceId}`;
+      throw await sources.classifyError(
+        sourceId,
+        new CodedError('LISTING_FAILED', message, { cause }),
+      );
+    }
+  }
+
+  /** Returns null for a subdirectory that fails while the root can still be listed. */
+  async function listEntries(directory) {
+    if (directory.path === '') {
+      return listRoot(directory.sourceId);
+    }
+    try {
+      return await sources.listDirectory(sources.getEntryUri(directory));
+    } catch (cause) {
+      if (cause.code === 'TIMEOUT') {
+        throw new CodedError('LISTING_FAILED', `Cannot list path ${directory.path}`, { cause });
+      }
+      await listRoot(directory.sourceId);
+      return null;
+    }
+  }
+
+  async function storeDirectories(session, directories, knownDirectories) {
+    const changedDirectories = directories.filter(
+      ({ path, relativeUri }) => knownDirectories.get(path) !== relativeUri,
+    );
+    for (const batch of splitIntoBatches(changedDirectories, WRITE_BATCH_SIZE)) {
+      await writeBatch(session, batch.map(buildDirectoryUpsert), {
+        rowIds: [],
+        isStructural: true,
+      });
+    }
+  }
+
+  async function storeDifferences(session, differences) {
+    const rowIds = differences.map(({ rowId }) => rowId).filter((rowId) => rowId !== null);
+    const modifiedRowIds = differences.filter((item) => item.isModified).map(({ rowId }) => rowId);
+    const staleThumbnailNames = await repository.getThumbnailNames(modifiedRowIds);
+    const statements = [
+      ...differences.flatMap(buildDifferenceStatements),
+      ...buildContentReset(modifiedRowIds),
+    ];
+    await writeBatch(session, statements, { rowIds, isStructural: true });
+    await thumbnails.deleteThumbnails(staleThumbnailNames);
+  }
+
+  /** Adds the findings in `directory` to `report` and returns its subdirectories. */
+  async function visitDirectory(session, directory, report) {
+    const { sourceId, signal } = session;
+    const [entries, knownFiles, knownDirectories] = await Promise.all([
+      listEntries(directory),
+      repository.getKnownFiles(sourceId, directory.path),
+      repository.getKnownDirectories(sourceId, directory.path),
+    ]);
+    if (entries === null) {
+      report.unreadablePaths.push(directory.path);
+      return [];
+    }
+    const toRelativeUri = (uri) => sources.toRelativeUri(sourceId, uri);
+    const { directories, files } = await scheduler.run(
+      classifyEntries({ sourceId, directoryPath: directory.path, entries, toRelativeUri }),
+      { signal },
+    );
+    const differences = await scheduler.run(compareFiles(files, knownFiles), { signal });
+
+    await storeDirectories(session, directories, knownDirectories);
+    for (const batch of splitIntoBatches(differences, WRITE_BATCH_SIZE)) {
+      await storeDifferences(session, batch);
+    }
+
+    report.listedFileCount += files.length;
+    knownFiles.forEach(({ rowId }) => report.missingRowIds.push(rowId));
+    directories.forEach(({ path }) => knownDirectories.delete(path));
+    knownDirectories.forEach((_, path) => report.missingDirectoryPaths.push(path));
+    return directories;
+  }
+
+  async function walkSource(session) {
+    const { sourceId, signal } = session;
+    const report = {
+      listedFileCount: 0,
+      missingRowIds: [],
+      missingDirectoryPaths: [],
+      unreadablePaths: [],
+    };
+    const relativeUri = sources.toRelativeUri(sourceId, sources.getSource(sourceId).uri);
+    const queue = [{ sourceId, path: '', relativeUri }];
+    await storeDirectories(session, queue, await repository.getKnownDirectories(sourceId, null));
+
+    while (queue.length > 0) {
+      await scheduler.waitUntilResumed();
+      throwIfCancelled(signal);
+      const subdirectories = await Promise.all(
+        queue
+          .splice(-LISTING_CONCURRENCY)
+          .map((directory) => visitDirectory(session, directory, report)),
+      );
+      subdirectories.flat().forEach((directory) => queue.push(directory));
+    }
+    return report;
+  }
+
+  return { walkSource, listRoot };
+}

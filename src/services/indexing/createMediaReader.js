@@ -1,0 +1,98 @@
+import { SAMPLE_SIZE } from '@/algorithms/perceptualHash';
+import { readMediaInfo } from '@/formats/readMediaInfo';
+import { decodeFeatures } from './decodeFeatures';
+
+export const THUMBNAIL_SIZE = 384;
+export const HEADER_BYTES = 64 * 1024;
+export const READ_TIMEOUT_MS = 60_000;
+
+// A call that may transfer the whole file gets time for it at this rate: 100 kB a second.
+const MIN_BYTES_PER_MS = 100;
+
+/** Everything that indexing reads from one file, each read with a timeout. */
+export function createMediaReader(services) {
+  const { appStorage, fileSystem, hasher, imageProcessor, previews, scheduler } = services;
+
+  function withFileTimeout(promise, sizeBytes) {
+    return scheduler.withTimeout(promise, READ_TIMEOUT_MS + sizeBytes / MIN_BYTES_PER_MS);
+  }
+
+  function readRange(uri, position, length) {
+    return scheduler.withTimeout(fileSystem.readRange(uri, position, length), READ_TIMEOUT_MS);
+  }
+
+  /** Finds the size of a file whose provider reports none, by bisection with one-byte reads. */
+  async function measureSize(uri, header) {
+    const hasByteAt = async (position) => (await readRange(uri, position, 1)).length === 1;
+    let minSize = header.length;
+    let maxSize = header.length;
+    while (await hasByteAt(maxSize)) {
+      minSize = maxSize + 1;
+      maxSize = 2 * minSize;
+    }
+    while (minSize < maxSize) {
+      const middle = Math.floor((minSize + maxSize) / 2);
+      if (await hasByteAt(middle)) {
+        minSize = middle + 1;
+      } else {
+        maxSize = middle;
+      }
+    }
+    return minSize;
+  }
+
+  async function readHeaderHash(uri) {
+    return hasher.hashBytes(await readRange(uri, 0, HEADER_BYTES));
+  }
+
+  /** Returns `{ info, headerHash }`, where `info` is the result of readMediaInfo and `sizeBytes`. */
+  async function readInfo({ uri, name, sizeBytes: listedSize }) {
+    // The first read makes a cloud provider download the file.
+    const header = await withFileTimeout(fileSystem.readRange(uri, 0, HEADER_BYTES), listedSize);
+    const sizeBytes = listedSize || (await measureSize(uri, header));
+    const info = await readMediaInfo({
+      readRange: (position, length) => readRange(uri, position, length),
+      sizeBytes,
+      header,
+      fileName: name,
+    });
+    return { info: { ...info, sizeBytes }, headerHash: await hasher.hashBytes(header) };
+  }
+
+  /** Samples the thumbnail, not the original, whose subsampled decode aliases on Android. */
+  async function computeFeatures(thumbnailUri) {
+    const sample = await imageProcessor.resizeImage({
+      uri: thumbnailUri,
+      width: SAMPLE_SIZE,
+      height: SAMPLE_SIZE,
+      mode: 'stretch',
+      format: 'png',
+      quality: 100,
+    });
+    try {
+      return decodeFeatures(await appStorage.readFile(sample.uri));
+    } finally {
+      await appStorage.deleteEntry(sample.uri);
+    }
+  }
+
+  /** Returns `{ thumbnailUri, features }`. The caller moves or deletes the thumbnail. */
+  async function renderThumbnail(file) {
+    const { uri } = await withFileTimeout(
+      previews.renderImage(file, THUMBNAIL_SIZE),
+      file.sizeBytes,
+    );
+    try {
+      return { thumbnailUri: uri, features: await computeFeatures(uri) };
+    } catch (error) {
+      await appStorage.deleteEntry(uri);
+      throw error;
+    }
+  }
+
+  function hashFile({ uri, sizeBytes }) {
+    return withFileTimeout(fileSystem.hashFile(uri), sizeBytes);
+  }
+
+  return { readRange, readHeaderHash, readInfo, renderThumbnail, hashFile };
+}

@@ -1,0 +1,99 @@
+import { buildFailureUpdate, createPipelineRepository } from '@/database/pipelineRepository';
+import { createBatchWriter } from './batches';
+
+export const WORKER_COUNT = 3;
+
+const BATCH_SIZE = 96;
+const BATCH_DURATION_MS = 1000;
+
+// These say nothing about the file that was being read.
+const APP_ERROR_CODES = ['NO_SPACE', 'DATABASE_ERROR'];
+
+/** The second part of a scan: takes the queued files of a source through the steps, in batches. */
+export function createPipeline(services, { stepsByName, limitReads }) {
+  const { database, scheduler, sources, thumbnails } = services;
+  const repository = createPipelineRepository(database);
+  const writeBatch = createBatchWriter(services);
+  let visibleRowIds = [];
+
+  /** Files on screen get their thumbnails first. Otherwise each step ends before the next starts. */
+  async function selectBatch(sourceId) {
+    const visibleSelections = ['metadata', 'thumbnail'].map((stepName) => ({
+      stepName,
+      rowIds: visibleRowIds,
+    }));
+    const selections = [
+      ...(visibleRowIds.length > 0 ? visibleSelections : []),
+      ...Object.keys(stepsByName).map((stepName) => ({ stepName })),
+    ];
+    for (const selection of selections) {
+      const files = await repository.getQueuedFiles({ ...selection, sourceId, limit: BATCH_SIZE });
+      if (files.length > 0) {
+        return { stepName: selection.stepName, files };
+      }
+    }
+    return null;
+  }
+
+  /** A file fails alone. Rejects only when the source or the app is at fault. */
+  async function runStep(stepName, file) {
+    try {
+      return await limitReads(() => stepsByName[stepName](file));
+    } catch (error) {
+      const cause = await sources.classifyError(file.sourceId, error);
+      if (cause !== error || APP_ERROR_CODES.includes(error.code)) {
+        throw cause;
+      }
+      return { statements: [buildFailureUpdate(file.rowId, error.code ?? 'CORRUPT_FILE')] };
+    }
+  }
+
+  async function storeResults(session, stepName, results) {
+    try {
+      await writeBatch(
+        session,
+        results.flatMap((result) => result.statements),
+        { rowIds: results.map((result) => result.rowId), isStructural: stepName === 'metadata' },
+      );
+    } catch (error) {
+      await thumbnails.deleteThumbnails(results.map((result) => result.thumbnailName));
+      throw error;
+    }
+  }
+
+  /** Starts no file after BATCH_DURATION_MS, so that a slow source still shows steady progress. */
+  async function runBatch(session, { stepName, files }) {
+    const deadline = Date.now() + BATCH_DURATION_MS;
+    const results = [];
+
+    async function runWorker() {
+      while (files.length > 0 && Date.now() < deadline && !session.signal.aborted) {
+        const file = files.shift();
+        results.push({ ...(await runStep(stepName, file)), rowId: file.rowId });
+      }
+    }
+
+    const outcomes = await Promise.allSettled(Array.from({ length: WORKER_COUNT }, runWorker));
+    await storeResults(session, stepName, results);
+    const failure = outcomes.find((outcome) => outcome.status === 'rejected');
+    if (failure) {
+      throw failure.reason;
+    }
+  }
+
+  async function processSource(session, { onProgress }) {
+    let batch = await selectBatch(session.sourceId);
+    while (batch !== null) {
+      onProgress();
+      await runBatch(session, batch);
+      await scheduler.yieldThread(session.signal);
+      batch = await selectBatch(session.sourceId);
+    }
+  }
+
+  function prioritizeFiles(rowIds) {
+    visibleRowIds = Array.from(rowIds);
+  }
+
+  return { processSource, prioritizeFiles };
+}

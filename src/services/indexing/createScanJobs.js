@@ -1,0 +1,113 @@
+import { throwIfCancelled } from '@/core/errors';
+import { createPipelineRepository } from '@/database/pipelineRepository';
+import { createProgressEstimator, LISTING_PROGRESS } from './progress';
+
+function waitForAbort(signal) {
+  return new Promise((resolve) => signal.addEventListener('abort', resolve));
+}
+
+/**
+ * Runs at most one job for each source, for as long as its `indexStatus` is `indexing`. A job
+ * whose session is cancelled opens another and continues from what the index holds.
+ */
+export function createScanJobs(services, { lister, pipeline, moveTracker }) {
+  const { database, display, events, sources } = services;
+  const repository = createPipelineRepository(database);
+  const jobs = new Map();
+
+  const isIndexing = (sourceId) => sources.getSource(sourceId)?.indexStatus === 'indexing';
+
+  async function finishJob({ sourceId, signal }, job) {
+    await moveTracker.refreshUserHashes();
+    if (job.hasListed) {
+      await moveTracker.reattachOrphans(sourceId);
+      await repository.recordFinishedScan(sourceId);
+    }
+    throwIfCancelled(signal);
+    const lastScan = job.hasListed ? Date.now() : sources.getSource(sourceId).lastScan;
+    await sources.saveSource(sourceId, { indexStatus: 'ready', lastScan });
+    events.emit('sourceIndexed', { sourceId });
+  }
+
+  async function runSession(session, job) {
+    const { sourceId, signal } = session;
+    await sources.requireReachable(sourceId);
+    throwIfCancelled(signal);
+    if (job.listingOptions !== null) {
+      sources.updateSource(sourceId, { progress: LISTING_PROGRESS });
+      await lister.listSource(session, job.listingOptions);
+      throwIfCancelled(signal);
+      job.listingOptions = null;
+      job.hasListed = true;
+    }
+    const publishProgress = () => {
+      throwIfCancelled(signal);
+      const progress = job.estimateProgress(sources.getSource(sourceId), Date.now());
+      sources.updateSource(sourceId, { progress });
+    };
+    await pipeline.processSource(session, { onProgress: publishProgress });
+    await session.runWrite(() => finishJob(session, job));
+  }
+
+  /** Returns the error that ended the job, or null. */
+  async function runSessions(sourceId, job) {
+    while (isIndexing(sourceId)) {
+      const session = await sources.openSession(sourceId);
+      try {
+        if (isIndexing(sourceId)) {
+          // A cancelled session may still wait for a read. It can no longer write, so it is left.
+          await Promise.race([runSession(session, job), waitForAbort(session.signal)]);
+        }
+      } catch (error) {
+        if (!session.signal.aborted) {
+          return error;
+        }
+      }
+    }
+    return null;
+  }
+
+  /** Android refuses this without a visible activity, which is no reason to stop indexing. */
+  function setKeepAwake(sourceId, isEnabled) {
+    return Promise.allSettled([display.setKeepAwake(`indexing-${sourceId}`, isEnabled)]);
+  }
+
+  async function runJob(sourceId, job, statusWrite) {
+    let error = null;
+    setKeepAwake(sourceId, true);
+    do {
+      error = await statusWrite.then(() => runSessions(sourceId, job)).catch((cause) => cause);
+    } while (error === null && isIndexing(sourceId));
+    sources.cancelSession(sourceId);
+    jobs.delete(sourceId);
+    const hasScanFailed = error !== null && !sources.getSource(sourceId)?.accessErrorCode;
+    sources.updateSource(sourceId, {
+      progress: null,
+      scanErrorCode: hasScanFailed ? (error.code ?? 'IO_ERROR') : null,
+    });
+    await setKeepAwake(sourceId, false);
+  }
+
+  /**
+   * Starts or restarts the job of a source. With null `listingOptions` it only processes queued
+   * files. Resolves when the job has ended; a failure shows in the source's `errorCode`.
+   */
+  function startJob(sourceId, listingOptions) {
+    const statusWrite = sources.saveSource(sourceId, {
+      indexStatus: 'indexing',
+      scanErrorCode: null,
+    });
+    const runningJob = jobs.get(sourceId);
+    if (runningJob) {
+      runningJob.listingOptions = listingOptions;
+      sources.cancelSession(sourceId);
+      return statusWrite.then(() => runningJob.completion);
+    }
+    const job = { listingOptions, hasListed: false, estimateProgress: createProgressEstimator() };
+    jobs.set(sourceId, job);
+    job.completion = runJob(sourceId, job, statusWrite);
+    return job.completion;
+  }
+
+  return { startJob, hasJob: (sourceId) => jobs.has(sourceId) };
+}

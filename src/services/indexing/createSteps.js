@@ -1,0 +1,65 @@
+import {
+  buildCompletionUpdate,
+  buildHashUpdate,
+  buildMetadataUpdate,
+  buildSidecarReset,
+  buildThumbnailUpdate,
+} from '@/database/pipelineRepository';
+import { applySidecar } from '@/formats/sidecar';
+
+const MAX_SIDECAR_BYTES = 1024 * 1024;
+
+/** The steps of the pipeline by name. Each reads one file and returns `{ statements }`. */
+export function createSteps({ sources, thumbnails }, { mediaReader }) {
+  const withUri = (file) => ({ ...file, uri: sources.getEntryUri(file) });
+
+  /** Returns null for a sidecar that has been moved or deleted since the listing. */
+  async function readSidecar({ sourceId, sidecarRelativeUri }) {
+    const uri = sources.getEntryUri({ sourceId, relativeUri: sidecarRelativeUri });
+    try {
+      return await mediaReader.readRange(uri, 0, MAX_SIDECAR_BYTES);
+    } catch (error) {
+      if (error.code === 'NOT_FOUND') {
+        return null;
+      }
+      throw error;
+    }
+  }
+
+  async function readMetadata(file) {
+    const isLocationRedacted = !sources.hasLocationAccess();
+    const { info, headerHash } = await mediaReader.readInfo(withUri(file));
+    const xmpBytes = file.sidecarRelativeUri === null ? null : await readSidecar(file);
+    const metadata = xmpBytes ? await applySidecar(info.metadata, xmpBytes) : info.metadata;
+    const result = { info: { ...info, metadata }, headerHash, isLocationRedacted };
+    return {
+      statements: [
+        ...buildMetadataUpdate(file, result),
+        ...(xmpBytes ? [] : [buildSidecarReset(file.rowId)]),
+      ],
+    };
+  }
+
+  async function createThumbnail(file) {
+    const { thumbnailUri, features } = await mediaReader.renderThumbnail(withUri(file));
+    const thumbnailName = await thumbnails.storeThumbnail(thumbnailUri);
+    return { statements: buildThumbnailUpdate(file.rowId, thumbnailName, features), thumbnailName };
+  }
+
+  /** Returns the statement that stores the SHA-256 of `file`. */
+  async function computeHashUpdate(file) {
+    const isLocationRedacted = !sources.hasLocationAccess();
+    const hash = await mediaReader.hashFile(withUri(file));
+    return buildHashUpdate(file, { hash, isLocationRedacted });
+  }
+
+  async function completeFile(file) {
+    const hashStatements = file.hash === null ? [await computeHashUpdate(file)] : [];
+    return { statements: [...hashStatements, buildCompletionUpdate(file.rowId)] };
+  }
+
+  return {
+    stepsByName: { metadata: readMetadata, thumbnail: createThumbnail, hash: completeFile },
+    computeHashUpdate,
+  };
+}
