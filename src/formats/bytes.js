@@ -14,6 +14,11 @@ export function readUint(bytes, offset, byteCount, isLittleEndian = false) {
   return value;
 }
 
+/** Returns a signed 16.16 fixed-point number, as ISO media stores matrices and sizes. */
+export function readFixedPoint(bytes, offset) {
+  return (readUint(bytes, offset, 4) | 0) / 0x10000;
+}
+
 /** Returns a short identifier, such as a box type, with one character for each byte. */
 export function readAscii(bytes, offset, length) {
   return String.fromCharCode.apply(null, bytes.subarray(offset, offset + length));

@@ -2,9 +2,12 @@ import { CodedError } from '@/core/errors';
 import { createFileReader } from './byteReader';
 import { hasSignature } from './bytes';
 import { readGif } from './containers/gif';
+import { isIsoMedia, readIsoMedia } from './containers/isoMedia/isoMedia';
 import { readJpeg } from './containers/jpeg';
 import { isJpeg } from './containers/jpegSegments';
 import { PNG_SIGNATURE, readPng } from './containers/png';
+import { RAF_SIGNATURE, readRaf } from './containers/raf';
+import { isTiff, readTiff } from './containers/tiff';
 import { readWebp } from './containers/webp';
 
 const CONTAINER_TYPES = [
@@ -15,6 +18,9 @@ const CONTAINER_TYPES = [
     matches: (header) => hasSignature(header, 'RIFF') && hasSignature(header, 'WEBP', 8),
     read: readWebp,
   },
+  { matches: isTiff, read: readTiff },
+  { matches: (header) => hasSignature(header, RAF_SIGNATURE), read: readRaf },
+  { matches: isIsoMedia, read: readIsoMedia },
 ];
 
 /**

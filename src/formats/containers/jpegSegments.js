@@ -17,6 +17,19 @@ function isFrameMarker(marker) {
   return marker >= 0xc0 && marker <= 0xcf && !TABLE_MARKERS.includes(marker);
 }
 
+function parseFrame(segments) {
+  const frame = segments.find(({ marker }) => isFrameMarker(marker));
+  if (!frame) {
+    throw createCorruptionError('The JPEG has no frame header');
+  }
+  const { marker, identifier } = frame;
+  return {
+    width: readUint(identifier, 3, 2),
+    height: readUint(identifier, 1, 2),
+    frameMarker: marker,
+  };
+}
+
 /** Returns the offset of the next marker that has a length field. Decoders skip other bytes too. */
 function findMarker(bytes) {
   for (let offset = 0; offset < bytes.length - 1; offset += 1) {
@@ -30,36 +43,30 @@ function findMarker(bytes) {
 }
 
 /**
- * Reads a JPEG up to its frame header, which follows the metadata. Resolves with the frame's size
- * and marker, and the earlier `segments` as `{ marker, position, length, identifier }`; position and
- * length are those of the payload, and `identifier` holds its first bytes.
+ * Reads a JPEG up to its first scan. Resolves with `width`, `height`, `frameMarker` and `segments`.
+ * A segment is `{ marker, position, length, identifier }`: the range of its payload, and the
+ * payload's first bytes. libultrahdr writes its MPF segment behind the frame header.
  */
 export async function readJpegSegments(reader) {
+  if (!isJpeg(await reader.readAtMost(0, 3))) {
+    throw createCorruptionError('The JPEG has no start-of-image marker');
+  }
   const segments = [];
-  let position = 0;
+  let position = 2;
   for (let stepCount = 1; ; stepCount += 1) {
     assertElementCount(stepCount, 'JPEG segment');
     const bytes = await reader.readAtMost(position, SCAN_LENGTH);
-    if (position === 0 && !isJpeg(bytes)) {
-      throw createCorruptionError('The JPEG has no start-of-image marker');
-    }
     const markerOffset = findMarker(bytes);
     if (markerOffset !== 0) {
       position += markerOffset === -1 ? SCAN_LENGTH - 1 : markerOffset;
-      continue;
+    } else if (bytes[1] === START_OF_SCAN || bytes[1] === END_OF_IMAGE) {
+      return { ...parseFrame(segments), segments };
+    } else {
+      const length = Math.max(0, readUint(bytes, 2, 2) - 2);
+      const identifier = bytes.subarray(4, 4 + Math.min(length, MAX_IDENTIFIER_LENGTH));
+      segments.push({ marker: bytes[1], position: position + 4, length, identifier });
+      position += 4 + length;
     }
-    const marker = bytes[1];
-    if (isFrameMarker(marker)) {
-      const size = { width: readUint(bytes, 7, 2), height: readUint(bytes, 5, 2) };
-      return { ...size, frameMarker: marker, segments };
-    }
-    const length = readUint(bytes, 2, 2) - 2;
-    if (marker === START_OF_SCAN || marker === END_OF_IMAGE || length < 0) {
-      throw createCorruptionError(`The JPEG has no frame header before position ${position}`);
-    }
-    const identifier = bytes.subarray(4, 4 + Math.min(length, MAX_IDENTIFIER_LENGTH));
-    segments.push({ marker, position: position + 4, length, identifier });
-    position += 4 + length;
   }
 }
 

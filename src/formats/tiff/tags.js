@@ -40,3 +40,30 @@ export const TAG = {
 };
 
 export const FIELD_TYPE = { short: 3, long: 4, rational: 5 };
+
+export const COMPRESSION = {
+  none: 1,
+  huffman: 2,
+  fax3: 3,
+  fax4: 4,
+  lzw: 5,
+  oldJpeg: 6,
+  jpeg: 7,
+  deflate: 8,
+  sonyRaw: 32767,
+  packBits: 32773,
+  oldDeflate: 32946,
+  nikonRaw: 34713,
+  pentaxRaw: 65535,
+};
+
+export const PHOTOMETRIC = {
+  whiteIsZero: 0,
+  blackIsZero: 1,
+  rgb: 2,
+  palette: 3,
+  cmyk: 5,
+  yCbCr: 6,
+  colorFilterArray: 32803,
+  linearRaw: 34892,
+};
