@@ -12,6 +12,13 @@
   <!-- ACCESS_WIFI_STATE, which share discovery merges in, would otherwise require Wi-Fi hardware. -->
   <uses-feature android:name="android.hardware.wifi" android:required="false" />
 
+  <!-- Keeps third-party document providers visible after a restart. -->
+  <queries>
+    <intent>
+      <action android:name="android.content.action.DOCUMENTS_PROVIDER" />
+    </intent>
+  </queries>
+
   <application
     android:name=".MainApplication"
     android:allowBackup="true"
@@ -24,8 +31,7 @@
     android:localeConfig="@xml/locales_config"
     android:roundIcon="@mipmap/ic_launcher_round"
     android:supportsRtl="false"
-    android:theme="@style/AppTheme"
-    tools:replace="android:supportsRtl">
+    android:theme="@style/AppTheme">
     <activity
       android:name=".MainActivity"
       android:configChanges="keyboard|keyboardHidden|orientation|screenSize|screenLayout|uiMode|smallestScreenSize|assetsPaths"

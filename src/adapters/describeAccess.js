@@ -1,0 +1,67 @@
+// Turns the facts that modules/scoped-storage reports about a root into the port's access.
+
+const STORAGE_AUTHORITY = 'com.android.externalstorage.documents';
+
+const KINDS_BY_AUTHORITY = {
+  'com.android.providers.downloads.documents': 'local',
+  'com.android.mtp.documents': 'external',
+};
+
+/** The system's provider names its documents "volume:path"; "home" is the Documents directory. */
+function getStoragePath(documentId) {
+  return documentId.replace(/^home:/, 'primary:Documents/').replace(':', '/');
+}
+
+function joinKeySegments(path) {
+  return path.split('/').filter(Boolean).join('/');
+}
+
+function getAndroidKind(authority, path) {
+  if (authority === STORAGE_AUTHORITY) {
+    return path.startsWith('primary/') ? 'local' : 'external';
+  }
+  // Other providers are apps that serve a share or a cloud account.
+  return KINDS_BY_AUTHORITY[authority] ?? 'network';
+}
+
+export function describeAndroidAccess(accessToken, root) {
+  const { rootUri, baseUri, name, authority, documentId, canTrash } = root;
+  const path = authority === STORAGE_AUTHORITY ? getStoragePath(documentId) : documentId;
+  const kind = getAndroidKind(authority, path);
+  return {
+    accessToken,
+    rootUri,
+    baseUri,
+    name,
+    kind,
+    locationKey: joinKeySegments(`${authority}/${path}`),
+    trashSupport: canTrash ? 'supported' : 'unsupported',
+    isCloudBacked: kind === 'network',
+  };
+}
+
+/** Files mounts shares and drives under LiveFiles, where the volume flags may describe the mount. */
+function getIosKind({ rootUri, isVolumeLocal, isVolumeInternal }) {
+  if (!isVolumeLocal || rootUri.includes('/LiveFiles/com.apple.filesystems.smbclientd/')) {
+    return 'network';
+  }
+  const isDrive = rootUri.includes('/LiveFiles/com.apple.filesystems.userfsd/');
+  return isDrive || !isVolumeInternal ? 'external' : 'local';
+}
+
+export function describeIosAccess(root) {
+  const baseUri = root.rootUri.replace(/\/$/, '');
+  // /var is a link to /private/var, and a bookmark can resolve to either.
+  const path = decodeURIComponent(baseUri.replace(/^file:\/\/(\/private(?=\/))?/, ''));
+  return {
+    accessToken: root.accessToken,
+    rootUri: `${baseUri}/`,
+    baseUri,
+    name: root.name,
+    kind: getIosKind(root),
+    locationKey: joinKeySegments(path.normalize('NFC')),
+    // iOS reveals whether a volume has a trash only when trashItem fails.
+    trashSupport: 'unknown',
+    isCloudBacked: root.isUbiquitous,
+  };
+}
