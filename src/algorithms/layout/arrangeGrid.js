@@ -1,0 +1,113 @@
+import { createRandom } from '../random';
+import { applyBoxFilter } from './boxFilter';
+import { forEachIndex, scaleProgress } from './progress';
+import { snapToGrid } from './snapToGrid';
+
+const MAX_PASS_COUNT = 130;
+const MIN_PASS_COUNT = 20;
+/** Grids up to this size get MAX_PASS_COUNT passes. */
+const FULL_EFFORT_CELL_COUNT = 1000;
+const SWEEPS_PER_PASS = 8;
+/** The first filter radius, as a fraction of the column count. */
+const INITIAL_RADIUS_RATIO = 0.4;
+/** The largest row or column distance of a swap, as a fraction of the filter radius. */
+const SWAP_DISTANCE_RATIO = 0.8;
+/** A vector is part of its own target, which holds it in place; this share of it is discounted. */
+const SELF_DISCOUNT = 0.5;
+const SNAP_PROGRESS = 0.05;
+
+function getPassCount(cellCount) {
+  const passCount = Math.round(MAX_PASS_COUNT * Math.sqrt(FULL_EFFORT_CELL_COUNT / cellCount));
+  return Math.max(MIN_PASS_COUNT, Math.min(MAX_PASS_COUNT, passCount));
+}
+
+function swapCells({ order, cellVectors, dimensionCount }, cell, partner) {
+  const index = order[cell];
+  order[cell] = order[partner];
+  order[partner] = index;
+  const partnerShift = (partner - cell) * dimensionCount;
+  const endOffset = (cell + 1) * dimensionCount;
+  for (let offset = cell * dimensionCount; offset < endOffset; offset += 1) {
+    const value = cellVectors[offset];
+    cellVectors[offset] = cellVectors[offset + partnerShift];
+    cellVectors[offset + partnerShift] = value;
+  }
+}
+
+/**
+ * Pairs each cell of `row` with the cell `rowShift` and `columnShift` away, and swaps the pairs for
+ * which that lowers the squared distance to their targets.
+ */
+function swapAlongRow(grid, row, rowShift, columnShift) {
+  const { order, cellVectors, targets, dimensionCount, columnCount } = grid;
+  const cellShift = rowShift * columnCount + columnShift;
+  const rowStart = row * columnCount;
+  const firstCell = Math.max(rowStart, rowStart - columnShift, -cellShift);
+  const endCell = Math.min(
+    rowStart + columnCount - Math.max(0, columnShift),
+    order.length - Math.max(0, cellShift),
+  );
+  const partnerShift = cellShift * dimensionCount;
+
+  for (let cell = firstCell; cell < endCell; cell += 1) {
+    const endOffset = (cell + 1) * dimensionCount;
+    let gain = 0;
+    for (let offset = cell * dimensionCount; offset < endOffset; offset += 1) {
+      const partnerOffset = offset + partnerShift;
+      const difference = cellVectors[offset] - cellVectors[partnerOffset];
+      gain += difference * (targets[partnerOffset] - targets[offset] + SELF_DISCOUNT * difference);
+    }
+    if (gain > 0) {
+      swapCells(grid, cell, cell + cellShift);
+    }
+  }
+}
+
+function* runPass(grid, radius, getRandom) {
+  const { order, cellVectors, targets, buffer, dimensionCount, columnCount } = grid;
+  yield* applyBoxFilter(cellVectors, targets, { buffer, radius, dimensionCount, columnCount });
+
+  const maxShift = Math.round(radius * SWAP_DISTANCE_RATIO);
+  const drawShift = () => Math.floor(getRandom() * (2 * maxShift + 1)) - maxShift;
+  for (let sweep = 0; sweep < SWEEPS_PER_PASS; sweep += 1) {
+    for (let row = 0; row * columnCount < order.length; row += 1) {
+      swapAlongRow(grid, row, drawShift(), drawShift());
+      yield sweep / SWEEPS_PER_PASS;
+    }
+  }
+}
+
+/**
+ * Arranges `vectors`, a Float32Array with `dimensionCount` values each, in rows of `columnCount`
+ * cells so that neighbors are close in Euclidean distance. Returns the index of the vector in each
+ * cell, row by row. After Fast Linear Assignment Sorting (Barthel et al.): each pass blurs the grid
+ * and moves vectors to where the blurred grid resembles them, with a shrinking radius.
+ */
+export function* arrangeGrid(vectors, { dimensionCount, columnCount, seed = 1 }) {
+  const snapping = snapToGrid(vectors, { dimensionCount, columnCount });
+  const order = yield* scaleProgress(snapping, 0, SNAP_PROGRESS);
+
+  const cellVectors = new Float32Array(vectors.length);
+  const copying = forEachIndex(order.length, (cell) => {
+    const offset = order[cell] * dimensionCount;
+    cellVectors.set(vectors.subarray(offset, offset + dimensionCount), cell * dimensionCount);
+  });
+  yield* scaleProgress(copying, SNAP_PROGRESS, SNAP_PROGRESS);
+
+  const targets = new Float32Array(vectors.length);
+  const buffer = new Float32Array(vectors.length);
+  const grid = { order, cellVectors, targets, buffer, dimensionCount, columnCount };
+  const getRandom = createRandom(seed);
+  const passCount = getPassCount(order.length);
+  const initialRadius = Math.max(1, columnCount * INITIAL_RADIUS_RATIO);
+  const getProgress = (pass) => SNAP_PROGRESS + ((1 - SNAP_PROGRESS) * pass) / passCount;
+  for (let pass = 0; pass < passCount; pass += 1) {
+    const radius = Math.round(initialRadius ** (1 - pass / (passCount - 1)));
+    yield* scaleProgress(
+      runPass(grid, radius, getRandom),
+      getProgress(pass),
+      getProgress(pass + 1),
+    );
+  }
+  return order;
+}
