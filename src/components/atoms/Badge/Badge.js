@@ -1,0 +1,19 @@
+import { View } from 'react-native';
+import { AppText } from '../AppText/AppText';
+import { Icon } from '../Icon/Icon';
+import { useStyles } from './styles';
+
+/** Text or an icon in the bottom right corner of a photo. */
+export function Badge({ title, icon, style }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.badge, style]}>
+      {icon && <Icon name={icon} size={14} color="onBadge" />}
+      {title && (
+        <AppText variant="badge" color="onBadge" numberOfLines={1}>
+          {title}
+        </AppText>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,7 @@
+import { createStylesHook, UNAVAILABLE_OPACITY } from '@/theme';
+
+export const useStyles = createStylesHook((colors) => ({
+  frame: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.surface },
+  image: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  unavailable: { opacity: UNAVAILABLE_OPACITY },
+}));

@@ -1,0 +1,21 @@
+import { Pressable } from 'react-native';
+import { styles } from './styles';
+
+/** The base of every control: a role, a pressed state and a disabled state. */
+export function Touchable({
+  role = 'button',
+  label,
+  isDisabled = false,
+  style,
+  ...pressableProps
+}) {
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      disabled={isDisabled}
+      style={({ pressed }) => [style, pressed && styles.pressed, isDisabled && styles.disabled]}
+      {...pressableProps}
+    />
+  );
+}

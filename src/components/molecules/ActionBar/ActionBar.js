@@ -1,0 +1,28 @@
+import { View } from 'react-native';
+import { AppText, Icon, Touchable } from '@/components/atoms';
+import { useStyles } from './styles';
+
+/**
+ * A row of icons with titles. An item is `{ icon, title, onPress, isDanger, isActive }`; its other
+ * fields go to the Touchable.
+ */
+export function ActionBar({ items, role = 'toolbar', hasBorder = true }) {
+  const styles = useStyles();
+  return (
+    <View role={role} style={[styles.bar, hasBorder && styles.border]}>
+      {items.map(({ icon, title, isDanger, isActive, ...touchableProps }) => {
+        const color = isDanger ? 'dangerText' : 'foreground';
+        return (
+          <Touchable key={title} label={title} style={styles.item} {...touchableProps}>
+            <View style={[styles.iconFrame, isActive && styles.activeIconFrame]}>
+              <Icon name={icon} color={isActive ? 'onAccent' : color} />
+            </View>
+            <AppText variant="badge" color={color} numberOfLines={1} adjustsFontSizeToFit>
+              {title}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}

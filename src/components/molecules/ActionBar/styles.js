@@ -1,0 +1,25 @@
+import { BORDER, createStylesHook, SPACING, TILT } from '@/theme';
+
+export const useStyles = createStylesHook((colors) => ({
+  bar: { flexDirection: 'row', justifyContent: 'center' },
+  border: {
+    borderTopWidth: BORDER.thick,
+    borderColor: colors.foreground,
+    backgroundColor: colors.background,
+  },
+  item: {
+    flex: 1,
+    maxWidth: 144,
+    alignItems: 'center',
+    gap: 2,
+    paddingTop: SPACING.sm,
+    paddingBottom: 6,
+  },
+  iconFrame: { width: 52, height: 32, alignItems: 'center', justifyContent: 'center' },
+  activeIconFrame: {
+    borderWidth: BORDER.thin,
+    borderColor: colors.foreground,
+    backgroundColor: colors.accent,
+    ...TILT.label,
+  },
+}));

@@ -1,0 +1,65 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { Badge, Icon, Thumbnail, Touchable } from '@/components/atoms';
+import { useFile } from '@/store/useFile';
+import { formatDuration } from '@/translations/formatters';
+import { useStyles } from './styles';
+
+const MIN_SIZE_FOR_BADGES = 56;
+
+function FormatBadge({ file }) {
+  if (file.mediaType === 'video') {
+    const duration = file.durationSec === null ? null : formatDuration(file.durationSec);
+    return <Badge icon="play" title={duration} />;
+  }
+  if (file.isRaw || file.isHdr) {
+    return <Badge title={file.isRaw ? 'RAW' : 'HDR'} />;
+  }
+  return null;
+}
+
+/**
+ * A square grid cell. `badgeText`, such as a score, replaces the format badge. Handlers receive
+ * `rowId`. While `isSelecting`, the tile is a checkbox.
+ */
+function FileTileView({
+  rowId,
+  size,
+  badgeText,
+  isSelecting = false,
+  isSelected = false,
+  onPress,
+  onLongPress,
+  style,
+}) {
+  const styles = useStyles();
+  const file = useFile(rowId);
+  const hasBadge = Boolean(file) && size >= MIN_SIZE_FOR_BADGES;
+
+  return (
+    <Touchable
+      role={isSelecting ? 'checkbox' : 'button'}
+      label={file?.name}
+      aria-checked={isSelecting ? isSelected : undefined}
+      onPress={() => onPress(rowId)}
+      onLongPress={onLongPress && (() => onLongPress(rowId))}
+      style={[{ width: size, height: size }, style]}
+    >
+      <Thumbnail file={file} style={[styles.thumbnail, isSelected && styles.selectedThumbnail]}>
+        {hasBadge && (badgeText ? <Badge title={badgeText} /> : <FormatBadge file={file} />)}
+        {isSelected && (
+          <View style={styles.selectionFrame}>
+            <Icon
+              name="check-bold"
+              size={Math.min(18, size / 3)}
+              color="onAccent"
+              style={styles.check}
+            />
+          </View>
+        )}
+      </Thumbnail>
+    </Touchable>
+  );
+}
+
+export const FileTile = memo(FileTileView);

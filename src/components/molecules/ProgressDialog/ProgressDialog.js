@@ -1,0 +1,37 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, ProgressBar } from '@/components/atoms';
+import { Dialog } from '../Dialog/Dialog';
+
+const APPEARANCE_DELAY_MS = 400;
+
+/** Runs `task` and closes with its outcome in the form of Promise.allSettled. */
+export function ProgressDialog({ title, task, onClose }) {
+  const { t } = useTranslation();
+  const [controller] = useState(() => new AbortController());
+  const [progress, setProgress] = useState(null);
+  const [isVisible, setIsVisible] = useState(false);
+  const [isCancelling, setIsCancelling] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsVisible(true), APPEARANCE_DELAY_MS);
+    const runTask = async () => task({ signal: controller.signal, onProgress: setProgress });
+    Promise.allSettled([runTask()]).then(([outcome]) => onClose(outcome));
+    return () => clearTimeout(timer);
+  }, [controller, onClose, task]);
+
+  function cancelTask() {
+    setIsCancelling(true);
+    controller.abort();
+  }
+
+  if (!isVisible) {
+    return null;
+  }
+  return (
+    <Dialog title={title} onDismiss={cancelTask}>
+      <ProgressBar label={title} progress={progress} />
+      <Button title={t('common:cancel')} isBusy={isCancelling} onPress={cancelTask} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,17 @@
+import { BORDER, createStylesHook, SPACING } from '@/theme';
+
+export const useStyles = createStylesHook((colors) => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    minHeight: 61,
+    paddingVertical: SPACING.xs,
+    paddingHorizontal: SPACING.lg,
+    borderBottomWidth: BORDER.thick,
+    borderColor: colors.foreground,
+    backgroundColor: colors.background,
+  },
+  headerWithBack: { paddingLeft: 6, paddingRight: SPACING.md },
+  titles: { flex: 1, marginRight: SPACING.xs },
+}));

@@ -1,0 +1,17 @@
+import { BORDER, createStylesHook, MAX_CONTENT_WIDTH } from '@/theme';
+
+export const useStyles = createStylesHook((colors) => ({
+  background: {
+    borderRadius: 0,
+    borderTopWidth: BORDER.thick,
+    borderColor: colors.foreground,
+    backgroundColor: colors.background,
+  },
+  handle: { paddingTop: 13, paddingBottom: 0 },
+  handleIndicator: { width: 44, height: 4, borderRadius: 0, backgroundColor: colors.foreground },
+  content: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  fullHeight: { flex: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1 },
+  close: { marginRight: -10 },
+}));

@@ -1,0 +1,32 @@
+import { View } from 'react-native';
+import { Badge, Thumbnail } from '@/components/atoms';
+import { useFile } from '@/store/useFile';
+import { useFormatters } from '@/translations/useFormatters';
+import { styles } from './styles';
+
+const CELL_COUNT = 5;
+
+function ThumbnailCell({ rowId, hiddenCount }) {
+  const { formatNumber } = useFormatters();
+  return (
+    <Thumbnail file={useFile(rowId)} style={styles.cell}>
+      {hiddenCount > 0 && <Badge title={`+${formatNumber(hiddenCount)}`} />}
+    </Thumbnail>
+  );
+}
+
+/** The first files of `rowIds` and how many of `totalCount` are not shown, for a confirmation. */
+export function ThumbnailRow({ rowIds, totalCount = rowIds.length }) {
+  const shownRowIds = Array.from(rowIds.slice(0, CELL_COUNT));
+  return (
+    <View aria-hidden style={styles.row}>
+      {shownRowIds.map((rowId, index) => (
+        <ThumbnailCell
+          key={rowId}
+          rowId={rowId}
+          hiddenCount={index === shownRowIds.length - 1 ? totalCount - shownRowIds.length : 0}
+        />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,20 @@
+import { action, makeObservable, observableRef } from 'mobx';
+import { toTargetId } from '@/services/favorites/createFavoriteService';
+
+export class FavoritesStore {
+  constructor({ favorites, events }) {
+    this.favorites = favorites.getFavorites();
+    makeObservable(this, { favorites: observableRef, setFavorites: action });
+    events.on('favoritesChanged', () => this.setFavorites(favorites.getFavorites()));
+  }
+
+  setFavorites(favorites) {
+    this.favorites = favorites;
+  }
+
+  /** Returns the slot that holds the file or directory at `{ sourceId, path }`, or null. */
+  findSlot(location) {
+    const targetId = toTargetId(location);
+    return this.favorites.find((favorite) => favorite.targetId === targetId)?.slot ?? null;
+  }
+}

@@ -1,0 +1,88 @@
+const MAX_CACHED_FILE_COUNT = 2000;
+
+/**
+ * Loads the files that mounted components show, in batches, and keeps them current. It is not a
+ * MobX store because lists of 100,000 row ids need only one listener for each mounted row.
+ */
+export class FileCache {
+  filesByRowId = new Map();
+  listenersByRowId = new Map();
+  queuedRowIds = new Set();
+
+  constructor({ files, events }) {
+    this.files = files;
+    this.events = events;
+    events.on('filesChanged', ({ rowIds }) => this.invalidate(rowIds));
+    for (const eventName of ['tagsChanged', 'indexCleared', 'sourceRemoved']) {
+      events.on(eventName, () => this.invalidate(null));
+    }
+  }
+
+  /** Returns the file, undefined while it loads, or null when the index no longer has it. */
+  getFile(rowId) {
+    return this.filesByRowId.get(rowId);
+  }
+
+  subscribe(rowId, listener) {
+    const listeners = this.listenersByRowId.get(rowId) ?? new Set();
+    this.listenersByRowId.set(rowId, listeners.add(listener));
+    if (!this.filesByRowId.has(rowId)) {
+      this.queueLoad(rowId);
+    }
+    return () => {
+      listeners.delete(listener);
+      if (listeners.size === 0) {
+        this.listenersByRowId.delete(rowId);
+      }
+    };
+  }
+
+  /** Reloads the shown files among `rowIds`, or among all for null, and drops the others. */
+  invalidate(rowIds) {
+    const staleRowIds = rowIds ?? [...this.filesByRowId.keys(), ...this.listenersByRowId.keys()];
+    for (const rowId of staleRowIds) {
+      if (this.listenersByRowId.has(rowId)) {
+        this.queueLoad(rowId);
+      } else {
+        this.filesByRowId.delete(rowId);
+      }
+    }
+  }
+
+  queueLoad(rowId) {
+    if (this.queuedRowIds.size === 0) {
+      queueMicrotask(() =>
+        this.loadQueuedFiles().catch((error) => this.events.emit('backgroundError', error)),
+      );
+    }
+    this.queuedRowIds.add(rowId);
+  }
+
+  async loadQueuedFiles() {
+    const rowIds = [...this.queuedRowIds];
+    this.queuedRowIds.clear();
+    const loadedFiles = new Map(
+      (await this.files.getFiles(rowIds)).map((file) => [file.rowId, file]),
+    );
+    for (const rowId of rowIds) {
+      // A row without listeners may have changed during the query, so it is not kept.
+      this.filesByRowId.delete(rowId);
+      if (this.listenersByRowId.has(rowId)) {
+        this.filesByRowId.set(rowId, loadedFiles.get(rowId) ?? null);
+        this.listenersByRowId.get(rowId).forEach((listener) => listener());
+      }
+    }
+    this.evictOldestFiles();
+  }
+
+  evictOldestFiles() {
+    for (const rowId of this.filesByRowId.keys()) {
+      if (this.filesByRowId.size <= MAX_CACHED_FILE_COUNT) {
+        return;
+      }
+      if (!this.listenersByRowId.has(rowId)) {
+        this.filesByRowId.delete(rowId);
+      }
+    }
+  }
+}

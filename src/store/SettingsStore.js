@@ -1,0 +1,14 @@
+import { action, makeObservable, observableRef } from 'mobx';
+
+export class SettingsStore {
+  constructor({ settings, events }) {
+    this.values = settings.getSettings();
+    this.updateSettings = settings.updateSettings;
+    makeObservable(this, { values: observableRef, setValues: action });
+    events.on('settingsChanged', (values) => this.setValues(values));
+  }
+
+  setValues(values) {
+    this.values = values;
+  }
+}

@@ -1,0 +1,5 @@
+export class SourcesStore {
+  isAvailable() {
+    return true;
+  }
+}

@@ -1,0 +1,2 @@
+export * from './ThemeProvider';
+export * from './tokens';
