@@ -1,0 +1,73 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useReducedMotion } from 'react-native-reanimated';
+import { OverlayHost, ToastHost } from '@/components/templates';
+import { BrowserScreen } from '@/screens/Browser/BrowserScreen';
+import { DuplicateCompareScreen } from '@/screens/DuplicateCompare/DuplicateCompareScreen';
+import { DuplicateReviewScreen } from '@/screens/DuplicateReview/DuplicateReviewScreen';
+import { DuplicatesScreen } from '@/screens/Duplicates/DuplicatesScreen';
+import { FavoritesScreen } from '@/screens/Favorites/FavoritesScreen';
+import { OperationMonitor } from '@/screens/FileActions/OperationMonitor';
+import { LicensesScreen } from '@/screens/Licenses/LicensesScreen';
+import { NetworkSharesScreen } from '@/screens/NetworkShares/NetworkSharesScreen';
+import { RecentOperationsScreen } from '@/screens/RecentOperations/RecentOperationsScreen';
+import { SearchScreen } from '@/screens/Search/SearchScreen';
+import { SettingsScreen } from '@/screens/Settings/SettingsScreen';
+import { SourcesScreen } from '@/screens/Sources/SourcesScreen';
+import { TagsScreen } from '@/screens/Tags/TagsScreen';
+import { UnreadableFilesScreen } from '@/screens/UnreadableFiles/UnreadableFilesScreen';
+import { ViewerScreen } from '@/screens/Viewer/ViewerScreen';
+import { useTheme } from '@/theme';
+
+const Stack = createStackNavigator();
+
+const TAB_OPTIONS = { animation: 'none', gestureEnabled: false };
+
+// The Viewer animates itself and shows the screen below while it opens and closes.
+const VIEWER_OPTIONS = {
+  presentation: 'transparentModal',
+  animation: 'none',
+  gestureEnabled: false,
+  cardOverlayEnabled: false,
+  cardStyle: { flex: 1, backgroundColor: 'transparent' },
+};
+
+/** Search is a tab, and with parameters a screen that the Browser or the Viewer pushed. */
+const getSearchOptions = ({ route }) => (route.params ? {} : TAB_OPTIONS);
+
+export function AppNavigator() {
+  const { colors, isDark } = useTheme();
+  const isMotionReduced = useReducedMotion();
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+  const screenOptions = {
+    headerShown: false,
+    animation: isMotionReduced ? 'none' : 'default',
+    cardStyle: { flex: 1 },
+  };
+
+  return (
+    <NavigationContainer theme={theme}>
+      <OverlayHost>
+        <Stack.Navigator screenOptions={screenOptions}>
+          <Stack.Screen name="Sources" component={SourcesScreen} options={TAB_OPTIONS} />
+          <Stack.Screen name="Search" component={SearchScreen} options={getSearchOptions} />
+          <Stack.Screen name="Duplicates" component={DuplicatesScreen} options={TAB_OPTIONS} />
+          <Stack.Screen name="Favorites" component={FavoritesScreen} options={TAB_OPTIONS} />
+          <Stack.Screen name="Settings" component={SettingsScreen} options={TAB_OPTIONS} />
+          <Stack.Screen name="Browser" component={BrowserScreen} />
+          <Stack.Screen name="Viewer" component={ViewerScreen} options={VIEWER_OPTIONS} />
+          <Stack.Screen name="NetworkShares" component={NetworkSharesScreen} />
+          <Stack.Screen name="UnreadableFiles" component={UnreadableFilesScreen} />
+          <Stack.Screen name="DuplicateReview" component={DuplicateReviewScreen} />
+          <Stack.Screen name="DuplicateCompare" component={DuplicateCompareScreen} />
+          <Stack.Screen name="RecentOperations" component={RecentOperationsScreen} />
+          <Stack.Screen name="Tags" component={TagsScreen} />
+          <Stack.Screen name="Licenses" component={LicensesScreen} />
+        </Stack.Navigator>
+        <OperationMonitor />
+      </OverlayHost>
+      <ToastHost />
+    </NavigationContainer>
+  );
+}

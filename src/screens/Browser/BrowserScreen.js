@@ -1,0 +1,3 @@
+export function BrowserScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DuplicateCompareScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DuplicateReviewScreen() {
+  return null;
+}

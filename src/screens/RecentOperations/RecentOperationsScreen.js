@@ -1,0 +1,3 @@
+export function RecentOperationsScreen() {
+  return null;
+}

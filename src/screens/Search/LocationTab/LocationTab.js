@@ -1,0 +1,3 @@
+export function LocationTab() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ResultsBanner() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TagsScreen() {
+  return null;
+}

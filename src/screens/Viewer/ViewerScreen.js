@@ -1,0 +1,3 @@
+export function ViewerScreen() {
+  return null;
+}
