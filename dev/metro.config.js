@@ -1,0 +1,18 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const repositoryRoot = path.resolve(__dirname, '..');
+const config = getDefaultConfig(__dirname);
+
+config.watchFolders = [repositoryRoot];
+
+// start.js sets this. An export for the end-to-end tests has no device behind it.
+if (process.env.PREVIEW_DIRECTORIES) {
+  require('./registerBabel');
+  const { createPreviewMiddleware } = require('./server/createPreviewMiddleware');
+  const handleRequest = createPreviewMiddleware(JSON.parse(process.env.PREVIEW_DIRECTORIES));
+  config.server.enhanceMiddleware = (metroMiddleware) => (request, response, next) =>
+    handleRequest(request, response, () => metroMiddleware(request, response, next));
+}
+
+module.exports = config;

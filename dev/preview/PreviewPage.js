@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { SwitchPanel } from './SwitchPanel';
+
+const SCREEN_SIZES = {
+  Phone: { width: 390, height: 844 },
+  'Small phone': { width: 320, height: 568 },
+  Landscape: { width: 844, height: 390 },
+  Tablet: { width: 820, height: 1180 },
+};
+
+/** The app in a phone-sized frame, with the simulated phone's switches beside it. */
+export function PreviewPage() {
+  const [sizeName, setSizeName] = useState('Phone');
+  const [launchCount, setLaunchCount] = useState(0);
+
+  return (
+    <div className="preview">
+      <iframe key={launchCount} title="Proofsheet" src="/?app" style={SCREEN_SIZES[sizeName]} />
+      <aside>
+        <h1>Proofsheet preview</h1>
+        <fieldset>
+          <legend>Phone</legend>
+          <label>
+            Screen
+            <select value={sizeName} onChange={(event) => setSizeName(event.target.value)}>
+              {Object.keys(SCREEN_SIZES).map((name) => (
+                <option key={name}>{name}</option>
+              ))}
+            </select>
+          </label>
+          <button onClick={() => setLaunchCount(launchCount + 1)}>Kill and restart the app</button>
+        </fieldset>
+        <SwitchPanel />
+      </aside>
+    </div>
+  );
+}

@@ -1,0 +1,3 @@
+export function DateTimePickerModal() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DragDropView() {
+  return null;
+}

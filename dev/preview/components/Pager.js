@@ -1,0 +1,3 @@
+export function Pager() {
+  return null;
+}
