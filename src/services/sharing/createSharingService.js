@@ -31,7 +31,8 @@ export function createSharingService({ appStorage, shareSheet, fileSystem, files
     return stagingUri;
   }
 
-  async function shareFiles(rowIds, { signal, onProgress } = {}) {
+  /** Copies the files of `rowIds` into the cache and returns the URIs for shareStagedFiles. */
+  async function stageFiles(rowIds, { signal, onProgress } = {}) {
     if (rowIds.length > MAX_SHARED_FILE_COUNT) {
       throw new CodedError(
         'TOO_MANY_TO_SHARE',
@@ -52,7 +53,7 @@ export function createSharingService({ appStorage, shareSheet, fileSystem, files
       throwIfCancelled(signal);
       onProgress?.(uris.length / sharedFiles.length);
     }
-    await shareSheet.shareFiles({ uris });
+    return uris;
   }
 
   async function shareText({ fileName, text, mimeType }) {
@@ -61,5 +62,11 @@ export function createSharingService({ appStorage, shareSheet, fileSystem, files
     await shareSheet.shareFiles({ uris: [uri], mimeType });
   }
 
-  return { start: () => appStorage.deleteEntry(stagingRootUri), stageFile, shareFiles, shareText };
+  return {
+    start: () => appStorage.deleteEntry(stagingRootUri),
+    stageFile,
+    stageFiles,
+    shareStagedFiles: (uris) => shareSheet.shareFiles({ uris }),
+    shareText,
+  };
 }
