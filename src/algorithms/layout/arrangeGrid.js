@@ -3,10 +3,12 @@ import { applyBoxFilter } from './boxFilter';
 import { forEachIndex, scaleProgress } from './progress';
 import { snapToGrid } from './snapToGrid';
 
-const MAX_PASS_COUNT = 130;
+const MAX_PASS_COUNT = 110;
 const MIN_PASS_COUNT = 20;
 /** Grids up to this size get MAX_PASS_COUNT passes. */
 const FULL_EFFORT_CELL_COUNT = 1000;
+/** Above that, ten times the cells get about a fifth of the passes. */
+const EFFORT_EXPONENT = 0.67;
 const SWEEPS_PER_PASS = 8;
 /** The first filter radius, as a fraction of the column count. */
 const INITIAL_RADIUS_RATIO = 0.4;
@@ -17,7 +19,8 @@ const SELF_DISCOUNT = 0.5;
 const SNAP_PROGRESS = 0.05;
 
 function getPassCount(cellCount) {
-  const passCount = Math.round(MAX_PASS_COUNT * Math.sqrt(FULL_EFFORT_CELL_COUNT / cellCount));
+  const effort = (FULL_EFFORT_CELL_COUNT / cellCount) ** EFFORT_EXPONENT;
+  const passCount = Math.round(MAX_PASS_COUNT * effort);
   return Math.max(MIN_PASS_COUNT, Math.min(MAX_PASS_COUNT, passCount));
 }
 
