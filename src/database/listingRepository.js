@@ -152,7 +152,7 @@ export function createListingRepository(database) {
   function getFingerprints(rowIds) {
     const { sql, parameters } = buildInCondition('row_id', rowIds);
     return database.query(
-      `SELECT row_id AS rowId, source_id AS sourceId, path, size_bytes AS sizeBytes, mtime,
+      `SELECT row_id AS rowId, source_id AS sourceId, path, name, size_bytes AS sizeBytes, mtime,
          lower(hex(header_hash)) AS headerHash
        FROM files WHERE ${sql} AND header_hash IS NOT NULL`,
       parameters,

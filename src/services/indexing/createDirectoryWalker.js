@@ -58,7 +58,7 @@ function buildDifferenceStatements({ listedFile, rowId, isModified }) {
 }
 
 /** Lists a source and stores its new and changed files. It reports missing ones and removes none. */
-export function createDirectoryWalker(services) {
+export function createDirectoryWalker(services, { pipeline }) {
   const { database, scheduler, sources, thumbnails } = services;
   const repository = createListingRepository(database);
   const writeBatch = createBatchWriter(services);
@@ -168,6 +168,10 @@ export function createDirectoryWalker(services) {
           .map((directory) => visitDirectory(session, directory, report)),
       );
       subdirectories.flat().forEach((directory) => queue.push(directory));
+      // In a later scan, a new file stays unread until it is known not to be a moved one.
+      if (sources.getSource(sourceId).lastScan === null) {
+        await pipeline.processVisibleFiles(session);
+      }
     }
     return report;
   }

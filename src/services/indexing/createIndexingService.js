@@ -27,7 +27,7 @@ export function createIndexingService(services) {
   const { stepsByName, computeHashUpdate } = createSteps(services, { mediaReader });
   const moveTracker = createMoveTracker(services, { mediaReader, limitReads });
   const pipeline = createPipeline(services, { stepsByName, limitReads });
-  const lister = createLister(services, { moveTracker });
+  const lister = createLister(services, { moveTracker, pipeline });
   const jobs = createScanJobs(services, { lister, pipeline, moveTracker });
   const runningTasks = new Set();
 

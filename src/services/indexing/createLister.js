@@ -15,10 +15,10 @@ function createEmptyListingError(sourceId) {
 }
 
 /** The first part of a scan: makes the rows of a source match its directories. */
-export function createLister(services, { moveTracker }) {
+export function createLister(services, { moveTracker, pipeline }) {
   const { database, sources, thumbnails } = services;
   const repository = createListingRepository(database);
-  const walker = createDirectoryWalker(services);
+  const walker = createDirectoryWalker(services, { pipeline });
   const writeBatch = createBatchWriter(services);
 
   /** A provider whose drive is gone can answer with empty listings instead of errors. */

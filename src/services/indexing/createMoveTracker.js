@@ -8,14 +8,30 @@ import { createPipelineRepository } from '@/database/pipelineRepository';
 import { createBatchWriter } from './batches';
 
 const toLocation = ({ sourceId, path }) => ({ sourceId, path });
-const toFingerprint = ({ sizeBytes, mtime }, headerHash) => `${sizeBytes}:${mtime}:${headerHash}`;
+const toFingerprint = ({ sizeBytes, mtime, headerHash }) => `${sizeBytes}:${mtime}:${headerHash}`;
 
-function groupByKey(pairs) {
-  const groups = new Map();
-  for (const [key, item] of pairs) {
-    groups.set(key, [...(groups.get(key) ?? []), item]);
+/** Maps each key to its item, or to null when several items share it. */
+function indexUniquely(items, getKey) {
+  const itemsByKey = new Map();
+  for (const item of items) {
+    const key = getKey(item);
+    itemsByKey.set(key, itemsByKey.has(key) ? null : item);
   }
-  return groups;
+  return itemsByKey;
+}
+
+/** Pairs files that are unique by fingerprint, or else by fingerprint and name. */
+function matchFiles(missingFiles, candidates) {
+  const matches = new Map();
+  for (const getKey of [toFingerprint, (file) => `${toFingerprint(file)}/${file.name}`]) {
+    const candidatesByKey = indexUniquely(candidates, getKey);
+    indexUniquely(missingFiles, getKey).forEach((file, key) => {
+      if (file && candidatesByKey.get(key)) {
+        matches.set(file, candidatesByKey.get(key));
+      }
+    });
+  }
+  return Array.from(matches, ([from, to]) => ({ from, to }));
 }
 
 /** Follows the files that another app moved or renamed. */
@@ -38,15 +54,13 @@ export function createMoveTracker(services, { mediaReader, limitReads }) {
   }
 
   /** An unreadable candidate matches nothing; the pipeline reports its error afterwards. */
-  async function groupCandidates(candidates) {
+  async function addHeaderHashes(candidates) {
     const outcomes = await Promise.allSettled(
       candidates.map((candidate) =>
         limitReads(() => mediaReader.readHeaderHash(sources.getEntryUri(candidate))),
       ),
     );
-    return groupByKey(
-      candidates.map((file, index) => [toFingerprint(file, outcomes[index].value), file]),
-    );
+    return candidates.map((file, index) => ({ ...file, headerHash: outcomes[index].value }));
   }
 
   /**
@@ -55,17 +69,8 @@ export function createMoveTracker(services, { mediaReader, limitReads }) {
    */
   async function relinkRows(session, missingRowIds) {
     const candidates = await listingRepository.getMoveCandidates(session.sourceId, missingRowIds);
-    const candidatesByFingerprint = await groupCandidates(candidates);
     const missingFiles = await listingRepository.getFingerprints(missingRowIds);
-    const moves = [];
-    groupByKey(missingFiles.map((file) => [toFingerprint(file, file.headerHash), file])).forEach(
-      (files, fingerprint) => {
-        const matches = candidatesByFingerprint.get(fingerprint) ?? [];
-        if (files.length === 1 && matches.length === 1) {
-          moves.push({ from: files[0], to: matches[0] });
-        }
-      },
-    );
+    const moves = matchFiles(missingFiles, await addHeaderHashes(candidates));
     if (moves.length === 0) {
       return missingRowIds;
     }

@@ -2,6 +2,7 @@ import { buildFailureUpdate, createPipelineRepository } from '@/database/pipelin
 import { createBatchWriter } from './batches';
 
 export const WORKER_COUNT = 3;
+export const COVER_FILE_COUNT = 6;
 
 const BATCH_SIZE = 96;
 const BATCH_DURATION_MS = 1000;
@@ -16,18 +17,25 @@ export function createPipeline(services, { stepsByName, limitReads }) {
   const writeBatch = createBatchWriter(services);
   let visibleRowIds = [];
 
-  /** Files on screen get their thumbnails first. Otherwise each step ends before the next starts. */
-  async function selectBatch(sourceId) {
-    const visibleSelections = ['metadata', 'thumbnail'].map((stepName) => ({
-      stepName,
-      rowIds: visibleRowIds,
-    }));
-    const selections = [
-      ...(visibleRowIds.length > 0 ? visibleSelections : []),
+  function getVisibleSelections() {
+    const stepNames = visibleRowIds.length > 0 ? ['metadata', 'thumbnail'] : [];
+    return stepNames.map((stepName) => ({ stepName, rowIds: visibleRowIds }));
+  }
+
+  /** Files on screen and the source's cover come first. Then each step ends before the next. */
+  function getSelections(sourceId) {
+    const { fileCount, unrenderedCount, failedCount } = sources.getSource(sourceId);
+    const lacksCover = fileCount - unrenderedCount - failedCount < COVER_FILE_COUNT;
+    return [
+      ...getVisibleSelections(),
+      ...(lacksCover ? [{ stepName: 'thumbnail', limit: COVER_FILE_COUNT }] : []),
       ...Object.keys(stepsByName).map((stepName) => ({ stepName })),
     ];
+  }
+
+  async function selectBatch(sourceId, selections) {
     for (const selection of selections) {
-      const files = await repository.getQueuedFiles({ ...selection, sourceId, limit: BATCH_SIZE });
+      const files = await repository.getQueuedFiles({ sourceId, limit: BATCH_SIZE, ...selection });
       if (files.length > 0) {
         return { stepName: selection.stepName, files };
       }
@@ -82,12 +90,19 @@ export function createPipeline(services, { stepsByName, limitReads }) {
   }
 
   async function processSource(session, { onProgress }) {
-    let batch = await selectBatch(session.sourceId);
-    while (batch !== null) {
+    const selectNextBatch = () => selectBatch(session.sourceId, getSelections(session.sourceId));
+    for (let batch = await selectNextBatch(); batch !== null; batch = await selectNextBatch()) {
       onProgress();
       await runBatch(session, batch);
       await scheduler.yieldThread(session.signal);
-      batch = await selectBatch(session.sourceId);
+    }
+  }
+
+  /** Runs one batch of the files on screen, so that a long listing does not leave them blank. */
+  async function processVisibleFiles(session) {
+    const batch = await selectBatch(session.sourceId, getVisibleSelections());
+    if (batch !== null) {
+      await runBatch(session, batch);
     }
   }
 
@@ -95,5 +110,5 @@ export function createPipeline(services, { stepsByName, limitReads }) {
     visibleRowIds = Array.from(rowIds);
   }
 
-  return { processSource, prioritizeFiles };
+  return { processSource, processVisibleFiles, prioritizeFiles };
 }

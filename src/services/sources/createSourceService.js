@@ -82,10 +82,10 @@ export function createSourceService(services) {
   }
 
   async function replaceAccess(source, fields) {
-    await runExclusive([source.id], () =>
-      registry.saveSource(source.id, { ...fields, indexStatus: 'indexing', scanErrorCode: null }),
-    );
-    events.emit('sourceRelocated', { sourceId: source.id });
+    await runExclusive([source.id], async () => {
+      await registry.saveSource(source.id, { ...fields, indexStatus: 'indexing' });
+      events.emit('sourceRelocated', { sourceId: source.id });
+    });
     await releaseUnusedAccess(source);
     return getSource(source.id);
   }

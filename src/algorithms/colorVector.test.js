@@ -1,0 +1,40 @@
+import fc from 'fast-check';
+import tinycolor from 'tinycolor2';
+import { computeColorVector } from './colorVector';
+
+const toPixels = (colors) => Uint8Array.from(colors.flatMap((color) => [...color, 255]));
+
+function computeNaiveVector(colors) {
+  return Array.from({ length: 12 }, (_, bin) => {
+    const weights = colors.map(([r, g, b]) => {
+      const { h: hue, s: saturation } = tinycolor({ r, g, b }).toHsv();
+      const hueDifference = Math.abs(hue - bin * 30);
+      return saturation * Math.max(0, 1 - Math.min(hueDifference, 360 - hueDifference) / 30);
+    });
+    return weights.reduce((sum, weight) => sum + weight) / colors.length;
+  });
+}
+
+test('equals the histogram from converting each pixel, for colors of 5 bits a channel', () => {
+  const channels = fc.nat(31).map((level) => Math.round((level * 255) / 31));
+  fc.assert(
+    fc.property(fc.array(fc.tuple(channels, channels, channels), { minLength: 1 }), (colors) => {
+      expect(Array.from(computeColorVector(toPixels(colors)))).toEqual(
+        computeNaiveVector(colors).map((value) => expect.closeTo(value, 5)),
+      );
+    }),
+    { seed: 1 },
+  );
+});
+
+test('is zero for gray pixels', () => {
+  const pixels = toPixels([0, 77, 255].map((value) => [value, value, value]));
+
+  expect(computeColorVector(pixels)).toEqual(new Float32Array(12));
+});
+
+test('splits a hue just below red between the last bin and the first', () => {
+  const vector = computeColorVector(toPixels([[255, 0, 66]]));
+
+  expect([vector[11], vector[0]]).toEqual([expect.closeTo(0.5, 1), expect.closeTo(0.5, 1)]);
+});
