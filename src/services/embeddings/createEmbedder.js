@@ -1,0 +1,65 @@
+import { toUnitVector } from '@/algorithms/vectors';
+import {
+  EMBEDDING_IMAGE_SIZE,
+  EMBEDDING_TIMEOUT_MS,
+  MAX_PROMPT_LENGTH,
+} from '@/core/embeddingProtocol';
+import { CodedError } from '@/core/errors';
+import { removeJpegMetadata } from './removeJpegMetadata';
+
+const JPEG_QUALITY = 85;
+
+/** The only caller of the embeddingService port, and so the only way that data leaves the device. */
+export function createEmbedder(services) {
+  const { appStorage, embeddingService, imageProcessor, scheduler, settings } = services;
+
+  function isEnabled() {
+    return embeddingService.endpoint !== null && settings.getSettings().aiEnabled;
+  }
+
+  async function requestVector(sendRequest) {
+    if (!isEnabled()) {
+      throw new CodedError('AI_DISABLED', 'aiEnabled is false or the build has no endpoint');
+    }
+    try {
+      return toUnitVector(await scheduler.withTimeout(sendRequest(), EMBEDDING_TIMEOUT_MS));
+    } catch (cause) {
+      throw new CodedError('EMBEDDING_UNAVAILABLE', cause.message, { cause });
+    }
+  }
+
+  async function renderJpeg(uri) {
+    const image = await imageProcessor.resizeImage({
+      uri,
+      width: EMBEDDING_IMAGE_SIZE,
+      height: EMBEDDING_IMAGE_SIZE,
+      mode: 'contain',
+      format: 'jpeg',
+      quality: JPEG_QUALITY,
+    });
+    try {
+      return removeJpegMetadata(await appStorage.readFile(image.uri));
+    } finally {
+      await appStorage.deleteEntry(image.uri);
+    }
+  }
+
+  /** Resolves with the unit vector of `prompt`. */
+  async function embedText(prompt) {
+    const { length } = Array.from(prompt.trim());
+    if (length < 1 || length > MAX_PROMPT_LENGTH) {
+      throw new RangeError(
+        `prompt must have 1 to ${MAX_PROMPT_LENGTH} characters, received ${length}`,
+      );
+    }
+    return requestVector(() => embeddingService.embedText(prompt.trim()));
+  }
+
+  /** Resolves with the unit vector of the thumbnail at `uri`. */
+  async function embedImage(uri) {
+    const jpegBytes = await renderJpeg(uri);
+    return requestVector(() => embeddingService.embedImage(jpegBytes));
+  }
+
+  return { isEnabled, embedText, embedImage };
+}
