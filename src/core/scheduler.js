@@ -18,16 +18,20 @@ export function runToCompletion(computation) {
 /** Shares the JavaScript thread between long jobs and the UI, and holds jobs in the background. */
 export function createScheduler() {
   let isPaused = false;
-  let pauseCount = 0;
+  const timeouts = new Set();
   let resumeCallbacks = [];
 
   function pause() {
     isPaused = true;
-    pauseCount += 1;
+    timeouts.forEach((timeout) => timeout.stop());
   }
 
   function resume() {
+    if (!isPaused) {
+      return;
+    }
     isPaused = false;
+    timeouts.forEach((timeout) => timeout.start());
     resumeCallbacks.forEach((callback) => callback());
     resumeCallbacks = [];
   }
@@ -70,26 +74,23 @@ export function createScheduler() {
   function withTimeout(promise, timeoutMs) {
     return new Promise((resolve, reject) => {
       let timer;
-      let isSettled = false;
-
-      function startTimer() {
-        if (isSettled) {
-          return;
-        }
-        const initialPauseCount = pauseCount;
-        timer = setTimeout(() => {
-          if (isPaused || pauseCount !== initialPauseCount) {
-            waitUntilResumed().then(startTimer);
-          } else {
+      const timeout = {
+        start() {
+          timer = setTimeout(() => {
+            timeouts.delete(timeout);
             reject(new CodedError('TIMEOUT', `No result within timeoutMs ${timeoutMs}`));
-          }
-        }, timeoutMs);
-      }
+          }, timeoutMs);
+        },
+        stop: () => clearTimeout(timer),
+      };
 
-      startTimer();
+      timeouts.add(timeout);
+      if (!isPaused) {
+        timeout.start();
+      }
       promise.then(resolve, reject).finally(() => {
-        isSettled = true;
-        clearTimeout(timer);
+        timeouts.delete(timeout);
+        timeout.stop();
       });
     });
   }
