@@ -2,12 +2,12 @@ import { StyleSheet } from 'react-native';
 import { MAX_CONTENT_WIDTH, SPACING } from '@/theme';
 
 export const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
+  list: {
     alignSelf: 'center',
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
-    gap: SPACING.lg,
-    padding: SPACING.lg,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.sm,
   },
+  content: { flexGrow: 1, gap: SPACING.lg, paddingTop: SPACING.lg },
 });

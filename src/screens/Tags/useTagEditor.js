@@ -1,0 +1,62 @@
+import { useId, useState } from 'react';
+import { foldText } from '@/core/text';
+import { useAppServices } from '@/store/AppContext';
+import { useServiceQuery } from '@/store/useServiceQuery';
+
+const toFileCountMap = (tagCounts) =>
+  new Map(tagCounts.map(({ tag, fileCount }) => [tag, fileCount]));
+
+/**
+ * Holds the tag changes for `rowIds` until they are saved, so that a slip cannot erase which files
+ * of a mixed selection had a tag. A row is `{ tag, taggedCount, checked }`.
+ */
+export function useTagEditor(rowIds) {
+  const { tags } = useAppServices();
+  const [changes, setChanges] = useState(new Map());
+  const query = useServiceQuery({
+    queryKey: ['tagEditor', useId()],
+    queryFn: async () => ({
+      allTags: await tags.countTags({ type: 'all' }),
+      taggedCounts: toFileCountMap(await tags.countTags({ type: 'rows', rowIds })),
+    }),
+  });
+  const { allTags = [], taggedCounts = new Map() } = query.data ?? {};
+
+  function getStoredState(tag) {
+    const taggedCount = taggedCounts.get(tag) ?? 0;
+    return taggedCount === rowIds.length || (taggedCount > 0 && 'mixed');
+  }
+
+  const storedTags = new Set(allTags.map(({ tag }) => foldText(tag)));
+  const newTags = [...changes.keys()].filter((tag) => !storedTags.has(foldText(tag))).reverse();
+  // The selection's own tags come first, then suggestions by how often they are used.
+  const rankedTags = [...allTags].sort(
+    (left, right) =>
+      taggedCounts.has(right.tag) - taggedCounts.has(left.tag) || right.fileCount - left.fileCount,
+  );
+  const rows = [...newTags, ...rankedTags.map(({ tag }) => tag)].map((tag) => ({
+    tag,
+    taggedCount: taggedCounts.get(tag) ?? 0,
+    checked: changes.get(tag) ?? getStoredState(tag),
+  }));
+
+  function setChecked(tag, checked) {
+    setChanges(new Map(changes).set(tag, checked));
+  }
+
+  /** A mixed tag goes to all files, to none, and back to mixed. */
+  function toggleRow({ tag, checked }) {
+    const canBeMixed = getStoredState(tag) === 'mixed';
+    setChecked(tag, checked === false && canBeMixed ? 'mixed' : checked !== true);
+  }
+
+  async function saveChanges() {
+    for (const [tag, checked] of changes) {
+      if (checked !== getStoredState(tag)) {
+        await (checked ? tags.addTag(rowIds, tag) : tags.removeTag(rowIds, tag));
+      }
+    }
+  }
+
+  return { query, rows, setChecked, toggleRow, saveChanges };
+}

@@ -1,0 +1,110 @@
+import { buildImages } from '@dev/testing/buildImage';
+import { launchServices } from '@dev/testing/launchServices';
+
+const ALL = { type: 'all' };
+
+async function launchWithFiles(paths = ['a.jpg', 'b.jpg']) {
+  const { device, services, addSource } = await launchServices();
+  const { source } = await addSource({ files: await buildImages(paths) });
+  const getFile = (path) => services.files.findFile(source.id, path);
+  const rowIds = (await Promise.all(paths.map(getFile))).map((file) => file.rowId);
+  const locate = (path) => ({ sourceId: source.id, path });
+  return { device, services, tags: services.tags, rowIds, getFile, locate };
+}
+
+test('counts the files of each tag', async () => {
+  const { tags, rowIds } = await launchWithFiles();
+
+  await tags.addTag(rowIds, 'coast');
+  await tags.addTag([rowIds[0]], 'best');
+
+  expect(await tags.countTags(ALL)).toEqual([
+    { tag: 'best', fileCount: 1 },
+    { tag: 'coast', fileCount: 2 },
+  ]);
+});
+
+test('reuses the spelling of a tag that differs only in letter case and Unicode form', async () => {
+  const { tags, rowIds } = await launchWithFiles();
+  await tags.addTag([rowIds[0]], 'Café');
+
+  await tags.addTag([rowIds[1]], ' CAFE\u0301 ');
+
+  expect(await tags.countTags(ALL)).toEqual([{ tag: 'Café', fileCount: 2 }]);
+});
+
+test('stores quotes and SQL as text', async () => {
+  const { tags, rowIds, getFile } = await launchWithFiles();
+  const tag = `'); DROP TABLE files; -- "100%"`;
+
+  await tags.addTag(rowIds, tag);
+
+  expect((await getFile('a.jpg')).tags).toEqual([tag]);
+});
+
+test.each(['   ', 'x'.repeat(61)])('refuses the tag "%s"', async (tag) => {
+  const { tags, rowIds } = await launchWithFiles();
+
+  await expect(tags.addTag(rowIds, tag)).rejects.toMatchObject({ code: 'INVALID_TAG' });
+});
+
+test('removes a tag from the given files only', async () => {
+  const { tags, rowIds } = await launchWithFiles();
+  await tags.addTag(rowIds, 'coast');
+
+  await tags.removeTag([rowIds[0]], 'coast');
+
+  expect(await tags.countTags(ALL)).toEqual([{ tag: 'coast', fileCount: 1 }]);
+});
+
+test('merges a tag that is renamed to an existing one', async () => {
+  const { tags, rowIds } = await launchWithFiles();
+  await tags.addTag(rowIds, 'sea');
+  await tags.addTag([rowIds[0]], 'coast');
+
+  await tags.renameTag('sea', 'coast');
+
+  expect(await tags.countTags(ALL)).toEqual([{ tag: 'coast', fileCount: 2 }]);
+});
+
+test('clears the last-used tag when that tag is deleted', async () => {
+  const { services, tags, rowIds } = await launchWithFiles();
+  await tags.addTag(rowIds, 'coast');
+
+  await tags.deleteTag('coast');
+
+  expect(services.settings.getSettings().lastUsedTag).toBeNull();
+});
+
+test('keeps the tags at the destination when a move is repeated', async () => {
+  const { tags, rowIds, getFile, locate } = await launchWithFiles();
+  await tags.addTag([rowIds[0]], 'coast');
+  const pairs = [{ from: locate('a.jpg'), to: locate('b.jpg') }];
+
+  await tags.moveFileTags(pairs);
+  await tags.moveFileTags(pairs);
+
+  expect((await getFile('b.jpg')).tags).toEqual(['coast']);
+});
+
+test('moves the tags of a directory without those of a sibling with the same prefix', async () => {
+  const paths = ['Italy/a.jpg', 'Italy 2/a.jpg', 'Trips/a.jpg'];
+  const { tags, rowIds, getFile, locate } = await launchWithFiles(paths);
+  await tags.addTag(rowIds.slice(0, 2), 'coast');
+
+  await tags.moveDirectoryTags(locate('Italy'), locate('Trips'));
+
+  const files = await Promise.all(paths.map(getFile));
+  expect(files.map((file) => file.tags)).toEqual([[], ['coast'], ['coast']]);
+});
+
+test('keeps tags through Clear index', async () => {
+  const { services, tags, rowIds, getFile } = await launchWithFiles();
+  await tags.addTag(rowIds, 'coast');
+
+  await services.indexing.clearIndex();
+  await services.indexing.reindex();
+  await services.indexing.waitUntilIdle();
+
+  expect((await getFile('a.jpg')).tags).toEqual(['coast']);
+});
