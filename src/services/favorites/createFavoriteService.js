@@ -21,6 +21,9 @@ export function createFavoriteService({ keyValueStorage, events, files, sources 
   let favorites = [];
 
   async function start() {
+    events.on('sourceRemoved', ({ sourceId }) =>
+      clearSource(sourceId).catch((error) => events.emit('backgroundError', error)),
+    );
     favorites = JSON.parse(await keyValueStorage.getItem(STORAGE_KEY)) ?? [];
     events.emit('favoritesChanged');
   }
@@ -59,6 +62,12 @@ export function createFavoriteService({ keyValueStorage, events, files, sources 
 
   function clearSlot(slot) {
     return updateFavorites(() => favorites.filter((favorite) => favorite.slot !== slot));
+  }
+
+  function clearSource(sourceId) {
+    return updateFavorites(() =>
+      favorites.filter((favorite) => getTargetLocation(favorite).sourceId !== sourceId),
+    );
   }
 
   /** Makes favorites follow each `{ from, to }` pair of file or directory locations. */
