@@ -1,8 +1,37 @@
 import { useTranslation } from 'react-i18next';
-import { ScreenHeader } from '@/components/molecules';
-import { TabScreenLayout } from '@/components/templates';
+import { AppText } from '@/components/atoms';
+import { ListRow, ScreenHeader, Section } from '@/components/molecules';
+import { ScrollBody, TabScreenLayout } from '@/components/templates';
+import { AiSearchSetting } from '@/screens/Search/AiSearchSetting';
+import packageManifest from '../../../package.json';
+import { IndexSection } from './IndexSection';
+import { PreferenceSection } from './PreferenceSection';
+import { useStyles } from './styles';
 
-export function SettingsScreen() {
+export function SettingsScreen({ navigation }) {
+  const styles = useStyles();
   const { t } = useTranslation();
-  return <TabScreenLayout header={<ScreenHeader title={t('common:tabs.Settings')} />} />;
+
+  return (
+    <TabScreenLayout header={<ScreenHeader title={t('common:tabs.Settings')} />}>
+      <ScrollBody contentContainerStyle={styles.sections}>
+        <Section title={t('settings:sections.search')}>
+          <AiSearchSetting />
+        </Section>
+        <PreferenceSection />
+        <IndexSection />
+        <Section title={t('settings:sections.about')}>
+          <ListRow title={t('settings:version')} value={packageManifest.version} />
+          <ListRow
+            title={t('settings:licenses.title')}
+            hasChevron
+            onPress={() => navigation.push('Licenses')}
+          />
+        </Section>
+        <AppText variant="caption" color="secondaryText">
+          {t('settings:privacy')}
+        </AppText>
+      </ScrollBody>
+    </TabScreenLayout>
+  );
 }
