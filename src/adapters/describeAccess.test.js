@@ -1,0 +1,51 @@
+import { describeAndroidAccess, describeIosAccess } from './describeAccess';
+
+const STORAGE = 'com.android.externalstorage.documents';
+const LIVE_FILES = 'file:///private/var/mobile/Library/LiveFiles';
+
+const describeAndroid = (authority, documentId) =>
+  describeAndroidAccess('token', { authority, documentId, canTrash: false });
+
+const describeIos = (root) =>
+  describeIosAccess({
+    rootUri: 'file:///private/var/mobile/Photos/',
+    isVolumeLocal: true,
+    isVolumeInternal: true,
+    ...root,
+  });
+
+test.each([
+  [STORAGE, 'primary:DCIM', 'local'],
+  [STORAGE, 'home:', 'local'],
+  [STORAGE, '1A2B-3C4D:DCIM', 'external'],
+  ['com.android.mtp.documents', '7', 'external'],
+  ['com.example.shares', 'archive/photos', 'network'],
+])('Android authority %s with documentId %s has kind %s', (authority, documentId, kind) => {
+  expect(describeAndroid(authority, documentId).kind).toBe(kind);
+});
+
+test('both Android ids of the Documents directory have one locationKey', () => {
+  expect(describeAndroid(STORAGE, 'home:Scans').locationKey).toBe(
+    describeAndroid(STORAGE, 'primary:Documents/Scans').locationKey,
+  );
+});
+
+test.each([
+  [{}, 'local'],
+  [{ isVolumeInternal: false }, 'external'],
+  [{ rootUri: `${LIVE_FILES}/com.apple.filesystems.userfsd/SSD/` }, 'external'],
+  [{ isVolumeLocal: false }, 'network'],
+  [{ rootUri: `${LIVE_FILES}/com.apple.filesystems.smbclientd/Archive/` }, 'network'],
+])('iOS root %j has kind %s', (root, kind) => {
+  expect(describeIos(root).kind).toBe(kind);
+});
+
+test('an iOS path has one locationKey with and without /private', () => {
+  expect(describeIos({ rootUri: 'file:///var/mobile/Photos/' }).locationKey).toBe(
+    describeIos({}).locationKey,
+  );
+});
+
+test('iOS access carries the renewed bookmark', () => {
+  expect(describeIos({ accessToken: 'renewed' }).accessToken).toBe('renewed');
+});
