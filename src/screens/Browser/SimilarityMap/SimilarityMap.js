@@ -1,3 +1,50 @@
-export function SimilarityMap() {
-  return null;
+import { useImperativeHandle, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { MapViewport } from './MapViewport';
+import { useStyles } from './styles';
+
+/**
+ * Shows a map from `layouts.getLayout` and fills its parent. `isSelected(rowId)` may read MobX
+ * state, and `onPressFile` and `onLongPressFile` receive a row id. `ref.revealFile(rowId)` brings a
+ * file into view and resolves with its tile's rectangle in the window, or null.
+ */
+export function SimilarityMap({ layout, ref, ...props }) {
+  const styles = useStyles();
+  const viewportRef = useRef(null);
+  const [size, setSize] = useState(null);
+  const [isTouched, setIsTouched] = useState(false);
+
+  // A new layout waits until the finger has lifted.
+  const [shownLayout, setShownLayout] = useState(layout);
+  if (shownLayout !== layout && !isTouched) {
+    setShownLayout(layout);
+  }
+
+  // The height does not shrink, so that tiles stay still when the selection's action bar appears.
+  function handleLayout({ nativeEvent }) {
+    const { width, height } = nativeEvent.layout;
+    if (width > 0 && height > 0) {
+      setSize((previous) =>
+        previous?.width === width && previous.height >= height ? previous : { width, height },
+      );
+    }
+  }
+
+  useImperativeHandle(ref, () => ({
+    revealFile: async (rowId) => viewportRef.current?.revealFile(rowId) ?? null,
+  }));
+
+  return (
+    <View testID="map" onLayout={handleLayout} style={styles.container}>
+      {size && shownLayout.rowIds.length > 0 && (
+        <MapViewport
+          ref={viewportRef}
+          layout={shownLayout}
+          onTouchChange={setIsTouched}
+          {...size}
+          {...props}
+        />
+      )}
+    </View>
+  );
 }

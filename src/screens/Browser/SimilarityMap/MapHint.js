@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '@/components/atoms';
+import { BOTTOM_CLEARANCE, getFitCamera, MAX_CELL_SIZE } from './camera';
+import { useStyles } from './styles';
+import { getSpan } from './tileWindow';
+
+const MIN_HEIGHT = 40;
+
+/** Explains the gestures under the fitted map, where there is room above the floating buttons. */
+export function MapHint({ geometry, fileCount }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { cellSize, y } = getFitCamera(geometry);
+  const top = y + cellSize * geometry.rowCount;
+  if (cellSize === MAX_CELL_SIZE || geometry.height - BOTTOM_CLEARANCE - top < MIN_HEIGHT) {
+    return null;
+  }
+  return (
+    <View aria-hidden style={[styles.hint, { top }]}>
+      <AppText color="secondaryText" maxFontSizeMultiplier={1.3} style={styles.hintText}>
+        {getSpan(cellSize, geometry) > 1
+          ? t('map:summaryHint', { count: fileCount })
+          : t('map:hint')}
+      </AppText>
+    </View>
+  );
+}

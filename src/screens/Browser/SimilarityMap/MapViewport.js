@@ -1,0 +1,123 @@
+import { useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useAnimatedReaction } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+import { SPACING } from '@/theme';
+import { getFitCellSize } from './camera';
+import { MapAccessibilityControl } from './MapAccessibilityControl';
+import { MapHint } from './MapHint';
+import { MosaicBackdrop } from './Mosaic';
+import { Overview } from './Overview';
+import { planReveal } from './planReveal';
+import { useStyles } from './styles';
+import { TileLayer } from './TileLayer';
+import { useCamera } from './useCamera';
+import { useMapGestures } from './useMapGestures';
+import { useMosaicUri } from './useMosaicUri';
+import { useTileLayers } from './useTileLayers';
+import { useTilePresses } from './useTilePresses';
+
+const ZOOMED_RATIO = 1.05;
+
+function countFiles({ rowIds }) {
+  let fileCount = rowIds.length;
+  while (rowIds[fileCount - 1] === 0) {
+    fileCount -= 1;
+  }
+  return fileCount;
+}
+
+function useIsZoomed({ cellSize }, geometry) {
+  const [isZoomed, setIsZoomed] = useState(false);
+  useAnimatedReaction(
+    () => cellSize.get() > ZOOMED_RATIO * getFitCellSize(geometry),
+    (current, previous) => {
+      if (current !== (previous ?? false)) {
+        scheduleOnRN(setIsZoomed, current);
+      }
+    },
+  );
+  return isZoomed;
+}
+
+/** The map in a viewport of known `width` and `height`. */
+export function MapViewport({ layout, width, height, isSelected, onTouchChange, ref, ...props }) {
+  const { isSelecting } = props;
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const viewRef = useRef(null);
+
+  const { columnCount } = layout;
+  const fileCount = useMemo(() => countFiles(layout), [layout]);
+  const rowCount = Math.ceil(fileCount / columnCount);
+  const geometry = useMemo(
+    () => ({ width, height, columnCount, rowCount }),
+    [width, height, columnCount, rowCount],
+  );
+
+  const controls = useCamera(geometry);
+  const isZoomed = useIsZoomed(controls, geometry);
+  const layers = useTileLayers({ layout, geometry, controls });
+  const mosaicUri = useMosaicUri(layout);
+  const { gesture, ...touchTimes } = useMapGestures({
+    controls,
+    geometry,
+    isSelecting,
+    onTouchChange,
+  });
+  const tileHandlers = useTilePresses({ ...touchTimes, ...props });
+
+  async function revealFile(rowId) {
+    const plan = planReveal({ layout, rowId, camera: controls.getCamera(), geometry });
+    if (!plan) {
+      return null;
+    }
+    const { camera, rectangle } = plan;
+    controls.setCamera(camera);
+    return new Promise((resolve) =>
+      viewRef.current.measureInWindow((left, top) =>
+        resolve({ ...rectangle, x: left + rectangle.x, y: top + rectangle.y }),
+      ),
+    );
+  }
+  useImperativeHandle(ref, () => ({ revealFile }));
+
+  return (
+    <>
+      <GestureDetector gesture={gesture}>
+        <View ref={viewRef} collapsable={false} style={styles.viewport}>
+          <MapAccessibilityControl
+            geometry={geometry}
+            controls={controls}
+            fileCount={fileCount}
+            span={layers[0].span}
+          />
+          {mosaicUri && (
+            <MosaicBackdrop uri={mosaicUri} columnCount={columnCount} controls={controls} />
+          )}
+          {layers.map((layer) => (
+            <TileLayer
+              key={layer.key}
+              layer={layer}
+              layout={layout}
+              geometry={geometry}
+              controls={controls}
+              tileProps={{ isSelecting, isSelected, ...tileHandlers }}
+            />
+          ))}
+          {!isZoomed && <MapHint geometry={geometry} fileCount={fileCount} />}
+        </View>
+      </GestureDetector>
+      {isZoomed && (
+        <Overview
+          mosaicUri={mosaicUri}
+          geometry={geometry}
+          controls={controls}
+          bottom={SPACING.lg + (isSelecting ? 0 : insets.bottom)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { centerCamera, clampValue } from './camera';
+import { MosaicImage } from './Mosaic';
+import { OVERVIEW_SIZE, useStyles } from './styles';
+
+const MIN_MARKER_SIZE = 10;
+
+/** Returns where the viewport lies along one axis of the overview. */
+function getMarkerExtent(offset, viewportLength, mapLength) {
+  'worklet';
+  const scale = OVERVIEW_SIZE / mapLength;
+  const start = Math.max(0, -offset * scale);
+  const end = Math.min(OVERVIEW_SIZE, (viewportLength - offset) * scale);
+  const length = Math.max(MIN_MARKER_SIZE, end - start);
+  return { start: clampValue((start + end - length) / 2, [0, OVERVIEW_SIZE - length]), length };
+}
+
+/** The whole map with the viewport marked. Touching or dragging in it moves the viewport there. */
+export function Overview({ mosaicUri, geometry, controls, bottom }) {
+  const styles = useStyles();
+  const { cellSize, x, y, setCamera } = controls;
+
+  const markerStyle = useAnimatedStyle(() => {
+    const mapLength = cellSize.get() * geometry.columnCount;
+    const horizontal = getMarkerExtent(x.get(), geometry.width, mapLength);
+    const vertical = getMarkerExtent(y.get(), geometry.height, mapLength);
+    return {
+      width: horizontal.length,
+      height: vertical.length,
+      transform: [{ translateX: horizontal.start }, { translateY: vertical.start }],
+    };
+  });
+
+  const gesture = useMemo(() => {
+    function moveViewport(event) {
+      'worklet';
+      const column = (event.x / OVERVIEW_SIZE) * geometry.columnCount;
+      const row = (event.y / OVERVIEW_SIZE) * geometry.columnCount;
+      setCamera(centerCamera({ cellSize: cellSize.get(), column, row }, geometry));
+    }
+    return Gesture.Pan()
+      .withTestId('map-overview-pan')
+      .minDistance(0)
+      .onBegin(moveViewport)
+      .onUpdate(moveViewport);
+  }, [cellSize, geometry, setCamera]);
+
+  return (
+    <View aria-hidden testID="map-overview" style={[styles.overview, { bottom }]}>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={styles.overviewContent}>
+          {mosaicUri && <MosaicImage uri={mosaicUri} />}
+          <Animated.View style={[styles.marker, markerStyle]}>
+            <View style={styles.markerAccent} />
+          </Animated.View>
+        </View>
+      </GestureDetector>
+    </View>
+  );
+}

@@ -1,0 +1,37 @@
+import { BORDER, createStylesHook, SPACING } from '@/theme';
+import { MOSAIC_SIZE } from './encodeMosaic';
+
+export const OVERVIEW_SIZE = 96;
+
+const FILL = { position: 'absolute', inset: 0 };
+const TOP_LEFT = { position: 'absolute', left: 0, top: 0 };
+
+export const useStyles = createStylesHook((colors) => ({
+  container: { flex: 1, overflow: 'hidden', backgroundColor: colors.surface },
+  viewport: { flex: 1 },
+  accessibilityControl: FILL,
+  untouchable: { pointerEvents: 'none' },
+
+  backdrop: { ...TOP_LEFT, width: MOSAIC_SIZE, height: MOSAIC_SIZE, pointerEvents: 'none' },
+  mosaicImage: { ...FILL, pointerEvents: 'none' },
+  layer: FILL,
+  block: TOP_LEFT,
+  tile: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
+  opaqueTile: { backgroundColor: colors.background },
+  selectedTile: { backgroundColor: colors.accent },
+  selectedImage: { transform: [{ scale: 0.86 }] },
+
+  hint: { position: 'absolute', left: 0, right: 0, padding: SPACING.lg, pointerEvents: 'none' },
+  hintText: { textAlign: 'center' },
+
+  overview: {
+    position: 'absolute',
+    left: SPACING.lg,
+    borderWidth: BORDER.thick,
+    borderColor: colors.foreground,
+    backgroundColor: colors.surface,
+  },
+  overviewContent: { width: OVERVIEW_SIZE, height: OVERVIEW_SIZE },
+  marker: { ...TOP_LEFT, borderWidth: 1, borderColor: colors.onAccent },
+  markerAccent: { flex: 1, borderWidth: BORDER.thin, borderColor: colors.accent },
+}));
