@@ -22,4 +22,6 @@ export const MAX_TIFF_DIRECTORY_COUNT = 32;
 
 /** TIFF decoding in JavaScript. */
 export const MAX_TIFF_PIXEL_COUNT = 64_000_000;
-export const MAX_TIFF_BLOCK_BYTES = 32 * MIB;
+export const MAX_TIFF_BLOCK_COUNT = 65_536;
+/** One compressed strip or tile, before and after decompression. */
+export const MAX_TIFF_BLOCK_BYTES = 96 * MIB;

@@ -5,6 +5,7 @@ import {
   parseCaptureTime,
   parseIso,
   parseLens,
+  parseLensMeasure,
   parseLocation,
   parsePositiveNumber,
 } from './values';
@@ -56,6 +57,23 @@ function getIso(tags) {
   return iso === null || iso === MAX_SHORT_ISO ? (exposureIndex ?? iso) : iso;
 }
 
+// apertureValue and shutterSpeedValue are in APEX units. Cameras write 0 for an unknown value.
+function getAperture(tags) {
+  const apexValue = tags[EXIF_TAG.apertureValue];
+  return (
+    parseLensMeasure(tags[EXIF_TAG.fNumber]) ??
+    (apexValue ? parseLensMeasure(2 ** (apexValue / 2)) : null)
+  );
+}
+
+function getExposureSec(tags) {
+  const apexValue = tags[EXIF_TAG.shutterSpeedValue];
+  return (
+    parsePositiveNumber(tags[EXIF_TAG.exposureTime]) ??
+    (apexValue ? parsePositiveNumber(2 ** -apexValue) : null)
+  );
+}
+
 /** Some writers store unused minutes or seconds as 0/0, which exifr's own conversion makes NaN. */
 function toDegrees(value, reference) {
   const [degrees, minutes, seconds] = Array.isArray(value) ? value : [value];
@@ -90,14 +108,9 @@ export async function parseExif(directories) {
     camera: formatCameraName(tags[MAIN_TAG.make], tags[MAIN_TAG.model]),
     lens: parseLens(tags[EXIF_TAG.lensModel]),
     iso: getIso(tags),
-    // apertureValue and shutterSpeedValue are in APEX units.
-    aperture:
-      parsePositiveNumber(tags[EXIF_TAG.fNumber]) ??
-      parsePositiveNumber(Math.round(10 * 2 ** ((tags[EXIF_TAG.apertureValue] || NaN) / 2)) / 10),
-    exposureSec:
-      parsePositiveNumber(tags[EXIF_TAG.exposureTime]) ??
-      parsePositiveNumber(2 ** -(tags[EXIF_TAG.shutterSpeedValue] || NaN)),
-    focalLengthMm: parsePositiveNumber(tags[EXIF_TAG.focalLength]),
+    aperture: getAperture(tags),
+    exposureSec: getExposureSec(tags),
+    focalLengthMm: parseLensMeasure(tags[EXIF_TAG.focalLength]),
     location: getLocation(output?.gps ?? {}),
   };
 }

@@ -13,6 +13,11 @@ export function parsePositiveNumber(value) {
   return Number.isFinite(value) && value > 0 ? value : null;
 }
 
+/** Rounds an aperture or a focal length: 1.78 is often stored as 1244236/699009. */
+export function parseLensMeasure(value) {
+  return parsePositiveNumber(Math.round(value * 100) / 100);
+}
+
 export function parseIso(value) {
   return parsePositiveNumber(Math.round(value));
 }

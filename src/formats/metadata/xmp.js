@@ -5,6 +5,7 @@ import {
   parseIso,
   parseKeywords,
   parseLens,
+  parseLensMeasure,
   parseLocation,
   parsePositiveNumber,
   parseText,
@@ -43,9 +44,9 @@ export function parseXmp(bytes) {
       getPositiveNumber('exifEX:PhotographicSensitivity') ??
         getPositiveNumber('exif:ISOSpeedRatings'),
     ),
-    aperture: getPositiveNumber('exif:FNumber'),
+    aperture: parseLensMeasure(getPositiveNumber('exif:FNumber')),
     exposureSec: getPositiveNumber('exif:ExposureTime'),
-    focalLengthMm: getPositiveNumber('exif:FocalLength'),
+    focalLengthMm: parseLensMeasure(getPositiveNumber('exif:FocalLength')),
     location: parseLocation(
       parseCoordinate(getValue('exif:GPSLatitude')),
       parseCoordinate(getValue('exif:GPSLongitude')),

@@ -31,6 +31,7 @@ export const TAG = {
   iptc: 33723,
   photoshopResources: 34377,
   exifDirectory: 34665,
+  iccProfile: 34675,
   gpsDirectory: 34853,
   makerNote: 37500,
   pixelXDimension: 40962,

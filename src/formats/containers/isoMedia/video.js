@@ -78,8 +78,8 @@ async function readTrack(reader, track) {
     (await findBox(reader, skipBytes(sampleEntry, VISUAL_SAMPLE_ENTRY_LENGTH), ['colr']));
   return {
     // The track's size accounts for non-square pixels, but some encoders leave it 0.
-    width: Math.round(readFixedPoint(header, matrixOffset + 36)) || readUint(entry, 24, 2),
-    height: Math.round(readFixedPoint(header, matrixOffset + 40)) || readUint(entry, 26, 2),
+    width: Math.floor(readFixedPoint(header, matrixOffset + 36)) || readUint(entry, 24, 2),
+    height: Math.floor(readFixedPoint(header, matrixOffset + 40)) || readUint(entry, 26, 2),
     orientation: toOrientation(Math.round(angle / (Math.PI / 2))),
     isHdr: isHdrColorBox(await readPayload(reader, colorBox)),
   };
