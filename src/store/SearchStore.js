@@ -1,1 +1,93 @@
-export class SearchStore {}
+import { action, computed, makeObservable, observable, observableRef } from 'mobx';
+import uuid from 'react-native-uuid';
+import { createFilterRow, removeFilter, toFilterGroups } from '@/services/search/filterRows';
+import { ResultSet } from './ResultSet';
+
+/** What the user has entered in the Search screen, and the result sets that are open. */
+export class SearchStore {
+  constructor(services) {
+    this.services = services;
+    this.resultSets = new Map();
+    this.lastTab = 'text';
+    this.prompt = '';
+    this.reference = null;
+    this.filterRows = [createFilterRow('camera')];
+    makeObservable(this, {
+      prompt: observable,
+      reference: observableRef,
+      filterRows: observableRef,
+      filterGroups: computed,
+      filterCondition: computed,
+      setPrompt: action,
+      setReference: action,
+      setFilterRows: action,
+    });
+    services.events.on('filesChanged', ({ rowIds, isStructural }) => {
+      if (isStructural) {
+        this.dropRemovedFiles(rowIds).catch((error) =>
+          services.events.emit('backgroundError', error),
+        );
+      }
+    });
+  }
+
+  get filterGroups() {
+    return toFilterGroups(this.filterRows);
+  }
+
+  get filterCondition() {
+    return this.services.search.buildFilterCondition(this.filterRows);
+  }
+
+  setLastTab(tab) {
+    this.lastTab = tab;
+  }
+
+  setPrompt(prompt) {
+    this.prompt = prompt;
+  }
+
+  setReference(reference) {
+    this.reference = reference;
+  }
+
+  setFilterRows(filterRows) {
+    this.filterRows = filterRows;
+  }
+
+  getResultSet(resultSetId) {
+    return this.resultSets.get(resultSetId);
+  }
+
+  /** Runs `query` within the active filters, records it, and resolves with `{ query, result }`. */
+  async runQuery(query) {
+    const filteredQuery = { ...query, filterGroups: this.filterGroups };
+    const result = await this.services.search.runQuery(filteredQuery);
+    await this.services.search.saveQuery(filteredQuery);
+    return { query: filteredQuery, result };
+  }
+
+  /** Returns the id of a new ResultSet, and forgets the earlier ones that are not in `openIds`. */
+  addResultSet(options, openIds) {
+    const resultSetId = uuid.v4();
+    this.resultSets = new Map([...this.resultSets].filter(([id]) => openIds.includes(id)));
+    this.resultSets.set(resultSetId, new ResultSet(options));
+    return resultSetId;
+  }
+
+  /** Runs the query of a result set again without `filter`. */
+  async removeResultFilter(resultSetId, filter) {
+    const resultSet = this.getResultSet(resultSetId);
+    const filterGroups = removeFilter(resultSet.query.filterGroups, filter);
+    const query = { ...resultSet.query, filterGroups };
+    resultSet.replaceResult(query, await this.services.search.runQuery(query));
+  }
+
+  /** `changedRowIds` is null when any file may have been removed. */
+  async dropRemovedFiles(changedRowIds) {
+    for (const resultSet of this.resultSets.values()) {
+      const rowIds = changedRowIds ?? resultSet.rowIds;
+      resultSet.removeRowIds(await this.services.search.findRemovedRowIds(Array.from(rowIds)));
+    }
+  }
+}

@@ -1,3 +1,126 @@
-export function createSearchService() {
-  return { start: async () => {} };
+import uuid from 'react-native-uuid';
+import { foldText } from '@/core/text';
+import { buildGroupsCondition, MATCH_ALL } from '@/database/filterCondition';
+import { buildScopeCondition } from '@/database/scopeCondition';
+import { createSearchQueryRepository } from '@/database/searchQueryRepository';
+import { createSearchRepository } from '@/database/searchRepository';
+import { joinConditions } from '@/database/sql';
+import { createRanker } from './createRanker';
+import { createReferenceLoader } from './createReferenceLoader';
+import { toFilterGroups } from './filterRows';
+import { splitWords } from './splitWords';
+
+const RECENT_PROMPT_LIMIT = 6;
+const SUGGESTION_LIMIT = 8;
+
+function buildCondition(scope, filterGroups) {
+  if (scope.type === 'all' && filterGroups.length === 0) {
+    return MATCH_ALL;
+  }
+  return joinConditions('AND', [buildScopeCondition(scope), buildGroupsCondition(filterGroups)]);
+}
+
+/**
+ * A query is `{ type, scope, filterGroups, payload }`, with one of these payloads:
+ * - text: `{ hueIndex }`, or `{ prompt }`, matched as words unless the query has a `vector`.
+ * - image: `{ referenceRowId }`, or `{ name }` when the query has a `vector` or `features`.
+ * - location: `{ referenceRowId, center, radiusKm }`.
+ * - metadata: `{}`.
+ */
+export function createSearchService(services) {
+  const { database, events, sources } = services;
+  const repository = createSearchRepository(database);
+  const queryRepository = createSearchQueryRepository(database);
+  const ranker = createRanker(services);
+  const { deleteReferences, ...referenceLoader } = createReferenceLoader(services);
+
+  /** A source is the topmost directory of its files, so its name counts as a directory name. */
+  function findSourceIds(word) {
+    return sources
+      .getSources()
+      .filter((source) => foldText(source.name).includes(word))
+      .map((source) => source.id);
+  }
+
+  async function findByWords(condition, prompt) {
+    const words = splitWords(prompt).map((text) => ({ text, sourceIds: findSourceIds(text) }));
+    const rowIds = words.length > 0 ? await repository.findByWords(condition, words) : [];
+    return { method: 'words', rowIds };
+  }
+
+  async function findNearby(condition, { center, radiusKm }) {
+    // The location service is built after this one.
+    const matches = await services.location.findNearby({ center, radiusKm, condition });
+    return {
+      method: 'distance',
+      rowIds: matches.map((match) => match.rowId),
+      scores: matches.map((match) => match.distanceKm),
+    };
+  }
+
+  /**
+   * Resolves with `{ method, rowIds, scores, coverage }`. `method` is ai, colors, hue, words,
+   * distance or filters. `coverage` is `{ coveredCount, totalCount }` if files could not be compared.
+   */
+  async function runQuery({ type, scope, filterGroups = [], payload, vector, features }) {
+    const condition = buildCondition(scope, filterGroups);
+    if (vector) {
+      return ranker.rankByVector(condition, vector);
+    }
+    switch (type) {
+      case 'text':
+        return 'hueIndex' in payload
+          ? ranker.rankByHue(condition, payload.hueIndex)
+          : findByWords(condition, payload.prompt);
+      case 'image':
+        return features
+          ? ranker.rankByFeatures(condition, features)
+          : ranker.rankBySimilarity(condition, payload.referenceRowId);
+      case 'location':
+        return findNearby(condition, payload);
+      case 'metadata':
+        return { method: 'filters', rowIds: await repository.findNewestFirst(condition) };
+      default:
+        throw new RangeError(`type is unknown, received ${type}`);
+    }
+  }
+
+  function getSuggestions({ scope, field, text }) {
+    const condition = buildScopeCondition(scope);
+    return repository.findSuggestions({
+      condition,
+      field,
+      text: text.trim(),
+      limit: SUGGESTION_LIMIT,
+    });
+  }
+
+  /** Adds `query` to the search history. */
+  async function saveQuery({ type, payload, filterGroups = [] }) {
+    await queryRepository.insertQuery({
+      id: uuid.v4(),
+      type,
+      payload: { ...payload, filterGroups },
+      createdAt: Date.now(),
+    });
+    events.emit('searchHistoryChanged');
+  }
+
+  async function deletePrompt(prompt) {
+    await queryRepository.deletePrompt(prompt);
+    events.emit('searchHistoryChanged');
+  }
+
+  return {
+    start: deleteReferences,
+    runQuery,
+    buildFilterCondition: (rows) => buildGroupsCondition(toFilterGroups(rows)),
+    countFiles: (scope, filterGroups) => repository.countFiles(buildCondition(scope, filterGroups)),
+    getSuggestions,
+    findRemovedRowIds: repository.findRemovedRowIds,
+    saveQuery,
+    getRecentPrompts: () => queryRepository.getRecentPrompts(RECENT_PROMPT_LIMIT),
+    deletePrompt,
+    ...referenceLoader,
+  };
 }

@@ -1,0 +1,108 @@
+import { COLOR_BIN_COUNT, HASH_BIT_COUNT } from '@/algorithms/similarity';
+import { MATCH_ALL } from './filterCondition';
+import { toFloat32Array } from './sql';
+
+/** Restricts a table keyed by row_id to the files of `condition`, without a join if that is all. */
+function buildMembershipSql(condition) {
+  return condition === MATCH_ALL
+    ? 'TRUE'
+    : `row_id IN (SELECT files.row_id FROM files WHERE ${condition.sql})`;
+}
+
+/** Each ranking takes a condition on `files` and returns `{ rowId, score }`, best first. */
+export function createRankingRepository(database) {
+  /** Returns how many files of `condition` are readable, have features and have an embedding. */
+  async function getCoverage(condition) {
+    const [coverage] = await database.query(
+      `SELECT count(*) FILTER (WHERE index_state <> 'failed') AS totalCount,
+         count(*) FILTER (WHERE index_state <> 'failed' AND NOT (thumbnail_name IS NULL))
+           AS analyzedCount,
+         count(*) FILTER (WHERE index_state = 'embedded') AS embeddedCount
+       FROM files WHERE ${condition.sql}`,
+      condition.parameters,
+    );
+    return coverage;
+  }
+
+  async function findFeatures(rowId) {
+    const [row] = await database.query(
+      'SELECT p_hash, color_vector FROM file_features WHERE row_id = ?',
+      [rowId],
+    );
+    return row ? { pHash: row.p_hash, colorVector: toFloat32Array(row.color_vector) } : null;
+  }
+
+  /** Scores every embedding by its cosine similarity to `vector`. */
+  function rankByCosine({ condition, vector, limit }) {
+    return database.query(
+      `SELECT row_id AS rowId, 1 - vec_distance_cosine(vector, ?) AS score FROM embeddings
+       WHERE ${buildMembershipSql(condition)} ORDER BY score DESC, row_id LIMIT ?`,
+      [vector, ...condition.parameters, limit],
+    );
+  }
+
+  /**
+   * As rankByCosine, but scores only the `candidateCount` embeddings whose sign bits have the least
+   * summed Hamming distance to the bit strings in `probes`, and those that have no code yet.
+   */
+  function rankCandidatesByCosine({ condition, vector, probes, candidateCount, limit }) {
+    const membershipSql = buildMembershipSql(condition);
+    const distances = probes.map(() => 'vec_distance_hamming(vec_bit(sign_bits), vec_bit(?))');
+    // The LIMIT is 0 when every embedding has a code, which skips the search for those without.
+    return database.query(
+      `SELECT row_id AS rowId, 1 - vec_distance_cosine(vector, ?) AS score FROM embeddings
+       WHERE row_id IN (
+         SELECT row_id FROM (
+           SELECT row_id FROM embedding_codes WHERE ${membershipSql}
+           ORDER BY ${distances.join(' + ')} LIMIT ?
+         )
+         UNION ALL
+         SELECT row_id FROM (
+           SELECT row_id FROM embeddings INDEXED BY embeddings_by_model
+           WHERE row_id NOT IN (SELECT row_id FROM embedding_codes) AND ${membershipSql}
+           LIMIT (SELECT count(*) FROM embeddings) - (SELECT count(*) FROM embedding_codes)
+         )
+       )
+       ORDER BY score DESC, row_id LIMIT ?`,
+      [vector, ...condition.parameters, ...probes, candidateCount, ...condition.parameters, limit],
+    );
+  }
+
+  /** The score is 1 minus a third of computeFallbackDistance, which is at most 3. */
+  function rankByFeatures({ condition, features, limit }) {
+    return database.query(
+      `SELECT row_id AS rowId, 1 - (
+         vec_distance_l1(color_vector, ?) +
+         vec_distance_hamming(vec_bit(p_hash), vec_bit(?)) / ${HASH_BIT_COUNT}
+       ) / 3 AS score
+       FROM file_features WHERE ${buildMembershipSql(condition)}
+       ORDER BY score DESC, row_id LIMIT ?`,
+      [features.colorVector, features.pHash, ...condition.parameters, limit],
+    );
+  }
+
+  /**
+   * The score is bin `hueIndex` of the color vector. sqlite-vec cannot index a vector, so it is
+   * recovered from the L1 distances to gray and to the pure hue.
+   */
+  function rankByHue({ condition, hueIndex, limit }) {
+    const gray = new Float32Array(COLOR_BIN_COUNT);
+    const pureHue = gray.map((_, bin) => Number(bin === hueIndex));
+    return database.query(
+      `SELECT row_id AS rowId,
+         (1 + vec_distance_l1(color_vector, ?) - vec_distance_l1(color_vector, ?)) / 2 AS score
+       FROM file_features WHERE ${buildMembershipSql(condition)}
+       ORDER BY score DESC, row_id LIMIT ?`,
+      [gray, pureHue, ...condition.parameters, limit],
+    );
+  }
+
+  return {
+    getCoverage,
+    findFeatures,
+    rankByCosine,
+    rankCandidatesByCosine,
+    rankByFeatures,
+    rankByHue,
+  };
+}

@@ -1,0 +1,69 @@
+import { buildSignProbes } from '@/algorithms/signProbes';
+import { CodedError } from '@/core/errors';
+import { createEmbeddingRepository } from '@/database/embeddingRepository';
+import { createRankingRepository } from '@/database/rankingRepository';
+
+export const RESULT_LIMIT = 100;
+
+/** Above twice this many embeddings, only this many are scored exactly. */
+export const CANDIDATE_COUNT = 4000;
+
+/** A photo with less of a hue than this does not show it. */
+const MIN_HUE_SCORE = 0.02;
+
+function toResult(method, matches, coveredCount, totalCount) {
+  return {
+    method,
+    rowIds: matches.map((match) => match.rowId),
+    scores: matches.map((match) => match.score),
+    coverage: coveredCount < totalCount ? { coveredCount, totalCount } : null,
+  };
+}
+
+/** The searches that score pictures. Each takes a condition on `files`. */
+export function createRanker({ database, embeddings }) {
+  const repository = createRankingRepository(database);
+  const embeddingRepository = createEmbeddingRepository(database);
+
+  async function rankByVector(condition, vector) {
+    const { embeddedCount, totalCount } = await repository.getCoverage(condition);
+    const basis = await embeddingRepository.findBasis(embeddings.getModelName());
+    const request = { condition, vector, limit: RESULT_LIMIT };
+    const matches = await (basis !== null && embeddedCount > 2 * CANDIDATE_COUNT
+      ? repository.rankCandidatesByCosine({
+          ...request,
+          probes: buildSignProbes(vector, basis.mean),
+          candidateCount: CANDIDATE_COUNT,
+        })
+      : repository.rankByCosine(request));
+    return toResult('ai', matches, embeddedCount, totalCount);
+  }
+
+  async function rankByFeatures(condition, features) {
+    const { analyzedCount, totalCount } = await repository.getCoverage(condition);
+    const matches = await repository.rankByFeatures({ condition, features, limit: RESULT_LIMIT });
+    return toResult('colors', matches, analyzedCount, totalCount);
+  }
+
+  async function rankByHue(condition, hueIndex) {
+    const { analyzedCount, totalCount } = await repository.getCoverage(condition);
+    const matches = await repository.rankByHue({ condition, hueIndex, limit: RESULT_LIMIT });
+    const visibleMatches = matches.filter((match) => match.score >= MIN_HUE_SCORE);
+    return toResult('hue', visibleMatches, analyzedCount, totalCount);
+  }
+
+  /** Uses what the index holds for `rowId`, so it sends nothing. The file itself comes first. */
+  async function rankBySimilarity(condition, rowId) {
+    const vector = await embeddingRepository.findVector(rowId);
+    if (vector) {
+      return rankByVector(condition, vector);
+    }
+    const features = await repository.findFeatures(rowId);
+    if (!features) {
+      throw new CodedError('NOT_ANALYZED', `The file with rowId ${rowId} has no features`);
+    }
+    return rankByFeatures(condition, features);
+  }
+
+  return { rankByVector, rankByFeatures, rankByHue, rankBySimilarity };
+}

@@ -1,0 +1,56 @@
+import uuid from 'react-native-uuid';
+import { CodedError } from '@/core/errors';
+import { splitFileName } from '@/core/paths';
+import { getMediaType } from '@/formats/mediaTypes';
+
+// The format comes from the bytes, but iOS loads no image from a path without an extension.
+const DEFAULT_EXTENSION = '.jpg';
+
+/**
+ * Loads the reference image of a search: `{ name, thumbnailUri, features }`. Only its thumbnail is
+ * kept, until the next launch.
+ */
+export function createReferenceLoader({ appStorage, clipboard, fileSystem, indexing }) {
+  const directoryUri = `${appStorage.cacheDirectoryUri}/searchReferences`;
+
+  async function loadReference(name, writeCopy) {
+    const extension = getMediaType(name) ? splitFileName(name).extension : DEFAULT_EXTENSION;
+    const copyUri = `${directoryUri}/${uuid.v4()}${extension}`;
+    await appStorage.makeDirectory(directoryUri);
+    try {
+      await writeCopy(copyUri);
+      const { pHash, colorVector, ...rendered } = await indexing.computeReferenceFeatures(copyUri);
+      const thumbnailUri = `${directoryUri}/${uuid.v4()}.jpg`;
+      await appStorage.moveFile(rendered.thumbnailUri, thumbnailUri);
+      return { name, thumbnailUri, features: { pHash, colorVector } };
+    } finally {
+      await appStorage.deleteEntry(copyUri);
+    }
+  }
+
+  /** Copies the file first, because the grant for a dropped file is temporary. */
+  function importReference({ uri, name }) {
+    return loadReference(name, (copyUri) => appStorage.importFile(uri, copyUri));
+  }
+
+  /** Resolves with null when the user cancels. */
+  async function pickReference() {
+    const file = await fileSystem.pickFile();
+    return file && importReference(file);
+  }
+
+  async function pasteReference() {
+    const bytes = await clipboard.getImage();
+    if (!bytes) {
+      throw new CodedError('CLIPBOARD_EMPTY', 'The clipboard holds no image');
+    }
+    return loadReference('', (copyUri) => appStorage.writeFile(copyUri, bytes));
+  }
+
+  return {
+    importReference,
+    pickReference,
+    pasteReference,
+    deleteReferences: () => appStorage.deleteEntry(directoryUri),
+  };
+}

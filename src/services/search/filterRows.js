@@ -1,0 +1,105 @@
+import { z } from 'zod';
+
+// A row is what the user typed: { operator, field, text, isExact, minimum, maximum }, where
+// operator ('and' or 'or') joins it to the row above. A filter is a row after parsing.
+
+export const FILTER_FIELDS = [
+  'camera',
+  'lens',
+  'iso',
+  'date',
+  'keyword',
+  'caption',
+  'aspect',
+  'name',
+  'tag',
+];
+
+export const SUGGESTED_FIELDS = ['camera', 'lens', 'keyword', 'tag'];
+
+/** These match whole values only, so that the tag "cat" does not find "vacation". */
+const WHOLE_VALUE_FIELDS = ['keyword', 'tag'];
+
+const DECIMAL = String.raw`(\d+[.,]?\d*|[.,]\d+)`;
+const ASPECT_PATTERN = new RegExp(String.raw`^${DECIMAL}(?:\s*[:/x×]\s*${DECIMAL})?$`, 'i');
+
+function parseAspect(text) {
+  const [, width = '', height = '1'] = ASPECT_PATTERN.exec(text) ?? [];
+  const aspect = Number(width.replace(',', '.')) / Number(height.replace(',', '.'));
+  return aspect > 0 && Number.isFinite(aspect) ? aspect : undefined;
+}
+
+/** Each returns the value of a bound, or undefined when `text` is not valid. */
+const BOUND_PARSERS = {
+  iso: (text) => (/^\d{1,9}$/.test(text) ? Number(text) : undefined),
+  date: (text) => (/^\d{4}-\d{2}-\d{2}$/.test(text) ? text : undefined),
+  aspect: parseAspect,
+};
+
+export function isRangeField(field) {
+  return field in BOUND_PARSERS;
+}
+
+export function createFilterRow(field, operator = 'and') {
+  return { operator, field, text: '', isExact: false, minimum: '', maximum: '' };
+}
+
+function parseRange(row) {
+  const [minimum, maximum] = [row.minimum.trim(), row.maximum.trim()].map((text) =>
+    text === '' ? null : BOUND_PARSERS[row.field](text),
+  );
+  if (minimum === undefined || maximum === undefined) {
+    return { errorName: row.field };
+  }
+  if (minimum !== null && maximum !== null && minimum > maximum) {
+    return { errorName: 'order' };
+  }
+  const isEmpty = minimum === null && maximum === null;
+  return isEmpty ? {} : { filter: { field: row.field, minimum, maximum } };
+}
+
+/** Returns `{ filter }`, `{ errorName }`, or neither for an empty row. */
+function parseRow(row) {
+  if (isRangeField(row.field)) {
+    return parseRange(row);
+  }
+  const text = row.text.trim();
+  const isExact = row.isExact || WHOLE_VALUE_FIELDS.includes(row.field);
+  return text === '' ? {} : { filter: { field: row.field, text, isExact } };
+}
+
+/** Reports the error of a row at its `minimum`, with the error's name as the message. */
+export const filterFormSchema = z.object({
+  rows: z.array(
+    z.looseObject({}).superRefine((row, context) => {
+      const { errorName } = parseRow(row);
+      if (errorName) {
+        context.addIssue({ code: 'custom', path: ['minimum'], message: errorName });
+      }
+    }),
+  ),
+});
+
+/**
+ * Returns the filters of the valid, non-empty rows as groups. AND binds tighter than OR, so a
+ * file has to pass every filter of one group.
+ */
+export function toFilterGroups(rows) {
+  const groups = [[]];
+  for (const row of rows) {
+    if (row.operator === 'or') {
+      groups.push([]);
+    }
+    const { filter } = parseRow(row);
+    if (filter) {
+      groups.at(-1).push(filter);
+    }
+  }
+  return groups.filter((filters) => filters.length > 0);
+}
+
+export function removeFilter(groups, removedFilter) {
+  return groups
+    .map((filters) => filters.filter((filter) => filter !== removedFilter))
+    .filter((filters) => filters.length > 0);
+}

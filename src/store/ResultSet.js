@@ -1,0 +1,56 @@
+import { action, computed, makeObservable, observableRef } from 'mobx';
+
+/** The files that one search found, as the Browser shows them. */
+export class ResultSet {
+  /** `formatScore(score, method)` returns the text of a badge. */
+  constructor({ query, result, formatScore }) {
+    this.query = query;
+    this.result = result;
+    this.removedRowIds = new Set();
+    this.formatScore = formatScore;
+    makeObservable(this, {
+      query: observableRef,
+      result: observableRef,
+      removedRowIds: observableRef,
+      rowIds: computed({ keepAlive: true }),
+      scoresByRowId: computed({ keepAlive: true }),
+      replaceResult: action,
+      removeRowIds: action,
+    });
+  }
+
+  get rowIds() {
+    const { result, removedRowIds } = this;
+    return removedRowIds.size === 0
+      ? result.rowIds
+      : result.rowIds.filter((rowId) => !removedRowIds.has(rowId));
+  }
+
+  get scoresByRowId() {
+    const { rowIds, scores = [] } = this.result;
+    const scoresByRowId = new Map();
+    scores.forEach((score, index) => scoresByRowId.set(rowIds[index], score));
+    return scoresByRowId;
+  }
+
+  /** False when the files only pass filters, so that none is a better match than another. */
+  get isRanked() {
+    return this.result.method !== 'filters';
+  }
+
+  getBadgeText(rowId) {
+    const score = this.scoresByRowId.get(rowId);
+    return score === undefined ? null : this.formatScore(score, this.result.method);
+  }
+
+  replaceResult(query, result) {
+    this.query = query;
+    this.result = result;
+  }
+
+  removeRowIds(rowIds) {
+    if (rowIds.length > 0) {
+      this.removedRowIds = new Set([...this.removedRowIds, ...rowIds]);
+    }
+  }
+}
