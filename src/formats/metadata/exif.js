@@ -70,7 +70,7 @@ function getExposureSec(tags) {
   const apexValue = tags[EXIF_TAG.shutterSpeedValue];
   return (
     parsePositiveNumber(tags[EXIF_TAG.exposureTime]) ??
-    (apexValue ? parsePositiveNumber(2 ** -apexValue) : null)
+    (apexValue ? parsePositiveNumber(Number((2 ** -apexValue).toPrecision(6))) : null)
   );
 }
 

@@ -1,5 +1,6 @@
-import { createFileReader } from '../byteReader';
+import { createFileReader, createMemoryReader } from '../byteReader';
 import { hasSignature } from '../bytes';
+import { readJpegSegments } from '../containers/jpegSegments';
 import { createCorruptionError } from '../corruption';
 import { applyOrientation, getPixelSteps } from '../orientation';
 import { decompressBlock } from './decompress';
@@ -12,9 +13,10 @@ import {
   createSampleReader,
   undoPrediction,
 } from './samples';
-import { TAG } from './tags';
+import { COMPRESSION, TAG } from './tags';
 
 const BATCH_BYTES = 1024 * 1024;
+const MAX_JPEG_PADDING_ROWS = 16;
 const ICC_COLOR_SPACE_OFFSET = 16;
 
 /** Groups neighboring blocks, so that one range read fetches each group. */
@@ -95,6 +97,18 @@ function* convertToUprightRgb(subsampler, layout, orientation) {
   return { ...applyOrientation(subsampler, orientation), pixels };
 }
 
+/** utif2 allocates whatever size the frame header of a JPEG block claims. */
+async function assertJpegBlockSizes(bytes, { start, blocks }, { blockWidth, blockHeight }) {
+  for (const { position, length } of blocks) {
+    const frame = await readJpegSegments(createMemoryReader(bytes).slice(position - start, length));
+    if (frame.width !== blockWidth || frame.height > blockHeight + MAX_JPEG_PADDING_ROWS) {
+      throw createCorruptionError(
+        `A JPEG block of ${blockWidth} by ${blockHeight} claims ${frame.width} by ${frame.height}`,
+      );
+    }
+  }
+}
+
 /** A gray or CMYK profile does not describe the converted pixels. */
 async function readRgbProfile(directory) {
   const profile = await readTagBytes(directory, TAG.iccProfile);
@@ -118,6 +132,9 @@ export async function decodeTiff(input, { maxSize, orientation, runComputation }
     const bytes = await input.readRange(batch.start, batch.end - batch.start);
     if (bytes.length < batch.end - batch.start) {
       throw createCorruptionError(`The TIFF ends before position ${batch.end}`);
+    }
+    if (layout.compression === COMPRESSION.jpeg) {
+      await assertJpegBlockSizes(bytes, batch, layout);
     }
     await runComputation(subsampler.addBatch(bytes, batch));
   }

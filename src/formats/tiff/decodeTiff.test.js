@@ -50,9 +50,6 @@ test.each([
   ['LZW with a predictor', (image) => image.tiff({ compression: 'lzw' })],
   ['Deflate', (image) => image.tiff({ compression: 'deflate' })],
   ['PackBits', (image) => image.tiff({ compression: 'packbits' })],
-  ['JPEG', (image) => image.tiff({ compression: 'jpeg', quality: 85 })],
-  ['RGB JPEG', (image) => image.tiff({ compression: 'jpeg', quality: 95 })],
-  ['gray JPEG', (image) => image.toColourspace('b-w').tiff({ compression: 'jpeg' })],
   [
     'Group 4 fax',
     (image) =>
@@ -61,10 +58,6 @@ test.each([
   [
     'tiles',
     (image) => image.tiff({ compression: 'lzw', tile: true, tileWidth: 64, tileHeight: 32 }),
-  ],
-  [
-    'JPEG tiles',
-    (image) => image.tiff({ compression: 'jpeg', tile: true, tileWidth: 64, tileHeight: 32 }),
   ],
   [
     '16 bits with a predictor',
@@ -76,7 +69,31 @@ test.each([
 ])('decodes a TIFF with %s as libtiff does', async (_, encode) => {
   const tiff = await encode(sharp(await buildImage({ width: 101, height: 150 }))).toBuffer();
 
-  expect(await measureDifference(tiff)).toBeLessThan(3);
+  expect(await measureDifference(tiff)).toBeLessThan(1);
+});
+
+// JPEG decoders differ in how they upsample chroma.
+test.each([
+  ['JPEG', (image) => image.tiff({ compression: 'jpeg', quality: 85 })],
+  ['RGB JPEG', (image) => image.tiff({ compression: 'jpeg', quality: 95 })],
+  ['gray JPEG', (image) => image.toColourspace('b-w').tiff({ compression: 'jpeg' })],
+  [
+    'JPEG tiles',
+    (image) => image.tiff({ compression: 'jpeg', tile: true, tileWidth: 64, tileHeight: 32 }),
+  ],
+])('decodes a TIFF with %s nearly as libtiff does', async (_, encode) => {
+  const tiff = await encode(sharp(await buildImage({ width: 101, height: 150 }))).toBuffer();
+
+  expect(await measureDifference(tiff)).toBeLessThan(4);
+});
+
+test('refuses a JPEG strip that is larger than the TIFF says', async () => {
+  const tiff = buildTiff({
+    strips: [await buildImage()],
+    tags: { [TAG.compression]: COMPRESSION.jpeg },
+  });
+
+  await expect(decodeBytes(tiff)).rejects.toMatchObject({ code: 'CORRUPT_FILE' });
 });
 
 test('decodes any LZW strip as libtiff does', async () => {

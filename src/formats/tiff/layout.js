@@ -89,10 +89,11 @@ export async function readLayout(directory) {
   const isCompressed = encoding.compression !== COMPRESSION.none;
   if (
     blockCount > MAX_TIFF_BLOCK_COUNT ||
+    (blockWidth - width) * height > MAX_TIFF_PIXEL_COUNT ||
     rowLength * (isCompressed ? blockHeight : 1) > MAX_TIFF_BLOCK_BYTES
   ) {
     throw createTooLargeError(
-      `blockCount ${blockCount} or blockHeight ${blockHeight} exceeds its limit`,
+      `${blockCount} blocks of ${blockWidth} by ${blockHeight} exceed a limit`,
     );
   }
 
@@ -129,5 +130,14 @@ export async function readLayout(directory) {
   ) {
     throw createCorruptionError(`A TIFF block exceeds sizeBytes ${sizeBytes}`);
   }
-  return { ...encoding, width, height, blockWidth, blockSampleCount, rowLength, blocks };
+  return {
+    ...encoding,
+    width,
+    height,
+    blockWidth,
+    blockHeight,
+    blockSampleCount,
+    rowLength,
+    blocks,
+  };
 }
