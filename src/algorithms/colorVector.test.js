@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import tinycolor from 'tinycolor2';
 import { computeColorVector } from './colorVector';
 

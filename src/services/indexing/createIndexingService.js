@@ -33,9 +33,13 @@ export function createIndexingService(services) {
 
   const getSourceIds = () => sources.getSources().map((source) => source.id);
 
-  function trackTask(task) {
+  /** The result never rejects, because most callers do not wait for it. */
+  function trackTask(promise) {
+    const task = promise
+      .catch((error) => events.emit('backgroundError', error))
+      .finally(() => runningTasks.delete(task));
     runningTasks.add(task);
-    return task.finally(() => runningTasks.delete(task));
+    return task;
   }
 
   async function waitUntilIdle() {
@@ -114,6 +118,7 @@ export function createIndexingService(services) {
 
   /** Reads the failed files of a source again, however often they have failed. */
   async function retryFailedFiles(sourceId) {
+    await sources.requireReachable(sourceId);
     await database.executeBatch([buildAttemptReset(sourceId)]);
     await scanSource(sourceId);
   }

@@ -1,20 +1,22 @@
 import { SAMPLE_SIZE } from '@/algorithms/perceptualHash';
+import { HEADER_BYTES } from '@/formats/limits';
 import { readMediaInfo } from '@/formats/readMediaInfo';
 import { decodeFeatures } from './decodeFeatures';
 
 export const THUMBNAIL_SIZE = 384;
-export const HEADER_BYTES = 64 * 1024;
 export const READ_TIMEOUT_MS = 60_000;
 
 // A call that may transfer the whole file gets time for it at this rate: 100 kB a second.
 const MIN_BYTES_PER_MS = 100;
+// Android decodes TIFF in JavaScript, one file at a time: 10 seconds a megapixel with the wait.
+const MIN_TIFF_PIXELS_PER_MS = 100;
 
 /** Everything that indexing reads from one file, each read with a timeout. */
 export function createMediaReader(services) {
   const { appStorage, fileSystem, hasher, imageProcessor, previews, scheduler } = services;
 
-  function withFileTimeout(promise, sizeBytes) {
-    return scheduler.withTimeout(promise, READ_TIMEOUT_MS + sizeBytes / MIN_BYTES_PER_MS);
+  function withFileTimeout(promise, sizeBytes, extraMs = 0) {
+    return scheduler.withTimeout(promise, READ_TIMEOUT_MS + sizeBytes / MIN_BYTES_PER_MS + extraMs);
   }
 
   function readRange(uri, position, length) {
@@ -81,6 +83,7 @@ export function createMediaReader(services) {
     const { uri } = await withFileTimeout(
       previews.renderImage(file, THUMBNAIL_SIZE),
       file.sizeBytes,
+      file.format === 'tiff' ? (file.width * file.height) / MIN_TIFF_PIXELS_PER_MS : 0,
     );
     try {
       return { thumbnailUri: uri, features: await computeFeatures(uri) };

@@ -1,8 +1,8 @@
 import { buildFailureUpdate, createPipelineRepository } from '@/database/pipelineRepository';
 import { createBatchWriter } from './batches';
+import { countRenderedFiles, COVER_FILE_COUNT } from './progress';
 
 export const WORKER_COUNT = 3;
-export const COVER_FILE_COUNT = 6;
 
 const BATCH_SIZE = 96;
 const BATCH_DURATION_MS = 1000;
@@ -24,8 +24,7 @@ export function createPipeline(services, { stepsByName, limitReads }) {
 
   /** Files on screen and the source's cover come first. Then each step ends before the next. */
   function getSelections(sourceId) {
-    const { fileCount, unrenderedCount, failedCount } = sources.getSource(sourceId);
-    const lacksCover = fileCount - unrenderedCount - failedCount < COVER_FILE_COUNT;
+    const lacksCover = countRenderedFiles(sources.getSource(sourceId)) < COVER_FILE_COUNT;
     return [
       ...getVisibleSelections(),
       ...(lacksCover ? [{ stepName: 'thumbnail', limit: COVER_FILE_COUNT }] : []),

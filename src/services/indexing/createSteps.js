@@ -5,9 +5,8 @@ import {
   buildSidecarReset,
   buildThumbnailUpdate,
 } from '@/database/pipelineRepository';
+import { MAX_BLOCK_BYTES } from '@/formats/limits';
 import { applySidecar } from '@/formats/sidecar';
-
-const MAX_SIDECAR_BYTES = 1024 * 1024;
 
 /** The steps of the pipeline by name. Each reads one file and returns `{ statements }`. */
 export function createSteps({ sources, thumbnails }, { mediaReader }) {
@@ -17,7 +16,7 @@ export function createSteps({ sources, thumbnails }, { mediaReader }) {
   async function readSidecar({ sourceId, sidecarRelativeUri }) {
     const uri = sources.getEntryUri({ sourceId, relativeUri: sidecarRelativeUri });
     try {
-      return await mediaReader.readRange(uri, 0, MAX_SIDECAR_BYTES);
+      return await mediaReader.readRange(uri, 0, MAX_BLOCK_BYTES);
     } catch (error) {
       if (error.code === 'NOT_FOUND') {
         return null;

@@ -1,7 +1,9 @@
+export const COVER_FILE_COUNT = 6;
+
 export const LISTING_PROGRESS = {
   stepName: 'listing',
   completedCount: 0,
-  fraction: 0,
+  fraction: null,
   remainingMs: null,
 };
 
@@ -14,6 +16,10 @@ const MAX_INTERVAL_MS = 10_000;
 
 export function countUnfinishedFiles({ fileCount, indexedCount, failedCount }) {
   return fileCount - indexedCount - failedCount;
+}
+
+export function countRenderedFiles({ fileCount, unrenderedCount, failedCount }) {
+  return fileCount - unrenderedCount - failedCount;
 }
 
 function measureRemainingWork(source) {

@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 import uuid from 'react-native-uuid';
-import { CodedError } from '@/core/errors';
+import { CodedError, throwIfCancelled } from '@/core/errors';
 import { createSourceRepository } from '@/database/sourceRepository';
 import { createLocationPermission } from './createLocationPermission';
 import { createSourceAccess, toAccessFields } from './createSourceAccess';
@@ -76,9 +76,11 @@ export function createSourceService(services) {
     });
   }
 
-  async function holdsFilesOf(source, rootUri) {
+  async function holdsFilesOf(source, rootUri, signal) {
     const files = await repository.sampleFiles(source.id, SAMPLE_FILE_COUNT);
-    return containsFiles({ rootUri, files, listDirectory });
+    const isMatch = await containsFiles({ rootUri, files, listDirectory });
+    throwIfCancelled(signal);
+    return isMatch;
   }
 
   async function replaceAccess(source, fields) {
@@ -90,14 +92,25 @@ export function createSourceService(services) {
     return getSource(source.id);
   }
 
+  /** Returns the source without access at `locationKey`, if any. Throws for any other overlap. */
+  function checkOverlap(locationKey) {
+    const lostSource = getSources().find(
+      (source) => source.locationKey === locationKey && source.accessErrorCode !== null,
+    );
+    assertNoOverlap(
+      locationKey,
+      getSources().filter((source) => source !== lostSource),
+    );
+    return lostSource;
+  }
+
   /** Adds a picked directory. Picking that of a source without access restores that source. */
   function addSource(accessToken) {
     return withPickedAccess(accessToken, async (fields) => {
-      const sameSource = getSources().find(({ locationKey }) => locationKey === fields.locationKey);
-      if (sameSource?.accessErrorCode) {
-        return replaceAccess(sameSource, fields);
+      const lostSource = checkOverlap(fields.locationKey);
+      if (lostSource) {
+        return replaceAccess(lostSource, fields);
       }
-      assertNoOverlap(fields.locationKey, getSources());
       const id = uuid.v4();
       await registry.insertSource({ ...fields, id, indexStatus: 'indexing', lastScan: null });
       events.emit('sourceAvailable', { sourceId: id });
@@ -106,12 +119,15 @@ export function createSourceService(services) {
   }
 
   /** Points a source at a picked directory. Rejects DIFFERENT_DIRECTORY for an unrelated one. */
-  function relocateSource(sourceId, accessToken) {
+  function relocateSource(sourceId, accessToken, { signal } = {}) {
     return withPickedAccess(accessToken, async (fields) => {
       const source = getSource(sourceId);
       const otherSources = getSources().filter((other) => other !== source);
       assertNoOverlap(fields.locationKey, otherSources);
-      if (fields.locationKey !== source.locationKey && !(await holdsFilesOf(source, fields.uri))) {
+      if (
+        fields.locationKey !== source.locationKey &&
+        !(await holdsFilesOf(source, fields.uri, signal))
+      ) {
         throw new CodedError(
           'DIFFERENT_DIRECTORY',
           `Directory ${fields.locationKey} lacks the files of source ${sourceId}`,
@@ -126,15 +142,17 @@ export function createSourceService(services) {
    * Describes a picked directory before it is added. `matchingSource` is a source without access
    * whose files the directory holds: the same drive under another URI, or a copy of it.
    */
-  function inspectDirectory(accessToken) {
+  function inspectDirectory(accessToken, { signal } = {}) {
     return withPickedAccess(accessToken, async (fields) => {
+      const lostSource = checkOverlap(fields.locationKey);
+      if (lostSource) {
+        return { ...fields, matchingSource: lostSource };
+      }
       await Promise.all(getSources().map(({ id }) => access.refreshAccess(id)));
+      throwIfCancelled(signal);
       for (const source of getSources()) {
-        const isCandidate =
-          source.errorCode !== null &&
-          source.fileCount > 0 &&
-          source.locationKey !== fields.locationKey;
-        if (isCandidate && (await holdsFilesOf(source, fields.uri))) {
+        const isCandidate = source.errorCode !== null && source.fileCount > 0;
+        if (isCandidate && (await holdsFilesOf(source, fields.uri, signal))) {
           return { ...fields, matchingSource: source };
         }
       }

@@ -1,0 +1,21 @@
+import { BORDER, createStylesHook, SPACING } from '@/theme';
+
+export const useStyles = createStylesHook((colors) => ({
+  sheetContent: { gap: SPACING.lg, paddingTop: SPACING.xs },
+  address: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+    padding: SPACING.sm,
+    paddingLeft: SPACING.md,
+    borderWidth: BORDER.thin,
+    borderColor: colors.foreground,
+    backgroundColor: colors.surface,
+  },
+  addressText: { flexShrink: 1 },
+  step: { flexDirection: 'row', gap: SPACING.md },
+  stepNumber: { minWidth: SPACING.lg },
+  stepText: { flex: 1 },
+}));

@@ -1,0 +1,121 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  AppText,
+  Button,
+  Icon,
+  IconButton,
+  ProgressBar,
+  StatusLabel,
+  Touchable,
+} from '@/components/atoms';
+import { describeProgress, LISTING_PROGRESS } from '@/services/indexing/progress';
+import { SourceCover } from './SourceCover';
+import { countUnreadableItems, getSourceState } from './sourceStates';
+import { useStyles } from './styles';
+import { useSourceActions } from './useSourceActions';
+import { useSourceSummary } from './useSourceSummary';
+
+const KIND_ICONS = { local: 'cellphone', external: 'usb-flash-drive', network: 'nas' };
+
+function IndexProgress({ progress }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const stepTitle = t(`sources:steps.${progress.stepName}`);
+  return (
+    <View style={styles.progress}>
+      <ProgressBar label={stepTitle} progress={progress.fraction} />
+      <AppText aria-hidden variant="caption" color="secondaryText">
+        {stepTitle}
+      </AppText>
+    </View>
+  );
+}
+
+function UnreadableLink({ source, onPress }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const title = t('sources:unreadable.count', { count: countUnreadableItems(source) });
+  return (
+    <Touchable label={title} onPress={onPress} style={styles.unreadableLink}>
+      <Icon name="alert-outline" color="dangerText" />
+      <AppText variant="captionStrong" style={styles.flexible}>
+        {title}
+      </AppText>
+      <Icon name="chevron-right" />
+    </Touchable>
+  );
+}
+
+function SourceCardView({ source }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { runAction, openMenu } = useSourceActions(source);
+  const summary = useSourceSummary(source);
+  const state = getSourceState(source);
+  const statusTitle = t(`sources:status.${state.labelName}`);
+  const [mainActionName] = state.actionNames;
+  const isRevoked = state.name === 'revoked';
+  const hasCover = !isRevoked && (source.fileCount > 0 || state.name === 'indexing');
+
+  const openSource = () =>
+    navigation.push('Browser', { scope: { type: 'source', sourceId: source.id } });
+
+  return (
+    <View style={styles.card}>
+      {hasCover && <SourceCover source={source} onPress={openSource} />}
+      <View style={styles.cardRow}>
+        <Touchable
+          label={[source.name, summary, statusTitle].join(', ')}
+          onPress={openSource}
+          onLongPress={openMenu}
+          style={styles.cardButton}
+        >
+          <Icon name={isRevoked ? 'folder-lock' : KIND_ICONS[source.kind]} />
+          <View style={styles.cardDetails}>
+            <View style={styles.cardTexts}>
+              <AppText variant="bodyStrong" numberOfLines={2}>
+                {source.name}
+              </AppText>
+              <AppText variant="caption" color="secondaryText">
+                {summary}
+              </AppText>
+            </View>
+            <StatusLabel title={statusTitle} variant={state.labelVariant} />
+          </View>
+        </Touchable>
+        <IconButton
+          icon="dots-vertical"
+          label={t('sources:menuLabel', { name: source.name })}
+          onPress={openMenu}
+        />
+      </View>
+      {state.name === 'indexing' && (
+        <IndexProgress progress={source.progress ?? LISTING_PROGRESS} />
+      )}
+      {state.name === 'paused' && (
+        <ProgressBar
+          label={statusTitle}
+          progress={describeProgress(source).fraction}
+          style={styles.cardItem}
+        />
+      )}
+      {state.hasCardAction && (
+        <Button
+          size="small"
+          title={t(`sources:actions.${mainActionName}`)}
+          onPress={() => runAction(mainActionName)}
+          style={styles.cardItem}
+        />
+      )}
+      {state.name === 'ready' && countUnreadableItems(source) > 0 && (
+        <UnreadableLink source={source} onPress={() => runAction('showUnreadable')} />
+      )}
+    </View>
+  );
+}
+
+export const SourceCard = memo(SourceCardView);
