@@ -30,6 +30,76 @@ function useLastMotionTime({ x, y }) {
   return lastMotionTime;
 }
 
+function createGesture({ controls, geometry, isSelecting, onTouchChange, times }) {
+  const { touchStartTime, navigationEndTime, lastMotionTime } = times;
+  const { getCamera, setCamera, animateCamera, startInertia, stopAnimation } = controls;
+
+  function beginNavigation() {
+    'worklet';
+    navigationEndTime.set(Infinity);
+  }
+
+  function endNavigation() {
+    'worklet';
+    navigationEndTime.set(Math.min(navigationEndTime.get(), Date.now()));
+  }
+
+  const pan = Gesture.Pan()
+    .withTestId('map-pan')
+    .averageTouches(true)
+    .onBegin(() => {
+      'worklet';
+      touchStartTime.set(Date.now());
+      if (Date.now() - lastMotionTime.get() < MOTION_DURATION_MS) {
+        beginNavigation();
+      }
+      stopAnimation();
+      scheduleOnRN(onTouchChange, true);
+    })
+    .onStart(beginNavigation)
+    .onChange(({ changeX, changeY }) => {
+      'worklet';
+      setCamera(panCamera(getCamera(), changeX, changeY, geometry));
+    })
+    .onEnd((event) => {
+      'worklet';
+      startInertia(event, geometry);
+    })
+    .onFinalize(() => {
+      'worklet';
+      endNavigation();
+      scheduleOnRN(onTouchChange, false);
+    });
+
+  const pinch = Gesture.Pinch()
+    .withTestId('map-pinch')
+    .onStart(beginNavigation)
+    .onChange(({ scaleChange, focalX, focalY }) => {
+      'worklet';
+      setCamera(zoomCamera(getCamera(), scaleChange, { x: focalX, y: focalY }, geometry));
+    })
+    .onEnd(endNavigation);
+
+  const doubleTap = Gesture.Tap()
+    .withTestId('map-double-tap')
+    .enabled(!isSelecting)
+    .numberOfTaps(2)
+    .maxDelay(DOUBLE_TAP_DELAY_MS)
+    .maxDistance(DOUBLE_TAP_DISTANCE)
+    .onStart(({ x, y }) => {
+      'worklet';
+      navigationEndTime.set(Date.now());
+      const camera = getCamera();
+      animateCamera(
+        camera.cellSize >= CLOSE_UP_CELL_SIZE
+          ? getFitCamera(geometry)
+          : zoomCamera(camera, DOUBLE_TAP_FACTOR, { x, y }, geometry),
+      );
+    });
+
+  return Gesture.Simultaneous(pan, pinch, doubleTap);
+}
+
 /**
  * Returns the pan, pinch and double-tap `gesture`, which runs on the UI thread, and two shared
  * values: `touchStartTime` of the latest touch, and `navigationEndTime`, the end of the latest touch
@@ -40,73 +110,10 @@ export function useMapGestures({ controls, geometry, isSelecting, onTouchChange 
   const navigationEndTime = useSharedValue(0);
   const lastMotionTime = useLastMotionTime(controls);
 
-  const gesture = useMemo(() => {
-    const { getCamera, setCamera, animateCamera, startInertia, stopAnimation } = controls;
-
-    function beginNavigation() {
-      'worklet';
-      navigationEndTime.set(Infinity);
-    }
-
-    function endNavigation() {
-      'worklet';
-      navigationEndTime.set(Math.min(navigationEndTime.get(), Date.now()));
-    }
-
-    const pan = Gesture.Pan()
-      .withTestId('map-pan')
-      .averageTouches(true)
-      .onBegin(() => {
-        'worklet';
-        touchStartTime.set(Date.now());
-        if (Date.now() - lastMotionTime.get() < MOTION_DURATION_MS) {
-          beginNavigation();
-        }
-        stopAnimation();
-        scheduleOnRN(onTouchChange, true);
-      })
-      .onStart(beginNavigation)
-      .onChange(({ changeX, changeY }) => {
-        'worklet';
-        setCamera(panCamera(getCamera(), changeX, changeY, geometry));
-      })
-      .onEnd((event) => {
-        'worklet';
-        startInertia(event, geometry);
-      })
-      .onFinalize(() => {
-        'worklet';
-        endNavigation();
-        scheduleOnRN(onTouchChange, false);
-      });
-
-    const pinch = Gesture.Pinch()
-      .withTestId('map-pinch')
-      .onStart(beginNavigation)
-      .onChange(({ scaleChange, focalX, focalY }) => {
-        'worklet';
-        setCamera(zoomCamera(getCamera(), scaleChange, { x: focalX, y: focalY }, geometry));
-      })
-      .onEnd(endNavigation);
-
-    const doubleTap = Gesture.Tap()
-      .withTestId('map-double-tap')
-      .enabled(!isSelecting)
-      .numberOfTaps(2)
-      .maxDelay(DOUBLE_TAP_DELAY_MS)
-      .maxDistance(DOUBLE_TAP_DISTANCE)
-      .onStart(({ x, y }) => {
-        'worklet';
-        navigationEndTime.set(Date.now());
-        const camera = getCamera();
-        animateCamera(
-          camera.cellSize >= CLOSE_UP_CELL_SIZE
-            ? getFitCamera(geometry)
-            : zoomCamera(camera, DOUBLE_TAP_FACTOR, { x, y }, geometry),
-        );
-      });
-
-    return Gesture.Simultaneous(pan, pinch, doubleTap);
+  return useMemo(() => {
+    const times = { touchStartTime, navigationEndTime, lastMotionTime };
+    const gesture = createGesture({ controls, geometry, isSelecting, onTouchChange, times });
+    return { gesture, touchStartTime, navigationEndTime };
   }, [
     controls,
     geometry,
@@ -116,6 +123,4 @@ export function useMapGestures({ controls, geometry, isSelecting, onTouchChange 
     navigationEndTime,
     lastMotionTime,
   ]);
-
-  return { gesture, touchStartTime, navigationEndTime };
 }
