@@ -1,5 +1,7 @@
 import { createCorruptionError } from './corruption';
 
+const MAX_ARGUMENT_COUNT = 4096;
+
 const utf8Decoder = new TextDecoder();
 
 /** Returns the unsigned integer of `byteCount` bytes at `offset`. Exact up to 2 ** 53. */
@@ -47,6 +49,15 @@ export function decodeUtf8(bytes) {
   return utf8Decoder.decode(bytes);
 }
 
+/** Returns one character for each byte. Hermes has no TextDecoder for this encoding. */
+export function decodeLatin1(bytes) {
+  let text = '';
+  for (let offset = 0; offset < bytes.length; offset += MAX_ARGUMENT_COUNT) {
+    text += readAscii(bytes, offset, MAX_ARGUMENT_COUNT);
+  }
+  return text;
+}
+
 /** Returns one byte for each character of `text`. */
 export function encodeLatin1(text) {
   return Uint8Array.from(text, (character) => character.charCodeAt(0));
@@ -60,4 +71,16 @@ export function concatenateBytes(parts) {
     offset += part.length;
   }
   return bytes;
+}
+
+/**
+ * Decodes as UTF-8 the bytes that `latin1Text` was made from, or keeps the text when they are not
+ * UTF-8. Latin-1 text with accents is almost never valid UTF-8.
+ */
+export function reinterpretAsUtf8(latin1Text) {
+  if (!/[\x80-\xff]/.test(latin1Text)) {
+    return latin1Text;
+  }
+  const utf8Text = decodeUtf8(encodeLatin1(latin1Text));
+  return utf8Text.includes('\uFFFD') ? latin1Text : utf8Text;
 }

@@ -25,3 +25,5 @@ export const MAX_TIFF_PIXEL_COUNT = 64_000_000;
 export const MAX_TIFF_BLOCK_COUNT = 65_536;
 /** One compressed strip or tile, before and after decompression. */
 export const MAX_TIFF_BLOCK_BYTES = 96 * MIB;
+/** A JPEG strip or tile is decoded in one step, which holds the thread. */
+export const MAX_TIFF_JPEG_BLOCK_PIXEL_COUNT = 1024 * 1024;

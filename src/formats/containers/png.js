@@ -2,7 +2,7 @@ import pako from 'pako';
 import { createMemoryReader } from '../byteReader';
 import {
   concatenateBytes,
-  decodeUtf8,
+  decodeLatin1,
   findSignature,
   hasSignature,
   readAscii,
@@ -100,7 +100,7 @@ async function readRawProfile(reader, textChunks, name) {
   if (!text) {
     return null;
   }
-  const digits = decodeUtf8(text).split('\n').slice(3).join('');
+  const digits = decodeLatin1(text).split('\n').slice(3).join('');
   return Uint8Array.from(digits.match(/[0-9a-f]{2}/gi) ?? [], (pair) => parseInt(pair, 16));
 }
 

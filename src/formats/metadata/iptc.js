@@ -1,4 +1,4 @@
-import { decodeUtf8, encodeLatin1, hasSignature, readUint } from '../bytes';
+import { hasSignature, readUint, reinterpretAsUtf8 } from '../bytes';
 import { createCorruptionError } from '../corruption';
 import { exifr } from './exifr';
 import { parseCaptureTime, parseKeywords, parseText } from './values';
@@ -28,17 +28,9 @@ export function findIptcResource(resources) {
   return null;
 }
 
-/**
- * exifr 7.1.3 decodes IPTC as Latin-1. Most writers use UTF-8, often without declaring it, and
- * Latin-1 text with accents is almost never valid UTF-8.
- */
-function repairEncoding(latin1Text) {
-  const utf8Text = decodeUtf8(encodeLatin1(latin1Text));
-  return utf8Text.includes('\uFFFD') ? latin1Text : utf8Text;
-}
-
+/** exifr 7.1.3 decodes IPTC as Latin-1, but most writers use UTF-8, often without declaring it. */
 function getTexts(value) {
-  return [value ?? []].flat().map(repairEncoding);
+  return [value ?? []].flat().map(reinterpretAsUtf8);
 }
 
 function parseDatasets(block) {

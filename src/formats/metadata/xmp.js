@@ -1,4 +1,3 @@
-import { decodeUtf8 } from '../bytes';
 import { formatCameraName } from './cameraName';
 import {
   parseCaptureTime,
@@ -27,8 +26,8 @@ function parseCoordinate(text = '') {
 
 /** Returns the metadata record of an XMP packet. */
 export function parseXmp(bytes) {
-  const properties = parseXmpProperties(decodeUtf8(bytes));
-  const getValue = (name) => properties.get(name)?.[0];
+  const getValues = parseXmpProperties(bytes);
+  const getValue = (name) => getValues(name)[0];
   const getPositiveNumber = (name) => parsePositiveNumber(parseRational(getValue(name)));
   const altitudeSign = getValue('exif:GPSAltitudeRef') === '1' ? -1 : 1;
   return {
@@ -52,7 +51,7 @@ export function parseXmp(bytes) {
       parseCoordinate(getValue('exif:GPSLongitude')),
       altitudeSign * parseRational(getValue('exif:GPSAltitude')),
     ),
-    keywords: parseKeywords(properties.get('dc:subject') ?? []),
+    keywords: parseKeywords(getValues('dc:subject')),
     caption: parseText(getValue('dc:description')),
   };
 }

@@ -1,4 +1,5 @@
 import { decodeXML } from 'entities';
+import { decodeLatin1, reinterpretAsUtf8 } from '../bytes';
 
 const PREFIXES_BY_NAMESPACE = new Map([
   ['http://www.w3.org/1999/02/22-rdf-syntax-ns#', 'rdf'],
@@ -25,11 +26,13 @@ function parseAttributes(text) {
 }
 
 /**
- * Returns a Map from each top-level property of an XMP packet, such as "dc:subject", to its text
+ * Returns a function from the name of a top-level property, such as "dc:subject", to its text
  * values. Fields of structures are left out: the GPS position of a depicted place is not the
  * camera's. exifr 7.1.3 is not used here because it turns the keyword "007" into the number 7.
  */
-export function parseXmpProperties(packet) {
+export function parseXmpProperties(bytes) {
+  // Expo's TextDecoder is slow JavaScript and markup is ASCII, so only values are decoded as UTF-8.
+  const packet = decodeLatin1(bytes);
   const properties = new Map();
   const conventionalPrefixes = new Map();
   // The open elements, from rdf:RDF down: rdf:Description, the property, rdf:Bag, rdf:li.
@@ -51,7 +54,7 @@ export function parseXmpProperties(packet) {
   function addValue(name, text, isDefaultLanguage = false) {
     if (text.trim() !== '') {
       const values = properties.get(name) ?? [];
-      values.splice(isDefaultLanguage ? 0 : values.length, 0, decodeXML(text));
+      values.splice(isDefaultLanguage ? 0 : values.length, 0, text);
       properties.set(name, values);
     }
   }
@@ -81,5 +84,5 @@ export function parseXmpProperties(packet) {
       openNames.pop();
     }
   }
-  return properties;
+  return (name) => (properties.get(name) ?? []).map((text) => decodeXML(reinterpretAsUtf8(text)));
 }

@@ -128,6 +128,33 @@ test.each([2, 3, 4, 5, 6, 7, 8])('applies orientation %i as libtiff does', async
   expect(await measureDifference(tiff, { orientation })).toBe(0);
 });
 
+// Two rows of 2 white, 3 black and 3 white pixels.
+test.each([
+  ['Huffman runs', COMPRESSION.huffman, 0, '0111 10 1000 000000 0111 10 1000'],
+  ['Group 3', COMPRESSION.fax3, 0, '000000000001 0111 10 1000 0000 000000000001 0111 10 1000'],
+  [
+    'two-dimensional Group 3',
+    COMPRESSION.fax3,
+    1,
+    '000000000001 1 0111 10 1000 000000000001 0 1 1 1',
+  ],
+])('decodes fax data of %s, low bit first', async (_, compression, t4Options, codes) => {
+  const byteBits = codes.replaceAll(' ', '').match(/.{1,8}/g);
+  const strips = [Buffer.from(byteBits.map((bits) => parseInt([...bits].reverse().join(''), 2)))];
+  const tags = {
+    [TAG.bitsPerSample]: 1,
+    [TAG.photometricInterpretation]: PHOTOMETRIC.whiteIsZero,
+    [TAG.compression]: compression,
+    [TAG.t4Options]: t4Options,
+    [TAG.fillOrder]: 2,
+  };
+  const row = [255, 255, 0, 0, 0, 255, 255, 255];
+
+  expect(await decodePixels({ width: 8, height: 2, strips, tags })).toEqual(
+    toGrayPixels([...row, ...row]),
+  );
+});
+
 test('subsamples across strips', async () => {
   const strips = [Buffer.of(1, 2, 3), Buffer.of(4, 5, 6), Buffer.of(7, 8, 9)];
 

@@ -1,6 +1,11 @@
 import { CodedError } from '@/core/errors';
 import { createCorruptionError } from '../corruption';
-import { MAX_TIFF_BLOCK_BYTES, MAX_TIFF_BLOCK_COUNT, MAX_TIFF_PIXEL_COUNT } from '../limits';
+import {
+  MAX_TIFF_BLOCK_BYTES,
+  MAX_TIFF_BLOCK_COUNT,
+  MAX_TIFF_JPEG_BLOCK_PIXEL_COUNT,
+  MAX_TIFF_PIXEL_COUNT,
+} from '../limits';
 import { readNumber, readNumbers, readSize, readTagBytes } from './directories';
 import { COMPRESSION, PHOTOMETRIC, TAG } from './tags';
 
@@ -41,6 +46,23 @@ async function readEncoding(directory) {
   return encoding.compression === COMPRESSION.jpeg
     ? { ...encoding, photometric: PHOTOMETRIC.rgb, bitsPerSample: 8, samplesPerPixel: 3 }
     : encoding;
+}
+
+function assertBlocksWithinLimits(layout, blockCount) {
+  const { compression, width, height, blockWidth, blockHeight, rowLength } = layout;
+  const bufferedRowCount = compression === COMPRESSION.none ? 1 : blockHeight;
+  const paddingPixelCount = (blockWidth - width) * height;
+  const isTooLarge =
+    blockCount > MAX_TIFF_BLOCK_COUNT ||
+    paddingPixelCount > MAX_TIFF_PIXEL_COUNT ||
+    rowLength * bufferedRowCount > MAX_TIFF_BLOCK_BYTES ||
+    (compression === COMPRESSION.jpeg &&
+      blockWidth * blockHeight > MAX_TIFF_JPEG_BLOCK_PIXEL_COUNT);
+  if (isTooLarge) {
+    throw createTooLargeError(
+      `${blockCount} blocks of ${blockWidth} by ${blockHeight} exceed a limit`,
+    );
+  }
 }
 
 function splitUncompressedBlock(block, rowLength) {
@@ -87,15 +109,10 @@ export async function readLayout(directory) {
   const planeBlockCount = columnCount * Math.ceil(height / blockHeight);
   const blockCount = planeBlockCount * (encoding.samplesPerPixel / blockSampleCount);
   const isCompressed = encoding.compression !== COMPRESSION.none;
-  if (
-    blockCount > MAX_TIFF_BLOCK_COUNT ||
-    (blockWidth - width) * height > MAX_TIFF_PIXEL_COUNT ||
-    rowLength * (isCompressed ? blockHeight : 1) > MAX_TIFF_BLOCK_BYTES
-  ) {
-    throw createTooLargeError(
-      `${blockCount} blocks of ${blockWidth} by ${blockHeight} exceed a limit`,
-    );
-  }
+  assertBlocksWithinLimits(
+    { ...encoding, ...size, blockWidth, blockHeight, rowLength },
+    blockCount,
+  );
 
   const positions = await readNumbers(
     directory,
