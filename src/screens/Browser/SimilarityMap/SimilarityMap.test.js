@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { observable, runInAction } from 'mobx';
 import { I18nextProvider } from 'react-i18next';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { GestureHandlerRootView, State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { AppContext } from '@/store/AppContext';
 import { createStores } from '@/store/createStores';
@@ -114,7 +114,10 @@ test('a pinch zooms in and shows the overview', async () => {
 test('a double tap zooms in at the tapped point', async () => {
   await renderMap();
 
-  await fireGesture('map-double-tap', [{ x: 240, y: 240 }]);
+  await fireGesture(
+    'map-double-tap',
+    [State.BEGAN, State.ACTIVE, State.END].map((state) => ({ state, x: 240, y: 240 })),
+  );
 
   await waitForTileRemoval(0);
   expect(await findTile(35)).toBeOnTheScreen();
