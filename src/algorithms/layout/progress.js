@@ -2,7 +2,7 @@
 export function* scaleProgress(computation, start, end) {
   let step = computation.next();
   while (!step.done) {
-    yield start + (end - start) * step.value;
+    yield step.value === undefined ? undefined : start + (end - start) * step.value;
     step = computation.next();
   }
   return step.value;
