@@ -1,7 +1,8 @@
+import { buildImages } from '@dev/testing/buildImage';
 import { launchServices } from '@dev/testing/launchServices';
 import { SAMPLE_PHOTOS_DIRECTORY } from '@dev/testing/sampleLibrary';
 import { expect, test } from './support/fixtures';
-import { addSource, getSourceButton } from './support/sources';
+import { addSource, getSourceButton, openSource } from './support/sources';
 
 test('acceptance 1: a fresh install asks for a folder', async ({ page, launchApp }) => {
   await launchApp();
@@ -17,4 +18,23 @@ test('acceptance 2: a folder with 50 images reaches ready', async ({ page, devic
   await expect(getSourceButton(page, 'Travel')).toContainText('50 files');
   const { services } = await launchServices(device);
   expect(services.sources.getSources()).toMatchObject([{ status: 'ready', indexedCount: 50 }]);
+});
+
+test('acceptance 12: a disconnected share is unavailable and still shows its thumbnails', async ({
+  page,
+  device,
+  launchApp,
+}) => {
+  await launchApp();
+  const files = await buildImages(['a.jpg', 'b.jpg']);
+  const share = await addSource(page, device, { name: 'Archive', kind: 'network', files });
+  share.isConnected = false;
+
+  await openSource(page, 'Archive');
+
+  await expect(page.getByText('This source is unavailable')).toBeVisible();
+  const thumbnail = page.getByRole('button', { name: 'a.jpg' }).locator('img');
+  await expect(thumbnail).toHaveJSProperty('naturalWidth', 96);
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(getSourceButton(page, 'Archive')).toContainText('Unavailable');
 });

@@ -1,0 +1,7 @@
+require('../registerBabel');
+
+require('./runScan')
+  .runScan(process.argv.slice(2), process)
+  .then((exitCode) => {
+    process.exitCode = exitCode;
+  });

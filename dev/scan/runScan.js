@@ -1,0 +1,32 @@
+import { parseOptions, USAGE } from './parseOptions';
+
+const EXIT_CODES = { success: 0, failure: 1, invalidArguments: 2 };
+
+/** Runs the scan command and resolves with its exit code. */
+export async function runScan(args, { stdout, stderr }) {
+  let options;
+  try {
+    options = parseOptions(args);
+  } catch (error) {
+    stderr.write(`scan: ${error.message}\n\n${USAGE}\n`);
+    return EXIT_CODES.invalidArguments;
+  }
+  if (options === null) {
+    stdout.write(`${USAGE}\n`);
+    return EXIT_CODES.success;
+  }
+
+  try {
+    // Required here because Babel compiles all services on load, which a usage error need not wait for.
+    const report = await require('./scanDirectories').scanDirectories(options);
+    stdout.write(`${JSON.stringify(report, null, 2)}\n`);
+    const unfinishedSources = report.sources.filter((source) => source.status !== 'ready');
+    for (const { name, status, errorCode } of unfinishedSources) {
+      stderr.write(`scan: source "${name}" has status ${status}, code ${errorCode}\n`);
+    }
+    return unfinishedSources.length === 0 ? EXIT_CODES.success : EXIT_CODES.failure;
+  } catch (error) {
+    stderr.write(`scan: ${error.code ? error.message : error.stack}\n`);
+    return EXIT_CODES.failure;
+  }
+}

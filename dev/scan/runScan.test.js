@@ -1,0 +1,103 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { buildImage, buildImages } from '../testing/buildImage';
+import { createTemporaryDirectory, listFiles, writeFiles } from '../testing/temporaryDirectory';
+import { runScan } from './runScan';
+
+async function runCommand(...args) {
+  const output = { stdout: '', stderr: '' };
+  const createStream = (name) => ({ write: (text) => (output[name] += text) });
+  const streams = { stdout: createStream('stdout'), stderr: createStream('stderr') };
+  return { exitCode: await runScan(args, streams), ...output };
+}
+
+async function getReport(...args) {
+  return JSON.parse((await runCommand(...args)).stdout);
+}
+
+function createDirectory(files) {
+  const directory = createTemporaryDirectory();
+  writeFiles(directory, files);
+  return directory;
+}
+
+test('prints the source and the fields of each file', async () => {
+  const report = await getReport(createDirectory(await buildImages(['trip/a.jpg'])));
+
+  expect(report).toMatchObject({
+    sources: [{ status: 'ready', fileCount: 1, indexedCount: 1 }],
+    files: [
+      {
+        id: `${report.sources[0].id}/trip/a.jpg`,
+        path: 'trip/a.jpg',
+        width: 96,
+        pHash: expect.stringMatching(/^[0-9a-f]{16}$/),
+        colorVector: Array(12).fill(expect.any(Number)),
+        indexState: 'hashed',
+      },
+    ],
+  });
+});
+
+test('keeps the source between runs with --data-directory and finds new files', async () => {
+  const directory = createDirectory(await buildImages(['a.jpg']));
+  const args = [directory, '--data-directory', path.join(createTemporaryDirectory(), 'data')];
+  const firstReport = await getReport(...args);
+  writeFiles(directory, await buildImages(['b.jpg']));
+
+  const secondReport = await getReport(...args);
+
+  expect(secondReport.sources).toMatchObject([{ id: firstReport.sources[0].id, indexedCount: 2 }]);
+  expect(listFiles(directory)).toEqual(['a.jpg', 'b.jpg']);
+});
+
+test('prints duplicate groups and writes their report', async () => {
+  const bytes = await buildImage();
+  const directory = createDirectory({ 'a.jpg': bytes, 'copies/a.jpg': bytes });
+  const csvPath = path.join(createTemporaryDirectory(), 'report.csv');
+
+  const { files, groups } = await getReport(directory, '--duplicates', 'exact', '--csv', csvPath);
+
+  expect(groups).toMatchObject([{ level: 'exact', keepId: files[0].id, markedIds: [files[1].id] }]);
+  expect(fs.readFileSync(csvPath, 'utf8').trim().split('\n')).toHaveLength(3);
+});
+
+test('sorts by a field into one column', async () => {
+  const directory = createDirectory(await buildImages(['img10.jpg', 'img2.jpg']));
+
+  const { files, layout } = await getReport(directory, '--sort', 'name');
+
+  expect(layout).toEqual({ columnCount: 1, fileIds: [files[1].id, files[0].id] });
+});
+
+test('prints null for the empty cell of a map', async () => {
+  const directory = createDirectory(await buildImages(['a.jpg', 'b.jpg', 'c.jpg']));
+
+  const { files, layout } = await getReport(directory, '--sort', 'color-map');
+
+  expect(layout.columnCount).toBe(2);
+  expect(new Set(layout.fileIds)).toEqual(new Set([...files.map((file) => file.id), null]));
+});
+
+test.each([
+  [[], 'At least one directory is required'],
+  [['ROOT/missing'], 'is not a directory'],
+  [['ROOT/trip/a.jpg'], 'is not a directory'],
+  [['ROOT', 'ROOT/trip'], 'is within the scanned directory'],
+  [['ROOT', '--data-directory', 'ROOT/data'], 'is within the scanned directory'],
+  [['ROOT', '--duplicates', 'all'], '--duplicates must be one of exact, near, loose'],
+  [['ROOT', '--sort', 'mood'], '--sort must be one of name'],
+  [['ROOT', '--csv', 'report.csv'], '--csv needs --duplicates'],
+  [['ROOT', '--duplicates', 'near', '--csv', 'ROOT/trip/a.jpg'], 'would overwrite a file'],
+  [['ROOT', '--fast'], "Unknown option '--fast'"],
+])('refuses the arguments %j', async (args, expectedMessage) => {
+  const directory = createDirectory({ 'trip/a.jpg': '' });
+
+  const result = await runCommand(...args.map((argument) => argument.replace('ROOT', directory)));
+
+  expect(result).toEqual({
+    exitCode: 2,
+    stdout: '',
+    stderr: expect.stringContaining(expectedMessage),
+  });
+});

@@ -1,0 +1,77 @@
+import fs from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+import { createServices, startServices } from '@/services/createServices';
+import { createDevice } from '../standIns/createDevice';
+import { LAYOUT_SORTS } from './parseOptions';
+import { describeFiles, describeSource } from './report';
+
+/** Adds a directory, or scans it again when an earlier run added it. Returns the source's id. */
+async function startScan({ sources, indexing }, accessToken) {
+  const knownSource = sources.getSources().find((source) => source.accessToken === accessToken);
+  if (!knownSource) {
+    return (await sources.addSource(accessToken)).id;
+  }
+  indexing.scanSource(knownSource.id);
+  return knownSource.id;
+}
+
+async function findGroups({ duplicates }, sourceIds, { level, csvPath }) {
+  await duplicates.findDuplicates({ sourceIds, level });
+  if (csvPath !== undefined) {
+    fs.writeFileSync(csvPath, await duplicates.buildReport());
+  }
+  return duplicates.getAllGroups();
+}
+
+/** A field sort or a strip is one column. Dates run newest first, the other fields ascending. */
+async function computeLayout({ browsing, layouts }, filesByRowId, sortKey) {
+  const scope = { type: 'rows', rowIds: [...filesByRowId.keys()] };
+  const direction = sortKey === 'date' ? 'descending' : 'ascending';
+  const { rowIds, columnCount } = LAYOUT_SORTS.includes(sortKey)
+    ? await layouts.getLayout({ scope, sortKey })
+    : { rowIds: await browsing.getSortedRowIds(scope, { key: sortKey, direction }) };
+  return {
+    columnCount: columnCount ?? 1,
+    fileIds: Array.from(rowIds, (rowId) => filesByRowId.get(rowId)?.id ?? null),
+  };
+}
+
+async function scanOnDevice(device, options) {
+  const accessTokens = options.directories.map((directory) =>
+    device.grantAccess(device.addVolume({ directory })),
+  );
+  const services = createServices(device.createAdapters());
+  const backgroundErrors = [];
+  services.events.on('backgroundError', (error) => backgroundErrors.push(error));
+  await startServices(services);
+
+  const sourceIds = await Promise.all(accessTokens.map((token) => startScan(services, token)));
+  await services.indexing.waitUntilIdle();
+  if (backgroundErrors.length > 0) {
+    throw backgroundErrors[0];
+  }
+
+  const filesByRowId = await describeFiles(services, sourceIds);
+  return {
+    sources: sourceIds.map(services.sources.getSource).map(describeSource),
+    files: [...filesByRowId.values()],
+    groups: options.level ? await findGroups(services, sourceIds, options) : [],
+    layout: options.sortKey ? await computeLayout(services, filesByRowId, options.sortKey) : null,
+  };
+}
+
+/** Indexes `options.directories` on a simulated phone and returns what the command prints. */
+export async function scanDirectories(options) {
+  const dataDirectory =
+    options.dataDirectory ?? fs.mkdtempSync(path.join(os.tmpdir(), 'proofsheet-scan-'));
+  const device = createDevice({ dataDirectory, canDecodeTiff: true, hasEndpoint: false });
+  try {
+    return await scanOnDevice(device, options);
+  } finally {
+    await device.shutDown();
+    if (options.dataDirectory === undefined) {
+      fs.rmSync(dataDirectory, { recursive: true });
+    }
+  }
+}
