@@ -15,12 +15,6 @@ const MAX_COLOR_MAP_LENGTH = 3 * 256;
 /** An uncompressed strip is often the whole image, so it is read in parts of about this length. */
 const UNCOMPRESSED_PART_BYTES = 512 * 1024;
 
-function createTooLargeError(message) {
-  return new CodedError('TIFF_TOO_LARGE', message, {
-    details: { maxMegapixels: MAX_TIFF_PIXEL_COUNT / 1_000_000 },
-  });
-}
-
 async function readEncoding(directory) {
   const readOrDefault = async (tag, defaultValue) =>
     (await readNumber(directory, tag)) ?? defaultValue;
@@ -59,9 +53,8 @@ function assertBlocksWithinLimits(layout, blockCount) {
     (compression === COMPRESSION.jpeg &&
       blockWidth * blockHeight > MAX_TIFF_JPEG_BLOCK_PIXEL_COUNT);
   if (isTooLarge) {
-    throw createTooLargeError(
-      `${blockCount} blocks of ${blockWidth} by ${blockHeight} exceed a limit`,
-    );
+    const message = `${blockCount} blocks of ${blockWidth} by ${blockHeight} exceed a limit`;
+    throw new CodedError('DECODE_FAILED', message);
   }
 }
 
@@ -93,9 +86,9 @@ export async function readLayout(directory) {
   }
   const { width, height } = size;
   if (width * height > MAX_TIFF_PIXEL_COUNT) {
-    throw createTooLargeError(
-      `width ${width} by height ${height} exceeds ${MAX_TIFF_PIXEL_COUNT} pixels`,
-    );
+    const message = `width ${width} by height ${height} exceeds ${MAX_TIFF_PIXEL_COUNT} pixels`;
+    const details = { maxMegapixels: MAX_TIFF_PIXEL_COUNT / 1_000_000 };
+    throw new CodedError('TIFF_TOO_LARGE', message, { details });
   }
   const encoding = await readEncoding(directory);
   const tileSize = await readSize(directory, TAG.tileWidth, TAG.tileLength);
