@@ -1,3 +1,151 @@
-export function createFileOperationService() {
-  return { start: async () => {} };
+import { CodedError } from '@/core/errors';
+import { createOperationRepository } from '@/database/operationRepository';
+import { createDestinationBrowser } from './createDestinationBrowser';
+import { createDiskView } from './createDiskView';
+import { createOperationQueue } from './createOperationQueue';
+import { createCommitter } from './execution/createCommitter';
+import { isFinishedItem } from './execution/createItemRunner';
+import { canUndoOperation, createOperation, hasFailed, toQueuedItem } from './operationRecords';
+import { createDirectoryPlanner } from './planning/createDirectoryPlanner';
+import { createFilePlanner } from './planning/createFilePlanner';
+import { reverseItems } from './planning/plans';
+
+const RECENT_OPERATION_COUNT = 50;
+
+/**
+ * Renames, moves, copies and deletes. A `plan…` method returns a plan for the user to confirm, and
+ * runOperation resolves with the finished operation. docs/file-operations.md has the steps.
+ */
+export function createFileOperationService(services) {
+  const repository = createOperationRepository(services.database);
+  const directoryMoveListeners = [];
+  const commitItems = createCommitter(services, { directoryMoveListeners });
+  const queue = createOperationQueue(services, { repository, commitItems });
+  const { planTreeMove, planRelocation, ...directoryPlanner } = createDirectoryPlanner(services);
+
+  async function start() {
+    await repository.pruneOperations(RECENT_OPERATION_COUNT);
+    await queue.start();
+  }
+
+  /** The operation is stored after its items, so an interrupted write of them runs nothing. */
+  async function storePlan(plan, relatedOperations = []) {
+    const operation = createOperation(plan);
+    await repository.saveItems(operation.id, plan.items.map(toQueuedItem));
+    await queue.saveOperations([operation, ...relatedOperations]);
+    return operation;
+  }
+
+  /** A directory that its provider cannot move is moved file by file, in a new operation. */
+  async function enqueueOperation(prepareOperation, options) {
+    const operation = await queue.enqueue(prepareOperation, options);
+    if (operation.error !== 'MOVE_UNSUPPORTED' || operation.hasStartedItems) {
+      return operation;
+    }
+    return queue.enqueue(async () => {
+      const items = await planTreeMove(operation.directory, options);
+      const replacement = await storePlan({ ...operation, items });
+      await repository.deleteOperation(operation.id);
+      return replacement;
+    }, options);
+  }
+
+  function runOperation(plan, options) {
+    return enqueueOperation(() => storePlan(plan), options);
+  }
+
+  async function requireOperation(operationId, isAllowed) {
+    const operation = await repository.getOperation(operationId);
+    if (!operation || !isAllowed(operation)) {
+      throw new CodedError('OPERATION_OUTDATED', `Operation ${operationId} no longer allows this`);
+    }
+    return operation;
+  }
+
+  /** A started item keeps that state, so that it is settled before it runs again. */
+  function requeueItems(operationId, selectItems, options) {
+    return enqueueOperation(async () => {
+      queue.assertNotStalled(operationId);
+      const operation = await requireOperation(operationId, ({ isUndone }) => !isUndone);
+      const items = selectItems(await repository.getItems(operationId)).map((item) => ({
+        ...item,
+        state: item.state === 'started' ? 'started' : 'queued',
+        errorCode: null,
+      }));
+      const queuedOperation = { ...operation, state: 'queued' };
+      await queue.saveOperations([queuedOperation]);
+      await repository.saveItems(operationId, items);
+      return queuedOperation;
+    }, options);
+  }
+
+  /** Runs the failed and the cancelled items again. */
+  function retryOperation(operationId, options) {
+    const selectItems = (items) => items.filter((item) => !isFinishedItem(item));
+    return requeueItems(operationId, selectItems, options);
+  }
+
+  /** Deletes the items that failed with TRASH_UNSUPPORTED. The user must have confirmed it. */
+  function deletePermanently(operationId, options) {
+    const selectItems = (items) =>
+      items
+        .filter((item) => item.errorCode === 'TRASH_UNSUPPORTED')
+        .map((item) => ({ ...item, isPermanent: true }));
+    return requeueItems(operationId, selectItems, options);
+  }
+
+  async function planUndo({ id, kind, directory }, options) {
+    const doneItems = await repository.getItems(id);
+    if (!directory) {
+      return { kind, destination: null, items: reverseItems(doneItems) };
+    }
+    const { from, to } = directory;
+    const isTaken = (await createDiskView(services).findEntry(from)) !== null;
+    if (isTaken) {
+      throw new CodedError('ALREADY_EXISTS', `Path ${from.path} has been taken`);
+    }
+    return planRelocation(kind, { from: to, to: from }, options);
+  }
+
+  /** Reverses a rename or move, as an operation of its own. */
+  function undoOperation(operationId, options) {
+    return enqueueOperation(async () => {
+      const operation = await requireOperation(operationId, canUndoOperation);
+      for (const sourceId of operation.sourceIds.filter(services.sources.getSource)) {
+        await services.sources.requireReachable(sourceId);
+      }
+      const plan = { ...(await planUndo(operation, options)), undoneId: operationId };
+      return storePlan(plan, [{ ...operation, isUndone: true }]);
+    }, options);
+  }
+
+  async function getFailures(operationId) {
+    const items = await repository.getItems(operationId);
+    return items
+      .filter(hasFailed)
+      .map(({ from, rowId, errorCode }) => ({ ...from, rowId, errorCode }));
+  }
+
+  async function getDoneRowIds(operationId) {
+    const items = await repository.getItems(operationId);
+    return items.filter((item) => item.state === 'done' && item.rowId).map((item) => item.rowId);
+  }
+
+  return {
+    start,
+    ...createFilePlanner(services),
+    ...directoryPlanner,
+    ...createDestinationBrowser(services),
+    runOperation,
+    retryOperation,
+    deletePermanently,
+    undoOperation,
+    getFailures,
+    getDoneRowIds,
+    getRecentOperations: () => repository.getRecentOperations(RECENT_OPERATION_COUNT),
+    getActivity: queue.getActivity,
+    waitUntilIdle: queue.waitUntilIdle,
+    /** `listener({ from, to })` is awaited before the journal records the move, and may repeat. */
+    addDirectoryMoveListener: (listener) => directoryMoveListeners.push(listener),
+  };
 }

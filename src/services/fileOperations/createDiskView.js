@@ -1,0 +1,214 @@
+import { CodedError, throwIfCancelled } from '@/core/errors';
+import { getBaseName } from '@/core/paths';
+import { createListing } from './createListing';
+import { getChild, getParent, toLocationKey } from './locations';
+
+export const CALL_TIMEOUT_MS = 60_000;
+const MIN_BYTES_PER_MS = 100;
+const UNKNOWN_SIZE_BYTES = 1e9;
+
+const getTransferTimeout = ({ sizeBytes }) =>
+  CALL_TIMEOUT_MS + (sizeBytes ?? UNKNOWN_SIZE_BYTES) / MIN_BYTES_PER_MS;
+
+export const toVersion = ({ sizeBytes, mtime }) => ({ sizeBytes, mtime });
+
+/** A size or mtime that either side lacks is no evidence of a change. */
+export function isSameVersion(version, otherVersion) {
+  const isEqualOrUnknown = (value, other) => value === null || other === null || value === other;
+  return (
+    isEqualOrUnknown(version.sizeBytes, otherVersion.sizeBytes) &&
+    isEqualOrUnknown(version.mtime, otherVersion.mtime)
+  );
+}
+
+/**
+ * The fileSystem port addressed by location, with timeouts. It lists each directory once and
+ * applies its own writes to the listings. A write returns the location that the provider chose.
+ * `onWriteTimeout` receives the promise of a write that timed out and may still take effect.
+ */
+export function createDiskView({ fileSystem, scheduler, sources }, { onWriteTimeout } = {}) {
+  const rootNodes = new Map();
+
+  const read = (call, timeoutMs = CALL_TIMEOUT_MS) => scheduler.withTimeout(call, timeoutMs);
+
+  async function write(call, timeoutMs) {
+    try {
+      return await read(call, timeoutMs);
+    } catch (error) {
+      if (error.code === 'TIMEOUT') {
+        onWriteTimeout?.(call);
+      }
+      throw error;
+    }
+  }
+
+  async function findNode(location) {
+    const { sourceId, path } = location;
+    if (path !== '') {
+      return (await getListing(getParent(location))).nodesByName.get(getBaseName(path));
+    }
+    if (!rootNodes.has(sourceId)) {
+      await sources.requireReachable(sourceId);
+      const { uri } = sources.getSource(sourceId);
+      rootNodes.set(sourceId, { entry: { uri, isDirectory: true } });
+    }
+    return rootNodes.get(sourceId);
+  }
+
+  async function requireNode(location) {
+    const node = await findNode(location);
+    if (!node) {
+      throw new CodedError('NOT_FOUND', `No entry at location ${toLocationKey(location)}`);
+    }
+    return node;
+  }
+
+  const findEntry = async (location) => (await findNode(location))?.entry ?? null;
+  const requireEntry = async (location) => (await requireNode(location)).entry;
+  const getUri = async (location) => (await requireEntry(location)).uri;
+
+  /** A directory that does not exist has an empty listing. */
+  async function getListing(directory) {
+    const node = await findNode(directory);
+    if (!node?.entry.isDirectory) {
+      return scheduler.run(createListing([]));
+    }
+    node.listing ??= await scheduler.run(
+      createListing(await sources.listDirectory(node.entry.uri)),
+    );
+    return node.listing;
+  }
+
+  async function findEquivalentNames(location) {
+    return (await getListing(getParent(location))).findEquivalentNames(getBaseName(location.path));
+  }
+
+  /** Returns `{ directory, listing }` for `root` and each directory below it, parents first. */
+  async function listTree(root, signal) {
+    await requireNode(root);
+    const tree = [{ directory: root }];
+    for (const branch of tree) {
+      throwIfCancelled(signal);
+      branch.listing = await getListing(branch.directory);
+      branch.listing.nodesByName.forEach(({ entry }, name) => {
+        if (entry.isDirectory) {
+          tree.push({ directory: getChild(branch.directory, name) });
+        }
+      });
+    }
+    return tree;
+  }
+
+  /** Asks the provider, not the listing. */
+  async function statEntry(location) {
+    const node = await requireNode(location);
+    node.entry = await read(fileSystem.statFile(node.entry.uri));
+    return node.entry;
+  }
+
+  /** Reads a file again unless it still has the size and mtime at which this view hashed it. */
+  async function hashFile(location) {
+    const entry = await statEntry(location);
+    const node = await requireNode(location);
+    const { hashed } = node;
+    if (
+      !hashed ||
+      hashed.mtime !== entry.mtime ||
+      entry.mtime === null ||
+      !isSameVersion(hashed, entry)
+    ) {
+      const hash = await read(fileSystem.hashFile(entry.uri), getTransferTimeout(entry));
+      node.hashed = { ...toVersion(entry), hash };
+    }
+    return node.hashed.hash;
+  }
+
+  /** Sizes count too: a provider that streams nothing gives an empty copy the hash it reads. */
+  async function hasSameContent(location, otherLocation) {
+    const entries = [await statEntry(location), await statEntry(otherLocation)];
+    const [size, otherSize] = entries.map((entry) => entry.sizeBytes);
+    return (
+      entries.every((entry) => !entry.isDirectory) &&
+      (size === null || otherSize === null || size === otherSize) &&
+      (await hashFile(location)) === (await hashFile(otherLocation))
+    );
+  }
+
+  async function openFile(location) {
+    const entry = await statEntry(location);
+    await read(fileSystem.readRange(entry.uri, 0, 1), getTransferTimeout(entry));
+    return entry;
+  }
+
+  async function detachNode(location) {
+    const node = await requireNode(location);
+    (await getListing(getParent(location))).removeNode(getBaseName(location.path));
+    return node;
+  }
+
+  /** Runs a write that yields an entry in `directory`, in place of the one at `oldLocation`. */
+  async function writeEntry(directory, startCall, { oldLocation, timeoutMs } = {}) {
+    const listing = await getListing(directory);
+    const entry = await write(startCall(await getUri(directory)), timeoutMs);
+    const hashed = oldLocation && (await detachNode(oldLocation)).hashed;
+    const name = entry.name.normalize('NFC');
+    listing.addNode(name, { entry, hashed });
+    return getChild(directory, name);
+  }
+
+  async function renameEntry(location, name) {
+    const uri = await getUri(location);
+    const startCall = () => fileSystem.renameEntry(uri, name);
+    return writeEntry(getParent(location), startCall, { oldLocation: location });
+  }
+
+  async function moveEntry(location, directory) {
+    const [uri, parentUri] = [await getUri(location), await getUri(getParent(location))];
+    const startCall = (directoryUri) => fileSystem.moveEntry(uri, parentUri, directoryUri);
+    return writeEntry(directory, startCall, { oldLocation: location });
+  }
+
+  async function copyFile(location, target) {
+    const entry = await requireEntry(location);
+    const name = getBaseName(target.path);
+    const startCall = (directoryUri) => fileSystem.copyFile(entry.uri, directoryUri, name);
+    return writeEntry(getParent(target), startCall, { timeoutMs: getTransferTimeout(entry) });
+  }
+
+  /** Creates `directory` and its missing ancestors. */
+  async function ensureDirectory(directory) {
+    if ((await findEntry(directory))?.isDirectory) {
+      return;
+    }
+    await ensureDirectory(getParent(directory));
+    const name = getBaseName(directory.path);
+    if ((await findEquivalentNames(directory)).length > 0) {
+      throw new CodedError('ALREADY_EXISTS', `Name ${name} is taken`);
+    }
+    await writeEntry(getParent(directory), (uri) => fileSystem.makeDirectory(uri, name));
+  }
+
+  async function removeEntry(location, remove) {
+    const entry = await requireEntry(location);
+    await write(remove(entry.uri), getTransferTimeout(entry));
+    await detachNode(location);
+  }
+
+  return {
+    findEntry,
+    requireEntry,
+    findEquivalentNames,
+    getListing,
+    listTree,
+    statEntry,
+    hashFile,
+    hasSameContent,
+    openFile,
+    renameEntry,
+    moveEntry,
+    copyFile,
+    ensureDirectory,
+    trashEntry: (location) => removeEntry(location, fileSystem.trashEntry),
+    deleteEntry: (location) => removeEntry(location, fileSystem.deleteEntry),
+  };
+}

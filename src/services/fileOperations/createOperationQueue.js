@@ -1,0 +1,166 @@
+import { Mutex } from 'async-mutex';
+import { CodedError } from '@/core/errors';
+import { createItemRunner } from './execution/createItemRunner';
+import { finishOperation, hasFailed } from './operationRecords';
+
+const KEEP_AWAKE_TAG = 'file-operation';
+
+/** These show that the index differs from the disk in ways that the journal does not know. */
+const STALE_INDEX_CODES = ['FILE_CHANGED', 'KEPT_FILE_CHANGED', 'NOT_FOUND'];
+
+const isInProgress = ({ state }) => state === 'queued' || state === 'running';
+
+/** Runs stored operations one at a time, and recovers those that were interrupted. */
+export function createOperationQueue(services, { repository, commitItems }) {
+  const { display, events, indexing, sources } = services;
+  const mutex = new Mutex();
+  const unsettledOperations = new Map();
+  const stalledWriteCounts = new Map();
+  let activity = null;
+
+  function publishActivity(nextActivity) {
+    activity = nextActivity;
+    events.emit('operationProgress', activity);
+  }
+
+  async function saveOperations(operations) {
+    await repository.saveOperations(operations);
+    for (const operation of operations) {
+      unsettledOperations.delete(operation.id);
+      if (isInProgress(operation) || operation.hasStartedItems) {
+        unsettledOperations.set(operation.id, operation);
+      }
+    }
+    events.emit('operationsChanged');
+  }
+
+  const isStalled = (operationId) => stalledWriteCounts.get(operationId) > 0;
+
+  /** A write that timed out may still arrive, so its item is settled only after it has. */
+  function trackStalledWrite(operationId, write) {
+    const addCount = (count) =>
+      stalledWriteCounts.set(operationId, (stalledWriteCounts.get(operationId) ?? 0) + count);
+    addCount(1);
+    Promise.allSettled([write]).then(() => {
+      addCount(-1);
+      startRecovery();
+    });
+  }
+
+  function rescanStaleSources(items) {
+    const staleItems = items.filter(
+      (item) => STALE_INDEX_CODES.includes(item.errorCode) || (item.contents && hasFailed(item)),
+    );
+    const locations = staleItems.flatMap((item) => [item.from, item.kept?.location ?? item.from]);
+    for (const sourceId of new Set(locations.map((location) => location.sourceId))) {
+      if (sources.getSource(sourceId)?.status === 'ready') {
+        indexing.scanSource(sourceId);
+      }
+    }
+  }
+
+  async function runLockedOperation(operation, options) {
+    const operationId = operation.id;
+    const items = await repository.getItems(operationId);
+    if (isInProgress(operation)) {
+      await saveOperations([{ ...operation, state: 'running' }]);
+    }
+    const stall = {
+      addWrite: (write) => trackStalledWrite(operationId, write),
+      isStalled: () => isStalled(operationId),
+    };
+    await createItemRunner(services, { operationId, items, repository, commitItems, stall })(
+      options,
+    );
+    const finishedOperation = finishOperation(operation, items);
+    await saveOperations([finishedOperation]);
+    rescanStaleSources(items);
+    return finishedOperation;
+  }
+
+  /** Android refuses this without a visible activity, which is no reason to stop. */
+  function setKeepAwake(isEnabled) {
+    return Promise.allSettled([display.setKeepAwake(KEEP_AWAKE_TAG, isEnabled)]);
+  }
+
+  async function executeOperation(operation, { signal, cancel, isRecovery = false }) {
+    const onProgress = (progress) => publishActivity({ operation, isRecovery, cancel, progress });
+    onProgress(null);
+    setKeepAwake(true);
+    try {
+      const finishedOperation = await sources.runExclusive(operation.sourceIds, () =>
+        runLockedOperation(operation, { signal, onProgress }),
+      );
+      events.emit('operationFinished', finishedOperation);
+      return finishedOperation;
+    } finally {
+      publishActivity(null);
+      await setKeepAwake(false);
+    }
+  }
+
+  async function recoverOperation(operation) {
+    const controller = new AbortController();
+    const options = { signal: controller.signal, cancel: () => controller.abort() };
+    const result = await executeOperation(operation, { ...options, isRecovery: true });
+    if (isInProgress(operation) || !result.hasStartedItems) {
+      events.emit('operationRecovered', result);
+    }
+  }
+
+  async function recoverOperations() {
+    for (const operation of [...unsettledOperations.values()]) {
+      if (!isStalled(operation.id)) {
+        await recoverOperation(operation);
+      }
+    }
+  }
+
+  function startRecovery() {
+    mutex.runExclusive(recoverOperations).catch((error) => events.emit('backgroundError', error));
+  }
+
+  // Each run ends with this event too, while the mutex is still held.
+  function handleSourceAvailable({ sourceId }) {
+    const isAwaited = [...unsettledOperations.values()].some(({ sourceIds }) =>
+      sourceIds.includes(sourceId),
+    );
+    if (isAwaited && !mutex.isLocked()) {
+      startRecovery();
+    }
+  }
+
+  async function start() {
+    for (const operation of await repository.getUnsettledOperations()) {
+      unsettledOperations.set(operation.id, operation);
+    }
+    events.on('sourceAvailable', handleSourceAvailable);
+    startRecovery();
+  }
+
+  /**
+   * Waits for its turn and settles earlier operations. Then it runs the operation with which
+   * `prepareOperation` resolves, after that has stored it.
+   */
+  function enqueue(prepareOperation, { signal } = {}) {
+    return mutex.runExclusive(async () => {
+      await recoverOperations();
+      return executeOperation(await prepareOperation(), { signal });
+    });
+  }
+
+  function assertNotStalled(operationId) {
+    if (isStalled(operationId)) {
+      throw new CodedError('TIMEOUT', `A write of operation ${operationId} has not returned`);
+    }
+  }
+
+  return {
+    start,
+    enqueue,
+    saveOperations,
+    assertNotStalled,
+    getActivity: () => activity,
+    waitUntilIdle: () => mutex.waitForUnlock(),
+  };
+}

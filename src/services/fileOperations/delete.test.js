@@ -1,0 +1,144 @@
+import fs from 'node:fs';
+import { buildImage } from '@dev/testing/buildImage';
+import { launchWithLibraries, toDuplicate } from '@dev/testing/fileOperations';
+import { listFiles } from '@dev/testing/temporaryDirectory';
+
+async function launchWithLibrary(files, volumeOptions) {
+  const context = await launchWithLibraries();
+  const library = await context.addLibrary(files, volumeOptions);
+  const planDelete = async (paths, options) =>
+    context.operations.planDelete(await library.getRowIds(...paths), options);
+  return { ...context, library, planDelete };
+}
+
+function flipLastByte(hostPath) {
+  const { atime, mtime } = fs.statSync(hostPath);
+  const bytes = fs.readFileSync(hostPath);
+  bytes[bytes.length - 1] ^= 1;
+  fs.writeFileSync(hostPath, bytes);
+  fs.utimesSync(hostPath, atime, mtime);
+}
+
+test('moves a file to the trash and removes its row and thumbnail', async () => {
+  const context = await launchWithLibrary(['a.jpg'], { hasTrash: true });
+  const { device, services, library } = context;
+
+  await context.runPlan(context.planDelete(['a.jpg']));
+
+  expect(listFiles(device.trashDirectory)).toEqual([expect.stringContaining('a.jpg')]);
+  expect(await library.getIndexedPaths()).toEqual([]);
+  expect(await services.thumbnails.getTotalSize()).toBe(0);
+});
+
+test('deletes permanently only on request when the trash turns out to be unsupported', async () => {
+  const context = await launchWithLibrary(['a.jpg', 'a.xmp'], { trashSupport: 'unknown' });
+  const operation = await context.runPlan(context.planDelete(['a.jpg']));
+  const filesBeforeRequest = context.library.listFiles();
+
+  await context.operations.deletePermanently(operation.id);
+
+  expect(operation.error).toBe('TRASH_UNSUPPORTED');
+  expect(filesBeforeRequest).toEqual(['a.jpg', 'a.xmp']);
+  expect(context.library.listFiles()).toEqual([]);
+});
+
+test('keeps a shared sidecar while an image needs it', async () => {
+  const context = await launchWithLibrary(['b.jpg', 'b.jpg.xmp', 'b.nef', 'b.xmp']);
+
+  await context.runPlan(context.planDelete(['b.jpg']));
+
+  expect(context.library.listFiles()).toEqual(['b.nef', 'b.xmp']);
+});
+
+test('deletes companions on request', async () => {
+  const context = await launchWithLibrary(['b.jpg', 'b.nef', 'b.xmp', 'c.jpg']);
+
+  await context.runPlan(context.planDelete(['b.jpg'], { includesCompanions: true }));
+
+  expect(context.library.listFiles()).toEqual(['c.jpg']);
+});
+
+test('does not delete a file that changed since it was indexed', async () => {
+  const context = await launchWithLibrary(['a.jpg', 'b.jpg']);
+  fs.appendFileSync(context.library.getHostPath('a.jpg'), 'edit');
+
+  const operation = await context.runPlan(context.planDelete(['a.jpg', 'b.jpg']));
+
+  expect(operation.error).toBe('FILE_CHANGED');
+  expect(context.library.listFiles()).toEqual(['a.jpg']);
+});
+
+test('notices an edit by its hash where the provider has no mtime', async () => {
+  const context = await launchWithLibrary(['a.jpg'], { hasMtime: false });
+  flipLastByte(context.library.getHostPath('a.jpg'));
+
+  const operation = await context.runPlan(context.planDelete(['a.jpg']));
+
+  expect(operation.error).toBe('FILE_CHANGED');
+});
+
+describe('duplicates', () => {
+  async function launchWithDuplicates() {
+    const image = await buildImage();
+    const context = await launchWithLibrary({ 'a.jpg': image, 'b.jpg': image, 'c.jpg': image });
+    const [kept, ...marked] = await Promise.all(
+      ['a.jpg', 'b.jpg', 'c.jpg'].map(context.library.findFile),
+    );
+    const duplicates = marked.map((file) => toDuplicate(file, kept));
+    const deleteMarked = () => context.runPlan(context.operations.planDuplicateDelete(duplicates));
+    return { ...context, duplicates, deleteMarked };
+  }
+
+  test('passes tags and favorite slots to the kept file', async () => {
+    const { services, library, deleteMarked } = await launchWithDuplicates();
+    await services.tags.addTag(await library.getRowIds('b.jpg'), 'Family');
+    await services.favorites.assignSlot(3, { targetType: 'file', ...library.locate('c.jpg') });
+
+    await deleteMarked();
+
+    const keptFile = await library.findFile('a.jpg');
+    expect(library.listFiles()).toEqual(['a.jpg']);
+    expect(keptFile.tags).toEqual(['Family']);
+    expect(services.favorites.getFavorites()[0].targetId).toBe(keptFile.id);
+  });
+
+  test.each([
+    ['the kept file was edited', 'a.jpg', flipLastByte, 'KEPT_FILE_CHANGED'],
+    ['the kept file was removed', 'a.jpg', fs.rmSync, 'KEPT_FILE_CHANGED'],
+    ['a marked file was edited', 'c.jpg', flipLastByte, 'FILE_CHANGED'],
+  ])('deletes none of a group when %s', async (_, path, changeFile, code) => {
+    const { library, deleteMarked } = await launchWithDuplicates();
+    changeFile(library.getHostPath(path));
+
+    const operation = await deleteMarked();
+
+    expect(operation.error).toBe(code);
+    expect(library.listFiles()).toEqual(expect.arrayContaining(['b.jpg', 'c.jpg']));
+  });
+
+  test('never deletes a file as the duplicate of itself', async () => {
+    const { device, services, operations, library, runPlan } = await launchWithLibrary(['a.jpg']);
+    const alias = device.addVolume({ directory: library.volume.directory, id: 'alias' });
+    const { id: aliasId } = await services.sources.addSource(device.grantAccess(alias));
+    await services.indexing.waitUntilIdle();
+    const aliasFile = await services.files.findFile(aliasId, 'a.jpg');
+    const duplicate = toDuplicate(aliasFile, await library.findFile('a.jpg'));
+
+    const operation = await runPlan(operations.planDuplicateDelete([duplicate]));
+
+    expect(operation.error).toBe('SAME_FILE');
+    expect(library.listFiles()).toEqual(['a.jpg']);
+  });
+
+  test('moves each marked file to its own destination path', async () => {
+    const { operations, library, duplicates, runPlan } = await launchWithDuplicates();
+    const destination = await operations.createDirectory(library.locate(), 'Review');
+    const [first, second] = duplicates;
+
+    await runPlan(
+      operations.planDuplicateMove([{ ...first, destinationPath: '1/2' }, second], destination),
+    );
+
+    expect(library.listFiles()).toEqual(['Review/1/2/b.jpg', 'Review/c.jpg', 'a.jpg']);
+  });
+});

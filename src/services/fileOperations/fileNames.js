@@ -1,0 +1,69 @@
+import { z } from 'zod';
+import { CodedError } from '@/core/errors';
+
+const MAX_NAME_BYTES = 255;
+const MIN_COUNTER_DIGIT_COUNT = 2;
+const INVALID_CHARACTER_PATTERN = /[/\\:*?"<>|]/;
+const CONTROL_CHARACTER_PATTERN = /[\u0000-\u001f\u007f-\u009f]/;
+
+export function normalizeName(text) {
+  return text.normalize('NFC').trim();
+}
+
+/** Returns `{ code, details }` for why `stem` followed by `extension` is no valid name, or null. */
+export function findNameError(stem, extension = '') {
+  const [character] = INVALID_CHARACTER_PATTERN.exec(stem) ?? [];
+  if (stem === '') {
+    return { code: 'NAME_EMPTY' };
+  }
+  if (character) {
+    return { code: 'NAME_INVALID_CHARACTER', details: { character } };
+  }
+  if (CONTROL_CHARACTER_PATTERN.test(stem)) {
+    return { code: 'NAME_CONTROL_CHARACTER' };
+  }
+  if (stem.startsWith('.')) {
+    return { code: 'NAME_LEADING_DOT' };
+  }
+  // FAT volumes and SMB shares drop a trailing dot.
+  if ((stem + extension).endsWith('.')) {
+    return { code: 'NAME_TRAILING_DOT' };
+  }
+  const byteCount = new TextEncoder().encode(stem + extension).length;
+  return byteCount > MAX_NAME_BYTES ? { code: 'NAME_TOO_LONG' } : null;
+}
+
+/** Returns `text` as the stem of a name, or throws the code of findNameError. */
+export function parseStem(text, extension = '') {
+  const stem = normalizeName(text);
+  const nameError = findNameError(stem, extension);
+  if (nameError) {
+    const { code, details } = nameError;
+    throw new CodedError(code, `Name ${stem}${extension} is invalid, code ${code}`, { details });
+  }
+  return stem;
+}
+
+/** The form schema of a stem. `formatError` turns the result of findNameError into a message. */
+export function createStemSchema(extension, formatError) {
+  return z
+    .string()
+    .transform(normalizeName)
+    .superRefine((stem, context) => {
+      const nameError = findNameError(stem, extension);
+      if (nameError) {
+        context.addIssue({ code: 'custom', message: formatError(nameError) });
+      }
+    });
+}
+
+/** Returns "Trip 07". All counters of a batch have the width of the last one, so they sort. */
+export function buildNumberedStem({ baseName, firstNumber }, index, groupCount) {
+  const digitCount = Math.max(MIN_COUNTER_DIGIT_COUNT, `${firstNumber + groupCount - 1}`.length);
+  return `${baseName} ${`${firstNumber + index}`.padStart(digitCount, '0')}`;
+}
+
+/** Returns the suffix of "Keep both": none for `copyNumber` 1, then " (2)", " (3)". */
+export function getCopySuffix(copyNumber) {
+  return copyNumber === 1 ? '' : ` (${copyNumber})`;
+}

@@ -1,0 +1,26 @@
+import { getParentPath, isPathWithin, joinPath, rebasePath } from '@/core/paths';
+
+// A location is { sourceId, path }.
+
+export const toLocation = ({ sourceId, path }) => ({ sourceId, path });
+
+export const toLocationKey = ({ sourceId, path }) => `${sourceId}/${path}`;
+
+export const getParent = ({ sourceId, path }) => ({ sourceId, path: getParentPath(path) });
+
+export const getChild = ({ sourceId, path }, name) => ({ sourceId, path: joinPath(path, name) });
+
+export const getSibling = (location, name) => getChild(getParent(location), name);
+
+export function isSameLocation(location, otherLocation) {
+  return location.sourceId === otherLocation.sourceId && location.path === otherLocation.path;
+}
+
+export function isLocationWithin(location, directory) {
+  return location.sourceId === directory.sourceId && isPathWithin(location.path, directory.path);
+}
+
+/** Returns `location`, which is within `from`, as it is after `from` has moved to `to`. */
+export function rebaseLocation(location, from, to) {
+  return { sourceId: to.sourceId, path: rebasePath(location.path, from.path, to.path) };
+}
