@@ -1,0 +1,160 @@
+import { when } from 'mobx';
+import { observer } from 'mobx-react-lite';
+import { useCallback, useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { Chip } from '@/components/atoms';
+import { useToast } from '@/components/hooks';
+import { ErrorState, LoadingState } from '@/components/molecules';
+import { useOpenViewer } from '@/screens/Viewer/useOpenViewer';
+import { isLayoutSort, isMapSort } from '@/services/browsing/sorts';
+import { DirectoryChips, useDirectoryChips } from './Directories/DirectoryChips';
+import { CHIP_ROW_HEIGHT } from './Directories/styles';
+import { EmptyScope } from './EmptyScope';
+import { FloatingButtons, useFloatingButtonsHeight } from './FloatingButtons';
+import { SimilarityMap } from './SimilarityMap/SimilarityMap';
+import { useStyles } from './styles';
+import { ThumbnailGrid } from './ThumbnailGrid/ThumbnailGrid';
+import { usePullToRefresh } from './usePullToRefresh';
+
+function useFileHandlers(browser, viewRef) {
+  const { selection } = browser;
+  const openViewer = useOpenViewer();
+  // Stable handlers keep the mounted tiles from rendering again with the screen.
+  const openViewerRef = useRef(openViewer);
+  useLayoutEffect(() => {
+    openViewerRef.current = openViewer;
+  });
+
+  const onPressFile = useCallback(
+    (rowId) => {
+      if (selection.isSelecting) {
+        selection.setFile(rowId, !selection.isSelected(rowId));
+        return;
+      }
+      openViewerRef.current({
+        getRowIds: () => browser.rowIds,
+        initialRowId: rowId,
+        revealFile: async (shownRowId) => viewRef.current?.revealFile(shownRowId) ?? null,
+      });
+    },
+    [browser, selection, viewRef],
+  );
+  const onLongPressFile = useCallback((rowId) => selection.setFile(rowId, true), [selection]);
+  return { onPressFile, onLongPressFile };
+}
+
+function LayoutProgressView({ browser }) {
+  const { t } = useTranslation();
+  const { showError } = useToast();
+  return (
+    <LoadingState
+      title={t(`browser:arranging.${browser.sort.key}`)}
+      progress={browser.progress}
+      onCancel={() => browser.setSort(browser.fallbackSort).catch(showError)}
+    />
+  );
+}
+
+const LayoutProgress = observer(LayoutProgressView);
+
+function MapView({ browser, cells, ...mapProps }) {
+  const { layout, selection } = browser;
+  const shownLayout = useMemo(() => ({ ...layout, rowIds: cells }), [layout, cells]);
+  const isSelected = useCallback((rowId) => selection.isSelected(rowId), [selection]);
+  return (
+    <SimilarityMap
+      layout={shownLayout}
+      isSelecting={selection.isSelecting}
+      isSelected={isSelected}
+      {...mapProps}
+    />
+  );
+}
+
+const BrowserMap = observer(MapView);
+
+/** The grid or the map, or the state that stands in for it. */
+function BrowserBodyView({ browser, revealRowId }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { listing, sort, error, selection } = browser;
+  const window = useWindowDimensions();
+  const [size, setSize] = useState({ width: window.width, height: window.height });
+  const viewRef = useRef(null);
+  const fileHandlers = useFileHandlers(browser, viewRef);
+  const refresh = usePullToRefresh(browser);
+  const bottomInset = useFloatingButtonsHeight();
+  const directories = useDirectoryChips(browser);
+  const chips = directories && <DirectoryChips browser={browser} directories={directories} />;
+  const hasFiles = !error && browser.rowIds.length > 0;
+
+  useEffect(() => {
+    if (!revealRowId) {
+      return undefined;
+    }
+    // The delay lets the complete list render first.
+    return when(
+      () => browser.isComplete,
+      () => requestAnimationFrame(() => viewRef.current?.revealFile(revealRowId)),
+    );
+  }, [browser, revealRowId]);
+
+  function renderContent() {
+    if (error) {
+      return <ErrorState error={error} onRetry={() => browser.load()} />;
+    }
+    if (!listing) {
+      return isLayoutSort(sort) ? <LayoutProgress browser={browser} /> : <LoadingState />;
+    }
+    if (!hasFiles) {
+      return (
+        <>
+          {chips}
+          <EmptyScope browser={browser} refresh={refresh} />
+        </>
+      );
+    }
+    if (isMapSort(sort)) {
+      return <BrowserMap ref={viewRef} browser={browser} cells={listing.cells} {...fileHandlers} />;
+    }
+    return (
+      <ThumbnailGrid
+        ref={viewRef}
+        browser={browser}
+        listing={listing}
+        size={size}
+        header={chips}
+        headerHeight={chips ? CHIP_ROW_HEIGHT : 0}
+        bottomInset={bottomInset}
+        refresh={refresh}
+        {...fileHandlers}
+      />
+    );
+  }
+
+  function handleLayout({ nativeEvent: { layout } }) {
+    // A screen that another one covers can measure as empty.
+    if (layout.width > 0 && layout.height > 0) {
+      setSize({ width: layout.width, height: layout.height });
+    }
+  }
+
+  return (
+    <View style={styles.body} onLayout={handleLayout}>
+      {renderContent()}
+      {hasFiles && !selection.isSelecting && <FloatingButtons browser={browser} />}
+      {hasFiles && !selection.isSelecting && browser.isLayoutOutdated && (
+        <Chip
+          variant="inverted"
+          icon="refresh"
+          title={t('browser:rearrange')}
+          onPress={() => browser.load()}
+          style={styles.rearrangeChip}
+        />
+      )}
+    </View>
+  );
+}
+
+export const BrowserBody = observer(BrowserBodyView);

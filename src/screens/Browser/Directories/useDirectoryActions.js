@@ -1,0 +1,111 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useOverlays } from '@/components/hooks';
+import { MenuSheet } from '@/components/molecules';
+import { getBaseName, isPathWithin } from '@/core/paths';
+import { useFavoriteActions } from '@/screens/Favorites/useFavoriteActions';
+import { useFileActions } from '@/screens/FileActions/useFileActions';
+import { buildLocationScope, getScopeLocation } from '@/services/browsing/scopes';
+import { useAppStores } from '@/store/AppContext';
+
+function isSameLocation(first, second) {
+  return first?.sourceId === second?.sourceId && first?.path === second?.path;
+}
+
+/** Navigation between directories, and the menu of one. A location is `{ sourceId, path }`. */
+export function useDirectoryActions(browser) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { showOverlay } = useOverlays();
+  const { sources } = useAppStores();
+  const fileActions = useFileActions();
+  const favoriteActions = useFavoriteActions();
+
+  /** A descendant is pushed. An ancestor is returned to if it is open, else it replaces this. */
+  function openDirectory(location) {
+    const params = { scope: buildLocationScope(location) };
+    if (!browser.location || isPathWithin(location.path, browser.location.path)) {
+      navigation.push('Browser', params);
+      return;
+    }
+    const { routes } = navigation.getState();
+    const routeIndex = routes.findLastIndex(
+      (route) =>
+        route.name === 'Browser' &&
+        isSameLocation(route.params.scope && getScopeLocation(route.params.scope), location),
+    );
+    if (routeIndex === -1) {
+      navigation.replace('Browser', params);
+    } else {
+      navigation.pop(routes.length - 1 - routeIndex);
+    }
+  }
+
+  function setRecursive(isRecursive) {
+    navigation.setParams({ scope: buildLocationScope(browser.location, { isRecursive }) });
+  }
+
+  /** Runs an action that can take `location` away; the screen that shows it follows or closes. */
+  async function relocateDirectory(location, directoryAction) {
+    const newLocation = await directoryAction(location);
+    if (newLocation === undefined || !isSameLocation(location, browser.location)) {
+      return;
+    }
+    if (newLocation === null) {
+      navigation.goBack();
+    } else {
+      const { isRecursive } = browser.scope;
+      navigation.setParams({ scope: buildLocationScope(newLocation, { isRecursive }) });
+    }
+  }
+
+  function buildSubdirectoryItems(location) {
+    return [
+      {
+        icon: 'form-textbox',
+        title: t('browser:actions.rename'),
+        value: () => relocateDirectory(location, fileActions.renameDirectory),
+      },
+      {
+        icon: 'folder-move-outline',
+        title: t('browser:actions.move'),
+        value: () => relocateDirectory(location, fileActions.moveDirectory),
+      },
+      {
+        icon: 'content-copy',
+        title: t('browser:actions.copy'),
+        value: () => fileActions.copyDirectory(location),
+      },
+      {
+        icon: 'trash-can-outline',
+        title: t('browser:actions.delete'),
+        isDanger: true,
+        value: () => relocateDirectory(location, fileActions.deleteDirectory),
+      },
+    ];
+  }
+
+  /** The root of a source is the directory that access was granted to, so it stays where it is. */
+  async function showDirectoryMenu({ sourceId, path }) {
+    const favoriteItem = {
+      icon: 'star-outline',
+      title: t('browser:actions.favorite'),
+      value: () => favoriteActions.assignFavorite({ targetType: 'directory', sourceId, path }),
+    };
+    const rescanItem = {
+      icon: 'refresh',
+      title: t('browser:actions.rescan'),
+      value: () => sources.rescan(sourceId),
+    };
+    const runAction = await showOverlay(MenuSheet, {
+      title: getBaseName(path) || sources.getSource(sourceId)?.name,
+      items: [
+        favoriteItem,
+        ...(path === '' ? [rescanItem] : buildSubdirectoryItems({ sourceId, path })),
+      ],
+    });
+    await runAction?.();
+  }
+
+  return { openDirectory, setRecursive, showDirectoryMenu };
+}

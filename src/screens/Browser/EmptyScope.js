@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { observer } from 'mobx-react-lite';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/atoms';
+import { EmptyState, LoadingState } from '@/components/molecules';
+import { useAppStores } from '@/store/AppContext';
+
+const ICONS = {
+  results: 'image-search-outline',
+  tag: 'tag-outline',
+  missing: 'folder-remove-outline',
+  unavailable: 'folder-alert-outline',
+  direct: 'folder-multiple-outline',
+  files: 'folder-image',
+};
+
+function getReason(browser, sources) {
+  const { resultSet, scope, location, directory } = browser;
+  if (resultSet) {
+    return 'results';
+  }
+  if (scope.type === 'tag') {
+    return 'tag';
+  }
+  if (sources.sources.some(({ id, status }) => status === 'indexing' && browser.includesSource(id))) {
+    return 'indexing';
+  }
+  if (location && (!directory || !sources.getSource(location.sourceId))) {
+    return 'missing';
+  }
+  if (location && !sources.isAvailable(location.sourceId)) {
+    return 'unavailable';
+  }
+  return scope.isRecursive === false && directory.subdirectories.length > 0 ? 'direct' : 'files';
+}
+
+/** Says why the list has no files and what to do about it. */
+function EmptyScopeView({ browser, refresh }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const reason = getReason(browser, useAppStores().sources);
+
+  if (reason === 'indexing') {
+    return <LoadingState title={t('browser:lookingForPhotos')} />;
+  }
+  return (
+    <EmptyState
+      icon={ICONS[reason]}
+      title={t(`browser:emptyTitles.${reason}`)}
+      message={t(`browser:emptyMessages.${reason}`)}
+    >
+      {reason === 'files' && (
+        <Button
+          variant="primary"
+          icon="refresh"
+          title={t('browser:actions.rescan')}
+          isBusy={refresh.isRefreshing}
+          onPress={refresh.startRefresh}
+        />
+      )}
+      {['results', 'tag', 'missing'].includes(reason) && (
+        <Button title={t('browser:goBack')} onPress={() => navigation.goBack()} />
+      )}
+    </EmptyState>
+  );
+}
+
+export const EmptyScope = observer(EmptyScopeView);

@@ -1,0 +1,112 @@
+import { observer } from 'mobx-react-lite';
+import { useTranslation } from 'react-i18next';
+import { useOverlays, useToast } from '@/components/hooks';
+import { ActionBar, MenuSheet } from '@/components/molecules';
+import { useFavoriteActions } from '@/screens/Favorites/useFavoriteActions';
+import { useFileActions } from '@/screens/FileActions/useFileActions';
+import { useSearchActions } from '@/screens/Search/useSearchActions';
+import { useShareFiles } from '@/screens/Sharing/useShareFiles';
+import { useTagActions } from '@/screens/Tags/useTagActions';
+import { useAppServices } from '@/store/AppContext';
+
+function SelectionBarView({ selection }) {
+  const { t } = useTranslation();
+  const { files } = useAppServices();
+  const { showOverlay } = useOverlays();
+  const { showError } = useToast();
+  const shareFiles = useShareFiles();
+  const tagActions = useTagActions();
+  const fileActions = useFileActions();
+  const favoriteActions = useFavoriteActions();
+  const searchActions = useSearchActions();
+
+  const getRowIds = () => Array.from(selection.getSelectedRowIds());
+
+  /** The selection stays when the user cancels, so that it need not be made again. */
+  async function runFileAction(fileAction) {
+    if (await fileAction(getRowIds())) {
+      selection.stopSelecting();
+    }
+  }
+
+  async function runSingleFileAction(singleFileAction) {
+    const [file] = await files.getFiles(getRowIds());
+    selection.stopSelecting();
+    if (file) {
+      await singleFileAction(file);
+    }
+  }
+
+  const assignFavorite = ({ sourceId, path }) =>
+    favoriteActions.assignFavorite({ targetType: 'file', sourceId, path });
+
+  async function showMoreActions() {
+    const singleFileFields = selection.count > 1 && {
+      isDisabled: true,
+      subtitle: t('browser:actions.needsOneFile'),
+    };
+    const runAction = await showOverlay(MenuSheet, {
+      title: t('browser:selection.count', { count: selection.count }),
+      items: [
+        {
+          icon: 'form-textbox',
+          title: t('browser:actions.rename'),
+          value: () => runFileAction(fileActions.renameFiles),
+        },
+        {
+          icon: 'star-outline',
+          title: t('browser:actions.favorite'),
+          value: () => runSingleFileAction(assignFavorite),
+          ...singleFileFields,
+        },
+        {
+          icon: 'image-search-outline',
+          title: t('browser:actions.findSimilar'),
+          value: () => runSingleFileAction(searchActions.findSimilar),
+          ...singleFileFields,
+        },
+      ],
+    });
+    await runAction?.();
+  }
+
+  const items = [
+    {
+      icon: 'share-variant',
+      title: t('browser:actions.share'),
+      onPress: () => shareFiles(getRowIds()),
+    },
+    {
+      icon: 'tag-outline',
+      title: t('browser:actions.tag'),
+      onPress: () => tagActions.editTags(getRowIds()),
+    },
+    {
+      icon: 'folder-move-outline',
+      title: t('browser:actions.move'),
+      onPress: () => runFileAction(fileActions.moveFiles),
+    },
+    {
+      icon: 'content-copy',
+      title: t('browser:actions.copy'),
+      onPress: () => runFileAction(fileActions.copyFiles),
+    },
+    {
+      icon: 'trash-can-outline',
+      title: t('browser:actions.delete'),
+      isDanger: true,
+      onPress: () => runFileAction(fileActions.deleteFiles),
+    },
+    {
+      icon: 'dots-horizontal',
+      title: t('browser:actions.more'),
+      onPress: () => showMoreActions().catch(showError),
+    },
+  ];
+
+  return (
+    <ActionBar items={items.map((item) => ({ ...item, isDisabled: selection.count === 0 }))} />
+  );
+}
+
+export const SelectionBar = observer(SelectionBarView);

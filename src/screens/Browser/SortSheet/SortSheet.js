@@ -1,0 +1,128 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText, Checkbox, Hatching, Icon, SegmentedControl } from '@/components/atoms';
+import { ListRow, Sheet } from '@/components/molecules';
+import { isMapSort, RANK_SORT, selectFieldSort } from '@/services/browsing/sorts';
+import { useStyles } from './styles';
+import { TileSizeRow } from './TileSizeRow';
+
+const MAIN_FIELD_ICONS = {
+  name: 'sort-alphabetical-variant',
+  date: 'calendar',
+  size: 'weight',
+  aspect: 'aspect-ratio',
+};
+
+const METADATA_FIELD_ICONS = {
+  camera: 'camera-outline',
+  lens: 'camera-iris',
+  iso: 'film',
+  keyword: 'label-outline',
+  tag: 'tag-outline',
+};
+
+const LAYOUT_ICONS = { similarity: 'image-multiple-outline', color: 'palette-outline' };
+
+/** Pressing the row of the current sort reverses it. */
+function FieldRow({ sortKey, icon, sort, onChoose }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const title = t(`browser:sort.keys.${sortKey}`);
+  const isCurrent = sort.key === sortKey;
+  const directionName = `${sortKey}.${sort.direction}`;
+  const directionTitle = isCurrent ? t(`browser:sort.directions.${directionName}`) : null;
+
+  return (
+    <ListRow
+      role="radio"
+      icon={icon}
+      title={title}
+      label={isCurrent ? `${title}, ${directionTitle}` : title}
+      aria-checked={isCurrent}
+      accessibilityHint={isCurrent ? t('browser:sort.reverseHint') : undefined}
+      onPress={() => onChoose(selectFieldSort(sortKey, sort))}
+      trailing={
+        isCurrent && (
+          <View style={styles.direction}>
+            <Hatching />
+            <Icon name={sort.direction === 'ascending' ? 'arrow-up' : 'arrow-down'} size={18} />
+            <AppText variant="chip" style={styles.directionTitle}>
+              {directionTitle}
+            </AppText>
+          </View>
+        )
+      }
+    />
+  );
+}
+
+function LayoutRow({ basis, icon, sort, onChoose }) {
+  const { t } = useTranslation();
+  const title = t(`browser:sort.keys.${basis}`);
+  const options = ['strip', 'map'].map((shape) => {
+    const key = `${basis}-${shape}`;
+    return {
+      value: key,
+      title: t(`browser:sort.shapes.${shape}`),
+      label: t(`browser:sort.layouts.${key}`),
+    };
+  });
+
+  return (
+    <ListRow
+      icon={icon}
+      title={title}
+      accessory={
+        <SegmentedControl
+          label={title}
+          options={options}
+          value={sort.key}
+          onChange={(key) => onChoose({ key })}
+        />
+      }
+    />
+  );
+}
+
+/** Closes with the chosen sort, or undefined. `isRanked` adds the order of a ranked result set. */
+export function SortSheet({ sort, isRanked, onClose }) {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(Object.hasOwn(METADATA_FIELD_ICONS, sort.key));
+  const isByRank = sort.key === RANK_SORT.key;
+
+  const renderFieldRows = (iconsByKey) =>
+    Object.entries(iconsByKey).map(([key, icon]) => (
+      <FieldRow key={key} sortKey={key} icon={icon} sort={sort} onChoose={onClose} />
+    ));
+
+  return (
+    <Sheet title={t('browser:sort.title')} onDismiss={onClose}>
+      {isRanked && (
+        <ListRow
+          role="radio"
+          icon="podium"
+          title={t('browser:sort.keys.rank')}
+          aria-checked={isByRank}
+          trailing={isByRank && <Checkbox checked />}
+          onPress={() => onClose(RANK_SORT)}
+        />
+      )}
+      {renderFieldRows(MAIN_FIELD_ICONS)}
+      {isExpanded ? (
+        renderFieldRows(METADATA_FIELD_ICONS)
+      ) : (
+        <ListRow
+          hasChevron
+          icon="camera-outline"
+          title={t('browser:sort.moreFields')}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+      {Object.entries(LAYOUT_ICONS).map(([basis, icon]) => (
+        <LayoutRow key={basis} basis={basis} icon={icon} sort={sort} onChoose={onClose} />
+      ))}
+      {!isMapSort(sort) && <TileSizeRow />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,58 @@
+import { observer } from 'mobx-react-lite';
+import { useMemo } from 'react';
+import { FileTile } from '@/components/molecules';
+import { SectionHeader } from './SectionHeader';
+
+function GridTileView({ browser, rowId, x, y, size, onPress, onLongPress }) {
+  const { selection, resultSet } = browser;
+  const style = useMemo(() => ({ position: 'absolute', left: x, top: y }), [x, y]);
+  return (
+    <FileTile
+      rowId={rowId}
+      size={size}
+      badgeText={resultSet?.getBadgeText(rowId)}
+      isSelecting={selection.isSelecting}
+      isSelected={selection.isSelected(rowId)}
+      onPress={onPress}
+      onLongPress={onLongPress}
+      style={style}
+    />
+  );
+}
+
+const GridTile = observer(GridTileView);
+
+/** The mounted headers and tiles, in reading order. A tile that moves keeps its image. */
+function GridCellsView({ browser, viewport, onPressFile, onLongPressFile }) {
+  const { geometry, mountedRange } = viewport;
+  const cells = [];
+  for (let index = mountedRange.start; index < mountedRange.end; index += 1) {
+    const sectionIndex = geometry.getSectionIndex(index);
+    const section = geometry.sections[sectionIndex];
+    if (section?.start === index) {
+      cells.push(
+        <SectionHeader
+          key={JSON.stringify({ section: section.key })}
+          browser={browser}
+          section={section}
+          sectionIndex={sectionIndex}
+          top={geometry.getSectionTop(sectionIndex)}
+        />,
+      );
+    }
+    cells.push(
+      <GridTile
+        key={geometry.rowIds[index]}
+        browser={browser}
+        rowId={geometry.rowIds[index]}
+        size={geometry.tileSize}
+        onPress={onPressFile}
+        onLongPress={onLongPressFile}
+        {...geometry.getTilePosition(index)}
+      />,
+    );
+  }
+  return cells;
+}
+
+export const GridCells = observer(GridCellsView);

@@ -1,0 +1,123 @@
+import { action, computedStruct, makeObservable, observable, observableRef } from 'mobx';
+import { clampNumber, MAX_MOUNTED_TILE_COUNT } from './gridGeometry';
+
+const ANCHOR_SAMPLE_COUNT = 5;
+
+/** The part of a grid that is on screen. Points are relative to the viewport's top left corner. */
+export class GridViewport {
+  offset = 0;
+  /** A new object for each offset that the scroll view has to take. */
+  scrollRequest = null;
+  pinnedPoint = null;
+
+  constructor(geometry, height) {
+    this.geometry = geometry;
+    this.height = height;
+    makeObservable(this, {
+      geometry: observableRef,
+      height: observable,
+      offset: observable,
+      scrollRequest: observableRef,
+      visibleRange: computedStruct,
+      mountedRange: computedStruct,
+      setOffset: action,
+      scrollTo: action,
+      setGeometry: action,
+    });
+  }
+
+  get maxOffset() {
+    return Math.max(0, this.geometry.contentHeight - this.height);
+  }
+
+  get visibleRange() {
+    return this.geometry.getIndexRange(this.offset, this.offset + this.height);
+  }
+
+  /** The visible rows and up to one more screen on each side, within MAX_MOUNTED_TILE_COUNT. */
+  get mountedRange() {
+    const { columnCount, stride } = this.geometry;
+    const maxRowCount = Math.floor(MAX_MOUNTED_TILE_COUNT / columnCount);
+    const spareHeight = (maxRowCount - 2) * stride - this.height;
+    const margin = clampNumber(spareHeight / 2, 0, this.height);
+    return this.geometry.getIndexRange(this.offset - margin, this.offset + this.height + margin);
+  }
+
+  toContentPoint({ x, y }) {
+    return { x, y: y + this.offset };
+  }
+
+  setOffset(offset) {
+    this.offset = offset;
+  }
+
+  scrollTo(offset) {
+    this.offset = clampNumber(offset, 0, this.maxOffset);
+    this.scrollRequest = { offset: this.offset };
+  }
+
+  /** Makes the next change of geometry keep the tile at `point` under that point. */
+  pinPoint(point) {
+    this.pinnedPoint = point;
+  }
+
+  /** Takes a new list or size and scrolls so that what was on screen stays there. */
+  setGeometry(geometry, height) {
+    if (geometry !== this.geometry) {
+      const shift = this.pinnedPoint ? this.getPinnedShift(geometry) : this.getShift(geometry);
+      Object.assign(this, { geometry, height, pinnedPoint: null });
+      if (shift !== 0 || this.offset > this.maxOffset) {
+        this.scrollTo(this.offset + shift);
+      }
+    }
+    this.height = height;
+  }
+
+  /** Returns how far the tile at `index` moves down in `geometry`, or null when it is gone. */
+  getTileShift(index, geometry) {
+    const newIndex = geometry.rowIds.indexOf(this.geometry.rowIds[index]);
+    if (newIndex === -1) {
+      return null;
+    }
+    return geometry.getTilePosition(newIndex).y - this.geometry.getTilePosition(index).y;
+  }
+
+  getPinnedShift(geometry) {
+    const point = this.toContentPoint(this.pinnedPoint);
+    const index = this.geometry.findNearestIndex(point);
+    const fraction = (point.y - this.geometry.getTilePosition(index).y) / this.geometry.stride;
+    const growth = clampNumber(fraction, 0, 1) * (geometry.stride - this.geometry.stride);
+    return (this.getTileShift(index, geometry) ?? 0) + growth;
+  }
+
+  /** The median of several tiles, because indexing can give any one of them another date. */
+  getShift(geometry) {
+    if (this.offset <= 0) {
+      return 0;
+    }
+    const { start, end } = this.visibleRange;
+    const shifts = Array.from({ length: ANCHOR_SAMPLE_COUNT }, (_, sampleIndex) =>
+      this.getTileShift(
+        start + Math.floor(((end - start) * sampleIndex) / ANCHOR_SAMPLE_COUNT),
+        geometry,
+      ),
+    )
+      .filter((shift) => shift !== null)
+      .sort((first, second) => first - second);
+    return shifts[Math.floor(shifts.length / 2)] ?? 0;
+  }
+
+  /** Centers the tile if it is off screen. Returns its rectangle, or null without one. */
+  revealFile(rowId) {
+    const { rowIds, tileSize, getTilePosition } = this.geometry;
+    const index = rowIds.indexOf(rowId);
+    if (index === -1) {
+      return null;
+    }
+    const { x, y } = getTilePosition(index);
+    if (y + tileSize <= this.offset || y >= this.offset + this.height) {
+      this.scrollTo(y - (this.height - tileSize) / 2);
+    }
+    return { x, y: y - this.offset, width: tileSize, height: tileSize };
+  }
+}

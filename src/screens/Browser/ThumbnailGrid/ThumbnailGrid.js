@@ -1,0 +1,160 @@
+import { autorun } from 'mobx';
+import { observer } from 'mobx-react-lite';
+import {
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector, RefreshControl, ScrollView } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import { useAppServices, useAppStores } from '@/store/AppContext';
+import { useTheme } from '@/theme';
+import { getColumnCount } from './columnCounts';
+import { FastScroller } from './FastScroller';
+import { GridCells } from './GridCells';
+import { createGridGeometry } from './gridGeometry';
+import { GridViewport } from './GridViewport';
+import { useStyles } from './styles';
+import { useDragSelection } from './useDragSelection';
+import { useGridPinch } from './useGridPinch';
+import { useGridScroll } from './useGridScroll';
+
+const MIN_SCREEN_COUNT_FOR_SCROLLER = 2;
+const PRIORITY_DELAY_MS = 150;
+
+function useViewport({ listing, size, topInset, bottomInset }) {
+  const { portraitColumnCount } = useAppStores().settings.values;
+  const window = useWindowDimensions();
+  const columnCount = getColumnCount({ portraitColumnCount, window, fileCount: listing.fileCount });
+  const geometry = useMemo(
+    () => createGridGeometry({ listing, columnCount, width: size.width, topInset, bottomInset }),
+    [listing, columnCount, size.width, topInset, bottomInset],
+  );
+  const [viewport] = useState(() => new GridViewport(geometry, size.height));
+  useLayoutEffect(
+    () => viewport.setGeometry(geometry, size.height),
+    [viewport, geometry, size.height],
+  );
+  return viewport;
+}
+
+/** Has the files on screen indexed before the others. */
+function useIndexingPriority(viewport) {
+  const { indexing } = useAppServices();
+  useEffect(
+    () =>
+      autorun(
+        () => {
+          const { start, end } = viewport.visibleRange;
+          indexing.prioritizeFiles(Array.from(viewport.geometry.rowIds.subarray(start, end)));
+        },
+        { delay: PRIORITY_DELAY_MS },
+      ),
+    [indexing, viewport],
+  );
+}
+
+/**
+ * A virtualized grid of `listing`, which has at least one file. `header` scrolls with it and is
+ * `headerHeight` high. `ref.revealFile(rowId)` resolves with the tile's window rectangle, or null.
+ */
+function ThumbnailGridView({
+  ref,
+  browser,
+  listing,
+  size,
+  header,
+  headerHeight,
+  bottomInset,
+  refresh,
+  onPressFile,
+  onLongPressFile,
+}) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const frameRef = useRef(null);
+  const scrollRef = useRef(null);
+  const [isScrollerHeld, setIsScrollerHeld] = useState(false);
+  const viewport = useViewport({ listing, size, topInset: headerHeight, bottomInset });
+  useIndexingPriority(viewport);
+
+  const { dragGesture, isDragging } = useDragSelection({ viewport, selection: browser.selection });
+  const { pinchGesture, pinchStyle, isPinching } = useGridPinch({ viewport, scrollRef, size });
+  const gesture = useMemo(
+    () => Gesture.Race(pinchGesture, dragGesture),
+    [pinchGesture, dragGesture],
+  );
+  const scrollHandlers = useGridScroll({
+    scrollRef,
+    viewport,
+    isGestureActive: isDragging || isPinching || isScrollerHeld,
+    onInteractionChange: useCallback((isActive) => browser.setInteracting(isActive), [browser]),
+  });
+
+  useImperativeHandle(ref, () => ({
+    revealFile(rowId) {
+      const rectangle = viewport.revealFile(rowId);
+      return new Promise((resolve) =>
+        frameRef.current.measureInWindow((x, y) =>
+          resolve(rectangle && { ...rectangle, x: x + rectangle.x, y: y + rectangle.y }),
+        ),
+      );
+    },
+  }));
+
+  const { contentHeight } = viewport.geometry;
+  const hasScroller = contentHeight > MIN_SCREEN_COUNT_FOR_SCROLLER * size.height;
+
+  return (
+    <View ref={frameRef} collapsable={false} style={styles.fill}>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={styles.fill}>
+          <Animated.View style={[styles.fill, pinchStyle]}>
+            <ScrollView
+              ref={scrollRef}
+              testID="thumbnail-grid"
+              scrollEnabled={!isDragging && !isPinching}
+              scrollEventThrottle={16}
+              showsVerticalScrollIndicator={!hasScroller}
+              contentContainerStyle={{ height: contentHeight }}
+              refreshControl={
+                <RefreshControl
+                  refreshing={refresh.isRefreshing}
+                  onRefresh={refresh.startRefresh}
+                  tintColor={colors.foreground}
+                  colors={[colors.onAccent]}
+                  progressBackgroundColor={colors.accent}
+                />
+              }
+              {...scrollHandlers}
+            >
+              {header}
+              <GridCells
+                browser={browser}
+                viewport={viewport}
+                onPressFile={onPressFile}
+                onLongPressFile={onLongPressFile}
+              />
+            </ScrollView>
+          </Animated.View>
+        </View>
+      </GestureDetector>
+      {hasScroller && (
+        <FastScroller
+          browser={browser}
+          viewport={viewport}
+          bottomInset={bottomInset}
+          isHeld={isScrollerHeld}
+          onHeldChange={setIsScrollerHeld}
+        />
+      )}
+    </View>
+  );
+}
+
+export const ThumbnailGrid = observer(ThumbnailGridView);

@@ -1,0 +1,51 @@
+import { BORDER, createStylesHook, SPACING, TILT, TOUCH_TARGET_SIZE } from '@/theme';
+import { SECTION_HEADER_HEIGHT } from './gridGeometry';
+
+export const HANDLE_HEIGHT = 48;
+
+export const useStyles = createStylesHook((colors) => ({
+  fill: { flex: 1 },
+  sectionHeader: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    height: SECTION_HEADER_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingTop: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+  },
+  sectionTitle: { flex: 1 },
+  scroller: {
+    position: 'absolute',
+    top: SPACING.sm,
+    left: SPACING.lg,
+    right: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  handleTarget: { width: TOUCH_TARGET_SIZE, alignItems: 'flex-end' },
+  untouchable: { pointerEvents: 'none' },
+  handle: {
+    width: 28,
+    height: HANDLE_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: BORDER.thin,
+    borderRightWidth: 0,
+    borderColor: colors.background,
+    backgroundColor: colors.foreground,
+  },
+  scrollerLabel: {
+    flexShrink: 1,
+    paddingHorizontal: 10,
+    paddingVertical: 6,
+    borderWidth: BORDER.thin,
+    borderColor: colors.onAccent,
+    backgroundColor: colors.accent,
+    ...TILT.label,
+  },
+}));

@@ -1,0 +1,65 @@
+import { useCallback, useMemo, useState } from 'react';
+import { Gesture } from 'react-native-gesture-handler';
+import { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { useToast } from '@/components/hooks';
+import { useAppStores } from '@/store/AppContext';
+import { COLUMN_COUNT_RANGE, scaleColumnCount } from './columnCounts';
+
+/** How far the grid follows the fingers beyond the largest and the smallest tiles. */
+const OVERSHOOT = 1.15;
+
+/** Scales the grid under the fingers, and stores the nearest column count on release. */
+export function useGridPinch({ viewport, scrollRef, size }) {
+  const { settings } = useAppStores();
+  const { showError } = useToast();
+  const { portraitColumnCount } = settings.values;
+  const [isPinching, setIsPinching] = useState(false);
+  const scale = useSharedValue(1);
+  const focalPoint = useSharedValue({ x: 0, y: 0 });
+
+  const finishPinch = useCallback(
+    async (finalScale, point) => {
+      const newColumnCount = scaleColumnCount(portraitColumnCount, finalScale);
+      if (newColumnCount === portraitColumnCount) {
+        scale.set(withTiming(1));
+      } else {
+        viewport.pinPoint(point);
+        await settings.updateSettings({ portraitColumnCount: newColumnCount }).catch(showError);
+        scale.set(1);
+      }
+      setIsPinching(false);
+    },
+    [portraitColumnCount, scale, settings, showError, viewport],
+  );
+
+  const pinchGesture = useMemo(() => {
+    const minScale = portraitColumnCount / COLUMN_COUNT_RANGE.maximum / OVERSHOOT;
+    const maxScale = (portraitColumnCount / COLUMN_COUNT_RANGE.minimum) * OVERSHOOT;
+    // The first finger has often started a scroll by the time the second one lands.
+    return Gesture.Pinch()
+      .simultaneousWithExternalGesture(scrollRef)
+      .onStart((event) => {
+        focalPoint.set({ x: event.focalX, y: event.focalY });
+        scheduleOnRN(setIsPinching, true);
+      })
+      .onUpdate((event) => {
+        scale.set(clamp(event.scale, minScale, maxScale));
+      })
+      .onEnd(() => {
+        scheduleOnRN(finishPinch, scale.get(), focalPoint.get());
+      })
+      .withTestId('grid-pinch');
+  }, [finishPinch, focalPoint, portraitColumnCount, scale, scrollRef]);
+
+  // A view scales about its center; the translation moves that fixed point to the fingers.
+  const pinchStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: (focalPoint.get().x - size.width / 2) * (1 - scale.get()) },
+      { translateY: (focalPoint.get().y - size.height / 2) * (1 - scale.get()) },
+      { scale: scale.get() },
+    ],
+  }));
+
+  return { pinchGesture, pinchStyle, isPinching };
+}

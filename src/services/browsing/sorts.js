@@ -1,0 +1,31 @@
+import { FIELD_SORT_KEYS } from '@/database/sortOrders';
+
+export { ASPECT_NAMES } from '@/database/sortOrders';
+
+// A sort is { key, direction }. Only a field sort has a direction.
+
+export const DATE_SORT = { key: 'date', direction: 'descending' };
+
+/** The order of a ranked result set. */
+export const RANK_SORT = { key: 'rank' };
+
+export function isFieldSort({ key }) {
+  return FIELD_SORT_KEYS.includes(key);
+}
+
+export function isMapSort({ key }) {
+  return key.endsWith('-map');
+}
+
+export function isLayoutSort(sort) {
+  return isMapSort(sort) || sort.key.endsWith('-strip');
+}
+
+/** Returns the sort by field `key`: reversed if `currentSort` has that key, else the usual way. */
+export function selectFieldSort(key, currentSort) {
+  const isDescending =
+    key === currentSort.key
+      ? currentSort.direction === 'ascending'
+      : key === 'date' || key === 'size';
+  return { key, direction: isDescending ? 'descending' : 'ascending' };
+}
