@@ -8,6 +8,7 @@ import {
   runInAction,
   when,
 } from 'mobx';
+import { NO_COLOR } from '@/algorithms/layout/computeLayout';
 import { throwIfCancelled } from '@/core/errors';
 import { getScopeLocation } from '@/services/browsing/scopes';
 import { DATE_SORT, isFieldSort, isLayoutSort, RANK_SORT } from '@/services/browsing/sorts';
@@ -16,6 +17,13 @@ import { SelectionStore } from './SelectionStore';
 
 const INDEXING_PAUSE_MS = 1000;
 const NO_ROW_IDS = new Int32Array(0);
+const UNLOADED_STATE = {
+  listing: null,
+  layout: null,
+  isIndexedSinceLayout: false,
+  progress: null,
+  error: null,
+};
 
 /** The files of one Browser screen: those of `scope`, or of `resultSet` when it is given. */
 export class BrowserStore {
@@ -23,6 +31,7 @@ export class BrowserStore {
   listing = null;
   /** The strip or map as it was computed; `listing` follows later changes. */
   layout = null;
+  isIndexedSinceLayout = false;
   progress = null;
   error = null;
   /** Undefined for a scope that is no directory, null for a directory that is gone. */
@@ -53,7 +62,9 @@ export class BrowserStore {
       directory: observableRef,
       progress: observable,
       isInteracting: observable,
+      isIndexedSinceLayout: observable,
       isComplete: computed,
+      isLayoutOutdated: computed,
       setSort: action,
       setInteracting: action,
       publishListing: action,
@@ -70,6 +81,16 @@ export class BrowserStore {
 
   get isComplete() {
     return this.listing !== null && this.listing.rowIds.length >= this.listing.fileCount;
+  }
+
+  /** A layout is never rearranged unasked, so it can lack files or the colors of some. */
+  get isLayoutOutdated() {
+    if (!this.layout || !this.listing) {
+      return false;
+    }
+    // Files that had no thumbnail yet are the last of a layout.
+    const lastColor = this.layout.colors[this.layout.rowIds.findLastIndex(Boolean)];
+    return this.listing.unlistedCount > 0 || (this.isIndexedSinceLayout && lastColor === NO_COLOR);
   }
 
   getInitialSort() {
@@ -97,15 +118,18 @@ export class BrowserStore {
         isStructural && this.includesSource(sourceId) && this.requestRefresh(),
       tagsChanged: () =>
         (this.sort.key === 'tag' || this.scope.type === 'tag') && this.requestRefresh(),
+      sourceIndexed: action(({ sourceId }) => {
+        this.isIndexedSinceLayout ||= this.includesSource(sourceId);
+      }),
       sourceRemoved: () => this.requestRefresh(),
       indexCleared: () => this.requestRefresh(),
     });
     handlers.forEach(([eventName, handler]) => this.services.events.on(eventName, handler));
     const stopReaction = reaction(
       () => this.resultSet?.rowIds,
-      () => this.load(),
-      { fireImmediately: true },
+      () => this.requestRefresh(),
     );
+    this.load();
     return () => {
       handlers.forEach(([eventName, handler]) => this.services.events.off(eventName, handler));
       stopReaction();
@@ -143,9 +167,7 @@ export class BrowserStore {
     const { signal } = this.controller;
     this.isLoading = true;
     this.isChangedDuringLoad = false;
-    runInAction(() =>
-      Object.assign(this, { listing: null, layout: null, progress: null, error: null }),
-    );
+    runInAction(() => Object.assign(this, UNLOADED_STATE));
     try {
       await this.loadPages(signal);
     } catch (error) {

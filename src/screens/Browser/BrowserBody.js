@@ -144,7 +144,7 @@ function BrowserBodyView({ browser, revealRowId }) {
     <View style={styles.body} onLayout={handleLayout}>
       {renderContent()}
       {hasFiles && !selection.isSelecting && <FloatingButtons browser={browser} />}
-      {hasFiles && !selection.isSelecting && browser.isLayoutOutdated && (
+      {!selection.isSelecting && browser.isLayoutOutdated && (
         <Chip
           variant="inverted"
           icon="refresh"

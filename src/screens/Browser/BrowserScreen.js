@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState } from 'react';
-import { useBackHandler } from '@/components/hooks';
+import { useBackHandler, useToast } from '@/components/hooks';
 import { ScreenLayout } from '@/components/templates';
 import { ResultsBanner } from '@/screens/Search/ResultsBanner';
 import { SourceNotice } from '@/screens/Sources/SourceNotice';
@@ -15,6 +15,7 @@ import { SelectionHeader } from './SelectionHeader';
 function useBrowserStore({ scope, resultSetId }) {
   const services = useAppServices();
   const { search, sources } = useAppStores();
+  const { showError } = useToast();
   const [browser] = useState(
     () =>
       new BrowserStore(services, {
@@ -26,9 +27,9 @@ function useBrowserStore({ scope, resultSetId }) {
 
   useEffect(() => {
     if (browser.location) {
-      sources.checkSource(browser.location.sourceId);
+      sources.checkSource(browser.location.sourceId).catch(showError);
     }
-  }, [browser, sources]);
+  }, [browser, showError, sources]);
 
   return browser;
 }

@@ -22,7 +22,9 @@ function getReason(browser, sources) {
   if (scope.type === 'tag') {
     return 'tag';
   }
-  if (sources.sources.some(({ id, status }) => status === 'indexing' && browser.includesSource(id))) {
+  if (
+    sources.sources.some(({ id, status }) => status === 'indexing' && browser.includesSource(id))
+  ) {
     return 'indexing';
   }
   if (location && (!directory || !sources.getSource(location.sourceId))) {

@@ -1,21 +1,17 @@
 import { useState } from 'react';
+import { useToast } from '@/components/hooks';
 import { useAppStores } from '@/store/AppContext';
 
-/** `startRefresh` checks the sources of the list and rescans them; the scans go on by themselves. */
+/** `startRefresh` starts a rescan of the list's sources; it is refreshing until they have answered. */
 export function usePullToRefresh(browser) {
   const { sources } = useAppStores();
+  const { showError } = useToast();
   const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function refreshSource({ id }) {
-    await sources.checkSource(id);
-    sources.rescan(id);
-  }
 
   async function startRefresh() {
     setIsRefreshing(true);
-    await Promise.all(
-      sources.sources.filter(({ id }) => browser.includesSource(id)).map(refreshSource),
-    );
+    const shownSources = sources.sources.filter(({ id }) => browser.includesSource(id));
+    await Promise.all(shownSources.map(({ id }) => sources.rescan(id))).catch(showError);
     setIsRefreshing(false);
   }
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useOverlays } from '@/components/hooks';
+import { useOverlays, useToast } from '@/components/hooks';
 import { MenuSheet } from '@/components/molecules';
 import { getBaseName, isPathWithin } from '@/core/paths';
 import { useFavoriteActions } from '@/screens/Favorites/useFavoriteActions';
@@ -17,6 +17,7 @@ export function useDirectoryActions(browser) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { showOverlay } = useOverlays();
+  const { showError } = useToast();
   const { sources } = useAppStores();
   const fileActions = useFileActions();
   const favoriteActions = useFavoriteActions();
@@ -95,7 +96,7 @@ export function useDirectoryActions(browser) {
     const rescanItem = {
       icon: 'refresh',
       title: t('browser:actions.rescan'),
-      value: () => sources.rescan(sourceId),
+      value: () => sources.rescan(sourceId).catch(showError),
     };
     const runAction = await showOverlay(MenuSheet, {
       title: getBaseName(path) || sources.getSource(sourceId)?.name,
