@@ -1,11 +1,4 @@
-const path = require('node:path');
-
 module.exports = {
   presets: ['babel-preset-expo'],
-  plugins: [
-    [
-      'module-resolver',
-      { alias: { '@': path.join(__dirname, 'src'), '@dev': path.join(__dirname, 'dev') } },
-    ],
-  ],
+  plugins: [['module-resolver', { cwd: __dirname, alias: { '@': './src', '@dev': './dev' } }]],
 };

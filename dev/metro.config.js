@@ -5,6 +5,8 @@ const repositoryRoot = path.resolve(__dirname, '..');
 const config = getDefaultConfig(__dirname);
 
 config.watchFolders = [repositoryRoot];
+// Metro's cache is shared by all checkouts on a machine, and its key omits ../babel.config.js.
+config.cacheVersion = repositoryRoot;
 
 // start.js sets this. An export for the end-to-end tests has no device behind it.
 if (process.env.PREVIEW_DIRECTORIES) {
