@@ -6,7 +6,7 @@ import { Dialog } from '../Dialog/Dialog';
 const APPEARANCE_DELAY_MS = 400;
 
 /** Runs `task` and closes with its outcome in the form of Promise.allSettled. */
-export function ProgressDialog({ title, task, onClose }) {
+export function ProgressDialog({ title, task, onClose, children }) {
   const { t } = useTranslation();
   const [controller] = useState(() => new AbortController());
   const [progress, setProgress] = useState(null);
@@ -31,6 +31,7 @@ export function ProgressDialog({ title, task, onClose }) {
   return (
     <Dialog title={title} onDismiss={cancelTask}>
       <ProgressBar label={title} progress={progress} />
+      {children}
       <Button title={t('common:cancel')} isBusy={isCancelling} onPress={cancelTask} />
     </Dialog>
   );

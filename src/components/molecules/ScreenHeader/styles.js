@@ -1,4 +1,4 @@
-import { BORDER, createStylesHook, SPACING } from '@/theme';
+import { BORDER, createStylesHook, SPACING, TOUCH_TARGET_SIZE } from '@/theme';
 
 export const useStyles = createStylesHook((colors) => ({
   header: {
@@ -13,5 +13,12 @@ export const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.background,
   },
   headerWithBack: { paddingLeft: 6, paddingRight: SPACING.md },
-  titles: { flex: 1, marginRight: SPACING.xs },
+  titles: {
+    flex: 1,
+    minHeight: TOUCH_TARGET_SIZE,
+    justifyContent: 'center',
+    marginRight: SPACING.xs,
+  },
+  titleRow: { flexDirection: 'row', alignItems: 'center' },
+  title: { flexShrink: 1 },
 }));
