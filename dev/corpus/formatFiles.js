@@ -1,7 +1,9 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-/** Returns `{ fileName, filePath, expected }` for each file that formats/expected.json describes. */
+/**
+ * Returns `{ fileName, filePath, expected }` for each file that formats/expected.json describes.
+ */
 export function listFormatFiles(corpusDirectory) {
   const directory = path.join(corpusDirectory, 'formats');
   const { files } = JSON.parse(fs.readFileSync(path.join(directory, 'expected.json'), 'utf8'));

@@ -75,7 +75,9 @@ const FILE_BUILDERS = {
   ),
 };
 
-/** Copies of `file` with some bytes overwritten, often by extreme values, and sometimes cut short. */
+/**
+ * Copies of `file` with some bytes overwritten, often by extreme values, and sometimes cut short.
+ */
 function createMutations(file) {
   const offset = fc.noBias(fc.nat(file.length - 1));
   const edit = fc.record({

@@ -17,7 +17,9 @@ async function readOnNode({ fileName, filePath }) {
   return { recording, result: await readFile({ ...recording, readRange }) };
 }
 
-/** The format readers and the TIFF decoder give the same results on the phone's engine as on Node. */
+/**
+ * The format readers and the TIFF decoder give the same results on the phone's engine as on Node.
+ */
 export async function runCheck({ corpusDirectory, verify }) {
   const nodeRuns = await Promise.all(listFormatFiles(corpusDirectory).map(readOnNode));
   const recordings = nodeRuns.map(({ recording }) => recording);

@@ -23,7 +23,10 @@ export async function readFile({ fileName, sizeBytes, readRange }) {
   return { info, png: runToCompletion(encodePng(await decodeTiff(input, options))) };
 }
 
-/** Hermes cannot open files, so each recording holds the ranges that Node read, by "position+length". */
+/**
+ * Hermes cannot open files, so each recording holds the ranges that Node read, by
+ * "position+length".
+ */
 export async function readRecordedFiles(recordings) {
   const results = [];
   for (const { fileName, sizeBytes, bytesByRange } of recordings) {

@@ -21,7 +21,7 @@ const LOSSLESS_JPEG = joinBytes(
   '\0\xff\xda',
 );
 
-const buildJpegTags = (jpeg) => ({
+export const buildJpegTags = (jpeg) => ({
   [TAG.jpegOffset]: offsets(jpeg),
   [TAG.jpegLength]: jpeg.length,
 });

@@ -20,8 +20,9 @@ function toTypedValue(value) {
 }
 
 /**
- * Returns a TIFF structure. A directory is a record of tags to values, with its successor as `next`.
- * `prefix` replaces the header, as in a maker note; the first directory then follows it directly.
+ * Returns a TIFF structure. A directory is a record of tags to values, with its successor as
+ * `next`. `prefix` replaces the header, as in a maker note; the first directory then follows it
+ * directly.
  */
 export function buildTiffStructure(
   mainDirectory,

@@ -3,7 +3,9 @@ import { readMediaInfo } from '@/formats/readMediaInfo';
 import { createTestDevice } from '../createTestDevice';
 import { launchServices } from '../launchServices';
 
-/** Launches the services on a device without a TIFF decoder, for rendering files outside the index. */
+/**
+ * Launches the services on a device without a TIFF decoder, for rendering files outside the index.
+ */
 export async function launchPreviews() {
   const { device, services } = await launchServices(createTestDevice({ canDecodeTiff: false }));
   const { fileSystem, previews } = services;

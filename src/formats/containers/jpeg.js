@@ -33,7 +33,9 @@ async function readIptc(reader, segments) {
   return findIptcResource(concatenateBytes(parts));
 }
 
-/** Resolves with a reader for each further image of the Multi-Picture Format that can be a gain map. */
+/**
+ * Resolves with a reader for each further image of the Multi-Picture Format that can be a gain map.
+ */
 async function findGainMapCandidates(reader, segments) {
   const [payload] = findPayloads(segments, MARKER.app2, 'MPF\0');
   if (!payload) {

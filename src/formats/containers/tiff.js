@@ -66,7 +66,9 @@ async function isSensorData(directory) {
   );
 }
 
-/** NEF, ARW and PEF have no signature, and the same makers' cameras and scanners write plain TIFF. */
+/**
+ * NEF, ARW and PEF have no signature, and the same makers' cameras and scanners write plain TIFF.
+ */
 async function identifyFormat(main, fileName) {
   const { reader, magicNumber } = main.tiff;
   if (RAW_FORMATS_BY_MAGIC_NUMBER.has(magicNumber)) {

@@ -1,4 +1,4 @@
-// Converts the values of EXIF, IPTC, XMP and QuickTime to metadata fields. Invalid values give null.
+// Converts EXIF, IPTC, XMP and QuickTime values to metadata fields. Invalid values give null.
 
 const DATE_PATTERN =
   /^(\d{4})[:/-]?(\d\d)[:/-]?(\d\d)(?:[T ]+(\d\d):?(\d\d)(?::?(\d\d)(?:[.,](\d+))?)?)? ?(.*)$/;

@@ -27,9 +27,9 @@ async function replaceExif(jpeg, orientation) {
 }
 
 /**
- * Resolves with the smallest embedded JPEG of a RAW file that has `minSize` pixels on its long side,
- * else with the largest, else with null. Some makers give the preview an EXIF orientation and others
- * do not, so it gets the file's `orientation`, and every decoder shows it upright.
+ * Resolves with the smallest embedded JPEG of a RAW file that has `minSize` pixels on its long
+ * side, else with the largest, else with null. Some makers give the preview an EXIF orientation and
+ * others do not, so it gets the file's `orientation`, and every decoder shows it upright.
  */
 export async function extractPreview(input, { minSize, orientation }) {
   const { previews = [] } = await readContainer(input);

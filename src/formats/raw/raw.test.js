@@ -2,16 +2,11 @@ import sharp from 'sharp';
 import { joinBytes } from '@dev/testing/formats/binary';
 import { buildJpeg, buildTiff } from '@dev/testing/formats/buildImageFiles';
 import { buildExifTags } from '@dev/testing/formats/buildMetadata';
-import { buildRaw, RAW_FORMATS, SENSOR_SIZE } from '@dev/testing/formats/buildRaw';
+import { buildJpegTags, buildRaw, RAW_FORMATS, SENSOR_SIZE } from '@dev/testing/formats/buildRaw';
 import { buildTiffStructure, tiffValue } from '@dev/testing/formats/buildTiffStructure';
 import { createMemoryInput, readFromMemory } from '@dev/testing/formats/readFromMemory';
 import { PHOTOMETRIC, TAG } from '../tiff/tags';
 import { extractPreview } from './extractPreview';
-
-const buildJpegTags = (jpeg) => ({
-  [TAG.jpegOffset]: tiffValue.offsets(jpeg),
-  [TAG.jpegLength]: jpeg.length,
-});
 
 function buildNikonFile(tags) {
   const sensorTags = {

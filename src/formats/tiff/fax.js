@@ -128,7 +128,9 @@ function setBlackBits(row, changes, width) {
   }
 }
 
-/** Decodes CCITT fax data into `output`. utif2 4.1.0 cannot yield, and a page is often one strip. */
+/**
+ * Decodes CCITT fax data into `output`. utif2 4.1.0 cannot yield, and a page is often one strip.
+ */
 export function* decodeFax(input, output, layout) {
   const reader = createCodeReader(input, layout.fillOrder);
   let changes = [];

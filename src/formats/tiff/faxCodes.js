@@ -54,7 +54,9 @@ function buildRunTable(codeList) {
 /** Indexed by color: 0 is white and 1 is black. */
 export const RUN_TABLES = [buildRunTable(WHITE_CODES), buildRunTable(BLACK_CODES)];
 
-/** The modes of two-dimensional coding. `shift` is the distance from the change in the row above. */
+/**
+ * The modes of two-dimensional coding. `shift` is the distance from the change in the row above.
+ */
 export const MODE_TABLE = buildTable([
   { code: '0001', mode: 'pass' },
   { code: '001', mode: 'horizontal' },

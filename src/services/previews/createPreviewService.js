@@ -70,7 +70,9 @@ export function createPreviewService(services) {
     return writeTemporaryFile(await scheduler.run(encodePng(image)), 'png');
   }
 
-  /** Resolves with the URI of a temporary image to resize, or null when the resizer reads `file`. */
+  /**
+   * Resolves with the URI of a temporary image to resize, or null when the resizer reads `file`.
+   */
   async function writeIntermediateImage(file, maxSize) {
     if (file.mediaType === 'video') {
       return (await imageProcessor.extractVideoFrame(file.uri)).uri;
@@ -84,9 +86,9 @@ export function createPreviewService(services) {
   }
 
   /**
-   * Resolves with `{ uri, width, height }` of a temporary upright JPEG of at most `maxSize` pixels a
-   * side, which the caller moves or deletes. `file` has `uri`, `name`, `sizeBytes` and the fields of
-   * readMediaInfo. Rejects with TIFF_TOO_LARGE, DECODE_FAILED, or as readMediaInfo does.
+   * Resolves with `{ uri, width, height }` of a temporary upright JPEG of at most `maxSize` pixels
+   * a side, which the caller moves or deletes. `file` has `uri`, `name`, `sizeBytes` and the fields
+   * of readMediaInfo. Rejects with TIFF_TOO_LARGE, DECODE_FAILED, or as readMediaInfo does.
    */
   async function renderImage(file, maxSize) {
     await fileSystem.prepareRead(file.uri);

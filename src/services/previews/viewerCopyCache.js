@@ -49,7 +49,9 @@ export function createViewerCopyCache(
     return copyUri;
   }
 
-  /** Resolves with the URI of the copy for `key`. On a miss, `createCopy` supplies a temporary file. */
+  /**
+   * Resolves with the URI of the copy for `key`. On a miss, `createCopy` supplies a temporary file.
+   */
   function getCopy(key, createCopy) {
     if (!pendingUris.has(key)) {
       pendingUris.set(

@@ -11,7 +11,9 @@ export function skipBytes(box, byteCount) {
   return { ...box, position: box.position + byteCount, length: box.length - byteCount };
 }
 
-/** Resolves with the children of `parent`, up to the first of `lastType` or the first invalid one. */
+/**
+ * Resolves with the children of `parent`, up to the first of `lastType` or the first invalid one.
+ */
 export async function listBoxes(reader, parent, lastType) {
   const boxes = [];
   const end = parent.position + parent.length;

@@ -3,7 +3,9 @@
 import { hasSignature, readAscii, readUint } from '../../bytes';
 import { assertElementCount } from '../../corruption';
 
-/** Returns a function that reads consecutive integers, from behind a full box's version and flags. */
+/**
+ * Returns a function that reads consecutive integers, from behind a full box's version and flags.
+ */
 function createFieldReader(payload) {
   let offset = 4;
   return (byteCount) => {
