@@ -2,7 +2,7 @@ import { action, computed, makeObservable, observableRef } from 'mobx';
 
 /** The files that one search found, as the Browser shows them. */
 export class ResultSet {
-  /** `formatScore(score, method)` returns the text of a badge. */
+  /** `formatScore(score)` returns the text of a badge. */
   constructor({ query, result, formatScore }) {
     this.query = query;
     this.result = result;
@@ -40,7 +40,7 @@ export class ResultSet {
 
   getBadgeText(rowId) {
     const score = this.scoresByRowId.get(rowId);
-    return score === undefined ? null : this.formatScore(score, this.result.method);
+    return score === undefined ? null : this.formatScore(score);
   }
 
   replaceResult(query, result) {

@@ -1,5 +1,6 @@
 import { action, computed, makeObservable, observable, observableRef } from 'mobx';
 import uuid from 'react-native-uuid';
+import { throwIfCancelled } from '@/core/errors';
 import { createFilterRow, removeFilter, toFilterGroups } from '@/services/search/filterRows';
 import { ResultSet } from './ResultSet';
 
@@ -76,11 +77,13 @@ export class SearchStore {
   }
 
   /** Runs the query of a result set again without `filter`. */
-  async removeResultFilter(resultSetId, filter) {
+  async removeResultFilter(resultSetId, filter, signal) {
     const resultSet = this.getResultSet(resultSetId);
     const filterGroups = removeFilter(resultSet.query.filterGroups, filter);
     const query = { ...resultSet.query, filterGroups };
-    resultSet.replaceResult(query, await this.services.search.runQuery(query));
+    const result = await this.services.search.runQuery(query);
+    throwIfCancelled(signal);
+    resultSet.replaceResult(query, result);
   }
 
   /** `changedRowIds` is null when any file may have been removed. */

@@ -1,8 +1,81 @@
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScreenHeader } from '@/components/molecules';
-import { TabScreenLayout } from '@/components/templates';
+import { View } from 'react-native';
+import { Button } from '@/components/atoms';
+import { EmptyState, ScreenHeader } from '@/components/molecules';
+import { ScreenLayout, TabScreenLayout, useSwitchTab } from '@/components/templates';
+import { useAppServices, useAppStores } from '@/store/AppContext';
+import { ImageTab } from './ImageTab/ImageTab';
+import { LocationTab } from './LocationTab/LocationTab';
+import { MetadataTab } from './MetadataTab/MetadataTab';
+import { ScopeChooser } from './ScopeChooser';
+import { SearchTabs } from './SearchTabs/SearchTabs';
+import { TextTab } from './TextTab/TextTab';
 
-export function SearchScreen() {
+const ALL_SOURCES = { type: 'all' };
+
+function NoSourcesState() {
   const { t } = useTranslation();
-  return <TabScreenLayout header={<ScreenHeader title={t('common:tabs.Search')} />} />;
+  const switchTab = useSwitchTab();
+  return (
+    <EmptyState
+      icon="magnify"
+      title={t('search:noSources.title')}
+      message={t('search:noSources.message')}
+    >
+      <Button
+        variant="primary"
+        title={t('search:noSources.action')}
+        onPress={() => switchTab('Sources')}
+      />
+    </EmptyState>
+  );
 }
+
+/** A main screen without `route.params`; with `{ scope, tab, referenceRowId }` a pushed one. */
+function SearchScreenView({ navigation, route }) {
+  const { t } = useTranslation();
+  const { search } = useAppStores();
+  const { sources } = useAppServices();
+  const { scope: initialScope = ALL_SOURCES, tab: initialTab, referenceRowId } = route.params ?? {};
+  const [scope, setScope] = useState(initialScope);
+  const [tab, setTab] = useState(initialTab ?? search.lastTab);
+
+  function selectTab(newTab) {
+    setTab(newTab);
+    search.setLastTab(newTab);
+  }
+
+  const isPushed = route.params !== undefined;
+  const hasSources = sources.getSources().length > 0;
+  const Layout = isPushed ? ScreenLayout : TabScreenLayout;
+  const header = (
+    <ScreenHeader
+      title={t('common:tabs.Search')}
+      onBack={isPushed ? () => navigation.goBack() : undefined}
+    >
+      {hasSources && <ScopeChooser scope={scope} initialScope={initialScope} onChange={setScope} />}
+    </ScreenHeader>
+  );
+
+  if (!hasSources) {
+    return (
+      <Layout header={header}>
+        <NoSourcesState />
+      </Layout>
+    );
+  }
+  // The empty footer keeps the tabs' buttons above the home bar when there is no bottom bar.
+  return (
+    <Layout header={header} footer={<View />}>
+      <SearchTabs tab={tab} hasFilters={search.filterGroups.length > 0} onChange={selectTab} />
+      {tab === 'text' && <TextTab scope={scope} />}
+      {tab === 'image' && <ImageTab scope={scope} />}
+      {tab === 'location' && <LocationTab scope={scope} referenceRowId={referenceRowId} />}
+      {tab === 'metadata' && <MetadataTab scope={scope} />}
+    </Layout>
+  );
+}
+
+export const SearchScreen = observer(SearchScreenView);

@@ -1,5 +1,6 @@
 import { toUnitVector } from '@/algorithms/vectors';
 import {
+  countPromptCharacters,
   EMBEDDING_IMAGE_SIZE,
   EMBEDDING_TIMEOUT_MS,
   MAX_PROMPT_LENGTH,
@@ -46,7 +47,7 @@ export function createEmbedder(services) {
 
   /** Resolves with the unit vector of `prompt`. */
   async function embedText(prompt) {
-    const { length } = Array.from(prompt.trim());
+    const length = countPromptCharacters(prompt);
     if (length < 1 || length > MAX_PROMPT_LENGTH) {
       throw new RangeError(
         `prompt must have 1 to ${MAX_PROMPT_LENGTH} characters, received ${length}`,

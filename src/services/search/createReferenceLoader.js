@@ -33,6 +33,15 @@ export function createReferenceLoader({ appStorage, clipboard, fileSystem, index
     return loadReference(name, (copyUri) => appStorage.importFile(uri, copyUri));
   }
 
+  /** `assets` come from the drop event. Dropped text has no `uri`. */
+  async function importDroppedReference(assets) {
+    const asset = assets.find(({ uri }) => uri);
+    if (!asset) {
+      throw new CodedError('DROP_EMPTY', `None of the ${assets.length} dropped assets is a file`);
+    }
+    return importReference({ uri: asset.uri, name: asset.fileName ?? '' });
+  }
+
   /** Resolves with null when the user cancels. */
   async function pickReference() {
     const file = await fileSystem.pickFile();
@@ -48,7 +57,7 @@ export function createReferenceLoader({ appStorage, clipboard, fileSystem, index
   }
 
   return {
-    importReference,
+    importDroppedReference,
     pickReference,
     pasteReference,
     deleteReferences: () => appStorage.deleteEntry(directoryUri),

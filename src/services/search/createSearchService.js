@@ -23,7 +23,7 @@ function buildCondition(scope, filterGroups) {
 /**
  * A query is `{ type, scope, filterGroups, payload }`, with one of these payloads:
  * - text: `{ hueIndex }`, or `{ prompt }`, matched as words unless the query has a `vector`.
- * - image: `{ referenceRowId }`, or `{ name }` when the query has a `vector` or `features`.
+ * - image: `{ name, referenceRowId }`, or only `{ name }` when the query has a `vector` or `features`.
  * - location: `{ referenceRowId, center, radiusKm }`.
  * - metadata: `{}`.
  */

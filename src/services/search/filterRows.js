@@ -1,19 +1,5 @@
-import { z } from 'zod';
-
 // A row is what the user typed: { operator, field, text, isExact, minimum, maximum }, where
 // operator ('and' or 'or') joins it to the row above. A filter is a row after parsing.
-
-export const FILTER_FIELDS = [
-  'camera',
-  'lens',
-  'iso',
-  'date',
-  'keyword',
-  'caption',
-  'aspect',
-  'name',
-  'tag',
-];
 
 export const SUGGESTED_FIELDS = ['camera', 'lens', 'keyword', 'tag'];
 
@@ -32,7 +18,8 @@ function parseAspect(text) {
 /** Each returns the value of a bound, or undefined when `text` is not valid. */
 const BOUND_PARSERS = {
   iso: (text) => (/^\d{1,9}$/.test(text) ? Number(text) : undefined),
-  date: (text) => (/^\d{4}-\d{2}-\d{2}$/.test(text) ? text : undefined),
+  // A day such as "2021-08-28" comes from the date picker and is never typed.
+  date: (day) => day,
   aspect: parseAspect,
 };
 
@@ -59,7 +46,7 @@ function parseRange(row) {
 }
 
 /** Returns `{ filter }`, `{ errorName }`, or neither for an empty row. */
-function parseRow(row) {
+export function parseRow(row) {
   if (isRangeField(row.field)) {
     return parseRange(row);
   }
@@ -67,18 +54,6 @@ function parseRow(row) {
   const isExact = row.isExact || WHOLE_VALUE_FIELDS.includes(row.field);
   return text === '' ? {} : { filter: { field: row.field, text, isExact } };
 }
-
-/** Reports the error of a row at its `minimum`, with the error's name as the message. */
-export const filterFormSchema = z.object({
-  rows: z.array(
-    z.looseObject({}).superRefine((row, context) => {
-      const { errorName } = parseRow(row);
-      if (errorName) {
-        context.addIssue({ code: 'custom', path: ['minimum'], message: errorName });
-      }
-    }),
-  ),
-});
 
 /**
  * Returns the filters of the valid, non-empty rows as groups. AND binds tighter than OR, so a

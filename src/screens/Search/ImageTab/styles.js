@@ -1,0 +1,22 @@
+import { BORDER, createStylesHook, SPACING } from '@/theme';
+
+export const useStyles = createStylesHook((colors) => ({
+  area: {
+    justifyContent: 'center',
+    minHeight: 220,
+    borderWidth: BORDER.thin,
+    borderColor: colors.foreground,
+  },
+  emptyArea: { borderStyle: 'dashed' },
+  hint: { alignItems: 'center', gap: SPACING.sm, padding: SPACING.lg },
+  hintText: { textAlign: 'center' },
+  image: { height: 200, backgroundColor: colors.surface },
+  nameRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.md,
+    borderTopWidth: BORDER.thin,
+    borderColor: colors.foreground,
+  },
+  name: { flex: 1 },
+}));

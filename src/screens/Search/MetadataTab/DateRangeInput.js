@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+import { AppText, Touchable } from '@/components/atoms';
+import { toWallClock } from '@/core/wallClock';
+import { useAppServices } from '@/store/AppContext';
+import { useTheme } from '@/theme';
+import { useFormatters } from '@/translations/useFormatters';
+import { useStyles } from './styles';
+
+/** Android's picker starts at 1900 unless told otherwise, and family photos can be older. */
+const EARLIEST_DATE = new Date(1826, 0, 1);
+
+/** Noon exists on every day, whatever the daylight saving rules. */
+function toLocalDate(day) {
+  return day ? new Date(`${day}T12:00:00`) : new Date();
+}
+
+export function DateRangeInput({ row, fieldTitle, onChange }) {
+  const styles = useStyles();
+  const { t, i18n } = useTranslation();
+  const { isDark } = useTheme();
+  const { formatDate } = useFormatters();
+  const { DateTimePickerModal } = useAppServices().platformComponents;
+  const [picker, setPicker] = useState({ bound: null, date: EARLIEST_DATE });
+
+  function openPicker(bound) {
+    Keyboard.dismiss();
+    setPicker({ bound, date: toLocalDate(row[bound] || row.minimum || row.maximum) });
+  }
+
+  const closePicker = () => setPicker({ ...picker, bound: null });
+
+  function confirmDate(date) {
+    // The picker has to be hidden first, or Android shows it again on the next render.
+    closePicker();
+    onChange({ [picker.bound]: toWallClock(date.getTime()).slice(0, 10) });
+  }
+
+  function renderBound(bound) {
+    const dayText = row[bound] && formatDate(row[bound], 'day');
+    const label = t(`search:filters.boundLabels.${bound}`, { field: fieldTitle });
+    return (
+      <Touchable
+        label={dayText ? `${label}: ${dayText}` : label}
+        style={styles.dateButton}
+        onPress={() => openPicker(bound)}
+      >
+        <AppText variant="captionStrong" color={dayText ? 'foreground' : 'secondaryText'}>
+          {dayText || t(`search:filters.bounds.${bound}`)}
+        </AppText>
+      </Touchable>
+    );
+  }
+
+  return (
+    <View style={styles.dates}>
+      {renderBound('minimum')}
+      <AppText aria-hidden>–</AppText>
+      {renderBound('maximum')}
+      <DateTimePickerModal
+        isVisible={picker.bound !== null}
+        mode="date"
+        date={picker.date}
+        minimumDate={EARLIEST_DATE}
+        locale={i18n.language}
+        isDarkModeEnabled={isDark}
+        confirmTextIOS={t('common:done')}
+        cancelTextIOS={t('common:cancel')}
+        onConfirm={confirmDate}
+        onCancel={closePicker}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,97 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText, Icon, IconButton, SegmentedControl, Touchable } from '@/components/atoms';
+import { createFilterRow, parseRow, SUGGESTED_FIELDS } from '@/services/search/filterRows';
+import { DateRangeInput } from './DateRangeInput';
+import { useStyles } from './styles';
+import { AspectSuggestions, IndexSuggestions } from './Suggestions';
+import { useChooseField } from './useChooseField';
+import { NumberRangeInput, TextValueInput } from './ValueInputs';
+
+const OPERATORS = ['and', 'or'];
+
+const RANGE_INPUTS = { iso: NumberRangeInput, aspect: NumberRangeInput, date: DateRangeInput };
+
+export function FilterRow({
+  control,
+  index,
+  scope,
+  isFocused,
+  onFocus,
+  onChange,
+  onRemove,
+  onLayout,
+}) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const chooseField = useChooseField();
+  const row = useWatch({ control, name: `rows.${index}` });
+  const { filter, errorName } = parseRow(row);
+  const fieldTitle = t(`search:filters.fields.${row.field}`);
+  const ValueInput = RANGE_INPUTS[row.field] ?? TextValueInput;
+  const showsSuggestions = (isFocused || !filter) && !row.isExact;
+
+  async function changeField() {
+    const field = await chooseField(row.field);
+    if (field && field !== row.field) {
+      onChange({ ...createFilterRow(field, row.operator), text: row.text });
+    }
+  }
+
+  return (
+    <>
+      {index > 0 && (
+        <SegmentedControl
+          label={t('search:filters.operatorLabel')}
+          options={OPERATORS.map((value) => ({
+            value,
+            title: t(`search:filters.operators.${value}`),
+          }))}
+          value={row.operator}
+          style={styles.operator}
+          onChange={(operator) => onChange({ operator })}
+        />
+      )}
+      <View style={styles.rowWithHints} onLayout={onLayout}>
+        <View style={[styles.row, errorName && styles.invalidRow]}>
+          <Touchable
+            label={t('search:filters.changeField', { field: fieldTitle })}
+            style={styles.field}
+            onPress={changeField}
+          >
+            <AppText variant="label" color="background" style={styles.fieldTitle}>
+              {fieldTitle}
+            </AppText>
+            <Icon name="menu-down" color="background" />
+          </Touchable>
+          <View style={styles.value}>
+            <ValueInput row={row} fieldTitle={fieldTitle} onFocus={onFocus} onChange={onChange} />
+            <IconButton
+              icon="close"
+              size={20}
+              label={t('search:filters.removeNamed', { filter: fieldTitle })}
+              onPress={onRemove}
+            />
+          </View>
+        </View>
+        {errorName && (
+          <AppText role="alert" aria-live="polite" variant="chip" color="dangerText">
+            {t(`search:filters.invalid.${errorName}`)}
+          </AppText>
+        )}
+        {showsSuggestions && SUGGESTED_FIELDS.includes(row.field) && (
+          <IndexSuggestions
+            key={row.field}
+            scope={scope}
+            row={row}
+            onSelect={(text) => onChange({ text, isExact: true })}
+          />
+        )}
+        {showsSuggestions && row.field === 'aspect' && (
+          <AspectSuggestions onSelect={(ratio) => onChange({ minimum: ratio, maximum: ratio })} />
+        )}
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,21 @@
+import { useWindowDimensions, View } from 'react-native';
+import { ScrollBody } from '@/components/templates';
+import { styles } from './styles';
+
+const MIN_HEIGHT_FOR_FIXED_FOOTER = 600;
+
+/** A tab's scrolling content. `footer` stays above the keyboard, or scrolls on a short screen. */
+export function TabBody({ footer, children, ...scrollViewProps }) {
+  const { height } = useWindowDimensions();
+  const isFooterFixed = height >= MIN_HEIGHT_FOR_FIXED_FOOTER;
+
+  return (
+    <>
+      <ScrollBody contentContainerStyle={styles.content} {...scrollViewProps}>
+        {children}
+        {!isFooterFixed && <View style={styles.scrollingFooter}>{footer}</View>}
+      </ScrollBody>
+      {isFooterFixed && <View style={styles.fixedFooter}>{footer}</View>}
+    </>
+  );
+}

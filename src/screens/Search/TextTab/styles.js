@@ -1,0 +1,13 @@
+import { BORDER, createStylesHook, SPACING } from '@/theme';
+
+const SWATCH_MARGIN = 3;
+
+export const useStyles = createStylesHook((colors) => ({
+  prompt: { gap: SPACING.xs },
+  counter: { textAlign: 'right' },
+  section: { marginTop: SPACING.xs },
+  hueGrid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SWATCH_MARGIN },
+  // Six in a row, whatever the rounding.
+  hueCell: { flexBasis: '16%', flexGrow: 1, padding: SWATCH_MARGIN },
+  swatch: { height: 44, borderWidth: BORDER.thin, borderColor: colors.foreground },
+}));
