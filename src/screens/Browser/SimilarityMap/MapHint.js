@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/atoms';
-import { BOTTOM_CLEARANCE, getFitCamera, MAX_CELL_SIZE } from './camera';
+import { getFitCamera, MAX_CELL_SIZE } from './camera';
 import { useStyles } from './styles';
 import { getSpan } from './tileWindow';
 
@@ -13,7 +13,7 @@ export function MapHint({ geometry, fileCount }) {
   const { t } = useTranslation();
   const { cellSize, y } = getFitCamera(geometry);
   const top = y + cellSize * geometry.rowCount;
-  if (cellSize === MAX_CELL_SIZE || geometry.height - BOTTOM_CLEARANCE - top < MIN_HEIGHT) {
+  if (cellSize === MAX_CELL_SIZE || geometry.height - geometry.bottomInset - top < MIN_HEIGHT) {
     return null;
   }
   return (

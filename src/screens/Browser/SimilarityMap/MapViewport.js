@@ -5,6 +5,7 @@ import { useAnimatedReaction } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { SPACING } from '@/theme';
+import { useFloatingButtonsHeight } from '../FloatingButtons';
 import { getFitCellSize } from './camera';
 import { MapAccessibilityControl } from './MapAccessibilityControl';
 import { MapHint } from './MapHint';
@@ -21,12 +22,17 @@ import { useTilePresses } from './useTilePresses';
 
 const ZOOMED_RATIO = 1.05;
 
-function countFiles({ rowIds }) {
-  let fileCount = rowIds.length;
-  while (rowIds[fileCount - 1] === 0) {
-    fileCount -= 1;
+/** Files that were removed after the layout was computed leave empty cells among the others. */
+function measureLayout({ rowIds, columnCount }) {
+  let fileCount = 0;
+  let lastCell = 0;
+  for (let cell = 0; cell < rowIds.length; cell += 1) {
+    if (rowIds[cell] !== 0) {
+      fileCount += 1;
+      lastCell = cell;
+    }
   }
-  return fileCount;
+  return { fileCount, columnCount, rowCount: Math.floor(lastCell / columnCount) + 1 };
 }
 
 function useIsZoomed({ cellSize }, geometry) {
@@ -49,12 +55,11 @@ export function MapViewport({ layout, width, height, isSelected, onTouchChange, 
   const insets = useSafeAreaInsets();
   const viewRef = useRef(null);
 
-  const { columnCount } = layout;
-  const fileCount = useMemo(() => countFiles(layout), [layout]);
-  const rowCount = Math.ceil(fileCount / columnCount);
+  const bottomInset = useFloatingButtonsHeight();
+  const { fileCount, columnCount, rowCount } = useMemo(() => measureLayout(layout), [layout]);
   const geometry = useMemo(
-    () => ({ width, height, columnCount, rowCount }),
-    [width, height, columnCount, rowCount],
+    () => ({ width, height, bottomInset, columnCount, rowCount }),
+    [width, height, bottomInset, columnCount, rowCount],
   );
 
   const controls = useCamera(geometry);

@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef, useState } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { MapViewport } from './MapViewport';
 import { useStyles } from './styles';
@@ -30,9 +30,20 @@ export function SimilarityMap({ layout, ref, ...props }) {
     }
   }
 
-  useImperativeHandle(ref, () => ({
-    revealFile: async (rowId) => viewportRef.current?.revealFile(rowId) ?? null,
-  }));
+  // A file that is asked for before the viewport has been measured is revealed afterwards.
+  const pendingRowId = useRef(null);
+  useEffect(() => {
+    if (size && pendingRowId.current !== null) {
+      viewportRef.current?.revealFile(pendingRowId.current);
+      pendingRowId.current = null;
+    }
+  }, [size]);
+
+  async function revealFile(rowId) {
+    pendingRowId.current = size ? null : rowId;
+    return viewportRef.current?.revealFile(rowId) ?? null;
+  }
+  useImperativeHandle(ref, () => ({ revealFile }));
 
   return (
     <View testID="map" onLayout={handleLayout} style={styles.container}>

@@ -1,11 +1,10 @@
-// A geometry is { width, height } of the viewport with { columnCount, rowCount } of the map.
+// A geometry is { width, height, bottomInset } of the viewport and { columnCount, rowCount } of the
+// map. Floating buttons cover bottomInset, so the map can be dragged out from under them.
 // A camera is { cellSize, x, y }: the size of a cell and the map's top left corner in the viewport.
 // A worklet can only call worklets that are defined above it.
 
 /** Thumbnails have no detail to show beyond this size. */
 export const MAX_CELL_SIZE = 160;
-/** The map can be dragged this far up, from under the floating buttons and the overview. */
-export const BOTTOM_CLEARANCE = 150;
 
 export function clampValue(value, [min, max]) {
   'worklet';
@@ -25,11 +24,11 @@ function getOffsetRange(contentLength, viewportLength) {
 }
 
 /** Returns the `[min, max]` of a camera's `x` and `y`. */
-export function getPanRanges(cellSize, { width, height, columnCount, rowCount }) {
+export function getPanRanges(cellSize, { width, height, bottomInset, columnCount, rowCount }) {
   'worklet';
   return {
     xRange: getOffsetRange(columnCount * cellSize, width),
-    yRange: getOffsetRange(rowCount * cellSize, height - BOTTOM_CLEARANCE),
+    yRange: getOffsetRange(rowCount * cellSize, height - bottomInset),
   };
 }
 

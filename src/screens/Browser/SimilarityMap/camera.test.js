@@ -1,18 +1,15 @@
 import { buildMap } from '@dev/testing/buildMapLayout';
-import {
-  adaptCamera,
-  BOTTOM_CLEARANCE,
-  getFitCamera,
-  MAX_CELL_SIZE,
-  panCamera,
-  zoomCamera,
-} from './camera';
+import { adaptCamera, getFitCamera, MAX_CELL_SIZE, panCamera, zoomCamera } from './camera';
 
 const { geometry } = buildMap(100, { width: 400, height: 700 });
 const ZOOMED_CAMERA = { cellSize: 100, x: -300, y: -200 };
 
 test('the fitted map fills the width and is centered above the buttons', () => {
-  expect(getFitCamera(geometry)).toEqual({ cellSize: 40, x: 0, y: (300 - BOTTOM_CLEARANCE) / 2 });
+  expect(getFitCamera(geometry)).toEqual({
+    cellSize: 40,
+    x: 0,
+    y: (300 - geometry.bottomInset) / 2,
+  });
 });
 
 test('a single file is not enlarged beyond its thumbnail', () => {
@@ -32,7 +29,7 @@ test('zooming out stops at the fitted map', () => {
 test('a pan stops with the last row clear of the buttons', () => {
   const camera = panCamera(ZOOMED_CAMERA, -9999, -9999, geometry);
 
-  expect([camera.x + 1000, camera.y + 1000]).toEqual([400, 700 - BOTTOM_CLEARANCE]);
+  expect([camera.x + 1000, camera.y + 1000]).toEqual([400, 700 - geometry.bottomInset]);
 });
 
 describe('after a rotation', () => {

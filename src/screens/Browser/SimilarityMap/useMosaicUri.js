@@ -4,24 +4,23 @@ import { useAppServices } from '@/store/AppContext';
 import { useTheme } from '@/theme';
 import { encodeMosaic } from './encodeMosaic';
 
-/** Returns the picture of the placeholder colors of `layout`, or null until it is encoded. */
+/** Returns the picture of the placeholder colors of `layout`, or null until the first is encoded. */
 export function useMosaicUri(layout) {
   const { scheduler, events } = useAppServices();
   const emptyColor = parseInt(useTheme().colors.surface.slice(1), 16);
-  const [mosaic, setMosaic] = useState(null);
+  const [uri, setUri] = useState(null);
 
   useEffect(() => {
     const controller = new AbortController();
-    scheduler.run(encodeMosaic(layout, emptyColor), { signal: controller.signal }).then(
-      (uri) => setMosaic({ layout, uri }),
-      (error) => {
+    scheduler
+      .run(encodeMosaic(layout, emptyColor), { signal: controller.signal })
+      .then(setUri, (error) => {
         if (!isCancellation(error)) {
           events.emit('backgroundError', error);
         }
-      },
-    );
+      });
     return () => controller.abort();
   }, [layout, emptyColor, scheduler, events]);
 
-  return mosaic?.layout === layout ? mosaic.uri : null;
+  return uri;
 }

@@ -1,0 +1,28 @@
+import { buildImages } from '@dev/testing/buildImage';
+import { SAMPLE_PHOTOS_DIRECTORY } from '@dev/testing/sampleLibrary';
+import { selectFiles } from '../support/browser';
+import { getMapTiles, openColorMap } from '../support/map';
+import { test } from '../support/screenshots';
+import { getCenter, pinch } from '../support/touch';
+
+test('map', async ({ page, device, launchApp, capture }) => {
+  const map = await openColorMap({ page, device, launchApp }, { copyOf: SAMPLE_PHOTOS_DIRECTORY });
+  await capture('map-fitted', { isMain: true });
+
+  const tiles = await getMapTiles(map);
+  await selectFiles(
+    page,
+    [10, 11, 19].map((index) => tiles[index].name),
+  );
+  await capture('map-selection');
+  await page.getByRole('button', { name: 'Cancel selection' }).click();
+
+  await pinch(page, await getCenter(map), 80, 220);
+  await capture('map-zoomed', { isMain: true });
+});
+
+test('map of more files than tiles', async ({ page, device, launchApp, capture }) => {
+  const names = Array.from({ length: 400 }, (_, index) => `${index}.jpg`);
+  await openColorMap({ page, device, launchApp }, { files: await buildImages(names) });
+  await capture('map-representatives');
+});
