@@ -6,41 +6,21 @@ import { useFile } from '@/store/useFile';
 import { GRID_GAP } from '@/theme';
 import { useStyles } from './styles';
 
-/** Representative tiles leave this much of the mosaic visible between them. */
-const REPRESENTATIVE_GAP = 10;
-
 const toHexColor = (color) => `#${color.toString(16).padStart(6, '0')}`;
 
 /** One file on the map: its placeholder `color` until it has loaded, and nothing once it is gone. */
-function MapTileView({
-  rowId,
-  color,
-  isRepresentative,
-  isSelecting,
-  isSelected,
-  onPress,
-  onLongPress,
-  ...frame
-}) {
+function MapTileView({ rowId, color, isSelecting, isSelected, onPress, onLongPress, ...frame }) {
   const styles = useStyles();
   const file = useFile(rowId);
-  const gap = isRepresentative ? REPRESENTATIVE_GAP : GRID_GAP;
-  const size = { width: frame.width - gap, height: frame.height - gap };
+  const size = { width: frame.width - GRID_GAP, height: frame.height - GRID_GAP };
   const isFileSelected = Boolean(file) && isSelected(rowId);
-  if (Math.min(size.width, size.height) < gap) {
+  if (Math.min(size.width, size.height) <= 0) {
     return null;
   }
 
   return (
-    <View
-      style={[
-        styles.tile,
-        frame,
-        !isRepresentative && styles.opaqueTile,
-        isFileSelected && styles.selectedTile,
-      ]}
-    >
-      {file === undefined && color !== NO_COLOR && !isRepresentative && (
+    <View style={[styles.tile, frame, isFileSelected && styles.selectedTile]}>
+      {file === undefined && color !== NO_COLOR && (
         <View style={[size, { backgroundColor: toHexColor(color) }]} />
       )}
       {file && (

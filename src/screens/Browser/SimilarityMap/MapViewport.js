@@ -99,9 +99,7 @@ export function MapViewport({ layout, width, height, isSelected, onTouchChange, 
             fileCount={fileCount}
             span={layers[0].span}
           />
-          {mosaicUri && (
-            <MosaicBackdrop uri={mosaicUri} columnCount={columnCount} controls={controls} />
-          )}
+          {mosaicUri && <MosaicBackdrop uri={mosaicUri} geometry={geometry} controls={controls} />}
           {layers.map((layer) => (
             <TileLayer
               key={layer.key}
@@ -120,6 +118,7 @@ export function MapViewport({ layout, width, height, isSelected, onTouchChange, 
           mosaicUri={mosaicUri}
           geometry={geometry}
           controls={controls}
+          span={layers[0].span}
           bottom={SPACING.lg + (isSelecting ? 0 : insets.bottom)}
         />
       )}

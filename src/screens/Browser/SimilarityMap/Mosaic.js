@@ -23,24 +23,27 @@ function MosaicImageView({ uri }) {
 
 export const MosaicImage = memo(MosaicImageView);
 
-/** The color of every file, under the tiles. It also fills in where a fast pan outruns them. */
-export function MosaicBackdrop({ uri, columnCount, controls }) {
+/** The color of every file, under the tiles. It shows where a pan or a zoom outruns them. */
+export function MosaicBackdrop({ uri, geometry, controls }) {
   const styles = useStyles();
   const { cellSize, x, y } = controls;
+  const { columnCount, rowCount } = geometry;
+  // It ends half a row above the last one, so that no color bleeds into that row's empty cells.
+  const height = (MOSAIC_SIZE * Math.max(0, rowCount - 1.5)) / columnCount;
   const cameraStyle = useAnimatedStyle(() => {
     const isVisible = cellSize.get() < MAX_BACKDROP_CELL_SIZE;
-    const size = isVisible ? cellSize.get() * columnCount : MOSAIC_SIZE;
+    const scale = isVisible ? (cellSize.get() * columnCount) / MOSAIC_SIZE : 1;
     return {
       opacity: isVisible ? 1 : 0,
       transform: [
-        { translateX: x.get() + (size - MOSAIC_SIZE) / 2 },
-        { translateY: y.get() + (size - MOSAIC_SIZE) / 2 },
-        { scale: size / MOSAIC_SIZE },
+        { translateX: x.get() + ((scale - 1) * MOSAIC_SIZE) / 2 },
+        { translateY: y.get() + ((scale - 1) * height) / 2 },
+        { scale },
       ],
     };
   });
   return (
-    <Animated.View aria-hidden style={[styles.backdrop, cameraStyle]}>
+    <Animated.View aria-hidden style={[styles.backdrop, { height }, cameraStyle]}>
       <MosaicImage uri={uri} />
     </Animated.View>
   );

@@ -1,7 +1,9 @@
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { AppText } from '@/components/atoms';
 import { centerCamera, clampValue } from './camera';
 import { MosaicImage } from './Mosaic';
 import { OVERVIEW_SIZE, useStyles } from './styles';
@@ -19,8 +21,9 @@ function getMarkerExtent(offset, viewportLength, mapLength) {
 }
 
 /** The whole map with the viewport marked. Touching or dragging in it moves the viewport there. */
-export function Overview({ mosaicUri, geometry, controls, bottom }) {
+export function Overview({ mosaicUri, geometry, controls, span, bottom }) {
   const styles = useStyles();
+  const { t } = useTranslation();
   const { cellSize, x, y, setCamera } = controls;
 
   const markerStyle = useAnimatedStyle(() => {
@@ -50,6 +53,11 @@ export function Overview({ mosaicUri, geometry, controls, bottom }) {
 
   return (
     <View aria-hidden testID="map-overview" style={[styles.overview, { bottom }]}>
+      {span > 1 && (
+        <AppText variant="badge" color="background" style={styles.sampleRatio}>
+          {t('map:sampleRatio', { total: span ** 2 })}
+        </AppText>
+      )}
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={styles.overviewContent}>
           {mosaicUri && <MosaicImage uri={mosaicUri} />}

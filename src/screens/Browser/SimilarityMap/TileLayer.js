@@ -76,7 +76,6 @@ export function TileLayer({ layer, layout, geometry, controls, tileProps }) {
         top={(row - block.row) * layoutSize}
         width={(bounds.width / span) * layoutSize}
         height={(bounds.height / span) * layoutSize}
-        isRepresentative={span > 1}
         {...tileProps}
       />
     );

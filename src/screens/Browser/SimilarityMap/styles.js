@@ -12,12 +12,16 @@ export const useStyles = createStylesHook((colors) => ({
   accessibilityControl: FILL,
   untouchable: { pointerEvents: 'none' },
 
-  backdrop: { ...TOP_LEFT, width: MOSAIC_SIZE, height: MOSAIC_SIZE, pointerEvents: 'none' },
-  mosaicImage: { ...FILL, pointerEvents: 'none' },
+  backdrop: { ...TOP_LEFT, width: MOSAIC_SIZE, overflow: 'hidden', pointerEvents: 'none' },
+  mosaicImage: { ...TOP_LEFT, width: '100%', aspectRatio: 1, pointerEvents: 'none' },
   layer: FILL,
   block: TOP_LEFT,
-  tile: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
-  opaqueTile: { backgroundColor: colors.background },
+  tile: {
+    position: 'absolute',
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.background,
+  },
   selectedTile: { backgroundColor: colors.accent },
   selectedImage: { transform: [{ scale: 0.86 }] },
 
@@ -30,6 +34,12 @@ export const useStyles = createStylesHook((colors) => ({
     borderWidth: BORDER.thick,
     borderColor: colors.foreground,
     backgroundColor: colors.surface,
+  },
+  sampleRatio: {
+    width: OVERVIEW_SIZE,
+    paddingBottom: BORDER.thin,
+    textAlign: 'center',
+    backgroundColor: colors.foreground,
   },
   overviewContent: { width: OVERVIEW_SIZE, height: OVERVIEW_SIZE },
   marker: { ...TOP_LEFT, borderWidth: 1, borderColor: colors.onAccent },
