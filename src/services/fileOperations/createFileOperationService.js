@@ -143,6 +143,7 @@ export function createFileOperationService(services) {
     getFailures,
     getDoneRowIds,
     getRecentOperations: () => repository.getRecentOperations(RECENT_OPERATION_COUNT),
+    takeRecoveredOperations: queue.takeRecoveredOperations,
     getActivity: queue.getActivity,
     waitUntilIdle: queue.waitUntilIdle,
     /** `listener({ from, to })` is awaited before the journal records the move, and may repeat. */

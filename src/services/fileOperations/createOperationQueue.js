@@ -16,6 +16,7 @@ export function createOperationQueue(services, { repository, commitItems }) {
   const mutex = new Mutex();
   const unsettledOperations = new Map();
   const stalledWriteCounts = new Map();
+  const recoveredOperations = [];
   let activity = null;
 
   function publishActivity(nextActivity) {
@@ -83,13 +84,17 @@ export function createOperationQueue(services, { repository, commitItems }) {
     return Promise.allSettled([display.setKeepAwake(KEEP_AWAKE_TAG, isEnabled)]);
   }
 
-  async function executeOperation(operation, { signal, cancel, isRecovery = false }) {
-    const onProgress = (progress) => publishActivity({ operation, isRecovery, cancel, progress });
-    onProgress(null);
+  /** `cancelRecovery` is set for an operation that no screen has started. */
+  async function executeOperation(operation, { signal, onProgress, cancelRecovery }) {
+    function publishProgress(progress) {
+      publishActivity({ operation, progress, cancelRecovery });
+      onProgress?.(progress?.fraction ?? null);
+    }
+    publishProgress(null);
     setKeepAwake(true);
     try {
       const finishedOperation = await sources.runExclusive(operation.sourceIds, () =>
-        runLockedOperation(operation, { signal, onProgress }),
+        runLockedOperation(operation, { signal, onProgress: publishProgress }),
       );
       events.emit('operationFinished', finishedOperation);
       return finishedOperation;
@@ -99,13 +104,16 @@ export function createOperationQueue(services, { repository, commitItems }) {
     }
   }
 
+  /** An operation that has already failed only has items to settle, which needs no report. */
   async function recoverOperation(operation) {
-    const controller = new AbortController();
-    const options = { signal: controller.signal, cancel: () => controller.abort() };
-    const result = await executeOperation(operation, { ...options, isRecovery: true });
-    if (isInProgress(operation) || !result.hasStartedItems) {
-      events.emit('operationRecovered', result);
+    if (!isInProgress(operation)) {
+      await executeOperation(operation, {});
+      return;
     }
+    const controller = new AbortController();
+    const options = { signal: controller.signal, cancelRecovery: () => controller.abort() };
+    recoveredOperations.push(await executeOperation(operation, options));
+    events.emit('operationRecovered');
   }
 
   async function recoverOperations() {
@@ -142,10 +150,10 @@ export function createOperationQueue(services, { repository, commitItems }) {
    * Waits for its turn and settles earlier operations. Then it runs the operation with which
    * `prepareOperation` resolves, after that has stored it.
    */
-  function enqueue(prepareOperation, { signal } = {}) {
+  function enqueue(prepareOperation, options = {}) {
     return mutex.runExclusive(async () => {
       await recoverOperations();
-      return executeOperation(await prepareOperation(), { signal });
+      return executeOperation(await prepareOperation(), options);
     });
   }
 
@@ -160,6 +168,7 @@ export function createOperationQueue(services, { repository, commitItems }) {
     enqueue,
     saveOperations,
     assertNotStalled,
+    takeRecoveredOperations: () => recoveredOperations.splice(0),
     getActivity: () => activity,
     waitUntilIdle: () => mutex.waitForUnlock(),
   };

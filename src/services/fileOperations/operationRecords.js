@@ -1,5 +1,4 @@
 import uuid from 'react-native-uuid';
-import { getBaseName } from '@/core/paths';
 import { getSourceIds, isFinishedItem } from './execution/createItemRunner';
 import { isCountedItem } from './planning/plans';
 
@@ -26,8 +25,7 @@ export function createOperation({ kind, destination, directory = null, undoneId 
     createdAt: Date.now(),
     destination,
     directory: directory && { from, to },
-    name: getBaseName(from.path),
-    newName: to ? getBaseName(to.path) : null,
+    firstItem: { from, to },
     sourceIds: [...new Set(items.flatMap(getSourceIds))],
     previewRowIds: items
       .map((item) => item.rowId)

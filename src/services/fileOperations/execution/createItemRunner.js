@@ -1,6 +1,8 @@
+import { getBaseName } from '@/core/paths';
 import { splitIntoBatches } from '@/services/indexing/batches';
 import { createDiskView, toVersion } from '../createDiskView';
 import { getSibling, toLocationKey } from '../locations';
+import { isCountedItem } from '../planning/plans';
 import { createItemChecks, createItemError } from './createItemChecks';
 import { createItemSteps } from './createItemSteps';
 import { settleItem } from './settleItem';
@@ -24,6 +26,18 @@ function splitIntoGroups(items) {
     groups.at(-1).push(item);
   });
   return groups;
+}
+
+/** Returns a function to call as each of `queuedItems` begins. */
+function createProgressReporter(items, queuedItems, onProgress) {
+  let passedCount = items.length - queuedItems.length;
+  let fileNumber = items.filter(isCountedItem).length - queuedItems.filter(isCountedItem).length;
+  return (item) => {
+    fileNumber += isCountedItem(item) ? 1 : 0;
+    const fraction = items.length > 1 ? passedCount / items.length : null;
+    onProgress({ fraction, fileNumber, name: getBaseName(item.from.path) });
+    passedCount += 1;
+  };
 }
 
 /**
@@ -103,7 +117,8 @@ export function createItemRunner(services, { operationId, items, repository, com
     const checks = createItemChecks(disk);
     const performItem = createItemSteps(services, { operationId, disk, checks });
     const itemsByOrigin = new Map(items.map((item) => [toLocationKey(item.from), item]));
-    let finishedCount = items.filter((item) => item.state !== 'queued').length;
+    const queuedItems = items.filter((item) => item.state === 'queued');
+    const reportProgress = createProgressReporter(items, queuedItems, onProgress);
     let uncommittedItems = [];
     let commitTime = Date.now();
 
@@ -116,8 +131,6 @@ export function createItemRunner(services, { operationId, items, repository, com
 
     async function finishItem(item, changes) {
       uncommittedItems.push(Object.assign(item, changes));
-      finishedCount += 1;
-      onProgress({ finishedCount, totalCount: items.length, path: item.from.path });
       const isDue = Date.now() - commitTime >= COMMIT_INTERVAL_MS;
       if (isDue || uncommittedItems.length >= COMMIT_ITEM_COUNT) {
         await commitPendingItems();
@@ -185,13 +198,13 @@ export function createItemRunner(services, { operationId, items, repository, com
           if (signal?.aborted && (item === group[0] || item.action === 'delete')) {
             return;
           }
+          reportProgress(item);
           const failure = groupErrorCode && { state: 'failed', errorCode: groupErrorCode };
           await finishItem(item, failure ?? (await runItem(item)));
         }
       }
     }
 
-    const queuedItems = items.filter((item) => item.state === 'queued');
     await runGroups(queuedItems.filter((item) => !item.isCleanup));
     if (items.every((item) => item.isCleanup || isFinishedItem(item))) {
       await runGroups(queuedItems.filter((item) => item.isCleanup));

@@ -1,0 +1,28 @@
+import { observer } from 'mobx-react-lite';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '@/components/atoms';
+import { useAppStores } from '@/store/AppContext';
+import { useStyles } from './styles';
+
+/** The file that the running operation is working on, for its progress dialog. */
+function ActivityDetailsView() {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { operation, progress } = useAppStores().fileOperations.activity ?? {};
+
+  return (
+    <View style={styles.activity}>
+      <AppText variant="captionStrong" numberOfLines={1} ellipsizeMode="middle" style={styles.name}>
+        {progress?.name ?? t('operations:progress.preparing')}
+      </AppText>
+      {progress && operation.totalCount > 1 && (
+        <AppText variant="caption" color="secondaryText">
+          {t('operations:progress.count', { ...progress, totalCount: operation.totalCount })}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+export const ActivityDetails = observer(ActivityDetailsView);

@@ -1,0 +1,75 @@
+import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import { observer } from 'mobx-react-lite';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/atoms';
+import { ErrorState, ListRow, LoadingState } from '@/components/molecules';
+import { isLocationWithin } from '@/services/fileOperations/locations';
+import { useAppStores } from '@/store/AppContext';
+import { useStyles } from './styles';
+
+const SOURCE_ICONS = { local: 'cellphone', external: 'harddisk', network: 'nas' };
+
+function SourceChoicesView({ onOpen }) {
+  const { t } = useTranslation();
+  const { sources } = useAppStores();
+  const rows = sources.sources.map((source) => ({
+    ...source,
+    isAvailable: sources.isAvailable(source.id),
+  }));
+
+  const renderSource = ({ item: { id, name, kind, isAvailable, fileCount } }) => (
+    <ListRow
+      icon={SOURCE_ICONS[kind]}
+      title={name}
+      value={
+        isAvailable
+          ? t('common:fileCount', { count: fileCount })
+          : t('common:errors.SOURCE_UNREACHABLE')
+      }
+      color={isAvailable ? 'foreground' : 'secondaryText'}
+      hasChevron
+      onPress={() => onOpen({ sourceId: id, path: '' })}
+    />
+  );
+
+  return (
+    <BottomSheetFlatList data={rows} keyExtractor={({ id }) => id} renderItem={renderSource} />
+  );
+}
+
+export const SourceChoices = observer(SourceChoicesView);
+
+/** The result of `query`, which lists subdirectories. `excludedDirectory` cannot be opened. */
+export function DirectoryChoices({ query, excludedDirectory, onOpen }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+
+  if (query.isError) {
+    return <ErrorState error={query.error} onRetry={query.refetch} />;
+  }
+  if (query.isPending) {
+    return <LoadingState />;
+  }
+  const renderDirectory = ({ item: { name, ...location } }) => (
+    <ListRow
+      icon="folder-outline"
+      title={name}
+      hasChevron
+      isDisabled={excludedDirectory !== undefined && isLocationWithin(location, excludedDirectory)}
+      onPress={() => onOpen(location)}
+    />
+  );
+
+  return (
+    <BottomSheetFlatList
+      data={query.data}
+      keyExtractor={({ path }) => path}
+      renderItem={renderDirectory}
+      ListEmptyComponent={
+        <AppText color="secondaryText" style={styles.note}>
+          {t('operations:destination.empty')}
+        </AppText>
+      }
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import { BORDER, createStylesHook, SPACING } from '@/theme';
+
+export const useStyles = createStylesHook((colors) => ({
+  panel: { gap: SPACING.sm, padding: SPACING.md, backgroundColor: colors.surface },
+  nameChange: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  name: { flexShrink: 1 },
+  field: { gap: SPACING.xs },
+  fieldRow: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  nameField: { flexGrow: 3, flexShrink: 1, flexBasis: 170 },
+  numberField: { flexGrow: 1, flexShrink: 1, flexBasis: 88 },
+  option: { borderBottomWidth: 0, marginVertical: -SPACING.sm },
+  activity: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.md },
+  reason: { gap: SPACING.xs },
+  pathBar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 48,
+    borderBottomWidth: BORDER.thin,
+    borderColor: colors.foreground,
+  },
+  path: { flex: 1 },
+  upButton: { marginLeft: -10 },
+  newDirectoryButton: { marginRight: -10 },
+  directoryList: { flex: 1, marginBottom: SPACING.sm },
+  note: { paddingVertical: SPACING.lg },
+}));

@@ -1,0 +1,150 @@
+import { useTranslation } from 'react-i18next';
+import { useOverlays, useProgressDialog } from '@/components/hooks';
+import { getBaseName } from '@/core/paths';
+import { getParent } from '@/services/fileOperations/locations';
+import { getConflicts, omitConflicts } from '@/services/fileOperations/planning/plans';
+import { useAppServices } from '@/store/AppContext';
+import { BatchRenameDialog } from './dialogs/BatchRenameDialog';
+import { ConflictDialog } from './dialogs/ConflictDialog';
+import { DeleteDirectoryDialog } from './dialogs/DeleteDirectoryDialog';
+import { DeleteFilesDialog } from './dialogs/DeleteFilesDialog';
+import { DestinationSheet } from './dialogs/DestinationSheet';
+import { NameDialog } from './dialogs/NameDialog';
+import { RenameFileDialog } from './dialogs/RenameFileDialog';
+
+/** The questions before each operation. Each function resolves with a plan, or with undefined. */
+export function usePlanning() {
+  const { t } = useTranslation();
+  const { fileOperations, files } = useAppServices();
+  const { showOverlay } = useOverlays();
+  const runWithProgress = useProgressDialog();
+
+  const prepare = (task) => runWithProgress(t('operations:progress.preparing'), task);
+
+  /** Resolves with keepBoth when no name is taken. `choices` are offered beside Keep both. */
+  async function askAboutConflicts(plan, choices) {
+    const conflicts = getConflicts(plan);
+    return conflicts.length === 0
+      ? 'keepBoth'
+      : showOverlay(ConflictDialog, { conflicts, choices });
+  }
+
+  async function promptRename(Dialog, props, planRename, naming) {
+    const nextNaming = await showOverlay(Dialog, { ...props, ...naming });
+    if (!nextNaming) {
+      return undefined;
+    }
+    const plan = await prepare((options) => planRename(nextNaming, options));
+    const choice = await askAboutConflicts(plan, ['changeName']);
+    if (choice === 'changeName') {
+      return promptRename(Dialog, props, planRename, nextNaming);
+    }
+    return choice && plan;
+  }
+
+  async function promptFileRename(rowIds) {
+    const groups = await prepare((options) => fileOperations.selectGroups(rowIds, options));
+    const Dialog = groups.length === 1 ? RenameFileDialog : BatchRenameDialog;
+    return promptRename(Dialog, { groups }, (naming, options) =>
+      fileOperations.planRename(groups, naming, options),
+    );
+  }
+
+  function promptDirectoryRename(location) {
+    const props = {
+      title: t('operations:rename.directoryTitle'),
+      confirmTitle: t('operations:kinds.rename'),
+      baseName: getBaseName(location.path),
+    };
+    return promptRename(NameDialog, props, ({ baseName }) =>
+      fileOperations.planDirectoryRename(location, baseName),
+    );
+  }
+
+  function promptDestination(kind, props) {
+    return showOverlay(DestinationSheet, {
+      title: t(`operations:destination.title.${kind}`),
+      confirmTitle: t(`operations:destination.confirm.${kind}`),
+      ...props,
+    });
+  }
+
+  async function resolveFileConflicts(plan) {
+    const otherPlan = omitConflicts(plan);
+    const choice = await askAboutConflicts(plan, otherPlan.items.length > 0 ? ['skip'] : []);
+    return choice === 'skip' ? otherPlan : choice && plan;
+  }
+
+  async function promptFileTransfer(kind, rowIds) {
+    const [firstFile] = await files.getFiles([rowIds[0]]);
+    const initialLocation = firstFile && { sourceId: firstFile.sourceId, path: '' };
+    const destination = await promptDestination(kind, { initialLocation });
+    if (!destination) {
+      return undefined;
+    }
+    return resolveFileConflicts(
+      await prepare((options) => fileOperations.planTransfer(kind, rowIds, destination, options)),
+    );
+  }
+
+  async function promptDirectoryTransfer(kind, location) {
+    const destination = await promptDestination(kind, {
+      initialLocation: getParent(location),
+      excludedDirectory: location,
+    });
+    if (!destination) {
+      return undefined;
+    }
+    const planTransfer = (planOptions) =>
+      prepare((options) =>
+        fileOperations.planDirectoryTransfer(kind, location, destination, {
+          ...options,
+          ...planOptions,
+        }),
+      );
+    const plan = await planTransfer({ isMerge: false });
+    const choice = await askAboutConflicts(plan, plan.directory.canMerge ? ['merge'] : []);
+    return choice === 'merge' ? planTransfer({ isMerge: true }) : choice && plan;
+  }
+
+  async function promptDuplicateMove({ duplicates, destination }) {
+    return resolveFileConflicts(
+      await prepare((options) =>
+        fileOperations.planDuplicateMove(duplicates, destination, options),
+      ),
+    );
+  }
+
+  async function promptFileDelete(rowIds) {
+    const plans = await prepare(async ({ signal }) => {
+      const plan = await fileOperations.planDelete(rowIds, { signal, includesCompanions: true });
+      return plan.items.some((item) => item.role === 'companion')
+        ? { plan: await fileOperations.planDelete(rowIds, { signal }), planWithCompanions: plan }
+        : { plan };
+    });
+    return showOverlay(DeleteFilesDialog, plans);
+  }
+
+  async function promptDuplicateDelete({ duplicates, message, children }) {
+    const plan = await prepare((options) =>
+      fileOperations.planDuplicateDelete(duplicates, options),
+    );
+    return showOverlay(DeleteFilesDialog, { plan, message, children });
+  }
+
+  async function promptDirectoryDelete(location) {
+    const plan = await prepare((options) => fileOperations.planDirectoryDelete(location, options));
+    return (await showOverlay(DeleteDirectoryDialog, { plan })) ? plan : undefined;
+  }
+
+  return {
+    promptFileRename,
+    promptFileTransfer,
+    promptFileDelete,
+    promptDirectoryRename,
+    promptDirectoryTransfer,
+    promptDirectoryDelete,
+    promptDuplicateMove,
+    promptDuplicateDelete,
+  };
+}

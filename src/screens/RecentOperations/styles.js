@@ -1,0 +1,14 @@
+import { BORDER, createStylesHook, SPACING } from '@/theme';
+
+export const useStyles = createStylesHook((colors) => ({
+  list: { gap: SPACING.md, paddingTop: SPACING.lg },
+  card: {
+    gap: SPACING.md,
+    padding: SPACING.md,
+    borderWidth: BORDER.thin,
+    borderColor: colors.foreground,
+  },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  kind: { flexGrow: 1, flexShrink: 1 },
+  thumbnails: { maxWidth: 360 },
+}));
