@@ -31,7 +31,8 @@
     android:localeConfig="@xml/locales_config"
     android:roundIcon="@mipmap/ic_launcher_round"
     android:supportsRtl="false"
-    android:theme="@style/AppTheme">
+    android:theme="@style/AppTheme"
+    tools:replace="android:supportsRtl">
     <activity
       android:name=".MainActivity"
       android:configChanges="keyboard|keyboardHidden|orientation|screenSize|screenLayout|uiMode|smallestScreenSize|assetsPaths"
