@@ -1,4 +1,4 @@
-import { configure, render, screen } from '@testing-library/react-native';
+import { configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
 import { App } from '@/App';
 import { addCleanup } from './cleanup';
@@ -18,6 +18,8 @@ const DEFAULT_COMPONENTS = {
  * `launchServices(device)`; this launch is then a restart.
  */
 export async function renderApp(device = createTestDevice(), { platformComponents } = {}) {
+  // The whole app runs on real asynchronous ports, whose results no act() scope can enclose.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   const adapters = {
     ...device.createAdapters(),
     platformComponents: { ...DEFAULT_COMPONENTS, ...platformComponents },
@@ -26,4 +28,9 @@ export async function renderApp(device = createTestDevice(), { platformComponent
   addCleanup(unmount);
   await screen.findAllByRole('heading');
   return { device };
+}
+
+/** Waits for the control with `role` and `name`, then presses it. */
+export async function pressControl(role, name) {
+  fireEvent.press(await screen.findByRole(role, { name }));
 }
