@@ -1,0 +1,114 @@
+import { launchServices } from '@dev/testing/launchServices';
+import { SAMPLE_BACKUP_DIRECTORY, SAMPLE_PHOTOS_DIRECTORY } from '@dev/testing/sampleLibrary';
+import { test } from '../support/screenshots';
+import { openSource } from '../support/sources';
+import { longPress } from '../support/touch';
+
+const tapControl = (page, role, name) => page.getByRole(role, { name, exact: true }).tap();
+
+/** Indexes the sample library, with tags and with favorites in every state. */
+async function arrangeLibrary(device) {
+  const { services, addSource } = await launchServices(device);
+  const { source } = await addSource({ copyOf: SAMPLE_PHOTOS_DIRECTORY });
+  const backup = await addSource({
+    name: 'Backup',
+    copyOf: SAMPLE_BACKUP_DIRECTORY,
+    kind: 'external',
+  });
+  const files = await services.files.getCoverFiles({ type: 'source', sourceId: source.id }, 50);
+  const rowIds = files.map((file) => file.rowId);
+  await services.tags.addTag(rowIds.slice(0, 12), 'summer');
+  await services.tags.addTag(rowIds.slice(0, 1), 'portfolio');
+  await services.tags.addTag(rowIds.slice(20, 27), 'to print');
+
+  const targets = {
+    1: { targetType: 'directory', sourceId: source.id, path: files[0].directoryPath },
+    2: { targetType: 'file', ...files[9] },
+    3: { targetType: 'directory', sourceId: source.id, path: files[49].directoryPath },
+    4: { targetType: 'file', ...files[25] },
+    6: { targetType: 'directory', sourceId: backup.source.id, path: '' },
+    8: { targetType: 'file', sourceId: source.id, path: 'IMG_0412.jpg' },
+  };
+  for (const [slot, target] of Object.entries(targets)) {
+    await services.favorites.assignSlot(Number(slot), target);
+  }
+  backup.volume.isConnected = false;
+  return files;
+}
+
+test('favorites and tags', async ({ page, device, launchApp, capture }) => {
+  await arrangeLibrary(device);
+  await launchApp();
+
+  await tapControl(page, 'tab', 'Favorites');
+  await page.getByText('Not connected').waitFor();
+  await capture('favorites', { isMain: true });
+  await page.getByRole('button', { name: 'Slot 8' }).tap();
+  await capture('favorites-missing');
+  await tapControl(page, 'button', 'Cancel');
+  await tapControl(page, 'button', 'Tags');
+  await page.getByText('portfolio').waitFor();
+  await capture('tags');
+  await tapControl(page, 'button', 'Options for summer');
+  await tapControl(page, 'button', 'Rename');
+  await page.getByLabel('Tag name').fill('Portfolio');
+  await capture('tags-rename', { isMain: true });
+});
+
+test('tag editor and slot chooser', async ({ page, device, launchApp, capture }) => {
+  const files = await arrangeLibrary(device);
+  await launchApp();
+  await openSource(page, 'Photos');
+  const tagButton = page.getByRole('button', { name: 'Tag', exact: true });
+  await longPress(page, page.getByRole('button', { name: files[0].name }), tagButton);
+
+  await tapControl(page, 'button', 'More');
+  await tapControl(page, 'button', 'Favorite');
+  await page.getByText('Not connected').waitFor();
+  await capture('favorites-chooser', { isMain: true });
+  await tapControl(page, 'button', 'Close');
+  await tapControl(page, 'checkbox', files[1].name);
+  await tagButton.tap();
+  await page.getByText('portfolio').waitFor();
+  await capture('tags-editor', { isMain: true });
+});
+
+test('first use of favorites and tags', async ({ page, launchApp, capture }) => {
+  await launchApp();
+
+  await tapControl(page, 'tab', 'Favorites');
+  await capture('favorites-empty');
+  await tapControl(page, 'button', 'Tags');
+  await page.getByText('No tags yet').waitFor();
+  await capture('tags-empty');
+});
+
+test('settings', async ({ page, device, launchApp, capture }) => {
+  await arrangeLibrary(device);
+  await launchApp();
+
+  await tapControl(page, 'tab', 'Settings');
+  await page.getByText('on this phone').waitFor();
+  await capture('settings', { isMain: true });
+  await page.getByRole('button', { name: 'Language' }).tap();
+  await capture('settings-language');
+  await tapControl(page, 'button', 'Close');
+  await tapControl(page, 'button', 'Clear index');
+  await capture('settings-clear-index', { isMain: true });
+  await tapControl(page, 'button', 'Cancel');
+  await tapControl(page, 'button', 'Licences and credits');
+  await capture('settings-licences');
+  await page.getByRole('button', { name: 'Inter, ' }).tap();
+  await capture('settings-licence-text');
+});
+
+test('failed start', async ({ device, launchApp, capture }) => {
+  device.injectFault({
+    matches: (call) => call.methodName === 'open',
+    effect: 'fail',
+    code: 'NO_SPACE',
+  });
+  await launchApp();
+
+  await capture('start-failed');
+});

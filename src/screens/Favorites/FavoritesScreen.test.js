@@ -1,0 +1,62 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { buildImages } from '@dev/testing/buildImage';
+import { launchServices } from '@dev/testing/launchServices';
+import { pressControl, renderApp } from '@dev/testing/renderApp';
+
+/** Launches the app with `target` in slot 1. */
+async function renderWithFavorite(target, volumeChanges = {}) {
+  const { device, services, addSource } = await launchServices();
+  const { source, volume } = await addSource({
+    files: await buildImages(['a.jpg', 'Italy/b.jpg']),
+  });
+  await services.favorites.assignSlot(1, { sourceId: source.id, ...target });
+  Object.assign(volume, volumeChanges);
+  await renderApp(device);
+}
+
+test('opens the directory in a slot', async () => {
+  await renderWithFavorite({ targetType: 'directory', path: 'Italy' });
+  await pressControl('tab', 'Favorites');
+
+  await pressControl('button', 'Slot 1: Italy');
+
+  expect(await screen.findByRole('button', { name: 'b.jpg' })).toBeVisible();
+});
+
+test('says that the target of a slot is missing', async () => {
+  await renderWithFavorite({ targetType: 'file', path: 'deleted.jpg' });
+
+  await pressControl('tab', 'Favorites');
+
+  expect(await screen.findByRole('button', { name: 'Slot 1: deleted.jpg, Missing' })).toBeVisible();
+});
+
+test('says that the drive of a slot is not connected', async () => {
+  await renderWithFavorite({ targetType: 'file', path: 'a.jpg' }, { isConnected: false });
+
+  await pressControl('tab', 'Favorites');
+
+  expect(await screen.findByRole('button', { name: 'Slot 1: a.jpg, Not connected' })).toBeVisible();
+});
+
+test('clears a slot that is held', async () => {
+  await renderWithFavorite({ targetType: 'file', path: 'a.jpg' });
+  await pressControl('tab', 'Favorites');
+
+  fireEvent(await screen.findByRole('button', { name: 'Slot 1: a.jpg' }), 'longPress');
+  await pressControl('button', 'Clear slot 1');
+
+  expect(await screen.findByRole('button', { name: 'Slot 1: Empty' })).toBeVisible();
+});
+
+test('asks before it replaces a filled slot', async () => {
+  await renderWithFavorite({ targetType: 'directory', path: 'Italy' });
+  await pressControl('button', /^Photos, /);
+  fireEvent(await screen.findByRole('button', { name: 'a.jpg' }), 'longPress');
+  await pressControl('button', 'More');
+  await pressControl('button', 'Favorite');
+
+  await pressControl('button', 'Slot 1: Italy');
+
+  expect(await screen.findByText('Replace slot 1?')).toBeVisible();
+});
