@@ -2,38 +2,40 @@ import { parseSync, traverse } from '@babel/core';
 import { createSourceReader, NATIVE_EXTENSIONS } from './nativeSyntax';
 import { findSourceFiles, listNames, readText } from './repository';
 
-/** For each local module: its registered name, and the adapter and variable that call it. */
+/** Maps each local module's registered name to the variable that holds it in the adapters. */
 const MODULES = {
-  'scoped-storage': { name: 'ScopedStorage', adapter: 'fileSystem', variable: 'scopedStorage' },
-  'hdr-display': { name: 'HdrDisplay', adapter: 'display', variable: 'hdrDisplay' },
+  ScopedStorage: 'scopedStorage',
+  HdrDisplay: 'hdrDisplay',
 };
 
-/** Maps the name of each method that `sourceText` calls on `variable` to its argument count. */
-function readCalls(sourceText, variable) {
+/** Maps the name of each method that the adapters call on `variable` to its argument count. */
+function readCalls(variable) {
   const argumentCounts = {};
-  traverse(parseSync(sourceText, { configFile: false }), {
-    CallExpression({ node }) {
-      if (node.callee.object?.name === variable) {
-        argumentCounts[node.callee.property.name] = node.arguments.length;
-      }
-    },
-  });
+  const sourceTexts = listNames('src/adapters').map((name) => readText('src/adapters', name));
+  for (const sourceText of sourceTexts.filter((text) => text.includes(`${variable}.`))) {
+    traverse(parseSync(sourceText, { configFile: false }), {
+      CallExpression({ node }) {
+        if (node.callee.object?.name === variable) {
+          argumentCounts[node.callee.property.name] = node.arguments.length;
+        }
+      },
+    });
+  }
   return argumentCounts;
 }
 
-function compareModule(directoryName, sources) {
-  const { name, adapter, variable } = MODULES[directoryName];
-  const source = sources.find(({ filePath }) => filePath.includes(`/${name}Module.`));
-  if (!source || !readText(source.filePath).includes(`Name("${name}")`)) {
-    return [`modules/${directoryName} does not register ${name} on both platforms`];
+function compareModule(moduleName, sources) {
+  const source = sources.find(({ filePath }) => filePath.includes(`/${moduleName}Module.`));
+  if (!source || !readText(source.filePath).includes(`Name("${moduleName}")`)) {
+    return [`Module ${moduleName} is not registered on both platforms`];
   }
-  const calls = readCalls(readText(`src/adapters/${adapter}.js`), variable);
+  const calls = readCalls(MODULES[moduleName]);
   return Object.keys({ ...calls, ...source.functions })
     .filter((functionName) => calls[functionName] !== source.functions[functionName])
     .map(
       (functionName) =>
         `${functionName} has parameter count ${source.functions[functionName] ?? 'none'} in ` +
-        `${source.filePath} and ${calls[functionName] ?? 'none'} in src/adapters/${adapter}.js`,
+        `${source.filePath} and ${calls[functionName] ?? 'none'} in src/adapters`,
     );
 }
 
@@ -53,7 +55,7 @@ async function checkLanguage(extension) {
     ...sources
       .filter(({ errorLine }) => errorLine !== null)
       .map(({ filePath, errorLine }) => `${filePath}:${errorLine} has a syntax error`),
-    ...Object.keys(MODULES).flatMap((directoryName) => compareModule(directoryName, sources)),
+    ...Object.keys(MODULES).flatMap((moduleName) => compareModule(moduleName, sources)),
   ];
 }
 

@@ -8,6 +8,7 @@ const FILE_SCHEME = 'file://';
 const IOS_FILE_EXISTS = 'NSCocoaErrorDomain:516';
 const CODES_BY_LIBRARY_CODE = {
   ENOENT: 'NOT_FOUND',
+  NOT_FOUND: 'NOT_FOUND',
   'NSCocoaErrorDomain:4': 'NOT_FOUND',
   'NSCocoaErrorDomain:260': 'NOT_FOUND',
   'NSCocoaErrorDomain:640': 'NO_SPACE',
@@ -29,7 +30,7 @@ function toLibraryPath(uri) {
   return uri.startsWith(FILE_SCHEME) ? decodeURIComponent(uri.slice(FILE_SCHEME.length)) : uri;
 }
 
-export function createAppStorage({ platform, nativeFs, base64 }) {
+export function createAppStorage({ platform, nativeFs, scopedStorage, base64 }) {
   const { indexPath, cachePath } = getAppDirectories({ platform, nativeFs });
 
   async function deletePath(path) {
@@ -66,14 +67,6 @@ export function createAppStorage({ platform, nativeFs, base64 }) {
     }
   }
 
-  async function measureDirectory(path) {
-    let totalBytes = 0;
-    for (const entry of await nativeFs.readDir(path)) {
-      totalBytes += entry.isDirectory() ? await measureDirectory(entry.path) : entry.size;
-    }
-    return totalBytes;
-  }
-
   function readAsset(path) {
     return platform.OS === 'ios'
       ? nativeFs.readFile(`${nativeFs.MainBundlePath}/${path}`, 'utf8')
@@ -96,7 +89,8 @@ export function createAppStorage({ platform, nativeFs, base64 }) {
       importFile: (uri, destinationUri) =>
         replaceFile(destinationUri, (path) => nativeFs.copyFile(toLibraryPath(uri), path)),
       deleteEntry: (uri) => deletePath(toLibraryPath(uri)),
-      getDirectorySize: (uri) => measureDirectory(toLibraryPath(uri)),
+      // readDir would build an object for each of 100,000 thumbnails on the JavaScript thread.
+      getDirectorySize: (uri) => scopedStorage.measureDirectory(uri),
       readAsset,
     }),
     getDisplayUri: (uri) => uri,

@@ -1,0 +1,44 @@
+import { EventEmitter } from 'node:events';
+
+/** react-native-zeroconf 0.17. It reports `state.servers` and sends nothing. */
+export function createZeroconfDouble(state) {
+  return class ZeroconfDouble extends EventEmitter {
+    static instances = [];
+    /** Emitted during each scan. */
+    static errors = [];
+
+    services = {};
+    isScanning = false;
+    hasDeviceListeners = true;
+
+    constructor() {
+      super();
+      ZeroconfDouble.instances.push(this);
+    }
+
+    async checkLocalNetworkAccess() {
+      return state.isLocalNetworkAllowed ? 'granted' : 'denied';
+    }
+
+    scan({ type }) {
+      this.isScanning = true;
+      for (const { name, host, ipv4 = [] } of type === 'smb' ? state.servers : []) {
+        // A service has only its name until it is resolved. Host names are fully qualified.
+        this.services[name] = host ? { name, host: `${host}.`, ipv4, port: 445 } : { name };
+      }
+      ZeroconfDouble.errors.forEach((error) => this.emit('error', error));
+    }
+
+    getServices() {
+      return this.services;
+    }
+
+    stop() {
+      this.isScanning = false;
+    }
+
+    removeDeviceListeners() {
+      this.hasDeviceListeners = false;
+    }
+  };
+}

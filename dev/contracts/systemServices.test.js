@@ -1,0 +1,175 @@
+import { createTestDevice } from '../testing/createTestDevice';
+import {
+  createAndroidDevice,
+  createIosDevice,
+  IMPLEMENTATIONS,
+  PHONE_IMPLEMENTATIONS,
+} from './implementations';
+
+const SHA256_OF_ABC = 'ba7816bf8f01cfea414140de5dae2223b00361a396177a9cb410ff61f20015ad';
+
+describe.each(PHONE_IMPLEMENTATIONS)('%s', (_, createDevice) => {
+  test('has the same members as the stand-in in each port', () => {
+    const standInPorts = createTestDevice().ports;
+
+    for (const [portName, port] of Object.entries(createDevice().ports)) {
+      expect(Object.keys(port).sort()).toEqual(Object.keys(standInPorts[portName]).sort());
+    }
+  });
+});
+
+describe.each(IMPLEMENTATIONS)('keyValueStorage on %s', (_, createDevice) => {
+  test('returns the last value that was set', async () => {
+    const { keyValueStorage } = createDevice().ports;
+    await keyValueStorage.setItem('language', 'de');
+    await keyValueStorage.setItem('language', 'ru');
+
+    expect(await keyValueStorage.getItem('language')).toBe('ru');
+  });
+
+  test('returns null for a removed key', async () => {
+    const { keyValueStorage } = createDevice().ports;
+    await keyValueStorage.setItem('language', 'de');
+    await keyValueStorage.removeItem('language');
+
+    expect(await keyValueStorage.getItem('language')).toBeNull();
+  });
+});
+
+describe.each(IMPLEMENTATIONS)('hasher on %s', (_, createDevice) => {
+  test('hashes only the bytes of a view', async () => {
+    const view = Uint8Array.of(0, 97, 98, 99, 0).subarray(1, 4);
+
+    expect(await createDevice().ports.hasher.hashBytes(view)).toBe(SHA256_OF_ABC);
+  });
+});
+
+describe.each(IMPLEMENTATIONS)('shareSheet on %s', (_, createDevice) => {
+  test.each([
+    [['report%201.csv'], 'text/csv'],
+    [['a.jpg', 'b.jpg'], undefined],
+  ])('shares %j with mimeType %s', async (names, mimeType) => {
+    const { ports, state, resolveHostPath } = createDevice();
+    const uris = names.map((name) => `${ports.appStorage.cacheDirectoryUri}/${name}`);
+
+    await ports.shareSheet.shareFiles({ uris, mimeType });
+
+    expect(state.sharedItems).toEqual([{ hostPaths: uris.map(resolveHostPath), mimeType }]);
+  });
+});
+
+test('the iOS share sheet does not offer Save Image', async () => {
+  const { ports, libraries } = createIosDevice();
+
+  await ports.shareSheet.shareFiles({ uris: [`${ports.appStorage.cacheDirectoryUri}/a.jpg`] });
+
+  expect(libraries.share.openedOptions[0].excludedActivityTypes).toContain(
+    'com.apple.UIKit.activity.SaveToCameraRoll',
+  );
+});
+
+describe.each(IMPLEMENTATIONS)('clipboard on %s', (_, createDevice) => {
+  test('returns the bytes of an image', async () => {
+    const { ports, state } = createDevice();
+    state.clipboardImage = Uint8Array.from({ length: 200 }, (__, index) => index);
+
+    expect(await ports.clipboard.getImage()).toEqual(state.clipboardImage);
+  });
+
+  test('returns null without an image', async () => {
+    expect(await createDevice().ports.clipboard.getImage()).toBeNull();
+  });
+
+  test('copies text', async () => {
+    const { ports, state } = createDevice();
+
+    await ports.clipboard.setText('smb://archive.local');
+
+    expect(state.clipboardText).toBe('smb://archive.local');
+  });
+});
+
+describe('clipboard on the Android adapter with fake timers', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  test('returns null when the library never settles', async () => {
+    const { ports, state } = createAndroidDevice();
+    state.clipboardImage = Buffer.from('GIF89a');
+
+    const image = ports.clipboard.getImage();
+    jest.runAllTimers();
+
+    expect(await image).toBeNull();
+  });
+});
+
+describe.each([
+  ['the stand-in', createTestDevice],
+  ['the Android adapter', createAndroidDevice],
+])('the media location permission on %s', (_, createDevice) => {
+  test.each(['granted', 'denied', 'blocked'])('is %s after that answer', async (answer) => {
+    const { ports, state } = createDevice();
+    Object.assign(state, { mediaLocationStatus: 'denied', mediaLocationAnswer: answer });
+
+    expect(await ports.permissions.requestMediaLocation()).toBe(answer);
+    expect(await ports.permissions.getMediaLocationStatus()).toBe(answer);
+  });
+
+  test('is granted after the user lifts a block in Settings', async () => {
+    const { ports, state } = createDevice();
+    state.mediaLocationStatus = 'blocked';
+    await ports.permissions.requestMediaLocation();
+
+    state.mediaLocationStatus = 'granted';
+
+    expect(await ports.permissions.getMediaLocationStatus()).toBe('granted');
+  });
+});
+
+test.each([
+  ['iOS', createIosDevice],
+  ['Android 9', () => createAndroidDevice(28)],
+])('the media location permission is not required on %s', async (_, createDevice) => {
+  const { permissions } = createDevice().ports;
+
+  expect(await permissions.getMediaLocationStatus()).toBe('notRequired');
+  expect(await permissions.requestMediaLocation()).toBe('notRequired');
+});
+
+describe.each(IMPLEMENTATIONS)('permissions on %s', (_, createDevice) => {
+  test('opens Settings', async () => {
+    const { ports, state } = createDevice();
+
+    await ports.permissions.openSettings();
+
+    expect(state.settingsOpenCount).toBe(1);
+  });
+});
+
+describe.each(IMPLEMENTATIONS)('display on %s', (_, createDevice) => {
+  test('reports a display without HDR', async () => {
+    const { ports, state } = createDevice();
+    state.isHdrSupported = false;
+
+    expect(await ports.display.isHdrSupported()).toBe(false);
+  });
+
+  test('switches HDR on', async () => {
+    const { ports, state } = createDevice();
+
+    await ports.display.setHdrEnabled(true);
+
+    expect(state.isHdrEnabled).toBe(true);
+  });
+
+  test('releases only the given keep-awake tag', async () => {
+    const { ports, state } = createDevice();
+    await ports.display.setKeepAwake('indexing', true);
+    await ports.display.setKeepAwake('slideshow', true);
+
+    await ports.display.setKeepAwake('slideshow', false);
+
+    expect([...state.keepAwakeTags]).toEqual(['indexing']);
+  });
+});
