@@ -1,0 +1,58 @@
+import { isPathWithin, rebasePath } from '@/core/paths';
+
+/** Returns SQL that says whether a rule of `kind` covers the row of table `files`. */
+function buildRuleTest(kind) {
+  return `EXISTS (SELECT 1 FROM directory_rules AS rules
+    WHERE rules.source_id = files.source_id AND rules.kind = '${kind}' AND (rules.path = ''
+      OR (files.path > rules.path || '/' AND files.path < rules.path || '0')))`;
+}
+
+export const IS_PROTECTED = buildRuleTest('protected');
+export const IS_EXCLUDED = buildRuleTest('excluded');
+
+function buildRuleInsert({ sourceId, kind, path }) {
+  return [
+    'INSERT OR IGNORE INTO directory_rules (source_id, kind, path) VALUES (?, ?, ?)',
+    [sourceId, kind, path],
+  ];
+}
+
+function buildRuleDelete({ sourceId, kind, path }) {
+  return [
+    'DELETE FROM directory_rules WHERE source_id = ? AND kind = ? AND path = ?',
+    [sourceId, kind, path],
+  ];
+}
+
+/** A rule is `{ sourceId, path, kind }` and covers a directory with all its descendants. */
+export function createDirectoryRuleRepository(database) {
+  function getRules() {
+    return database.query(
+      'SELECT source_id AS sourceId, kind, path FROM directory_rules ORDER BY source_id, path',
+    );
+  }
+
+  /** Makes the rules within a renamed or moved directory follow it. It is safe to repeat. */
+  async function moveDirectory({ from, to }) {
+    const movedRules = (await getRules()).filter(
+      (rule) => rule.sourceId === from.sourceId && isPathWithin(rule.path, from.path),
+    );
+    await database.executeBatch(
+      movedRules.flatMap((rule) => [
+        buildRuleDelete(rule),
+        buildRuleInsert({
+          kind: rule.kind,
+          sourceId: to.sourceId,
+          path: rebasePath(rule.path, from.path, to.path),
+        }),
+      ]),
+    );
+  }
+
+  return {
+    getRules,
+    addRule: (rule) => database.executeBatch([buildRuleInsert(rule)]),
+    removeRule: (rule) => database.executeBatch([buildRuleDelete(rule)]),
+    moveDirectory,
+  };
+}

@@ -1,0 +1,42 @@
+import { getParentPath } from '@/core/paths';
+
+const countSources = (members) => new Set(members.map((member) => member.sourceId)).size;
+
+function toExpectedFile({ rowId, sizeBytes, providerMtime, hash }) {
+  return { rowId, sizeBytes, mtime: providerMtime, hash };
+}
+
+/** Returns what Delete marked or Move marked would do with no groups. */
+export function createCleanupPlan() {
+  return {
+    // As the file operation service takes them; it verifies both files just before it acts.
+    duplicates: [],
+    groupCount: 0,
+    freedBytes: 0,
+    fileCountsBySourceId: {},
+    // Groups that are in several sources now and will be in one only.
+    singleSourceCount: 0,
+    staleCount: 0,
+    hasRedactedHashes: false,
+  };
+}
+
+export function addGroupToPlan(plan, { state, members }) {
+  const markedMembers = members.filter((member) => member.isMarked);
+  plan.staleCount += Number(state === 'stale');
+  if (markedMembers.length === 0) {
+    return;
+  }
+  const keptMember = members.find((member) => member.isKept);
+  const kept = toExpectedFile(keptMember);
+  for (const member of markedMembers) {
+    const { sourceId, path, sizeBytes, isLocationRedacted } = member;
+    plan.duplicates.push({ ...toExpectedFile(member), kept, destinationPath: getParentPath(path) });
+    plan.freedBytes += sizeBytes;
+    plan.fileCountsBySourceId[sourceId] = (plan.fileCountsBySourceId[sourceId] ?? 0) + 1;
+    plan.hasRedactedHashes ||= isLocationRedacted || keptMember.isLocationRedacted;
+  }
+  const remainingMembers = members.filter((member) => !member.isMarked);
+  plan.groupCount += 1;
+  plan.singleSourceCount += Number(countSources(members) > 1 && countSources(remainingMembers) === 1);
+}

@@ -1,0 +1,66 @@
+import { hasFeatureDifference } from '@/algorithms/duplicates/visibleDifference';
+import { areCompanions } from '@/core/companions';
+
+/** Members with one of these reasons are no duplicates of the kept file, and cannot be marked. */
+export const LOCKING_REASONS = ['unmatched', 'companionOfKept'];
+
+/** These reasons follow from a file's bytes, so they hold for each of its identical copies. */
+export const CONTENT_REASONS = ['format', 'animation', 'captureTime', 'difference'];
+
+// A copy that is hardly smaller was not made to save space, so it is checked like one of equal size.
+const MIN_SAME_SIZE_PIXEL_SHARE = 0.8;
+
+const isArchivalFormat = (file) => Boolean(file.isRaw) || file.format === 'tiff';
+const hasCompanion = (file) => file.siblingNames.some((name) => areCompanions(file.name, name));
+
+export function isCompanionOf(file, keptFile) {
+  return (
+    file.sourceId === keptFile.sourceId &&
+    file.directoryPath === keptFile.directoryPath &&
+    areCompanions(file.name, keptFile.name)
+  );
+}
+
+export function haveSimilarDimensions(left, right) {
+  const pixelCounts = [left, right].map(({ width, height }) => width * height);
+  return Math.min(...pixelCounts) >= MIN_SAME_SIZE_PIXEL_SHARE * Math.max(...pixelCounts);
+}
+
+/** Editors drop the sub-seconds, so those count only when both files have them. */
+function hasOtherCaptureTime(file, keptFile) {
+  const differs = (fieldName) =>
+    file[fieldName] !== null &&
+    keptFile[fieldName] !== null &&
+    file[fieldName] !== keptFile[fieldName];
+  return differs('takenAt') || differs('takenAtSubseconds');
+}
+
+/** Returns why `file`, which matches `keptFile` in `orientationIndex`, may be another photo. */
+export function findContentReason(file, keptFile, orientationIndex) {
+  if (file.format !== keptFile.format && (isArchivalFormat(file) || isArchivalFormat(keptFile))) {
+    return 'format';
+  }
+  // Only the first frame has been compared.
+  if (file.format === 'gif') {
+    return 'animation';
+  }
+  if (hasOtherCaptureTime(file, keptFile)) {
+    return 'captureTime';
+  }
+  return hasFeatureDifference(keptFile, file, orientationIndex) ? 'difference' : null;
+}
+
+/** Returns what `file` has and `keptFile` lacks, or null. */
+export function findAttachmentReason(file, keptFile) {
+  const hasSameSidecar = file.sidecarVersion && file.sidecarVersion === keptFile.sidecarVersion;
+  if (file.sidecarName !== null && !hasSameSidecar) {
+    return 'sidecar';
+  }
+  if (hasCompanion(file) && !hasCompanion(keptFile)) {
+    return 'companion';
+  }
+  if (file.hasLocation && !keptFile.hasLocation) {
+    return 'location';
+  }
+  return file.caption && file.caption !== keptFile.caption ? 'caption' : null;
+}
