@@ -1,4 +1,5 @@
 import { isPathWithin, rebasePath } from '@/core/paths';
+import { buildScopeCondition } from './scopeCondition';
 
 /** Returns SQL that says whether a rule of `kind` covers the row of table `files`. */
 function buildRuleTest(kind) {
@@ -32,6 +33,16 @@ export function createDirectoryRuleRepository(database) {
     );
   }
 
+  /** Returns how many more files a rule that excludes `location` would leave out. */
+  async function countIncludedFiles(location) {
+    const scope = buildScopeCondition({ type: 'directory', ...location, isRecursive: true });
+    const [{ fileCount }] = await database.query(
+      `SELECT count(*) AS fileCount FROM files WHERE ${scope.sql} AND NOT ${IS_EXCLUDED}`,
+      scope.parameters,
+    );
+    return fileCount;
+  }
+
   /** Makes the rules within a renamed or moved directory follow it. It is safe to repeat. */
   async function moveDirectory({ from, to }) {
     const movedRules = (await getRules()).filter(
@@ -53,6 +64,7 @@ export function createDirectoryRuleRepository(database) {
     getRules,
     addRule: (rule) => database.executeBatch([buildRuleInsert(rule)]),
     removeRule: (rule) => database.executeBatch([buildRuleDelete(rule)]),
+    countIncludedFiles,
     moveDirectory,
   };
 }

@@ -1,3 +1,128 @@
-export function DuplicateReviewScreen() {
-  return null;
+import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/atoms';
+import {
+  ButtonRow,
+  EmptyState,
+  ErrorState,
+  LoadingState,
+  ScreenHeader,
+} from '@/components/molecules';
+import { ScreenLayout } from '@/components/templates';
+import { useDuplicateSummary } from '@/screens/Duplicates/queries';
+import { useAppServices } from '@/store/AppContext';
+import { useServiceQuery } from '@/store/useServiceQuery';
+import { useFormatters } from '@/translations/useFormatters';
+import { ExportButton } from './ExportButton';
+import { GroupCard } from './GroupCard';
+import { ReviewNotices } from './ReviewNotices';
+import { useStyles } from './styles';
+import { useReviewActions } from './useReviewActions';
+
+const renderGroup = ({ item }) => <GroupCard groupId={item} />;
+
+function NoGroupsState({ summary, onBack }) {
+  const { t } = useTranslation();
+  const isCleared = summary === null || summary.resolvedCount > 0;
+  const sentences = isCleared
+    ? [t('duplicates:cleared.message')]
+    : [
+        t('duplicates:noGroups.compared', { count: summary.comparedCount }),
+        summary.uncomparedCount > 0 &&
+          t('duplicates:review.uncompared', { count: summary.uncomparedCount }),
+        summary.level !== 'loose' && t('duplicates:noGroups.tryLooser'),
+      ];
+
+  return (
+    <EmptyState
+      icon="check-bold"
+      title={isCleared ? t('duplicates:cleared.title') : t('duplicates:noGroups.title')}
+      message={sentences.filter(Boolean).join(' ')}
+    >
+      <Button variant="primary" title={t('common:done')} onPress={onBack} />
+    </EmptyState>
+  );
+}
+
+export function DuplicateReviewScreen({ navigation }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { formatBytes } = useFormatters();
+  const { duplicates } = useAppServices();
+  const summaryQuery = useDuplicateSummary();
+  // A single override does not load the order again, so no card moves away under the finger.
+  const orderQuery = useServiceQuery({
+    queryKey: ['duplicateGroupIds'],
+    queryFn: duplicates.getGroupIds,
+    refetchOn: ['operationFinished'],
+  });
+  const actions = useReviewActions({ onGroupsReordered: orderQuery.refetch });
+  const summary = summaryQuery.data;
+  const error = summaryQuery.error ?? orderQuery.error;
+  const isLoaded = !error && summaryQuery.isSuccess && orderQuery.isSuccess;
+  const hasGroups = isLoaded && summary?.groupCount > 0;
+
+  function renderBody() {
+    if (error) {
+      const retry = () => [summaryQuery, orderQuery].forEach((query) => query.refetch());
+      return <ErrorState error={error} onRetry={retry} />;
+    }
+    if (!isLoaded) {
+      return <LoadingState />;
+    }
+    if (!hasGroups) {
+      return <NoGroupsState summary={summary} onBack={navigation.goBack} />;
+    }
+    return (
+      <FlashList
+        data={orderQuery.data}
+        keyExtractor={String}
+        renderItem={renderGroup}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={<ReviewNotices summary={summary} onPrefer={actions.preferDirectory} />}
+      />
+    );
+  }
+
+  const header = hasGroups ? (
+    <ScreenHeader
+      title={t('duplicates:review.title', { count: summary.groupCount })}
+      subtitle={t('duplicates:review.subtitle', {
+        level: t(`duplicates:levels.${summary.level}`),
+        size: formatBytes(summary.markedBytes),
+      })}
+      onBack={navigation.goBack}
+    >
+      <ExportButton onPress={actions.exportReport} />
+    </ScreenHeader>
+  ) : (
+    <ScreenHeader title={t('common:tabs.Duplicates')} onBack={navigation.goBack} />
+  );
+
+  const footer = hasGroups && (
+    <View style={styles.footer}>
+      <ButtonRow style={styles.footerButtons}>
+        <Button
+          title={t('duplicates:review.move')}
+          isDisabled={summary.markedCount === 0}
+          style={styles.footerButton}
+          onPress={actions.moveMarked}
+        />
+        <Button
+          variant="danger"
+          title={t('duplicates:review.delete')}
+          isDisabled={summary.markedCount === 0}
+          style={styles.footerButton}
+          onPress={actions.deleteMarked}
+        />
+      </ButtonRow>
+    </View>
+  );
+
+  return (
+    <ScreenLayout header={header} footer={footer}>
+      {renderBody()}
+    </ScreenLayout>
+  );
 }

@@ -41,6 +41,9 @@ export function createDuplicateService(services) {
       mutex.runExclusive(() => change(...parameters)).finally(() => events.emit('duplicatesChanged'));
   }
 
+  const addDirectoryRule = serializeChange(ruleRepository.addRule);
+  const removeDirectoryRule = serializeChange(ruleRepository.removeRule);
+
   /** `options` are `{ sourceIds, level, signal, onProgress }`. */
   function findDuplicates(options) {
     if (!LEVELS.includes(options.level)) {
@@ -111,6 +114,27 @@ export function createDuplicateService(services) {
     return plan;
   }
 
+  /**
+   * Runs `moveFiles()`, which resolves with its operation or undefined, and leaves `destination` out
+   * of later searches if it moved a file. The rule comes first, so that it survives a kill.
+   */
+  async function moveToExcludedDirectory({ sourceId, path }, moveFiles) {
+    const rule = { sourceId, path, kind: 'excluded' };
+    const isNewRule = !(await ruleRepository.getRules()).some(
+      (other) => other.sourceId === sourceId && other.path === path && other.kind === rule.kind,
+    );
+    await addDirectoryRule(rule);
+    let operation;
+    try {
+      operation = await moveFiles();
+      return operation;
+    } finally {
+      if (isNewRule && !operation?.counts.done) {
+        await removeDirectoryRule(rule);
+      }
+    }
+  }
+
   return {
     findDuplicates: serializeChange(findDuplicates, searchMutex),
     getSummary,
@@ -122,11 +146,13 @@ export function createDuplicateService(services) {
     setSkipped: serializeChange(groupRepository.setSkipped),
     preferDirectory: serializeChange(overrides.preferDirectory),
     getDirectoryRules: ruleRepository.getRules,
-    addDirectoryRule: serializeChange(ruleRepository.addRule),
-    removeDirectoryRule: serializeChange(ruleRepository.removeRule),
+    addDirectoryRule,
+    removeDirectoryRule,
+    countIncludedFiles: ruleRepository.countIncludedFiles,
     buildReport,
     shareReport,
     planMove: planCleanup,
     planDeletion,
+    moveToExcludedDirectory,
   };
 }

@@ -24,18 +24,18 @@ export function createOverrides({ scheduler }, { groupRepository, assessPairs })
   }
 
   /** Marks the members of each `{ group, keptMember }` afresh, against that member. */
-  async function replaceKeptFiles(changes, { signal, findExtraReason = () => null } = {}) {
+  async function replaceKeptFiles(changes, { signal, onProgress, findExtraReason } = {}) {
     const { level } = await groupRepository.findRun();
     const getOthers = ({ group, keptMember }) => group.members.filter((other) => other !== keptMember);
     const pairs = changes.flatMap((change) =>
       getOthers(change).map((member) => [change.keptMember.rowId, member.rowId]),
     );
-    const assessments = (await assessPairs(pairs, { level, signal })).values();
+    const assessments = (await assessPairs(pairs, { level, signal, onProgress })).values();
     await groupRepository.replaceMarks(
       changes.map((change) => {
         const { group, keptMember } = change;
         const marks = getOthers(change).map((member) => {
-          const reason = assessments.next().value.reason ?? findExtraReason(member, keptMember);
+          const reason = assessments.next().value.reason ?? findExtraReason?.(member, keptMember) ?? null;
           return [member.rowId, reason === null && !member.isUnmarkedByUser, reason];
         });
         marks.push([keptMember.rowId, false, null]);
@@ -44,9 +44,9 @@ export function createOverrides({ scheduler }, { groupRepository, assessPairs })
     );
   }
 
-  async function keepFile(groupId, rowId) {
+  async function keepFile(groupId, rowId, options) {
     const { group, member } = await requireMember(groupId, rowId);
-    await replaceKeptFiles([{ group, keptMember: member }]);
+    await replaceKeptFiles([{ group, keptMember: member }], options);
   }
 
   async function setMarked(groupId, rowId, isMarked) {

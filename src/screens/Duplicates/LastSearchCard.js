@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText, Icon, Touchable } from '@/components/atoms';
+import { Notice } from '@/components/molecules';
+import { toWallClock } from '@/core/wallClock';
+import { useFormatters } from '@/translations/useFormatters';
+import { useDuplicateSummary } from './queries';
+import { useStyles } from './styles';
+
+/** Leads back to the groups of the last search while any are left. */
+export function LastSearchCard() {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { formatBytes, formatDate, formatError } = useFormatters();
+  const navigation = useNavigation();
+  const { data: summary, error } = useDuplicateSummary();
+
+  if (error) {
+    return <Notice title={t('common:loadFailed')} message={formatError(error)} />;
+  }
+  if (!summary?.groupCount) {
+    return null;
+  }
+  const title = t('duplicates:setup.review', { count: summary.groupCount });
+  const details = [
+    t('duplicates:review.subtitle', {
+      level: t(`duplicates:levels.${summary.level}`),
+      size: formatBytes(summary.markedBytes),
+    }),
+    formatDate(toWallClock(summary.finishedAt), 'day'),
+  ].join(' · ');
+
+  return (
+    <Touchable
+      label={`${title}, ${details}`}
+      style={styles.lastSearch}
+      onPress={() => navigation.navigate('DuplicateReview')}
+    >
+      <Icon name="content-duplicate" />
+      <View style={styles.lastSearchTexts}>
+        <AppText variant="bodyStrong">{title}</AppText>
+        <AppText variant="caption" color="secondaryText">
+          {details}
+        </AppText>
+      </View>
+      <Icon name="chevron-right" />
+    </Touchable>
+  );
+}

@@ -1,0 +1,37 @@
+import { useAppServices } from '@/store/AppContext';
+import { useServiceQuery } from '@/store/useServiceQuery';
+
+const GROUP_EVENT_NAMES = ['duplicatesChanged', 'filesChanged'];
+
+/** The last search with its current totals; `data` is null before the first one. */
+export function useDuplicateSummary() {
+  const { duplicates } = useAppServices();
+  return useServiceQuery({
+    queryKey: ['duplicateSummary'],
+    queryFn: duplicates.getSummary,
+    refetchOn: GROUP_EVENT_NAMES,
+  });
+}
+
+export function useDirectoryRules() {
+  const { duplicates } = useAppServices();
+  return useServiceQuery({
+    queryKey: ['directoryRules'],
+    queryFn: duplicates.getDirectoryRules,
+    refetchOn: ['duplicatesChanged', 'operationFinished', 'sourceRemoved'],
+  });
+}
+
+/** `data` is the group with `files`, those of its first `fileCount` members, or null when it is gone. */
+export function useDuplicateGroup(groupId, fileCount = 0) {
+  const { duplicates, files } = useAppServices();
+  return useServiceQuery({
+    queryKey: ['duplicateGroup', groupId, fileCount],
+    queryFn: async () => {
+      const [group] = await duplicates.getGroups([groupId]);
+      const rowIds = group?.members.slice(0, fileCount).map((member) => member.rowId);
+      return group ? { ...group, files: await files.getFiles(rowIds) } : null;
+    },
+    refetchOn: GROUP_EVENT_NAMES,
+  });
+}
