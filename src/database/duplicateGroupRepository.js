@@ -197,7 +197,10 @@ export function createDuplicateGroupRepository(database) {
 
   function setSkipped(groupId, isSkipped) {
     return database.executeBatch([
-      ['UPDATE duplicate_groups SET is_skipped = ? WHERE group_id = ?', [Number(isSkipped), groupId]],
+      [
+        'UPDATE duplicate_groups SET is_skipped = ? WHERE group_id = ?',
+        [Number(isSkipped), groupId],
+      ],
     ]);
   }
 

@@ -16,6 +16,9 @@ const MAX_DIFFERING_BITS = 120;
 const BITS_PER_WORD = MAX_DIFFERING_BITS / CODE_WORD_COUNT;
 const EARLY_REJECTION_MARGIN = 16;
 
+// The mean of a few embeddings lies between the copies among them, so their bits say nothing.
+const MAX_EXHAUSTIVE_COUNT = 100;
+
 const WORK_PER_STEP = 2000;
 
 function areCodesClose(codes, leftIndex, rightIndex) {
@@ -55,11 +58,24 @@ function scanChains(band, { bands, codes, links, addPair }, start) {
   return index;
 }
 
+function listAllPairs(count) {
+  const { addPair, getPairs } = createPairList();
+  for (let index = 0; index < count; index += 1) {
+    for (let other = 0; other < index; other += 1) {
+      addPair(index, other);
+    }
+  }
+  return getPairs();
+}
+
 /**
  * A computation that returns, flat and once each, the index pairs of `codes` whose embeddings may
  * have a cosine of 0.95. It can miss a pair, and the caller verifies those that it returns.
  */
 export function* findCosineCandidates(codes) {
+  if (codes[0].length <= MAX_EXHAUSTIVE_COUNT) {
+    return listAllPairs(codes[0].length);
+  }
   const table = createMaskTable(codes[0].length);
   const { addPair, getPairs } = createPairList();
   const bands = codes.flatMap((words) => BAND_MASKS.map((mask) => ({ words, mask })));

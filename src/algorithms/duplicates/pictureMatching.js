@@ -26,7 +26,9 @@ export function createPictureMatcher(keptPicture, level) {
     if (computeHashDistance(keptPicture.orientedHashes, hash) > maxDistance) {
       return false;
     }
-    const detail = extractDetail(orientationIndex === 0 ? luma : orientLuma(luma, orientationIndex));
+    const detail = extractDetail(
+      orientationIndex === 0 ? luma : orientLuma(luma, orientationIndex),
+    );
     return detail !== null && correlateDetails(keptDetail, detail) >= MIN_CORRELATION;
   }
 

@@ -31,10 +31,14 @@ function GroupContent({ group }) {
   const navigation = useNavigation();
   const { openMemberMenu, setSkipped } = useMemberActions(group);
   const { groupId, state, members, files } = group;
-  const markedBytes = members.reduce((sum, { isMarked, sizeBytes }) => sum + isMarked * sizeBytes, 0);
-  const outcome = markedBytes > 0
-    ? t('duplicates:group.frees', { size: formatBytes(markedBytes) })
-    : t(`duplicates:group.states.${state}`);
+  const markedBytes = members.reduce(
+    (sum, { isMarked, sizeBytes }) => sum + isMarked * sizeBytes,
+    0,
+  );
+  const outcome =
+    markedBytes > 0
+      ? t('duplicates:group.frees', { size: formatBytes(markedBytes) })
+      : t(`duplicates:group.states.${state}`);
   const hiddenMember = members[MAX_SHOWN_MEMBER_COUNT];
   const openCompare = (rowId) => navigation.navigate('DuplicateCompare', { groupId, rowId });
 

@@ -38,5 +38,7 @@ export function addGroupToPlan(plan, { state, members }) {
   }
   const remainingMembers = members.filter((member) => !member.isMarked);
   plan.groupCount += 1;
-  plan.singleSourceCount += Number(countSources(members) > 1 && countSources(remainingMembers) === 1);
+  plan.singleSourceCount += Number(
+    countSources(members) > 1 && countSources(remainingMembers) === 1,
+  );
 }

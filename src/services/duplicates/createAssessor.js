@@ -68,7 +68,10 @@ export function createAssessor(services, { searchRepository }) {
     const haveDifference = createThumbnailComparer(services, signal);
 
     async function findReason({ keptFile, file }, { reason, orientationIndex }) {
-      if (orientationIndex !== undefined && (await haveDifference(keptFile, file, orientationIndex))) {
+      if (
+        orientationIndex !== undefined &&
+        (await haveDifference(keptFile, file, orientationIndex))
+      ) {
         return 'difference';
       }
       return reason ?? findAttachmentReason(file, keptFile);

@@ -38,7 +38,9 @@ export function createDuplicateService(services) {
   /** A cancelled or failed change may have stored a part, so the event follows it too. */
   function serializeChange(change, mutex = changeMutex) {
     return (...parameters) =>
-      mutex.runExclusive(() => change(...parameters)).finally(() => events.emit('duplicatesChanged'));
+      mutex
+        .runExclusive(() => change(...parameters))
+        .finally(() => events.emit('duplicatesChanged'));
   }
 
   const addDirectoryRule = serializeChange(ruleRepository.addRule);
@@ -76,7 +78,14 @@ export function createDuplicateService(services) {
       for (const { uuid, state, members } of groups) {
         const [keepId = null] = members.filter((member) => member.isKept).map(toFileId);
         const markedIds = members.filter((member) => member.isMarked).map(toFileId);
-        allGroups.push({ id: uuid, level, memberIds: members.map(toFileId), keepId, markedIds, state });
+        allGroups.push({
+          id: uuid,
+          level,
+          memberIds: members.map(toFileId),
+          keepId,
+          markedIds,
+          state,
+        });
       }
     });
     return allGroups;

@@ -26,7 +26,8 @@ export function createOverrides({ scheduler }, { groupRepository, assessPairs })
   /** Marks the members of each `{ group, keptMember }` afresh, against that member. */
   async function replaceKeptFiles(changes, { signal, onProgress, findExtraReason } = {}) {
     const { level } = await groupRepository.findRun();
-    const getOthers = ({ group, keptMember }) => group.members.filter((other) => other !== keptMember);
+    const getOthers = ({ group, keptMember }) =>
+      group.members.filter((other) => other !== keptMember);
     const pairs = changes.flatMap((change) =>
       getOthers(change).map((member) => [change.keptMember.rowId, member.rowId]),
     );
@@ -35,7 +36,8 @@ export function createOverrides({ scheduler }, { groupRepository, assessPairs })
       changes.map((change) => {
         const { group, keptMember } = change;
         const marks = getOthers(change).map((member) => {
-          const reason = assessments.next().value.reason ?? findExtraReason?.(member, keptMember) ?? null;
+          const reason =
+            assessments.next().value.reason ?? findExtraReason?.(member, keptMember) ?? null;
           return [member.rowId, reason === null && !member.isUnmarkedByUser, reason];
         });
         marks.push([keptMember.rowId, false, null]);

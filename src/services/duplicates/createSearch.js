@@ -4,7 +4,7 @@ import { createCandidateFinder } from './createCandidateFinder';
 import { forEachBatch } from './forEachBatch';
 import { CONTENT_REASONS, LOCKING_REASONS } from './reasons';
 
-const WRITE_BATCH_SIZE = 500;
+const WRITE_BATCH_SIZE = 200;
 
 const getKeptFile = (group) => group[0][0];
 
@@ -56,7 +56,9 @@ function* splitGroups(groups, assessments) {
 /** Returns the rows of insertGroups for one group, or null when no file matches the kept one. */
 function buildRows(group, assessments) {
   const [keptFile, ...otherFiles] = group.flat();
-  const files = otherFiles.filter((file) => !LOCKING_REASONS.includes(assessments.get(file).reason));
+  const files = otherFiles.filter(
+    (file) => !LOCKING_REASONS.includes(assessments.get(file).reason),
+  );
   if (files.length === 0) {
     return null;
   }
@@ -77,11 +79,15 @@ export function createSearch(services, { searchRepository, groupRepository, asse
 
   /** Adds an entry to `assessments` for each file of `groups` but the kept ones. */
   async function assessGroups(groups, assessments, { level, signal, onProgress }) {
-    const { files, pairs, unhashedRowIds } = await scheduler.run(listOtherFiles(groups), { signal });
+    const { files, pairs, unhashedRowIds } = await scheduler.run(listOtherFiles(groups), {
+      signal,
+    });
     // A member's SHA-256 is what a later deletion verifies.
     await indexing.hashFiles(unhashedRowIds, { signal });
     const results = await assessPairs(pairs, { level, signal, onProgress });
-    const storing = forEachIndex(files.length, (index) => assessments.set(files[index], results[index]));
+    const storing = forEachIndex(files.length, (index) =>
+      assessments.set(files[index], results[index]),
+    );
     await scheduler.run(storing, { signal });
   }
 
@@ -127,7 +133,12 @@ export function createSearch(services, { searchRepository, groupRepository, asse
     await assessGroups(newGroups, assessments, startPhase('checking', 0.85, 0.9));
 
     const comparedCount = comparableCount - failedRowIds.length;
-    const run = { runId: uuid.v4(), level, comparedCount, uncomparedCount: fileCount - comparedCount };
+    const run = {
+      runId: uuid.v4(),
+      level,
+      comparedCount,
+      uncomparedCount: fileCount - comparedCount,
+    };
     const groups = remainingGroups.concat(newGroups);
     await storeRun(run, { groups, assessments }, startPhase('checking', 0.9, 1));
   };

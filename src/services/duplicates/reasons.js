@@ -1,5 +1,5 @@
 import { hasFeatureDifference } from '@/algorithms/duplicates/visibleDifference';
-import { areCompanions } from '@/core/companions';
+import { areCompanions } from '@/formats/companions';
 
 /** Members with one of these reasons are no duplicates of the kept file, and cannot be marked. */
 export const LOCKING_REASONS = ['unmatched', 'companionOfKept'];
@@ -50,10 +50,18 @@ export function findContentReason(file, keptFile, orientationIndex) {
   return hasFeatureDifference(keptFile, file, orientationIndex) ? 'difference' : null;
 }
 
+/** A version is the sidecar's size and mtime. From a provider without dates it proves nothing. */
+function haveEqualSidecars(file, keptFile) {
+  return (
+    file.mtime !== null &&
+    file.sidecarVersion !== null &&
+    file.sidecarVersion === keptFile.sidecarVersion
+  );
+}
+
 /** Returns what `file` has and `keptFile` lacks, or null. */
 export function findAttachmentReason(file, keptFile) {
-  const hasSameSidecar = file.sidecarVersion && file.sidecarVersion === keptFile.sidecarVersion;
-  if (file.sidecarName !== null && !hasSameSidecar) {
+  if (file.sidecarName !== null && !haveEqualSidecars(file, keptFile)) {
     return 'sidecar';
   }
   if (hasCompanion(file) && !hasCompanion(keptFile)) {
