@@ -1,8 +1,8 @@
 import { launchServices } from '@dev/testing/launchServices';
 import { SAMPLE_BACKUP_DIRECTORY, SAMPLE_PHOTOS_DIRECTORY } from '@dev/testing/sampleLibrary';
+import { selectFiles } from '../support/browser';
 import { test } from '../support/screenshots';
 import { openSource } from '../support/sources';
-import { longPress } from '../support/touch';
 
 const tapControl = (page, role, name) => page.getByRole(role, { name, exact: true }).tap();
 
@@ -22,9 +22,9 @@ async function arrangeLibrary(device) {
   await services.tags.addTag(rowIds.slice(20, 27), 'to print');
 
   const targets = {
-    1: { targetType: 'directory', sourceId: source.id, path: files[0].directoryPath },
+    1: { targetType: 'directory', sourceId: source.id, path: 'Coast' },
     2: { targetType: 'file', ...files[9] },
-    3: { targetType: 'directory', sourceId: source.id, path: files[49].directoryPath },
+    3: { targetType: 'directory', sourceId: source.id, path: 'Night' },
     4: { targetType: 'file', ...files[25] },
     6: { targetType: 'directory', sourceId: backup.source.id, path: '' },
     8: { targetType: 'file', sourceId: source.id, path: 'IMG_0412.jpg' },
@@ -59,16 +59,15 @@ test('tag editor and slot chooser', async ({ page, device, launchApp, capture })
   const files = await arrangeLibrary(device);
   await launchApp();
   await openSource(page, 'Photos');
-  const tagButton = page.getByRole('button', { name: 'Tag', exact: true });
-  await longPress(page, page.getByRole('button', { name: files[0].name }), tagButton);
+  await selectFiles(page, [files[0].name]);
 
   await tapControl(page, 'button', 'More');
   await tapControl(page, 'button', 'Favorite');
   await page.getByText('Not connected').waitFor();
   await capture('favorites-chooser', { isMain: true });
   await tapControl(page, 'button', 'Close');
-  await tapControl(page, 'checkbox', files[1].name);
-  await tagButton.tap();
+  await selectFiles(page, [files[0].name, files[1].name]);
+  await tapControl(page, 'button', 'Tag');
   await page.getByText('portfolio').waitFor();
   await capture('tags-editor', { isMain: true });
 });
