@@ -1,0 +1,114 @@
+import { Image } from 'expo-image';
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+import { PixelRatio, Platform, View } from 'react-native';
+import { useAppServices } from '@/store/AppContext';
+import { styles } from './styles';
+import { useViewableUri } from './useViewableUri';
+import { getDetailScale } from './zoomGeometry';
+
+/** A second decode is not worth its memory below this gain in sharpness. */
+const MIN_DETAIL_SCALE = 1.2;
+/** The thumbnail would show through these. Under others it stays, and covers any later decode. */
+const TRANSPARENT_FORMATS = ['png', 'gif', 'webp', 'tiff'];
+
+const LAYER_PROPS = {
+  contentFit: 'contain',
+  draggable: false,
+  accessibilityLabel: '',
+  style: styles.layer,
+};
+
+/** The whole cached thumbnail of `file`, filling its parent. */
+export function ThumbnailLayer({ file, isDimmed = false }) {
+  const { appStorage, thumbnails } = useAppServices();
+  if (!file.thumbnailName) {
+    return null;
+  }
+  return (
+    <Image
+      {...LAYER_PROPS}
+      testID={`thumbnail-${file.name}`}
+      source={{ uri: appStorage.getDisplayUri(thumbnails.getThumbnailUri(file.thumbnailName)) }}
+      cachePolicy="memory"
+      style={[styles.layer, isDimmed && styles.unavailable]}
+    />
+  );
+}
+
+/** expo-image 57 decodes to the size of its view: always on Android, on iOS with early resizing. */
+function OriginalLayer({ uri, isHdr, ...imageProps }) {
+  return (
+    <Image
+      {...LAYER_PROPS}
+      source={{ uri }}
+      enforceEarlyResizing
+      // The cache key ignores the dynamic range and the file's modification time.
+      cachePolicy="none"
+      preferHighDynamicRange={isHdr}
+      // On iOS this only skips a redraw that drops HDR; Android would decode at full size.
+      allowDownscaling={!(isHdr && Platform.OS === 'ios')}
+      {...imageProps}
+    />
+  );
+}
+
+/** Lays a view out at `detailScale` times `fittedSize`, for a larger decode, and shrinks it back. */
+function getDetailStyle(fittedSize, detailScale) {
+  return {
+    width: fittedSize.width * detailScale,
+    height: fittedSize.height * detailScale,
+    transform: [{ scale: 1 / detailScale }],
+  };
+}
+
+/**
+ * Fills a parent of `fittedSize` with the thumbnail of `file`, then with the original decoded at
+ * that size. `hasDetail` adds a sharper decode on top. With `isOriginalDeferred` it reads nothing
+ * but the thumbnail. `onLoad` reports the first decode of the original.
+ */
+function ProgressiveImageView({
+  file,
+  fittedSize,
+  hasDetail = false,
+  isHdr = false,
+  isOriginalDeferred = false,
+  onLoad,
+}) {
+  const { uri, error, reportDecodeFailure } = useViewableUri(file, {
+    isEnabled: !isOriginalDeferred,
+  });
+  const [loadedUri, setLoadedUri] = useState(null);
+  const isLoaded = uri !== undefined && uri === loadedUri;
+  const detailScale = getDetailScale(file, fittedSize, PixelRatio.get());
+  // Two decodes of an animation would run out of step.
+  const canAddDetail = detailScale >= MIN_DETAIL_SCALE && file.format !== 'gif';
+  const canBeTransparent = TRANSPARENT_FORMATS.includes(file.format);
+
+  function handleLoad() {
+    setLoadedUri(uri);
+    onLoad?.();
+  }
+
+  return (
+    <>
+      {(!isLoaded || !canBeTransparent) && <ThumbnailLayer file={file} isDimmed={Boolean(error)} />}
+      {uri && (
+        <OriginalLayer
+          testID={`original-${file.name}`}
+          uri={uri}
+          isHdr={isHdr}
+          onLoad={handleLoad}
+          onError={reportDecodeFailure}
+        />
+      )}
+      {isLoaded && hasDetail && canAddDetail && (
+        <View style={[styles.detailLayer, getDetailStyle(fittedSize, detailScale)]}>
+          <OriginalLayer testID={`detail-${file.name}`} uri={uri} isHdr={isHdr} />
+        </View>
+      )}
+    </>
+  );
+}
+
+export const ProgressiveImage = observer(ProgressiveImageView);

@@ -1,0 +1,48 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { CodedError } from '@/core/errors';
+import { useAppServices, useAppStores } from '@/store/AppContext';
+
+async function loadViewableUri({ fileSystem, previews, sources }, file) {
+  try {
+    // An image view reports a missing file and a damaged one alike.
+    await fileSystem.statFile(sources.getEntryUri(file));
+    return { uri: fileSystem.getDisplayUri(await previews.getViewableUri(file)) };
+  } catch (error) {
+    return { error: await sources.classifyError(file.sourceId, error) };
+  }
+}
+
+/**
+ * Returns `{ uri, error, isRetrying, retry, reportDecodeFailure }` for showing the original of
+ * `file`. Every caller for one file shares the result. Call it from a MobX observer: it loads again
+ * when the file's source returns.
+ */
+export function useViewableUri(file, { isEnabled = true } = {}) {
+  const services = useAppServices();
+  const queryClient = useQueryClient();
+  const { id, relativeUri, providerMtime, sizeBytes, format, sourceId } = file;
+  const isAvailable = useAppStores().sources.isAvailable(sourceId);
+  const queryKey = ['viewableUri', id, relativeUri, providerMtime, sizeBytes, format, isAvailable];
+  const query = useQuery({
+    queryKey,
+    queryFn: () => loadViewableUri(services, file),
+    enabled: isEnabled,
+    staleTime: Infinity,
+  });
+
+  /** A view also fails when its drive disappears, so the source is checked first. */
+  async function reportDecodeFailure() {
+    const decodeError = new CodedError('DECODE_FAILED', `The view could not decode ${file.name}`);
+    const error = await services.sources.classifyError(sourceId, decodeError);
+    queryClient.setQueryData(queryKey, { error });
+  }
+
+  return {
+    uri: query.data?.uri,
+    error: query.data?.error ?? query.error,
+    isRetrying: query.isRefetching,
+    retry: () => query.refetch(),
+    reportDecodeFailure: () =>
+      reportDecodeFailure().catch((error) => services.events.emit('backgroundError', error)),
+  };
+}

@@ -1,0 +1,25 @@
+import { useMemo, useState } from 'react';
+import { useSharedValue, withTiming } from 'react-native-reanimated';
+
+/**
+ * The zoom of one ZoomableImage, or of several that move together. `isZoomed` is React state that
+ * changes when a gesture starts or ends; `transform` holds the values of the UI thread.
+ */
+export function useZoom() {
+  const scale = useSharedValue(1);
+  const offsetX = useSharedValue(0);
+  const offsetY = useSharedValue(0);
+  const [isZoomed, setIsZoomed] = useState(false);
+
+  const controls = useMemo(() => {
+    function resetZoom() {
+      scale.set(withTiming(1));
+      offsetX.set(withTiming(0));
+      offsetY.set(withTiming(0));
+      setIsZoomed(false);
+    }
+    return { transform: { scale, offsetX, offsetY }, setIsZoomed, resetZoom };
+  }, [scale, offsetX, offsetY]);
+
+  return { ...controls, isZoomed };
+}
