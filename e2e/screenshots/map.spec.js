@@ -24,5 +24,5 @@ test('map', async ({ page, device, launchApp, capture }) => {
 test('map of more files than tiles', async ({ page, device, launchApp, capture }) => {
   const names = Array.from({ length: 400 }, (_, index) => `${index}.jpg`);
   await openColorMap({ page, device, launchApp }, { files: await buildImages(names) });
-  await capture('map-representatives');
+  await capture('map-representatives', { isMain: true });
 });

@@ -7,13 +7,19 @@ import { getSpan } from './tileWindow';
 
 const MIN_HEIGHT = 40;
 
-/** Explains the gestures under the fitted map, where there is room above the floating buttons. */
+/** Returns whether the hint fits between the fitted map and the floating buttons. */
+export function hasRoomForHint(geometry) {
+  // The fitted map has as much room below it as above it.
+  return getFitCamera(geometry).y >= MIN_HEIGHT;
+}
+
+/** Explains the gestures under the fitted map. */
 export function MapHint({ geometry, fileCount }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { cellSize, y } = getFitCamera(geometry);
   const top = y + cellSize * geometry.rowCount;
-  if (cellSize === MAX_CELL_SIZE || geometry.height - geometry.bottomInset - top < MIN_HEIGHT) {
+  if (cellSize === MAX_CELL_SIZE || !hasRoomForHint(geometry)) {
     return null;
   }
   return (

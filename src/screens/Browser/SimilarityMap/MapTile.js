@@ -8,7 +8,7 @@ import { useStyles } from './styles';
 
 const toHexColor = (color) => `#${color.toString(16).padStart(6, '0')}`;
 
-/** One file on the map: its placeholder `color` until it has loaded, and nothing once it is gone. */
+/** One file on the map: its placeholder `color` until it has loaded, and blank once it is gone. */
 function MapTileView({ rowId, color, isSelecting, isSelected, onPress, onLongPress, ...frame }) {
   const styles = useStyles();
   const file = useFile(rowId);
@@ -31,7 +31,7 @@ function MapTileView({ rowId, color, isSelecting, isSelected, onPress, onLongPre
           isSelected={isFileSelected}
           onPress={onPress}
           onLongPress={onLongPress}
-          style={[size, isFileSelected && styles.selectedImage]}
+          style={size}
         />
       )}
     </View>

@@ -8,7 +8,7 @@ import { SPACING } from '@/theme';
 import { useFloatingButtonsHeight } from '../FloatingButtons';
 import { getFitCellSize } from './camera';
 import { MapAccessibilityControl } from './MapAccessibilityControl';
-import { MapHint } from './MapHint';
+import { hasRoomForHint, MapHint } from './MapHint';
 import { MosaicBackdrop } from './Mosaic';
 import { Overview } from './Overview';
 import { planReveal } from './planReveal';
@@ -65,6 +65,9 @@ export function MapViewport({ layout, width, height, isSelected, onTouchChange, 
   const controls = useCamera(geometry);
   const isZoomed = useIsZoomed(controls, geometry);
   const layers = useTileLayers({ layout, geometry, controls });
+  const [{ span }] = layers;
+  // Either the hint or the overview says that only some of the files are shown.
+  const hasOverview = isZoomed || (span > 1 && !hasRoomForHint(geometry));
   const mosaicUri = useMosaicUri(layout);
   const { gesture, ...touchTimes } = useMapGestures({
     controls,
@@ -97,7 +100,7 @@ export function MapViewport({ layout, width, height, isSelected, onTouchChange, 
             geometry={geometry}
             controls={controls}
             fileCount={fileCount}
-            span={layers[0].span}
+            span={span}
           />
           {mosaicUri && <MosaicBackdrop uri={mosaicUri} geometry={geometry} controls={controls} />}
           {layers.map((layer) => (
@@ -113,12 +116,12 @@ export function MapViewport({ layout, width, height, isSelected, onTouchChange, 
           {!isZoomed && <MapHint geometry={geometry} fileCount={fileCount} />}
         </View>
       </GestureDetector>
-      {isZoomed && (
+      {hasOverview && (
         <Overview
           mosaicUri={mosaicUri}
           geometry={geometry}
           controls={controls}
-          span={layers[0].span}
+          span={span}
           bottom={SPACING.lg + (isSelecting ? 0 : insets.bottom)}
         />
       )}

@@ -20,13 +20,12 @@ export function SimilarityMap({ layout, ref, ...props }) {
     setShownLayout(layout);
   }
 
-  // The height does not shrink, so that tiles stay still when the selection's action bar appears.
   function handleLayout({ nativeEvent }) {
     const { width, height } = nativeEvent.layout;
-    if (width > 0 && height > 0) {
-      setSize((previous) =>
-        previous?.width === width && previous.height >= height ? previous : { width, height },
-      );
+    // Tiles stay still when the selection's action bar takes some of the height.
+    const isCoveredByActionBar = props.isSelecting && width === size?.width && height < size.height;
+    if (width > 0 && height > 0 && !isCoveredByActionBar) {
+      setSize({ width, height });
     }
   }
 

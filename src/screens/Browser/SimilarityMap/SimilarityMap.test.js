@@ -34,6 +34,8 @@ async function renderMap(props) {
   const files = await Promise.all(names.map((name) => services.files.findFile(source.id, name)));
   const rowIds = files.map((file) => file.rowId);
 
+  // Files load through real asynchronous ports, whose results no act() scope can enclose.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   const context = { services, stores: createStores(services) };
   const i18n = createI18n();
   const handlers = { onPressFile: jest.fn(), onLongPressFile: jest.fn() };
@@ -101,6 +103,23 @@ test('tiles follow the selection', async () => {
   expect(screen.getAllByRole('checkbox', { checked: true })).toEqual([
     await findTile(7, 'checkbox'),
   ]);
+});
+
+test('a press that belongs to a drag is ignored', async () => {
+  const { onPressFile } = await renderMap({ isSelecting: true });
+  getByGestureTestId('map-pan').handlers.onStart();
+
+  fireEvent.press(await findTile(7, 'checkbox'));
+
+  expect(onPressFile).not.toHaveBeenCalled();
+});
+
+test('a press during a selection is reported at once', async () => {
+  const { rowIds, onPressFile } = await renderMap({ isSelecting: true });
+
+  fireEvent.press(await findTile(7, 'checkbox'));
+
+  expect(onPressFile).toHaveBeenCalledWith(rowIds[7]);
 });
 
 test('a pinch zooms in and shows the overview', async () => {

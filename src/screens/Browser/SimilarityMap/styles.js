@@ -22,8 +22,8 @@ export const useStyles = createStylesHook((colors) => ({
     justifyContent: 'center',
     backgroundColor: colors.background,
   },
+  // Widens FileTile's own frame, which is thin on a zoomed-out map.
   selectedTile: { backgroundColor: colors.accent },
-  selectedImage: { transform: [{ scale: 0.86 }] },
 
   hint: { position: 'absolute', left: 0, right: 0, padding: SPACING.lg, pointerEvents: 'none' },
   hintText: { textAlign: 'center' },
