@@ -10,6 +10,7 @@ const waitForever = () => new Promise(() => {});
  * for which `matches({ portName, methodName, parameters })` is true, after `skipCount` of them,
  * `repeatCount` times. Effects:
  * - `fail` rejects with `code`; `hang` never settles; `return` resolves with `result`.
+ * - `failAfter` rejects although the call took effect. `delay` runs it once `result` resolves.
  * - `corrupt` changes one byte of the file that `copyFile` wrote.
  * - `killBefore` and `killAfter` end the process around the call. `killDuring` also truncates the
  *   file that `copyFile` wrote. No call of a killed process settles.
@@ -52,10 +53,17 @@ export function createFaults({ resolveHostPath }) {
     fs.writeFileSync(hostPath, transformBytes(fs.readFileSync(hostPath)));
   }
 
-  async function applyFault({ effect, code, result }, runCall) {
+  async function applyFault({ effect, code, result, onApplied }, runCall) {
     switch (effect) {
       case 'fail':
         throw new CodedError(code, `Injected fault with code ${code}`);
+      case 'failAfter':
+        await runCall();
+        throw new CodedError(code, `Injected fault with code ${code}`);
+      case 'delay':
+        onApplied();
+        await result;
+        return runCall();
       case 'return':
         return result;
       case 'hang':

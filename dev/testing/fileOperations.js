@@ -25,8 +25,8 @@ export async function waitUntilSettled({ fileOperations, indexing }) {
 }
 
 /** Launches the services with helpers for sources whose files a test changes and inspects. */
-export async function launchWithLibraries() {
-  const { device, services, addSource } = await launchServices();
+export async function launchWithLibraries(existingDevice) {
+  const { device, services, addSource } = await launchServices(existingDevice);
 
   /** `files` is a list of paths or a record of contents. */
   async function addLibrary(files, volumeOptions) {

@@ -28,6 +28,7 @@ export function isSameVersion(version, otherVersion) {
  */
 export function createDiskView({ fileSystem, scheduler, sources }, { onWriteTimeout } = {}) {
   const rootNodes = new Map();
+  const createdDirectoryKeys = new Set();
 
   const read = (call, timeoutMs = CALL_TIMEOUT_MS) => scheduler.withTimeout(call, timeoutMs);
 
@@ -185,7 +186,14 @@ export function createDiskView({ fileSystem, scheduler, sources }, { onWriteTime
     if ((await findEquivalentNames(directory)).length > 0) {
       throw new CodedError('ALREADY_EXISTS', `Name ${name} is taken`);
     }
-    await writeEntry(getParent(directory), (uri) => fileSystem.makeDirectory(uri, name));
+    // A provider that changes the name would otherwise make a new directory for every file.
+    if (!createdDirectoryKeys.has(toLocationKey(directory))) {
+      await writeEntry(getParent(directory), (uri) => fileSystem.makeDirectory(uri, name));
+      createdDirectoryKeys.add(toLocationKey(directory));
+    }
+    if (!(await findEntry(directory))) {
+      throw new CodedError('IO_ERROR', `The provider did not accept name ${name}`);
+    }
   }
 
   async function removeEntry(location, remove) {

@@ -116,16 +116,17 @@ export function createOperationQueue(services, { repository, commitItems }) {
     events.emit('operationRecovered');
   }
 
+  /** An operation that cannot be recovered now is tried again later, and holds up no other. */
   async function recoverOperations() {
     for (const operation of [...unsettledOperations.values()]) {
       if (!isStalled(operation.id)) {
-        await recoverOperation(operation);
+        await recoverOperation(operation).catch((error) => events.emit('backgroundError', error));
       }
     }
   }
 
   function startRecovery() {
-    mutex.runExclusive(recoverOperations).catch((error) => events.emit('backgroundError', error));
+    mutex.runExclusive(recoverOperations);
   }
 
   // Each run ends with this event too, while the mutex is still held.

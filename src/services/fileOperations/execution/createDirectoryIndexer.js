@@ -1,3 +1,4 @@
+import { getBaseName } from '@/core/paths';
 import { buildLocationColumns } from '@/database/fileRows';
 import {
   buildDirectoryDelete,
@@ -7,12 +8,12 @@ import {
 } from '@/database/listingRepository';
 import { buildRowMove } from '@/database/relocationRepository';
 import { splitIntoBatches } from '@/services/indexing/batches';
-import { getChild, rebaseLocation } from '../locations';
+import { getChild } from '../locations';
 
 const BATCH_SIZE = 200;
 
 /** Makes the index follow a directory that was moved or deleted as a whole. Safe to repeat. */
-export function createDirectoryIndexer({ database, events, files, sources, thumbnails }) {
+export function createDirectoryIndexer({ database, events, sources, thumbnails }) {
   const repository = createListingRepository(database);
 
   async function removeTree({ sourceId, path }) {
@@ -26,36 +27,47 @@ export function createDirectoryIndexer({ database, events, files, sources, thumb
     events.emit('filesChanged', { sourceId, rowIds, isStructural: true });
   }
 
-  async function moveBranch(disk, oldDirectory, { directory, listing }) {
-    const { sourceId } = directory;
-    const toRelativeUri = (entry) => (entry ? sources.toRelativeUri(sourceId, entry.uri) : null);
-    const findRelativeUri = (name) => toRelativeUri(listing.nodesByName.get(name)?.entry);
-    const buildFileMove = ({ rowId, name, sidecarName }) =>
-      buildRowMove(rowId, {
-        ...buildLocationColumns({
-          ...getChild(directory, name),
-          relativeUri: findRelativeUri(name),
-        }),
-        sidecar_relative_uri: findRelativeUri(sidecarName),
-      });
+  async function findRelativeUri(disk, location) {
+    const entry = await disk.findEntry(location);
+    return entry && sources.toRelativeUri(location.sourceId, entry.uri);
+  }
 
-    const relativeUri = toRelativeUri(await disk.requireEntry(directory));
-    await database.executeBatch([buildDirectoryUpsert({ ...directory, relativeUri })]);
+  async function moveFiles(disk, oldDirectory, directory) {
+    const { sourceId } = directory;
     const knownFiles = await repository.getKnownFiles(sourceId, oldDirectory.path);
-    const presentFiles = [...knownFiles.values()].filter(({ name }) => findRelativeUri(name));
-    for (const batch of splitIntoBatches(presentFiles, BATCH_SIZE)) {
-      await database.executeBatch(batch.flatMap(buildFileMove));
+    const statements = [];
+    for (const { rowId, name, sidecarName } of knownFiles.values()) {
+      const location = getChild(directory, name);
+      const relativeUri = await findRelativeUri(disk, location);
+      if (relativeUri !== null) {
+        const sidecarUri =
+          sidecarName && (await findRelativeUri(disk, getChild(directory, sidecarName)));
+        const columns = buildLocationColumns({ ...location, relativeUri });
+        statements.push(...buildRowMove(rowId, { ...columns, sidecar_relative_uri: sidecarUri }));
+      }
+      if (statements.length >= BATCH_SIZE) {
+        await database.executeBatch(statements.splice(0));
+      }
+    }
+    await database.executeBatch(statements);
+  }
+
+  /** The URIs of all descendants change with a directory, so those with rows are listed again. */
+  async function moveBranch(disk, oldDirectory, directory) {
+    const relativeUri = await findRelativeUri(disk, directory);
+    if (relativeUri === null) {
+      return;
+    }
+    await database.executeBatch([buildDirectoryUpsert({ ...directory, relativeUri })]);
+    await moveFiles(disk, oldDirectory, directory);
+    const { sourceId, path: oldPath } = oldDirectory;
+    for (const path of (await repository.getKnownDirectories(sourceId, oldPath)).keys()) {
+      await moveBranch(disk, { sourceId, path }, getChild(directory, getBaseName(path)));
     }
   }
 
-  /** The URIs of all descendants change with a directory, so the tree is listed again. */
   async function moveTree(disk, { from, to }) {
-    for (const branch of await disk.listTree(to)) {
-      const oldDirectory = rebaseLocation(branch.directory, to, from);
-      if (await files.findDirectory(oldDirectory.sourceId, oldDirectory.path)) {
-        await moveBranch(disk, oldDirectory, branch);
-      }
-    }
+    await moveBranch(disk, from, to);
     await removeTree(from);
     events.emit('filesChanged', { sourceId: to.sourceId, rowIds: null, isStructural: true });
   }

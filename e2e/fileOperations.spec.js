@@ -1,0 +1,61 @@
+import { launchWithLibraries } from '@dev/testing/fileOperations';
+import { getTile } from './support/browser';
+import { getNameField, pressDialogButton, startFileAction } from './support/fileOperations';
+import { expect, test } from './support/fixtures';
+import { openSource } from './support/sources';
+import { longPress } from './support/touch';
+
+test('acceptance 10: an invalid character is named and the file is unchanged', async ({
+  page,
+  device,
+  launchApp,
+}) => {
+  const library = await (await launchWithLibraries(device)).addLibrary(['photo.jpg']);
+  await launchApp();
+  await openSource(page, 'Photos');
+  await startFileAction(page, 'Rename', ['photo.jpg']);
+
+  await getNameField(page).fill('a/b');
+  await pressDialogButton(page, 'Rename');
+
+  await expect(page.getByRole('alert')).toContainText('A name cannot contain “/”.');
+  expect(library.listFiles()).toEqual(['photo.jpg']);
+  expect(library.readFile('photo.jpg')).toEqual(library.contents['photo.jpg']);
+});
+
+test('moves files to another source and undoes it', async ({ page, device, launchApp }) => {
+  const { addLibrary } = await launchWithLibraries(device);
+  const phone = await addLibrary(['a.jpg', 'a.xmp', 'b.jpg']);
+  const drive = await addLibrary(['c.jpg'], { name: 'Drive', kind: 'external' });
+  await launchApp();
+  await openSource(page, 'Photos');
+  await startFileAction(page, 'Move', ['a.jpg']);
+  await pressDialogButton(page, 'All sources');
+  await pressDialogButton(page, 'Drive, 1 file');
+  await pressDialogButton(page, 'Move here');
+  await expect(page.getByText('Moved 2 files to “Drive”.')).toBeVisible();
+  await expect(getTile(page, 'a.jpg')).toBeHidden();
+  expect(drive.listFiles()).toEqual(['a.jpg', 'a.xmp', 'c.jpg']);
+
+  await page.getByRole('button', { name: 'Undo' }).click();
+
+  await expect(page.getByText('The change was undone.')).toBeVisible();
+  await expect(getTile(page, 'a.jpg')).toBeVisible();
+  expect([phone.listFiles(), drive.listFiles()]).toEqual([['a.jpg', 'a.xmp', 'b.jpg'], ['c.jpg']]);
+});
+
+test('counts hidden files before it deletes a directory', async ({ page, device, launchApp }) => {
+  const { addLibrary } = await launchWithLibraries(device);
+  const library = await addLibrary(['a.jpg', 'Trip/b.jpg', 'Trip/notes.txt']);
+  await launchApp();
+  await openSource(page, 'Photos');
+  await longPress(page, page.getByRole('button', { name: 'Trip' }), page.getByRole('dialog'));
+  await pressDialogButton(page, 'Delete');
+  await expect(page.getByText('includes 1 file that Proofsheet does not show')).toBeVisible();
+
+  await pressDialogButton(page, 'Delete permanently');
+
+  await expect(getTile(page, 'b.jpg')).toBeHidden();
+  await expect(page.getByText('Deleted “Trip”.')).toBeVisible();
+  expect(library.listFiles()).toEqual(['a.jpg']);
+});

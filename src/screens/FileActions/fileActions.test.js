@@ -1,0 +1,140 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { isCallTo, launchWithLibraries } from '@dev/testing/fileOperations';
+import { renderApp } from '@dev/testing/renderApp';
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
+
+async function openLibrary(paths, volumeOptions) {
+  const { device, addLibrary } = await launchWithLibraries();
+  const library = await addLibrary(paths, volumeOptions);
+  await renderApp(device);
+  await pressButton(/^Photos, /);
+  return { device, library };
+}
+
+async function selectFiles(firstName, ...otherNames) {
+  fireEvent(await screen.findByRole('button', { name: firstName }), 'longPress');
+  for (const name of otherNames) {
+    fireEvent.press(await screen.findByRole('checkbox', { name }));
+  }
+}
+
+async function typeName(name) {
+  fireEvent.changeText(await screen.findByLabelText('Name'), name);
+}
+
+async function startRename(...names) {
+  await selectFiles(...names);
+  await pressButton('More');
+  await pressButton('Rename');
+}
+
+test('offers Keep both for a name that is taken', async () => {
+  const { library } = await openLibrary(['a.jpg', 'b.jpg']);
+  await startRename('a.jpg');
+  await typeName('b');
+  await pressButton('Rename');
+
+  await pressButton('Keep both');
+
+  expect(await screen.findByText('Renamed 1 file.')).toBeOnTheScreen();
+  expect(library.listFiles()).toEqual(['b (2).jpg', 'b.jpg']);
+});
+
+test('previews a batch rename', async () => {
+  await openLibrary(['a.jpg', 'b.jpg']);
+  await startRename('a.jpg', 'b.jpg');
+
+  await typeName('Trip');
+  fireEvent.changeText(screen.getByLabelText('Start at'), '99');
+
+  expect(await screen.findByText('Trip 099.jpg')).toBeOnTheScreen();
+  expect(screen.getByText('Trip 100.jpg')).toBeOnTheScreen();
+});
+
+test('copies into a directory created in the chooser', async () => {
+  const { library } = await openLibrary(['a.jpg']);
+  await selectFiles('a.jpg');
+  await pressButton('Copy');
+  await pressButton('New folder');
+  await typeName('Best');
+  await pressButton('Create');
+  await screen.findByText('Photos/Best');
+
+  await pressButton('Copy here');
+
+  expect(await screen.findByText('Copied 1 file to “Best”.')).toBeOnTheScreen();
+  expect(library.listFiles()).toEqual(['Best/a.jpg', 'a.jpg']);
+});
+
+test('deletes a companion only when it is ticked', async () => {
+  const { library } = await openLibrary(['a.jpg', 'a.nef', 'b.jpg']);
+  await selectFiles('a.jpg');
+  await pressButton('Delete');
+  await screen.findByRole('heading', { name: 'Delete 1 file?' });
+
+  fireEvent.press(screen.getByRole('checkbox', { name: /Also 1 paired file/ }));
+  await pressButton('Delete permanently');
+
+  expect(await screen.findByText('Deleted 2 files.')).toBeOnTheScreen();
+  expect(library.listFiles()).toEqual(['b.jpg']);
+});
+
+test('asks a second time when the trash turns out to be unsupported', async () => {
+  const { library } = await openLibrary(['a.jpg', 'b.jpg'], { trashSupport: 'unknown' });
+  await selectFiles('a.jpg');
+  await pressButton('Delete');
+  await pressButton('Move to trash');
+  await screen.findByRole('heading', { name: 'No trash here' });
+  const filesBeforeConfirmation = library.listFiles();
+
+  await pressButton('Delete permanently');
+
+  await screen.findByText('Deleted 1 file.');
+  expect(filesBeforeConfirmation).toEqual(['a.jpg', 'b.jpg']);
+  expect(library.listFiles()).toEqual(['b.jpg']);
+});
+
+test('names a file that failed and moves it on Retry', async () => {
+  const { device, library } = await openLibrary(['a.jpg', 'Trip/b.jpg']);
+  device.injectFault({ matches: isCallTo('moveEntry'), effect: 'fail' });
+  await selectFiles('a.jpg');
+  await pressButton('Move');
+  fireEvent.press(await within(await screen.findByLabelText('Move to')).findByText('Trip'));
+  await pressButton('Move here');
+  await screen.findByText('Photos/a.jpg');
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Moved 1 file to “Trip”.')).toBeOnTheScreen();
+  expect(library.listFiles()).toEqual(['Trip/a.jpg', 'Trip/b.jpg']);
+});
+
+test('reports an operation that was finished at launch', async () => {
+  const { device, addLibrary, planRename, runPlan } = await launchWithLibraries();
+  const library = await addLibrary(['a.jpg']);
+  const kill = device.injectFault({ matches: isCallTo('renameEntry'), effect: 'killAfter' });
+  runPlan(planRename(await library.getRowIds('a.jpg'), 'b'));
+  await kill;
+
+  await renderApp(device);
+
+  expect(await screen.findByText('Renamed 1 file.')).toBeOnTheScreen();
+});
+
+test('undoes a rename later from the recent changes', async () => {
+  const { device, addLibrary, planRename, runPlan } = await launchWithLibraries();
+  const library = await addLibrary(['a.jpg']);
+  await runPlan(planRename(await library.getRowIds('a.jpg'), 'b'));
+  await renderApp(device);
+  fireEvent.press(screen.getByRole('tab', { name: 'Settings' }));
+  await pressButton('Recent file changes');
+
+  await pressButton('Undo: a.jpg → b.jpg');
+
+  await screen.findByText('The change was undone.');
+  expect(await screen.findByText('Undone')).toBeOnTheScreen();
+  expect(library.listFiles()).toEqual(['a.jpg']);
+});

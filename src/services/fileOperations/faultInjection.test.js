@@ -1,0 +1,186 @@
+import { createHash } from 'node:crypto';
+import fs from 'node:fs';
+import path from 'node:path';
+import {
+  buildFiles,
+  launchWithLibraries,
+  toDuplicate,
+  waitUntilSettled,
+} from '@dev/testing/fileOperations';
+import { launchServices } from '@dev/testing/launchServices';
+import { createTemporaryDirectory } from '@dev/testing/temporaryDirectory';
+import { getMediaType } from '@/formats/mediaTypes';
+
+const SWEEP_TIMEOUT_MS = 180_000;
+const PORT_NAMES = ['fileSystem', 'database', 'keyValueStorage', 'appStorage'];
+const WRITE_METHOD_PATTERN = /^(copy|move|rename|make|trash|delete|execute|set|import)/;
+
+const isStep = (call) => PORT_NAMES.includes(call.portName);
+const hashBytes = (bytes) => createHash('sha256').update(bytes).digest('hex');
+
+/** A kill during a read leaves the same state as a kill after the write before it. */
+function getEffects({ portName, methodName }) {
+  if (!WRITE_METHOD_PATTERN.test(methodName)) {
+    return ['fail'];
+  }
+  return [
+    'fail',
+    'killAfter',
+    ...(portName === 'fileSystem' ? ['failAfter'] : []),
+    ...(methodName === 'copyFile' ? ['killDuring', 'corrupt'] : []),
+  ];
+}
+
+/** Trip/a.jpg has a sidecar, a tag, a favorite slot and an identical copy in Backup. */
+async function arrangeLibraries() {
+  const context = await launchWithLibraries();
+  const files = await buildFiles(['Trip/a.jpg', 'Trip/a.xmp', 'Other/a.jpg']);
+  const phone = await context.addLibrary({ ...files, 'Backup/a.jpg': files['Trip/a.jpg'] });
+  // A snapshot rounds the fractions of an mtime.
+  phone.listFiles().forEach((filePath) => fs.utimesSync(phone.getHostPath(filePath), 1e9, 1e9));
+  await context.services.indexing.scanSource(phone.id);
+  const drive = await context.addLibrary([], { name: 'Drive' });
+  const photo = await phone.findFile('Trip/a.jpg');
+  await context.services.tags.addTag([photo.rowId], 'Family');
+  await context.services.favorites.assignSlot(1, {
+    targetType: 'file',
+    ...phone.locate(photo.path),
+  });
+  return { ...context, phone, drive, photo, backup: await phone.findFile('Backup/a.jpg') };
+}
+
+/** Saves the app's data and the volumes, and returns the function that puts them back. */
+async function takeSnapshot({ device, phone, drive }) {
+  const appDirectory = path.join(path.dirname(device.trashDirectory), 'app');
+  const directories = [appDirectory, phone.volume.directory, drive.volume.directory];
+  const snapshotDirectory = createTemporaryDirectory();
+  const copyTree = (from, to) => fs.cpSync(from, to, { recursive: true, preserveTimestamps: true });
+  const favorites = await device.ports.keyValueStorage.getItem('favorites');
+  await device.shutDown();
+  directories.forEach((directory, index) => copyTree(directory, `${snapshotDirectory}/${index}`));
+
+  return async () => {
+    await device.shutDown();
+    directories.forEach((directory, index) => {
+      fs.rmSync(directory, { recursive: true });
+      copyTree(`${snapshotDirectory}/${index}`, directory);
+    });
+    await device.ports.keyValueStorage.setItem('favorites', favorites);
+  };
+}
+
+async function restartApp(device) {
+  device.clearFaults();
+  const { services } = await launchServices(device);
+  await waitUntilSettled(services);
+  return services;
+}
+
+/** Returns the hash of each file on the disk by its id. */
+function readDisk({ phone, drive }) {
+  return Object.fromEntries(
+    [phone, drive].flatMap(({ id, listFiles, readFile }) =>
+      listFiles().map((filePath) => [`${id}/${filePath}`, hashBytes(readFile(filePath))]),
+    ),
+  );
+}
+
+/** Returns what the URI of each row opens, and which files have the tag and the favorite slot. */
+async function readIndex({ database, favorites, files, fileSystem, sources }) {
+  const rows = await database.query('SELECT row_id FROM files');
+  const indexedFiles = await files.getFiles(rows.map((row) => row.row_id));
+  const hashes = {};
+  for (const file of indexedFiles) {
+    hashes[file.id] = await fileSystem.hashFile(sources.getEntryUri(file));
+  }
+  const taggedIds = indexedFiles.filter((file) => file.tags.length > 0).map((file) => file.id);
+  return { hashes, taggedIds: taggedIds.sort(), favoriteId: favorites.getFavorites()[0].targetId };
+}
+
+function selectMedia(hashesById) {
+  return Object.fromEntries(Object.entries(hashesById).filter(([id]) => getMediaType(id)));
+}
+
+const SCENARIOS = {
+  'a move to another source': (operations, { photo, drive }) =>
+    operations.planTransfer('move', [photo.rowId], drive.locate()),
+  'a move to a taken name': (operations, { photo, phone }) =>
+    operations.planTransfer('move', [photo.rowId], phone.locate('Other')),
+  'a copy': (operations, { photo, drive }) =>
+    operations.planTransfer('copy', [photo.rowId], drive.locate()),
+  'a rename of the letter case': async (operations, { photo }) =>
+    operations.planRename(await operations.selectGroups([photo.rowId]), { baseName: 'A' }),
+  'a delete': (operations, { photo }) => operations.planDelete([photo.rowId]),
+  'a delete of a duplicate': (operations, { photo, backup }) =>
+    operations.planDuplicateDelete([toDuplicate(photo, backup)]),
+  'a directory rename': (operations, { phone }) =>
+    operations.planDirectoryRename(phone.locate('Trip'), 'Italy'),
+  'a directory move to another source': (operations, { phone, drive }) =>
+    operations.planDirectoryTransfer('move', phone.locate('Trip'), drive.locate()),
+  'a directory delete': (operations, { phone }) =>
+    operations.planDirectoryDelete(phone.locate('Trip')),
+};
+
+test.each(Object.keys(SCENARIOS))(
+  'loses nothing when any step of %s fails or is killed',
+  async (scenarioName) => {
+    const libraries = await arrangeLibraries();
+    const { device } = libraries;
+    const plan = await SCENARIOS[scenarioName](libraries.operations, libraries);
+    const restoreSnapshot = await takeSnapshot(libraries);
+    const originalHashes = new Set(Object.values(readDisk(libraries)));
+
+    const referenceServices = await restartApp(device);
+    const calls = device.recordCalls();
+    const reference = await referenceServices.fileOperations.runOperation(plan);
+    const steps = calls.filter(isStep);
+    const expectedDisk = readDisk(libraries);
+    const expectedIndex = await readIndex(referenceServices);
+    expect(reference.state).toBe('done');
+
+    function expectCompleteCopies(step) {
+      const hashes = Object.values(readDisk(libraries));
+      const lostHashes = Object.values(expectedDisk).filter((hash) => !hashes.includes(hash));
+      expect({ step, lostHashes }).toEqual({ step, lostHashes: [] });
+    }
+
+    async function expectIndexMatchesDisk(step, services) {
+      const disk = readDisk(libraries);
+      const strayIds = Object.keys(disk).filter(
+        (id) => id.includes('.proofsheet') || !originalHashes.has(disk[id]),
+      );
+      const { hashes } = await readIndex(services);
+      expect({ step, strayIds, hashes }).toEqual({ step, strayIds: [], hashes: selectMedia(disk) });
+    }
+
+    async function expectRetryFinishes(step, services) {
+      const { fileOperations } = services;
+      const [operation] = await fileOperations.getRecentOperations();
+      if (operation?.state !== 'done') {
+        await (operation
+          ? fileOperations.retryOperation(operation.id)
+          : fileOperations.runOperation(plan));
+      }
+      const result = { step, disk: readDisk(libraries), index: await readIndex(services) };
+      expect(result).toEqual({ step, disk: expectedDisk, index: expectedIndex });
+    }
+
+    for (const [skipCount, call] of steps.entries()) {
+      for (const effect of getEffects(call)) {
+        const step = `${effect} at step ${skipCount}, ${call.portName}.${call.methodName}`;
+        await restoreSnapshot();
+        const { fileOperations } = await restartApp(device);
+        const fault = device.injectFault({ matches: isStep, skipCount, effect });
+        const run = Promise.allSettled([fileOperations.runOperation(plan)]);
+        await (effect.startsWith('kill') ? Promise.race([fault, run]) : run);
+        expectCompleteCopies(step);
+
+        const services = await restartApp(device);
+        expectCompleteCopies(step);
+        await expectIndexMatchesDisk(step, services);
+        await expectRetryFinishes(step, services);
+      }
+    }
+  },
+  SWEEP_TIMEOUT_MS,
+);
