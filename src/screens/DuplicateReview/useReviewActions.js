@@ -12,7 +12,7 @@ import { DeletionDetails } from './DeletionDetails';
 export function useReviewActions({ onGroupsReordered }) {
   const { t } = useTranslation();
   const { formatBytes } = useFormatters();
-  const { duplicates } = useAppServices();
+  const { duplicates, fileOperations } = useAppServices();
   const { showOverlay } = useOverlays();
   const { showError, showToast } = useToast();
   const { chooseDestination, deleteDuplicates, moveDuplicates } = useFileActions();
@@ -45,6 +45,19 @@ export function useReviewActions({ onGroupsReordered }) {
     );
   }
 
+  async function showFreedSpace(plan, { id, counts, isPermanent }) {
+    const deletedRowIds = new Set(await fileOperations.getDoneRowIds(id));
+    const freedBytes = plan.duplicates
+      .filter(({ rowId }) => deletedRowIds.has(rowId))
+      .reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
+    const values = { count: counts.done, size: formatBytes(freedBytes) };
+    showToast(
+      isPermanent
+        ? t('duplicates:deletion.deleted', values)
+        : t('duplicates:deletion.trashed', values),
+    );
+  }
+
   async function deleteMarked() {
     if (!(await ensureLocationAccess())) {
       return;
@@ -54,7 +67,7 @@ export function useReviewActions({ onGroupsReordered }) {
       showToast(t('duplicates:review.nothingMarked'));
       return;
     }
-    await deleteDuplicates({
+    const operation = await deleteDuplicates({
       duplicates: plan.duplicates,
       message: t('duplicates:deletion.message', {
         count: plan.groupCount,
@@ -62,6 +75,9 @@ export function useReviewActions({ onGroupsReordered }) {
       }),
       children: <DeletionDetails plan={plan} />,
     });
+    if (operation?.counts.done > 0) {
+      await showFreedSpace(plan, operation);
+    }
   }
 
   /** Asks before a move would take files that are already in `destination` out of the searches. */

@@ -1,0 +1,98 @@
+import fs from 'node:fs';
+import Papa from 'papaparse';
+import { buildImage } from '@dev/testing/buildImage';
+import { insertDuplicateFiles } from '@dev/testing/insertDuplicateFiles';
+import { launchDuplicates, setMtimes } from '@dev/testing/launchDuplicates';
+import { listFiles } from '@dev/testing/temporaryDirectory';
+import { getTile } from './support/browser';
+import { findDuplicates, getMember } from './support/duplicates';
+import { expect, test } from './support/fixtures';
+import { getSourceButton, openSource, pickVolume } from './support/sources';
+
+const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
+
+/** Adds a directory with one image and a byte copy in a subdirectory, and searches at Exact. */
+async function findByteCopy({ page, device, launchApp }) {
+  const image = await buildImage();
+  const volume = device.createVolume({ files: { 'a.jpg': image, 'old/copy.jpg': image } });
+  setMtimes(volume);
+  await launchApp();
+  await pickVolume(page, device, volume);
+  await expect(getSourceButton(page, 'Photos')).toHaveAccessibleName(/, Ready$/);
+  await findDuplicates(page, { level: 'Exact' });
+  return volume;
+}
+
+test('acceptance 3: groups a byte copy and marks the longer path', async ({ page, device, launchApp }) => {
+  await findByteCopy({ page, device, launchApp });
+
+  await expect(page.getByRole('heading', { name: '1 group' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: '2 files' })).toBeVisible();
+  await expect(getMember(page, 'a.jpg', 'Keep')).toBeVisible();
+  await expect(getMember(page, 'copy.jpg', 'Marked')).toBeVisible();
+});
+
+test('acceptance 4: shares a CSV with two rows and seven columns', async ({ page, device, launchApp }) => {
+  await findByteCopy({ page, device, launchApp });
+
+  await clickButton(page, 'Export CSV');
+
+  await expect.poll(() => device.state.sharedItems).toHaveLength(1);
+  const text = fs.readFileSync(device.state.sharedItems[0].hostPaths[0], 'utf8');
+  const { data, meta } = Papa.parse(text, { header: true, skipEmptyLines: true });
+  expect(meta.fields.join()).toBe('group_id,level,path,size_bytes,width,height,marked');
+  expect(data).toMatchObject([
+    { level: 'exact', path: 'Photos/a.jpg', marked: 'false' },
+    { level: 'exact', path: 'Photos/old/copy.jpg', marked: 'true' },
+  ]);
+});
+
+test('acceptance 5: deletes the marked file from disk and from the Browser', async ({ page, device, launchApp }) => {
+  const volume = await findByteCopy({ page, device, launchApp });
+
+  await clickButton(page, 'Delete marked');
+  await expect(page.getByRole('heading', { name: 'Delete 1 file?' })).toBeVisible();
+  await clickButton(page, 'Delete permanently');
+
+  await expect(page.getByRole('heading', { name: 'All clear' })).toBeVisible();
+  expect(listFiles(volume.directory)).toEqual(['a.jpg']);
+  await clickButton(page, 'Back');
+  await page.getByRole('tab', { name: 'Sources' }).click();
+  await openSource(page, 'Photos');
+  await expect(getTile(page, 'a.jpg')).toBeVisible();
+  await expect(getTile(page, 'copy.jpg')).toHaveCount(0);
+});
+
+test('moves the marked file to a new folder under its relative path', async ({ page, device, launchApp }) => {
+  const volume = await findByteCopy({ page, device, launchApp });
+
+  await clickButton(page, 'Move marked');
+  await clickButton(page, 'Photos');
+  await clickButton(page, 'New folder');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Extra');
+  await clickButton(page, 'Create');
+  await page.getByText('Photos/Extra').waitFor();
+  await clickButton(page, 'Move here');
+
+  await expect(page.getByText('Moved 1 file to “Extra”.')).toBeVisible();
+  expect(listFiles(volume.directory)).toEqual(['Extra/old/copy.jpg', 'a.jpg']);
+});
+
+test('mounts only a few cards of 40,000 groups', async ({ page, device, launchApp }) => {
+  const { duplicates, services, source } = await launchDuplicates({}, { device });
+  const files = Array.from({ length: 80_000 }, (_, index) => ({
+    name: `${index}.jpg`,
+    contentId: index % 40_000,
+  }));
+  await insertDuplicateFiles(services, source.id, files);
+  await duplicates.findDuplicates({ sourceIds: [source.id], level: 'exact' });
+  await launchApp();
+
+  await page.getByRole('tab', { name: 'Duplicates' }).click();
+  await page.getByRole('button', { name: 'Review 40,000 groups' }).click();
+  await getMember(page, '0.jpg', 'Keep').first().hover();
+  await page.mouse.wheel(0, 1_000_000);
+
+  await expect(page.getByRole('button', { name: /^3\d{3}\.jpg, Keep/ }).first()).toBeVisible();
+  expect(await page.getByRole('button', { name: 'Skip group' }).count()).toBeLessThan(20);
+});

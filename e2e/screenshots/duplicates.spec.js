@@ -1,0 +1,105 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import sharp from 'sharp';
+import { launchServices } from '@dev/testing/launchServices';
+import { setMtimes } from '@dev/testing/launchDuplicates';
+import { SAMPLE_BACKUP_DIRECTORY, SAMPLE_PHOTOS_DIRECTORY } from '@dev/testing/sampleLibrary';
+import { findDuplicates, getMember } from '../support/duplicates';
+import { test } from '../support/screenshots';
+
+const clickButton = (page, name) => page.getByRole('button', { name }).first().click();
+const waitForHeading = (page, name) => page.getByRole('heading', { name }).first().waitFor();
+
+async function arrangeLibrary(device) {
+  const { services, addSource, indexVolume } = await launchServices(device);
+  const edit = await sharp(path.join(SAMPLE_PHOTOS_DIRECTORY, 'Coast/boats-on-the-beach.jpg'))
+    .modulate({ saturation: 0 })
+    .toBuffer();
+  const volume = device.createVolume({
+    name: 'Travel',
+    copyOf: SAMPLE_PHOTOS_DIRECTORY,
+    files: { 'Edits/boats-mono.jpg': edit, 'broken.jpg': 'not a picture' },
+  });
+  setMtimes(volume, { 'Edits/boats-mono.jpg': new Date('2026-09-01') });
+  const source = await indexVolume(volume);
+  await addSource({ name: 'Studio SSD', kind: 'external', copyOf: SAMPLE_BACKUP_DIRECTORY });
+  const archive = await addSource({ name: 'Family archive', kind: 'network' });
+  archive.volume.isConnected = false;
+  await services.duplicates.addDirectoryRule({ sourceId: source.id, path: 'Night', kind: 'protected' });
+  return { services, source, volume };
+}
+
+test('without sources', async ({ page, launchApp, capture }) => {
+  await launchApp();
+  await page.getByRole('tab', { name: 'Duplicates' }).click();
+  await capture('duplicates-no-sources');
+});
+
+test('setup, progress and failure', async ({ page, device, launchApp, capture }) => {
+  await arrangeLibrary(device);
+  await launchApp();
+  await page.getByRole('tab', { name: 'Duplicates' }).click();
+  await page.getByText('Travel/Night').waitFor();
+  await capture('duplicates-setup', { isMain: true });
+
+  await findDuplicates(page, { level: 'Exact' });
+  await waitForHeading(page, 'No duplicates found');
+  await capture('duplicates-none-found');
+  await clickButton(page, 'Done');
+
+  const isComparison = ({ parameters: [sql] }) => String(sql).includes('siblingNames');
+  device.injectFault({ matches: isComparison, effect: 'fail', code: 'DATABASE_ERROR' });
+  await findDuplicates(page, { level: 'Near', sourceNames: ['Studio SSD'] });
+  await page.getByText('The index could not be updated').waitFor();
+  await capture('duplicates-failed');
+
+  device.injectFault({ matches: isComparison, effect: 'hang' });
+  await clickButton(page, 'Find duplicates');
+  await page.getByText('groups so far').waitFor();
+  await capture('duplicates-progress', { isMain: true });
+});
+
+test('review, compare and delete', async ({ page, device, launchApp, capture }) => {
+  await arrangeLibrary(device);
+  await launchApp();
+  await findDuplicates(page, { level: 'Near', sourceNames: ['Studio SSD'] });
+  await getMember(page, 'boats-mono.jpg', 'Stays').waitFor();
+  await capture('duplicates-review', { isMain: true });
+
+  await getMember(page, 'boats-mono.jpg', 'Stays').click();
+  await page.getByRole('button', { name: 'Show in folder' }).waitFor();
+  await capture('duplicates-member-menu');
+  await page.getByRole('button', { name: 'Compare' }).last().click();
+  await waitForHeading(page, 'Compare');
+  await capture('duplicates-compare', { isMain: true });
+  await page.getByRole('button', { name: 'Back' }).last().click();
+
+  await clickButton(page, 'Delete marked');
+  await waitForHeading(page, /^Delete \d+ files\?/);
+  await capture('duplicates-confirm', { isMain: true });
+  await clickButton(page, 'Delete permanently');
+  await page.getByText(/^Deleted \d+ files and freed/).waitFor();
+  await capture('duplicates-deleted');
+});
+
+test('stale and skipped groups', async ({ page, device, launchApp, capture }) => {
+  const { services, source, volume } = await arrangeLibrary(device);
+  const { duplicates, indexing, sources } = services;
+  const sourceIds = sources.getSources().map(({ id }) => id);
+  await duplicates.findDuplicates({ sourceIds, level: 'exact' });
+  for (const groupId of await duplicates.getGroupIds()) {
+    await duplicates.setSkipped(groupId, true);
+  }
+  fs.appendFileSync(path.join(volume.directory, 'Wildlife/puffin.jpg'), 'edit');
+  await indexing.scanSource(source.id);
+  await launchApp();
+
+  await page.getByRole('tab', { name: 'Duplicates' }).click();
+  await page.getByRole('button', { name: /^Review/ }).waitFor();
+  await capture('duplicates-last-search');
+  await clickButton(page, /^Review/);
+  await waitForHeading(page, 'skipped');
+  await capture('duplicates-skipped');
+  await page.getByRole('heading', { name: 'out of date' }).scrollIntoViewIfNeeded();
+  await capture('duplicates-stale');
+});

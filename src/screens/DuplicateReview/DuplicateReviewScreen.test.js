@@ -1,0 +1,114 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { screen } from '@testing-library/react-native';
+import { buildImage } from '@dev/testing/buildImage';
+import { launchDuplicates } from '@dev/testing/launchDuplicates';
+import { pressControl, renderApp } from '@dev/testing/renderApp';
+import { listFiles } from '@dev/testing/temporaryDirectory';
+
+/** Stores one Exact group of a.jpg, which is kept, and its copies. */
+async function launchWithGroup(copyPaths = ['copy/b.jpg'], otherFiles = {}) {
+  const image = await buildImage();
+  const files = Object.fromEntries(['a.jpg', ...copyPaths].map((filePath) => [filePath, image]));
+  const app = await launchDuplicates({ ...files, ...otherFiles });
+  await app.findGroups('exact');
+  return app;
+}
+
+async function openReview({ device }) {
+  await renderApp(device);
+  await pressControl('tab', 'Duplicates');
+  await pressControl('button', /^Review 1 group/);
+}
+
+const findButton = (name) => screen.findByRole('button', { name });
+
+test('describes each member and says why one is not marked', async () => {
+  await openReview(await launchWithGroup(['copy/b.jpg'], { 'copy/b.xmp': '<x:xmpmeta/>' }));
+
+  expect(
+    await findButton(
+      /^b\.jpg, Stays, Has its own sidecar file, 96 × 64, \d+ KB · JPEG, May 1\d, 2024, Photos\/copy$/,
+    ),
+  ).toBeVisible();
+});
+
+test('keeps another file', async () => {
+  await openReview(await launchWithGroup());
+
+  await pressControl('button', /^b\.jpg, Marked/);
+  await pressControl('button', 'Keep this one');
+
+  expect(await findButton(/^a\.jpg, Marked/)).toBeVisible();
+});
+
+test('offers no way to mark the kept file', async () => {
+  await openReview(await launchWithGroup());
+
+  await pressControl('button', /^a\.jpg, Keep/);
+
+  await findButton('Show in folder');
+  expect(screen.queryByRole('button', { name: 'Mark' })).toBeNull();
+});
+
+test('disables Delete marked when the only group is skipped', async () => {
+  await openReview(await launchWithGroup());
+
+  await pressControl('button', 'Skip group');
+
+  expect(await screen.findByRole('button', { name: 'Delete marked', disabled: true })).toBeVisible();
+});
+
+test('says how much space the deletion freed', async () => {
+  await openReview(await launchWithGroup());
+
+  await pressControl('button', 'Delete marked');
+  await pressControl('button', 'Delete permanently');
+
+  expect(await screen.findByText(/^Deleted 1 file and freed \d+ KB\.$/)).toBeVisible();
+});
+
+test('warns when photos will be left on one drive only', async () => {
+  const app = await launchWithGroup([]);
+  await app.addSource({ name: 'Mirror', kind: 'external', files: { 'm/a.jpg': await buildImage() } });
+  await app.findGroups('exact');
+  await openReview(app);
+
+  await pressControl('button', 'Delete marked');
+
+  expect(await screen.findByText('1 photo will be left on one drive only.')).toBeVisible();
+});
+
+test('tells the user when the kept file is gone at the time of deletion', async () => {
+  const app = await launchWithGroup();
+  await openReview(app);
+  await pressControl('button', 'Delete marked');
+  await findButton('Delete permanently');
+  fs.rmSync(path.join(app.volume.directory, 'a.jpg'));
+
+  await pressControl('button', 'Delete permanently');
+
+  expect(await screen.findByText(/The photo to keep has changed or is gone/)).toBeVisible();
+  expect(listFiles(app.volume.directory)).toEqual(['copy/b.jpg']);
+});
+
+test('shows a group as out of date after a rescan found a change', async () => {
+  const app = await launchWithGroup();
+  fs.appendFileSync(path.join(app.volume.directory, 'copy/b.jpg'), 'edit');
+  await app.services.indexing.scanSource(app.source.id);
+
+  await openReview(app);
+
+  expect(await screen.findByRole('heading', { name: '2 files · out of date' })).toBeVisible();
+});
+
+test('asks before it moves files to a folder that holds photos', async () => {
+  await openReview(await launchWithGroup());
+
+  await pressControl('button', 'Move marked');
+  await pressControl('button', /^Photos$/);
+  await findButton('copy');
+  await pressControl('button', 'Move here');
+
+  expect(await screen.findByText(/leave out Photos, with the 2 files that are/)).toBeVisible();
+});
