@@ -23,7 +23,11 @@ async function findByteCopy({ page, device, launchApp }) {
   return volume;
 }
 
-test('acceptance 3: groups a byte copy and marks the longer path', async ({ page, device, launchApp }) => {
+test('acceptance 3: groups a byte copy and marks the longer path', async ({
+  page,
+  device,
+  launchApp,
+}) => {
   await findByteCopy({ page, device, launchApp });
 
   await expect(page.getByRole('heading', { name: '1 group' })).toBeVisible();
@@ -32,7 +36,11 @@ test('acceptance 3: groups a byte copy and marks the longer path', async ({ page
   await expect(getMember(page, 'copy.jpg', 'Marked')).toBeVisible();
 });
 
-test('acceptance 4: shares a CSV with two rows and seven columns', async ({ page, device, launchApp }) => {
+test('acceptance 4: shares a CSV with two rows and seven columns', async ({
+  page,
+  device,
+  launchApp,
+}) => {
   await findByteCopy({ page, device, launchApp });
 
   await clickButton(page, 'Export CSV');
@@ -47,7 +55,11 @@ test('acceptance 4: shares a CSV with two rows and seven columns', async ({ page
   ]);
 });
 
-test('acceptance 5: deletes the marked file from disk and from the Browser', async ({ page, device, launchApp }) => {
+test('acceptance 5: deletes the marked file from disk and from the Browser', async ({
+  page,
+  device,
+  launchApp,
+}) => {
   const volume = await findByteCopy({ page, device, launchApp });
 
   await clickButton(page, 'Delete marked');
@@ -63,7 +75,11 @@ test('acceptance 5: deletes the marked file from disk and from the Browser', asy
   await expect(getTile(page, 'copy.jpg')).toHaveCount(0);
 });
 
-test('moves the marked file to a new folder under its relative path', async ({ page, device, launchApp }) => {
+test('moves the marked file to a new folder under its relative path', async ({
+  page,
+  device,
+  launchApp,
+}) => {
   const volume = await findByteCopy({ page, device, launchApp });
 
   await clickButton(page, 'Move marked');
@@ -95,4 +111,19 @@ test('mounts only a few cards of 40,000 groups', async ({ page, device, launchAp
 
   await expect(page.getByRole('button', { name: /^3\d{3}\.jpg, Keep/ }).first()).toBeVisible();
   expect(await page.getByRole('button', { name: 'Skip group' }).count()).toBeLessThan(20);
+});
+
+test('zooms both pictures of Compare together', async ({ page, device, launchApp }) => {
+  await findByteCopy({ page, device, launchApp });
+  await clickButton(page, 'Compare');
+  const [keptPicture, copyPicture] = ['a.jpg', 'copy.jpg'].map((name) =>
+    page.getByTestId(`zoom-content-${name}`),
+  );
+  const { width: fittedWidth } = await copyPicture.boundingBox();
+
+  await keptPicture.dblclick({ delay: 30 });
+
+  await expect
+    .poll(async () => (await copyPicture.boundingBox()).width)
+    .toBeGreaterThan(1.5 * fittedWidth);
 });

@@ -25,7 +25,11 @@ async function arrangeLibrary(device) {
   await addSource({ name: 'Studio SSD', kind: 'external', copyOf: SAMPLE_BACKUP_DIRECTORY });
   const archive = await addSource({ name: 'Family archive', kind: 'network' });
   archive.volume.isConnected = false;
-  await services.duplicates.addDirectoryRule({ sourceId: source.id, path: 'Night', kind: 'protected' });
+  await services.duplicates.addDirectoryRule({
+    sourceId: source.id,
+    path: 'Night',
+    kind: 'protected',
+  });
   return { services, source, volume };
 }
 

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import fs from 'node:fs';
 import path from 'node:path';
-import pLimit from 'p-limit';
 import { getParentPath } from '@/core/paths';
 import { launchDuplicates } from '../../testing/launchDuplicates';
 import { buildEditedCopies, LOOSE_EDITS, NEAR_EDITS } from '../editedCopies';
@@ -17,13 +16,13 @@ const TARGETS = [
 /** Returns the files of a source that has one directory for each photo: the original and its edits. */
 async function buildFiles(photoDirectory, photoNames) {
   const files = {};
-  await pLimit(2).map(photoNames, async (photoName) => {
+  for (const photoName of photoNames) {
     const photoPath = path.join(photoDirectory, photoName);
     files[`${photoName}/${ORIGINAL_NAME}`] = fs.readFileSync(photoPath);
     for (const [editName, bytes] of await buildEditedCopies(photoPath)) {
       files[`${photoName}/${editName}.jpg`] = bytes;
     }
-  });
+  }
   return files;
 }
 
