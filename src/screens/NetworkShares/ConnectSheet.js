@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
-import { AppText, Button } from '@/components/atoms';
+import { AppText, Button, IconButton } from '@/components/atoms';
 import { useToast } from '@/components/hooks';
 import { Sheet } from '@/components/molecules';
 import { useAppServices } from '@/store/AppContext';
@@ -23,7 +23,7 @@ function ServerAddress({ host }) {
       <AppText selectable variant="bodyStrong" style={styles.addressText}>
         {address}
       </AppText>
-      <Button size="small" title={t('sources:shares.copy')} onPress={copyAddress} />
+      <IconButton icon="content-copy" label={t('sources:shares.copy')} onPress={copyAddress} />
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import {
   AppText,
   Button,
@@ -11,12 +11,19 @@ import {
   StatusLabel,
   Touchable,
 } from '@/components/atoms';
-import { describeProgress, LISTING_PROGRESS } from '@/services/indexing/progress';
+import {
+  countRenderedFiles,
+  describeProgress,
+  LISTING_PROGRESS,
+} from '@/services/indexing/progress';
 import { SourceCover } from './SourceCover';
 import { countUnreadableItems, getSourceState } from './sourceStates';
 import { useStyles } from './styles';
 import { useSourceActions } from './useSourceActions';
 import { useSourceSummary } from './useSourceSummary';
+
+// The status label moves under the texts when they would be narrower than this.
+const MIN_TEXT_WIDTH = 136;
 
 const KIND_ICONS = { local: 'cellphone', external: 'usb-flash-drive', network: 'nas' };
 
@@ -53,13 +60,14 @@ function SourceCardView({ source }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
   const { runAction, openMenu } = useSourceActions(source);
   const summary = useSourceSummary(source);
   const state = getSourceState(source);
   const statusTitle = t(`sources:status.${state.labelName}`);
   const [mainActionName] = state.actionNames;
   const isRevoked = state.name === 'revoked';
-  const hasCover = !isRevoked && (source.fileCount > 0 || state.name === 'indexing');
+  const hasCover = !isRevoked && (countRenderedFiles(source) > 0 || state.name === 'indexing');
 
   const openSource = () =>
     navigation.push('Browser', { scope: { type: 'source', sourceId: source.id } });
@@ -76,7 +84,7 @@ function SourceCardView({ source }) {
         >
           <Icon name={isRevoked ? 'folder-lock' : KIND_ICONS[source.kind]} />
           <View style={styles.cardDetails}>
-            <View style={styles.cardTexts}>
+            <View style={[styles.cardTexts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
               <AppText variant="bodyStrong" numberOfLines={2}>
                 {source.name}
               </AppText>
@@ -96,13 +104,7 @@ function SourceCardView({ source }) {
       {state.name === 'indexing' && (
         <IndexProgress progress={source.progress ?? LISTING_PROGRESS} />
       )}
-      {state.name === 'paused' && (
-        <ProgressBar
-          label={statusTitle}
-          progress={describeProgress(source).fraction}
-          style={styles.cardItem}
-        />
-      )}
+      {state.name === 'paused' && <IndexProgress progress={describeProgress(source)} />}
       {state.hasCardAction && (
         <Button
           size="small"

@@ -1,12 +1,35 @@
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/atoms';
+import { useWindowDimensions } from 'react-native';
+import { Button, IconButton } from '@/components/atoms';
 import { useOverlays } from '@/components/hooks';
 import { EmptyState, MenuSheet, ScreenHeader } from '@/components/molecules';
 import { TabScreenLayout } from '@/components/templates';
 import { useAppStores } from '@/store/AppContext';
 import { SourceList } from './SourceList';
+import { useStyles } from './styles';
 import { useAddSource } from './useAddSource';
+
+// On a narrower screen the button's title would cut off the screen's in some languages.
+const MIN_WIDTH_FOR_ADD_TITLE = 375;
+
+function AddButton({ onPress }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { width } = useWindowDimensions();
+  const title = t('sources:add');
+  return width >= MIN_WIDTH_FOR_ADD_TITLE ? (
+    <Button variant="primary" size="small" icon="plus" title={title} onPress={onPress} />
+  ) : (
+    <IconButton
+      icon="plus"
+      color="onAccent"
+      label={title}
+      onPress={onPress}
+      style={styles.addButton}
+    />
+  );
+}
 
 function SourcesScreenView({ navigation }) {
   const { t } = useTranslation();
@@ -40,7 +63,7 @@ function SourcesScreenView({ navigation }) {
     return (
       <TabScreenLayout header={<ScreenHeader title={t('common:appName')} />}>
         <EmptyState
-          icon="image-plus"
+          icon="image-plus-outline"
           title={t('sources:empty.title')}
           message={t('sources:empty.message')}
         >
@@ -53,14 +76,7 @@ function SourcesScreenView({ navigation }) {
 
   const header = (
     <ScreenHeader title={t('common:tabs.Sources')}>
-      <Button
-        variant="primary"
-        size="small"
-        icon="plus"
-        title={t('sources:addShort')}
-        label={t('sources:add')}
-        onPress={openAddMenu}
-      />
+      <AddButton onPress={openAddMenu} />
     </ScreenHeader>
   );
   return (

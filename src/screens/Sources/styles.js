@@ -1,7 +1,13 @@
-import { BORDER, createStylesHook, GRID_GAP, SPACING, TOUCH_TARGET_SIZE } from '@/theme';
+import { BORDER, createStylesHook, GRID_GAP, SPACING, TILT, TOUCH_TARGET_SIZE } from '@/theme';
 
 export const useStyles = createStylesHook((colors) => ({
   flexible: { flex: 1 },
+  addButton: {
+    borderWidth: BORDER.thin,
+    borderColor: colors.foreground,
+    backgroundColor: colors.accent,
+    ...TILT.button,
+  },
   list: { gap: SPACING.md },
   allSources: {
     paddingHorizontal: SPACING.md,
@@ -16,7 +22,7 @@ export const useStyles = createStylesHook((colors) => ({
     borderBottomWidth: BORDER.thin,
     borderColor: colors.foreground,
   },
-  coverCell: { flex: 1, aspectRatio: 1 },
+  coverCell: { flex: 1, height: 58 },
   cardRow: { flexDirection: 'row', alignItems: 'center' },
   cardButton: {
     flex: 1,
@@ -26,7 +32,6 @@ export const useStyles = createStylesHook((colors) => ({
     paddingLeft: SPACING.md,
     paddingVertical: 10,
   },
-  // The status label moves under the texts when they would get less than their basis.
   cardDetails: {
     flex: 1,
     flexDirection: 'row',
@@ -34,7 +39,7 @@ export const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     gap: SPACING.xs,
   },
-  cardTexts: { flexGrow: 1, flexShrink: 1, flexBasis: 136 },
+  cardTexts: { flexGrow: 1, flexShrink: 1 },
   cardItem: { marginHorizontal: SPACING.md, marginBottom: SPACING.md },
   progress: { gap: SPACING.xs, paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
   unreadableLink: {

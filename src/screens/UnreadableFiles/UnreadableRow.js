@@ -39,7 +39,7 @@ function LocationRowView({ icon, sourceId, path, reason, revealRowId }) {
         <AppText variant="bodyStrong" numberOfLines={2}>
           {name}
         </AppText>
-        <AppText variant="caption" color="secondaryText" numberOfLines={1} ellipsizeMode="middle">
+        <AppText variant="caption" color="secondaryText">
           {location}
         </AppText>
         <AppText variant="caption" color="dangerText">

@@ -1,8 +1,8 @@
 import { throwIfCancelled } from '@/core/errors';
 import { splitIntoBatches } from './batches';
-import { WORKER_COUNT } from './createPipeline';
+import { READ_CONCURRENCY } from './createPipeline';
 
-const BATCH_SIZE = 8 * WORKER_COUNT;
+const BATCH_SIZE = 8 * READ_CONCURRENCY;
 
 /** Hashes chosen files ahead of the pipeline. It takes no lock, so an exclusive task may call it. */
 export function createFileHasher(services, { computeHashUpdate, limitReads }) {

@@ -5,7 +5,7 @@ import { createFileHasher } from './createFileHasher';
 import { createLister } from './createLister';
 import { createMediaReader } from './createMediaReader';
 import { createMoveTracker } from './createMoveTracker';
-import { createPipeline, WORKER_COUNT } from './createPipeline';
+import { createPipeline, READ_CONCURRENCY } from './createPipeline';
 import { createScanJobs } from './createScanJobs';
 import { createSteps } from './createSteps';
 import { countUnfinishedFiles } from './progress';
@@ -21,8 +21,8 @@ const RESCAN_INTERVALS_MS = {
 export function createIndexingService(services) {
   const { database, events, fileSystem, sources, thumbnails } = services;
   const repository = createPipelineRepository(database);
-  // One more than a source's workers, so that a stalled source does not stop the others.
-  const limitReads = pLimit(WORKER_COUNT + 1);
+  // One more than a single source uses, so that a stalled source does not stop the others.
+  const limitReads = pLimit(READ_CONCURRENCY + 1);
   const mediaReader = createMediaReader(services);
   const { stepsByName, computeHashUpdate } = createSteps(services, { mediaReader });
   const moveTracker = createMoveTracker(services, { mediaReader, limitReads });
@@ -170,7 +170,8 @@ export function createIndexingService(services) {
   async function computeReferenceFeatures(uri) {
     const { name, sizeBytes } = await fileSystem.statFile(uri);
     const { info } = await mediaReader.readInfo({ uri, name, sizeBytes: sizeBytes ?? 0 });
-    const { thumbnailUri, features } = await mediaReader.renderThumbnail({ ...info, uri, name });
+    const thumbnailUri = await mediaReader.renderThumbnail({ ...info, uri, name });
+    const features = await mediaReader.computeFeatures(thumbnailUri);
     return { ...features, thumbnailUri, metadata: info.metadata };
   }
 

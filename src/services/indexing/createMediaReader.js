@@ -62,7 +62,7 @@ export function createMediaReader(services) {
   }
 
   /** Samples the thumbnail, not the original, whose subsampled decode aliases on Android. */
-  async function computeFeatures(thumbnailUri) {
+  async function sampleThumbnail(thumbnailUri) {
     const sample = await imageProcessor.resizeImage({
       uri: thumbnailUri,
       width: SAMPLE_SIZE,
@@ -78,17 +78,20 @@ export function createMediaReader(services) {
     }
   }
 
-  /** Returns `{ thumbnailUri, features }`. The caller moves or deletes the thumbnail. */
+  /** Returns the URI of a temporary JPEG, which the caller moves or deletes. */
   async function renderThumbnail(file) {
-    const { uri } = await withFileTimeout(
-      previews.renderImage(file, THUMBNAIL_SIZE),
-      file.sizeBytes,
-      file.format === 'tiff' ? (file.width * file.height) / MIN_TIFF_PIXELS_PER_MS : 0,
-    );
+    const decodingMs =
+      file.format === 'tiff' ? (file.width * file.height) / MIN_TIFF_PIXELS_PER_MS : 0;
+    const rendering = previews.renderImage(file, THUMBNAIL_SIZE);
+    return (await withFileTimeout(rendering, file.sizeBytes, decodingMs)).uri;
+  }
+
+  /** Deletes the thumbnail when it cannot be sampled. */
+  async function computeFeatures(thumbnailUri) {
     try {
-      return { thumbnailUri: uri, features: await computeFeatures(uri) };
+      return await sampleThumbnail(thumbnailUri);
     } catch (error) {
-      await appStorage.deleteEntry(uri);
+      await appStorage.deleteEntry(thumbnailUri);
       throw error;
     }
   }
@@ -97,5 +100,5 @@ export function createMediaReader(services) {
     return withFileTimeout(fileSystem.hashFile(uri), sizeBytes);
   }
 
-  return { readRange, readHeaderHash, readInfo, renderThumbnail, hashFile };
+  return { readRange, readHeaderHash, readInfo, renderThumbnail, computeFeatures, hashFile };
 }

@@ -1,8 +1,12 @@
+import pLimit from 'p-limit';
+import { isCancellation, throwIfCancelled } from '@/core/errors';
 import { buildFailureUpdate, createPipelineRepository } from '@/database/pipelineRepository';
 import { createBatchWriter } from './batches';
 import { countRenderedFiles, COVER_FILE_COUNT } from './progress';
 
-export const WORKER_COUNT = 3;
+export const READ_CONCURRENCY = 3;
+// The spare workers compute features and store thumbnails while the others read the source.
+const WORKER_COUNT = READ_CONCURRENCY + 2;
 
 const BATCH_SIZE = 96;
 const BATCH_DURATION_MS = 1000;
@@ -43,12 +47,12 @@ export function createPipeline(services, { stepsByName, limitReads }) {
   }
 
   /** A file fails alone. Rejects only when the source or the app is at fault. */
-  async function runStep(stepName, file) {
+  async function runStep(stepName, file, limitRead) {
     try {
-      return await limitReads(() => stepsByName[stepName](file));
+      return await stepsByName[stepName](file, limitRead);
     } catch (error) {
       const cause = await sources.classifyError(file.sourceId, error);
-      if (cause !== error || APP_ERROR_CODES.includes(error.code)) {
+      if (cause !== error || isCancellation(error) || APP_ERROR_CODES.includes(error.code)) {
         throw cause;
       }
       return { statements: [buildFailureUpdate(file.rowId, error.code ?? 'CORRUPT_FILE')] };
@@ -68,15 +72,26 @@ export function createPipeline(services, { stepsByName, limitReads }) {
     }
   }
 
+  /** Applies the source's limit and the app's. A cancelled session starts no further read. */
+  function createReadLimit({ signal }) {
+    const limitSourceReads = pLimit(READ_CONCURRENCY);
+    return (read) =>
+      limitSourceReads(limitReads, () => {
+        throwIfCancelled(signal);
+        return read();
+      });
+  }
+
   /** Starts no file after BATCH_DURATION_MS, so that a slow source still shows steady progress. */
   async function runBatch(session, { stepName, files }) {
     const deadline = Date.now() + BATCH_DURATION_MS;
+    const limitRead = createReadLimit(session);
     const results = [];
 
     async function runWorker() {
       while (files.length > 0 && Date.now() < deadline && !session.signal.aborted) {
         const file = files.shift();
-        results.push({ ...(await runStep(stepName, file)), rowId: file.rowId });
+        results.push({ ...(await runStep(stepName, file, limitRead)), rowId: file.rowId });
       }
     }
 

@@ -8,7 +8,10 @@ import {
 import { MAX_BLOCK_BYTES } from '@/formats/limits';
 import { applySidecar } from '@/formats/sidecar';
 
-/** The steps of the pipeline by name. Each reads one file and returns `{ statements }`. */
+/**
+ * The steps of the pipeline by name. Each takes a file and `limitRead`, which runs the part that
+ * reads the source, and returns `{ statements }`.
+ */
 export function createSteps({ sources, thumbnails }, { mediaReader }) {
   const withUri = (file) => ({ ...file, uri: sources.getEntryUri(file) });
 
@@ -25,10 +28,11 @@ export function createSteps({ sources, thumbnails }, { mediaReader }) {
     }
   }
 
-  async function readMetadata(file) {
+  async function readMetadata(file, limitRead) {
     const isLocationRedacted = !sources.hasLocationAccess();
-    const { info, headerHash } = await mediaReader.readInfo(withUri(file));
-    const xmpBytes = file.sidecarRelativeUri === null ? null : await readSidecar(file);
+    const { info, headerHash } = await limitRead(() => mediaReader.readInfo(withUri(file)));
+    const xmpBytes =
+      file.sidecarRelativeUri === null ? null : await limitRead(() => readSidecar(file));
     const metadata = xmpBytes ? await applySidecar(info.metadata, xmpBytes) : info.metadata;
     const result = { info: { ...info, metadata }, headerHash, isLocationRedacted };
     return {
@@ -39,8 +43,9 @@ export function createSteps({ sources, thumbnails }, { mediaReader }) {
     };
   }
 
-  async function createThumbnail(file) {
-    const { thumbnailUri, features } = await mediaReader.renderThumbnail(withUri(file));
+  async function createThumbnail(file, limitRead) {
+    const thumbnailUri = await limitRead(() => mediaReader.renderThumbnail(withUri(file)));
+    const features = await mediaReader.computeFeatures(thumbnailUri);
     const thumbnailName = await thumbnails.storeThumbnail(thumbnailUri);
     return { statements: buildThumbnailUpdate(file.rowId, thumbnailName, features), thumbnailName };
   }
@@ -52,8 +57,9 @@ export function createSteps({ sources, thumbnails }, { mediaReader }) {
     return buildHashUpdate(file, { hash, isLocationRedacted });
   }
 
-  async function completeFile(file) {
-    const hashStatements = file.hash === null ? [await computeHashUpdate(file)] : [];
+  async function completeFile(file, limitRead) {
+    const hashStatements =
+      file.hash === null ? [await limitRead(() => computeHashUpdate(file))] : [];
     return { statements: [...hashStatements, buildCompletionUpdate(file.rowId)] };
   }
 

@@ -30,7 +30,7 @@ function measureRemainingWork(source) {
   );
 }
 
-/** Returns the earliest unfinished step, how many files are past it, and the overall fraction. */
+/** Returns the earliest unfinished step, with the count and the fraction of the files past it. */
 export function describeProgress(source) {
   const [stepName, remainingCount] = [
     ['metadata', source.pendingCount],
@@ -39,7 +39,7 @@ export function describeProgress(source) {
   return {
     stepName,
     completedCount: source.fileCount - remainingCount,
-    fraction: 1 - measureRemainingWork(source) / Math.max(1, source.fileCount),
+    fraction: 1 - remainingCount / Math.max(1, source.fileCount),
   };
 }
 
