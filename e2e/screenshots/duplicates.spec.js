@@ -77,6 +77,7 @@ test('review, compare and delete', async ({ page, device, launchApp, capture }) 
   await waitForHeading(page, 'Compare');
   await capture('duplicates-compare', { isMain: true });
   await page.getByRole('button', { name: 'Back' }).last().click();
+  await page.getByRole('heading', { name: 'Compare' }).waitFor({ state: 'detached' });
 
   await clickButton(page, 'Delete marked');
   await waitForHeading(page, /^Delete \d+ files\?/);

@@ -30,8 +30,15 @@ function PaneContentView({ member, file, groupState, zoom }) {
   return (
     <>
       <View style={styles.picture} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
-        <View style={styles.frame}>
-          {size && <ZoomableImage key={file.rowId} file={file} size={size} zoom={zoom} />}
+        <View
+          accessible
+          role="img"
+          aria-label={`${file.name}, ${texts.status}`}
+          style={styles.frame}
+        >
+          {size?.height > 0 && (
+            <ZoomableImage key={file.rowId} file={file} size={size} zoom={zoom} />
+          )}
         </View>
         <StatusLabel title={texts.status} variant={texts.statusVariant} style={styles.status} />
         {note !== '' && (

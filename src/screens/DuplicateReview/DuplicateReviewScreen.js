@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button } from '@/components/atoms';
+import { useWindowDimensions, View } from 'react-native';
+import { Button, IconButton } from '@/components/atoms';
 import {
   ButtonRow,
   EmptyState,
@@ -11,14 +11,16 @@ import {
 } from '@/components/molecules';
 import { ScreenLayout } from '@/components/templates';
 import { useDuplicateSummary } from '@/screens/Duplicates/queries';
+import { useDescribeSearch } from '@/screens/Duplicates/useDescribeSearch';
 import { useAppServices } from '@/store/AppContext';
 import { useServiceQuery } from '@/store/useServiceQuery';
-import { useFormatters } from '@/translations/useFormatters';
-import { ExportButton } from './ExportButton';
 import { GroupCard } from './GroupCard';
 import { ReviewNotices } from './ReviewNotices';
 import { useStyles } from './styles';
 import { useReviewActions } from './useReviewActions';
+
+/** Below this width the full-size buttons crowd out the title and the groups. */
+const MIN_REGULAR_WIDTH = 370;
 
 const renderGroup = ({ item }) => <GroupCard groupId={item} />;
 
@@ -48,7 +50,9 @@ function NoGroupsState({ summary, onBack }) {
 export function DuplicateReviewScreen({ navigation }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { formatBytes } = useFormatters();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_REGULAR_WIDTH;
+  const describeSearch = useDescribeSearch();
   const { duplicates } = useAppServices();
   const summaryQuery = useDuplicateSummary();
   // A single override does not load the order again, so no card moves away under the finger.
@@ -88,32 +92,40 @@ export function DuplicateReviewScreen({ navigation }) {
   const header = hasGroups ? (
     <ScreenHeader
       title={t('duplicates:review.title', { count: summary.groupCount })}
-      subtitle={t('duplicates:review.subtitle', {
-        level: t(`duplicates:levels.${summary.level}`),
-        size: formatBytes(summary.markedBytes),
-      })}
+      subtitle={describeSearch(summary)}
       onBack={navigation.goBack}
     >
-      <ExportButton onPress={actions.exportReport} />
+      {isNarrow ? (
+        <IconButton
+          icon="export-variant"
+          label={t('duplicates:review.export')}
+          onPress={actions.exportReport}
+        />
+      ) : (
+        <Button size="small" title={t('duplicates:review.export')} onPress={actions.exportReport} />
+      )}
     </ScreenHeader>
   ) : (
     <ScreenHeader title={t('common:tabs.Duplicates')} onBack={navigation.goBack} />
   );
 
+  const footerButtonProps = {
+    size: isNarrow ? 'small' : 'regular',
+    isDisabled: summary?.markedCount === 0,
+    style: styles.footerButton,
+  };
   const footer = hasGroups && (
     <View style={styles.footer}>
       <ButtonRow style={styles.footerButtons}>
         <Button
           title={t('duplicates:review.move')}
-          isDisabled={summary.markedCount === 0}
-          style={styles.footerButton}
+          {...footerButtonProps}
           onPress={actions.moveMarked}
         />
         <Button
           variant="danger"
           title={t('duplicates:review.delete')}
-          isDisabled={summary.markedCount === 0}
-          style={styles.footerButton}
+          {...footerButtonProps}
           onPress={actions.deleteMarked}
         />
       </ButtonRow>

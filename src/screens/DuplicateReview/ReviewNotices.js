@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Chip } from '@/components/atoms';
+import { AppText, Chip, Icon } from '@/components/atoms';
 import { Notice } from '@/components/molecules';
 import { useStyles } from './styles';
 
@@ -17,12 +17,13 @@ export function ReviewNotices({ summary, onPrefer }) {
         />
       )}
       {summary.uncomparedCount > 0 && (
-        <Notice
-          icon="timer-sand"
-          iconColor="foreground"
-          title={t('duplicates:review.uncompared', { count: summary.uncomparedCount })}
-          message={t('duplicates:review.uncomparedHint')}
-        />
+        <View style={styles.uncompared}>
+          <Icon name="timer-sand" size={18} />
+          <AppText variant="caption" style={styles.shrinking}>
+            {t('duplicates:review.uncompared', { count: summary.uncomparedCount })}{' '}
+            {t('duplicates:review.uncomparedHint')}
+          </AppText>
+        </View>
       )}
       <View style={styles.toolbar}>
         <AppText variant="caption" color="secondaryText">

@@ -12,6 +12,12 @@ export const useStyles = createStylesHook((colors) => ({
   },
   shrinking: { flexShrink: 1 },
   notices: { gap: SPACING.sm, paddingVertical: SPACING.sm },
+  uncompared: {
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    padding: SPACING.sm,
+    backgroundColor: colors.surface,
+  },
   toolbar: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -37,10 +43,11 @@ export const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.md,
+    minHeight: SPACING.sm,
     paddingHorizontal: SPACING.xs,
   },
   cardTitle: { flex: 1, minWidth: 120, paddingVertical: SPACING.md },
-  cardNotice: { marginBottom: SPACING.md },
+  cardNotice: { marginBottom: SPACING.md, marginHorizontal: SPACING.xs },
   textButton: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -72,7 +79,7 @@ export const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
-  footerButton: { paddingHorizontal: SPACING.sm },
+  footerButton: { paddingHorizontal: SPACING.xs },
   sourceCount: {
     flexDirection: 'row',
     alignItems: 'baseline',

@@ -7,12 +7,14 @@ import { toWallClock } from '@/core/wallClock';
 import { useFormatters } from '@/translations/useFormatters';
 import { useDuplicateSummary } from './queries';
 import { useStyles } from './styles';
+import { useDescribeSearch } from './useDescribeSearch';
 
 /** Leads back to the groups of the last search while any are left. */
 export function LastSearchCard() {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { formatBytes, formatDate, formatError } = useFormatters();
+  const { formatDate, formatError } = useFormatters();
+  const describeSearch = useDescribeSearch();
   const navigation = useNavigation();
   const { data: summary, error } = useDuplicateSummary();
 
@@ -23,13 +25,7 @@ export function LastSearchCard() {
     return null;
   }
   const title = t('duplicates:setup.review', { count: summary.groupCount });
-  const details = [
-    t('duplicates:review.subtitle', {
-      level: t(`duplicates:levels.${summary.level}`),
-      size: formatBytes(summary.markedBytes),
-    }),
-    formatDate(toWallClock(summary.finishedAt), 'day'),
-  ].join(' · ');
+  const details = `${describeSearch(summary)} · ${formatDate(toWallClock(summary.finishedAt), 'day')}`;
 
   return (
     <Touchable

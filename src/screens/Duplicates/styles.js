@@ -19,6 +19,8 @@ export const useStyles = createStylesHook((colors) => ({
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
+    borderTopWidth: 1,
+    borderColor: colors.divider,
   },
   progress: {
     gap: SPACING.sm,
