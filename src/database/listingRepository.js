@@ -6,7 +6,8 @@ const PAGE_SIZE = 2000;
 
 const KNOWN_FILE_COLUMNS = `row_id AS rowId, name, relative_uri AS relativeUri,
   size_bytes AS sizeBytes, mtime, sidecar_name AS sidecarName,
-  sidecar_relative_uri AS sidecarRelativeUri, sidecar_version AS sidecarVersion`;
+  sidecar_relative_uri AS sidecarRelativeUri, sidecar_version AS sidecarVersion,
+  edit_sidecar_version AS editSidecarVersion`;
 
 const UNREAD_COLUMNS = {
   index_state: 'pending',
@@ -22,11 +23,12 @@ export function buildRowCondition(rowId) {
   return { sql: 'row_id = ?', parameters: [rowId] };
 }
 
-function buildSidecarColumns({ sidecarName, sidecarRelativeUri, sidecarVersion }) {
+function buildSidecarColumns(listedFile) {
   return {
-    sidecar_name: sidecarName,
-    sidecar_relative_uri: sidecarRelativeUri,
-    sidecar_version: sidecarVersion,
+    sidecar_name: listedFile.sidecarName,
+    sidecar_relative_uri: listedFile.sidecarRelativeUri,
+    sidecar_version: listedFile.sidecarVersion,
+    edit_sidecar_version: listedFile.editSidecarVersion ?? null,
   };
 }
 

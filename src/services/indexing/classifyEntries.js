@@ -1,10 +1,10 @@
-import { joinPath, splitFileName } from '@/core/paths';
-import { foldText } from '@/core/text';
+import { joinPath } from '@/core/paths';
+import { getCompanionKey, isSidecarName, isSidecarOf } from '@/formats/companions';
 import { getMediaType } from '@/formats/mediaTypes';
 
 const ENTRIES_PER_SLICE = 200;
 const NON_ASCII_PATTERN = /[^ -~]/;
-const SIDECAR_PATTERN = /\.xmp$/i;
+const XMP_PATTERN = /\.xmp$/i;
 
 /** Thumbnail caches, recycle bins and snapshots of NAS and desktop systems, in lower case. */
 const SYSTEM_DIRECTORY_NAMES = new Set([
@@ -44,27 +44,28 @@ function normalizeName(name, providerNames) {
   return providerNames.has(normalizedName) ? name : normalizedName;
 }
 
-/** `a.jpg.xmp` belongs to one file and takes precedence over `a.xmp`. */
-function findSidecar(fileName, sidecarsByName) {
-  if (sidecarsByName.size === 0) {
-    return undefined;
-  }
-  const foldedName = foldText(fileName);
-  return (
-    sidecarsByName.get(`${foldedName}.xmp`) ??
-    sidecarsByName.get(`${splitFileName(foldedName).stem}.xmp`)
-  );
+const toVersion = ({ sizeBytes, mtime }) => `${sizeBytes}:${mtime}`;
+
+/** Returns the sidecars of a file, longest name first: `a.jpg.xmp` takes precedence over `a.xmp`. */
+function findSidecars(fileName, sidecarsByKey) {
+  const candidates = sidecarsByKey.size === 0 ? null : sidecarsByKey.get(getCompanionKey(fileName));
+  return (candidates ?? [])
+    .filter((sidecar) => isSidecarOf(sidecar.name, fileName))
+    .sort(
+      (left, right) => right.name.length - left.name.length || (left.name < right.name ? -1 : 1),
+    );
 }
 
 /** A computation that sorts the `entries` of one directory into `{ directories, files }`. */
 export function* classifyEntries({ sourceId, directoryPath, entries, toRelativeUri }) {
   const providerNames = new Set();
-  const sidecarsByName = new Map();
+  const sidecarsByKey = new Map();
   for (let index = 0; index < entries.length; index += 1) {
     const entry = entries[index];
     providerNames.add(entry.name);
-    if (!entry.isDirectory && SIDECAR_PATTERN.test(entry.name)) {
-      sidecarsByName.set(foldText(entry.name), entry);
+    if (!entry.isDirectory && isSidecarName(entry.name)) {
+      const key = getCompanionKey(entry.name);
+      sidecarsByKey.set(key, [...(sidecarsByKey.get(key) ?? []), entry]);
     }
     if (index % ENTRIES_PER_SLICE === 0) {
       yield;
@@ -89,7 +90,9 @@ export function* classifyEntries({ sourceId, directoryPath, entries, toRelativeU
       directories.push({ sourceId, path, relativeUri });
       return;
     }
-    const sidecar = findSidecar(name, sidecarsByName);
+    const sidecars = findSidecars(name, sidecarsByKey);
+    const sidecar = sidecars.find((candidate) => XMP_PATTERN.test(candidate.name));
+    const editSidecars = sidecars.filter((candidate) => !XMP_PATTERN.test(candidate.name));
     files.push({
       sourceId,
       path,
@@ -100,7 +103,8 @@ export function* classifyEntries({ sourceId, directoryPath, entries, toRelativeU
       mtime: entry.mtime,
       sidecarName: sidecar ? sidecar.name.normalize('NFC') : null,
       sidecarRelativeUri: sidecar ? toRelativeUri(sidecar.uri) : null,
-      sidecarVersion: sidecar ? `${sidecar.sizeBytes}:${sidecar.mtime}` : null,
+      sidecarVersion: sidecar ? toVersion(sidecar) : null,
+      editSidecarVersion: editSidecars.map(toVersion).join() || null,
     });
   }
 

@@ -27,7 +27,8 @@ function hasEntryChanged(knownFile, listedFile) {
     knownFile.relativeUri !== listedFile.relativeUri ||
     knownFile.sidecarName !== listedFile.sidecarName ||
     knownFile.sidecarRelativeUri !== listedFile.sidecarRelativeUri ||
-    knownFile.sidecarVersion !== listedFile.sidecarVersion
+    knownFile.sidecarVersion !== listedFile.sidecarVersion ||
+    knownFile.editSidecarVersion !== listedFile.editSidecarVersion
   );
 }
 

@@ -138,6 +138,21 @@ describe('sidecars', () => {
     expect(getOpenedNames(device, calls, ['resizeImage', 'hashFile'])).toEqual([]);
   });
 
+  test('notes a new sidecar of another editor without opening any file', async () => {
+    const { services, device, volume, rescan } = await indexSource(['a.jpg', 'b.jpg']);
+    writeFiles(volume.directory, { 'a.AAE': 'edits' });
+    const calls = device.recordCalls();
+
+    await rescan();
+
+    expect(
+      await services.database.query(
+        'SELECT name FROM files WHERE edit_sidecar_version IS NOT NULL',
+      ),
+    ).toEqual([{ name: 'a.jpg' }]);
+    expect(getOpenedNames(device, calls)).toEqual([]);
+  });
+
   test('forgets the keywords of a deleted sidecar', async () => {
     const { toHostPath, findFile, rescan } = await indexSource(['a.jpg'], {
       'a.xmp': buildSidecar('old'),

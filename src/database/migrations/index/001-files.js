@@ -25,6 +25,7 @@ export const createFiles = [
   // AUTOINCREMENT: a row id that a selection or a layout still holds never names another file.
   // mtime is what the provider reports; original_mtime is the date before a move that lost it.
   // display_date is taken_at, else the wall-clock text of original_mtime or mtime, else ''.
+  // sidecar_* describe the XMP sidecar and edit_sidecar_version all others, by size and mtime.
   // folded_* columns hold foldText() of their value, because SQLite folds ASCII only.
   `CREATE TABLE files (
     row_id INTEGER PRIMARY KEY AUTOINCREMENT,
@@ -59,6 +60,7 @@ export const createFiles = [
     sidecar_name TEXT,
     sidecar_relative_uri TEXT,
     sidecar_version TEXT,
+    edit_sidecar_version TEXT,
     thumbnail_name TEXT,
     placeholder_color INTEGER,
     taken_at TEXT,
