@@ -154,7 +154,9 @@ export class BrowserStore {
 
   /** Selects or deselects every file, or those of the section at `sectionIndex`. */
   async setAllSelected(isSelected, sectionIndex) {
-    await when(() => this.isComplete);
+    if (!this.isComplete) {
+      await when(() => this.isComplete);
+    }
     const { start = 0, count = this.rowIds.length } = this.listing.sections[sectionIndex] ?? {};
     this.selection.setRange(start, start + count, isSelected);
   }

@@ -53,7 +53,9 @@ export function FloatingButtons({ browser }) {
         variant="primary"
         icon="magnify"
         title={t('browser:search')}
-        onPress={() => navigation.push('Search', { scope: browser.routeScope ?? { type: 'all' } })}
+        onPress={() =>
+          navigation.push('Search', { scope: browser.routeScope ?? browser.resultSet.query.scope })
+        }
         style={styles.searchButton}
       />
     </View>

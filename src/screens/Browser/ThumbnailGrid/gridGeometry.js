@@ -1,4 +1,4 @@
-import { GRID_GAP } from '@/theme';
+import { GRID_GAP } from '@/theme/tokens';
 
 export const SECTION_HEADER_HEIGHT = 52;
 export const MAX_MOUNTED_TILE_COUNT = 300;

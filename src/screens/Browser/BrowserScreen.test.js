@@ -1,0 +1,172 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
+import { buildImages } from '@dev/testing/buildImage';
+import { insertFiles } from '@dev/testing/insertFiles';
+import { launchServices } from '@dev/testing/launchServices';
+import { renderApp } from '@dev/testing/renderApp';
+import { writeFiles } from '@dev/testing/temporaryDirectory';
+
+const FILES = [
+  { path: 'Alps/b.jpg', takenAt: '2021-08-02T10:00:00', sizeBytes: 2_000_000, camera: 'Nikon' },
+  { path: 'Alps/Day 2/c.jpg', takenAt: '2021-08-01T10:00:00', sizeBytes: 500_000 },
+  { path: 'Beach/a.jpg', takenAt: '2020-01-05T10:00:00', sizeBytes: 1_000_000 },
+];
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+const findHeading = (name) => screen.findByRole('heading', { name });
+
+function expectTiles(names) {
+  return waitFor(() => {
+    const tiles = screen.queryAllByLabelText(/^\w+\.jpg$/);
+    expect(tiles.map((tile) => tile.props.accessibilityLabel)).toEqual(names);
+  });
+}
+
+async function launchWithFiles(files = FILES) {
+  const { device, services, addSource } = await launchServices();
+  const { source, volume } = await addSource({ name: 'Travel' });
+  await insertFiles(services.database, source.id, files);
+  await renderApp(device);
+  return { device, volume };
+}
+
+async function openBrowser() {
+  await launchWithFiles();
+  await pressButton(/^Travel, /);
+  await expectTiles(['b.jpg', 'c.jpg', 'a.jpg']);
+}
+
+async function startSelection() {
+  await openBrowser();
+  fireEvent(screen.getByRole('button', { name: 'b.jpg' }), 'longPress');
+  await screen.findByText('2 MB');
+}
+
+test('shows the newest files first, under month headers with counts', async () => {
+  await openBrowser();
+
+  expect(screen.getByText('3 files · newest first')).toBeVisible();
+  expect(screen.getByRole('heading', { name: 'August 2021' })).toBeVisible();
+  expect(screen.getByText('2 files')).toBeVisible();
+});
+
+test('reverses the current sort when its row is pressed', async () => {
+  await openBrowser();
+
+  await pressButton('Sort');
+  fireEvent.press(await screen.findByRole('radio', { name: 'Date, Newest first' }));
+
+  await expectTiles(['a.jpg', 'c.jpg', 'b.jpg']);
+});
+
+test('groups by camera', async () => {
+  await openBrowser();
+
+  await pressButton('Sort');
+  await pressButton('Camera, lens, ISO, keyword, tag');
+  fireEvent.press(screen.getByRole('radio', { name: 'Camera' }));
+
+  expect(await findHeading('Nikon')).toBeVisible();
+  expect(await findHeading('No camera')).toBeVisible();
+});
+
+test('selects a month from its header and shows the total size', async () => {
+  await startSelection();
+
+  await pressButton('Select month, August 2021');
+
+  expect(await screen.findByText('2.5 MB')).toBeVisible();
+  expect(screen.getByRole('checkbox', { name: 'c.jpg' })).toBeChecked();
+  expect(screen.getByRole('checkbox', { name: 'a.jpg' })).not.toBeChecked();
+});
+
+test('offers Favorite only for one file', async () => {
+  await startSelection();
+  await pressButton('Select all');
+  await screen.findByText('3.5 MB');
+
+  await pressButton('More');
+
+  expect(await screen.findByRole('button', { name: /^Favorite, / })).toBeDisabled();
+});
+
+test('ends the selection, and stays, on the Back of the platform', async () => {
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  await startSelection();
+
+  if (Platform.OS === 'android') {
+    const [, handleBack] = addEventListener.mock.lastCall;
+    await act(async () => handleBack());
+  } else {
+    await pressButton('Cancel selection');
+  }
+
+  expect(await screen.findByText('3 files · newest first')).toBeVisible();
+});
+
+test('finds a directory in the list and opens it', async () => {
+  await openBrowser();
+  await pressButton('Folders');
+
+  fireEvent.changeText(await screen.findByLabelText('Find a folder'), 'BEA');
+  expect(screen.queryByRole('button', { name: 'Alps, 2 files' })).toBeNull();
+  await pressButton('Beach, 1 file');
+
+  await expectTiles(['a.jpg']);
+});
+
+test('hides the files of subdirectories with This folder only', async () => {
+  await openBrowser();
+  await pressButton('Alps');
+  await expectTiles(['b.jpg', 'c.jpg']);
+  await pressButton('Folders');
+  await screen.findByRole('button', { name: 'Day 2, 1 file' });
+
+  fireEvent.press(screen.getByRole('switch', { name: 'This folder only' }));
+
+  await expectTiles(['b.jpg']);
+});
+
+test('finds new files when an empty source is rescanned', async () => {
+  const { volume } = await launchWithFiles([]);
+  writeFiles(volume.directory, await act(() => buildImages(['new.jpg'])));
+  await pressButton(/^Travel, /);
+  await findHeading('No photos here');
+
+  await pressButton('Rescan');
+
+  await expectTiles(['new.jpg']);
+});
+
+test('loads on the second attempt after the query failed', async () => {
+  const { device } = await launchWithFiles();
+  device.injectFault({
+    matches: ({ parameters }) => String(parameters[0]).startsWith('WITH ordered'),
+    effect: 'fail',
+    code: 'DATABASE_ERROR',
+  });
+  await pressButton(/^Travel, /);
+
+  await pressButton('Try again');
+
+  await expectTiles(['b.jpg', 'c.jpg', 'a.jpg']);
+});
+
+test('returns to the previous sort when a layout is cancelled', async () => {
+  const { device } = await launchWithFiles();
+  device.injectFault({
+    matches: ({ parameters }) => String(parameters[0]).includes('AS fingerprint'),
+    effect: 'hang',
+  });
+  await pressButton(/^Travel, /);
+  await pressButton('Sort');
+  fireEvent.press(await screen.findByRole('radio', { name: 'Color map' }));
+  await screen.findByRole('progressbar', { name: 'Arranging by color' });
+
+  await pressButton('Cancel');
+
+  await expectTiles(['b.jpg', 'c.jpg', 'a.jpg']);
+});

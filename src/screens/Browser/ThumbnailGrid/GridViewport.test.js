@@ -1,0 +1,132 @@
+import * as fc from 'fast-check';
+import { COLUMN_COUNT_RANGE, getColumnCount } from './columnCounts';
+import { createGridGeometry, MAX_MOUNTED_TILE_COUNT } from './gridGeometry';
+import { GridViewport } from './GridViewport';
+
+const PHONE = { width: 390, height: 844, scale: 3 };
+const TABLET = { width: 820, height: 1180, scale: 2 };
+const rotateWindow = (window) => ({ ...window, width: window.height, height: window.width });
+const buildRowIds = (length, firstRowId = 1) =>
+  Array.from({ length }, (_, index) => firstRowId + index);
+
+function buildGeometry({ rowIds, sections = [], columnCount = 4, width = 390 }) {
+  const listing = { rowIds: Int32Array.from(rowIds), sections };
+  return createGridGeometry({ listing, columnCount, width, topInset: 56, bottomInset: 100 });
+}
+
+function buildScrolledViewport() {
+  const viewport = new GridViewport(buildGeometry({ rowIds: buildRowIds(1000) }), 700);
+  viewport.setOffset(5000);
+  return viewport;
+}
+
+describe('geometry', () => {
+  test('finds each tile at its own position, whatever the sections', () => {
+    const counts = fc.array(fc.integer({ min: 1, max: 30 }), { minLength: 1, maxLength: 12 });
+    const property = fc.property(counts, fc.integer({ min: 2, max: 18 }), (sizes, columnCount) => {
+      let fileCount = 0;
+      const sections = sizes.map((count) => {
+        fileCount += count;
+        return { start: fileCount - count, count };
+      });
+      const indexes = buildRowIds(fileCount, 0);
+      const geometry = buildGeometry({ rowIds: indexes, sections, columnCount });
+
+      const positions = indexes.map(geometry.getTilePosition);
+
+      expect(positions.map(({ x, y }) => geometry.findTileIndex({ x: x + 1, y: y + 1 }))).toEqual(
+        indexes,
+      );
+    });
+
+    fc.assert(property, { seed: 1, numRuns: 50 });
+  });
+
+  test('finds no tile on a header or after the last file of a row', () => {
+    const geometry = buildGeometry({ rowIds: [1], sections: [{ start: 0, count: 1 }] });
+
+    expect(geometry.findTileIndex({ x: 10, y: 70 })).toBe(-1);
+    expect(geometry.findTileIndex({ x: 300, y: 120 })).toBe(-1);
+  });
+});
+
+describe('columns', () => {
+  test.each([
+    [PHONE, 4],
+    [rotateWindow(PHONE), 8],
+    [TABLET, 6],
+    [rotateWindow(TABLET), 9],
+  ])('gives the window %j %i columns by default', (window, expectedCount) => {
+    expect(getColumnCount({ portraitColumnCount: 4, window, fileCount: 100 })).toBe(expectedCount);
+  });
+
+  test('keeps 100,000 files below 2^24 pixels at the largest tile size', () => {
+    const columnCount = getColumnCount({ portraitColumnCount: 2, window: PHONE, fileCount: 1e5 });
+
+    const { contentHeight } = buildGeometry({ rowIds: buildRowIds(1e5), columnCount });
+
+    expect(contentHeight * PHONE.scale).toBeLessThan(2 ** 24);
+  });
+
+  test.each([PHONE, rotateWindow(PHONE), TABLET, rotateWindow(TABLET)])(
+    'mounts at most 300 of the smallest tiles in the window %j',
+    (window) => {
+      const portraitColumnCount = COLUMN_COUNT_RANGE.maximum;
+      const columnCount = getColumnCount({ portraitColumnCount, window, fileCount: 5000 });
+      const geometry = buildGeometry({ rowIds: buildRowIds(5000), columnCount, ...window });
+      const viewport = new GridViewport(geometry, window.height);
+
+      viewport.setOffset(3333);
+
+      const { start, end } = viewport.mountedRange;
+      expect(end - start).toBeLessThanOrEqual(MAX_MOUNTED_TILE_COUNT);
+    },
+  );
+});
+
+describe('a change of geometry', () => {
+  test('keeps a visible file still when rows are added above it', () => {
+    const viewport = buildScrolledViewport();
+    const rectangle = viewport.revealFile(210);
+
+    const rowIds = [...buildRowIds(40, 2000), ...buildRowIds(1000)];
+    viewport.setGeometry(buildGeometry({ rowIds }), 700);
+
+    expect(viewport.revealFile(210)).toEqual(rectangle);
+  });
+
+  test('does not follow one visible file that moves to the end', () => {
+    const viewport = buildScrolledViewport();
+    const rowIds = buildRowIds(1000);
+    rowIds.push(...rowIds.splice(viewport.visibleRange.start, 1));
+
+    viewport.setGeometry(buildGeometry({ rowIds }), 700);
+
+    expect(Math.abs(viewport.offset - 5000)).toBeLessThanOrEqual(viewport.geometry.stride);
+  });
+
+  test('stays at the top when rows are added there', () => {
+    const viewport = new GridViewport(buildGeometry({ rowIds: buildRowIds(100, 50) }), 700);
+
+    viewport.setGeometry(buildGeometry({ rowIds: buildRowIds(149) }), 700);
+
+    expect(viewport.offset).toBe(0);
+  });
+
+  test('keeps the pinched tile at the height of the fingers', () => {
+    const viewport = buildScrolledViewport();
+    const { x, y, height } = viewport.revealFile(222);
+    viewport.pinPoint({ x, y: y + height / 2 });
+
+    viewport.setGeometry(buildGeometry({ rowIds: buildRowIds(1000), columnCount: 7 }), 700);
+
+    const rectangle = viewport.revealFile(222);
+    expect(Math.abs(rectangle.y + rectangle.height / 2 - (y + height / 2))).toBeLessThan(1);
+  });
+});
+
+test('centers a revealed file that is off screen', () => {
+  const { y, height } = buildScrolledViewport().revealFile(800);
+
+  expect(y + height / 2).toBeCloseTo(350);
+});
