@@ -23,3 +23,13 @@ export async function chooseSort(page, name) {
   await page.getByRole('button', { name: 'Sort', exact: true }).click();
   await page.getByRole('radio', { name }).click();
 }
+
+/** Returns the mounted JPEG tiles inside `container`, a page or a locator. */
+export function getTiles(container) {
+  return container.getByLabel(/\.jpg$/);
+}
+
+/** Waits until the tile is shown and has stopped moving, so that its position can be used. */
+export function waitForStableTile(page, name) {
+  return getTile(page, name).hover({ trial: true });
+}

@@ -17,7 +17,7 @@ function buildTables({ indexName, join }, scope) {
     return coversWholeSources(scope) ? `files INDEXED BY ${indexName}` : 'files';
   }
   return coversWholeSources(scope)
-    ? `${join.table} CROSS JOIN files ON ${join.condition}`
+    ? `${join.table} INDEXED BY ${indexName} CROSS JOIN files ON ${join.condition}`
     : `files CROSS JOIN ${join.table} ON ${join.condition}`;
 }
 

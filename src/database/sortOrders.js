@@ -37,6 +37,7 @@ function buildMultiValueSort({ tableName, columnName, fileKeyColumns }, directio
   const otherValues = `SELECT 1 FROM ${tableName} AS other WHERE ${matchFile('other')}`;
   const precedes = direction === 'ascending' ? '<' : '>';
   return {
+    indexName: `${tableName}_by_${columnName}`,
     join: { table: `${tableName} AS listed`, condition: matchFile('listed') },
     condition: `NOT EXISTS (${otherValues}
       AND other.${foldedColumn} ${precedes} listed.${foldedColumn})`,

@@ -45,12 +45,18 @@ export class SelectionStore {
 
   /** Follows the list: a file that has left it is no longer selected, and a new one is not yet. */
   setRowIds(rowIds) {
-    const selectedRowIds = this.count > 0 ? filterRowIds(rowIds, this.flags) : [];
-    this.rowIds = rowIds;
-    this.flags = new Uint8Array(findMaxRowId(rowIds) + 1);
-    this.count = 0;
-    this.drag = null;
-    this.writeFlags(selectedRowIds, 1);
+    const oldFlags = this.flags;
+    const flags = new Uint8Array(findMaxRowId(rowIds) + 1);
+    const checkedCount = this.count > 0 ? rowIds.length : 0;
+    let count = 0;
+    for (let index = 0; index < checkedCount; index += 1) {
+      const rowId = rowIds[index];
+      if (oldFlags[rowId] === 1) {
+        flags[rowId] = 1;
+        count += 1;
+      }
+    }
+    Object.assign(this, { rowIds, flags, count, drag: null, revision: this.revision + 1 });
     this.isSelecting &&= rowIds.length > 0;
   }
 
@@ -67,8 +73,16 @@ export class SelectionStore {
 
   /** Selects or deselects the files from index `start` up to, but without, `end`. */
   setRange(start, end, isSelected) {
-    this.isSelecting = true;
-    this.writeFlags(this.rowIds.subarray(start, end), Number(isSelected));
+    const { rowIds } = this;
+    const flags = this.flags.slice();
+    const flag = Number(isSelected);
+    let { count } = this;
+    for (let index = start; index < end; index += 1) {
+      const rowId = rowIds[index];
+      count += flag - flags[rowId];
+      flags[rowId] = flag;
+    }
+    Object.assign(this, { flags, count, isSelecting: true, revision: this.revision + 1 });
   }
 
   setFile(rowId, isSelected) {
@@ -92,17 +106,5 @@ export class SelectionStore {
       this.count = count;
       this.setRange(Math.min(startIndex, index), Math.max(startIndex, index) + 1, true);
     }
-  }
-
-  writeFlags(rowIds, flag) {
-    const flags = this.flags.slice();
-    let { count } = this;
-    for (let index = 0; index < rowIds.length; index += 1) {
-      count += flag - flags[rowIds[index]];
-      flags[rowIds[index]] = flag;
-    }
-    this.flags = flags;
-    this.count = count;
-    this.revision += 1;
   }
 }

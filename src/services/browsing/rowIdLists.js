@@ -1,3 +1,5 @@
+// On Hermes the length of a typed array is a native getter, so each loop reads it once.
+
 const CHUNK_CHARACTER_COUNT = 32_000;
 
 /** Parses `rowCount` comma-separated row ids into an Int32Array, one chunk a step. */
@@ -19,7 +21,7 @@ export function* parseRowIds(rowIdText, rowCount) {
 
 export function findMaxRowId(rowIds) {
   let maxRowId = 0;
-  for (let index = 0; index < rowIds.length; index += 1) {
+  for (let index = 0, { length } = rowIds; index < length; index += 1) {
     if (rowIds[index] > maxRowId) {
       maxRowId = rowIds[index];
     }
@@ -30,7 +32,7 @@ export function findMaxRowId(rowIds) {
 /** Returns an array that holds 1 at each of `rowIds`. A Set of 100,000 takes too long to build. */
 export function buildRowFlags(rowIds) {
   const flags = new Uint8Array(findMaxRowId(rowIds) + 1);
-  for (let index = 0; index < rowIds.length; index += 1) {
+  for (let index = 0, { length } = rowIds; index < length; index += 1) {
     flags[rowIds[index]] = 1;
   }
   return flags;
@@ -40,7 +42,7 @@ export function buildRowFlags(rowIds) {
 export function filterRowIds(rowIds, flags) {
   const keptRowIds = new Int32Array(rowIds.length);
   let keptCount = 0;
-  for (let index = 0; index < rowIds.length; index += 1) {
+  for (let index = 0, { length } = rowIds; index < length; index += 1) {
     if (flags[rowIds[index]] === 1) {
       keptRowIds[keptCount] = rowIds[index];
       keptCount += 1;
@@ -52,7 +54,7 @@ export function filterRowIds(rowIds, flags) {
 /** Returns `cells` with 0 in place of each row id whose flag is not 1; `cells` itself if none. */
 export function clearMissingCells(cells, flags) {
   let clearedCells = cells;
-  for (let index = 0; index < cells.length; index += 1) {
+  for (let index = 0, { length } = cells; index < length; index += 1) {
     if (cells[index] !== 0 && flags[cells[index]] !== 1) {
       clearedCells = clearedCells === cells ? cells.slice() : clearedCells;
       clearedCells[index] = 0;

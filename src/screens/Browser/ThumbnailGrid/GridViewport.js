@@ -3,6 +3,12 @@ import { clampNumber, MAX_MOUNTED_TILE_COUNT } from './gridGeometry';
 
 const ANCHOR_SAMPLE_COUNT = 5;
 
+/** A file seldom moves far, so the search of a long list starts shortly before its old index. */
+function findIndexNear(rowIds, rowId, oldIndex) {
+  const index = rowIds.indexOf(rowId, Math.max(0, oldIndex - MAX_MOUNTED_TILE_COUNT));
+  return index === -1 ? rowIds.indexOf(rowId) : index;
+}
+
 /** The part of a grid that is on screen. Points are relative to the viewport's top left corner. */
 export class GridViewport {
   offset = 0;
@@ -75,7 +81,7 @@ export class GridViewport {
 
   /** Returns how far the tile at `index` moves down in `geometry`, or null when it is gone. */
   getTileShift(index, geometry) {
-    const newIndex = geometry.rowIds.indexOf(this.geometry.rowIds[index]);
+    const newIndex = findIndexNear(geometry.rowIds, this.geometry.rowIds[index], index);
     if (newIndex === -1) {
       return null;
     }

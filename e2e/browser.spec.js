@@ -1,0 +1,178 @@
+import tinycolor from 'tinycolor2';
+import { buildImage, buildImages } from '@dev/testing/buildImage';
+import { insertFiles } from '@dev/testing/insertFiles';
+import { launchServices } from '@dev/testing/launchServices';
+import { chooseSort, getTile, getTiles, waitForStableTile } from './support/browser';
+import { expect, test } from './support/fixtures';
+import { openSource } from './support/sources';
+import { getCenter, pinch, pressFingers, swipe } from './support/touch';
+
+const MONTH_FILE_COUNT = 40;
+
+/** 2,000 rows, from 0.jpg in December 2025 to 1999.jpg in November 2021. */
+const LONG_LIST = Array.from({ length: 2000 }, (_, index) => {
+  const monthStart = Date.UTC(2025, 11 - Math.floor(index / MONTH_FILE_COUNT), 20);
+  const takenAt = new Date(monthStart - index * 1000).toISOString().slice(0, 19);
+  return { path: `${index}.jpg`, takenAt, sizeBytes: 1_000_000 };
+});
+
+async function openLongList({ page, device, launchApp }) {
+  const { services, addSource } = await launchServices(device);
+  const { source } = await addSource({ name: 'Archive' });
+  await insertFiles(services.database, source.id, LONG_LIST);
+  await launchApp();
+  await openSource(page, 'Archive');
+  await waitForStableTile(page, '0.jpg');
+}
+
+/** Holds a tile until the drag has taken the touch from the scroll view. */
+async function startDrag(page, name) {
+  const fingers = await pressFingers(page, [await getCenter(getTile(page, name))]);
+  await expect(page.getByTestId('thumbnail-grid')).toHaveCSS('overflow-y', 'hidden');
+  return fingers;
+}
+
+const getHeading = (page, name) => page.getByRole('heading', { name });
+
+test('acceptance 9: the color map is a square grid with similar hues adjacent', async ({
+  page,
+  device,
+  launchApp,
+}) => {
+  // The order of the names and of the dates says nothing about the hues.
+  const hues = Array.from({ length: 36 }, (_, index) => (index * 170) % 360);
+  const files = {};
+  for (const [index, hue] of hues.entries()) {
+    const color = tinycolor({ h: hue, s: 0.9, v: 0.9 }).toHexString();
+    files[`${index}.jpg`] = await buildImage({ color });
+  }
+  await (await launchServices(device)).addSource({ name: 'Colors', files });
+  await launchApp();
+  await openSource(page, 'Colors');
+
+  await chooseSort(page, 'Color map');
+
+  const tiles = getTiles(page.getByTestId('map'));
+  await expect(tiles).toHaveCount(36);
+  const positions = await tiles.evaluateAll((elements) =>
+    elements.map((element) => {
+      const { x, y } = element.getBoundingClientRect();
+      return { index: parseInt(element.ariaLabel, 10), x: Math.round(x), y: Math.round(y) };
+    }),
+  );
+  expect(new Set(positions.map(({ x }) => x)).size).toBe(6);
+  expect(new Set(positions.map(({ y }) => y)).size).toBe(6);
+  const cellHues = positions
+    .sort((first, second) => first.y - second.y || first.x - second.x)
+    .map(({ index }) => hues[index]);
+  const hueDistances = cellHues.flatMap((hue, cell) =>
+    [cell % 6 < 5 ? cellHues[cell + 1] : undefined, cellHues[cell + 6]]
+      .filter((neighborHue) => neighborHue !== undefined)
+      .map((neighborHue) => 180 - Math.abs(Math.abs(hue - neighborHue) - 180)),
+  );
+  // Two cells of a shuffled grid are about 90 degrees apart.
+  expect(hueDistances.reduce((sum, value) => sum + value) / hueDistances.length).toBeLessThan(45);
+});
+
+test('a drag after a long press selects every file up to the finger', async ({
+  page,
+  device,
+  launchApp,
+}) => {
+  await openLongList({ page, device, launchApp });
+
+  const fingers = await startDrag(page, '1.jpg');
+  await fingers.moveTo([await getCenter(getTile(page, '9.jpg'))]);
+  await fingers.release();
+
+  await expect(getHeading(page, '9 selected')).toBeVisible();
+  await expect(page.getByText('9 MB')).toBeVisible();
+});
+
+test('a drag to the bottom edge scrolls and goes on selecting', async ({
+  page,
+  device,
+  launchApp,
+}) => {
+  await openLongList({ page, device, launchApp });
+
+  const fingers = await startDrag(page, '1.jpg');
+  await fingers.moveTo([{ x: 200, y: 775 }]);
+
+  await expect(getHeading(page, /^\d{3} selected$/)).toBeVisible();
+  await fingers.release();
+});
+
+test('a swipe scrolls and selects nothing', async ({ page, device, launchApp }) => {
+  await openLongList({ page, device, launchApp });
+
+  await swipe(page, { x: 100, y: 700 }, { x: 100, y: 150 });
+
+  await expect(getTile(page, '0.jpg')).not.toBeInViewport();
+  await expect(getHeading(page, 'Archive')).toBeVisible();
+});
+
+test('a pinch changes the column count and keeps the pinched tile in place', async ({
+  page,
+  device,
+  launchApp,
+}) => {
+  await openLongList({ page, device, launchApp });
+  const tile = getTile(page, '17.jpg');
+  const center = await getCenter(tile);
+
+  await pinch(page, center, 60, 200);
+
+  await expect.poll(async () => (await tile.boundingBox()).width).toBeCloseTo(194, 0);
+  await expect.poll(async () => Math.abs((await getCenter(tile)).y - center.y)).toBeLessThan(20);
+});
+
+test('the fast scroller reaches the last month with few tiles mounted', async ({
+  page,
+  device,
+  launchApp,
+}) => {
+  await openLongList({ page, device, launchApp });
+  await page.getByTestId('thumbnail-grid').evaluate((grid) => grid.scrollBy(0, 50));
+  const handle = page.getByRole('slider', { name: 'Fast scroller' });
+  await handle.hover({ trial: true });
+
+  const fingers = await pressFingers(page, [await getCenter(handle)]);
+  await fingers.moveTo([{ x: 380, y: 830 }]);
+
+  await expect(page.getByTestId('scroller-label')).toHaveText('Nov 2021');
+  await fingers.release();
+  await expect(getTile(page, '1999.jpg')).toBeInViewport();
+  expect(await getTiles(page).count()).toBeLessThanOrEqual(300);
+});
+
+test('follows its directory when that is renamed', async ({ page, device, launchApp }) => {
+  const files = await buildImages(['Alps/a.jpg', 'b.jpg']);
+  await (await launchServices(device)).addSource({ name: 'Travel', files });
+  await launchApp();
+  await openSource(page, 'Travel');
+  await page.getByRole('button', { name: 'Alps' }).click();
+
+  await page.getByRole('button', { name: 'Folder actions for Alps' }).click();
+  await page.getByRole('button', { name: 'Rename' }).click();
+  await page.getByRole('textbox').fill('Dolomites');
+  await page.getByRole('button', { name: 'Rename' }).click();
+
+  await expect(getHeading(page, 'Dolomites')).toBeVisible();
+  await expect(getTile(page, 'a.jpg')).toBeVisible();
+});
+
+test('the breadcrumb returns to the source', async ({ page, device, launchApp }) => {
+  const files = await buildImages(['Alps/Day 2/a.jpg', 'b.jpg']);
+  await (await launchServices(device)).addSource({ name: 'Travel', files });
+  await launchApp();
+  await openSource(page, 'Travel');
+  await page.getByRole('button', { name: 'Alps' }).click();
+  await page.getByRole('button', { name: 'Day 2' }).click();
+  await expect(getHeading(page, 'Day 2')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Folders' }).click();
+  await page.getByRole('button', { name: 'Travel' }).click();
+
+  await expect(getTile(page, 'b.jpg')).toBeVisible();
+});
