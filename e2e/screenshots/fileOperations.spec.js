@@ -21,8 +21,8 @@ async function arrangeLibraries(device, volumeOptions) {
     'Italy/harbor.jpg': readPhoto('harbor-village-dusk.jpg'),
     'Italy/boats.jpg': readPhoto('boats-on-the-beach.jpg'),
     'Italy/tickets.pdf': 'tickets',
-    'Greece/DJI_0412.jpg': readPhoto('IMG_7731.jpg'),
-    'Greece/DJI_0418.jpg': readPhoto('beach-from-above.jpg'),
+    'Greece/dji_0412.jpg': readPhoto('IMG_7731.jpg'),
+    'Greece/dji_0418.jpg': readPhoto('beach-from-above.jpg'),
   };
   const travel = await context.addLibrary(travelFiles, {
     name: 'Travel',

@@ -48,7 +48,7 @@ test('previews a batch rename', async () => {
   await startRename('a.jpg', 'b.jpg');
 
   await typeName('Trip');
-  fireEvent.changeText(screen.getByLabelText('Start at'), '99');
+  fireEvent.changeText(screen.getByLabelText('Number'), '99');
 
   expect(await screen.findByText('Trip 099.jpg')).toBeOnTheScreen();
   expect(screen.getByText('Trip 100.jpg')).toBeOnTheScreen();

@@ -10,10 +10,10 @@ import { useFormatters } from '@/translations/useFormatters';
 import { useStyles } from './styles';
 
 const KIND_ICONS = {
-  rename: 'pencil-outline',
+  rename: 'form-textbox',
   move: 'folder-move-outline',
   copy: 'content-copy',
-  delete: 'delete-outline',
+  delete: 'trash-can-outline',
 };
 
 const STATUS_VARIANTS = { unfinished: 'danger', running: 'hatched' };

@@ -148,13 +148,13 @@ test('keeps the original of a corrupt copy and moves the other files', async () 
   expect([origin.listFiles(), target.listFiles()]).toEqual([['a.jpg'], ['b.jpg']]);
 });
 
-test('leaves a sidecar with a file that could not be moved', async () => {
-  const { device, origin, transfer } = await launchWithTwoSources(['a.jpg', 'a.jpg.xmp']);
+test('leaves companions and sidecars with a file that could not be moved', async () => {
+  const { device, origin, transfer } = await launchWithTwoSources(['a.jpg', 'a.jpg.xmp', 'a.nef']);
   device.injectFault({ matches: isCallTo('copyFile'), effect: 'fail' });
 
   await transfer('move', 'a.jpg');
 
-  expect(origin.listFiles()).toEqual(['a.jpg', 'a.jpg.xmp']);
+  expect(origin.listFiles()).toEqual(['a.jpg', 'a.jpg.xmp', 'a.nef']);
 });
 
 test('finishes on Retry after the disk was full', async () => {

@@ -10,7 +10,7 @@ import { FormField } from './FormField';
 
 /**
  * Asks for a name and closes with `{ baseName }`, or with the result of `onSubmit({ baseName })`,
- * whose error is shown at the field. `renderPreview(text)` is placed below the field.
+ * whose error is shown at the field. `renderPreview(text)` is placed below a valid name.
  */
 export function NameDialog({
   title,
@@ -47,7 +47,7 @@ export function NameDialog({
         selectTextOnFocus
         onSubmitEditing={submitName}
       />
-      {renderPreview?.(text.trim())}
+      {!formState.errors.baseName && renderPreview?.(text.trim())}
       <ButtonRow>
         <Button title={t('common:cancel')} onPress={() => onClose()} />
         <Button

@@ -192,7 +192,7 @@ export function createItemRunner(services, { operationId, items, repository, com
     async function runGroups(groupedItems) {
       for (const group of splitIntoGroups(groupedItems)) {
         await scheduler.waitUntilResumed();
-        const groupErrorCode = await checkGroup(group);
+        let groupErrorCode = await checkGroup(group);
         for (const item of group) {
           // Cancel never separates companions, but need not wait for all duplicates of a file.
           if (signal?.aborted && (item === group[0] || item.action === 'delete')) {
@@ -201,6 +201,8 @@ export function createItemRunner(services, { operationId, items, repository, com
           reportProgress(item);
           const failure = groupErrorCode && { state: 'failed', errorCode: groupErrorCode };
           await finishItem(item, failure ?? (await runItem(item)));
+          // Companions stay with a file that could not move.
+          groupErrorCode ??= item.action === 'move' ? item.errorCode : null;
         }
       }
     }
