@@ -17,7 +17,7 @@ export class RefreshQueue {
     this.isRequested = true;
     if (!this.isRunning) {
       clearTimeout(this.timer);
-      this.timer = setTimeout(() => this.run(), this.earliestStartTime - Date.now());
+      this.timer = setTimeout(() => this.run(), Math.max(0, this.earliestStartTime - Date.now()));
     }
   }
 

@@ -39,8 +39,13 @@ export function useGridPinch({ viewport, scrollRef, size }) {
     // The first finger has often started a scroll by the time the second one lands.
     return Gesture.Pinch()
       .simultaneousWithExternalGesture(scrollRef)
-      .onStart((event) => {
-        focalPoint.set({ x: event.focalX, y: event.focalY });
+      .onTouchesDown(({ allTouches: [first, second] }) => {
+        // Touches are relative to the view everywhere; focalY of gesture-handler 2.32 is not.
+        if (second && scale.get() === 1) {
+          focalPoint.set({ x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 });
+        }
+      })
+      .onStart(() => {
         scheduleOnRN(setIsPinching, true);
       })
       .onUpdate((event) => {
