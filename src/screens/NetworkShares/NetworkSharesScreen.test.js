@@ -1,11 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { createTestDevice } from '@dev/testing/createTestDevice';
-import { renderApp } from '@dev/testing/renderApp';
+import { pressControl, renderApp } from '@dev/testing/renderApp';
 
 const SERVERS = [{ name: 'DiskStation', host: 'diskstation.local' }];
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const pressButton = (name) => pressControl('button', name);
 
 async function openScreen(state) {
   const device = createTestDevice();

@@ -13,6 +13,7 @@ import {
 } from '@/components/atoms';
 import {
   countRenderedFiles,
+  countUnfinishedFiles,
   describeProgress,
   LISTING_PROGRESS,
 } from '@/services/indexing/progress';
@@ -104,7 +105,9 @@ function SourceCardView({ source }) {
       {state.name === 'indexing' && (
         <IndexProgress progress={source.progress ?? LISTING_PROGRESS} />
       )}
-      {state.name === 'paused' && <IndexProgress progress={describeProgress(source)} />}
+      {state.name === 'paused' && countUnfinishedFiles(source) > 0 && (
+        <IndexProgress progress={describeProgress(source)} />
+      )}
       {state.hasCardAction && (
         <Button
           size="small"

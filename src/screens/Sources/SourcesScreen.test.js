@@ -6,11 +6,11 @@ import { buildImages } from '@dev/testing/buildImage';
 import { createTestDevice } from '@dev/testing/createTestDevice';
 import { matchMethod } from '@dev/testing/indexInspection';
 import { launchServices } from '@dev/testing/launchServices';
-import { renderApp } from '@dev/testing/renderApp';
+import { pressControl, renderApp } from '@dev/testing/renderApp';
 import { listFiles, writeFiles } from '@dev/testing/temporaryDirectory';
 
 const findButton = (name) => screen.findByRole('button', { name });
-const pressButton = async (name) => fireEvent.press(await findButton(name));
+const pressButton = (name) => pressControl('button', name);
 
 async function indexSource() {
   const app = await launchServices();

@@ -11,7 +11,7 @@ import { createBatchWriter, splitIntoBatches } from './batches';
 import { classifyEntries } from './classifyEntries';
 
 const LISTING_CONCURRENCY = 4;
-const WRITE_BATCH_SIZE = 250;
+const WRITE_BATCH_SIZE = 100;
 const COMPARISONS_PER_SLICE = 1000;
 
 /** A size or mtime that the provider does not report is no evidence of a change. */

@@ -8,7 +8,7 @@ import { buildRedactionReset, buildRetryUpdate } from '@/database/pipelineReposi
 import { createBatchWriter, splitIntoBatches } from './batches';
 import { createDirectoryWalker } from './createDirectoryWalker';
 
-const REMOVAL_BATCH_SIZE = 500;
+const REMOVAL_BATCH_SIZE = 250;
 
 function createEmptyListingError(sourceId) {
   return new CodedError('EMPTY_LISTING', `Source ${sourceId} has indexed files but lists none`);

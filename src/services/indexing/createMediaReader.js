@@ -1,5 +1,5 @@
 import { SAMPLE_SIZE } from '@/algorithms/perceptualHash';
-import { HEADER_BYTES } from '@/formats/limits';
+import { HEADER_BYTES, MAX_BLOCK_BYTES } from '@/formats/limits';
 import { readMediaInfo } from '@/formats/readMediaInfo';
 import { decodeFeatures } from './decodeFeatures';
 
@@ -41,6 +41,12 @@ export function createMediaReader(services) {
       }
     }
     return minSize;
+  }
+
+  /** A read allocates its whole length natively, and nearly every sidecar is a few kilobytes. */
+  async function readSidecar(uri) {
+    const bytes = await readRange(uri, 0, HEADER_BYTES);
+    return bytes.length < HEADER_BYTES ? bytes : readRange(uri, 0, MAX_BLOCK_BYTES);
   }
 
   async function readHeaderHash(uri) {
@@ -100,5 +106,5 @@ export function createMediaReader(services) {
     return withFileTimeout(fileSystem.hashFile(uri), sizeBytes);
   }
 
-  return { readRange, readHeaderHash, readInfo, renderThumbnail, computeFeatures, hashFile };
+  return { readSidecar, readHeaderHash, readInfo, renderThumbnail, computeFeatures, hashFile };
 }

@@ -5,7 +5,6 @@ import {
   buildSidecarReset,
   buildThumbnailUpdate,
 } from '@/database/pipelineRepository';
-import { MAX_BLOCK_BYTES } from '@/formats/limits';
 import { applySidecar } from '@/formats/sidecar';
 
 /**
@@ -19,7 +18,7 @@ export function createSteps({ sources, thumbnails }, { mediaReader }) {
   async function readSidecar({ sourceId, sidecarRelativeUri }) {
     const uri = sources.getEntryUri({ sourceId, relativeUri: sidecarRelativeUri });
     try {
-      return await mediaReader.readRange(uri, 0, MAX_BLOCK_BYTES);
+      return await mediaReader.readSidecar(uri);
     } catch (error) {
       if (error.code === 'NOT_FOUND') {
         return null;
