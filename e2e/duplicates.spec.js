@@ -8,6 +8,7 @@ import { getTile } from './support/browser';
 import { findDuplicates, getMember } from './support/duplicates';
 import { expect, test } from './support/fixtures';
 import { getSourceButton, openSource, pickVolume } from './support/sources';
+import { getCenter, pinch } from './support/touch';
 
 const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
@@ -83,7 +84,7 @@ test('moves the marked file to a new folder under its relative path', async ({
   const volume = await findByteCopy({ page, device, launchApp });
 
   await clickButton(page, 'Move marked');
-  await clickButton(page, 'Photos');
+  await clickButton(page, 'Photos, 2 files');
   await clickButton(page, 'New folder');
   await page.getByRole('textbox', { name: 'Name' }).fill('Extra');
   await clickButton(page, 'Create');
@@ -119,9 +120,10 @@ test('zooms both pictures of Compare together', async ({ page, device, launchApp
   const [keptPicture, copyPicture] = ['a.jpg', 'copy.jpg'].map((name) =>
     page.getByTestId(`zoom-content-${name}`),
   );
+  await page.getByRole('img', { name: 'a.jpg, Keep' }).hover();
   const { width: fittedWidth } = await copyPicture.boundingBox();
 
-  await keptPicture.dblclick({ delay: 30 });
+  await pinch(page, await getCenter(keptPicture), 60, 200);
 
   await expect
     .poll(async () => (await copyPicture.boundingBox()).width)

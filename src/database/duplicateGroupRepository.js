@@ -1,4 +1,5 @@
 import { IS_EXCLUDED, IS_PROTECTED } from './directoryRuleRepository';
+import { MTIME, SIDECAR_VERSIONS } from './duplicateSearchRepository';
 import { buildScopeCondition } from './scopeCondition';
 import { buildInCondition, buildInsert } from './sql';
 
@@ -17,7 +18,8 @@ function buildGroupTables(condition) {
       stored.row_id = kept_row_id AS is_kept, ${IS_PROTECTED} AS is_protected,
       stored.is_marked AND stored.row_id <> kept_row_id AND NOT ${IS_PROTECTED} AS is_marked,
       files.hash IS NOT stored.hash OR files.size_bytes <> stored.size_bytes
-        OR coalesce(files.original_mtime, files.mtime) IS NOT stored.mtime AS is_changed
+        OR ${MTIME} IS NOT stored.mtime OR ${SIDECAR_VERSIONS} <> stored.sidecar_versions
+        AS is_changed
     FROM duplicate_groups
     CROSS JOIN duplicate_members AS stored ON stored.group_id = duplicate_groups.group_id
     CROSS JOIN files ON files.row_id = stored.row_id
@@ -70,7 +72,7 @@ export function createDuplicateGroupRepository(database) {
 
   /**
    * `groups` are `[uuid, keptRowId]`. `members` are `[uuid, rowId, keepRank, isMarked, reason, hash,
-   * sizeBytes, mtime]`; those whose file is gone are left out.
+   * sizeBytes, mtime, sidecarVersions]`; those whose file is gone are left out.
    */
   function insertGroups(runId, { groups, members }) {
     return database.executeBatch([
@@ -81,9 +83,10 @@ export function createDuplicateGroupRepository(database) {
       ],
       [
         `INSERT INTO duplicate_members
-           (group_id, row_id, keep_rank, is_marked, reason, hash, size_bytes, mtime)
+           (group_id, row_id, keep_rank, is_marked, reason, hash, size_bytes, mtime,
+             sidecar_versions)
          SELECT group_id, row_id, value ->> 2, value ->> 3, value ->> 4, unhex(value ->> 5),
-           value ->> 6, value ->> 7
+           value ->> 6, value ->> 7, value ->> 8
          FROM json_each(?) CROSS JOIN duplicate_groups ON uuid = value ->> 0
          CROSS JOIN files ON row_id = value ->> 1`,
         [JSON.stringify(members)],

@@ -2,7 +2,8 @@ import { IS_EXCLUDED } from './directoryRuleRepository';
 import { buildInCondition, joinConditions, toFloat32Array } from './sql';
 
 const HASH = `nullif(lower(hex(files.hash)), '')`;
-const MTIME = 'coalesce(files.original_mtime, files.mtime)';
+export const MTIME = 'coalesce(files.original_mtime, files.mtime)';
+export const SIDECAR_VERSIONS = 'json_array(files.sidecar_version, files.edit_sidecar_version)';
 const FOLDED_STEM =
   'substr(files.folded_name, 1, length(files.folded_name) - length(files.ext) - 1)';
 
@@ -103,8 +104,9 @@ export function createDuplicateSearchRepository(database) {
       `SELECT files.row_id AS rowId, source_id AS sourceId, directory_path AS directoryPath, name,
          ${HASH} AS hash, size_bytes AS sizeBytes, ${MTIME} AS mtime, width, height, format,
          is_raw AS isRaw, taken_at AS takenAt, taken_at_subseconds AS takenAtSubseconds,
-         lat IS NOT NULL AS hasLocation, iptc_caption AS caption, sidecar_name AS sidecarName,
-         sidecar_version AS sidecarVersion, thumbnail_name AS thumbnailName,
+         lat IS NOT NULL AS hasLocation, iptc_caption AS caption, sidecar_name AS xmpName,
+         sidecar_version AS xmpVersion, edit_sidecar_version AS editSidecarVersion,
+         ${SIDECAR_VERSIONS} AS sidecarVersions, thumbnail_name AS thumbnailName,
          oriented_hashes AS orientedHashes, luma, color_vector AS colorVector,
          (SELECT json_group_array(siblings.name) FROM files AS siblings
            WHERE siblings.source_id = files.source_id

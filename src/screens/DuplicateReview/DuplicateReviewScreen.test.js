@@ -112,7 +112,7 @@ test('asks before it moves files to a folder that holds photos', async () => {
   await openReview(await launchWithGroup());
 
   await pressControl('button', 'Move marked');
-  await pressControl('button', /^Photos$/);
+  await pressControl('button', 'Photos, 2 files');
   await findButton('copy');
   await pressControl('button', 'Move here');
 

@@ -55,7 +55,11 @@ export function useMemberActions({ groupId, state, members }) {
         value: () => navigation.push('Browser', { scope, revealRowId: rowId }),
       },
     ];
-    const runAction = await showOverlay(MenuSheet, { title: name, items: items.filter(Boolean) });
+    const runAction = await showOverlay(MenuSheet, {
+      title: name,
+      titleVariant: 'fileHeading',
+      items: items.filter(Boolean),
+    });
     await runAction?.();
   }
 

@@ -83,7 +83,7 @@ test('protects a source', async () => {
   await openDuplicates((await launchWithCopy()).device);
 
   await pressControl('button', 'Protect a folder');
-  await pressControl('button', /^Photos/);
+  await pressControl('button', 'Photos, 2 files');
   await screen.findByRole('button', { name: 'copy' });
   await pressControl('button', 'Protect');
 

@@ -1,7 +1,14 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useAppServices } from '@/store/AppContext';
 import { useServiceQuery } from '@/store/useServiceQuery';
 
-const GROUP_EVENT_NAMES = ['duplicatesChanged', 'filesChanged'];
+// The totals read every member, so they wait for a scan or an operation to end.
+const SUMMARY_EVENT_NAMES = [
+  'duplicatesChanged',
+  'operationFinished',
+  'sourceIndexed',
+  'sourceRemoved',
+];
 
 /** The last search with its current totals; `data` is null before the first one. */
 export function useDuplicateSummary() {
@@ -9,7 +16,8 @@ export function useDuplicateSummary() {
   return useServiceQuery({
     queryKey: ['duplicateSummary'],
     queryFn: duplicates.getSummary,
-    refetchOn: GROUP_EVENT_NAMES,
+    enabled: useIsFocused(),
+    refetchOn: SUMMARY_EVENT_NAMES,
   });
 }
 
@@ -32,6 +40,6 @@ export function useDuplicateGroup(groupId, fileCount = 0) {
       const rowIds = group?.members.slice(0, fileCount).map((member) => member.rowId);
       return group ? { ...group, files: await files.getFiles(rowIds) } : null;
     },
-    refetchOn: GROUP_EVENT_NAMES,
+    refetchOn: ['duplicatesChanged', 'filesChanged'],
   });
 }

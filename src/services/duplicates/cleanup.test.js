@@ -92,6 +92,15 @@ test('deletes nothing when the kept file has other bytes under the same size and
   expect(listDisk()).toEqual(PATHS);
 });
 
+test('plans nothing for a group whose marked file has gained a sidecar', async () => {
+  const { duplicates, getHostPath, rescan } = await launchWithGroup();
+  fs.writeFileSync(getHostPath('copy/a.xmp'), '<x:xmpmeta/>');
+
+  await rescan();
+
+  expect(await duplicates.planDeletion()).toMatchObject({ duplicates: [], staleCount: 1 });
+});
+
 test('refuses an override in a stale group', async () => {
   const { duplicates, getHostPath, getRowId, rescan } = await launchWithGroup();
   const [groupId] = await duplicates.getGroupIds();

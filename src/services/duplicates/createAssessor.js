@@ -41,13 +41,13 @@ function* compareContents(comparisons) {
   return outcomes;
 }
 
-const toVersion = (file) => file && [file.hash, file.sizeBytes, file.mtime];
+const toVersion = (file) => file && [file.hash, file.sizeBytes, file.mtime, file.sidecarVersions];
 
 /**
  * Returns `assessPairs(pairs, { level, signal, onProgress })`, the one place that decides whether a
  * file may be marked against a kept file. For each `[keptRowId, rowId]` it resolves with
  * `{ reason, version, keptVersion }`: a null reason allows the mark, and a version is the
- * `[hash, sizeBytes, mtime]` that was compared.
+ * `[hash, sizeBytes, mtime, sidecarVersions]` that was compared.
  */
 export function createAssessor(services, { searchRepository }) {
   const { scheduler } = services;

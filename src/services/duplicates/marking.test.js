@@ -149,6 +149,22 @@ test('does not mark a copy whose sidecar differs from that of the kept file', as
   ]);
 });
 
+test('does not mark a copy whose edits are in an AAE sidecar', async () => {
+  const image = await buildImage();
+  const files = { 'a.jpg': image, 'edit/a.jpg': image, 'edit/a.AAE': '<plist/>' };
+
+  expect(await findGroups(files, 'exact')).toMatchObject([
+    { unmarked: { 'edit/a.jpg': 'sidecar' } },
+  ]);
+});
+
+test('marks a copy whose sidecar has the size and date of that of the kept file', async () => {
+  const [image, xmp] = [await buildImage(), buildXmp({ keywords: ['x'] })];
+  const files = { 'a.jpg': image, 'a.xmp': xmp, 'copy/a.jpg': image, 'copy/a.xmp': xmp };
+
+  expect(await findGroups(files, 'exact')).toMatchObject([{ marked: ['copy/a.jpg'] }]);
+});
+
 test('does not mark the copy that has a Live Photo video', async () => {
   const image = await buildImage();
   const files = { 'a.jpg': image, 'live/IMG.JPG': image, 'live/img.mov': buildVideo() };

@@ -51,17 +51,18 @@ export function findContentReason(file, keptFile, orientationIndex) {
 }
 
 /** A version is the sidecar's size and mtime. From a provider without dates it proves nothing. */
-function haveEqualSidecars(file, keptFile) {
+function hasOwnSidecar(file, keptFile) {
+  const isShared = (fieldName) =>
+    file.mtime !== null && file[fieldName] !== null && file[fieldName] === keptFile[fieldName];
   return (
-    file.mtime !== null &&
-    file.sidecarVersion !== null &&
-    file.sidecarVersion === keptFile.sidecarVersion
+    (file.xmpName !== null && !isShared('xmpVersion')) ||
+    (file.editSidecarVersion !== null && !isShared('editSidecarVersion'))
   );
 }
 
 /** Returns what `file` has and `keptFile` lacks, or null. */
 export function findAttachmentReason(file, keptFile) {
-  if (file.sidecarName !== null && !haveEqualSidecars(file, keptFile)) {
+  if (hasOwnSidecar(file, keptFile)) {
     return 'sidecar';
   }
   if (hasCompanion(file) && !hasCompanion(keptFile)) {

@@ -18,7 +18,7 @@ export const createDuplicateGroups = [
   )`,
 
   // keep_rank is lowest for the file that the auto-keep rule picks. reason says why the run did not
-  // mark the file. hash, size_bytes and mtime are those of the file when it was compared.
+  // mark the file. The other columns describe the file as it was when it was compared.
   `CREATE TABLE duplicate_members (
     group_id INTEGER NOT NULL REFERENCES duplicate_groups ON DELETE CASCADE,
     row_id INTEGER NOT NULL REFERENCES files ON DELETE CASCADE,
@@ -28,6 +28,7 @@ export const createDuplicateGroups = [
     hash BLOB NOT NULL,
     size_bytes INTEGER NOT NULL,
     mtime INTEGER,
+    sidecar_versions TEXT NOT NULL,
     PRIMARY KEY (group_id, row_id)
   ) WITHOUT ROWID`,
   'CREATE INDEX duplicate_members_by_file ON duplicate_members (row_id)',
