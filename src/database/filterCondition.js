@@ -16,6 +16,13 @@ const TEXT_COLUMNS = {
   tag: 'folded_tag',
 };
 
+/** Restricts a table with a row_id to the files of `condition`, without a join if that is all. */
+export function buildMembershipSql(condition) {
+  return condition === MATCH_ALL
+    ? 'TRUE'
+    : `row_id IN (SELECT files.row_id FROM files WHERE ${condition.sql})`;
+}
+
 /** Matches a text field that equals or contains `text`. Unlike LIKE, instr has no wildcards. */
 export function buildTextCondition({ field, text, isExact }) {
   const columnName = TEXT_COLUMNS[field];

@@ -1,24 +1,25 @@
 import { COLOR_BIN_COUNT, HASH_BIT_COUNT } from '@/algorithms/similarity';
-import { MATCH_ALL } from './filterCondition';
+import { buildMembershipSql, MATCH_ALL } from './filterCondition';
 import { toFloat32Array } from './sql';
 
-/** Restricts a table keyed by row_id to the files of `condition`, without a join if that is all. */
-function buildMembershipSql(condition) {
-  return condition === MATCH_ALL
-    ? 'TRUE'
-    : `row_id IN (SELECT files.row_id FROM files WHERE ${condition.sql})`;
-}
+const STORED_COVERAGE_SQL = `
+  SELECT total(file_count - failed_count) AS totalCount,
+    total(file_count - failed_count - unrendered_count) AS analyzedCount,
+    (SELECT count(*) FROM embeddings) AS embeddedCount
+  FROM source_counts`;
 
 /** Each ranking takes a condition on `files` and returns `{ rowId, score }`, best first. */
 export function createRankingRepository(database) {
   /** Returns how many files of `condition` are readable, have features and have an embedding. */
   async function getCoverage(condition) {
+    const countingSql = `
+      SELECT count(*) AS totalCount,
+        total(index_state NOT IN ('pending', 'metadata') OR thumbnail_name IS NOT NULL)
+          AS analyzedCount,
+        total(index_state = 'embedded') AS embeddedCount
+      FROM files WHERE ${condition.sql} AND index_state <> 'failed'`;
     const [coverage] = await database.query(
-      `SELECT count(*) FILTER (WHERE index_state <> 'failed') AS totalCount,
-         count(*) FILTER (WHERE index_state <> 'failed' AND NOT (thumbnail_name IS NULL))
-           AS analyzedCount,
-         count(*) FILTER (WHERE index_state = 'embedded') AS embeddedCount
-       FROM files WHERE ${condition.sql}`,
+      condition === MATCH_ALL ? STORED_COVERAGE_SQL : countingSql,
       condition.parameters,
     );
     return coverage;

@@ -1,22 +1,15 @@
 import { foldText } from '@/core/text';
-import { buildTextCondition } from './filterCondition';
+import { buildMembershipSql, buildTextCondition } from './filterCondition';
 import { joinConditions } from './sql';
 
 const WORD_FIELDS = ['name', 'directory', 'caption', 'keyword', 'tag'];
 
-const SUGGESTION_SOURCES = {
-  camera: { tables: 'files', column: 'camera', foldedColumn: 'folded_camera' },
-  lens: { tables: 'files', column: 'lens', foldedColumn: 'folded_lens' },
-  keyword: {
-    tables: 'file_keywords CROSS JOIN files USING (row_id)',
-    column: 'keyword',
-    foldedColumn: 'folded_keyword',
-  },
-  tag: {
-    tables: 'file_tags CROSS JOIN files USING (source_id, path)',
-    column: 'tag',
-    foldedColumn: 'folded_tag',
-  },
+/** Each has row_id, a column named as the field, and that column's folded twin. */
+const TABLES_BY_SUGGESTED_FIELD = {
+  camera: 'files',
+  lens: 'files',
+  keyword: 'file_keywords',
+  tag: 'file_tags CROSS JOIN files USING (source_id, path)',
 };
 
 function buildWordCondition({ text, sourceIds }) {
@@ -71,11 +64,16 @@ export function createSearchRepository(database) {
 
   /** Returns `{ text, fileCount }` for the most frequent values of `field` that contain `text`. */
   function findSuggestions({ condition, field, text, limit }) {
-    const { tables, column, foldedColumn } = SUGGESTION_SOURCES[field];
+    const tables = TABLES_BY_SUGGESTED_FIELD[field];
+    // The spelling is looked up for the few results only, so that counting can stay in an index.
     return database.query(
-      `SELECT min(${column}) AS text, count(*) AS fileCount FROM ${tables}
-       WHERE instr(${foldedColumn}, ?) > 0 AND ${condition.sql}
-       GROUP BY ${foldedColumn} ORDER BY fileCount DESC, ${foldedColumn} LIMIT ?`,
+      `SELECT (SELECT ${field} FROM ${tables} WHERE folded_${field} = foldedText) AS text, fileCount
+       FROM (
+         SELECT folded_${field} AS foldedText, count(*) AS fileCount FROM ${tables}
+         WHERE instr(foldedText, ?) > 0 AND ${buildMembershipSql(condition)}
+         GROUP BY foldedText ORDER BY fileCount DESC, foldedText LIMIT ?
+       )
+       ORDER BY fileCount DESC, foldedText`,
       [foldText(text), ...condition.parameters, limit],
     );
   }

@@ -1,6 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
 import { Keyboard } from 'react-native';
 import { useAppStores } from '@/store/AppContext';
+import { useLatestTask } from './useLatestTask';
 import { useOpenResults } from './useOpenResults';
 
 /**
@@ -10,10 +10,7 @@ import { useOpenResults } from './useOpenResults';
 export function useSearchRun() {
   const { search } = useAppStores();
   const openResults = useOpenResults();
-  const { mutate, reset, isPending, data, error } = useMutation({
-    mutationFn: async ({ query, fetchVector }) =>
-      search.runQuery({ ...query, vector: await fetchVector?.() }),
-  });
+  const { startTask, reset, isPending, result: lastOutcome, error } = useLatestTask();
 
   function handleSuccess(outcome) {
     if (outcome.result.rowIds.length > 0) {
@@ -23,8 +20,10 @@ export function useSearchRun() {
 
   function startSearch(query, fetchVector) {
     Keyboard.dismiss();
-    // react-query drops this callback after a reset, a newer search or an unmount.
-    mutate({ query, fetchVector }, { onSuccess: handleSuccess });
+    startTask(
+      async () => search.runQuery({ ...query, vector: await fetchVector?.() }),
+      handleSuccess,
+    );
   }
 
   const isOffline = error?.code === 'EMBEDDING_UNAVAILABLE';
@@ -34,6 +33,6 @@ export function useSearchRun() {
     isPending,
     isOffline,
     error: isOffline ? null : error,
-    emptyOutcome: data?.result.rowIds.length === 0 ? data : null,
+    emptyOutcome: lastOutcome?.result.rowIds.length === 0 ? lastOutcome : null,
   };
 }

@@ -6,7 +6,7 @@ import { createRankingRepository } from '@/database/rankingRepository';
 export const RESULT_LIMIT = 100;
 
 /** Above twice this many embeddings, only this many are scored exactly. */
-export const CANDIDATE_COUNT = 4000;
+const CANDIDATE_COUNT = 5500;
 
 /** A photo with less of a hue than this does not show it. */
 const MIN_HUE_SCORE = 0.02;
@@ -21,7 +21,7 @@ function toResult(method, matches, coveredCount, totalCount) {
 }
 
 /** The searches that score pictures. Each takes a condition on `files`. */
-export function createRanker({ database, embeddings }) {
+export function createRanker({ database, embeddings }, { candidateCount = CANDIDATE_COUNT } = {}) {
   const repository = createRankingRepository(database);
   const embeddingRepository = createEmbeddingRepository(database);
 
@@ -29,11 +29,11 @@ export function createRanker({ database, embeddings }) {
     const { embeddedCount, totalCount } = await repository.getCoverage(condition);
     const basis = await embeddingRepository.findBasis(embeddings.getModelName());
     const request = { condition, vector, limit: RESULT_LIMIT };
-    const matches = await (basis !== null && embeddedCount > 2 * CANDIDATE_COUNT
+    const matches = await (basis !== null && embeddedCount > 2 * candidateCount
       ? repository.rankCandidatesByCosine({
           ...request,
           probes: buildSignProbes(vector, basis.mean),
-          candidateCount: CANDIDATE_COUNT,
+          candidateCount,
         })
       : repository.rankByCosine(request));
     return toResult('ai', matches, embeddedCount, totalCount);

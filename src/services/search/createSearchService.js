@@ -86,7 +86,7 @@ export function createSearchService(services) {
   }
 
   function getSuggestions({ scope, field, text }) {
-    const condition = buildScopeCondition(scope);
+    const condition = buildCondition(scope, []);
     return repository.findSuggestions({
       condition,
       field,

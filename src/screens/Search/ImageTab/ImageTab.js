@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { observer } from 'mobx-react-lite';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +9,7 @@ import { AiStatus } from '../AiStatus';
 import { SearchButton } from '../SearchButton';
 import { SearchRunNotice } from '../SearchRunNotice';
 import { TabBody } from '../TabBody/TabBody';
+import { useLatestTask } from '../useLatestTask';
 import { useSearchRun } from '../useSearchRun';
 import { DropArea } from './DropArea';
 
@@ -20,13 +20,13 @@ function ImageTabView({ scope }) {
   const { formatError } = useFormatters();
   const run = useSearchRun();
   const scrollRef = useRef(null);
-  const loading = useMutation({ mutationFn: (load) => load() });
+  const loading = useLatestTask();
   const { reference } = search;
 
   function loadReference(load) {
     run.reset();
     scrollRef.current.scrollTo({ y: 0 });
-    loading.mutate(load, { onSuccess: (loaded) => loaded && search.setReference(loaded) });
+    loading.startTask(load, (loaded) => loaded && search.setReference(loaded));
   }
 
   function removeReference() {

@@ -1,0 +1,122 @@
+import { getTile } from '../support/browser';
+import { test } from '../support/screenshots';
+import {
+  addFilter,
+  addSamplePhotos,
+  getButton,
+  openTab,
+  pickDate,
+  searchText,
+} from '../support/search';
+
+const MAIN = { isMain: true };
+
+test('search without sources', async ({ page, launchApp, capture }) => {
+  await launchApp();
+  await openTab(page, 'Search');
+  await capture('search-no-sources');
+});
+
+test('text search', async ({ page, device, launchApp, capture }) => {
+  await addSamplePhotos(device);
+  await launchApp();
+  await openTab(page, 'Search');
+  await capture('search-text-ai-off', MAIN);
+  await searchText(page, 'red autumn leaves');
+  await getButton(page, 'Close results').click();
+  await searchText(page, 'zebra');
+  await page.getByText('Nothing found').waitFor();
+  await capture('search-text-nothing-found');
+
+  device.injectFault({
+    matches: (call) => call.methodName === 'embedImage',
+    skipCount: 37,
+    effect: 'fail',
+  });
+  await getButton(page, 'Turn on AI search').click();
+  await capture('search-consent', MAIN);
+  await getButton(page, 'Turn on').click();
+  await getButton(page, 'Continue now').waitFor();
+  await searchText(page, 'mountain lake');
+  await getTile(page, 'green-lake.jpg').waitFor();
+  await capture('search-results-partial', MAIN);
+  await getButton(page, 'Close results').click();
+  await openTab(page, 'Settings');
+  await capture('search-setting-interrupted');
+  await getButton(page, 'Continue now').click();
+  await page.getByRole('progressbar').waitFor({ state: 'detached' });
+
+  await openTab(page, 'Search');
+  device.state.embeddingMode = 'networkError';
+  await searchText(page, 'dog on a beach');
+  await page.getByText('AI search needs a connection').waitFor();
+  await capture('search-text-offline', MAIN);
+  device.state.embeddingMode = 'delay';
+  await getButton(page, 'Search').click();
+  await capture('search-text-busy');
+});
+
+test('image search', async ({ page, device, launchApp, capture }) => {
+  device.queuePick(await addSamplePhotos(device, { aiEnabled: true }), 'Coast/sea-cliffs.jpg');
+  device.state.embeddingMode = 'networkError';
+  await launchApp();
+  await openTab(page, 'Search');
+  await openTab(page, 'Image');
+  await capture('search-image-empty', MAIN);
+  await getButton(page, 'Paste').click();
+  await page.getByText('The clipboard holds no image').waitFor();
+  await capture('search-image-error');
+  await getButton(page, 'Pick a file').click();
+  await page.getByText('sea-cliffs.jpg').waitFor();
+  await capture('search-image-reference');
+  await getButton(page, 'Search').click();
+  await page.getByText('AI search needs a connection').waitFor();
+  await capture('search-image-offline');
+});
+
+test('metadata search', async ({ page, device, launchApp, capture }) => {
+  await addSamplePhotos(device);
+  await launchApp();
+  await openTab(page, 'Search');
+  await openTab(page, 'Metadata');
+  await capture('search-metadata-empty');
+  await page
+    .getByRole('button', { name: /fujifilm/i })
+    .first()
+    .click();
+  await addFilter(page, 'ISO');
+  await page.getByLabel('ISO from').fill('100');
+  await page.getByLabel('ISO to').fill('80');
+  await capture('search-metadata-invalid');
+  await page.getByLabel('ISO to').fill('800');
+  await addFilter(page, 'Date range');
+  await pickDate(page, 'Date from', '2015-06-01');
+  await pickDate(page, 'Date to', '2026-09-30');
+  await addFilter(page, 'IPTC keyword');
+  await page.getByRole('radio', { name: 'Or' }).last().click();
+  await page
+    .getByRole('button', { name: /, \d+ files$/ })
+    .first()
+    .click();
+  await page.getByRole('button', { name: /^Show \d+ results/ }).waitFor();
+  await capture('search-metadata', MAIN);
+  await openTab(page, 'Text');
+  await getButton(page, 'Search in: All sources').click();
+  await capture('search-scope');
+  await page.getByRole('radio', { name: 'Photos' }).click();
+  await getButton(page, 'Orange').click();
+  await getButton(page, 'Close results').waitFor();
+  await capture('search-results-filtered', MAIN);
+  await getButton(page, 'Search').click();
+  await capture('search-pushed');
+});
+
+test.describe('without an endpoint', () => {
+  test.use({ deviceOptions: { hasEndpoint: false } });
+
+  test('setting', async ({ page, launchApp, capture }) => {
+    await launchApp();
+    await openTab(page, 'Settings');
+    await capture('search-setting-no-endpoint');
+  });
+});

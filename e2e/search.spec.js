@@ -1,0 +1,124 @@
+import { getTile, selectFiles } from './support/browser';
+import { expect, test } from './support/fixtures';
+import {
+  addFilter,
+  addSamplePhotos,
+  getButton,
+  getTileNames,
+  openTab,
+  searchText,
+} from './support/search';
+
+const BEACH_PHOTOS = [
+  'beach-boardwalk.jpg',
+  'beach-from-above.jpg',
+  'boats-on-the-beach.jpg',
+  'rocky-beach-sunset.jpg',
+];
+
+const getFirstTileNames = async (page, count) => (await getTileNames(page)).slice(0, count).sort();
+
+test('acceptance 6: an AI text search ranks the beach photos first', async ({
+  page,
+  device,
+  launchApp,
+}) => {
+  await addSamplePhotos(device);
+  await launchApp();
+  await openTab(page, 'Settings');
+  await page.getByRole('switch', { name: 'AI search' }).click();
+  await getButton(page, 'Turn on').click();
+  const progressBar = page.getByRole('progressbar', { name: 'ready for AI search' });
+  await progressBar.waitFor();
+  await progressBar.waitFor({ state: 'detached' });
+
+  await openTab(page, 'Search');
+  await searchText(page, 'dog on a beach');
+
+  await expect.poll(() => getFirstTileNames(page, 4)).toEqual(BEACH_PHOTOS);
+  await expect(getTile(page, 'beach-boardwalk.jpg')).toHaveText(/^0\.\d\d$/);
+});
+
+test('acceptance 7: an offline text search offers colors instead', async ({
+  page,
+  device,
+  launchApp,
+}) => {
+  await addSamplePhotos(device, { aiEnabled: true });
+  device.state.embeddingMode = 'networkError';
+  await launchApp();
+  await openTab(page, 'Search');
+
+  await searchText(page, 'dog on a beach');
+
+  await expect(page.getByText('AI search needs a connection')).toBeVisible();
+  await expect(page.getByText('Search by color instead. It works offline.')).toBeVisible();
+  await getButton(page, 'Green').click();
+  await expect.poll(() => getFirstTileNames(page, 3)).toContain('wet-grass.jpg');
+});
+
+test('a filter narrows a text search until its chip is removed', async ({
+  page,
+  device,
+  launchApp,
+}) => {
+  await addSamplePhotos(device);
+  await launchApp();
+  await openTab(page, 'Search');
+  await openTab(page, 'Metadata');
+  await addFilter(page, 'Name contains');
+  await page.getByRole('textbox', { name: 'Name' }).fill('YOUNG');
+  await openTab(page, 'Text');
+  await searchText(page, 'deer');
+  await expect.poll(() => getTileNames(page)).toEqual(['young-deer.jpg']);
+
+  await getButton(page, 'Remove filter: Name: YOUNG').click();
+
+  await expect(getTile(page, 'grazing-deer.jpg')).toBeVisible();
+});
+
+test('a recent prompt survives a restart and searches again', async ({
+  page,
+  device,
+  launchApp,
+}) => {
+  await addSamplePhotos(device);
+  await launchApp();
+  await openTab(page, 'Search');
+  await searchText(page, 'puffin');
+  await getTile(page, 'puffin.jpg').waitFor();
+
+  await launchApp();
+  await openTab(page, 'Search');
+  await getButton(page, 'puffin').click();
+
+  await expect(getTile(page, 'puffin.jpg')).toBeVisible();
+});
+
+test('a picked image finds photos of its subject', async ({ page, device, launchApp }) => {
+  device.queuePick(await addSamplePhotos(device, { aiEnabled: true }), 'Wildlife/young-deer.jpg');
+  await launchApp();
+  await openTab(page, 'Search');
+  await openTab(page, 'Image');
+
+  await getButton(page, 'Pick a file').click();
+  await getButton(page, 'Search').click();
+
+  await expect
+    .poll(() => getFirstTileNames(page, 2))
+    .toEqual(['grazing-deer.jpg', 'young-deer.jpg']);
+});
+
+test('Find similar works without AI search and says so', async ({ page, device, launchApp }) => {
+  await addSamplePhotos(device);
+  await launchApp();
+  await openTab(page, 'Search');
+  await searchText(page, 'puffin');
+  await selectFiles(page, ['puffin.jpg']);
+
+  await getButton(page, 'More').click();
+  await getButton(page, 'Find similar').click();
+
+  await expect(page.getByText('Similar to puffin.jpg')).toBeVisible();
+  await expect(page.getByText('Compared by color and shape, without AI.')).toBeVisible();
+});

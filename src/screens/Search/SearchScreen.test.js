@@ -1,0 +1,224 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { buildImage } from '@dev/testing/buildImage';
+import { createTestDevice } from '@dev/testing/createTestDevice';
+import { launchServices } from '@dev/testing/launchServices';
+import { pressControl, renderApp } from '@dev/testing/renderApp';
+import { Button } from '@/components/atoms';
+
+const CAMERA_EXIF = { IFD0: { Model: 'Zenit' }, IFD2: { DateTimeOriginal: '2021:08:28 23:30:00' } };
+
+function DateTimePickerModal({ isVisible, onConfirm }) {
+  return (
+    isVisible && <Button title="Pick" onPress={() => onConfirm(new Date(2021, 7, 28, 0, 5))} />
+  );
+}
+
+async function openSearch({ tab, aiEnabled = false, hasEndpoint = true } = {}) {
+  const { device, services, addSource } = await launchServices(createTestDevice({ hasEndpoint }));
+  const files = {
+    'red-dog.jpg': await buildImage({ color: '#ff0000', exif: CAMERA_EXIF }),
+    'blue-dog.jpg': await buildImage({ color: '#0000ff' }),
+  };
+  await addSource({ files });
+  await services.settings.updateSettings({ aiEnabled });
+  await services.embeddings.waitUntilIdle();
+  await renderApp(device, { platformComponents: { DateTimePickerModal } });
+  await pressControl('tab', 'Search');
+  if (tab) {
+    await pressControl('tab', tab);
+  }
+  return device;
+}
+
+async function typeText(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+async function searchText(prompt) {
+  await typeText('Search text', prompt);
+  await pressControl('button', 'Search');
+}
+
+async function addFilter(name) {
+  await pressControl('button', 'Add filter');
+  await pressControl('button', name);
+}
+
+const findButton = (name) => screen.findByRole('button', { name });
+
+describe('Text', () => {
+  test('searches names while AI search is off', async () => {
+    await openSearch();
+
+    await searchText('blue');
+
+    expect(await findButton('blue-dog.jpg')).toBeOnTheScreen();
+    expect(screen.getByText(/^Found in names/)).toBeOnTheScreen();
+  });
+
+  test('stays on the tab when nothing is found', async () => {
+    await openSearch();
+
+    await searchText('cat');
+
+    expect(await screen.findByText('Nothing found')).toBeVisible();
+  });
+
+  test('refuses a prompt of 201 characters', async () => {
+    await openSearch();
+
+    await typeText('Search text', 'a'.repeat(201));
+
+    expect(await screen.findByText('Use at most 200 characters.')).toBeVisible();
+    expect(await findButton('Search')).toBeDisabled();
+  });
+
+  test('sends nothing until the user has agreed to the host', async () => {
+    const device = await openSearch();
+    const calls = device.recordCalls();
+    const countRequests = () => calls.filter((call) => call.portName === 'embeddingService').length;
+
+    await pressControl('button', 'Turn on AI search');
+    await screen.findByText(/224-pixel thumbnail .* to embeddings\.example/);
+    expect(countRequests()).toBe(0);
+    await pressControl('button', 'Turn on');
+
+    await waitFor(() => expect(countRequests()).toBe(2));
+  });
+
+  test('says that a build without an endpoint has no AI search', async () => {
+    await openSearch({ hasEndpoint: false });
+
+    expect(await screen.findByText('This build has no AI search')).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'Turn on AI search' })).toBeNull();
+  });
+
+  test('searches again after a server error when asked to', async () => {
+    const device = await openSearch({ aiEnabled: true });
+    device.state.embeddingMode = 'serverError';
+    await searchText('dog');
+    await screen.findByText('AI search needs a connection');
+    device.state.embeddingMode = 'succeed';
+
+    await pressControl('button', 'Search');
+
+    expect(await findButton('Close results')).toBeOnTheScreen();
+  });
+
+  test('cancels a slow search', async () => {
+    const device = await openSearch();
+    await typeText('Search text', 'dog');
+    device.injectFault({ matches: (call) => call.methodName === 'executeBatch', effect: 'hang' });
+    await pressControl('button', 'Search');
+
+    await pressControl('button', 'Cancel');
+
+    expect(await findButton('Search')).toBeEnabled();
+  });
+});
+
+describe('Image', () => {
+  test('says when the clipboard holds no image', async () => {
+    await openSearch({ tab: 'Image' });
+
+    await pressControl('button', 'Paste');
+
+    expect(await screen.findByText(/^The clipboard holds no image/)).toBeVisible();
+  });
+
+  test('takes a dropped file as the reference', async () => {
+    const device = await openSearch({ tab: 'Image' });
+    const uri = `${device.ports.appStorage.cacheDirectoryUri}/dropped`;
+    await device.ports.appStorage.writeFile(uri, await buildImage());
+
+    fireEvent(await screen.findByText('Start from a picture'), 'drop', {
+      assets: [{ uri, fileName: 'dropped.jpg', type: 'image/jpeg' }],
+    });
+
+    expect(await screen.findByText('dropped.jpg')).toBeVisible();
+  });
+
+  test('offers color similarity when offline', async () => {
+    const device = await openSearch({ tab: 'Image', aiEnabled: true });
+    device.state.embeddingMode = 'networkError';
+    device.state.clipboardImage = await buildImage();
+    await pressControl('button', 'Paste');
+    await findButton('Remove reference image');
+    await pressControl('button', 'Search');
+    await screen.findByText('AI search needs a connection');
+
+    await pressControl('button', 'Find similar colors');
+
+    expect(await screen.findByText('Compared by color and shape, without AI.')).toBeOnTheScreen();
+  });
+});
+
+describe('Metadata', () => {
+  test('counts the results of a suggestion', async () => {
+    await openSearch({ tab: 'Metadata' });
+
+    await pressControl('button', 'Zenit, 1 file');
+
+    expect(await findButton('Show 1 result')).toBeEnabled();
+  });
+
+  test('puts the rows into a sentence', async () => {
+    await openSearch({ tab: 'Metadata' });
+    await typeText('Camera', 'zen');
+    await addFilter('Aspect range');
+    await typeText('Aspect from', '1,5');
+
+    await pressControl('radio', 'Or');
+
+    expect(
+      await screen.findByText(
+        'Files where the camera contains “zen”, or where the aspect ratio is at least 1.5.',
+      ),
+    ).toBeVisible();
+  });
+
+  test('keeps the OR of a removed row', async () => {
+    await openSearch({ tab: 'Metadata' });
+    await typeText('Camera', 'zen');
+    await addFilter('Lens');
+    await pressControl('radio', 'Or');
+    await addFilter('Name contains');
+    await typeText('Name', 'blue');
+
+    await pressControl('button', 'Remove filter: Lens');
+
+    expect(await findButton('Show 2 results')).toBeEnabled();
+  });
+
+  test('explains an invalid value and holds the search back', async () => {
+    await openSearch({ tab: 'Metadata' });
+    await typeText('Camera', 'zen');
+    await addFilter('ISO');
+
+    await typeText('ISO from', 'high');
+
+    expect(await screen.findByText('Enter a whole number, such as 400.')).toBeVisible();
+    expect(await findButton('Show results')).toBeDisabled();
+  });
+
+  test('takes the day from the date picker', async () => {
+    await openSearch({ tab: 'Metadata' });
+    await addFilter('Date range');
+    await pressControl('button', 'Date to');
+
+    await pressControl('button', 'Pick');
+
+    expect(await findButton('Date to: Aug 28, 2021')).toBeVisible();
+    expect(await findButton('Show 1 result')).toBeEnabled();
+  });
+
+  test('Reset stops the rows from narrowing the other tabs', async () => {
+    await openSearch({ tab: 'Metadata' });
+    await typeText('Camera', 'zen');
+    await screen.findByRole('tab', { name: 'Metadata, filters active' });
+
+    await pressControl('button', 'Reset');
+
+    expect(await screen.findByRole('tab', { name: 'Metadata' })).toBeVisible();
+  });
+});

@@ -1,0 +1,62 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { when } from 'mobx';
+import { createFilterRow } from '@/services/search/filterRows';
+import { buildImages } from '@dev/testing/buildImage';
+import { launchServices } from '@dev/testing/launchServices';
+import { SearchStore } from './SearchStore';
+
+const QUERY = { type: 'image', scope: { type: 'all' }, payload: { referenceRowId: 1 } };
+
+async function createStore() {
+  const { services, addSource } = await launchServices();
+  const { source, volume } = await addSource({ files: await buildImages(['a.jpg', 'b.jpg']) });
+  const store = new SearchStore(services);
+
+  async function openResults(openIds = []) {
+    const outcome = await store.runQuery(QUERY);
+    return store.addResultSet({ ...outcome, formatScore: (score) => score.toFixed(2) }, openIds);
+  }
+  return { services, source, volume, store, openResults };
+}
+
+test('gives each result its score as a badge', async () => {
+  const { store, openResults } = await createStore();
+
+  const resultSet = store.getResultSet(await openResults());
+
+  expect(resultSet.getBadgeText(QUERY.payload.referenceRowId)).toBe('1.00');
+});
+
+test('drops a deleted file from an open result set', async () => {
+  const { services, source, volume, store, openResults } = await createStore();
+  const resultSet = store.getResultSet(await openResults());
+  const keptFile = await services.files.findFile(source.id, 'b.jpg');
+
+  fs.rmSync(path.join(volume.directory, 'a.jpg'));
+  await services.indexing.scanSource(source.id);
+  await when(() => resultSet.rowIds.length < 2);
+
+  expect(resultSet.rowIds).toEqual([keptFile.rowId]);
+});
+
+test('does not change an open result set when the filter rows change', async () => {
+  const { store, openResults } = await createStore();
+  const resultSet = store.getResultSet(await openResults());
+
+  store.setFilterRows([{ ...createFilterRow('name'), text: 'a' }]);
+
+  expect(resultSet.query.filterGroups).toEqual([]);
+  expect(resultSet.rowIds).toHaveLength(2);
+});
+
+test('forgets only the result sets that are no longer open', async () => {
+  const { store, openResults } = await createStore();
+  const openId = await openResults();
+  const closedId = await openResults([openId]);
+
+  await openResults([openId]);
+
+  expect(store.getResultSet(openId)).toBeDefined();
+  expect(store.getResultSet(closedId)).toBeUndefined();
+});
