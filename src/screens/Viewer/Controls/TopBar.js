@@ -1,0 +1,77 @@
+import { observer } from 'mobx-react-lite';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText, IconButton, SegmentedControl } from '@/components/atoms';
+import { useAppStores } from '@/store/AppContext';
+import { useFormatters } from '@/translations/useFormatters';
+import { DragHandle } from './DragHandle';
+import { useStyles } from './styles';
+
+const MAX_FONT_SCALE = 1.4;
+const DYNAMIC_RANGES = [
+  { value: false, title: 'SDR' },
+  { value: true, title: 'HDR' },
+];
+
+function TopBarView({ session, file, hdr, actions, onBack }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const { viewer } = useAppStores();
+  const isSlideshow = session.slideshowState !== 'stopped';
+  const position = t('viewer:position', {
+    position: session.index + 1,
+    total: session.rowIds.length,
+  });
+  // The toggle takes the room of the date.
+  const date = file.displayDate && !hdr.isOffered && formatDate(file.displayDate, 'day');
+  const subtitle = [file.isRaw && 'RAW', date, position].filter(Boolean).join(' · ');
+
+  return (
+    <>
+      <View style={styles.topBar}>
+        <IconButton icon="arrow-left" label={t('common:back')} onPress={onBack} />
+        <View style={styles.titles}>
+          <AppText
+            role="heading"
+            variant="bodyStrong"
+            numberOfLines={1}
+            ellipsizeMode="middle"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
+            {file.name}
+          </AppText>
+          <AppText
+            variant="caption"
+            color="secondaryText"
+            numberOfLines={1}
+            ellipsizeMode="head"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
+            {subtitle}
+          </AppText>
+        </View>
+        {hdr.isOffered && (
+          <SegmentedControl
+            label={t('viewer:dynamicRange')}
+            options={DYNAMIC_RANGES}
+            value={hdr.isEnabled}
+            isDisabled={!hdr.isSupported}
+            onChange={(isHdrPreferred) => viewer.setHdrPreferred(isHdrPreferred)}
+          />
+        )}
+        {file.mediaType === 'video' && !isSlideshow && <DragHandle file={file} />}
+        {!isSlideshow && (
+          <IconButton icon="dots-vertical" label={t('viewer:more')} onPress={actions.showMenu} />
+        )}
+      </View>
+      {hdr.isOffered && hdr.isSupported === false && (
+        <AppText variant="caption" color="secondaryText" style={styles.hdrNote}>
+          {t('viewer:hdrUnsupported')}
+        </AppText>
+      )}
+    </>
+  );
+}
+
+export const TopBar = observer(TopBarView);

@@ -1,0 +1,62 @@
+import { observer } from 'mobx-react-lite';
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACING } from '@/theme';
+import { BottomBar } from './BottomBar';
+import { FileStatus } from './FileStatus';
+import { LastTagChip } from './LastTagChip';
+import { useStyles } from './styles';
+import { TopBar } from './TopBar';
+import { useViewerActions } from './useViewerActions';
+
+const FADE_MS = 180;
+/** The controls are gone once the backdrop has faded by this much. */
+const BACKDROP_FADE_RANGE = 0.25;
+
+/** Everything that lies over the photo. It fades with a tap, a swipe down and the info sheet. */
+function ViewerControlsView({ session, file, motion, hdr, onBack }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const actions = useViewerActions(session, file);
+  const { backdropOpacity, screenSize } = motion;
+  const isShown = session.areControlsShown && !session.isInfoOpen && !session.isClosing;
+  const isSlideshow = session.slideshowState !== 'stopped';
+  const shownFraction = useSharedValue(1);
+
+  useEffect(() => {
+    shownFraction.set(withTiming(isShown ? 1 : 0, { duration: FADE_MS }));
+  }, [shownFraction, isShown]);
+
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity:
+      shownFraction.get() * Math.max(0, 1 - (1 - backdropOpacity.get()) / BACKDROP_FADE_RANGE),
+  }));
+
+  const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
+  const middleInsets = {
+    marginLeft: insets.left + SPACING.lg,
+    marginRight: insets.right + SPACING.lg,
+  };
+  const hiddenStyle = !isShown && styles.hidden;
+
+  return (
+    <Animated.View aria-hidden={!isShown} style={[styles.overlay, hiddenStyle, fadeStyle]}>
+      <View style={[sideInsets, { paddingTop: insets.top }]}>
+        <View style={styles.barBackground} />
+        <TopBar session={session} file={file} hdr={hdr} actions={actions} onBack={onBack} />
+      </View>
+      <View style={[styles.middle, middleInsets, hiddenStyle]}>
+        {!session.isScrubbing && <FileStatus key={file.rowId} file={file} />}
+        {!isSlideshow && <LastTagChip file={file} />}
+      </View>
+      <View style={[sideInsets, { paddingBottom: insets.bottom }]}>
+        <View style={styles.barBackground} />
+        <BottomBar session={session} file={file} actions={actions} screenSize={screenSize} />
+      </View>
+    </Animated.View>
+  );
+}
+
+export const ViewerControls = observer(ViewerControlsView);

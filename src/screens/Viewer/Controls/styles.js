@@ -1,0 +1,88 @@
+import {
+  BORDER,
+  createStylesHook,
+  MAX_CONTENT_WIDTH,
+  SPACING,
+  TILT,
+  TOUCH_TARGET_SIZE,
+} from '@/theme';
+
+export const STRIP_TILE_SIZE = TOUCH_TARGET_SIZE;
+const STRIP_HEIGHT = 64;
+
+export const useStyles = createStylesHook((colors) => ({
+  overlay: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  hidden: { pointerEvents: 'none' },
+  barBackground: {
+    position: 'absolute',
+    inset: 0,
+    opacity: 0.84,
+    backgroundColor: colors.background,
+  },
+  middle: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.xs,
+    pointerEvents: 'box-none',
+  },
+  noticeFrame: { flex: 1, justifyContent: 'center', pointerEvents: 'box-none' },
+  notice: { width: '100%', maxWidth: 420, alignSelf: 'center' },
+  spinner: { alignSelf: 'center', padding: SPACING.md, backgroundColor: colors.badge },
+  tagChip: { alignSelf: 'flex-start', maxWidth: '60%' },
+
+  topBar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    minHeight: 56,
+    paddingHorizontal: 6,
+  },
+  titles: { flex: 1, marginRight: SPACING.xs },
+  hdrNote: { alignSelf: 'flex-end', paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
+
+  bottomBar: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  wideBottomBar: { flexDirection: 'row', alignItems: 'center' },
+  widePanel: { flex: 1 },
+  wideActions: { width: '42%', maxWidth: 400 },
+
+  stripRow: { flexDirection: 'row', alignItems: 'center', paddingRight: 6 },
+  // The margin mirrors the drag handle, so that the current thumbnail is centered.
+  strip: { flex: 1, height: STRIP_HEIGHT, marginLeft: TOUCH_TARGET_SIZE + 6, overflow: 'hidden' },
+  stripTile: {
+    position: 'absolute',
+    left: '50%',
+    top: (STRIP_HEIGHT - STRIP_TILE_SIZE) / 2,
+    marginLeft: -STRIP_TILE_SIZE / 2,
+  },
+  stripThumbnail: { width: STRIP_TILE_SIZE, height: STRIP_TILE_SIZE },
+  stripOutline: {
+    position: 'absolute',
+    inset: 0,
+    borderWidth: BORDER.thin,
+    borderColor: colors.accent,
+  },
+
+  panel: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+  sliderRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  slider: { flex: 1 },
+  sliderText: { fontVariant: ['tabular-nums'] },
+  intervalText: { minWidth: 40, textAlign: 'right' },
+  buttonRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  growingButton: { flex: 1 },
+  slideshowPanel: { gap: SPACING.xs, paddingBottom: SPACING.md },
+  control: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    minWidth: 48,
+    minHeight: TOUCH_TARGET_SIZE,
+    paddingHorizontal: 10,
+    borderWidth: BORDER.thin,
+    borderColor: colors.foreground,
+  },
+  checkedControl: { backgroundColor: colors.foreground },
+  controlTitle: { flexShrink: 1 },
+  playButton: { width: 62, height: 54, backgroundColor: colors.accent, ...TILT.button },
+}));

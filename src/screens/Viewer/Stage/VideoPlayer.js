@@ -1,0 +1,54 @@
+import { observer } from 'mobx-react-lite';
+import { useEffect, useMemo } from 'react';
+import { ThumbnailLayer } from '@/components/molecules/ZoomableImage/ProgressiveImage';
+import { useViewableUri } from '@/components/molecules/ZoomableImage/useViewableUri';
+import { useAppServices } from '@/store/AppContext';
+import { styles } from './styles';
+
+const PROGRESS_INTERVAL_MS = 100;
+
+/** Fills its parent with the video of `file`. Playback starts or pauses as `shouldPlay` changes. */
+function VideoPlayerView({ file, playback, shouldPlay }) {
+  const { Video } = useAppServices().platformComponents;
+  const { uri, error, reportDecodeFailure } = useViewableUri(file);
+  const source = useMemo(() => ({ uri }), [uri]);
+  const hasFailed = Boolean(error);
+
+  useEffect(() => {
+    if (!shouldPlay || hasFailed) {
+      playback.pause();
+      return undefined;
+    }
+    playback.play();
+    return playback.pause;
+  }, [playback, shouldPlay, hasFailed]);
+
+  return (
+    <>
+      <ThumbnailLayer file={file} isDimmed={hasFailed} />
+      {uri && (
+        <Video
+          ref={playback.attachPlayer}
+          source={source}
+          paused={!playback.isPlayingForward}
+          rate={playback.playerRate}
+          repeat={playback.isLooping}
+          resizeMode="contain"
+          // A video starts by itself when it is swiped to, so a silenced phone stays silent.
+          ignoreSilentSwitch="obey"
+          progressUpdateInterval={PROGRESS_INTERVAL_MS}
+          onLoad={playback.handleLoad}
+          onProgress={playback.handleProgress}
+          onSeek={playback.handleSeek}
+          onBuffer={playback.handleBuffer}
+          onEnd={playback.handleEnd}
+          onAudioBecomingNoisy={playback.pause}
+          onError={reportDecodeFailure}
+          style={styles.fill}
+        />
+      )}
+    </>
+  );
+}
+
+export const VideoPlayer = observer(VideoPlayerView);

@@ -1,0 +1,166 @@
+import { makeAutoObservable } from 'mobx';
+import { SeekQueue } from './SeekQueue';
+
+export const PLAYBACK_SPEEDS = [0.25, 0.5, 1, 1.5, 2, 3, 4];
+
+const REVERSE_STEP_MS = 40;
+/** iOS plays faster than this only when the clip reports `canPlayFastForward`. */
+const BASIC_MAX_SPEED = 2;
+/** Play starts over when less than this remains in the playing direction. */
+const END_TOLERANCE_SEC = 0.05;
+
+/**
+ * The playback of one video. Forward, the player runs and reports its position. In reverse the
+ * player is paused and follows, by seeks, a position that the clock drives; slow seeks therefore
+ * drop frames and keep the speed.
+ */
+export class VideoPlayback {
+  isPlaying = false;
+  isReversed = false;
+  isLooping = false;
+  isScrubbing = false;
+  hasEnded = false;
+  speed = 1;
+  maxSpeed = PLAYBACK_SPEEDS.at(-1);
+  /** The player's `rate`. iOS plays for a moment when it changes, so it waits for forward play. */
+  playerRate = 1;
+  positionSec = 0;
+  durationSec = 0;
+
+  player = null;
+  reverseTimer = null;
+  lastStepTime = 0;
+  seekQueue = new SeekQueue((positionSec) => this.player?.seek(positionSec));
+
+  constructor() {
+    makeAutoObservable(
+      this,
+      { player: false, reverseTimer: false, lastStepTime: false, seekQueue: false },
+      { autoBind: true },
+    );
+  }
+
+  get isLoaded() {
+    return this.durationSec > 0;
+  }
+
+  /** Whether the player itself runs. */
+  get isPlayingForward() {
+    return this.isPlaying && !this.isReversed && !this.isScrubbing;
+  }
+
+  /** `player` is the ref of react-native-video, or null. */
+  attachPlayer(player) {
+    this.player = player;
+  }
+
+  play() {
+    const remainingSec = this.isReversed ? this.positionSec : this.durationSec - this.positionSec;
+    if (this.isLoaded && remainingSec < END_TOLERANCE_SEC) {
+      this.seekTo(this.isReversed ? this.durationSec : 0);
+    }
+    this.isPlaying = true;
+    this.hasEnded = false;
+    this.applyState();
+  }
+
+  pause() {
+    this.isPlaying = false;
+    this.applyState();
+  }
+
+  setSpeed(speed) {
+    this.speed = speed;
+    this.applyState();
+  }
+
+  setLooping(isLooping) {
+    this.isLooping = isLooping;
+  }
+
+  setReversed(isReversed) {
+    this.isReversed = isReversed;
+    this.applyState();
+  }
+
+  setScrubbing(isScrubbing) {
+    this.isScrubbing = isScrubbing;
+    this.applyState();
+  }
+
+  seekTo(positionSec) {
+    this.positionSec = positionSec;
+    this.seekQueue.requestSeek(positionSec);
+  }
+
+  handleLoad({ duration, canPlayFastForward }) {
+    this.durationSec = duration;
+    this.maxSpeed = canPlayFastForward ? PLAYBACK_SPEEDS.at(-1) : BASIC_MAX_SPEED;
+    // A renamed or moved file loads again.
+    if (this.positionSec > 0) {
+      this.seekTo(this.positionSec);
+    }
+    this.applyState();
+  }
+
+  handleProgress({ currentTime }) {
+    if (this.isPlayingForward && !this.seekQueue.isSeeking) {
+      this.positionSec = currentTime;
+    }
+  }
+
+  handleSeek({ seekTime }) {
+    this.seekQueue.handleSeekEnd(seekTime);
+  }
+
+  /** Android buffers during a seek and reports the seek when that ends. */
+  handleBuffer({ isBuffering }) {
+    if (isBuffering) {
+      this.seekQueue.extendTimeout();
+    }
+  }
+
+  /** Both phones also report the end of each repetition, and Android a seek to the end. */
+  handleEnd() {
+    if (this.isPlayingForward && !this.isLooping) {
+      this.positionSec = this.durationSec;
+      this.finishPlayback();
+    }
+  }
+
+  dispose() {
+    this.pause();
+    this.seekQueue.cancelSeeks();
+  }
+
+  finishPlayback() {
+    this.hasEnded = true;
+    this.pause();
+  }
+
+  /** Brings the player's rate and the reverse timer in line with the controls. */
+  applyState() {
+    if (this.isPlayingForward) {
+      this.playerRate = this.speed;
+    }
+    clearInterval(this.reverseTimer);
+    if (this.isPlaying && this.isReversed && this.isLoaded && !this.isScrubbing) {
+      this.lastStepTime = performance.now();
+      this.reverseTimer = setInterval(this.stepBackward, REVERSE_STEP_MS);
+    }
+  }
+
+  stepBackward() {
+    const time = performance.now();
+    const targetSec = this.positionSec - ((time - this.lastStepTime) / 1000) * this.speed;
+    this.lastStepTime = time;
+    if (targetSec > 0) {
+      this.seekTo(targetSec);
+    } else if (this.isLooping) {
+      this.seekTo(this.durationSec + (targetSec % this.durationSec));
+    } else {
+      this.seekTo(0);
+      this.finishPlayback();
+    }
+  }
+}
