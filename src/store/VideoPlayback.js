@@ -27,15 +27,15 @@ export class VideoPlayback {
   positionSec = 0;
   durationSec = 0;
 
-  player = null;
+  seekPlayer = null;
   reverseTimer = null;
   lastStepTime = 0;
-  seekQueue = new SeekQueue((positionSec) => this.player?.seek(positionSec));
+  seekQueue = new SeekQueue((positionSec) => this.seekPlayer(positionSec));
 
   constructor() {
     makeAutoObservable(
       this,
-      { player: false, reverseTimer: false, lastStepTime: false, seekQueue: false },
+      { seekPlayer: false, reverseTimer: false, lastStepTime: false, seekQueue: false },
       { autoBind: true },
     );
   }
@@ -49,9 +49,9 @@ export class VideoPlayback {
     return this.isPlaying && !this.isReversed && !this.isScrubbing;
   }
 
-  /** `player` is the ref of react-native-video, or null. */
-  attachPlayer(player) {
-    this.player = player;
+  /** `seekPlayer(positionSec)` seeks the player whose events reach the `handle` methods. */
+  attachPlayer(seekPlayer) {
+    this.seekPlayer = seekPlayer;
   }
 
   play() {

@@ -37,25 +37,19 @@ function FileStatusView({ file }) {
   const { t } = useTranslation();
   const { formatError } = useFormatters();
   const { uri, error, isRetrying, retry } = useViewableUri(file);
-  if (uri) {
-    return null;
+  if (!error) {
+    return uri ? null : <DelayedSpinner />;
   }
 
-  const isVideoUnplayable = file.mediaType === 'video' && error?.code === 'DECODE_FAILED';
+  const isVideoUnplayable = file.mediaType === 'video' && error.code === 'DECODE_FAILED';
   return (
-    <View style={styles.noticeFrame}>
-      {error ? (
-        <Notice
-          title={isVideoUnplayable ? t('viewer:video.unplayable') : formatError(error)}
-          message={file.thumbnailName && t('viewer:thumbnailOnly')}
-          style={styles.notice}
-        >
-          <Button size="small" title={t('common:retry')} isBusy={isRetrying} onPress={retry} />
-        </Notice>
-      ) : (
-        <DelayedSpinner />
-      )}
-    </View>
+    <Notice
+      title={isVideoUnplayable ? t('viewer:video.unplayable') : formatError(error)}
+      message={file.thumbnailName && t('viewer:thumbnailOnly')}
+      style={styles.notice}
+    >
+      <Button size="small" title={t('common:retry')} isBusy={isRetrying} onPress={retry} />
+    </Notice>
   );
 }
 

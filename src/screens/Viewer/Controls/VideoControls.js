@@ -10,8 +10,6 @@ import { useStyles } from './styles';
 
 /** On a narrower screen, Reverse has room only for its icon. */
 const MIN_TITLED_WIDTH = 360;
-/** The slider reports each change of its value; only a user's change is this far from the last. */
-const MIN_SEEK_DISTANCE_SEC = 0.01;
 
 /** An outlined button; with `isChecked` it is a switch that is filled while on. */
 function ControlButton({ icon, title, isChecked, style, ...touchableProps }) {
@@ -48,12 +46,6 @@ function ScrubberView({ playback, indexedDurationSec }) {
   const position = formatDuration(playback.positionSec);
   const duration = formatDuration(durationSec);
 
-  function handleValueChange(positionSec) {
-    if (Math.abs(positionSec - playback.positionSec) >= MIN_SEEK_DISTANCE_SEC) {
-      playback.seekTo(positionSec);
-    }
-  }
-
   return (
     <View style={styles.sliderRow}>
       <AppText variant="caption" maxFontSizeMultiplier={1.4} style={styles.sliderText}>
@@ -66,7 +58,7 @@ function ScrubberView({ playback, indexedDurationSec }) {
         maximumValue={durationSec || 1}
         disabled={!playback.isLoaded}
         onSlidingStart={() => playback.setScrubbing(true)}
-        onValueChange={handleValueChange}
+        onValueChange={playback.seekTo}
         onSlidingComplete={() => playback.setScrubbing(false)}
         style={styles.slider}
       />

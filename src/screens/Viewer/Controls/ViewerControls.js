@@ -3,7 +3,6 @@ import { useEffect } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SPACING } from '@/theme';
 import { BottomBar } from './BottomBar';
 import { FileStatus } from './FileStatus';
 import { LastTagChip } from './LastTagChip';
@@ -35,27 +34,26 @@ function ViewerControlsView({ session, file, motion, hdr, onBack }) {
   }));
 
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
-  const middleInsets = {
-    marginLeft: insets.left + SPACING.lg,
-    marginRight: insets.right + SPACING.lg,
-  };
-  const hiddenStyle = !isShown && styles.hidden;
 
   return (
-    <Animated.View aria-hidden={!isShown} style={[styles.overlay, hiddenStyle, fadeStyle]}>
-      <View style={[sideInsets, { paddingTop: insets.top }]}>
+    <View aria-hidden={!isShown} style={[styles.overlay, !isShown && styles.hidden]}>
+      <Animated.View style={[sideInsets, { paddingTop: insets.top }, fadeStyle]}>
         <View style={styles.barBackground} />
         <TopBar session={session} file={file} hdr={hdr} actions={actions} onBack={onBack} />
+      </Animated.View>
+      <View style={[styles.middle, sideInsets, !isShown && styles.hidden]}>
+        <Animated.View style={[styles.status, fadeStyle]}>
+          {!session.isScrubbing && <FileStatus key={file.rowId} file={file} />}
+        </Animated.View>
+        <Animated.View style={[styles.tagChip, fadeStyle]}>
+          {!isSlideshow && <LastTagChip file={file} />}
+        </Animated.View>
       </View>
-      <View style={[styles.middle, middleInsets, hiddenStyle]}>
-        {!session.isScrubbing && <FileStatus key={file.rowId} file={file} />}
-        {!isSlideshow && <LastTagChip file={file} />}
-      </View>
-      <View style={[sideInsets, { paddingBottom: insets.bottom }]}>
+      <Animated.View style={[sideInsets, { paddingBottom: insets.bottom }, fadeStyle]}>
         <View style={styles.barBackground} />
         <BottomBar session={session} file={file} actions={actions} screenSize={screenSize} />
-      </View>
-    </Animated.View>
+      </Animated.View>
+    </View>
   );
 }
 

@@ -19,17 +19,11 @@ export const useStyles = createStylesHook((colors) => ({
     opacity: 0.84,
     backgroundColor: colors.background,
   },
-  middle: {
-    flex: 1,
-    justifyContent: 'flex-end',
-    gap: SPACING.sm,
-    paddingVertical: SPACING.xs,
-    pointerEvents: 'box-none',
-  },
-  noticeFrame: { flex: 1, justifyContent: 'center', pointerEvents: 'box-none' },
-  notice: { width: '100%', maxWidth: 420, alignSelf: 'center' },
+  middle: { flex: 1, pointerEvents: 'box-none' },
+  status: { marginVertical: 'auto', alignSelf: 'center', width: '100%', maxWidth: 440 },
+  notice: { marginHorizontal: SPACING.lg },
   spinner: { alignSelf: 'center', padding: SPACING.md, backgroundColor: colors.badge },
-  tagChip: { alignSelf: 'flex-start', maxWidth: '60%' },
+  tagChip: { alignSelf: 'flex-start', maxWidth: '60%', marginLeft: SPACING.lg },
 
   topBar: {
     flexDirection: 'row',

@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { ThumbnailLayer } from '@/components/molecules/ZoomableImage/ProgressiveImage';
 import { useViewableUri } from '@/components/molecules/ZoomableImage/useViewableUri';
 import { useAppServices } from '@/store/AppContext';
@@ -13,6 +13,11 @@ function VideoPlayerView({ file, playback, shouldPlay }) {
   const { uri, error, reportDecodeFailure } = useViewableUri(file);
   const source = useMemo(() => ({ uri }), [uri]);
   const hasFailed = Boolean(error);
+  const playerRef = useRef(null);
+
+  useEffect(() => {
+    playback.attachPlayer((positionSec) => playerRef.current?.seek(positionSec));
+  }, [playback]);
 
   useEffect(() => {
     if (!shouldPlay || hasFailed) {
@@ -28,7 +33,7 @@ function VideoPlayerView({ file, playback, shouldPlay }) {
       <ThumbnailLayer file={file} isDimmed={hasFailed} />
       {uri && (
         <Video
-          ref={playback.attachPlayer}
+          ref={playerRef}
           source={source}
           paused={!playback.isPlayingForward}
           rate={playback.playerRate}

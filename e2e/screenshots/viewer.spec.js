@@ -1,0 +1,74 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { SAMPLE_BACKUP_DIRECTORY, SAMPLE_PHOTOS_DIRECTORY } from '@dev/testing/sampleLibrary';
+import { expect, test } from '../support/screenshots';
+import { pressFingers } from '../support/touch';
+import { browseVolume, doubleTap, openViewer } from '../support/viewer';
+
+const CENTER = { x: 195, y: 422 };
+
+function browseSamples(fixtures, settings) {
+  const readSample = (samplePath) =>
+    fs.readFileSync(path.join(SAMPLE_BACKUP_DIRECTORY, samplePath));
+  const files = {
+    'coast-sunrise.jpg': readSample('sunrise-hdr.jpg'),
+    'green-pass.mp4': readSample('Motion/green-pass.mp4'),
+  };
+  const copyOf = path.join(SAMPLE_PHOTOS_DIRECTORY, 'Coast');
+  return browseVolume(fixtures, { copyOf, files, kind: 'external' }, settings);
+}
+
+const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
+
+test('photo', async ({ page, device, launchApp, capture }) => {
+  await browseSamples({ page, device, launchApp }, { lastUsedTag: 'portfolio' });
+  await openViewer(page, 'coast-sunrise.jpg');
+  await capture('viewer-hdr', { isMain: true });
+  await clickButton(page, 'More');
+  await capture('viewer-menu');
+  await clickButton(page, 'Close');
+  await clickButton(page, 'Info');
+  await capture('viewer-info', { isMain: true });
+});
+
+test('gestures', async ({ page, device, launchApp, capture }) => {
+  await browseSamples({ page, device, launchApp });
+  await openViewer(page, 'harbor-village-dusk.jpg');
+  await doubleTap(page, CENTER);
+  await capture('viewer-zoomed');
+  await doubleTap(page, CENTER);
+  await capture('viewer-photo');
+  const finger = await pressFingers(page, [CENTER]);
+  await finger.moveTo([{ x: 210, y: 640 }]);
+  await capture('viewer-dismissing');
+});
+
+test('video', async ({ page, device, launchApp, capture }) => {
+  await browseSamples({ page, device, launchApp });
+  await openViewer(page, 'green-pass.mp4');
+  await page.getByRole('switch', { name: 'Loop' }).click();
+  await page.getByRole('button', { name: /^Speed/ }).click();
+  await capture('viewer-speed');
+  await page.getByRole('radio', { name: '0.25×' }).click();
+  await page.getByRole('switch', { name: 'Reverse' }).click();
+  await clickButton(page, 'Pause');
+  await capture('viewer-video', { isMain: true });
+});
+
+test('slideshow', async ({ page, device, launchApp, capture }) => {
+  await browseSamples({ page, device, launchApp });
+  await openViewer(page, 'harbor-village-dusk.jpg');
+  await clickButton(page, 'Slideshow');
+  await page.touchscreen.tap(CENTER.x, CENTER.y);
+  await capture('viewer-slideshow', { isMain: true });
+});
+
+test('unavailable', async ({ page, device, launchApp, capture }) => {
+  device.state.isHdrSupported = false;
+  const volume = await browseSamples({ page, device, launchApp });
+  await expect(page.getByRole('button', { name: 'coast-sunrise.jpg' })).toBeVisible();
+  volume.isConnected = false;
+  await openViewer(page, 'coast-sunrise.jpg');
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await capture('viewer-unavailable', { isMain: true });
+});

@@ -1,0 +1,126 @@
+import { buildImage, buildImages } from '@dev/testing/buildImage';
+import { getTile } from './support/browser';
+import { expect, test } from './support/fixtures';
+import { getCenter, pinch, pressFingers, swipe } from './support/touch';
+import { browseVolume, doubleTap, getPhotoBox, getViewerPhoto, openViewer } from './support/viewer';
+
+const SCREEN_WIDTH = 390;
+const CENTER = { x: 195, y: 422 };
+const LEFT = { x: 60, y: 422 };
+const RIGHT = { x: 330, y: 422 };
+const SMALL_NAMES = Array.from({ length: 23 }, (_, index) => `c${index + 10}.jpg`);
+
+const pollPhoto = (page, name, field) =>
+  expect.poll(async () => Math.round((await getPhotoBox(page, name))[field]) + 0);
+
+async function openLargePhoto(fixtures) {
+  const files = {
+    ...(await buildImages(['a.jpg', 'c.jpg'])),
+    'b.jpg': await buildImage({ width: 1500, height: 1000 }),
+  };
+  await browseVolume(fixtures, { files });
+  await openViewer(fixtures.page, 'b.jpg');
+}
+
+test('swipes past the end of its first window of pages', async ({ page, device, launchApp }) => {
+  await browseVolume({ page, device, launchApp }, { files: await buildImages(SMALL_NAMES) });
+  await openViewer(page, 'c20.jpg');
+
+  for (const name of SMALL_NAMES.slice(11, 17)) {
+    await swipe(page, RIGHT, LEFT);
+    await expect(getViewerPhoto(page, name)).toBeVisible();
+    await pollPhoto(page, name, 'x').toBe(0);
+  }
+
+  await expect(page.getByText(/17 of 23/)).toBeVisible();
+});
+
+test('scrubs with the thumbnail strip', async ({ page, device, launchApp }) => {
+  await browseVolume({ page, device, launchApp }, { files: await buildImages(SMALL_NAMES) });
+  await openViewer(page, 'c10.jpg');
+  const { y } = await getCenter(page.getByTestId('thumbnail-strip'));
+
+  const finger = await pressFingers(page, [{ x: 300, y }]);
+  await finger.moveTo([{ x: 300 - 4 * 46 - 10, y }]);
+
+  await expect(getViewerPhoto(page, 'c14.jpg')).toBeVisible();
+  await pollPhoto(page, 'c14.jpg', 'x').toBe(0);
+});
+
+test('pinches about the focal point and adds a sharper decode', async ({
+  page,
+  device,
+  launchApp,
+}) => {
+  await openLargePhoto({ page, device, launchApp });
+
+  await pinch(page, { x: 130, y: 422 }, 60, 220);
+
+  await expect(page.getByTestId('detail-b.jpg')).toBeVisible();
+  const { x, width } = await getPhotoBox(page, 'b.jpg');
+  expect(width).toBeGreaterThan(2 * SCREEN_WIDTH);
+  expect((130 - x) / width).toBeCloseTo(130 / SCREEN_WIDTH, 1);
+});
+
+test('double tap zooms to the point and back to fit', async ({ page, device, launchApp }) => {
+  await openLargePhoto({ page, device, launchApp });
+
+  await doubleTap(page, { x: 130, y: 422 });
+  // The photo fills the screen's height of 844, and its first third stays left of the finger.
+  await pollPhoto(page, 'b.jpg', 'width').toBe(1266);
+  await pollPhoto(page, 'b.jpg', 'x').toBe(130 - 1266 / 3);
+
+  await doubleTap(page, CENTER);
+  await pollPhoto(page, 'b.jpg', 'width').toBe(SCREEN_WIDTH);
+});
+
+test('a zoomed photo pans to its edge before it pages', async ({ page, device, launchApp }) => {
+  await openLargePhoto({ page, device, launchApp });
+  await doubleTap(page, { x: 350, y: 422 });
+  await pollPhoto(page, 'b.jpg', 'width').toBe(1266);
+
+  await swipe(page, RIGHT, LEFT);
+  await pollPhoto(page, 'b.jpg', 'x').toBe(SCREEN_WIDTH - 1266);
+  await expect(getViewerPhoto(page, 'b.jpg')).toBeVisible();
+
+  await swipe(page, RIGHT, LEFT);
+  await pollPhoto(page, 'c.jpg', 'x').toBe(0);
+});
+
+test('a tap hides the controls and another shows them', async ({ page, device, launchApp }) => {
+  await openLargePhoto({ page, device, launchApp });
+  const shareButton = page.getByRole('button', { name: 'Share' });
+
+  await page.touchscreen.tap(CENTER.x, CENTER.y);
+  await expect(shareButton).toBeHidden();
+
+  await page.touchscreen.tap(CENTER.x, CENTER.y);
+  await expect(shareButton).toBeVisible();
+});
+
+test('a swipe down returns to the tile of the last photo', async ({ page, device, launchApp }) => {
+  await openLargePhoto({ page, device, launchApp });
+  await swipe(page, RIGHT, LEFT);
+  await pollPhoto(page, 'c.jpg', 'x').toBe(0);
+  const stage = await page.getByTestId('viewer-stage').elementHandle();
+
+  await swipe(page, CENTER, { x: 195, y: 700 });
+
+  const tile = await getTile(page, 'c.jpg').boundingBox();
+  const { e, f } = await stage.evaluate(({ style }) => new DOMMatrix(style.transform).toJSON());
+  expect(CENTER.x + e).toBeCloseTo(tile.x + tile.width / 2, -1);
+  expect(CENTER.y + f).toBeCloseTo(tile.y + tile.height / 2, -1);
+});
+
+test('the slideshow advances until a touch pauses it', async ({ page, device, launchApp }) => {
+  const files = await buildImages(SMALL_NAMES);
+  await browseVolume({ page, device, launchApp }, { files }, { slideshowSec: 1 });
+  await openViewer(page, 'c10.jpg');
+
+  await page.getByRole('button', { name: 'Slideshow' }).click();
+  await expect(getViewerPhoto(page, 'c11.jpg')).toBeVisible();
+  await page.touchscreen.tap(CENTER.x, CENTER.y);
+
+  await expect(page.getByRole('button', { name: 'Resume' })).toBeVisible();
+  await expect.poll(() => device.state.keepAwakeTags.size).toBe(0);
+});
