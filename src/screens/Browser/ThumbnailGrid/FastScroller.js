@@ -113,8 +113,12 @@ function FastScrollerView({ browser, viewport, bottomInset, isHeld, onHeldChange
   }
 
   return (
-    <Animated.View style={[styles.scroller, positionStyle]}>
-      {isHeld && <ScrollerLabel browser={browser} viewport={viewport} />}
+    <Animated.View style={[styles.scroller, !isShown && styles.untouchable, positionStyle]}>
+      {isHeld && (
+        <View style={styles.labelFrame}>
+          <ScrollerLabel browser={browser} viewport={viewport} />
+        </View>
+      )}
       <GestureDetector gesture={gesture}>
         <View
           accessible
@@ -123,7 +127,7 @@ function FastScrollerView({ browser, viewport, bottomInset, isHeld, onHeldChange
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={handleAccessibilityAction}
           collapsable={false}
-          style={[styles.handleTarget, !isShown && styles.untouchable]}
+          style={styles.handleTarget}
         >
           <View style={styles.handle}>
             <Icon name="unfold-more-horizontal" size={22} color="background" />

@@ -2,6 +2,7 @@ import { BORDER, createStylesHook, SPACING, TILT, TOUCH_TARGET_SIZE } from '@/th
 import { SECTION_HEADER_HEIGHT } from './gridGeometry';
 
 export const HANDLE_HEIGHT = 48;
+const MAX_LABEL_WIDTH = 260;
 
 export const useStyles = createStylesHook((colors) => ({
   fill: { flex: 1 },
@@ -17,15 +18,15 @@ export const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: SPACING.lg,
   },
   sectionTitle: { flex: 1 },
-  scroller: {
+  scroller: { position: 'absolute', top: SPACING.sm, right: 0 },
+  labelFrame: {
     position: 'absolute',
-    top: SPACING.sm,
-    left: SPACING.lg,
-    right: 0,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    pointerEvents: 'box-none',
+    right: TOUCH_TARGET_SIZE,
+    width: MAX_LABEL_WIDTH,
+    height: HANDLE_HEIGHT,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    pointerEvents: 'none',
   },
   handleTarget: { width: TOUCH_TARGET_SIZE, alignItems: 'flex-end' },
   untouchable: { pointerEvents: 'none' },
@@ -40,7 +41,7 @@ export const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.foreground,
   },
   scrollerLabel: {
-    flexShrink: 1,
+    maxWidth: MAX_LABEL_WIDTH,
     paddingHorizontal: 10,
     paddingVertical: 6,
     borderWidth: BORDER.thin,
