@@ -1,8 +1,7 @@
 function isDisabledScrollView(element) {
-  const { overflowY, touchAction } = getComputedStyle(element);
-  return (
-    overflowY === 'hidden' && touchAction === 'none' && element.scrollHeight > element.clientHeight
-  );
+  const { overflowX, overflowY } = getComputedStyle(element);
+  // react-native-web puts the ScrollView methods on its element.
+  return 'getScrollResponder' in element && overflowX === 'hidden' && overflowY === 'hidden';
 }
 
 /**

@@ -6,6 +6,7 @@ export function Touchable({
   role = 'button',
   label,
   isDisabled = false,
+  hasPressedStyle = true,
   style,
   ...pressableProps
 }) {
@@ -14,7 +15,11 @@ export function Touchable({
       role={role}
       aria-label={label}
       disabled={isDisabled}
-      style={({ pressed }) => [style, pressed && styles.pressed, isDisabled && styles.disabled]}
+      style={({ pressed }) => [
+        style,
+        pressed && hasPressedStyle && styles.pressed,
+        isDisabled && styles.disabled,
+      ]}
       {...pressableProps}
     />
   );

@@ -41,6 +41,8 @@ function FileTileView({
       role={isSelecting ? 'checkbox' : 'button'}
       label={file?.name}
       aria-checked={isSelecting ? isSelected : undefined}
+      // The long press that selects a tile ends with the finger still on it.
+      hasPressedStyle={!isSelecting}
       onPress={() => onPress(rowId)}
       onLongPress={onLongPress && (() => onLongPress(rowId))}
       style={[{ width: size, height: size }, style]}

@@ -6,10 +6,10 @@ import { Sheet } from '../Sheet/Sheet';
  * Closes with the `value` of the chosen item, or undefined. An item is
  * `{ value, title, subtitle, icon, isDanger, isDisabled }`. With `selectedValue` it is one choice.
  */
-export function MenuSheet({ title, items, selectedValue, onClose }) {
+export function MenuSheet({ title, titleVariant, items, selectedValue, onClose }) {
   const isChoice = selectedValue !== undefined;
   return (
-    <Sheet title={title} onDismiss={onClose}>
+    <Sheet title={title} titleVariant={titleVariant} onDismiss={onClose}>
       {items.map(({ value, isDanger, ...rowProps }, index) => (
         <ListRow
           key={index}

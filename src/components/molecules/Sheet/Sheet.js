@@ -28,7 +28,13 @@ function Backdrop(backdropProps) {
  * An outlined sheet that is as high as its content and scrolls it. With `isFullHeight` the content
  * fills the screen and scrolls itself, through BottomSheetFlatList.
  */
-export function Sheet({ title, isFullHeight = false, onDismiss, children }) {
+export function Sheet({
+  title,
+  titleVariant = 'heading',
+  isFullHeight = false,
+  onDismiss,
+  children,
+}) {
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -48,7 +54,7 @@ export function Sheet({ title, isFullHeight = false, onDismiss, children }) {
       style={[styles.content, isFullHeight && styles.fullHeight, insetStyle]}
     >
       <View style={styles.titleRow}>
-        <AppText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+        <AppText role="heading" variant={titleVariant} numberOfLines={2} style={styles.title}>
           {title}
         </AppText>
         <IconButton
