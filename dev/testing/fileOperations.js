@@ -78,5 +78,3 @@ export function toDuplicate(file, keptFile) {
   });
   return { ...toVersion(file), kept: toVersion(keptFile) };
 }
-
-export const isCallTo = (methodName) => (call) => call.methodName === methodName;

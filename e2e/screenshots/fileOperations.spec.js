@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import { isCallTo, launchWithLibraries } from '@dev/testing/fileOperations';
+import { launchWithLibraries } from '@dev/testing/fileOperations';
+import { matchMethod } from '@dev/testing/indexInspection';
 import { SAMPLE_PHOTOS_DIRECTORY } from '@dev/testing/sampleLibrary';
 import { getNameField, pressDialogButton, startFileAction } from '../support/fileOperations';
 import { test } from '../support/screenshots';
@@ -96,7 +97,7 @@ test('progress and summary', async ({ page, device, launchApp, capture }) => {
   const { travel } = await openTravel({ page, device, launchApp }, { canMove: false });
   let releaseCopy;
   const release = new Promise((resolve) => (releaseCopy = resolve));
-  const matches = isCallTo('copyFile');
+  const matches = matchMethod('copyFile');
   device.injectFault({ matches, skipCount: 3, effect: 'corrupt' });
   device.injectFault({ matches, skipCount: 4, effect: 'delay', result: release });
   await startFileAction(page, 'Move', NAMES);
@@ -140,7 +141,7 @@ test('recent operations', async ({ page, device, launchApp, capture }) => {
   await runPlan(operations.planDelete(await travel.getRowIds('IMG_7731.jpg')));
   await runPlan(operations.planDirectoryRename(travel.locate('Italy'), 'Liguria'));
   await runPlan(planRename(await travel.getRowIds('beach-from-above.jpg'), 'Praia da Luz'));
-  device.injectFault({ matches: isCallTo('copyFile'), skipCount: 3, effect: 'corrupt' });
+  device.injectFault({ matches: matchMethod('copyFile'), skipCount: 3, effect: 'corrupt' });
   await runPlan(operations.planTransfer('move', await travel.getRowIds(...NAMES), drive.locate()));
   await launchApp();
   await openRecentOperations(page);

@@ -1,5 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { isCallTo, launchWithLibraries } from '@dev/testing/fileOperations';
+import { launchWithLibraries } from '@dev/testing/fileOperations';
+import { matchMethod } from '@dev/testing/indexInspection';
 import { renderApp } from '@dev/testing/renderApp';
 
 async function pressButton(name) {
@@ -99,7 +100,7 @@ test('asks a second time when the trash turns out to be unsupported', async () =
 
 test('names a file that failed and moves it on Retry', async () => {
   const { device, library } = await openLibrary(['a.jpg', 'Trip/b.jpg']);
-  device.injectFault({ matches: isCallTo('moveEntry'), effect: 'fail' });
+  device.injectFault({ matches: matchMethod('moveEntry'), effect: 'fail' });
   await selectFiles('a.jpg');
   await pressButton('Move');
   fireEvent.press(await within(await screen.findByLabelText('Move to')).findByText('Trip'));
@@ -115,7 +116,7 @@ test('names a file that failed and moves it on Retry', async () => {
 test('reports an operation that was finished at launch', async () => {
   const { device, addLibrary, planRename, runPlan } = await launchWithLibraries();
   const library = await addLibrary(['a.jpg']);
-  const kill = device.injectFault({ matches: isCallTo('renameEntry'), effect: 'killAfter' });
+  const kill = device.injectFault({ matches: matchMethod('renameEntry'), effect: 'killAfter' });
   runPlan(planRename(await library.getRowIds('a.jpg'), 'b'));
   await kill;
 

@@ -1,14 +1,24 @@
 import { Mutex } from 'async-mutex';
 import { CodedError } from '@/core/errors';
+import { getMediaType } from '@/formats/mediaTypes';
 import { createItemRunner } from './execution/createItemRunner';
-import { finishOperation, hasFailed } from './operationRecords';
+import { finishOperation } from './operationRecords';
 
 const KEEP_AWAKE_TAG = 'file-operation';
 
-/** These show that the index differs from the disk in ways that the journal does not know. */
 const STALE_INDEX_CODES = ['FILE_CHANGED', 'KEPT_FILE_CHANGED', 'NOT_FOUND'];
 
 const isInProgress = ({ state }) => state === 'queued' || state === 'running';
+
+/** Returns where `item` showed that the index differs from the disk in ways that it cannot fix. */
+function findStaleLocations({ from, to, kept, rowId, contents, state, errorCode }) {
+  const isPartlyDeleted = contents !== undefined && errorCode !== null;
+  if (STALE_INDEX_CODES.includes(errorCode) || isPartlyDeleted) {
+    return [from, kept?.location ?? from];
+  }
+  const isUnindexedPhoto = state === 'done' && to && rowId === null && getMediaType(to.path);
+  return isUnindexedPhoto ? [to] : [];
+}
 
 /** Runs stored operations one at a time, and recovers those that were interrupted. */
 export function createOperationQueue(services, { repository, commitItems }) {
@@ -49,10 +59,7 @@ export function createOperationQueue(services, { repository, commitItems }) {
   }
 
   function rescanStaleSources(items) {
-    const staleItems = items.filter(
-      (item) => STALE_INDEX_CODES.includes(item.errorCode) || (item.contents && hasFailed(item)),
-    );
-    const locations = staleItems.flatMap((item) => [item.from, item.kept?.location ?? item.from]);
+    const locations = items.flatMap(findStaleLocations);
     for (const sourceId of new Set(locations.map((location) => location.sourceId))) {
       if (sources.getSource(sourceId)?.status === 'ready') {
         indexing.scanSource(sourceId);

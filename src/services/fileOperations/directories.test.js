@@ -1,5 +1,6 @@
 import fs from 'node:fs';
-import { isCallTo, launchWithLibraries } from '@dev/testing/fileOperations';
+import { buildFiles, launchWithLibraries } from '@dev/testing/fileOperations';
+import { matchMethod } from '@dev/testing/indexInspection';
 import { writeFiles } from '@dev/testing/temporaryDirectory';
 
 const TRIP_PATHS = ['Trip/.hidden', 'Trip/Day 1/b.jpg', 'Trip/a.jpg', 'Trip/notes.txt'];
@@ -57,7 +58,7 @@ test('moves documents and hidden files to another source too', async () => {
 
 test('keeps every original while one copy is unverified', async () => {
   const { device, origin, target, planTransfer, runPlan } = await launchWithTrip();
-  device.injectFault({ matches: isCallTo('copyFile'), skipCount: 3, effect: 'corrupt' });
+  device.injectFault({ matches: matchMethod('copyFile'), skipCount: 3, effect: 'corrupt' });
 
   const operation = await runPlan(planTransfer('move', target.locate()));
 
@@ -125,4 +126,14 @@ test('does not delete a directory that gained a file after the confirmation', as
 
   expect(operation.error).toBe('FILE_CHANGED');
   expect(origin.listFiles()).toHaveLength(6);
+});
+
+test('indexes a moved photo that no scan had seen yet', async () => {
+  const { services, origin, target, planTransfer, runPlan } = await launchWithTrip();
+  writeFiles(origin.volume.directory, await buildFiles(['Trip/new.jpg']));
+
+  await runPlan(planTransfer('move', target.locate()));
+  await services.indexing.waitUntilIdle();
+
+  expect(await target.getIndexedPaths()).toContain('Trip/new.jpg');
 });

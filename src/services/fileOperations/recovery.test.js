@@ -1,4 +1,5 @@
-import { isCallTo, launchWithLibraries, waitUntilSettled } from '@dev/testing/fileOperations';
+import { launchWithLibraries, waitUntilSettled } from '@dev/testing/fileOperations';
+import { matchMethod } from '@dev/testing/indexInspection';
 import { launchServices } from '@dev/testing/launchServices';
 import { CALL_TIMEOUT_MS } from './createDiskView';
 
@@ -12,7 +13,7 @@ async function planMoveToDrive() {
 }
 
 async function killRun({ device, operations, plan }, methodName, effect) {
-  const kill = device.injectFault({ matches: isCallTo(methodName), effect });
+  const kill = device.injectFault({ matches: matchMethod(methodName), effect });
   operations.runOperation(plan);
   await kill;
 }
@@ -72,7 +73,7 @@ test('indexes a moved file whose old row a scan removed while the drive was abse
 test('keeps the originals when the drive is unplugged during a move', async () => {
   const { device, services, operations, phone, drive, plan } = await planMoveToDrive();
   device
-    .injectFault({ matches: isCallTo('hashFile'), effect: 'fail' })
+    .injectFault({ matches: matchMethod('hashFile'), effect: 'fail' })
     .then(() => (drive.volume.isConnected = false));
 
   const operation = await operations.runOperation(plan);
@@ -89,7 +90,7 @@ test('gives a file its name back when a rename arrives after its timeout', async
   let releaseRename;
   const release = new Promise((resolve) => (releaseRename = resolve));
   const renameStarted = device.injectFault({
-    matches: isCallTo('renameEntry'),
+    matches: matchMethod('renameEntry'),
     effect: 'delay',
     result: release,
   });

@@ -1,10 +1,6 @@
 import fs from 'node:fs';
-import {
-  buildFiles,
-  isCallTo,
-  launchWithLibraries,
-  waitUntilSettled,
-} from '@dev/testing/fileOperations';
+import { buildFiles, launchWithLibraries, waitUntilSettled } from '@dev/testing/fileOperations';
+import { matchMethod } from '@dev/testing/indexInspection';
 import { launchServices } from '@dev/testing/launchServices';
 import { writeFiles } from '@dev/testing/temporaryDirectory';
 import { getConflicts, omitConflicts } from './planning/plans';
@@ -58,7 +54,7 @@ test.each(['move', 'copy'])('leaves nothing for a scan to read after a %s', asyn
 
   await context.services.indexing.scanSource(context.target.id);
 
-  expect(calls.filter(isCallTo('readRange'))).toEqual([]);
+  expect(calls.filter(matchMethod('readRange'))).toEqual([]);
   expect(await context.target.getIndexedPaths()).toEqual(['a (2).jpg', 'a.jpg']);
 });
 
@@ -140,7 +136,7 @@ test('does not overwrite a file that appeared after planning', async () => {
 
 test('keeps the original of a corrupt copy and moves the other files', async () => {
   const { device, origin, target, transfer } = await launchWithTwoSources(['a.jpg', 'b.jpg']);
-  device.injectFault({ matches: isCallTo('copyFile'), effect: 'corrupt' });
+  device.injectFault({ matches: matchMethod('copyFile'), effect: 'corrupt' });
 
   const operation = await transfer('move', 'a.jpg', 'b.jpg');
 
@@ -150,7 +146,7 @@ test('keeps the original of a corrupt copy and moves the other files', async () 
 
 test('leaves companions and sidecars with a file that could not be moved', async () => {
   const { device, origin, transfer } = await launchWithTwoSources(['a.jpg', 'a.jpg.xmp', 'a.nef']);
-  device.injectFault({ matches: isCallTo('copyFile'), effect: 'fail' });
+  device.injectFault({ matches: matchMethod('copyFile'), effect: 'fail' });
 
   await transfer('move', 'a.jpg');
 
@@ -171,7 +167,7 @@ test('finishes on Retry after the disk was full', async () => {
 
 test('removes on Retry an original that could not be deleted', async () => {
   const { device, operations, origin, target, transfer } = await launchWithTwoSources(['a.jpg']);
-  device.injectFault({ matches: isCallTo('deleteEntry'), effect: 'fail' });
+  device.injectFault({ matches: matchMethod('deleteEntry'), effect: 'fail' });
   const operation = await transfer('move', 'a.jpg');
 
   await operations.retryOperation(operation.id);
@@ -244,7 +240,7 @@ test('lists each directory once for a whole batch', async () => {
 
   await runPlan(plan);
 
-  expect(calls.filter(isCallTo('listDirectory'))).toHaveLength(2);
+  expect(calls.filter(matchMethod('listDirectory'))).toHaveLength(2);
 });
 
 test('keeps the screen awake only while it runs', async () => {
@@ -253,7 +249,7 @@ test('keeps the screen awake only while it runs', async () => {
 
   await transfer('copy', 'a.jpg');
 
-  expect(calls.filter(isCallTo('setKeepAwake')).map((call) => call.parameters)).toEqual([
+  expect(calls.filter(matchMethod('setKeepAwake')).map((call) => call.parameters)).toEqual([
     ['file-operation', true],
     ['file-operation', false],
   ]);

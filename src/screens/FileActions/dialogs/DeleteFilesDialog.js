@@ -37,7 +37,8 @@ function getDeleteMode(permanentCount, count) {
 export function DeleteFilesDialog({ plan, planWithCompanions, message, children, onClose }) {
   const { t } = useTranslation();
   const [includesCompanions, setIncludesCompanions] = useState(false);
-  const [includesSidecars, setIncludesSidecars] = useState(true);
+  // The sidecar of a duplicate may hold edits that the kept file lacks.
+  const [includesSidecars, setIncludesSidecars] = useState(!plan.items.some((item) => item.kept));
 
   const planWithSidecars = includesCompanions ? planWithCompanions : plan;
   const chosenPlan = includesSidecars ? planWithSidecars : omitSidecars(planWithSidecars);

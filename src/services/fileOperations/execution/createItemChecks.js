@@ -59,8 +59,8 @@ export function createItemChecks(disk) {
 
   /** Throws unless the files are as the plan saw them and the target name is free. */
   async function checkItem(item) {
-    await disk.requireEntry(item.from);
-    if (!(await isUnchanged(item))) {
+    const { isDirectory } = await disk.requireEntry(item.from);
+    if (isDirectory !== Boolean(item.isDirectory) || !(await isUnchanged(item))) {
       throw createItemError('FILE_CHANGED', item);
     }
     if (item.kept && !(await isKeptFileIntact(item))) {
