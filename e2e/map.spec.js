@@ -7,6 +7,7 @@ import { expect, test } from './support/fixtures';
 import { getMapTiles, openColorMap } from './support/map';
 import { addSource, openSource } from './support/sources';
 import { getCenter, pinch, pressFingers } from './support/touch';
+import { doubleTap, getViewerPhoto } from './support/viewer';
 
 const SAMPLE_VOLUME = { copyOf: SAMPLE_PHOTOS_DIRECTORY };
 
@@ -73,12 +74,12 @@ test('a double tap zooms in without opening the photo', async ({ page, device, l
   const map = await openColorMap({ page, device, launchApp }, SAMPLE_VOLUME);
   const tile = findNearestTile(await getMapTiles(map), await getCenter(map));
 
-  await page.mouse.dblclick(tile.x, tile.y);
+  await doubleTap(page, { x: tile.x, y: tile.y });
 
   await expect
     .poll(async () => findNearestTile(await getMapTiles(map), tile).width)
     .toBeGreaterThan(2.9 * tile.width);
-  await expect(page.getByRole('heading', { name: tile.name })).toBeHidden();
+  await expect(getViewerPhoto(page, tile.name)).toBeHidden();
 });
 
 test('a tap opens the photo', async ({ page, device, launchApp }) => {
@@ -87,7 +88,7 @@ test('a tap opens the photo', async ({ page, device, launchApp }) => {
 
   await getTile(page, tile.name).tap();
 
-  await expect(page.getByRole('heading', { name: tile.name })).toBeVisible();
+  await expect(getViewerPhoto(page, tile.name)).toBeVisible();
 });
 
 test('a long press starts a selection and moves no tile', async ({ page, device, launchApp }) => {

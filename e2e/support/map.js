@@ -1,13 +1,8 @@
-import { launchServices } from '@dev/testing/launchServices';
-import { openSource } from './sources';
+import { browseVolume } from './viewer';
 
 /** Indexes a volume from the options of `createVolume` and opens it in the color map. */
 export async function openColorMap({ page, device, launchApp }, volumeOptions) {
-  const { services, addSource } = await launchServices(device);
-  const { source } = await addSource(volumeOptions);
-  await services.settings.updateSettings({ sort: { key: 'color-map' } });
-  await launchApp();
-  await openSource(page, source.name);
+  await browseVolume({ page, device, launchApp }, volumeOptions, { sort: { key: 'color-map' } });
   const map = page.getByTestId('map');
   await map.getByRole('button').first().waitFor();
   return map;
