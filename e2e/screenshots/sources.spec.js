@@ -26,35 +26,24 @@ test('no sources', async ({ launchApp, capture }) => {
 test('ready, indexing, unavailable and revoked', async ({ page, device, launchApp, capture }) => {
   const { services, addSource } = await launchServices(device);
   await addSource({ name: 'Travel', copyOf: SAMPLE_PHOTOS_DIRECTORY });
-  const drive = device.createVolume({
+  const matches = matchMethod('hashFile');
+  device.injectFault({ matches, effect: 'fail', code: 'NO_SPACE', skipCount: 28, repeatCount: 22 });
+  const drive = await addSource({
     name: 'Studio SSD',
     kind: 'external',
     copyOf: SAMPLE_PHOTOS_DIRECTORY,
   });
-  const driveFault = device.injectFault({
-    matches: (call) =>
-      call.methodName === 'hashFile' &&
-      device.resolveHostPath(call.parameters[0]).startsWith(drive.directory),
-    effect: 'hang',
-    repeatCount: Infinity,
+  await services.indexing.pauseSource(drive.source.id);
+  device.clearFaults();
+  const share = await addSource({
+    name: 'Family archive',
+    kind: 'network',
+    copyOf: SAMPLE_BACKUP_DIRECTORY,
   });
-  await services.sources.addSource(device.grantAccess(drive));
-  await driveFault;
-  const lostVolumes = [
-    device.createVolume({
-      name: 'Family archive',
-      kind: 'network',
-      copyOf: SAMPLE_BACKUP_DIRECTORY,
-    }),
-    device.createVolume({ name: 'Scans', files: await buildImages(['a.jpg']) }),
-  ];
-  await services.indexing.pauseSource(services.sources.getSources()[1].id);
-  for (const volume of lostVolumes) {
-    await services.sources.addSource(device.grantAccess(volume));
-  }
-  await services.indexing.waitUntilIdle();
-  lostVolumes[0].isConnected = false;
-  device.revokeAccess(lostVolumes[1]);
+  const scans = await addSource({ name: 'Scans', files: await buildImages(['a.jpg']) });
+  share.volume.isConnected = false;
+  device.revokeAccess(scans.volume);
+  device.injectFault({ matches, effect: 'hang', repeatCount: Infinity });
 
   await launchApp();
   await pressButton(page, 'Resume indexing');

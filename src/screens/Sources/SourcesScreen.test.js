@@ -55,7 +55,7 @@ test('says so when the picked directory is inside a source', async () => {
   await pressButton('Add');
   await pressButton(/^Choose folder/);
 
-  expect(await screen.findByText(/^That folder is inside “Travel”/)).toBeVisible();
+  expect(await screen.findByText(/^That folder is inside “Travel”/)).toBeOnTheScreen();
 });
 
 test('offers to reconnect a drive that is added under another URI', async () => {

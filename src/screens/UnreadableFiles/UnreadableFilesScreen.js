@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { AppText, Button } from '@/components/atoms';
 import { useToast } from '@/components/hooks';
 import { EmptyState, ErrorState, LoadingState, ScreenHeader } from '@/components/molecules';
@@ -40,7 +39,8 @@ function UnreadableList({ sources }) {
     unreadablePaths.map((path) => ({ sourceId: id, path })),
   );
   return (
-    <FlashList
+    <FlatList
+      contentContainerStyle={styles.list}
       data={[...directories, ...query.data]}
       keyExtractor={getItemKey}
       renderItem={renderItem}
@@ -112,9 +112,7 @@ function UnreadableFilesScreenView({ navigation, route }) {
   );
   return (
     <ScreenLayout header={header} footer={footer}>
-      <View style={styles.list}>
-        <UnreadableList sources={sources} />
-      </View>
+      <UnreadableList sources={sources} />
     </ScreenLayout>
   );
 }

@@ -4,7 +4,7 @@ const ICON_FRAME_SIZE = 52;
 const READABLE_WIDTH = { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' };
 
 export const useStyles = createStylesHook((colors) => ({
-  list: { flex: 1, ...READABLE_WIDTH },
+  list: READABLE_WIDTH,
   introduction: { padding: SPACING.lg, paddingBottom: SPACING.xs },
   row: {
     flexDirection: 'row',
