@@ -1,3 +1,5 @@
+import fs from 'node:fs';
+import path from 'node:path';
 import { getTile, selectFiles } from './support/browser';
 import { expect, test } from './support/fixtures';
 import {
@@ -107,6 +109,24 @@ test('a picked image finds photos of its subject', async ({ page, device, launch
   await expect
     .poll(() => getFirstTileNames(page, 2))
     .toEqual(['grazing-deer.jpg', 'young-deer.jpg']);
+});
+
+test('a dropped image finds its copy by color', async ({ page, device, launchApp }) => {
+  const volume = await addSamplePhotos(device);
+  const bytes = fs.readFileSync(path.join(volume.directory, 'Wildlife/puffin.jpg'));
+  await launchApp();
+  await openTab(page, 'Search');
+  await openTab(page, 'Image');
+  const dataTransfer = await page.evaluateHandle((values) => {
+    const transfer = new DataTransfer();
+    transfer.items.add(new File([new Uint8Array(values)], 'bird.jpg', { type: 'image/jpeg' }));
+    return transfer;
+  }, Array.from(bytes));
+
+  await page.getByTestId('reference-drop-area').dispatchEvent('drop', { dataTransfer });
+  await getButton(page, 'Find similar colors').click();
+
+  await expect.poll(() => getFirstTileNames(page, 1)).toEqual(['puffin.jpg']);
 });
 
 test('Find similar works without AI search and says so', async ({ page, device, launchApp }) => {

@@ -11,6 +11,12 @@ import {
 
 const MAIN = { isMain: true };
 
+async function closeResults(page) {
+  const closeButton = page.getByLabel('Close results');
+  await closeButton.click();
+  await closeButton.waitFor({ state: 'detached' });
+}
+
 test('search without sources', async ({ page, launchApp, capture }) => {
   await launchApp();
   await openTab(page, 'Search');
@@ -23,7 +29,7 @@ test('text search', async ({ page, device, launchApp, capture }) => {
   await openTab(page, 'Search');
   await capture('search-text-ai-off', MAIN);
   await searchText(page, 'red autumn leaves');
-  await getButton(page, 'Close results').click();
+  await closeResults(page);
   await searchText(page, 'zebra');
   await page.getByText('Nothing found').waitFor();
   await capture('search-text-nothing-found');
@@ -40,7 +46,7 @@ test('text search', async ({ page, device, launchApp, capture }) => {
   await searchText(page, 'mountain lake');
   await getTile(page, 'green-lake.jpg').waitFor();
   await capture('search-results-partial', MAIN);
-  await getButton(page, 'Close results').click();
+  await closeResults(page);
   await openTab(page, 'Settings');
   await capture('search-setting-interrupted');
   await getButton(page, 'Continue now').click();

@@ -1,7 +1,7 @@
 import { BORDER, createStylesHook, DISABLED_OPACITY, SPACING } from '@/theme';
 
 export const useStyles = createStylesHook((colors) => ({
-  scopeChip: { maxWidth: '52%' },
+  scopeChip: { maxWidth: '57%' },
   inlineButton: { alignSelf: 'flex-start' },
   disabled: { opacity: DISABLED_OPACITY },
   progress: { gap: SPACING.sm },

@@ -1,6 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText, Icon, IconButton, SegmentedControl, Touchable } from '@/components/atoms';
 import { createFilterRow, parseRow, SUGGESTED_FIELDS } from '@/services/search/filterRows';
 import { DateRangeInput } from './DateRangeInput';
@@ -8,6 +8,8 @@ import { useStyles } from './styles';
 import { AspectSuggestions, IndexSuggestions } from './Suggestions';
 import { useChooseField } from './useChooseField';
 import { NumberRangeInput, TextValueInput } from './ValueInputs';
+
+const MIN_VALUE_WIDTH = 200;
 
 const OPERATORS = ['and', 'or'];
 
@@ -25,6 +27,7 @@ export function FilterRow({
 }) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const chooseField = useChooseField();
   const row = useWatch({ control, name: `rows.${index}` });
   const { filter, errorName } = parseRow(row);
@@ -65,7 +68,7 @@ export function FilterRow({
             </AppText>
             <Icon name="menu-down" color="background" />
           </Touchable>
-          <View style={styles.value}>
+          <View style={[styles.value, { flexBasis: MIN_VALUE_WIDTH * Math.max(1, fontScale) }]}>
             <ValueInput row={row} fieldTitle={fieldTitle} onFocus={onFocus} onChange={onChange} />
             <IconButton
               icon="close"

@@ -43,6 +43,7 @@ function MetadataTabView({ scope }) {
   const run = useSearchRun();
   const scrollRef = useRef(null);
   const rowOffsets = useRef({});
+  const listHeight = useRef(0);
   const [focusedId, setFocusedId] = useState(null);
 
   async function addFilter() {
@@ -53,8 +54,10 @@ function MetadataTabView({ scope }) {
   }
 
   /** The keyboard shortens the list, which could hide the row that is being typed in. */
-  function revealFocusedRow() {
-    if (focusedId in rowOffsets.current) {
+  function revealFocusedRow({ nativeEvent: { layout } }) {
+    const hasShrunk = layout.height < listHeight.current;
+    listHeight.current = layout.height;
+    if (hasShrunk && focusedId in rowOffsets.current) {
       scrollRef.current.scrollTo({ y: rowOffsets.current[focusedId] - SPACING.sm });
     }
   }

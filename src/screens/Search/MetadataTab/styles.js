@@ -5,7 +5,7 @@ const ROW_HEIGHT = 46;
 export const useStyles = createStylesHook((colors) => ({
   operator: { alignSelf: 'flex-start', minWidth: 122 },
   rowWithHints: { gap: SPACING.xs },
-  // On a narrow screen the value wraps below the field, which then takes the whole width.
+  // On a narrow screen or with large text the value wraps below the field, which then takes the whole width.
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -25,7 +25,7 @@ export const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.foreground,
   },
   fieldTitle: { flexShrink: 1 },
-  value: { flexGrow: 1000, flexBasis: 200, flexDirection: 'row', alignItems: 'center' },
+  value: { flexGrow: 1000, flexDirection: 'row', alignItems: 'center' },
   input: {
     flex: 1,
     minWidth: 0,
@@ -37,9 +37,9 @@ export const useStyles = createStylesHook((colors) => ({
     color: colors.foreground,
   },
   boundInput: { paddingLeft: 0, textAlign: 'center' },
-  dates: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  dates: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   dateButton: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: ROW_HEIGHT,

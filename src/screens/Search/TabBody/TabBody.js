@@ -2,7 +2,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { ScrollBody } from '@/components/templates';
 import { styles } from './styles';
 
-const MIN_HEIGHT_FOR_FIXED_FOOTER = 600;
+const MIN_HEIGHT_FOR_FIXED_FOOTER = 500;
 
 /** A tab's scrolling content. `footer` stays above the keyboard, or scrolls on a short screen. */
 export function TabBody({ footer, children, ...scrollViewProps }) {

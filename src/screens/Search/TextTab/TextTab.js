@@ -87,7 +87,12 @@ function TextTabView({ scope }) {
       </View>
       <SearchRunNotice run={run} />
       {run.isOffline ? (
-        <Notice icon="wifi-off" title={t('search:offline')} message={t('search:text.offlineHint')}>
+        <Notice
+          icon="wifi-off"
+          title={t('search:offline')}
+          message={t('search:text.offlineHint')}
+          style={styles.offlineNotice}
+        >
           {hueGrid}
           {wordSearchButton}
         </Notice>

@@ -6,6 +6,8 @@ export const useStyles = createStylesHook((colors) => ({
   prompt: { gap: SPACING.xs },
   counter: { textAlign: 'right' },
   section: { marginTop: SPACING.xs },
+  // Leaves each swatch a 44-point target on a 320-point screen.
+  offlineNotice: { paddingHorizontal: SPACING.md },
   hueGrid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SWATCH_MARGIN },
   // Six in a row, whatever the rounding.
   hueCell: { flexBasis: '16%', flexGrow: 1, padding: SWATCH_MARGIN },
