@@ -2,6 +2,7 @@ import tinycolor from 'tinycolor2';
 import { buildImage, buildImages } from '@dev/testing/buildImage';
 import { insertFiles } from '@dev/testing/insertFiles';
 import { launchServices } from '@dev/testing/launchServices';
+import { writeFiles } from '@dev/testing/temporaryDirectory';
 import { chooseSort, getTile, getTiles, waitForStableTile } from './support/browser';
 import { expect, test } from './support/fixtures';
 import { openSource } from './support/sources';
@@ -160,6 +161,30 @@ test('follows its directory when that is renamed', async ({ page, device, launch
 
   await expect(getHeading(page, 'Dolomites')).toBeVisible();
   await expect(getTile(page, 'a.jpg')).toBeVisible();
+});
+
+test('the grid stays still while a scan adds files above it', async ({
+  page,
+  device,
+  launchApp,
+}) => {
+  const buildNames = (prefix, length) =>
+    Array.from({ length }, (_, index) => `${prefix}${index}.jpg`);
+  const { services, addSource } = await launchServices(device);
+  const { volume } = await addSource({ files: await buildImages(buildNames('old', 48)) });
+  await services.settings.updateSettings({ sort: { key: 'name', direction: 'ascending' } });
+  await launchApp();
+  await openSource(page, 'Photos');
+  await waitForStableTile(page, 'old0.jpg');
+  await page.getByTestId('thumbnail-grid').evaluate((grid) => grid.scrollBy(0, 300));
+  const box = await getTile(page, 'old20.jpg').boundingBox();
+  writeFiles(volume.directory, await buildImages(buildNames('new', 8), { firstSeed: 100 }));
+
+  await page.getByRole('button', { name: 'Folder actions for Photos' }).click();
+  await page.getByRole('button', { name: 'Rescan' }).click();
+
+  await expect(page.getByText('56 files · name, A to Z')).toBeVisible();
+  await expect.poll(() => getTile(page, 'old20.jpg').boundingBox()).toEqual(box);
 });
 
 test('the breadcrumb returns to the source', async ({ page, device, launchApp }) => {

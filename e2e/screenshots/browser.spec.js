@@ -16,11 +16,10 @@ function failQuery(device, sqlText, fault) {
 
 async function openSamples({ page, device, launchApp }) {
   const { addSource } = await launchServices(device);
-  const { volume } = await addSource({ name: 'Travel', copyOf: SAMPLE_PHOTOS_DIRECTORY });
+  await addSource({ name: 'Travel', copyOf: SAMPLE_PHOTOS_DIRECTORY });
   await launchApp();
   await openSource(page, 'Travel');
   await expect(getTiles(page).first()).toBeVisible();
-  return volume;
 }
 
 test('grid and selection', async ({ page, device, launchApp, capture }) => {
@@ -33,6 +32,14 @@ test('grid and selection', async ({ page, device, launchApp, capture }) => {
 
   await getButton(page, 'More').click();
   await capture('browser-selection-more');
+
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Cancel selection').click();
+  await selectFiles(page, [names[0]]);
+  await getButton(page, 'More').click();
+  await getButton(page, 'Find similar').click();
+  await expect(page.getByText(/best matches$/)).toBeVisible();
+  await capture('browser-results');
 });
 
 test('sorts', async ({ page, device, launchApp, capture }) => {
@@ -47,6 +54,10 @@ test('sorts', async ({ page, device, launchApp, capture }) => {
   await chooseSort(page, 'Color strip');
   await expect(page.getByText('50 files · color strip')).toBeVisible();
   await capture('browser-color-strip');
+
+  await chooseSort(page, 'Color map');
+  await expect(page.getByText('50 files · color map')).toBeVisible();
+  await capture('browser-color-map');
 
   failQuery(device, 'AS fingerprint', { effect: 'hang' });
   await chooseSort(page, 'Similarity map');
@@ -109,6 +120,7 @@ test('other scopes and states', async ({ page, device, launchApp, capture }) => 
 
   volume.isConnected = false;
   await getButton(page, 'Back').click();
+  await expect(getButton(page, 'Rescan')).toBeHidden();
   await getButton(page, 'Backup').click();
   await expect(page.getByText('This source is unavailable')).toBeVisible();
   await capture('browser-unavailable');

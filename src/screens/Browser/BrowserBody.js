@@ -1,12 +1,11 @@
 import { when } from 'mobx';
 import { observer } from 'mobx-react-lite';
-import { useCallback, useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Chip } from '@/components/atoms';
 import { useToast } from '@/components/hooks';
 import { ErrorState, LoadingState } from '@/components/molecules';
-import { useOpenViewer } from '@/screens/Viewer/useOpenViewer';
 import { isLayoutSort, isMapSort } from '@/services/browsing/sorts';
 import { DirectoryChips, useDirectoryChips } from './Directories/DirectoryChips';
 import { CHIP_ROW_HEIGHT } from './Directories/styles';
@@ -15,34 +14,8 @@ import { FloatingButtons, useFloatingButtonsHeight } from './FloatingButtons';
 import { SimilarityMap } from './SimilarityMap/SimilarityMap';
 import { useStyles } from './styles';
 import { ThumbnailGrid } from './ThumbnailGrid/ThumbnailGrid';
+import { useFileHandlers } from './useFileHandlers';
 import { usePullToRefresh } from './usePullToRefresh';
-
-function useFileHandlers(browser, viewRef) {
-  const { selection } = browser;
-  const openViewer = useOpenViewer();
-  // Stable handlers keep the mounted tiles from rendering again with the screen.
-  const openViewerRef = useRef(openViewer);
-  useLayoutEffect(() => {
-    openViewerRef.current = openViewer;
-  });
-
-  const onPressFile = useCallback(
-    (rowId) => {
-      if (selection.isSelecting) {
-        selection.setFile(rowId, !selection.isSelected(rowId));
-        return;
-      }
-      openViewerRef.current({
-        getRowIds: () => browser.rowIds,
-        initialRowId: rowId,
-        revealFile: async (shownRowId) => viewRef.current?.revealFile(shownRowId) ?? null,
-      });
-    },
-    [browser, selection, viewRef],
-  );
-  const onLongPressFile = useCallback((rowId) => selection.setFile(rowId, true), [selection]);
-  return { onPressFile, onLongPressFile };
-}
 
 function LayoutProgressView({ browser }) {
   const { t } = useTranslation();
@@ -58,7 +31,7 @@ function LayoutProgressView({ browser }) {
 
 const LayoutProgress = observer(LayoutProgressView);
 
-function MapView({ browser, cells, ...mapProps }) {
+function BrowserMapView({ browser, cells, ...mapProps }) {
   const { layout, selection } = browser;
   const shownLayout = useMemo(() => ({ ...layout, rowIds: cells }), [layout, cells]);
   const isSelected = useCallback((rowId) => selection.isSelected(rowId), [selection]);
@@ -72,7 +45,7 @@ function MapView({ browser, cells, ...mapProps }) {
   );
 }
 
-const BrowserMap = observer(MapView);
+const BrowserMap = observer(BrowserMapView);
 
 /** The grid or the map, or the state that stands in for it. */
 function BrowserBodyView({ browser, revealRowId }) {
@@ -128,6 +101,7 @@ function BrowserBodyView({ browser, revealRowId }) {
         headerHeight={chips ? CHIP_ROW_HEIGHT : 0}
         bottomInset={bottomInset}
         refresh={refresh}
+        highlightedRowId={selection.isSelecting ? undefined : revealRowId}
         {...fileHandlers}
       />
     );
@@ -143,7 +117,9 @@ function BrowserBodyView({ browser, revealRowId }) {
   return (
     <View style={styles.body} onLayout={handleLayout}>
       {renderContent()}
-      {hasFiles && !selection.isSelecting && <FloatingButtons browser={browser} />}
+      {(hasFiles || error) && !selection.isSelecting && (
+        <FloatingButtons browser={browser} hasSearch={hasFiles} />
+      )}
       {!selection.isSelecting && browser.isLayoutOutdated && (
         <Chip
           variant="inverted"

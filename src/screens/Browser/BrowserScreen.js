@@ -9,6 +9,7 @@ import { useAppServices, useAppStores } from '@/store/AppContext';
 import { BrowserStore } from '@/store/BrowserStore';
 import { BrowserBody } from './BrowserBody';
 import { BrowserHeader } from './BrowserHeader';
+import { useFollowDirectory } from './Directories/useFollowDirectory';
 import { SelectionBar } from './SelectionBar';
 import { SelectionHeader } from './SelectionHeader';
 
@@ -63,5 +64,6 @@ const Browser = observer(BrowserView);
 /** The route has `scope` or `resultSetId`, and optionally `revealRowId`, a file to scroll to. */
 export function BrowserScreen({ route }) {
   const { scope, resultSetId } = route.params;
+  useFollowDirectory(scope);
   return <Browser key={JSON.stringify([scope, resultSetId])} {...route.params} />;
 }

@@ -22,7 +22,7 @@ export function useFloatingButtonsHeight() {
   return bottom + (isColumn ? 2 : 1) * (BUTTON_HEIGHT + SPACING.md);
 }
 
-export function FloatingButtons({ browser }) {
+export function FloatingButtons({ browser, hasSearch }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -49,15 +49,19 @@ export function FloatingButtons({ browser }) {
         onPress={() => chooseSort().catch(showError)}
         style={styles.sortButton}
       />
-      <Button
-        variant="primary"
-        icon="magnify"
-        title={t('browser:search')}
-        onPress={() =>
-          navigation.push('Search', { scope: browser.routeScope ?? browser.resultSet.query.scope })
-        }
-        style={styles.searchButton}
-      />
+      {hasSearch && (
+        <Button
+          variant="primary"
+          icon="magnify"
+          title={t('browser:search')}
+          onPress={() =>
+            navigation.push('Search', {
+              scope: browser.routeScope ?? browser.resultSet.query.scope,
+            })
+          }
+          style={styles.searchButton}
+        />
+      )}
     </View>
   );
 }

@@ -73,7 +73,7 @@ function SelectionBarView({ selection }) {
   const items = [
     {
       icon: 'share-variant',
-      title: t('browser:actions.share'),
+      title: t('browser:shortActions.share'),
       onPress: () => shareFiles(getRowIds()),
     },
     {
@@ -83,12 +83,12 @@ function SelectionBarView({ selection }) {
     },
     {
       icon: 'folder-move-outline',
-      title: t('browser:actions.move'),
+      title: t('browser:shortActions.move'),
       onPress: () => runFileAction(fileActions.moveFiles),
     },
     {
       icon: 'content-copy',
-      title: t('browser:actions.copy'),
+      title: t('browser:shortActions.copy'),
       onPress: () => runFileAction(fileActions.copyFiles),
     },
     {

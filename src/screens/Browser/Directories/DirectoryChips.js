@@ -2,9 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native-gesture-handler';
 import { Chip } from '@/components/atoms';
-import { useOverlays } from '@/components/hooks';
 import { useAppStores } from '@/store/AppContext';
-import { DirectorySheet } from './DirectorySheet';
 import { styles } from './styles';
 import { useDirectoryActions } from './useDirectoryActions';
 
@@ -29,22 +27,10 @@ export function useDirectoryChips({ scope, location, directory }) {
 
 function DirectoryChipsView({ browser, directories }) {
   const { t } = useTranslation();
-  const { showOverlay } = useOverlays();
   const actions = useDirectoryActions(browser);
   const { location, scope } = browser;
   const isRecursive = scope.isRecursive !== false;
   const isDisabled = browser.selection.isSelecting;
-
-  async function showDirectoryList() {
-    const choice = await showOverlay(DirectorySheet, { location, isRecursive });
-    if (choice?.type === 'open') {
-      actions.openDirectory(choice.location);
-    } else if (choice?.type === 'menu') {
-      await actions.showDirectoryMenu(choice.location);
-    } else if (choice?.type === 'toggleRecursion') {
-      actions.setRecursive(!isRecursive);
-    }
-  }
 
   return (
     <ScrollView
@@ -59,7 +45,7 @@ function DirectoryChipsView({ browser, directories }) {
           icon="file-tree"
           title={t('browser:directories.title')}
           isDisabled={isDisabled}
-          onPress={showDirectoryList}
+          onPress={actions.showDirectoryList}
         />
       )}
       {!isRecursive && (
@@ -90,7 +76,7 @@ function DirectoryChipsView({ browser, directories }) {
           })}
           trailingIcon="chevron-right"
           isDisabled={isDisabled}
-          onPress={showDirectoryList}
+          onPress={actions.showDirectoryList}
         />
       )}
     </ScrollView>

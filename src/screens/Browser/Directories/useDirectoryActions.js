@@ -6,7 +6,9 @@ import { getBaseName, isPathWithin } from '@/core/paths';
 import { useFavoriteActions } from '@/screens/Favorites/useFavoriteActions';
 import { useFileActions } from '@/screens/FileActions/useFileActions';
 import { buildLocationScope, getScopeLocation } from '@/services/browsing/scopes';
+import { isMapSort } from '@/services/browsing/sorts';
 import { useAppStores } from '@/store/AppContext';
+import { DirectorySheet } from './DirectorySheet';
 
 function isSameLocation(first, second) {
   return first?.sourceId === second?.sourceId && first?.path === second?.path;
@@ -46,17 +48,10 @@ export function useDirectoryActions(browser) {
     navigation.setParams({ scope: buildLocationScope(browser.location, { isRecursive }) });
   }
 
-  /** Runs an action that can take `location` away; the screen that shows it follows or closes. */
-  async function relocateDirectory(location, directoryAction) {
-    const newLocation = await directoryAction(location);
-    if (newLocation === undefined || !isSameLocation(location, browser.location)) {
-      return;
-    }
-    if (newLocation === null) {
+  async function deleteDirectory(location) {
+    const isDeleted = (await fileActions.deleteDirectory(location)) === null;
+    if (isDeleted && isSameLocation(location, browser.location)) {
       navigation.goBack();
-    } else {
-      const { isRecursive } = browser.scope;
-      navigation.setParams({ scope: buildLocationScope(newLocation, { isRecursive }) });
     }
   }
 
@@ -65,12 +60,12 @@ export function useDirectoryActions(browser) {
       {
         icon: 'form-textbox',
         title: t('browser:actions.rename'),
-        value: () => relocateDirectory(location, fileActions.renameDirectory),
+        value: () => fileActions.renameDirectory(location),
       },
       {
         icon: 'folder-move-outline',
         title: t('browser:actions.move'),
-        value: () => relocateDirectory(location, fileActions.moveDirectory),
+        value: () => fileActions.moveDirectory(location),
       },
       {
         icon: 'content-copy',
@@ -81,7 +76,7 @@ export function useDirectoryActions(browser) {
         icon: 'trash-can-outline',
         title: t('browser:actions.delete'),
         isDanger: true,
-        value: () => relocateDirectory(location, fileActions.deleteDirectory),
+        value: () => deleteDirectory(location),
       },
     ];
   }
@@ -98,9 +93,18 @@ export function useDirectoryActions(browser) {
       title: t('browser:actions.rescan'),
       value: () => sources.rescan(sourceId).catch(showError),
     };
+    // A map has no chips, so its menu leads to the list.
+    const listItem = {
+      icon: 'file-tree',
+      title: t('browser:directories.title'),
+      value: showDirectoryList,
+    };
+    const hasListItem =
+      isMapSort(browser.sort) && isSameLocation({ sourceId, path }, browser.location);
     const runAction = await showOverlay(MenuSheet, {
       title: getBaseName(path) || sources.getSource(sourceId)?.name,
       items: [
+        ...(hasListItem ? [listItem] : []),
         favoriteItem,
         ...(path === '' ? [rescanItem] : buildSubdirectoryItems({ sourceId, path })),
       ],
@@ -108,5 +112,17 @@ export function useDirectoryActions(browser) {
     await runAction?.();
   }
 
-  return { openDirectory, setRecursive, showDirectoryMenu };
+  async function showDirectoryList() {
+    const isRecursive = browser.scope.isRecursive !== false;
+    const choice = await showOverlay(DirectorySheet, { location: browser.location, isRecursive });
+    if (choice?.type === 'open') {
+      openDirectory(choice.location);
+    } else if (choice?.type === 'menu') {
+      await showDirectoryMenu(choice.location);
+    } else if (choice?.type === 'toggleRecursion') {
+      setRecursive(!isRecursive);
+    }
+  }
+
+  return { openDirectory, setRecursive, showDirectoryMenu, showDirectoryList };
 }

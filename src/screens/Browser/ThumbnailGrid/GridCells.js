@@ -2,10 +2,15 @@ import { observer } from 'mobx-react-lite';
 import { useMemo } from 'react';
 import { FileTile } from '@/components/molecules';
 import { SectionHeader } from './SectionHeader';
+import { useStyles } from './styles';
 
-function GridTileView({ browser, rowId, x, y, size, onPress, onLongPress }) {
+function GridTileView({ browser, rowId, x, y, size, isHighlighted, onPress, onLongPress }) {
+  const styles = useStyles();
   const { selection, resultSet } = browser;
-  const style = useMemo(() => ({ position: 'absolute', left: x, top: y }), [x, y]);
+  const style = useMemo(
+    () => [styles.tile, isHighlighted && styles.highlightedTile, { left: x, top: y }],
+    [isHighlighted, styles, x, y],
+  );
   return (
     <FileTile
       rowId={rowId}
@@ -23,7 +28,7 @@ function GridTileView({ browser, rowId, x, y, size, onPress, onLongPress }) {
 const GridTile = observer(GridTileView);
 
 /** The mounted headers and tiles, in reading order. A tile that moves keeps its image. */
-function GridCellsView({ browser, viewport, onPressFile, onLongPressFile }) {
+function GridCellsView({ browser, viewport, highlightedRowId, onPressFile, onLongPressFile }) {
   const { geometry, mountedRange } = viewport;
   const cells = [];
   for (let index = mountedRange.start; index < mountedRange.end; index += 1) {
@@ -46,6 +51,7 @@ function GridCellsView({ browser, viewport, onPressFile, onLongPressFile }) {
         browser={browser}
         rowId={geometry.rowIds[index]}
         size={geometry.tileSize}
+        isHighlighted={geometry.rowIds[index] === highlightedRowId}
         onPress={onPressFile}
         onLongPress={onLongPressFile}
         {...geometry.getTilePosition(index)}

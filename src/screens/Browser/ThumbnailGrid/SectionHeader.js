@@ -19,7 +19,13 @@ function SectionHeaderView({ browser, section, sectionIndex, top }) {
 
   const renderTexts = (note) => (
     <>
-      <AppText role="heading" variant="heading" numberOfLines={1} style={styles.sectionTitle}>
+      <AppText
+        role="heading"
+        variant="heading"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.sectionTitle}
+      >
         {title}
       </AppText>
       <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={MAX_FONT_SCALE}>

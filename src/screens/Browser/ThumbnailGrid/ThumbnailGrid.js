@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { autorun } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import {
@@ -46,17 +47,14 @@ function useViewport({ listing, size, topInset, bottomInset }) {
 /** Has the files on screen indexed before the others. */
 function useIndexingPriority(viewport) {
   const { indexing } = useAppServices();
-  useEffect(
-    () =>
-      autorun(
-        () => {
-          const { start, end } = viewport.visibleRange;
-          indexing.prioritizeFiles(Array.from(viewport.geometry.rowIds.subarray(start, end)));
-        },
-        { delay: PRIORITY_DELAY_MS },
-      ),
-    [indexing, viewport],
-  );
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    function prioritizeVisibleFiles() {
+      const { start, end } = viewport.visibleRange;
+      indexing.prioritizeFiles(Array.from(viewport.geometry.rowIds.subarray(start, end)));
+    }
+    return isFocused ? autorun(prioritizeVisibleFiles, { delay: PRIORITY_DELAY_MS }) : undefined;
+  }, [indexing, isFocused, viewport]);
 }
 
 /**
@@ -72,6 +70,7 @@ function ThumbnailGridView({
   headerHeight,
   bottomInset,
   refresh,
+  highlightedRowId,
   onPressFile,
   onLongPressFile,
 }) {
@@ -137,6 +136,7 @@ function ThumbnailGridView({
               <GridCells
                 browser={browser}
                 viewport={viewport}
+                highlightedRowId={highlightedRowId}
                 onPressFile={onPressFile}
                 onLongPressFile={onLongPressFile}
               />

@@ -6,6 +6,13 @@ const MAX_LABEL_WIDTH = 260;
 
 export const useStyles = createStylesHook((colors) => ({
   fill: { flex: 1 },
+  tile: { position: 'absolute' },
+  highlightedTile: {
+    padding: SPACING.xs,
+    borderWidth: BORDER.thick,
+    borderColor: colors.foreground,
+    backgroundColor: colors.accent,
+  },
   sectionHeader: {
     position: 'absolute',
     left: 0,

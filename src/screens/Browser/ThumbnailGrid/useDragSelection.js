@@ -86,8 +86,7 @@ export function useDragSelection({ viewport, selection }) {
         .activateAfterLongPress(ACTIVATION_DELAY_MS)
         .onStart(handlers.startDrag)
         .onUpdate(handlers.moveDrag)
-        .onFinalize(handlers.endDrag)
-        .withTestId('drag-selection'),
+        .onFinalize(handlers.endDrag),
     [handlers],
   );
 

@@ -53,8 +53,7 @@ export function useGridPinch({ viewport, scrollRef, size }) {
       })
       .onEnd(() => {
         scheduleOnRN(finishPinch, scale.get(), focalPoint.get());
-      })
-      .withTestId('grid-pinch');
+      });
   }, [finishPinch, focalPoint, portraitColumnCount, scale, scrollRef]);
 
   // A view scales about its center; the translation moves that fixed point to the fingers.
