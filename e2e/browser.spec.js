@@ -181,7 +181,7 @@ test('the grid stays still while a scan adds files above it', async ({
   writeFiles(volume.directory, await buildImages(buildNames('new', 8), { firstSeed: 100 }));
 
   await page.getByRole('button', { name: 'Folder actions for Photos' }).click();
-  await page.getByRole('button', { name: 'Rescan' }).click();
+  await page.getByRole('button', { name: 'Scan for changes' }).click();
 
   await expect(page.getByText('56 files · name, A to Z')).toBeVisible();
   await expect.poll(() => getTile(page, 'old20.jpg').boundingBox()).toEqual(box);

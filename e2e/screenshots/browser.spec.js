@@ -115,12 +115,12 @@ test('other scopes and states', async ({ page, device, launchApp, capture }) => 
   await capture('browser-all-sources');
 
   await getButton(page, 'Inbox').click();
-  await expect(getButton(page, 'Rescan')).toBeVisible();
+  await expect(getButton(page, 'Scan for changes')).toBeVisible();
   await capture('browser-empty', { isMain: true });
 
   volume.isConnected = false;
   await getButton(page, 'Back').click();
-  await expect(getButton(page, 'Rescan')).toBeHidden();
+  await expect(getButton(page, 'Scan for changes')).toBeHidden();
   await getButton(page, 'Backup').click();
   await expect(page.getByText('This source is unavailable')).toBeVisible();
   await capture('browser-unavailable');

@@ -133,7 +133,7 @@ test('finds new files when an empty source is rescanned', async () => {
   await pressButton(/^Travel, /);
   await findHeading('No photos here');
 
-  await pressButton('Rescan');
+  await pressButton('Scan for changes');
 
   await expectTiles(['new.jpg']);
 });
