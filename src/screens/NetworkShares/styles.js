@@ -12,7 +12,7 @@ export const useStyles = createStylesHook((colors) => ({
     borderColor: colors.foreground,
     backgroundColor: colors.surface,
   },
-  addressText: { flex: 1 },
+  addressText: { flex: 1, minWidth: 0 },
   step: { flexDirection: 'row', gap: SPACING.md },
   stepNumber: { minWidth: SPACING.lg },
   stepText: { flex: 1 },
