@@ -1,0 +1,274 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { buildImages } from '@dev/testing/buildImage';
+import { buildRaw } from '@dev/testing/formats/buildRaw';
+import {
+  adjustPage,
+  findOnStage,
+  findViewerPhoto,
+  launchViewer,
+  queryOnStage,
+  readBackupSample,
+  waitForProp,
+} from '@dev/testing/launchViewer';
+import { pressControl } from '@dev/testing/renderApp';
+
+const waitUntilClosed = () => waitFor(() => expect(queryOnStage('pager')).toBeNull());
+
+function swipeVertically(translationY) {
+  fireGestureHandler(getByGestureTestId('viewer-swipe'), [
+    {},
+    {},
+    { translationY },
+    { translationY },
+  ]);
+}
+
+async function launchOnHdrPhoto(arrange) {
+  const files = { 'a.jpg': readBackupSample('sunrise-hdr.jpg'), ...(await buildImages(['b.jpg'])) };
+  return launchViewer({ files, arrange });
+}
+
+describe('paging', () => {
+  test("follows the user's scroll", async () => {
+    await launchViewer();
+    const pager = await findOnStage('pager');
+
+    fireEvent(pager, 'pageScrollStateChanged', { nativeEvent: { pageScrollState: 'dragging' } });
+    fireEvent(pager, 'pageScroll', { nativeEvent: { position: 0, offset: 0.6 } });
+
+    expect(await findViewerPhoto('b.jpg')).toHaveAccessibilityValue({ text: '2 of 3' });
+  });
+
+  test('returns to the current page when the pager selects another by itself', async () => {
+    await launchViewer();
+    const pager = await findOnStage('pager');
+    const setPage = jest.spyOn(pager.parent.parent.props.ref.current, 'setPageWithoutAnimation');
+
+    fireEvent(pager, 'pageSelected', { nativeEvent: { position: 2 } });
+
+    expect(setPage).toHaveBeenCalledWith(0);
+  });
+
+  test('turns the page for a screen reader', async () => {
+    await launchViewer({ name: 'c.jpg' });
+
+    await adjustPage('c.jpg', 'decrement');
+
+    await waitForProp('pager', 'page', 1);
+  });
+
+  test('shows the file that is tapped in the strip', async () => {
+    await launchViewer();
+
+    fireEvent.press(await findOnStage('strip-c.jpg'));
+
+    await waitForProp('pager', 'page', 2);
+  });
+
+  test('decodes only the neighbors of the current page', async () => {
+    await launchViewer();
+
+    await findOnStage('original-b.jpg');
+    await findOnStage('thumbnail-c.jpg');
+
+    expect(queryOnStage('original-c.jpg')).toBeNull();
+  });
+});
+
+describe('leaving', () => {
+  test('a swipe down closes the Viewer', async () => {
+    await launchViewer();
+
+    swipeVertically(200);
+
+    await waitUntilClosed();
+  });
+
+  test('a swipe up opens the info sheet', async () => {
+    await launchViewer();
+
+    swipeVertically(-200);
+
+    expect(await screen.findByRole('button', { name: 'Find similar' })).toBeOnTheScreen();
+  });
+
+  test("the platform's back action closes the info sheet before the Viewer", async () => {
+    const backHandlers = new Set();
+    jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, handler) => {
+      backHandlers.add(handler);
+      return { remove: () => backHandlers.delete(handler) };
+    });
+    const goBack = async () =>
+      Platform.OS === 'android'
+        ? [...backHandlers].at(-1)()
+        : fireEvent(await findViewerPhoto('a.jpg'), 'accessibilityEscape');
+    await launchViewer();
+    await pressControl('button', 'Info');
+    await screen.findByRole('button', { name: 'Find similar' });
+
+    await goBack();
+    await screen.findByRole('button', { name: 'Slideshow' });
+    await goBack();
+
+    await waitUntilClosed();
+  });
+});
+
+describe('files that cannot be shown as they are', () => {
+  test('a RAW file shows its embedded preview', async () => {
+    const files = { 'a.nef': await buildRaw('nef') };
+    const { services } = await launchViewer({ files, name: 'a.nef' });
+
+    const [{ uri }] = (await findOnStage('original-a.nef')).props.source;
+
+    expect(uri).toContain(services.appStorage.cacheDirectoryUri);
+  });
+
+  test('a missing file shows its thumbnail and says why', async () => {
+    const { volume } = await launchViewer();
+    fs.rmSync(path.join(volume.directory, 'c.jpg'));
+
+    fireEvent.press(await findOnStage('strip-c.jpg'));
+
+    expect(await screen.findByText('The file is no longer in its folder.')).toBeOnTheScreen();
+    expect(queryOnStage('thumbnail-c.jpg')).not.toBeNull();
+  });
+
+  test('a file on a disconnected drive loads on Try again once the drive is back', async () => {
+    const { volume } = await launchViewer();
+    volume.isConnected = false;
+    fireEvent.press(await findOnStage('strip-c.jpg'));
+    await screen.findByText('Source not reachable');
+
+    volume.isConnected = true;
+    await pressControl('button', 'Try again');
+
+    expect(await findOnStage('original-c.jpg')).toBeTruthy();
+  });
+
+  test('a picture that fails to decode says so', async () => {
+    await launchViewer();
+
+    fireEvent(await findOnStage('original-a.jpg'), 'error', { nativeEvent: { error: 'failed' } });
+
+    expect(await screen.findByText(/^The picture is damaged/)).toBeOnTheScreen();
+  });
+});
+
+describe('HDR', () => {
+  test('SDR switches both the image and the window', async () => {
+    const { device } = await launchOnHdrPhoto();
+    await waitForProp('original-a.jpg', 'preferHighDynamicRange', true);
+    await waitFor(() => expect(device.state.isHdrEnabled).toBe(true));
+
+    await pressControl('radio', 'SDR');
+
+    await waitForProp('original-a.jpg', 'preferHighDynamicRange', false);
+    await waitFor(() => expect(device.state.isHdrEnabled).toBe(false));
+  });
+
+  test('an SDR photo has no toggle and ends the HDR mode', async () => {
+    const { device } = await launchOnHdrPhoto();
+    await waitFor(() => expect(device.state.isHdrEnabled).toBe(true));
+
+    await adjustPage('a.jpg', 'increment');
+
+    await waitFor(() => expect(device.state.isHdrEnabled).toBe(false));
+    expect(screen.queryByRole('radio', { name: 'HDR' })).toBeNull();
+  });
+
+  test('the toggle is disabled and says why on a display without HDR', async () => {
+    await launchOnHdrPhoto(({ device }) => {
+      device.state.isHdrSupported = false;
+    });
+
+    await screen.findByText('This display cannot show HDR');
+
+    expect(screen.getByRole('radio', { name: 'HDR' })).toBeDisabled();
+  });
+});
+
+describe('actions', () => {
+  async function deleteCurrentFile() {
+    await pressControl('button', 'Delete');
+    await screen.findByText('Delete 1 file?');
+    await pressControl('button', /^(Delete|Move to trash)/);
+  }
+
+  test('Delete continues with the next file', async () => {
+    await launchViewer({ name: 'b.jpg' });
+
+    await deleteCurrentFile();
+
+    expect(await findViewerPhoto('c.jpg')).toHaveAccessibilityValue({ text: '2 of 2' });
+  });
+
+  test('deleting the only file closes the Viewer', async () => {
+    await launchViewer({ files: await buildImages(['a.jpg']) });
+
+    await deleteCurrentFile();
+
+    await waitUntilClosed();
+  });
+
+  test('Rename stays on the file in its new position', async () => {
+    await launchViewer();
+    await pressControl('button', 'More');
+    await pressControl('button', 'Rename');
+
+    fireEvent.changeText(await screen.findByLabelText('Name'), 'z');
+    await pressControl('button', 'Rename');
+
+    await findViewerPhoto('z.jpg');
+    await waitForProp('pager', 'page', 2);
+  });
+
+  test.each([
+    ['Move', 'Move to'],
+    ['Copy', 'Copy to'],
+  ])('%s asks for a destination', async (action, title) => {
+    await launchViewer();
+
+    await pressControl('button', 'More');
+    await pressControl('button', action);
+
+    expect(await screen.findByRole('heading', { name: title })).toBeOnTheScreen();
+  });
+
+  test('Share passes the current file to the share sheet', async () => {
+    const { device } = await launchViewer({ name: 'b.jpg' });
+
+    await pressControl('button', 'Share');
+
+    await waitFor(() => expect(JSON.stringify(device.state.sharedItems)).toContain('b.jpg'));
+  });
+
+  test('Favorite shows the slot that was chosen', async () => {
+    await launchViewer();
+
+    await pressControl('button', 'Favorite');
+    await pressControl('button', /^Slot 3/);
+
+    expect(await screen.findByRole('button', { name: 'Favorite, slot 3' })).toBeOnTheScreen();
+  });
+
+  test('one tap adds the last-used tag', async () => {
+    await launchViewer({ settings: { lastUsedTag: 'print' } });
+
+    await pressControl('checkbox', 'Tag “print”');
+
+    expect(await screen.findByRole('checkbox', { checked: true })).toHaveTextContent(/print/);
+  });
+
+  test('the drag handle offers the original of a RAW file, not its preview', async () => {
+    await launchViewer({ files: { 'a.nef': await buildRaw('nef') }, name: 'a.nef' });
+
+    await waitForProp('drag-handle', 'draggableSources', [
+      { type: 'file', value: expect.stringMatching(/a\.nef$/) },
+    ]);
+  });
+});
