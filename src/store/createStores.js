@@ -14,7 +14,13 @@ export function createStores(services) {
   const stores = {};
   stores.queryClient = new QueryClient({
     defaultOptions: {
-      queries: { retry: false, networkMode: 'always', gcTime: 0, refetchOnWindowFocus: false },
+      queries: {
+        retry: false,
+        networkMode: 'always',
+        gcTime: 0,
+        refetchOnWindowFocus: false,
+        structuralSharing: false,
+      },
       mutations: { retry: false, networkMode: 'always', gcTime: 0 },
     },
   });

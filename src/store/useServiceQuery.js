@@ -2,12 +2,10 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useAppServices } from './AppContext';
 
-/** react-query's `useQuery`, which also runs again after each service event in `refetchOn`. */
-export function useServiceQuery({ refetchOn = [], ...queryOptions }) {
+/** Calls a query's `refetch` after each of the service events `refetchOn`. */
+export function useRefetchOnEvents(refetch, refetchOn) {
   const { events } = useAppServices();
-  const query = useQuery(queryOptions);
-  const { refetch } = query;
-  const eventNameList = queryOptions.enabled === false ? '' : refetchOn.join();
+  const eventNameList = refetchOn.join();
 
   useEffect(() => {
     let isStale = false;
@@ -34,6 +32,11 @@ export function useServiceQuery({ refetchOn = [], ...queryOptions }) {
       eventNames.forEach((eventName) => events.off(eventName, refetchUntilCurrent));
     };
   }, [events, eventNameList, refetch]);
+}
 
+/** react-query's `useQuery`, which also runs again after each service event in `refetchOn`. */
+export function useServiceQuery({ refetchOn = [], ...queryOptions }) {
+  const query = useQuery(queryOptions);
+  useRefetchOnEvents(query.refetch, queryOptions.enabled === false ? [] : refetchOn);
   return query;
 }

@@ -10,7 +10,7 @@ export function Badge({ title, icon, style }) {
     <View style={[styles.badge, style]}>
       {icon && <Icon name={icon} size={14} color="onBadge" />}
       {title && (
-        <AppText variant="badge" color="onBadge" numberOfLines={1}>
+        <AppText variant="badge" color="onBadge" numberOfLines={1} style={styles.title}>
           {title}
         </AppText>
       )}

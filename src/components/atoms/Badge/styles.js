@@ -12,4 +12,5 @@ export const useStyles = createStylesHook((colors) => ({
     paddingVertical: 2,
     backgroundColor: colors.badge,
   },
+  title: { flexShrink: 1 },
 }));

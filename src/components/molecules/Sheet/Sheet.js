@@ -1,13 +1,12 @@
 import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, IconButton } from '@/components/atoms';
 import { useBackHandler } from '@/components/hooks/useBackHandler';
 import { SPACING } from '@/theme';
 import { useStyles } from './styles';
-
-const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 
 function Backdrop(backdropProps) {
   return (
@@ -26,19 +25,29 @@ function Backdrop(backdropProps) {
 
 /**
  * An outlined sheet that is as high as its content and scrolls it. With `isFullHeight` the content
- * fills the screen and scrolls itself, through BottomSheetFlatList.
+ * fills the screen and scrolls itself, through BottomSheetFlatList. With `peekHeightShare` it opens to
+ * that share of the screen, pulls up further, and leaves the screen behind it usable.
  */
 export function Sheet({
   title,
   titleVariant = 'heading',
   isFullHeight = false,
+  peekHeightShare,
   onDismiss,
   children,
 }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  useBackHandler(onDismiss);
+  const { height } = useWindowDimensions();
+  const snapPoints = useMemo(() => {
+    if (isFullHeight) {
+      return ['100%'];
+    }
+    return peekHeightShare && [height * peekHeightShare];
+  }, [isFullHeight, peekHeightShare, height]);
+  // A peeking sheet is part of its screen, which answers Back only while it is in front.
+  useBackHandler(onDismiss, !peekHeightShare);
 
   const insetStyle = {
     paddingLeft: insets.left + SPACING.lg,
@@ -49,7 +58,7 @@ export function Sheet({
     <View
       role="dialog"
       aria-label={title}
-      aria-modal
+      aria-modal={!peekHeightShare}
       onAccessibilityEscape={() => onDismiss()}
       style={[styles.content, isFullHeight && styles.fullHeight, insetStyle]}
     >
@@ -72,9 +81,9 @@ export function Sheet({
     <BottomSheet
       enablePanDownToClose
       enableDynamicSizing={!isFullHeight}
-      snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+      snapPoints={snapPoints}
       topInset={insets.top + SPACING.xl}
-      backdropComponent={Backdrop}
+      backdropComponent={peekHeightShare ? undefined : Backdrop}
       backgroundStyle={styles.background}
       handleStyle={styles.handle}
       handleIndicatorStyle={styles.handleIndicator}

@@ -1,3 +1,108 @@
-export function InfoSheet() {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import { observer } from 'mobx-react-lite';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText, Button, Chip, Icon } from '@/components/atoms';
+import { ButtonRow, Sheet } from '@/components/molecules';
+import { joinPath } from '@/core/paths';
+import { useSearchActions } from '@/screens/Search/useSearchActions';
+import { useTagActions } from '@/screens/Tags/useTagActions';
+import { useAppStores } from '@/store/AppContext';
+import { useFormatters } from '@/translations/useFormatters';
+import { describeFile } from './describeFile';
+import { styles } from './styles';
+
+/** The share of the screen's height that the sheet covers until it is pulled further. */
+const INFO_SHEET_HEIGHT_SHARE = 0.55;
+
+function FactRow({ icon, title, details }) {
+  return (
+    <View style={styles.fact}>
+      <Icon name={icon} />
+      <View style={styles.factTexts}>
+        <AppText selectable variant="bodyStrong">
+          {title}
+        </AppText>
+        {Boolean(details) && (
+          <AppText variant="caption" color="secondaryText">
+            {details}
+          </AppText>
+        )}
+      </View>
+    </View>
+  );
 }
+
+function InfoSheetView({ file, onDismiss }) {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const navigation = useNavigation();
+  const { sources } = useAppStores();
+  const { findSimilar, findNearby } = useSearchActions();
+  const { editTags } = useTagActions();
+  const { rowId, sourceId, directoryPath } = file;
+  const source = sources.getSource(sourceId);
+
+  function showInDirectory() {
+    const scope = { type: 'directory', sourceId, path: directoryPath, isRecursive: false };
+    navigation.push('Browser', { scope, revealRowId: rowId });
+  }
+
+  return (
+    <Sheet
+      title={file.name}
+      titleVariant="fileHeading"
+      peekHeightShare={INFO_SHEET_HEIGHT_SHARE}
+      onDismiss={onDismiss}
+    >
+      <View style={styles.content}>
+        {Boolean(file.iptcCaption) && <AppText selectable>{file.iptcCaption}</AppText>}
+        <ButtonRow>
+          <Button
+            size="small"
+            variant="primary"
+            icon="image-search-outline"
+            title={t('location:info.findSimilar')}
+            onPress={() => findSimilar(file)}
+          />
+          <Button
+            size="small"
+            icon="map-marker-radius-outline"
+            title={t('location:info.findNearby')}
+            onPress={() => findNearby(file)}
+          />
+        </ButtonRow>
+        {describeFile(file, { t, ...formatters }).map((fact) => (
+          <FactRow key={fact.icon} {...fact} />
+        ))}
+        {source && (
+          <FactRow
+            icon="folder-outline"
+            title={joinPath(source.name, directoryPath).replace(/\//g, ' / ')}
+            details={t(`location:info.sourceKinds.${source.kind}`)}
+          />
+        )}
+        <View style={styles.tags}>
+          {file.tags.map((tag) => (
+            <Chip
+              key={tag}
+              icon="tag"
+              variant="inverted"
+              title={tag}
+              onPress={() => navigation.push('Browser', { scope: { type: 'tag', tag } })}
+            />
+          ))}
+          <Chip icon="plus" title={t('location:info.tag')} onPress={() => editTags([rowId])} />
+        </View>
+        <Button
+          size="small"
+          icon="folder-search-outline"
+          title={t('location:info.showInDirectory')}
+          onPress={showInDirectory}
+        />
+      </View>
+    </Sheet>
+  );
+}
+
+export const InfoSheet = observer(InfoSheetView);

@@ -1,0 +1,30 @@
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { useAppServices } from '@/store/AppContext';
+import { useFormatDistance } from '../useFormatDistance';
+
+const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'];
+
+/** Returns the `map` around `center` once it has loaded, and `placeText`: "Amalfi, 2 km NE". */
+export function useOfflineMap(center) {
+  const { t } = useTranslation();
+  const { location } = useAppServices();
+  const formatDistance = useFormatDistance();
+  const { data: map, isError } = useQuery({
+    queryKey: ['offlineMap', center],
+    queryFn: ({ signal }) => location.loadMap(center, { signal }),
+  });
+
+  if (!map?.nearestTown) {
+    return { map, placeText: isError ? t('location:mapFailed') : null };
+  }
+  const { name, distanceKm, bearingDegrees } = map.nearestTown;
+  const compassPoint = COMPASS_POINTS[Math.round(bearingDegrees / 45) % COMPASS_POINTS.length];
+  const placeText = t('location:nearestTown', {
+    name,
+    // Town positions are rounded to about 100 m.
+    distance: formatDistance(Math.max(0.1, Math.round(distanceKm * 10) / 10)),
+    direction: t(`location:compass.${compassPoint}`),
+  });
+  return { map, placeText };
+}
