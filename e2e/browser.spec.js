@@ -24,6 +24,10 @@ async function openLongList({ page, device, launchApp }) {
   await launchApp();
   await openSource(page, 'Archive');
   await waitForStableTile(page, '0.jpg');
+  // The first page alone is less than 10,000 high.
+  await expect
+    .poll(() => page.getByTestId('thumbnail-grid').evaluate((grid) => grid.scrollHeight))
+    .toBeGreaterThan(50_000);
 }
 
 /** Holds a tile until the drag has taken the touch from the scroll view. */
@@ -145,6 +149,22 @@ test('the fast scroller reaches the last month with few tiles mounted', async ({
   await fingers.release();
   await expect(getTile(page, '1999.jpg')).toBeInViewport();
   expect(await getTiles(page).count()).toBeLessThanOrEqual(300);
+});
+
+test('Show in folder scrolls to a file beyond the first page', async ({
+  page,
+  device,
+  launchApp,
+}) => {
+  await openLongList({ page, device, launchApp });
+  await page.getByTestId('thumbnail-grid').evaluate((grid) => grid.scrollBy(0, grid.scrollHeight));
+  await getTile(page, '1990.jpg').click();
+
+  await page.getByRole('button', { name: 'More' }).click();
+  await page.getByRole('button', { name: 'Show in folder' }).click();
+
+  await expect(page.getByTestId('thumbnail-grid')).toHaveCount(2);
+  await expect(getTile(page.getByTestId('thumbnail-grid').last(), '1990.jpg')).toBeInViewport();
 });
 
 test('follows its directory when that is renamed', async ({ page, device, launchApp }) => {

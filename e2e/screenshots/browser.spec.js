@@ -40,6 +40,15 @@ test('grid and selection', async ({ page, device, launchApp, capture }) => {
   await getButton(page, 'Find similar').click();
   await expect(page.getByText(/best matches$/)).toBeVisible();
   await capture('browser-results');
+
+  await page
+    .getByRole('button', { name: /\.jpg$/ })
+    .nth(2)
+    .click();
+  await getButton(page, 'More').click();
+  await getButton(page, 'Show in folder').click();
+  await expect(getButton(page, 'Folders')).toBeVisible();
+  await capture('browser-revealed-file');
 });
 
 test('sorts', async ({ page, device, launchApp, capture }) => {
