@@ -44,6 +44,10 @@ export function queryOnStage(testId) {
   return screen.queryByTestId(testId, { includeHiddenElements: true });
 }
 
+export function waitUntilGone(testId) {
+  return waitFor(() => expect(queryOnStage(testId) === null).toBe(true));
+}
+
 export function waitForProp(testId, propName, expectedValue) {
   return waitFor(() => expect(queryOnStage(testId)).toHaveProp(propName, expectedValue));
 }

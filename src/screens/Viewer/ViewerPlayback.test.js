@@ -6,9 +6,9 @@ import {
   findOnStage,
   findViewerPhoto,
   launchViewer,
-  queryOnStage,
   readBackupSample,
   waitForProp,
+  waitUntilGone,
 } from '@dev/testing/launchViewer';
 import { pressControl } from '@dev/testing/renderApp';
 
@@ -66,7 +66,7 @@ describe('a video', () => {
 
     await adjustPage('a.mp4', 'increment');
 
-    await waitFor(() => expect(queryOnStage('video')).toBeNull());
+    await waitUntilGone('video');
   });
 
   test('pauses when the app leaves the foreground', async () => {
@@ -93,7 +93,7 @@ describe('the slideshow', () => {
 
     const slideshow = await startSlideshow();
     await waitFor(() => expect(device.state.keepAwakeTags.size).toBe(1));
-    fireEvent(slideshow, 'pressIn');
+    fireEvent(slideshow, 'responderGrant');
     await pressControl('button', 'Stop');
 
     await findOnStage('pager');
@@ -115,7 +115,7 @@ describe('the slideshow', () => {
     const slideshow = await startSlideshow();
     await loadVideo();
 
-    fireEvent(slideshow, 'pressIn');
+    fireEvent(slideshow, 'responderGrant');
     await waitForProp('video', 'paused', true);
 
     await pressControl('button', 'Resume');
@@ -124,7 +124,7 @@ describe('the slideshow', () => {
 
   test('stores the interval that is set while it is paused', async () => {
     const { services } = await launchViewer();
-    fireEvent(await startSlideshow(), 'pressIn');
+    fireEvent(await startSlideshow(), 'responderGrant');
 
     fireEvent(await screen.findByLabelText('Time per photo'), 'valueChange', 30);
 

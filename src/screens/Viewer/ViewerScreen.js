@@ -90,7 +90,7 @@ function ViewerScreenView({ navigation, route }) {
   useBackHandler(goBack, isFocused);
 
   return (
-    <View style={styles.screen} onAccessibilityEscape={goBack}>
+    <View testID="viewer-screen" style={styles.screen} onAccessibilityEscape={goBack}>
       {isFocused && !isClosing && (
         <StatusBar animated barStyle="light-content" hidden={!areControlsShown && !isInfoOpen} />
       )}

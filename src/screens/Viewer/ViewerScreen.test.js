@@ -13,10 +13,11 @@ import {
   queryOnStage,
   readBackupSample,
   waitForProp,
+  waitUntilGone,
 } from '@dev/testing/launchViewer';
 import { pressControl } from '@dev/testing/renderApp';
 
-const waitUntilClosed = () => waitFor(() => expect(queryOnStage('pager')).toBeNull());
+const waitUntilClosed = () => waitUntilGone('viewer-screen');
 
 function swipeVertically(translationY) {
   fireGestureHandler(getByGestureTestId('viewer-swipe'), [
@@ -46,11 +47,10 @@ describe('paging', () => {
   test('returns to the current page when the pager selects another by itself', async () => {
     await launchViewer();
     const pager = await findOnStage('pager');
-    const setPage = jest.spyOn(pager.parent.parent.props.ref.current, 'setPageWithoutAnimation');
 
     fireEvent(pager, 'pageSelected', { nativeEvent: { position: 2 } });
 
-    expect(setPage).toHaveBeenCalledWith(0);
+    expect(pager).toHaveProp('page', 0);
   });
 
   test('turns the page for a screen reader', async () => {
@@ -265,10 +265,12 @@ describe('actions', () => {
   });
 
   test('the drag handle offers the original of a RAW file, not its preview', async () => {
-    await launchViewer({ files: { 'a.nef': await buildRaw('nef') }, name: 'a.nef' });
+    const files = { 'a.nef': await buildRaw('nef') };
+    const { services } = await launchViewer({ files, name: 'a.nef' });
+    const [file] = await services.files.getFiles([1]);
 
     await waitForProp('drag-handle', 'draggableSources', [
-      { type: 'file', value: expect.stringMatching(/a\.nef$/) },
+      { type: 'file', value: services.sources.getEntryUri(file) },
     ]);
   });
 });

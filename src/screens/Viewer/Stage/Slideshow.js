@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import {
   ProgressiveImage,
@@ -81,10 +81,10 @@ function SlideshowView({ session, size, isHdr }) {
   const rowIds = new Set([-1, 0, 1].map((step) => session.getWrappedRowId(step)));
 
   return (
-    <Pressable
+    <View
       testID="slideshow"
-      accessible={false}
-      onPressIn={() => session.suspendPlayback()}
+      onStartShouldSetResponder={() => true}
+      onResponderGrant={() => session.suspendPlayback()}
       style={styles.fill}
     >
       {[...rowIds].map((rowId) => (
@@ -97,7 +97,7 @@ function SlideshowView({ session, size, isHdr }) {
           isHdr={isHdr}
         />
       ))}
-    </Pressable>
+    </View>
   );
 }
 
