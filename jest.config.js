@@ -13,13 +13,11 @@ const ES_MODULE_PACKAGES = [
   'yocto-queue',
   'd3-',
   'internmap',
-  'supercluster',
-  'kdbush',
-  'geojson-vt',
 ];
 
 const sharedOptions = {
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/benchmarks'],
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     `/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`,
     '/node_modules/react-native-reanimated/plugin/',
@@ -49,6 +47,7 @@ module.exports = {
       ...sharedOptions,
       displayName: 'node',
       testEnvironment: 'node',
+      transform: { '\\.m?js$': 'babel-jest' },
       testRegex: '\\.test\\.js$',
       testPathIgnorePatterns: [UI_TEST_PATTERN],
     },
