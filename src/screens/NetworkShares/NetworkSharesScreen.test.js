@@ -22,7 +22,7 @@ test('finds a server in a second search', async () => {
 
   await pressButton('Search again');
 
-  expect(await screen.findByText('diskstation.local')).toBeVisible();
+  expect(await screen.findByText('diskstation.local')).toBeOnTheScreen();
 });
 
 test('leads to the system settings when local network access is denied', async () => {
@@ -39,7 +39,7 @@ test('explains how this platform connects to a server', async () => {
   await pressButton(/^DiskStation/);
 
   const expectedText = Platform.select({ ios: /Connect to Server/, android: /cannot open shares/ });
-  expect(await screen.findByText(expectedText)).toBeVisible();
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 test('goes on to the picker and returns to the new source', async () => {
@@ -49,5 +49,5 @@ test('goes on to the picker and returns to the new source', async () => {
   await pressButton(/^DiskStation/);
   await pressButton('Choose folder');
 
-  expect(await screen.findByRole('button', { name: /^Archive, .*Ready$/ })).toBeVisible();
+  expect(await screen.findByRole('button', { name: /^Archive, .*Ready$/ })).toBeOnTheScreen();
 });

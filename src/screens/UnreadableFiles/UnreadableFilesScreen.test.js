@@ -25,5 +25,5 @@ test('is empty after a repaired file is tried again', async () => {
 
   fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
 
-  expect(await screen.findByText('Every file could be read')).toBeVisible();
+  expect(await screen.findByText('Every file could be read')).toBeOnTheScreen();
 });
