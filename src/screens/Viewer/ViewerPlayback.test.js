@@ -123,14 +123,14 @@ describe('the slideshow', () => {
   });
 
   test('stores the interval that is set while it is paused', async () => {
-    const { services } = await launchViewer();
+    const { device } = await launchViewer();
     fireEvent(await startSlideshow(), 'responderGrant');
 
     fireEvent(await screen.findByLabelText('Time per photo'), 'valueChange', 30);
 
     await waitFor(async () => {
-      await services.settings.start();
-      expect(services.settings.getSettings().slideshowSec).toBe(30);
+      const storedSettings = JSON.parse(await device.ports.keyValueStorage.getItem('settings'));
+      expect(storedSettings.slideshowSec).toBe(30);
     });
   });
 });

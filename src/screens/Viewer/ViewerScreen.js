@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { AppState, StatusBar, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useBackHandler } from '@/components/hooks';
-import { useAppStores } from '@/store/AppContext';
+import { useAppServices, useAppStores } from '@/store/AppContext';
 import { useFile } from '@/store/useFile';
 import { ThemeProvider } from '@/theme';
 import { ViewerControls } from './Controls/ViewerControls';
@@ -24,6 +24,7 @@ function useSession(sessionId) {
 
 /** Returns the current file. While that loads it returns the one before, so that no bar blinks. */
 function useCurrentFile(session) {
+  const { indexing } = useAppServices();
   const { currentRowId } = session;
   const file = useFile(currentRowId);
   const [lastFile, setLastFile] = useState(file);
@@ -34,8 +35,10 @@ function useCurrentFile(session) {
   useEffect(() => {
     if (file === null) {
       session.dropFile(currentRowId);
+    } else if (file?.indexState === 'pending') {
+      indexing.prioritizeFiles([currentRowId]);
     }
-  }, [session, file, currentRowId]);
+  }, [indexing, session, file, currentRowId]);
 
   return file ?? lastFile;
 }

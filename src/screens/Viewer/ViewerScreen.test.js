@@ -266,11 +266,12 @@ describe('actions', () => {
 
   test('the drag handle offers the original of a RAW file, not its preview', async () => {
     const files = { 'a.nef': await buildRaw('nef') };
-    const { services } = await launchViewer({ files, name: 'a.nef' });
-    const [file] = await services.files.getFiles([1]);
+    const { device } = await launchViewer({ files, name: 'a.nef' });
+    await screen.findByRole('button', { name: 'Drag to another app', disabled: false });
 
-    await waitForProp('drag-handle', 'draggableSources', [
-      { type: 'file', value: services.sources.getEntryUri(file) },
-    ]);
+    const [{ type, value }] = screen.getByTestId('drag-handle').props.draggableSources;
+
+    expect(type).toBe('file');
+    expect(await device.ports.fileSystem.statFile(value)).toMatchObject({ name: 'a.nef' });
   });
 });

@@ -2,7 +2,13 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { CodedError } from '@/core/errors';
 import { useAppServices, useAppStores } from '@/store/AppContext';
 
+/** Indexing refused these files unread; decoding one could exhaust the phone's memory. */
+const OVERSIZE_CODES = ['TOO_MANY_PIXELS', 'FILE_TOO_LARGE'];
+
 async function loadViewableUri({ fileSystem, previews, sources }, file) {
+  if (OVERSIZE_CODES.includes(file.errorCode)) {
+    return { error: new CodedError(file.errorCode, `${file.name} is too large to decode`) };
+  }
   try {
     // An image view reports a missing file and a damaged one alike.
     await fileSystem.statFile(sources.getEntryUri(file));
@@ -20,9 +26,10 @@ async function loadViewableUri({ fileSystem, previews, sources }, file) {
 export function useViewableUri(file, { isEnabled = true } = {}) {
   const services = useAppServices();
   const queryClient = useQueryClient();
-  const { id, relativeUri, providerMtime, sizeBytes, format, sourceId } = file;
+  const { id, relativeUri, providerMtime, sizeBytes, format, errorCode, sourceId } = file;
   const isAvailable = useAppStores().sources.isAvailable(sourceId);
-  const queryKey = ['viewableUri', id, relativeUri, providerMtime, sizeBytes, format, isAvailable];
+  const version = { relativeUri, providerMtime, sizeBytes, format, errorCode };
+  const queryKey = ['viewableUri', id, version, isAvailable];
   const query = useQuery({
     queryKey,
     queryFn: () => loadViewableUri(services, file),

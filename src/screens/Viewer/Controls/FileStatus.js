@@ -2,12 +2,11 @@ import { observer } from 'mobx-react-lite';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { Button } from '@/components/atoms';
-import { Notice } from '@/components/molecules';
+import { AppText, Icon, IconButton } from '@/components/atoms';
 import { useViewableUri } from '@/components/molecules/ZoomableImage/useViewableUri';
 import { useTheme } from '@/theme';
 import { useFormatters } from '@/translations/useFormatters';
-import { useStyles } from './styles';
+import { MAX_OVERLAY_FONT_SCALE, useStyles } from './styles';
 
 const SPINNER_DELAY_MS = 600;
 
@@ -43,13 +42,29 @@ function FileStatusView({ file }) {
 
   const isVideoUnplayable = file.mediaType === 'video' && error.code === 'DECODE_FAILED';
   return (
-    <Notice
-      title={isVideoUnplayable ? t('viewer:video.unplayable') : formatError(error)}
-      message={file.thumbnailName && t('viewer:thumbnailOnly')}
-      style={styles.notice}
-    >
-      <Button size="small" title={t('common:retry')} isBusy={isRetrying} onPress={retry} />
-    </Notice>
+    <View aria-live="polite" style={styles.notice}>
+      <Icon name="alert" color="dangerText" />
+      <View style={styles.noticeText}>
+        <AppText variant="captionStrong" maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}>
+          {isVideoUnplayable ? t('viewer:video.unplayable') : formatError(error)}
+        </AppText>
+        {file.thumbnailName && (
+          <AppText
+            variant="caption"
+            color="secondaryText"
+            maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
+          >
+            {t('viewer:thumbnailOnly')}
+          </AppText>
+        )}
+      </View>
+      <IconButton
+        icon="refresh"
+        label={t('common:retry')}
+        isDisabled={isRetrying}
+        onPress={retry}
+      />
+    </View>
   );
 }
 

@@ -6,7 +6,7 @@ import { AppText, Button, Icon, Slider } from '@/components/atoms';
 import { useToast } from '@/components/hooks';
 import { SLIDESHOW_SEC_RANGE } from '@/services/settings/createSettingsService';
 import { useAppStores } from '@/store/AppContext';
-import { useStyles } from './styles';
+import { MAX_OVERLAY_FONT_SCALE, useStyles } from './styles';
 
 /** The controls of a paused slideshow. The interval is the one in Settings. */
 function SlideshowControlsView({ session }) {
@@ -36,7 +36,11 @@ function SlideshowControlsView({ session }) {
           onValueChange={changeInterval}
           style={styles.slider}
         />
-        <AppText variant="caption" maxFontSizeMultiplier={1.4} style={styles.intervalText}>
+        <AppText
+          variant="caption"
+          maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
+          style={styles.intervalText}
+        >
           {valueText}
         </AppText>
       </View>

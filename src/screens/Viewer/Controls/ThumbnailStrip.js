@@ -24,7 +24,7 @@ const CENTER_MARGIN = (STRIP_TILE_SIZE * CENTER_GROWTH) / 2 + GRID_GAP;
 const TIMING = { duration: 180 };
 const PAN_SLOP = 8;
 
-function StripTile({ rowId, index, isCurrent, centerIndex, onSelect }) {
+function StripTile({ rowId, index, isCurrent, centerIndex, onPress }) {
   const styles = useStyles();
   const file = useFile(rowId);
   const placementStyle = useAnimatedStyle(() => {
@@ -39,7 +39,7 @@ function StripTile({ rowId, index, isCurrent, centerIndex, onSelect }) {
 
   return (
     <Animated.View style={[styles.stripTile, placementStyle]}>
-      <Touchable testID={`strip-${file?.name}`} focusable={false} onPress={() => onSelect(rowId)}>
+      <Touchable testID={`strip-${file?.name}`} focusable={false} onPress={onPress}>
         <Thumbnail file={file} style={styles.stripThumbnail}>
           {isCurrent && <View style={styles.stripOutline} />}
         </Thumbnail>
@@ -145,7 +145,7 @@ function ThumbnailStripView({ session, maxWidth }) {
             index={firstIndex + offset}
             isCurrent={firstIndex + offset === index}
             centerIndex={centerIndex}
-            onSelect={() => session.isScrubbing || session.selectFile(rowId)}
+            onPress={() => session.selectFile(rowId)}
           />
         ))}
       </View>

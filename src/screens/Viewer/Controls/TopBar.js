@@ -5,9 +5,8 @@ import { AppText, IconButton, SegmentedControl } from '@/components/atoms';
 import { useAppStores } from '@/store/AppContext';
 import { useFormatters } from '@/translations/useFormatters';
 import { DragHandle } from './DragHandle';
-import { useStyles } from './styles';
+import { MAX_OVERLAY_FONT_SCALE, useStyles } from './styles';
 
-const MAX_FONT_SCALE = 1.4;
 const DYNAMIC_RANGES = [
   { value: false, title: 'SDR' },
   { value: true, title: 'HDR' },
@@ -37,7 +36,7 @@ function TopBarView({ session, file, hdr, actions, onBack }) {
             variant="bodyStrong"
             numberOfLines={1}
             ellipsizeMode="middle"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
           >
             {file.name}
           </AppText>
@@ -46,7 +45,7 @@ function TopBarView({ session, file, hdr, actions, onBack }) {
             color="secondaryText"
             numberOfLines={1}
             ellipsizeMode="head"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
           >
             {subtitle}
           </AppText>
@@ -66,7 +65,12 @@ function TopBarView({ session, file, hdr, actions, onBack }) {
         )}
       </View>
       {hdr.isOffered && hdr.isSupported === false && (
-        <AppText variant="caption" color="secondaryText" style={styles.hdrNote}>
+        <AppText
+          variant="caption"
+          color="secondaryText"
+          maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
+          style={styles.hdrNote}
+        >
           {t('viewer:hdrUnsupported')}
         </AppText>
       )}

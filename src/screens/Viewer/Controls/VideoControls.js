@@ -6,7 +6,7 @@ import { useOverlays } from '@/components/hooks';
 import { MenuSheet } from '@/components/molecules';
 import { PLAYBACK_SPEEDS } from '@/store/VideoPlayback';
 import { useFormatters } from '@/translations/useFormatters';
-import { useStyles } from './styles';
+import { MAX_OVERLAY_FONT_SCALE, useStyles } from './styles';
 
 /** On a narrower screen, Reverse has room only for its icon. */
 const MIN_TITLED_WIDTH = 360;
@@ -28,6 +28,7 @@ function ControlButton({ icon, title, isChecked, style, ...touchableProps }) {
           variant="label"
           color={color}
           numberOfLines={1}
+          adjustsFontSizeToFit
           maxFontSizeMultiplier={1.2}
           style={styles.controlTitle}
         >
@@ -48,7 +49,11 @@ function ScrubberView({ playback, indexedDurationSec }) {
 
   return (
     <View style={styles.sliderRow}>
-      <AppText variant="caption" maxFontSizeMultiplier={1.4} style={styles.sliderText}>
+      <AppText
+        variant="caption"
+        maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
+        style={styles.sliderText}
+      >
         {position}
       </AppText>
       <Slider
@@ -62,7 +67,11 @@ function ScrubberView({ playback, indexedDurationSec }) {
         onSlidingComplete={() => playback.setScrubbing(false)}
         style={styles.slider}
       />
-      <AppText variant="caption" maxFontSizeMultiplier={1.4} style={styles.sliderText}>
+      <AppText
+        variant="caption"
+        maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
+        style={styles.sliderText}
+      >
         {duration}
       </AppText>
     </View>

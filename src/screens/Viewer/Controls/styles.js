@@ -8,7 +8,10 @@ import {
 } from '@/theme';
 
 export const STRIP_TILE_SIZE = TOUCH_TARGET_SIZE;
+/** Text over the photo grows less than running text, so that the photo stays visible. */
+export const MAX_OVERLAY_FONT_SCALE = 1.4;
 const STRIP_HEIGHT = 64;
+const MAX_PANEL_WIDTH = 480;
 
 export const useStyles = createStylesHook((colors) => ({
   overlay: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
@@ -19,9 +22,21 @@ export const useStyles = createStylesHook((colors) => ({
     opacity: 0.84,
     backgroundColor: colors.background,
   },
-  middle: { flex: 1, pointerEvents: 'box-none' },
-  status: { marginVertical: 'auto', alignSelf: 'center', width: '100%', maxWidth: 440 },
-  notice: { marginHorizontal: SPACING.lg },
+  middle: { flex: 1, justifyContent: 'space-between', pointerEvents: 'box-none' },
+  status: { alignSelf: 'center', width: '100%', maxWidth: MAX_PANEL_WIDTH },
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    marginTop: SPACING.xs,
+    marginHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
+    paddingLeft: SPACING.md,
+    borderWidth: BORDER.thin,
+    borderColor: colors.foreground,
+    backgroundColor: colors.background,
+  },
+  noticeText: { flex: 1 },
   spinner: { alignSelf: 'center', padding: SPACING.md, backgroundColor: colors.badge },
   tagChip: { alignSelf: 'flex-start', maxWidth: '60%', marginLeft: SPACING.lg },
 
@@ -57,12 +72,18 @@ export const useStyles = createStylesHook((colors) => ({
     borderColor: colors.accent,
   },
 
-  panel: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+  panel: {
+    width: '100%',
+    maxWidth: MAX_PANEL_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
+  },
   sliderRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   slider: { flex: 1 },
   sliderText: { fontVariant: ['tabular-nums'] },
   intervalText: { minWidth: 40, textAlign: 'right' },
-  buttonRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  buttonRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   growingButton: { flex: 1 },
   slideshowPanel: { gap: SPACING.xs, paddingBottom: SPACING.md },
   control: {
@@ -70,13 +91,13 @@ export const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    minWidth: 48,
+    minWidth: TOUCH_TARGET_SIZE,
     minHeight: TOUCH_TARGET_SIZE,
-    paddingHorizontal: 10,
+    paddingHorizontal: SPACING.sm,
     borderWidth: BORDER.thin,
     borderColor: colors.foreground,
   },
   checkedControl: { backgroundColor: colors.foreground },
   controlTitle: { flexShrink: 1 },
-  playButton: { width: 62, height: 54, backgroundColor: colors.accent, ...TILT.button },
+  playButton: { width: 56, height: 54, backgroundColor: colors.accent, ...TILT.button },
 }));

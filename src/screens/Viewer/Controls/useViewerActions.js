@@ -27,7 +27,7 @@ export function useViewerActions(session, file) {
 
   async function showMenu() {
     const runAction = await showOverlay(MenuSheet, {
-      title: t('viewer:more'),
+      title: t('viewer:menuTitle'),
       items: [
         { icon: 'tag-outline', title: t('viewer:tag'), value: editTags },
         { icon: 'pencil-outline', title: t('viewer:rename'), value: renameFiles },

@@ -46,7 +46,11 @@ function useTileTransition(session, onClosed) {
   );
 
   useEffect(() => {
-    revealTile().then(() => session.isClosing || openFraction.set(withTiming(1, TIMING)));
+    revealTile().then(() => {
+      if (!session.isClosing) {
+        openFraction.set(withTiming(1, TIMING));
+      }
+    });
   }, [session, revealTile, openFraction]);
 
   const closeViewer = useCallback(async () => {
@@ -57,9 +61,11 @@ function useTileTransition(session, onClosed) {
     session.suspendPlayback();
     await revealTile();
     openFraction.set(
-      withTiming(0, TIMING, () => {
+      withTiming(0, TIMING, (isFinished) => {
         'worklet';
-        scheduleOnRN(onClosed);
+        if (isFinished) {
+          scheduleOnRN(onClosed);
+        }
       }),
     );
   }, [session, revealTile, openFraction, onClosed]);
