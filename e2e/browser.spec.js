@@ -30,6 +30,14 @@ async function openLongList({ page, device, launchApp }) {
     .toBeGreaterThan(50_000);
 }
 
+async function openSubdirectory({ page, device, launchApp }) {
+  const files = await buildImages(['Alps/Day 2/a.jpg', 'b.jpg']);
+  await (await launchServices(device)).addSource({ name: 'Travel', files });
+  await launchApp();
+  await openSource(page, 'Travel');
+  await page.getByRole('button', { name: 'Alps' }).click();
+}
+
 /** Holds a tile until the drag has taken the touch from the scroll view. */
 async function startDrag(page, name) {
   const fingers = await pressFingers(page, [await getCenter(getTile(page, name))]);
@@ -168,11 +176,7 @@ test('Show in folder scrolls to a file beyond the first page', async ({
 });
 
 test('follows its directory when that is renamed', async ({ page, device, launchApp }) => {
-  const files = await buildImages(['Alps/a.jpg', 'b.jpg']);
-  await (await launchServices(device)).addSource({ name: 'Travel', files });
-  await launchApp();
-  await openSource(page, 'Travel');
-  await page.getByRole('button', { name: 'Alps' }).click();
+  await openSubdirectory({ page, device, launchApp });
 
   await page.getByRole('button', { name: 'Folder actions for Alps' }).click();
   await page.getByRole('button', { name: 'Rename' }).click();
@@ -208,11 +212,7 @@ test('the grid stays still while a scan adds files above it', async ({
 });
 
 test('the breadcrumb returns to the source', async ({ page, device, launchApp }) => {
-  const files = await buildImages(['Alps/Day 2/a.jpg', 'b.jpg']);
-  await (await launchServices(device)).addSource({ name: 'Travel', files });
-  await launchApp();
-  await openSource(page, 'Travel');
-  await page.getByRole('button', { name: 'Alps' }).click();
+  await openSubdirectory({ page, device, launchApp });
   await page.getByRole('button', { name: 'Day 2' }).click();
   await expect(getHeading(page, 'Day 2')).toBeVisible();
 

@@ -7,6 +7,7 @@ import { useFileActions } from '@/screens/FileActions/useFileActions';
 import { useSearchActions } from '@/screens/Search/useSearchActions';
 import { useShareFiles } from '@/screens/Sharing/useShareFiles';
 import { useTagActions } from '@/screens/Tags/useTagActions';
+import { toRowIdArray } from '@/services/browsing/rowIdLists';
 import { useAppServices } from '@/store/AppContext';
 
 function SelectionBarView({ selection }) {
@@ -20,7 +21,7 @@ function SelectionBarView({ selection }) {
   const favoriteActions = useFavoriteActions();
   const searchActions = useSearchActions();
 
-  const getRowIds = () => Array.from(selection.getSelectedRowIds());
+  const getRowIds = () => toRowIdArray(selection.getSelectedRowIds());
 
   /** The selection stays when the user cancels, so that it need not be made again. */
   async function runFileAction(fileAction) {

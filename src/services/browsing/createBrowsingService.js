@@ -2,7 +2,13 @@ import { throwIfCancelled } from '@/core/errors';
 import { getBaseName } from '@/core/paths';
 import { createSortKey } from '@/core/text';
 import { createBrowsingRepository, NO_LIMIT } from '@/database/browsingRepository';
-import { buildRowFlags, clearMissingCells, filterRowIds, parseRowIds } from './rowIdLists';
+import {
+  buildRowFlags,
+  clearMissingCells,
+  filterRowIds,
+  parseRowIds,
+  toRowIdArray,
+} from './rowIdLists';
 
 /** At least as many files as the grid ever mounts. */
 export const FIRST_PAGE_SIZE = 300;
@@ -90,7 +96,7 @@ export function createBrowsingService({ database, files, scheduler }) {
     getFirstPage,
     getListing,
     getArrangedListing,
-    getSortedRowIds: async (scope, sort) => Array.from((await getListing(scope, sort)).rowIds),
+    getSortedRowIds: async (scope, sort) => toRowIdArray((await getListing(scope, sort)).rowIds),
     getTotalSize,
     getDirectory,
     getSubdirectories: async (sourceId, path) =>

@@ -62,3 +62,12 @@ export function clearMissingCells(cells, flags) {
   }
   return clearedCells;
 }
+
+/** Returns a plain array. Array.from takes several times as long on Hermes. */
+export function toRowIdArray(rowIds) {
+  const array = [];
+  for (let index = 0, { length } = rowIds; index < length; index += 1) {
+    array.push(rowIds[index]);
+  }
+  return array;
+}

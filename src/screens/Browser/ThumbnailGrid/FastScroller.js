@@ -58,7 +58,7 @@ function useScrollToFraction(viewport) {
 
 /**
  * The handle follows the finger on the UI thread. The grid follows through `viewport`, so its
- * tiles are mounted before the scroll view shows their place.
+ * tiles are mounted before the scroll view reaches them.
  */
 function FastScrollerView({ browser, viewport, bottomInset, isHeld, onHeldChange }) {
   const styles = useStyles();
