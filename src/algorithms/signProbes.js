@@ -13,16 +13,17 @@ function packSigns(values) {
 }
 
 /**
- * Returns two bit strings whose summed Hamming distance to the sign bits of `embedding - mean`
- * falls as the embedding gets nearer to `vector`. They disagree where `vector` is near zero, so
- * those dimensions, whose signs are mostly noise, add the same to every sum.
+ * Returns two bit strings, one after the other, whose summed Hamming distance to the sign bits of
+ * `embedding - mean` falls as the embedding gets nearer to `vector`. They disagree where `vector`
+ * is near zero, so those dimensions, whose signs are mostly noise, add the same to every sum.
  */
 export function buildSignProbes(vector, mean) {
   // All embeddings have almost the same coordinate along their mean, so it ranks nothing.
   const meanFactor = computeDotProduct(vector, mean) / (computeDotProduct(mean, mean) || 1);
   const direction = vector.map((value, index) => value - meanFactor * mean[index]);
   const threshold = direction.map(Math.abs).sort()[Math.floor(IGNORED_SHARE * vector.length)];
-  return [threshold, -threshold].map((offset) =>
-    packSigns(direction.map((value) => value + offset)),
-  );
+  const probes = new Uint8Array((2 * vector.length) / 8);
+  probes.set(packSigns(direction.map((value) => value + threshold)));
+  probes.set(packSigns(direction.map((value) => value - threshold)), vector.length / 8);
+  return probes;
 }

@@ -8,6 +8,10 @@ const STORED_COVERAGE_SQL = `
     (SELECT count(*) FROM embeddings) AS embeddedCount
   FROM source_counts`;
 
+// One call on the doubled bits is faster than one call for each probe.
+const PROBE_DISTANCE_SQL =
+  'vec_distance_hamming(vec_bit(CAST(sign_bits || sign_bits AS BLOB)), vec_bit(?))';
+
 /** Each ranking takes a condition on `files` and returns `{ rowId, score }`, best first. */
 export function createRankingRepository(database) {
   /** Returns how many files of `condition` are readable, have features and have an embedding. */
@@ -44,18 +48,17 @@ export function createRankingRepository(database) {
 
   /**
    * As rankByCosine, but scores only the `candidateCount` embeddings whose sign bits have the least
-   * summed Hamming distance to the bit strings in `probes`, and those that have no code yet.
+   * summed Hamming distance to the two bit strings in `probes`, and those that have no code yet.
    */
   function rankCandidatesByCosine({ condition, vector, probes, candidateCount, limit }) {
     const membershipSql = buildMembershipSql(condition);
-    const distances = probes.map(() => 'vec_distance_hamming(vec_bit(sign_bits), vec_bit(?))');
     // The LIMIT is 0 when every embedding has a code, which skips the search for those without.
     return database.query(
       `SELECT row_id AS rowId, 1 - vec_distance_cosine(vector, ?) AS score FROM embeddings
        WHERE row_id IN (
          SELECT row_id FROM (
            SELECT row_id FROM embedding_codes WHERE ${membershipSql}
-           ORDER BY ${distances.join(' + ')} LIMIT ?
+           ORDER BY ${PROBE_DISTANCE_SQL} LIMIT ?
          )
          UNION ALL
          SELECT row_id FROM (
@@ -65,7 +68,7 @@ export function createRankingRepository(database) {
          )
        )
        ORDER BY score DESC, row_id LIMIT ?`,
-      [vector, ...condition.parameters, ...probes, candidateCount, ...condition.parameters, limit],
+      [vector, ...condition.parameters, probes, candidateCount, ...condition.parameters, limit],
     );
   }
 
