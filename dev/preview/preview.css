@@ -4,6 +4,11 @@
   user-select: none;
 }
 
+/* Nor can it scroll the whole app to reveal an element. */
+#root {
+  overflow: clip;
+}
+
 #root input {
   outline: none;
   user-select: text;

@@ -3,12 +3,13 @@ import { View } from 'react-native';
 import { App } from '@/App';
 import { addCleanup } from './cleanup';
 import { createTestDevice } from './createTestDevice';
+import { TestPager, TestVideo } from './viewerComponents';
 
 configure({ asyncUtilTimeout: 20_000 });
 
 const DEFAULT_COMPONENTS = {
-  Pager: View,
-  Video: View,
+  Pager: TestPager,
+  Video: TestVideo,
   DragDropView: View,
   DateTimePickerModal: () => null,
 };
