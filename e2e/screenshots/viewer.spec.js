@@ -28,6 +28,7 @@ test('photo', async ({ page, device, launchApp, capture }) => {
   await capture('viewer-menu');
   await clickButton(page, 'Close');
   await clickButton(page, 'Info');
+  await expect(page.getByRole('button', { name: 'Find similar' })).toBeInViewport();
   await capture('viewer-info', { isMain: true });
 });
 

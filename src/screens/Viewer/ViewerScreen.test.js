@@ -118,7 +118,16 @@ describe('leaving', () => {
   });
 });
 
-describe('files that cannot be shown as they are', () => {
+describe('formats and unreadable files', () => {
+  test('a GIF reaches the image view as its animated original', async () => {
+    const files = { 'a.gif': readBackupSample('Motion/clouds.gif') };
+    const { device } = await launchViewer({ files, name: 'a.gif' });
+
+    const [{ uri }] = (await findOnStage('original-a.gif')).props.source;
+
+    expect(await device.ports.fileSystem.statFile(uri)).toMatchObject({ name: 'a.gif' });
+  });
+
   test('a RAW file shows its embedded preview', async () => {
     const files = { 'a.nef': await buildRaw('nef') };
     const { services } = await launchViewer({ files, name: 'a.nef' });

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useOverlays } from '@/components/hooks';
 import { MenuSheet } from '@/components/molecules';
@@ -10,20 +9,12 @@ import { useTagActions } from '@/screens/Tags/useTagActions';
 /** The commands for the current `file`. Each pauses a video first, since it covers the Viewer. */
 export function useViewerActions(session, file) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { showOverlay } = useOverlays();
   const { renameFiles, moveFiles, copyFiles, deleteFiles } = useFileActions();
   const { editTags } = useTagActions();
   const { assignFavorite } = useFavoriteActions();
   const shareFiles = useShareFiles();
-  const { rowId, sourceId, path, directoryPath } = file;
-
-  function showInDirectory() {
-    navigation.push('Browser', {
-      scope: { type: 'directory', sourceId, path: directoryPath },
-      revealRowId: rowId,
-    });
-  }
+  const { rowId, sourceId, path } = file;
 
   async function showMenu() {
     const runAction = await showOverlay(MenuSheet, {
@@ -33,7 +24,6 @@ export function useViewerActions(session, file) {
         { icon: 'pencil-outline', title: t('viewer:rename'), value: renameFiles },
         { icon: 'folder-move-outline', title: t('viewer:move'), value: moveFiles },
         { icon: 'content-copy', title: t('viewer:copy'), value: copyFiles },
-        { icon: 'folder-outline', title: t('viewer:showInDirectory'), value: showInDirectory },
       ],
     });
     await runAction?.([rowId]);
