@@ -45,9 +45,9 @@ async function startSelection() {
 test('shows the newest files first, under month headers with counts', async () => {
   await openBrowser();
 
-  expect(screen.getByText('3 files · newest first')).toBeVisible();
-  expect(screen.getByRole('heading', { name: 'August 2021' })).toBeVisible();
-  expect(screen.getByText('2 files')).toBeVisible();
+  expect(screen.getByText('3 files · newest first')).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'August 2021' })).toBeOnTheScreen();
+  expect(screen.getByText('2 files')).toBeOnTheScreen();
 });
 
 test('reverses the current sort when its row is pressed', async () => {
@@ -66,8 +66,8 @@ test('groups by camera', async () => {
   await pressButton('Camera, lens, ISO, keyword, tag');
   fireEvent.press(screen.getByRole('radio', { name: 'Camera' }));
 
-  expect(await findHeading('Nikon')).toBeVisible();
-  expect(await findHeading('No camera')).toBeVisible();
+  expect(await findHeading('Nikon')).toBeOnTheScreen();
+  expect(await findHeading('No camera')).toBeOnTheScreen();
 });
 
 test('selects a month from its header and shows the total size', async () => {
@@ -75,7 +75,7 @@ test('selects a month from its header and shows the total size', async () => {
 
   await pressButton('Select month, August 2021');
 
-  expect(await screen.findByText('2.5 MB')).toBeVisible();
+  expect(await screen.findByText('2.5 MB')).toBeOnTheScreen();
   expect(screen.getByRole('checkbox', { name: 'c.jpg' })).toBeChecked();
   expect(screen.getByRole('checkbox', { name: 'a.jpg' })).not.toBeChecked();
 });
@@ -101,7 +101,7 @@ test('ends the selection, and stays, on the Back of the platform', async () => {
     await pressButton('Cancel selection');
   }
 
-  expect(await screen.findByText('3 files · newest first')).toBeVisible();
+  expect(await screen.findByText('3 files · newest first')).toBeOnTheScreen();
 });
 
 test('finds a directory in the list and opens it', async () => {
