@@ -29,7 +29,8 @@ export function joinConditions(operator, conditions) {
 export function buildInCondition(columnName, values) {
   return {
     sql: `${columnName} IN (SELECT value FROM json_each(?))`,
-    parameters: [JSON.stringify(Array.from(values))],
+    // Array.from takes 50 ms for 100,000 values on Hermes.
+    parameters: [ArrayBuffer.isView(values) ? `[${values.join()}]` : JSON.stringify([...values])],
   };
 }
 

@@ -1,4 +1,5 @@
-import { geoAzimuthalEquidistant, geoPath } from 'd3-geo';
+import { geoAzimuthalEquidistant } from 'd3-geo';
+import lineclip from 'lineclip';
 import { EARTH_RADIUS_KM } from './distance';
 
 /**
@@ -12,14 +13,14 @@ export function createLocalProjection(center) {
     .translate([0, 0]);
 }
 
-/** Returns the lines or rings, as arrays of [x, y], that d3 draws for a GeoJSON `geometry`. */
-export function projectLines(geometry, projection) {
-  const lines = [];
-  const context = {
-    moveTo: (x, y) => lines.push([[x, y]]),
-    lineTo: (x, y) => lines[lines.length - 1].push([x, y]),
-    closePath: () => lines[lines.length - 1].push(lines[lines.length - 1][0]),
-  };
-  geoPath(projection, context)(geometry);
-  return lines;
+/** Cuts rings of [x, y] to the rectangle of ±`halfWidth` by ±`halfHeight`. */
+export function clipRings(rings, halfWidth, halfHeight) {
+  const bounds = [-halfWidth, -halfHeight, halfWidth, halfHeight];
+  return rings.map((ring) => lineclip.polygon(ring, bounds)).filter((ring) => ring.length > 0);
+}
+
+/** Cuts lines of [x, y] to the rectangle of ±`halfWidth` by ±`halfHeight`. */
+export function clipLines(lines, halfWidth, halfHeight) {
+  const bounds = [-halfWidth, -halfHeight, halfWidth, halfHeight];
+  return lines.flatMap((line) => lineclip.polyline(line, bounds));
 }

@@ -1,7 +1,6 @@
-import { geoIdentity } from 'd3-geo';
 import { getBoundingBox } from '@/algorithms/geography/distance';
 import { decodeLine, decodePoint, getTilesInBox } from '@/algorithms/geography/mapTiles';
-import { createLocalProjection, projectLines } from '@/algorithms/geography/projection';
+import { clipLines, clipRings, createLocalProjection } from '@/algorithms/geography/projection';
 
 /** Half the side of the loaded square: a 50 km radius on the widest map. */
 export const MAP_RANGE_KM = 180;
@@ -18,17 +17,13 @@ function* mapInSteps(items, transform) {
 }
 
 function* projectTile(tile, content, project) {
-  const clipping = geoIdentity().clipExtent([
-    [-MAP_RANGE_KM, -MAP_RANGE_KM],
-    [MAP_RANGE_KM, MAP_RANGE_KM],
-  ]);
-
-  function* projectLayer(type, encodedLines) {
-    const coordinates = [];
+  function* projectLayer(encodedLines, clip) {
+    const lines = [];
     for (const steps of encodedLines) {
-      coordinates.push(yield* mapInSteps(decodeLine(steps, tile), project));
+      const line = yield* mapInSteps(decodeLine(steps, tile), project);
+      lines.push(...clip([line], MAP_RANGE_KM, MAP_RANGE_KM));
     }
-    return projectLines({ type, coordinates }, clipping);
+    return lines;
   }
 
   const towns = yield* mapInSteps(content.towns, ([name, tileX, tileY, rank]) => {
@@ -36,8 +31,8 @@ function* projectTile(tile, content, project) {
     return { name, x, y, rank };
   });
   return {
-    land: yield* projectLayer('Polygon', content.land),
-    borders: yield* projectLayer('MultiLineString', content.borders),
+    land: yield* projectLayer(content.land, clipRings),
+    borders: yield* projectLayer(content.borders, clipLines),
     towns: towns.filter(({ x, y }) => Math.max(Math.abs(x), Math.abs(y)) <= MAP_RANGE_KM),
   };
 }

@@ -1,14 +1,20 @@
 import { memo } from 'react';
 import Svg, { Circle, G, Path, Rect, Text } from 'react-native-svg';
 import { FONTS, useTheme } from '@/theme';
-import { buildGraticulePath, buildShapePath, getScaleKm, placeTownLabels } from './mapGeometry';
+import {
+  buildGraticulePath,
+  buildLinePath,
+  buildRingPath,
+  getScaleKm,
+  placeTownLabels,
+} from './mapGeometry';
 
 /** The coastline is exact to about a kilometer. Nearer than this it would put photos in the sea. */
 const MIN_RADIUS_KM_FOR_LAND = 3;
 
 function Land({ view, map }) {
   const { colors } = useTheme();
-  const landPaths = map.landPolygons.map((rings) => buildShapePath(view, 'Polygon', rings));
+  const landPaths = map.landPolygons.map((rings) => buildRingPath(view, rings));
   // Outlines go under all fills, which hides the edges where tiles were cut.
   return (
     <>
@@ -21,10 +27,10 @@ function Land({ view, map }) {
         strokeLinejoin="round"
       />
       {landPaths.map((landPath, index) => (
-        <Path key={index} d={landPath} fill={colors.background} />
+        <Path key={index} d={landPath} fillRule="evenodd" fill={colors.background} />
       ))}
       <Path
-        d={buildShapePath(view, 'MultiLineString', map.borders)}
+        d={buildLinePath(view, map.borders)}
         fill="none"
         stroke={colors.danger}
         strokeWidth={1.5}

@@ -1,7 +1,7 @@
 // A view is { width, height, pixelsPerKm }, centered on the reference photo.
-import { geoGraticule, geoIdentity, geoPath } from 'd3-geo';
+import { geoGraticule } from 'd3-geo';
 import { getBoundingBox, KM_PER_DEGREE } from '@/algorithms/geography/distance';
-import { createLocalProjection } from '@/algorithms/geography/projection';
+import { clipLines, clipRings, createLocalProjection } from '@/algorithms/geography/projection';
 import { MAP_RANGE_KM } from '@/services/location/createMapLoader';
 
 const CIRCLE_MARGIN = 20;
@@ -33,17 +33,26 @@ export function getScaleKm(view) {
   return roundDownToStep(MAX_SCALE_BAR_WIDTH / view.pixelsPerKm);
 }
 
-function buildPath(geometry, projection, { width, height }) {
-  projection.translate([width / 2, height / 2]).clipExtent([
-    [-CLIP_MARGIN, -CLIP_MARGIN],
-    [width + CLIP_MARGIN, height + CLIP_MARGIN],
-  ]);
-  return geoPath(projection).digits(1)(geometry) ?? '';
+/** Returns the SVG path of each visible part of `lines`, which are in kilometers. */
+function buildVisiblePaths(view, lines, clip) {
+  const toRangeKm = (side) => (side / 2 + CLIP_MARGIN) / view.pixelsPerKm;
+  const formatPoint = ([x, y]) => {
+    const point = toScreenPoint(view, { x, y });
+    return `${point.x.toFixed(1)} ${point.y.toFixed(1)}`;
+  };
+  return clip(lines, toRangeKm(view.width), toRangeKm(view.height)).map(
+    (line) => `M${line.map(formatPoint).join('L')}`,
+  );
 }
 
-/** `coordinates` are in kilometers; `type` is Polygon or MultiLineString. */
-export function buildShapePath(view, type, coordinates) {
-  return buildPath({ type, coordinates }, geoIdentity().scale(view.pixelsPerKm), view);
+export function buildRingPath(view, rings) {
+  return buildVisiblePaths(view, rings, clipRings)
+    .map((path) => `${path}Z`)
+    .join('');
+}
+
+export function buildLinePath(view, lines) {
+  return buildVisiblePaths(view, lines, clipLines).join('');
 }
 
 export function buildGraticulePath(view, center) {
@@ -57,8 +66,11 @@ export function buildGraticulePath(view, center) {
       [east, north],
     ])
     .stepMinor([roundDownToStep(maxLonStep), roundDownToStep(maxLatStep)]);
-  const projection = createLocalProjection(center);
-  return buildPath(graticule(), projection.scale(projection.scale() * view.pixelsPerKm), view);
+  const project = createLocalProjection(center);
+  return buildLinePath(
+    view,
+    graticule().coordinates.map((line) => line.map(project)),
+  );
 }
 
 function isOverlapping(first, second) {
