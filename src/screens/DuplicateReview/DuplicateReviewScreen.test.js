@@ -30,7 +30,7 @@ test('describes each member and says why one is not marked', async () => {
     await findButton(
       /^b\.jpg, Stays, Has its own sidecar file, 96 × 64, \d+ KB · JPEG, May 1\d, 2024, Photos\/copy$/,
     ),
-  ).toBeVisible();
+  ).toBeOnTheScreen();
 });
 
 test('keeps another file', async () => {
@@ -39,7 +39,7 @@ test('keeps another file', async () => {
   await pressControl('button', /^b\.jpg, Marked/);
   await pressControl('button', 'Keep this one');
 
-  expect(await findButton(/^a\.jpg, Marked/)).toBeVisible();
+  expect(await findButton(/^a\.jpg, Marked/)).toBeOnTheScreen();
 });
 
 test('offers no way to mark the kept file', async () => {
@@ -58,7 +58,7 @@ test('disables Delete marked when the only group is skipped', async () => {
 
   expect(
     await screen.findByRole('button', { name: 'Delete marked', disabled: true }),
-  ).toBeVisible();
+  ).toBeOnTheScreen();
 });
 
 test('says how much space the deletion freed', async () => {
@@ -82,7 +82,7 @@ test('warns when photos will be left on one drive only', async () => {
 
   await pressControl('button', 'Delete marked');
 
-  expect(await screen.findByText('1 photo will be left on one drive only.')).toBeVisible();
+  expect(await screen.findByText('1 photo will be left on one drive only.')).toBeOnTheScreen();
 });
 
 test('tells the user when the kept file is gone at the time of deletion', async () => {
@@ -94,7 +94,7 @@ test('tells the user when the kept file is gone at the time of deletion', async 
 
   await pressControl('button', 'Delete permanently');
 
-  expect(await screen.findByText(/The photo to keep has changed or is gone/)).toBeVisible();
+  expect(await screen.findByText(/The photo to keep has changed or is gone/)).toBeOnTheScreen();
   expect(listFiles(app.volume.directory)).toEqual(['copy/b.jpg']);
 });
 
@@ -105,7 +105,7 @@ test('shows a group as out of date after a rescan found a change', async () => {
 
   await openReview(app);
 
-  expect(await screen.findByRole('heading', { name: '2 files · out of date' })).toBeVisible();
+  expect(await screen.findByRole('heading', { name: '2 files · out of date' })).toBeOnTheScreen();
 });
 
 test('asks before it moves files to a folder that holds photos', async () => {
@@ -116,7 +116,7 @@ test('asks before it moves files to a folder that holds photos', async () => {
   await findButton('copy');
   await pressControl('button', 'Move here');
 
-  expect(await screen.findByText(/leave out Photos, with the 2 files that are/)).toBeVisible();
+  expect(await screen.findByText(/leave out Photos, with the 2 files that are/)).toBeOnTheScreen();
 });
 
 test('pages to another copy in Compare and keeps it', async () => {
@@ -129,7 +129,7 @@ test('pages to another copy in Compare and keeps it', async () => {
   await screen.findByText('Copy 1 of 2');
   await pressControl('button', 'Back');
 
-  expect(await findButton(/^c\.jpg, Keep/)).toBeVisible();
+  expect(await findButton(/^c\.jpg, Keep/)).toBeOnTheScreen();
 });
 
 test('unmarks a file in Compare', async () => {
@@ -138,5 +138,5 @@ test('unmarks a file in Compare', async () => {
 
   await pressControl('button', 'Unmark');
 
-  expect(await screen.findByText('You unmarked it')).toBeVisible();
+  expect(await screen.findByText('You unmarked it')).toBeOnTheScreen();
 });

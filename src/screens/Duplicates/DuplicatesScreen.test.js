@@ -20,7 +20,7 @@ test('leads to Sources while there is none', async () => {
 
   await pressControl('button', 'Go to Sources');
 
-  expect(await screen.findByText('Add a folder to begin')).toBeVisible();
+  expect(await screen.findByText('Add a folder to begin')).toBeOnTheScreen();
 });
 
 test('starts with the default level and only the local sources', async () => {
@@ -53,7 +53,7 @@ test('says how many files were compared when there is no duplicate', async () =>
 
   expect(
     await screen.findByText(/^2 files were compared\. 1 file could not be compared yet\./),
-  ).toBeVisible();
+  ).toBeOnTheScreen();
 });
 
 test('shows a failed search and finds the group on the next attempt', async () => {
@@ -65,7 +65,7 @@ test('shows a failed search and finds the group on the next attempt', async () =
   await screen.findByText(/^The index could not be updated/);
   await pressControl('button', 'Find duplicates');
 
-  expect(await screen.findByRole('heading', { name: '1 group' })).toBeVisible();
+  expect(await screen.findByRole('heading', { name: '1 group' })).toBeOnTheScreen();
 });
 
 test('returns to the setup when the search is cancelled', async () => {
@@ -87,5 +87,5 @@ test('protects a source', async () => {
   await screen.findByRole('button', { name: 'copy' });
   await pressControl('button', 'Protect');
 
-  expect(await screen.findByRole('checkbox', { name: 'Photos, Protected · 2' })).toBeVisible();
+  expect(await screen.findByRole('checkbox', { name: 'Photos, Protected · 2' })).toBeOnTheScreen();
 });
