@@ -10,7 +10,7 @@ import {
 import { createBatchWriter, splitIntoBatches } from './batches';
 import { classifyEntries } from './classifyEntries';
 
-const LISTING_CONCURRENCY = 4;
+export const LISTING_CONCURRENCY = 4;
 const WRITE_BATCH_SIZE = 100;
 const COMPARISONS_PER_SLICE = 1000;
 
