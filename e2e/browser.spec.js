@@ -168,7 +168,7 @@ test('Show in folder scrolls to a file beyond the first page', async ({
   await page.getByTestId('thumbnail-grid').evaluate((grid) => grid.scrollBy(0, grid.scrollHeight));
   await getTile(page, '1990.jpg').click();
 
-  await page.getByRole('button', { name: 'More' }).click();
+  await page.getByRole('button', { name: 'Info' }).click();
   await page.getByRole('button', { name: 'Show in folder' }).click();
 
   await expect(page.getByTestId('thumbnail-grid')).toHaveCount(2);

@@ -45,7 +45,7 @@ test('grid and selection', async ({ page, device, launchApp, capture }) => {
     .getByRole('button', { name: /\.jpg$/ })
     .nth(2)
     .click();
-  await getButton(page, 'More').click();
+  await getButton(page, 'Info').click();
   await getButton(page, 'Show in folder').click();
   await expect(getButton(page, 'Folders')).toBeVisible();
   await capture('browser-revealed-file');

@@ -244,6 +244,10 @@ export class BrowserStore {
       const content = await this.addDirectory(this.readListing(signal));
       await when(() => !this.isInteracting);
       this.publishListing(content, signal);
+      // A layout without files has no order to preserve.
+      if (this.layout && this.rowIds.length === 0 && this.isLayoutOutdated) {
+        this.load();
+      }
     } catch (error) {
       if (!signal.aborted) {
         this.services.events.emit('backgroundError', error);

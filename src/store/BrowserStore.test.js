@@ -88,6 +88,18 @@ test('does not rearrange a layout when a file arrives', async () => {
   expect(browser.rowIds).toEqual(rowIds);
 });
 
+test('arranges the first files of a layout that was empty', async () => {
+  const { services, addImage } = await launchWithImages([]);
+  await services.settings.updateSettings({ sort: COLOR_STRIP });
+  const browser = startBrowser(services);
+  await when(() => browser.isComplete);
+
+  await addImage('a.jpg');
+
+  await when(() => browser.rowIds.length > 0);
+  expect(browser.listing.unlistedCount).toBe(0);
+});
+
 test('shows only the last of two quickly chosen sorts', async () => {
   const { services } = await launchWithImages(['a.jpg', 'b.jpg']);
   const browser = startBrowser(services);
