@@ -1,5 +1,9 @@
 // Turns the facts that modules/scoped-storage reports about a root into the port's access.
 
+import { CodedError } from '@/core/errors';
+
+const IOS_TRASH_PATTERN = /\/\.Trash(es)?\//;
+
 const STORAGE_AUTHORITY = 'com.android.externalstorage.documents';
 
 const KINDS_BY_AUTHORITY = {
@@ -50,6 +54,11 @@ function getIosKind({ rootUri, isVolumeLocal, isVolumeInternal }) {
 }
 
 export function describeIosAccess(root) {
+  // A bookmark follows its directory into Recently Deleted. A file there must never count as the
+  // kept copy of a duplicate.
+  if (IOS_TRASH_PATTERN.test(root.rootUri)) {
+    throw new CodedError('SOURCE_UNREACHABLE', `rootUri ${root.rootUri} is in the trash`);
+  }
   const baseUri = root.rootUri.replace(/\/$/, '');
   // /var is a link to /private/var, and a bookmark can resolve to either.
   const path = decodeURIComponent(baseUri.replace(/^file:\/\/(\/private(?=\/))?/, ''));

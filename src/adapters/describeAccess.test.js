@@ -49,3 +49,12 @@ test('an iOS path has one locationKey with and without /private', () => {
 test('iOS access carries the renewed bookmark', () => {
   expect(describeIos({ accessToken: 'renewed' }).accessToken).toBe('renewed');
 });
+
+test.each([
+  'file:///private/var/mobile/Documents/.Trash/Photos/',
+  `${LIVE_FILES}/com.apple.filesystems.userfsd/SSD/.Trashes/501/Photos/`,
+])('the trashed iOS root %s is unreachable', (rootUri) => {
+  expect(() => describeIos({ rootUri })).toThrow(
+    expect.objectContaining({ code: 'SOURCE_UNREACHABLE' }),
+  );
+});
