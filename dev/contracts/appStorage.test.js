@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { listFiles } from '../testing/temporaryDirectory';
+import { createNativeError } from './doubles/nativeError';
 import { IMPLEMENTATIONS, PHONE_IMPLEMENTATIONS } from './implementations';
 import { pickVolume } from './pickVolume';
 
@@ -135,7 +136,16 @@ describe.each(PHONE_IMPLEMENTATIONS)('appStorage errors on %s', (_, createDevice
     { code: 'RNFS', message: 'write failed: ENOSPC (No space left on device)' },
   ])('reports library code $code of a full disk as NO_SPACE', async (libraryError) => {
     const { device, appStorage, toUri } = setUp(createDevice);
-    device.libraries.nativeFs.copyFile = () => Promise.reject(libraryError);
+    device.libraries.nativeFs.writeFile = () => Promise.reject(libraryError);
+
+    await expect(appStorage.writeText(toUri('a'), 'abc')).rejects.toMatchObject({
+      code: 'NO_SPACE',
+    });
+  });
+
+  test('reports a full disk during an import as NO_SPACE', async () => {
+    const { device, appStorage, toUri } = setUp(createDevice);
+    device.libraries.scopedStorage.importFile = () => Promise.reject(createNativeError('NO_SPACE'));
 
     await expect(appStorage.importFile(toUri('a'), toUri('b'))).rejects.toMatchObject({
       code: 'NO_SPACE',

@@ -9,6 +9,7 @@ const IOS_FILE_EXISTS = 'NSCocoaErrorDomain:516';
 const CODES_BY_LIBRARY_CODE = {
   ENOENT: 'NOT_FOUND',
   NOT_FOUND: 'NOT_FOUND',
+  NO_SPACE: 'NO_SPACE',
   'NSCocoaErrorDomain:4': 'NOT_FOUND',
   'NSCocoaErrorDomain:260': 'NOT_FOUND',
   'NSCocoaErrorDomain:640': 'NO_SPACE',
@@ -25,9 +26,9 @@ function toFileUri(path) {
   return FILE_SCHEME + path.split('/').map(encodeURIComponent).join('/');
 }
 
-/** react-native-fs 2.40 strips "file://" without decoding. A content URI passes unchanged. */
+/** react-native-fs 2.40 strips "file://" without decoding. */
 function toLibraryPath(uri) {
-  return uri.startsWith(FILE_SCHEME) ? decodeURIComponent(uri.slice(FILE_SCHEME.length)) : uri;
+  return decodeURIComponent(uri.slice(FILE_SCHEME.length));
 }
 
 export function createAppStorage({ platform, nativeFs, scopedStorage, base64 }) {
@@ -86,8 +87,10 @@ export function createAppStorage({ platform, nativeFs, scopedStorage, base64 }) 
       hasEntry: (uri) => nativeFs.exists(toLibraryPath(uri)),
       moveFile: (uri, destinationUri) =>
         movePath(toLibraryPath(uri), toLibraryPath(destinationUri)),
+      // react-native-fs 2.40 copies 1 KiB at a time on Android. On iOS it copies on the serial queue
+      // of all its calls, so a long copy from a share would hold up every thumbnail.
       importFile: (uri, destinationUri) =>
-        replaceFile(destinationUri, (path) => nativeFs.copyFile(toLibraryPath(uri), path)),
+        replaceFile(destinationUri, (path) => scopedStorage.importFile(uri, toFileUri(path))),
       deleteEntry: (uri) => deletePath(toLibraryPath(uri)),
       // readDir would build an object for each of 100,000 thumbnails on the JavaScript thread.
       getDirectorySize: (uri) => scopedStorage.measureDirectory(uri),

@@ -30,7 +30,7 @@ export function createPhoneDouble(platform) {
   const createProvider = platform.OS === 'ios' ? createIosProvider : createAndroidProvider;
   const provider = createProvider({ volumes, appDirectory });
   const resolveHostPath = (uri) => provider.resolveUri(uri).hostPath;
-  const nativeFs = createNativeFsDouble({ platform, appDirectory, resolveHostPath });
+  const nativeFs = createNativeFsDouble({ platform, appDirectory });
   const cacheDirectory = nativeFs.CachesDirectoryPath;
 
   const libraries = {

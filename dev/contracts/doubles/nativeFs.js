@@ -8,7 +8,7 @@ const ASSET_DIRECTORY = path.resolve(__dirname, '../../../assets');
 const stripScheme = (libraryPath) => libraryPath.replace(/^file:\/\//, '');
 
 /** @dr.pogodin/react-native-fs 2.40, with each platform's overwrite rules and error codes. */
-export function createNativeFsDouble({ platform, appDirectory, resolveHostPath }) {
+export function createNativeFsDouble({ platform, appDirectory }) {
   const isIos = platform.OS === 'ios';
   const cacheDirectory = path.join(appDirectory, isIos ? 'Library/Caches' : 'cache');
   const excludedFromBackup = new Set();
@@ -23,23 +23,20 @@ export function createNativeFsDouble({ platform, appDirectory, resolveHostPath }
 
   /** Android's streams parse a path as a URI, so a colon makes its start an unknown scheme. */
   function toStreamPath(libraryPath) {
-    if (!isIos && libraryPath.startsWith('content://')) {
-      return resolveHostPath(libraryPath);
-    }
     if (!isIos && stripScheme(libraryPath).includes(':')) {
       throw createNativeError('ENOENT', 'ENOENT: No content provider');
     }
     return stripScheme(libraryPath);
   }
 
-  function transferFile(hostPath, destinationPath, transfer) {
+  function moveFile(hostPath, destinationPath) {
     const missingCode = isIos ? 'NSCocoaErrorDomain:4' : 'ENOENT';
     requirePath(hostPath, missingCode);
     requirePath(path.dirname(destinationPath), missingCode);
     if (isIos && fs.existsSync(destinationPath)) {
       throw createNativeError('NSCocoaErrorDomain:516');
     }
-    transfer(hostPath, destinationPath);
+    fs.renameSync(hostPath, destinationPath);
   }
 
   const readFile = async (libraryPath, encoding) =>
@@ -68,10 +65,7 @@ export function createNativeFsDouble({ platform, appDirectory, resolveHostPath }
       requirePath(path.dirname(toStreamPath(libraryPath)));
       fs.writeFileSync(toStreamPath(libraryPath), content, encoding);
     },
-    copyFile: async (from, into) =>
-      transferFile(toStreamPath(from), toStreamPath(into), fs.copyFileSync),
-    moveFile: async (from, into) =>
-      transferFile(stripScheme(from), stripScheme(into), fs.renameSync),
+    moveFile: async (from, into) => moveFile(stripScheme(from), stripScheme(into)),
     async unlink(libraryPath) {
       const hostPath = requirePath(stripScheme(libraryPath), isIos ? 'ENOENT' : 'RNFS');
       fs.rmSync(hostPath, { recursive: true });

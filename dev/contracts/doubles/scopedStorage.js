@@ -78,6 +78,8 @@ export function createScopedStorageDouble({ platform, provider }) {
     },
     copyFile: async (uri, directoryUri, name) =>
       createChild(directoryUri, name, (childPath) => fs.writeFileSync(childPath, readBytes(uri))),
+    importFile: async (uri, destinationUri) =>
+      fs.writeFileSync(provider.resolveUri(destinationUri).hostPath, readBytes(uri)),
     makeDirectory: async (parentUri, name) => createChild(parentUri, name, fs.mkdirSync),
     async moveEntry(uri, parentUri, directoryUri) {
       const { volume, hostPath, toUri } = openEntry(uri);
