@@ -5,7 +5,6 @@ import { buildImages } from './buildImage';
 import { launchServices } from './launchServices';
 import { pressControl, renderApp } from './renderApp';
 import { SAMPLE_BACKUP_DIRECTORY } from './sampleLibrary';
-import { TestPager, TestVideo } from './viewerComponents';
 
 export function readBackupSample(samplePath) {
   return fs.readFileSync(path.join(SAMPLE_BACKUP_DIRECTORY, samplePath));
@@ -23,7 +22,7 @@ export async function launchViewer({ files, name = 'a.jpg', settings, arrange } 
   const sort = { key: 'name', direction: 'ascending' };
   await services.settings.updateSettings({ sort, ...settings });
   await arrange?.({ device, services, volume });
-  await renderApp(device, { platformComponents: { Pager: TestPager, Video: TestVideo } });
+  await renderApp(device);
   await pressControl('button', /^Photos, /);
   await pressControl('button', new RegExp(`^${name}`));
   await findViewerPhoto(name);

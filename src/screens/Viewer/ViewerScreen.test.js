@@ -3,6 +3,7 @@ import path from 'node:path';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { getAnimatedStyle } from 'react-native-reanimated';
 import { buildImages } from '@dev/testing/buildImage';
 import { buildRaw } from '@dev/testing/formats/buildRaw';
 import {
@@ -77,6 +78,20 @@ describe('paging', () => {
 
     expect(queryOnStage('original-c.jpg')).toBeNull();
   });
+});
+
+test('a flung photo glides on and stops at its edge', async () => {
+  await launchViewer({ files: await buildImages(['a.jpg']) });
+  const content = await findOnStage('zoom-content-a.jpg');
+  const { width } = getAnimatedStyle(content);
+  const getTransform = () => Object.assign({}, ...getAnimatedStyle(content).transform);
+  fireGestureHandler(getByGestureTestId('zoom-double-tap'), [{ x: width / 2, y: 0 }]);
+  await waitFor(() => expect(getTransform().scale).toBe(2));
+  await waitForProp('pager', 'scrollEnabled', false);
+
+  fireGestureHandler(getByGestureTestId('zoom-pan'), [{ translationX: 5, velocityX: 3000 }]);
+
+  await waitFor(() => expect(getTransform().translateX).toBe(width / 2));
 });
 
 describe('leaving', () => {

@@ -39,7 +39,6 @@ export function createPinchGesture(context) {
   const { scale, offsetX, offsetY, pinchState, panState, xAxis, yAxis, maxScale, setIsZoomed } =
     context;
   return Gesture.Pinch()
-    .withTestId('zoom-pinch')
     .onStart(({ focalX, focalY }) => {
       'worklet';
       panState.set(null);
@@ -153,7 +152,6 @@ export function createTapGestures(context, onTap) {
       animateZoom(context, isZoomed ? 1 : context.doubleTapScale, x, y);
     });
   const singleTap = Gesture.Tap()
-    .withTestId('zoom-tap')
     .maxDistance(TAP_SLOP)
     .onStart(() => {
       'worklet';

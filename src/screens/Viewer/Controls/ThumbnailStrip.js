@@ -81,7 +81,6 @@ function useScrubGesture(session, centerIndex) {
     }
 
     return Gesture.Pan()
-      .withTestId('strip-pan')
       .activeOffsetX([-PAN_SLOP, PAN_SLOP])
       .onBegin(() => {
         'worklet';

@@ -89,7 +89,7 @@ function FilePagerView({ session, size, isHdr }) {
       {pageRowIds.map((rowId, pagePosition) => {
         const distance = Math.abs(pagePosition - position);
         return (
-          <View key={rowId} collapsable={false}>
+          <View key={rowId} collapsable={false} style={styles.page}>
             {distance <= RENDER_DISTANCE && (
               <FilePage
                 session={session}

@@ -70,7 +70,7 @@ function Slide({ rowId, isCurrent, ...contentProps }) {
   }));
 
   return (
-    <Animated.View testID={`slide-${file?.name}`} style={[styles.slide, fadeStyle]}>
+    <Animated.View style={[styles.page, fadeStyle]}>
       {file && <SlideContent file={file} isCurrent={isCurrent} {...contentProps} />}
     </Animated.View>
   );

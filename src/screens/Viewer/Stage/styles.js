@@ -4,5 +4,5 @@ export const styles = StyleSheet.create({
   fill: { position: 'absolute', inset: 0 },
   clip: { position: 'absolute', inset: 0, overflow: 'hidden' },
   pager: { flex: 1 },
-  slide: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+  page: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
 });
