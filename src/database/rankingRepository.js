@@ -1,6 +1,6 @@
 import { COLOR_BIN_COUNT, HASH_BIT_COUNT } from '@/algorithms/similarity';
 import { buildMembershipSql, MATCH_ALL } from './filterCondition';
-import { toFloat32Array } from './sql';
+import { joinConditions, toFloat32Array } from './sql';
 
 const STORED_COVERAGE_SQL = `
   SELECT total(file_count - failed_count) AS totalCount,
@@ -8,9 +8,9 @@ const STORED_COVERAGE_SQL = `
     (SELECT count(*) FROM embeddings) AS embeddedCount
   FROM source_counts`;
 
-// One call on the doubled bits is faster than one call for each probe.
+// One call on the tripled bits is faster than one call for each probe.
 const PROBE_DISTANCE_SQL =
-  'vec_distance_hamming(vec_bit(CAST(sign_bits || sign_bits AS BLOB)), vec_bit(?))';
+  'vec_distance_hamming(vec_bit(CAST(sign_bits || sign_bits || sign_bits AS BLOB)), vec_bit(?))';
 
 /** Each ranking takes a condition on `files` and returns `{ rowId, score }`, best first. */
 export function createRankingRepository(database) {
@@ -37,39 +37,47 @@ export function createRankingRepository(database) {
     return row ? { pHash: row.p_hash, colorVector: toFloat32Array(row.color_vector) } : null;
   }
 
-  /** Scores every embedding by its cosine similarity to `vector`. */
-  function rankByCosine({ condition, vector, limit }) {
+  function scoreEmbeddings({ sql, parameters }, vector, limit) {
     return database.query(
       `SELECT row_id AS rowId, 1 - vec_distance_cosine(vector, ?) AS score FROM embeddings
-       WHERE ${buildMembershipSql(condition)} ORDER BY score DESC, row_id LIMIT ?`,
-      [vector, ...condition.parameters, limit],
+       WHERE ${sql} ORDER BY score DESC, row_id LIMIT ?`,
+      [vector, ...parameters, limit],
     );
   }
 
-  /**
-   * As rankByCosine, but scores only the `candidateCount` embeddings whose sign bits have the least
-   * summed Hamming distance to the two bit strings in `probes`, and those that have no code yet.
-   */
-  function rankCandidatesByCosine({ condition, vector, probes, candidateCount, limit }) {
-    const membershipSql = buildMembershipSql(condition);
-    // The LIMIT is 0 when every embedding has a code, which skips the search for those without.
-    return database.query(
-      `SELECT row_id AS rowId, 1 - vec_distance_cosine(vector, ?) AS score FROM embeddings
-       WHERE row_id IN (
-         SELECT row_id FROM (
-           SELECT row_id FROM embedding_codes WHERE ${membershipSql}
-           ORDER BY ${PROBE_DISTANCE_SQL} LIMIT ?
-         )
-         UNION ALL
-         SELECT row_id FROM (
-           SELECT row_id FROM embeddings INDEXED BY embeddings_by_model
-           WHERE row_id NOT IN (SELECT row_id FROM embedding_codes) AND ${membershipSql}
-           LIMIT (SELECT count(*) FROM embeddings) - (SELECT count(*) FROM embedding_codes)
-         )
-       )
-       ORDER BY score DESC, row_id LIMIT ?`,
-      [vector, ...condition.parameters, probes, candidateCount, ...condition.parameters, limit],
+  /** Scores every embedding by its cosine similarity to `vector`. */
+  function rankByCosine({ condition, vector, limit }) {
+    return scoreEmbeddings({ ...condition, sql: buildMembershipSql(condition) }, vector, limit);
+  }
+
+  async function hasUncodedEmbeddings() {
+    const [{ uncodedCount }] = await database.query(
+      `SELECT (SELECT count(*) FROM embeddings) - (SELECT count(*) FROM embedding_codes)
+         AS uncodedCount`,
     );
+    return uncodedCount > 0;
+  }
+
+  /**
+   * As rankByCosine, but scores only the `candidateCount` embeddings whose sign bits are nearest to
+   * `probes`, and those that have no code yet.
+   */
+  async function rankCandidatesByCosine({ condition, vector, probes, candidateCount, limit }) {
+    const membershipSql = buildMembershipSql(condition);
+    const nearest = {
+      sql: `row_id IN (SELECT row_id FROM embedding_codes WHERE ${membershipSql}
+        ORDER BY ${PROBE_DISTANCE_SQL} LIMIT ?)`,
+      parameters: [...condition.parameters, probes, candidateCount],
+    };
+    const uncoded = {
+      sql: `row_id IN (SELECT row_id FROM embeddings INDEXED BY embeddings_by_model
+        WHERE row_id NOT IN (SELECT row_id FROM embedding_codes) AND ${membershipSql})`,
+      parameters: condition.parameters,
+    };
+    const candidates = (await hasUncodedEmbeddings())
+      ? joinConditions('OR', [nearest, uncoded])
+      : nearest;
+    return scoreEmbeddings(candidates, vector, limit);
   }
 
   /** The score is 1 minus a third of computeFallbackDistance, which is at most 3. */
