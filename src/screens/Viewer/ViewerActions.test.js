@@ -1,0 +1,92 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { buildImages } from '@dev/testing/buildImage';
+import { buildRaw } from '@dev/testing/formats/buildRaw';
+import {
+  findViewerPhoto,
+  launchViewer,
+  waitForProp,
+  waitUntilGone,
+} from '@dev/testing/launchViewer';
+import { pressControl } from '@dev/testing/renderApp';
+
+async function deleteCurrentFile() {
+  await pressControl('button', 'Delete');
+  await screen.findByText('Delete 1 file?');
+  await pressControl('button', /^(Delete|Move to trash)/);
+}
+
+test('Delete continues with the next file', async () => {
+  await launchViewer({ name: 'b.jpg' });
+
+  await deleteCurrentFile();
+
+  expect(await findViewerPhoto('c.jpg')).toHaveAccessibilityValue({ text: '2 of 2' });
+});
+
+test('deleting the only file closes the Viewer', async () => {
+  await launchViewer({ files: await buildImages(['a.jpg']) });
+
+  await deleteCurrentFile();
+
+  await waitUntilGone('viewer-screen');
+});
+
+test('Rename stays on the file in its new position', async () => {
+  await launchViewer();
+  await pressControl('button', 'More');
+  await pressControl('button', 'Rename');
+
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'z');
+  await pressControl('button', 'Rename');
+
+  await findViewerPhoto('z.jpg');
+  await waitForProp('pager', 'page', 2);
+});
+
+test.each([
+  ['Move', 'Move to'],
+  ['Copy', 'Copy to'],
+])('%s asks for a destination', async (action, title) => {
+  await launchViewer();
+
+  await pressControl('button', 'More');
+  await pressControl('button', action);
+
+  expect(await screen.findByRole('heading', { name: title })).toBeOnTheScreen();
+});
+
+test('Share passes the current file to the share sheet', async () => {
+  const { device } = await launchViewer({ name: 'b.jpg' });
+
+  await pressControl('button', 'Share');
+
+  await waitFor(() => expect(JSON.stringify(device.state.sharedItems)).toContain('b.jpg'));
+});
+
+test('Favorite shows the slot that was chosen', async () => {
+  await launchViewer();
+
+  await pressControl('button', 'Favorite');
+  await pressControl('button', /^Slot 3/);
+
+  expect(await screen.findByRole('button', { name: 'Favorite, slot 3' })).toBeOnTheScreen();
+});
+
+test('one tap adds the last-used tag', async () => {
+  await launchViewer({ settings: { lastUsedTag: 'print' } });
+
+  await pressControl('checkbox', 'Tag “print”');
+
+  expect(await screen.findByRole('checkbox', { checked: true })).toHaveTextContent(/print/);
+});
+
+test('the drag handle offers the original of a RAW file, not its preview', async () => {
+  const files = { 'a.nef': await buildRaw('nef') };
+  const { device } = await launchViewer({ files, name: 'a.nef' });
+  await screen.findByRole('button', { name: 'Drag to another app', disabled: false });
+
+  const [{ type, value }] = screen.getByTestId('drag-handle').props.draggableSources;
+
+  expect(type).toBe('file');
+  expect(await device.ports.fileSystem.statFile(value)).toMatchObject({ name: 'a.nef' });
+});
