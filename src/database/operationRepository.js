@@ -79,6 +79,10 @@ export function createOperationRepository(database) {
   return {
     getOperation,
     getRecentOperations: (limit) => queryOperations('ORDER BY sequence DESC LIMIT ?', [limit]),
+    getLaterOperations: (operationId) =>
+      queryOperations('WHERE sequence > (SELECT sequence FROM operations WHERE id = ?)', [
+        operationId,
+      ]),
     getUnsettledOperations: () => queryOperations(`WHERE ${IS_UNSETTLED} ORDER BY sequence`, []),
     saveOperations,
     deleteOperation,

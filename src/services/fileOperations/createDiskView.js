@@ -24,7 +24,7 @@ export function isSameVersion(version, otherVersion) {
 /**
  * The fileSystem port addressed by location, with timeouts. It lists each directory once and
  * applies its own writes to the listings. A write returns the location that the provider chose.
- * `onWriteTimeout` receives the promise of a write that timed out and may still take effect.
+ * `onWriteTimeout(sourceId, call)` receives a write that timed out and may still take effect.
  */
 export function createDiskView({ fileSystem, scheduler, sources }, { onWriteTimeout } = {}) {
   const rootNodes = new Map();
@@ -32,12 +32,12 @@ export function createDiskView({ fileSystem, scheduler, sources }, { onWriteTime
 
   const read = (call, timeoutMs = CALL_TIMEOUT_MS) => scheduler.withTimeout(call, timeoutMs);
 
-  async function write(call, timeoutMs) {
+  async function write({ sourceId }, call, timeoutMs) {
     try {
       return await read(call, timeoutMs);
     } catch (error) {
       if (error.code === 'TIMEOUT') {
-        onWriteTimeout?.(call);
+        onWriteTimeout?.(sourceId, call);
       }
       throw error;
     }
@@ -150,7 +150,7 @@ export function createDiskView({ fileSystem, scheduler, sources }, { onWriteTime
   /** Runs a write that yields an entry in `directory`, in place of the one at `oldLocation`. */
   async function writeEntry(directory, startCall, { oldLocation, timeoutMs } = {}) {
     const listing = await getListing(directory);
-    const entry = await write(startCall(await getUri(directory)), timeoutMs);
+    const entry = await write(directory, startCall(await getUri(directory)), timeoutMs);
     const hashed = oldLocation && (await detachNode(oldLocation)).hashed;
     const name = entry.name.normalize('NFC');
     listing.addNode(name, { entry, hashed });
@@ -198,7 +198,7 @@ export function createDiskView({ fileSystem, scheduler, sources }, { onWriteTime
 
   async function removeEntry(location, remove) {
     const entry = await requireEntry(location);
-    await write(remove(entry.uri), getTransferTimeout(entry));
+    await write(location, remove(entry.uri), getTransferTimeout(entry));
     await detachNode(location);
   }
 

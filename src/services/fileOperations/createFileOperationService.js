@@ -6,9 +6,11 @@ import { createOperationQueue } from './createOperationQueue';
 import { createCommitter } from './execution/createCommitter';
 import { isFinishedItem } from './execution/createItemRunner';
 import { canUndoOperation, createOperation, hasFailed, toQueuedItem } from './operationRecords';
+import { isLocationWithin } from './locations';
 import { createDirectoryPlanner } from './planning/createDirectoryPlanner';
 import { createFilePlanner } from './planning/createFilePlanner';
-import { reverseItems } from './planning/plans';
+import { planFileUndo } from './planning/planFileUndo';
+import { filterInSlices, mapInSlices } from './slices';
 
 const RECENT_OPERATION_COUNT = 50;
 
@@ -29,10 +31,10 @@ export function createFileOperationService(services) {
   }
 
   /** The operation is stored after its items, so an interrupted write of them runs nothing. */
-  async function storePlan(plan, relatedOperations = []) {
-    const operation = createOperation(plan);
-    await repository.saveItems(operation.id, plan.items.map(toQueuedItem));
-    await queue.saveOperations([operation, ...relatedOperations]);
+  async function storePlan(plan) {
+    const operation = await createOperation(services, plan);
+    await repository.saveItems(operation.id, await mapInSlices(services, plan.items, toQueuedItem));
+    await queue.saveOperations([operation]);
     return operation;
   }
 
@@ -62,16 +64,24 @@ export function createFileOperationService(services) {
     return operation;
   }
 
+  async function selectItems(operationId, isSelected) {
+    return filterInSlices(services, await repository.getItems(operationId), isSelected);
+  }
+
   /** A started item keeps that state, so that it is settled before it runs again. */
-  function requeueItems(operationId, selectItems, options) {
+  function requeueItems(operationId, { isSelected, changes }, options) {
     return enqueueOperation(async () => {
-      queue.assertNotStalled(operationId);
       const operation = await requireOperation(operationId, ({ isUndone }) => !isUndone);
-      const items = selectItems(await repository.getItems(operationId)).map((item) => ({
-        ...item,
-        state: item.state === 'started' ? 'started' : 'queued',
-        errorCode: null,
-      }));
+      const items = await mapInSlices(
+        services,
+        await selectItems(operationId, isSelected),
+        (item) => ({
+          ...item,
+          ...changes,
+          state: item.state === 'started' ? 'started' : 'queued',
+          errorCode: null,
+        }),
+      );
       const queuedOperation = { ...operation, state: 'queued' };
       await queue.saveOperations([queuedOperation]);
       await repository.saveItems(operationId, items);
@@ -81,25 +91,37 @@ export function createFileOperationService(services) {
 
   /** Runs the failed and the cancelled items again. */
   function retryOperation(operationId, options) {
-    const selectItems = (items) => items.filter((item) => !isFinishedItem(item));
-    return requeueItems(operationId, selectItems, options);
+    return requeueItems(operationId, { isSelected: (item) => !isFinishedItem(item) }, options);
   }
 
   /** Deletes the items that failed with TRASH_UNSUPPORTED. The user must have confirmed it. */
   function deletePermanently(operationId, options) {
-    const selectItems = (items) =>
-      items
-        .filter((item) => item.errorCode === 'TRASH_UNSUPPORTED')
-        .map((item) => ({ ...item, isPermanent: true }));
-    return requeueItems(operationId, selectItems, options);
+    const isSelected = (item) => item.errorCode === 'TRASH_UNSUPPORTED';
+    return requeueItems(operationId, { isSelected, changes: { isPermanent: true } }, options);
+  }
+
+  /** After a later move or delete of `directory`, one at its path is a different directory. */
+  async function isRemovedLater(operationId, directory) {
+    return (await repository.getLaterOperations(operationId)).some(
+      (later) =>
+        later.directory !== null &&
+        later.kind !== 'copy' &&
+        later.state === 'done' &&
+        later.undoneId === null &&
+        !later.isUndone &&
+        isLocationWithin(directory, later.directory.from),
+    );
   }
 
   async function planUndo({ id, kind, directory }, options) {
-    const doneItems = await repository.getItems(id);
     if (!directory) {
-      return { kind, destination: null, items: reverseItems(doneItems) };
+      const items = await planFileUndo(services, await repository.getItems(id), options);
+      return { kind, destination: null, items };
     }
     const { from, to } = directory;
+    if (await isRemovedLater(id, to)) {
+      throw new CodedError('FILE_CHANGED', `Path ${to.path} was moved or deleted later`);
+    }
     const isTaken = (await createDiskView(services).findEntry(from)) !== null;
     if (isTaken) {
       throw new CodedError('ALREADY_EXISTS', `Path ${from.path} has been taken`);
@@ -114,21 +136,18 @@ export function createFileOperationService(services) {
       for (const sourceId of operation.sourceIds.filter(services.sources.getSource)) {
         await services.sources.requireReachable(sourceId);
       }
-      const plan = { ...(await planUndo(operation, options)), undoneId: operationId };
-      return storePlan(plan, [{ ...operation, isUndone: true }]);
+      return storePlan({ ...(await planUndo(operation, options)), undoneId: operationId });
     }, options);
   }
 
   async function getFailures(operationId) {
-    const items = await repository.getItems(operationId);
-    return items
-      .filter(hasFailed)
-      .map(({ from, rowId, errorCode }) => ({ ...from, rowId, errorCode }));
+    const toFailure = ({ from, rowId, errorCode }) => ({ ...from, rowId, errorCode });
+    return mapInSlices(services, await selectItems(operationId, hasFailed), toFailure);
   }
 
   async function getDoneRowIds(operationId) {
-    const items = await repository.getItems(operationId);
-    return items.filter((item) => item.state === 'done' && item.rowId).map((item) => item.rowId);
+    const items = await selectItems(operationId, (item) => item.state === 'done' && item.rowId);
+    return items.map((item) => item.rowId);
   }
 
   return {

@@ -1,8 +1,9 @@
 import { Mutex } from 'async-mutex';
-import { CodedError } from '@/core/errors';
 import { getMediaType } from '@/formats/mediaTypes';
+import { createStalledWrites } from './createStalledWrites';
 import { createItemRunner } from './execution/createItemRunner';
-import { finishOperation } from './operationRecords';
+import { finishOperation, hasTakenEffect } from './operationRecords';
+import { forEachInSlices } from './slices';
 
 const KEEP_AWAKE_TAG = 'file-operation';
 
@@ -25,7 +26,7 @@ export function createOperationQueue(services, { repository, commitItems }) {
   const { display, events, indexing, sources } = services;
   const mutex = new Mutex();
   const unsettledOperations = new Map();
-  const stalledWriteCounts = new Map();
+  const stalledWrites = createStalledWrites({ onSettled: startRecovery });
   const recoveredOperations = [];
   let activity = null;
 
@@ -45,22 +46,19 @@ export function createOperationQueue(services, { repository, commitItems }) {
     events.emit('operationsChanged');
   }
 
-  const isStalled = (operationId) => stalledWriteCounts.get(operationId) > 0;
-
-  /** A write that timed out may still arrive, so its item is settled only after it has. */
-  function trackStalledWrite(operationId, write) {
-    const addCount = (count) =>
-      stalledWriteCounts.set(operationId, (stalledWriteCounts.get(operationId) ?? 0) + count);
-    addCount(1);
-    Promise.allSettled([write]).then(() => {
-      addCount(-1);
-      startRecovery();
-    });
+  /** An Undo that changed nothing leaves the operation as it was, so it can be tried again. */
+  async function getUndoneOperations(operation) {
+    const isUndo = operation.undoneId !== null && hasTakenEffect(operation);
+    const undoneOperation = isUndo && (await repository.getOperation(operation.undoneId));
+    return undoneOperation ? [{ ...undoneOperation, isUndone: true }] : [];
   }
 
-  function rescanStaleSources(items) {
-    const locations = items.flatMap(findStaleLocations);
-    for (const sourceId of new Set(locations.map((location) => location.sourceId))) {
+  async function rescanStaleSources(items) {
+    const sourceIds = new Set();
+    await forEachInSlices(services, items, (item) =>
+      findStaleLocations(item).forEach(({ sourceId }) => sourceIds.add(sourceId)),
+    );
+    for (const sourceId of sourceIds) {
       if (sources.getSource(sourceId)?.status === 'ready') {
         indexing.scanSource(sourceId);
       }
@@ -73,16 +71,11 @@ export function createOperationQueue(services, { repository, commitItems }) {
     if (isInProgress(operation)) {
       await saveOperations([{ ...operation, state: 'running' }]);
     }
-    const stall = {
-      addWrite: (write) => trackStalledWrite(operationId, write),
-      isStalled: () => isStalled(operationId),
-    };
-    await createItemRunner(services, { operationId, items, repository, commitItems, stall })(
-      options,
-    );
-    const finishedOperation = finishOperation(operation, items);
-    await saveOperations([finishedOperation]);
-    rescanStaleSources(items);
+    const context = { operationId, items, repository, commitItems, stalledWrites };
+    await createItemRunner(services, context)(options);
+    const finishedOperation = await finishOperation(services, operation, items);
+    await saveOperations([finishedOperation, ...(await getUndoneOperations(finishedOperation))]);
+    await rescanStaleSources(items);
     return finishedOperation;
   }
 
@@ -126,9 +119,7 @@ export function createOperationQueue(services, { repository, commitItems }) {
   /** An operation that cannot be recovered now is tried again later, and holds up no other. */
   async function recoverOperations() {
     for (const operation of [...unsettledOperations.values()]) {
-      if (!isStalled(operation.id)) {
-        await recoverOperation(operation).catch((error) => events.emit('backgroundError', error));
-      }
+      await recoverOperation(operation).catch((error) => events.emit('backgroundError', error));
     }
   }
 
@@ -136,12 +127,12 @@ export function createOperationQueue(services, { repository, commitItems }) {
     mutex.runExclusive(recoverOperations);
   }
 
-  // Each run ends with this event too, while the mutex is still held.
+  // Each run ends with this event for its own sources, which must not start the next.
   function handleSourceAvailable({ sourceId }) {
     const isAwaited = [...unsettledOperations.values()].some(({ sourceIds }) =>
       sourceIds.includes(sourceId),
     );
-    if (isAwaited && !mutex.isLocked()) {
+    if (isAwaited && !activity?.operation.sourceIds.includes(sourceId)) {
       startRecovery();
     }
   }
@@ -165,17 +156,10 @@ export function createOperationQueue(services, { repository, commitItems }) {
     });
   }
 
-  function assertNotStalled(operationId) {
-    if (isStalled(operationId)) {
-      throw new CodedError('TIMEOUT', `A write of operation ${operationId} has not returned`);
-    }
-  }
-
   return {
     start,
     enqueue,
     saveOperations,
-    assertNotStalled,
     takeRecoveredOperations: () => recoveredOperations.splice(0),
     getActivity: () => activity,
     waitUntilIdle: () => mutex.waitForUnlock(),

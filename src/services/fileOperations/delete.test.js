@@ -50,6 +50,18 @@ test('keeps a shared sidecar while an image needs it', async () => {
   expect(context.library.listFiles()).toEqual(['b.nef', 'b.xmp']);
 });
 
+test.each([
+  ['a.jpg', ['A.jpg', 'a.xmp'], ['A.jpg']],
+  ['A.jpg', ['a.jpg', 'a.xmp'], ['a.jpg', 'a.xmp']],
+  ['a.JPG', ['a.jpg', 'a.xmp'], ['a.jpg', 'a.xmp']],
+])('deletes only the sidecar of %s beside %j', async (path, otherPaths, expectedPaths) => {
+  const { library, planDelete, runPlan } = await launchWithLibrary([path, ...otherPaths]);
+
+  await runPlan(planDelete([path]));
+
+  expect(library.listFiles()).toEqual(expectedPaths);
+});
+
 test('deletes companions on request', async () => {
   const context = await launchWithLibrary(['b.jpg', 'b.nef', 'b.xmp', 'c.jpg']);
 

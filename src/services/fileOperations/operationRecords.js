@@ -1,6 +1,8 @@
 import uuid from 'react-native-uuid';
-import { getSourceIds, isFinishedItem } from './execution/createItemRunner';
+import { isFinishedItem } from './execution/createItemRunner';
+import { getSourceIds } from './execution/createSourceGuard';
 import { isCountedItem } from './planning/plans';
+import { filterInSlices, forEachInSlices } from './slices';
 
 const PREVIEW_FILE_COUNT = 5;
 
@@ -14,8 +16,14 @@ export function toQueuedItem(item, position) {
 }
 
 /** Returns the FileOperation of `plan`. Its items, in the journal, name its files. */
-export function createOperation({ kind, destination, directory = null, undoneId = null, items }) {
-  const countedItems = items.filter(isCountedItem);
+export async function createOperation(services, plan) {
+  const { kind, destination, directory = null, undoneId = null, items } = plan;
+  const countedItems = await filterInSlices(services, items, isCountedItem);
+  const indexedItems = await filterInSlices(services, items, (item) => item.rowId);
+  const sourceIds = new Set();
+  await forEachInSlices(services, items, (item) =>
+    getSourceIds(item).forEach((sourceId) => sourceIds.add(sourceId)),
+  );
   const { from, to } = directory ?? countedItems[0] ?? items[0];
   return {
     id: uuid.v4(),
@@ -26,11 +34,8 @@ export function createOperation({ kind, destination, directory = null, undoneId 
     destination,
     directory: directory && { from, to },
     firstItem: { from, to },
-    sourceIds: [...new Set(items.flatMap(getSourceIds))],
-    previewRowIds: items
-      .map((item) => item.rowId)
-      .filter(Boolean)
-      .slice(0, PREVIEW_FILE_COUNT),
+    sourceIds: [...sourceIds],
+    previewRowIds: indexedItems.slice(0, PREVIEW_FILE_COUNT).map((item) => item.rowId),
     totalCount: countedItems.length,
     counts: { done: 0, skipped: 0, failed: 0, cancelled: 0 },
     hasStartedItems: false,
@@ -41,27 +46,32 @@ export function createOperation({ kind, destination, directory = null, undoneId 
 }
 
 /** Returns `operation` as it is after a run that left `items`. */
-export function finishOperation(operation, items) {
-  const countItems = (state) =>
-    items.filter((item) => item.state === state && isCountedItem(item)).length;
-  const failedItems = items.filter(hasFailed);
-  const isDone = items.every(isFinishedItem);
+export async function finishOperation(services, operation, items) {
+  const counts = { done: 0, skipped: 0, failed: 0, cancelled: 0 };
+  let isPermanent = false;
+  await forEachInSlices(services, items, (item) => {
+    if (hasFailed(item)) {
+      counts.failed += 1;
+    } else if (isCountedItem(item)) {
+      counts[item.state] += 1;
+    }
+    isPermanent ||= Boolean(item.isPermanent);
+  });
+  const openItems = await filterInSlices(services, items, (item) => !isFinishedItem(item));
+  const isDone = openItems.length === 0;
   return {
     ...operation,
     state: isDone ? 'done' : 'failed',
-    error: isDone ? null : (failedItems[0]?.errorCode ?? 'CANCELLED'),
-    counts: {
-      done: countItems('done'),
-      skipped: countItems('skipped'),
-      failed: failedItems.length,
-      cancelled: countItems('cancelled'),
-    },
-    isPermanent: items.some((item) => item.isPermanent),
-    hasStartedItems: items.some((item) => item.state === 'started'),
-    canRetry: items.some(
-      (item) => !isFinishedItem(item) && !FINAL_ERROR_CODES.includes(item.errorCode),
-    ),
+    error: isDone ? null : (openItems.find(hasFailed)?.errorCode ?? 'CANCELLED'),
+    counts,
+    isPermanent,
+    hasStartedItems: openItems.some((item) => item.state === 'started'),
+    canRetry: openItems.some((item) => !FINAL_ERROR_CODES.includes(item.errorCode)),
   };
+}
+
+export function hasTakenEffect({ state, counts, hasStartedItems }) {
+  return state === 'done' || counts.done > 0 || hasStartedItems;
 }
 
 export function canUndoOperation({ kind, state, directory, counts, ...operation }) {

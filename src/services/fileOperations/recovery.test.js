@@ -1,4 +1,5 @@
-import { launchWithLibraries, waitUntilSettled } from '@dev/testing/fileOperations';
+import { buildImage } from '@dev/testing/buildImage';
+import { launchWithLibraries, toDuplicate, waitUntilSettled } from '@dev/testing/fileOperations';
 import { matchMethod } from '@dev/testing/indexInspection';
 import { launchServices } from '@dev/testing/launchServices';
 import { CALL_TIMEOUT_MS } from './createDiskView';
@@ -28,6 +29,24 @@ async function reconnect(services, library) {
   library.volume.isConnected = true;
   await services.sources.checkSource(library.id);
   await waitUntilSettled(services);
+}
+
+/** Runs `plan` until its first `methodName` times out. That call takes effect on `releaseCall`. */
+async function runIntoTimeout({ device, services, operations }, plan, methodName) {
+  let release;
+  const result = new Promise((resolve) => (release = resolve));
+  const started = device.injectFault({ matches: matchMethod(methodName), effect: 'delay', result });
+  jest.useFakeTimers({ advanceTimers: true, doNotFake: ['setImmediate', 'nextTick'] });
+  const run = operations.runOperation(plan);
+  await started;
+  jest.advanceTimersByTime(2 * CALL_TIMEOUT_MS);
+
+  function releaseCall() {
+    release();
+    return new Promise((resolve) => services.events.on('operationFinished', resolve));
+  }
+
+  return { operation: await run, releaseCall };
 }
 
 afterEach(() => jest.useRealTimers());
@@ -84,26 +103,75 @@ test('keeps the originals when the drive is unplugged during a move', async () =
 });
 
 test('gives a file its name back when a rename arrives after its timeout', async () => {
-  const { device, services, operations, addLibrary, planRename } = await launchWithLibraries();
-  const library = await addLibrary(['a.jpg']);
-  const plan = await planRename(await library.getRowIds('a.jpg'), 'A');
-  let releaseRename;
-  const release = new Promise((resolve) => (releaseRename = resolve));
-  const renameStarted = device.injectFault({
-    matches: matchMethod('renameEntry'),
-    effect: 'delay',
-    result: release,
-  });
-  jest.useFakeTimers({ advanceTimers: true, doNotFake: ['setImmediate', 'nextTick'] });
-  const run = operations.runOperation(plan);
-  await renameStarted;
-  jest.advanceTimersByTime(CALL_TIMEOUT_MS);
-  const operation = await run;
+  const context = await launchWithLibraries();
+  const library = await context.addLibrary(['a.jpg']);
+  const plan = await context.planRename(await library.getRowIds('a.jpg'), 'A');
+  const { operation, releaseCall } = await runIntoTimeout(context, plan, 'renameEntry');
 
-  const settled = new Promise((resolve) => services.events.on('operationFinished', resolve));
-  releaseRename();
-  await settled;
+  await releaseCall();
 
   expect(operation.error).toBe('TIMEOUT');
   expect(library.listFiles()).toEqual(['a.jpg']);
+});
+
+test('does not delete the last copy while the delete of its duplicate may still arrive', async () => {
+  const context = await launchWithLibraries();
+  const { operations, runPlan } = context;
+  const image = await buildImage();
+  const library = await context.addLibrary({ 'a.jpg': image, 'b.jpg': image });
+  const [first, second] = await Promise.all(['a.jpg', 'b.jpg'].map(library.findFile));
+  const plan = await operations.planDuplicateDelete([toDuplicate(first, second)]);
+  const { releaseCall } = await runIntoTimeout(context, plan, 'deleteEntry');
+
+  await runPlan(operations.planDuplicateDelete([toDuplicate(second, first)]));
+  await releaseCall();
+
+  expect(library.listFiles()).toEqual(['b.jpg']);
+});
+
+test('gives a duplicate its name back at once when its destination is unplugged', async () => {
+  const context = await launchWithLibraries();
+  const files = { 'a.jpg': await buildImage() };
+  const phone = await context.addLibrary(files);
+  const drive = await context.addLibrary(files, { name: 'Drive', kind: 'external' });
+  const duplicate = toDuplicate(await phone.findFile('a.jpg'), await drive.findFile('a.jpg'));
+  const plan = await context.operations.planDuplicateMove([duplicate], drive.locate());
+  context.device
+    .injectFault({ matches: matchMethod('readRange'), effect: 'fail' })
+    .then(() => (drive.volume.isConnected = false));
+
+  await context.operations.runOperation(plan);
+
+  expect(phone.listFiles()).toEqual(['a.jpg']);
+});
+
+test('stops waiting for a source that was removed', async () => {
+  const context = await planMoveToDrive();
+  await killRun(context, 'copyFile', 'killDuring');
+  context.drive.volume.isConnected = false;
+  await (await restartApp(context.device)).sources.removeSource(context.drive.id);
+
+  const { fileOperations } = await restartApp(context.device);
+
+  expect(await fileOperations.getRecentOperations()).toMatchObject([{ hasStartedItems: false }]);
+});
+
+test('removes a partial copy when its drive returns during another operation', async () => {
+  const context = await planMoveToDrive();
+  const { device, phone, drive } = context;
+  await killRun(context, 'copyFile', 'killDuring');
+  drive.volume.isConnected = false;
+  const { services, planRename, runPlan } = await launchWithLibraries(device);
+  const { rowId } = await services.files.findFile(phone.id, 'b.jpg');
+  const returned = new Promise((resolve) =>
+    services.events.on('sourceAvailable', ({ sourceId }) => sourceId === drive.id && resolve()),
+  );
+  const renameFault = { matches: matchMethod('renameEntry'), effect: 'delay', result: returned };
+  const renameStarted = device.injectFault(renameFault);
+  runPlan(planRename([rowId], 'c'));
+  await renameStarted;
+
+  await reconnect(services, drive);
+
+  expect(drive.listFiles()).toEqual([]);
 });

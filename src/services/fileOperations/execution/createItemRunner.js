@@ -3,23 +3,21 @@ import { splitIntoBatches } from '@/services/indexing/batches';
 import { createDiskView, toVersion } from '../createDiskView';
 import { getSibling, toLocationKey } from '../locations';
 import { isCountedItem } from '../planning/plans';
+import { filterInSlices, forEachInSlices, indexInSlices } from '../slices';
 import { createItemChecks, createItemError } from './createItemChecks';
+import { createItemSettler, describeDoneItem } from './createItemSettler';
 import { createItemSteps } from './createItemSteps';
-import { settleItem } from './settleItem';
+import { createOrphanDetacher } from './createOrphanDetacher';
+import { createSourceGuard } from './createSourceGuard';
 
 const COMMIT_ITEM_COUNT = 50;
 const COMMIT_INTERVAL_MS = 1000;
-const ACCESS_CODES = ['SOURCE_UNREACHABLE', 'ACCESS_REVOKED'];
-
-export function getSourceIds({ from, to, kept }) {
-  return [from, to, kept?.location].filter(Boolean).map((location) => location.sourceId);
-}
 
 export const isFinishedItem = ({ state }) => state === 'done' || state === 'skipped';
 
-function splitIntoGroups(items) {
+async function splitIntoGroups(services, items) {
   const groups = [];
-  items.forEach((item, index) => {
+  await forEachInSlices(services, items, (item, index) => {
     if (item.groupIndex === undefined || item.groupIndex !== items[index - 1]?.groupIndex) {
       groups.push([]);
     }
@@ -44,68 +42,20 @@ function createProgressReporter(items, queuedItems, onProgress) {
  * Runs the `items` of one operation and changes them in place. An item is saved as `started`
  * before its first write, and as `done` after the index has followed it.
  */
-export function createItemRunner(services, { operationId, items, repository, commitItems, stall }) {
-  const { scheduler, sources } = services;
-  const sourceErrorCodes = new Map();
+export function createItemRunner(services, context) {
+  const { operationId, items, repository, commitItems, stalledWrites } = context;
+  const { scheduler } = services;
   const saveItems = (changedItems) => repository.saveItems(operationId, changedItems);
-  const openDisk = () => createDiskView(services, { onWriteTimeout: stall.addWrite });
+  const openDisk = () => createDiskView(services, { onWriteTimeout: stalledWrites.addWrite });
+  const selectItems = (state) => filterInSlices(services, items, (item) => item.state === state);
 
-  /** Returns the code for `error`, and remembers a source that is gone or does not answer. */
-  async function classifyError(item, error) {
-    let code = error.code ?? 'UNKNOWN';
-    for (const sourceId of new Set(getSourceIds(item))) {
-      if (!sourceErrorCodes.has(sourceId)) {
-        const sourceCode = (await sources.classifyError(sourceId, error)).code;
-        const isGone = !sources.getSource(sourceId) || sources.getSource(sourceId).errorCode;
-        if (sourceCode === 'TIMEOUT' || (ACCESS_CODES.includes(sourceCode) && isGone)) {
-          sourceErrorCodes.set(sourceId, sourceCode);
-        }
-      }
-      code = sourceErrorCodes.get(sourceId) ?? code;
-    }
-    return code;
-  }
-
-  function assertSourcesAnswer(item) {
-    const sourceId = getSourceIds(item).find((id) => sourceErrorCodes.has(id));
-    if (sourceId !== undefined) {
-      throw createItemError(sourceErrorCodes.get(sourceId), item);
-    }
-  }
-
-  /** Returns what the index has to follow, given that `item` has been settled. */
-  async function applySettlement(disk, item) {
-    const { from: plannedFrom } = item;
-    const outcome = await settleItem(disk, operationId, item);
-    if (outcome === 'done') {
-      Object.assign(item, { state: 'done', errorCode: null });
-      return [item];
-    }
-    const isPresent = !item.isDirectory && (await disk.findEntry(item.from)) !== null;
-    item.state = item.errorCode === null ? 'queued' : 'failed';
-    if (outcome === 'copied') {
-      item.hasCopy = true;
-      return [{ ...item, action: 'copy', kept: undefined }];
-    }
-    // A rename and its reversal can give a file another URI.
-    const { rowId, version } = item;
-    return isPresent ? [{ action: 'move', from: plannedFrom, to: item.from, rowId, version }] : [];
-  }
-
-  /** An item stays `started` while its source is away or one of its writes may still arrive. */
   async function settleStartedItems() {
-    const startedItems = stall.isStalled() ? [] : items.filter((item) => item.state === 'started');
     const disk = openDisk();
-    for (const batch of splitIntoBatches(startedItems, COMMIT_ITEM_COUNT)) {
+    const settleItem = createItemSettler(services, { operationId, disk, stalledWrites });
+    for (const batch of splitIntoBatches(await selectItems('started'), COMMIT_ITEM_COUNT)) {
       const changes = [];
       for (const item of batch) {
-        try {
-          assertSourcesAnswer({ from: item.from, to: item.to });
-          changes.push(...(await applySettlement(disk, item)));
-        } catch (error) {
-          const code = await classifyError({ from: item.from, to: item.to }, error);
-          item.errorCode ??= code;
-        }
+        changes.push(...(await settleItem(item)));
       }
       await commitItems(disk, changes);
       await saveItems(batch);
@@ -113,11 +63,16 @@ export function createItemRunner(services, { operationId, items, repository, com
   }
 
   async function performQueuedItems({ signal, onProgress }) {
+    const queuedItems = await selectItems('queued');
+    if (queuedItems.length === 0) {
+      return;
+    }
     const disk = openDisk();
+    const attempt = createSourceGuard(services, stalledWrites);
     const checks = createItemChecks(disk);
+    const detachOrphans = await createOrphanDetacher(services, disk);
     const performItem = createItemSteps(services, { operationId, disk, checks });
-    const itemsByOrigin = new Map(items.map((item) => [toLocationKey(item.from), item]));
-    const queuedItems = items.filter((item) => item.state === 'queued');
+    const itemsByOrigin = await indexInSlices(services, items, ({ from }) => toLocationKey(from));
     const reportProgress = createProgressReporter(items, queuedItems, onProgress);
     let uncommittedItems = [];
     let commitTime = Date.now();
@@ -137,17 +92,6 @@ export function createItemRunner(services, { operationId, items, repository, com
       }
     }
 
-    /** Returns null when `task` succeeds for `item`, and otherwise the error code. */
-    async function attempt(item, task) {
-      try {
-        assertSourcesAnswer(item);
-        await task(item);
-        return null;
-      } catch (error) {
-        return classifyError(item, error);
-      }
-    }
-
     /** A sidecar stays with a file that could not go, and fails for the same reason. */
     function assertOwnersFinished(item) {
       for (const name of item.ownerNames ?? []) {
@@ -163,6 +107,7 @@ export function createItemRunner(services, { operationId, items, repository, com
       await checks.checkItem(item);
       item.version = toVersion(await disk.requireEntry(item.from));
       item.isSkipped = item.action === 'copy' && (await checks.isCopyPresent(item));
+      await detachOrphans(item);
     }
 
     async function runItem(item) {
@@ -175,7 +120,7 @@ export function createItemRunner(services, { operationId, items, repository, com
       }
       await saveItems([Object.assign(item, { state: 'started' })]);
       const errorCode = await attempt(item, performItem);
-      return errorCode === null ? { state: 'done' } : { errorCode };
+      return errorCode === null ? describeDoneItem(disk, item) : { errorCode };
     }
 
     /** Returns the error code of the first item of a group that cannot run, or null. */
@@ -190,7 +135,7 @@ export function createItemRunner(services, { operationId, items, repository, com
     }
 
     async function runGroups(groupedItems) {
-      for (const group of splitIntoGroups(groupedItems)) {
+      for (const group of await splitIntoGroups(services, groupedItems)) {
         await scheduler.waitUntilResumed();
         let groupErrorCode = await checkGroup(group);
         for (const item of group) {
@@ -219,7 +164,8 @@ export function createItemRunner(services, { operationId, items, repository, com
     await settleStartedItems();
     await performQueuedItems(options);
     await settleStartedItems();
-    const unreachedItems = items.filter((item) => item.state === 'queued');
-    await saveItems(unreachedItems.map((item) => Object.assign(item, { state: 'cancelled' })));
+    const unreachedItems = await selectItems('queued');
+    await forEachInSlices(services, unreachedItems, (item) => (item.state = 'cancelled'));
+    await saveItems(unreachedItems);
   };
 }

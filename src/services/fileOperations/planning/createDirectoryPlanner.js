@@ -11,6 +11,7 @@ import {
   isSameLocation,
   rebaseLocation,
 } from '../locations';
+import { forEachInSlices, mapInSlices } from '../slices';
 import { assignTargets, findFreeLocation } from './assignTargets';
 import { groupBranch } from './groupFiles';
 import { toCopyRemoval } from './plans';
@@ -30,29 +31,33 @@ export function createDirectoryPlanner(services) {
   async function planTreeCopy({ from, to }, options = {}) {
     const disk = createDiskView(services);
     const directoryItems = [];
-    const groupLists = [];
+    const groups = [];
     for (const branch of await disk.listTree(from, options.signal)) {
       const { directory } = branch;
       const targetDirectory = rebaseLocation(directory, from, to);
       const isIndexed = (await files.findDirectory(directory.sourceId, directory.path)) !== null;
       const item = { action: 'makeDirectory', from: directory, to: targetDirectory };
       directoryItems.push({ ...item, isDirectory: true, isIndexed });
-      const groups = await groupBranch(services, branch);
-      groupLists.push(groups.map((group) => ({ ...group, targetDirectory })));
+      await forEachInSlices(services, await groupBranch(services, branch), (group) =>
+        groups.push({ ...group, targetDirectory }),
+      );
     }
     const copyOptions = { ...options, action: 'copy' };
-    const copyItems = await assignTargets(services, disk, groupLists.flat(), copyOptions);
+    const copyItems = await assignTargets(services, disk, groups, copyOptions);
     return { directoryItems, copyItems };
   }
 
   /** Moves a directory file by file: no original goes until every copy has been verified. */
   async function planTreeMove(directory, options) {
     const { directoryItems, copyItems } = await planTreeCopy(directory, options);
-    const deleteItems = copyItems.map((item) => ({ ...toCopyRemoval(item), isCleanup: true }));
+    const deleteItems = await mapInSlices(services, copyItems, (item) => ({
+      ...toCopyRemoval(item),
+      isCleanup: true,
+    }));
     const removeItems = directoryItems
       .map((item) => ({ ...item, action: 'removeDirectory', isCleanup: true }))
       .reverse();
-    return [...directoryItems, ...copyItems, ...deleteItems, ...removeItems];
+    return directoryItems.concat(copyItems, deleteItems, removeItems);
   }
 
   /** Moves `directory.from` to exactly `directory.to`. */
@@ -101,7 +106,7 @@ export function createDirectoryPlanner(services) {
     const directory =
       isMerge && canMerge ? { from, to: namesake } : { from, to: location, isConflict, canMerge };
     const { directoryItems, copyItems } = await planTreeCopy(directory, options);
-    return { kind, destination, directory, items: [...directoryItems, ...copyItems] };
+    return { kind, destination, directory, items: directoryItems.concat(copyItems) };
   }
 
   /** The plan also has the `rowIds` that the app shows and the `contents` of the whole tree. */

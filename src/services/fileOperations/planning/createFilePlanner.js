@@ -1,15 +1,16 @@
 import { CodedError } from '@/core/errors';
 import { getBaseName } from '@/core/paths';
-import { splitIntoBatches } from '@/services/indexing/batches';
 import { createDiskView } from '../createDiskView';
 import { createListing } from '../createListing';
 import { buildNumberedStem, parseStem } from '../fileNames';
 import { getChild, isSameLocation, toLocation } from '../locations';
+import { filterInSlices, forEachInSlices, indexInSlices, mapInSlices } from '../slices';
 import { assignTargets, getExtensions } from './assignTargets';
 import { groupFiles } from './groupFiles';
 
 const FILE_PAGE_SIZE = 250;
 
+const getRowId = ({ rowId }) => rowId;
 const toExpected = ({ sizeBytes, mtime, hash }) => ({ sizeBytes, mtime, hash });
 
 /**
@@ -27,11 +28,12 @@ export function createFilePlanner(services) {
   }
 
   async function loadFiles(rowIds) {
-    const pages = [];
-    for (const page of splitIntoBatches(Array.from(rowIds), FILE_PAGE_SIZE)) {
-      pages.push((await files.getFiles(page)).map(describeFile));
+    const loadedFiles = [];
+    for (let index = 0; index < rowIds.length; index += FILE_PAGE_SIZE) {
+      const page = await files.getFiles(rowIds.slice(index, index + FILE_PAGE_SIZE));
+      loadedFiles.push(...page.map(describeFile));
     }
-    return pages.flat();
+    return loadedFiles;
   }
 
   async function requireFiles(rowIds) {
@@ -44,10 +46,12 @@ export function createFilePlanner(services) {
 
   /** Returns the files of `duplicates`, each with its `kept` file. */
   async function loadDuplicates(duplicates) {
-    const keptFiles = await loadFiles(new Set(duplicates.map(({ kept }) => kept.rowId)));
-    const keptFilesByRowId = new Map(keptFiles.map((file) => [file.rowId, file]));
-    const duplicatesByRowId = new Map(duplicates.map((duplicate) => [duplicate.rowId, duplicate]));
-    return (await requireFiles(duplicatesByRowId.keys())).map((file) => {
+    const keptRowIds = new Set();
+    await forEachInSlices(services, duplicates, ({ kept }) => keptRowIds.add(kept.rowId));
+    const keptFiles = await loadFiles([...keptRowIds]);
+    const keptFilesByRowId = await indexInSlices(services, keptFiles, getRowId);
+    const duplicatesByRowId = await indexInSlices(services, duplicates, getRowId);
+    return mapInSlices(services, await requireFiles(duplicates.map(getRowId)), (file) => {
       const { kept, destinationPath = '', ...version } = duplicatesByRowId.get(file.rowId);
       const keptFile = keptFilesByRowId.get(kept.rowId);
       return {
@@ -73,7 +77,7 @@ export function createFilePlanner(services) {
   /** `naming` is `{ baseName }` for one group and `{ baseName, firstNumber }` for several. */
   async function planRename(groups, naming, options) {
     const baseName = parseStem(naming.baseName, getExtensions(groups[0].members[0].name));
-    const renamedGroups = groups.map((group, index) => ({
+    const renamedGroups = await mapInSlices(services, groups, (group, index) => ({
       ...group,
       targetDirectory: group.directory,
       targetStem:
@@ -86,14 +90,16 @@ export function createFilePlanner(services) {
       ...options,
       action: 'move',
     });
-    items.forEach(({ to }) => parseStem(getBaseName(to.path)));
+    await forEachInSlices(services, items, ({ to }) => parseStem(getBaseName(to.path)));
     return { kind: 'rename', destination: null, items };
   }
 
   async function planGroupTransfer(kind, groups, destination, options) {
     const disk = createDiskView(services);
     await disk.requireEntry(destination);
-    const movingGroups = groups.filter(
+    const movingGroups = await filterInSlices(
+      services,
+      groups,
       (group) => kind === 'copy' || !isSameLocation(group.directory, group.targetDirectory),
     );
     if (movingGroups.length === 0) {
@@ -106,21 +112,24 @@ export function createFilePlanner(services) {
   /** `kind` is move or copy. */
   async function planTransfer(kind, rowIds, destination, options) {
     const groups = await selectGroups(rowIds, options);
-    const targetedGroups = groups.map((group) => ({ ...group, targetDirectory: destination }));
+    const targetedGroups = await mapInSlices(services, groups, (group) => ({
+      ...group,
+      targetDirectory: destination,
+    }));
     return planGroupTransfer(kind, targetedGroups, destination, options);
   }
 
   async function planDuplicateMove(duplicates, destination, options = {}) {
     const markedFiles = await loadDuplicates(duplicates);
-    const filesByRowId = new Map(markedFiles.map((file) => [file.rowId, file]));
+    const filesByRowId = await indexInSlices(services, markedFiles, getRowId);
     const { getListing } = createDiskView(services);
     const groups = await groupFiles(services, markedFiles, { ...options, getListing });
-    const targetedGroups = groups.map((group) => {
+    const targetedGroups = await mapInSlices(services, groups, (group) => {
       const { destinationPath } = filesByRowId.get(group.members[0].rowId);
       return { ...group, targetDirectory: getChild(destination, destinationPath) };
     });
     const plan = await planGroupTransfer('move', targetedGroups, destination, options);
-    const items = plan.items.map((item) => {
+    const items = await mapInSlices(services, plan.items, (item) => {
       const { expected, kept } = filesByRowId.get(item.rowId) ?? {};
       return { ...item, expected, kept };
     });
@@ -129,7 +138,9 @@ export function createFilePlanner(services) {
 
   /** The files of an unreachable source become items that fail, unless no source is reachable. */
   async function groupReachableFiles(selectedFiles, options) {
-    const sourceIds = [...new Set(selectedFiles.map((file) => file.sourceId))];
+    const sourceIds = [
+      ...(await indexInSlices(services, selectedFiles, (file) => file.sourceId)).keys(),
+    ];
     const outcomes = await Promise.allSettled(sourceIds.map(sources.requireReachable));
     const reachableIds = sourceIds.filter((_, index) => outcomes[index].status === 'fulfilled');
     if (reachableIds.length === 0) {
@@ -145,20 +156,28 @@ export function createFilePlanner(services) {
 
   /** The duplicates of one kept file form a group, so that one changed file protects them all. */
   async function planFileDelete(selectedFiles, options) {
-    const filesByRowId = new Map(selectedFiles.map((file) => [file.rowId, file]));
-    const groups = await groupReachableFiles(selectedFiles, options);
-    const members = groups.flatMap((group) => group.members);
-    const toItem = ({ from, rowId, role, ownerNames, ...member }, index) => {
+    const filesByRowId = await indexInSlices(services, selectedFiles, getRowId);
+    const duplicateItemsByKeptId = new Map();
+    const otherItems = [];
+
+    function addItem({ from, rowId, role, ownerNames, ...member }) {
       const { expected, kept } = filesByRowId.get(rowId) ?? member;
       const isPermanent = sources.getSource(from.sourceId).trashSupport === 'unsupported';
-      const groupIndex = kept ? -kept.rowId : index;
-      const item = { action: 'delete', groupIndex, from, rowId, role };
-      return { ...item, expected, kept, ownerNames, isPermanent };
-    };
-    const items = members
-      .filter((member) => member.role !== 'sharedSidecar')
-      .map(toItem)
-      .sort((item, otherItem) => item.groupIndex - otherItem.groupIndex);
+      const item = { action: 'delete', from, rowId, role, expected, kept, ownerNames, isPermanent };
+      if (kept) {
+        const duplicateItems = duplicateItemsByKeptId.get(kept.rowId) ?? [];
+        duplicateItems.push({ ...item, groupIndex: kept.rowId });
+        duplicateItemsByKeptId.set(kept.rowId, duplicateItems);
+      } else {
+        otherItems.push(item);
+      }
+    }
+
+    await forEachInSlices(services, await groupReachableFiles(selectedFiles, options), (group) =>
+      group.members.filter((member) => member.role !== 'sharedSidecar').forEach(addItem),
+    );
+    // Sidecars come after all duplicates, because each waits for its owners.
+    const items = [...duplicateItemsByKeptId.values()].flat().concat(otherItems);
     return { kind: 'delete', destination: null, items };
   }
 

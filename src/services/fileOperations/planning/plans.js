@@ -6,17 +6,6 @@ export function toCopyRemoval({ from, to, rowId }) {
   return { action: 'delete', from, rowId, kept, isPermanent: true };
 }
 
-/** Returns the items that reverse the finished ones of a rename or move of files. */
-export function reverseItems(items) {
-  return items
-    .filter((item) => item.state === 'done')
-    .map(({ action, groupIndex, from, to, rowId }) =>
-      action === 'copy'
-        ? { ...toCopyRemoval({ from: to, to: from, rowId }), isAuxiliary: true }
-        : { action, groupIndex, from: to, to: from, rowId },
-    );
-}
-
 /** Returns one item for each group whose name is taken. */
 export function getConflicts({ directory, items }) {
   if (directory) {

@@ -1,0 +1,105 @@
+import fs from 'node:fs';
+import { buildImage } from '@dev/testing/buildImage';
+import { launchWithLibraries } from '@dev/testing/fileOperations';
+
+async function launchWithLibrary(paths) {
+  const context = await launchWithLibraries();
+  const { operations, planRename, runPlan } = context;
+  const library = await context.addLibrary(paths);
+  return {
+    ...context,
+    library,
+    renameFile: async (path, stem) => runPlan(planRename(await library.getRowIds(path), stem)),
+    deleteFile: async (path) => runPlan(operations.planDelete(await library.getRowIds(path))),
+    renameDirectory: (path, name) =>
+      runPlan(operations.planDirectoryRename(library.locate(path), name)),
+  };
+}
+
+test('leaves a different photo that has taken the new name', async () => {
+  const { library, operations, renameFile, deleteFile } = await launchWithLibrary([
+    'a.jpg',
+    'c.jpg',
+  ]);
+  const operation = await renameFile('a.jpg', 'b');
+  await deleteFile('b.jpg');
+  await renameFile('c.jpg', 'b');
+
+  const undo = await operations.undoOperation(operation.id);
+
+  expect(undo.error).toBe('FILE_CHANGED');
+  expect(library.listFiles()).toEqual(['b.jpg']);
+});
+
+test('takes back a photo that was edited since', async () => {
+  const { library, operations, renameFile } = await launchWithLibrary(['a.jpg']);
+  const operation = await renameFile('a.jpg', 'b');
+  fs.writeFileSync(library.getHostPath('b.jpg'), await buildImage({ seed: 99 }));
+
+  await operations.undoOperation(operation.id);
+
+  expect(library.listFiles()).toEqual(['a.jpg']);
+});
+
+test('takes back a photo after the index was cleared', async () => {
+  const { services, library, operations, renameFile } = await launchWithLibrary(['a.jpg']);
+  const operation = await renameFile('a.jpg', 'b');
+  await services.indexing.clearIndex();
+
+  await operations.undoOperation(operation.id);
+
+  expect(library.listFiles()).toEqual(['a.jpg']);
+});
+
+test('takes along a sidecar that was created since', async () => {
+  const { library, operations, renameFile } = await launchWithLibrary(['a.jpg']);
+  const operation = await renameFile('a.jpg', 'b');
+  fs.writeFileSync(library.getHostPath('b.jpg.xmp'), 'edits');
+
+  await operations.undoOperation(operation.id);
+
+  expect(library.listFiles()).toEqual(['a.jpg', 'a.jpg.xmp']);
+});
+
+test('takes back a photo whose sidecar was deleted since', async () => {
+  const { library, operations, renameFile } = await launchWithLibrary(['a.jpg', 'a.xmp']);
+  const operation = await renameFile('a.jpg', 'b');
+  fs.rmSync(library.getHostPath('b.xmp'));
+
+  await operations.undoOperation(operation.id);
+
+  expect(library.listFiles()).toEqual(['a.jpg']);
+});
+
+test('leaves a copy of a sidecar that another photo needs by now', async () => {
+  const { library, operations, renameFile } = await launchWithLibrary(['a.jpg', 'a.xmp', 'c.png']);
+  const operation = await renameFile('a.jpg', 'b');
+  await renameFile('c.png', 'b');
+
+  await operations.undoOperation(operation.id);
+
+  expect(library.listFiles()).toEqual(['a.jpg', 'a.xmp', 'b.png', 'b.xmp']);
+});
+
+test('can be tried again when it changed nothing', async () => {
+  const { library, operations, renameFile } = await launchWithLibrary(['a.jpg']);
+  const first = await renameFile('a.jpg', 'b');
+  const second = await renameFile('b.jpg', 'c');
+  await operations.undoOperation(first.id);
+  await operations.undoOperation(second.id);
+
+  await operations.undoOperation(first.id);
+
+  expect(library.listFiles()).toEqual(['a.jpg']);
+});
+
+test('leaves a different directory that has taken the new name', async () => {
+  const { operations, renameDirectory } = await launchWithLibrary(['Trip/a.jpg', 'Work/b.jpg']);
+  const operation = await renameDirectory('Trip', 'Italy');
+  await renameDirectory('Italy', 'Rome');
+  await renameDirectory('Work', 'Italy');
+
+  await expect(operations.undoOperation(operation.id)).rejects.toMatchObject({
+    code: 'FILE_CHANGED',
+  });
+});
