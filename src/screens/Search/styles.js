@@ -2,6 +2,9 @@ import { BORDER, createStylesHook, DISABLED_OPACITY, SPACING } from '@/theme';
 
 export const useStyles = createStylesHook((colors) => ({
   scopeChip: { maxWidth: '57%' },
+  // Always one row: stacked buttons and the keyboard would hide the form on a small screen.
+  buttonRow: { flexDirection: 'row', gap: SPACING.md },
+  mainButton: { flex: 1, paddingHorizontal: SPACING.sm },
   inlineButton: { alignSelf: 'flex-start' },
   disabled: { opacity: DISABLED_OPACITY },
   progress: { gap: SPACING.sm },
