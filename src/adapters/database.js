@@ -10,6 +10,7 @@ const SHARED_PRAGMAS = [
 const WRITER_PRAGMAS = [
   'PRAGMA journal_mode = WAL',
   'PRAGMA foreign_keys = ON',
+  'PRAGMA secure_delete = ON',
   // A power cut may cost the index its last batches, but never the record of a file operation.
   'PRAGMA main.synchronous = NORMAL',
   'PRAGMA user.synchronous = FULL',
@@ -70,5 +71,11 @@ export function createDatabase({ platform, nativeFs, sqlite }) {
     }
   }
 
-  return withErrorCodes(() => 'DATABASE_ERROR', { open, close, query, executeBatch });
+  // op-sqlite 19 runs a whole batch as one task of the worker, so VACUUM is never inside one.
+  async function compactIndex() {
+    await connections.writer.execute('VACUUM main');
+    await connections.writer.execute('PRAGMA wal_checkpoint(TRUNCATE)');
+  }
+
+  return withErrorCodes(() => 'DATABASE_ERROR', { open, close, query, executeBatch, compactIndex });
 }
