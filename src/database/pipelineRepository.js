@@ -6,9 +6,11 @@ import { buildInCondition, buildUpdate } from './sql';
 const MAX_ATTEMPT_COUNT = 2;
 
 // Written as index files_by_state spells its last column.
+const UNRENDERED_CONDITION = `index_state = 'metadata' AND (thumbnail_name IS NULL) = 1`;
 const CONDITIONS_BY_STEP = {
   metadata: `index_state = 'pending'`,
-  thumbnail: `index_state = 'metadata' AND (thumbnail_name IS NULL) = 1`,
+  thumbnail: UNRENDERED_CONDITION,
+  thumbnailAndHash: UNRENDERED_CONDITION,
   hash: `index_state = 'metadata' AND (thumbnail_name IS NULL) = 0`,
 };
 

@@ -28,11 +28,18 @@ export function createPipeline(services, { stepsByName, limitReads }) {
 
   /** Files on screen and the source's cover come first. Then each step ends before the next. */
   function getSelections(sourceId) {
-    const lacksCover = countRenderedFiles(sources.getSource(sourceId)) < COVER_FILE_COUNT;
+    const source = sources.getSource(sourceId);
+    const lacksCover = countRenderedFiles(source) < COVER_FILE_COUNT;
+    // A local image is read from storage once for both; a drive or share is browsable first.
+    const stepNames = [
+      'metadata',
+      source.kind === 'local' ? 'thumbnailAndHash' : 'thumbnail',
+      'hash',
+    ];
     return [
       ...getVisibleSelections(),
       ...(lacksCover ? [{ stepName: 'thumbnail', limit: COVER_FILE_COUNT }] : []),
-      ...Object.keys(stepsByName).map((stepName) => ({ stepName })),
+      ...stepNames.map((stepName) => ({ stepName })),
     ];
   }
 

@@ -62,8 +62,22 @@ export function createSteps({ sources, thumbnails }, { mediaReader }) {
     return { statements: [...hashStatements, buildCompletionUpdate(file.rowId)] };
   }
 
+  /** A video is hashed later: its frame needs only a small part of the file. */
+  async function createThumbnailAndHash(file, limitRead) {
+    // The hash is first, so that its failure leaves no thumbnail to delete.
+    const hashStatements =
+      file.mediaType === 'video' ? [] : (await completeFile(file, limitRead)).statements;
+    const { statements, thumbnailName } = await createThumbnail(file, limitRead);
+    return { statements: [...statements, ...hashStatements], thumbnailName };
+  }
+
   return {
-    stepsByName: { metadata: readMetadata, thumbnail: createThumbnail, hash: completeFile },
+    stepsByName: {
+      metadata: readMetadata,
+      thumbnail: createThumbnail,
+      thumbnailAndHash: createThumbnailAndHash,
+      hash: completeFile,
+    },
     computeHashUpdate,
   };
 }

@@ -144,6 +144,20 @@ test('files on screen get their thumbnails before the others are read', async ()
   expect(getOpenedNames(device, callsBeforeFirstThumbnail)).toEqual([visibleFile.name]);
 });
 
+test.each([
+  ['local', true],
+  ['network', false],
+])('on a %s source, hashing starts before the last thumbnail: %s', async (kind, isExpected) => {
+  const { device, addSource } = await launchServices();
+  const files = await buildImages(buildFileNames(10));
+  const calls = device.recordCalls();
+
+  await addSource({ kind, files });
+
+  const firstHashIndex = calls.findIndex(matchMethod('hashFile'));
+  expect(firstHashIndex < calls.findLastIndex(matchMethod('resizeImage'))).toBe(isExpected);
+});
+
 test('reads at most three files of a source at once', async () => {
   const { services, device } = await launchServices();
   const volume = device.createVolume({ files: await buildImages(buildFileNames(10)) });
