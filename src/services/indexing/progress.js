@@ -30,7 +30,10 @@ function measureRemainingWork(source) {
   );
 }
 
-/** Returns the earliest unfinished step, with the count and the fraction of the files past it. */
+/**
+ * Returns the earliest unfinished step and the count of the files past it. `fraction` covers all
+ * steps, so it does not start again with each.
+ */
 export function describeProgress(source) {
   const [stepName, remainingCount] = [
     ['metadata', source.pendingCount],
@@ -39,7 +42,7 @@ export function describeProgress(source) {
   return {
     stepName,
     completedCount: source.fileCount - remainingCount,
-    fraction: 1 - remainingCount / Math.max(1, source.fileCount),
+    fraction: 1 - measureRemainingWork(source) / Math.max(1, source.fileCount),
   };
 }
 

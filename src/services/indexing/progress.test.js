@@ -13,6 +13,16 @@ test.each([
   expect(describeProgress(buildCounts(counts))).toMatchObject({ stepName, completedCount });
 });
 
+test.each([
+  [{ pendingCount: 100, unrenderedCount: 100 }, 0],
+  [{ unrenderedCount: 100 }, 0.1],
+  [{ unrenderedCount: 50, indexedCount: 50 }, 0.55],
+  [{}, 0.7],
+  [{ indexedCount: 95, failedCount: 5 }, 1],
+])('counts %j are the fraction %d of the whole scan', (counts, fraction) => {
+  expect(describeProgress(buildCounts(counts)).fraction).toBeCloseTo(fraction);
+});
+
 test('gives no remaining time before a rate has been measured', () => {
   const estimateProgress = createProgressEstimator();
   estimateProgress(buildCounts({}), 0);
