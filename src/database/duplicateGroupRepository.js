@@ -12,8 +12,8 @@ const ALL_GROUPS = { sql: 'TRUE', parameters: [] };
  */
 function buildGroupTables(condition) {
   return `WITH members AS (
-    SELECT duplicate_groups.group_id, uuid, is_skipped, stored.row_id, keep_rank, reason,
-      stored.is_marked AS has_mark, files.source_id, files.path, files.size_bytes, files.mtime,
+    SELECT duplicate_groups.group_id, uuid, kept_row_id, is_skipped, stored.row_id, keep_rank,
+      reason, is_unmarked_by_user, files.source_id, files.path, files.size_bytes, files.mtime,
       files.hash, files.width, files.height, files.is_location_redacted,
       stored.row_id = kept_row_id AS is_kept, ${IS_PROTECTED} AS is_protected,
       stored.is_marked AND stored.row_id <> kept_row_id AND NOT ${IS_PROTECTED} AS is_marked,
@@ -48,7 +48,7 @@ function toMember(row) {
     reason: row.reason,
     isKept: row.is_kept === 1,
     isMarked: row.is_marked === 1 && row.state === 'open',
-    isUnmarkedByUser: row.is_kept === 0 && row.has_mark === 0 && row.reason === null,
+    isUnmarkedByUser: row.is_unmarked_by_user === 1,
     isProtected: row.is_protected === 1,
     isChanged: row.is_changed === 1,
     isLocationRedacted: row.is_location_redacted === 1,
@@ -141,8 +141,8 @@ export function createDuplicateGroupRepository(database) {
     const rows = await database.query(
       `${buildGroupTables(selection)}
        SELECT group_id, uuid, state, row_id, source_id, path, size_bytes, mtime, width, height,
-         lower(hex(hash)) AS hash, reason, has_mark, is_kept, is_marked, is_protected, is_changed,
-         is_location_redacted
+         lower(hex(hash)) AS hash, reason, is_unmarked_by_user, is_kept, is_marked, is_protected,
+         is_changed, is_location_redacted
        FROM members JOIN group_states USING (group_id) ORDER BY is_kept DESC, keep_rank`,
       selection.parameters,
     );
@@ -166,6 +166,25 @@ export function createDuplicateGroupRepository(database) {
       scope.parameters,
     );
     return JSON.parse(groupIds);
+  }
+
+  /** Returns the row ids of the `{ rowId, keptRowId }` pairs whose mark does not count now. */
+  async function findRevokedRowIds(pairs) {
+    const pairsJson = JSON.stringify(pairs.map(({ rowId, keptRowId }) => [rowId, keptRowId]));
+    const selection = {
+      sql: 'kept_row_id IN (SELECT value ->> 1 FROM json_each(?))',
+      parameters: [pairsJson],
+    };
+    const [{ rowIds }] = await database.query(
+      `${buildGroupTables(selection)}
+       SELECT json_group_array(row_id) AS rowIds FROM (
+         SELECT value ->> 0 AS row_id, value ->> 1 FROM json_each(?)
+         EXCEPT SELECT row_id, kept_row_id FROM members JOIN group_states USING (group_id)
+           WHERE is_marked AND state = 'open'
+       )`,
+      [...selection.parameters, pairsJson],
+    );
+    return JSON.parse(rowIds);
   }
 
   /**
@@ -192,8 +211,9 @@ export function createDuplicateGroupRepository(database) {
   function setMarked(groupId, rowId, isMarked) {
     return database.executeBatch([
       [
-        'UPDATE duplicate_members SET is_marked = ? WHERE group_id = ? AND row_id = ?',
-        [Number(isMarked), groupId, rowId],
+        `UPDATE duplicate_members SET is_marked = ?, is_unmarked_by_user = ?
+         WHERE group_id = ? AND row_id = ?`,
+        [Number(isMarked), Number(!isMarked), groupId, rowId],
       ],
     ]);
   }
@@ -216,6 +236,7 @@ export function createDuplicateGroupRepository(database) {
     getGroupIds,
     getGroups,
     getGroupIdsWithin,
+    findRevokedRowIds,
     replaceMarks,
     setMarked,
     setSkipped,

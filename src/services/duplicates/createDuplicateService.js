@@ -162,6 +162,7 @@ export function createDuplicateService(services) {
     shareReport,
     planMove: planCleanup,
     planDeletion,
+    findRevokedRowIds: groupRepository.findRevokedRowIds,
     moveToExcludedDirectory,
   };
 }

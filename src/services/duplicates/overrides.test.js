@@ -40,6 +40,38 @@ test('leaves a file that the user unmarked when another is kept', async () => {
   expect(await readGroups(services)).toMatchObject([{ marked: ['a.jpg'] }]);
 });
 
+test('leaves a file that the user unmarked after it was the kept one for a while', async () => {
+  const { duplicates, getRowId, groupId, services, source } = await launchWithGroup();
+  await duplicates.setMarked(groupId, await getRowId('xy/c.jpg'), false);
+  await duplicates.preferDirectory({ sourceId: source.id, path: 'xy' });
+
+  await duplicates.preferDirectory({ sourceId: source.id, path: 'x' });
+
+  expect(await readGroups(services)).toMatchObject([{ marked: ['a.jpg'] }]);
+});
+
+test.each([
+  ['nothing', () => {}, []],
+  ['protection', ({ protectDirectory }) => protectDirectory('x'), ['x/b.jpg']],
+  ['a skip', ({ duplicates, groupId }) => duplicates.setSkipped(groupId, true), PATHS.slice(1)],
+  [
+    'another kept file',
+    async ({ duplicates, getRowId, groupId }) =>
+      duplicates.keepFile(groupId, await getRowId('x/b.jpg')),
+    PATHS.slice(1),
+  ],
+])('finds the planned marks that %s has revoked', async (_, changeGroup, revokedPaths) => {
+  const app = await launchWithGroup();
+  const plan = await app.duplicates.planDeletion();
+  await changeGroup(app);
+
+  const rowIds = await app.duplicates.findRevokedRowIds(
+    plan.duplicates.map(({ rowId, kept }) => ({ rowId, keptRowId: kept.rowId })),
+  );
+
+  expect(new Set(rowIds)).toEqual(new Set(await Promise.all(revokedPaths.map(app.getRowId))));
+});
+
 test('refuses to mark the kept file', async () => {
   const { duplicates, getRowId, groupId } = await launchWithGroup();
 

@@ -18,12 +18,13 @@ export const createDuplicateGroups = [
   )`,
 
   // keep_rank is lowest for the file that the auto-keep rule picks. reason says why the run did not
-  // mark the file. The other columns describe the file as it was when it was compared.
+  // mark the file. The columns after it describe the file as it was when it was compared.
   `CREATE TABLE duplicate_members (
     group_id INTEGER NOT NULL REFERENCES duplicate_groups ON DELETE CASCADE,
     row_id INTEGER NOT NULL REFERENCES files ON DELETE CASCADE,
     keep_rank INTEGER NOT NULL,
     is_marked INTEGER NOT NULL,
+    is_unmarked_by_user INTEGER NOT NULL DEFAULT 0,
     reason TEXT,
     hash BLOB NOT NULL,
     size_bytes INTEGER NOT NULL,
