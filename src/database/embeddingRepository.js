@@ -61,16 +61,17 @@ export function createEmbeddingRepository(database) {
     return row ? toFloat32Array(row.vector) : null;
   }
 
-  /** Returns about `sampleCount` vectors, evenly spaced among all `embeddingCount`. */
-  async function getSampleVectors({ modelName, embeddingCount, sampleCount }) {
+  /**
+   * Returns up to `sampleCount` vectors. Fibonacci hashing picks them, because a fixed stride can be
+   * in step with periodic files such as RAW+JPEG pairs.
+   */
+  async function getSampleVectors(modelName, sampleCount) {
     const rows = await database.query(
       `SELECT vector FROM embeddings WHERE row_id IN (
-         SELECT row_id FROM (
-           SELECT row_id, row_number() OVER (ORDER BY row_id) AS position
-           FROM embeddings WHERE model_name = ?
-         ) WHERE position % ? = 0
+         SELECT row_id FROM embeddings WHERE model_name = ?
+         ORDER BY (row_id * 2654435761) % 4294967296 LIMIT ?
        )`,
-      [modelName, Math.ceil(embeddingCount / sampleCount)],
+      [modelName, sampleCount],
     );
     return rows.map((row) => toFloat32Array(row.vector));
   }

@@ -16,11 +16,7 @@ export function createCodeBuilder({ scheduler }, { repository, modelName }) {
   const mutex = new Mutex();
 
   async function fitBasis(embeddingCount, signal) {
-    const vectors = await repository.getSampleVectors({
-      modelName,
-      embeddingCount,
-      sampleCount: SAMPLE_COUNT,
-    });
+    const vectors = await repository.getSampleVectors(modelName, SAMPLE_COUNT);
     const samples = new Float32Array(vectors.length * EMBEDDING_DIMENSION_COUNT);
     vectors.forEach((vector, index) => samples.set(vector, index * EMBEDDING_DIMENSION_COUNT));
     const computation = computePrincipalComponents(samples, {

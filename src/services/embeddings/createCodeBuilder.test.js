@@ -67,3 +67,18 @@ test('fits the basis again when the number of embeddings has doubled', async () 
   expect((await getBasis(services)).embeddingCount).toBe(8);
   expect(await getCodes(services)).toHaveLength(8);
 });
+
+test('samples both subjects when files alternate between two', async () => {
+  const { services } = await launchServices();
+  const files = Array.from({ length: 20 }, (_, index) => ({ path: `${index}.jpg` }));
+  const rowIds = await insertSearchFiles(services, files);
+  await insertEmbeddings(
+    services,
+    rowIds.map((rowId) => ({ rowId, vector: buildVector(rowId % 2) })),
+  );
+  const repository = createEmbeddingRepository(services.database);
+
+  const samples = await repository.getSampleVectors(services.embeddings.getModelName(), 10);
+
+  expect(new Set(samples.map(String)).size).toBe(2);
+});
