@@ -39,6 +39,18 @@ test('prints the source and the fields of each file', async () => {
   });
 });
 
+test('a name that is not UTF-8 does not fail its directory', async () => {
+  const directory = createDirectory(await buildImages(['a.jpg']));
+  // APFS refuses such a name, and has nothing to test.
+  await Promise.allSettled([
+    fs.promises.writeFile(Buffer.from(path.join(directory, 'caf\xe9.jpg'), 'latin1'), ''),
+  ]);
+
+  expect((await getReport(directory)).sources).toMatchObject([
+    { status: 'ready', indexedCount: 1 },
+  ]);
+});
+
 test('keeps the source between runs with --data-directory and finds new files', async () => {
   const directory = createDirectory(await buildImages(['a.jpg']));
   const args = [directory, '--data-directory', path.join(createTemporaryDirectory(), 'data')];

@@ -22,6 +22,21 @@ async function readEntry({ uri, hostPath, volume }) {
   };
 }
 
+/** A child that cannot be opened, such as one with a name that is not UTF-8, is still listed. */
+async function readListedEntry(document, isDirectory) {
+  const [outcome] = await Promise.allSettled([readEntry(document)]);
+  const { uri, hostPath } = document;
+  return (
+    outcome.value ?? {
+      uri,
+      name: path.basename(hostPath),
+      isDirectory,
+      sizeBytes: null,
+      mtime: null,
+    }
+  );
+}
+
 async function readNameKeys(directory) {
   const toKey = directory.volume.isCaseInsensitive ? foldText : (name) => name;
   const keys = new Set((await fs.readdir(directory.hostPath)).map(toKey));
@@ -83,7 +98,11 @@ export function createFileSystemStandIn({ volumes, picker, trashDirectory }) {
     const children = await fs.readdir(directory.hostPath, { withFileTypes: true });
     // Document providers expose neither symbolic links nor device files.
     const documents = children.filter((child) => child.isFile() || child.isDirectory());
-    return Promise.all(documents.map((child) => readEntry(directory.getChild(child.name))));
+    return Promise.all(
+      documents.map((child) =>
+        readListedEntry(directory.getChild(child.name), child.isDirectory()),
+      ),
+    );
   }
 
   async function readRange(uri, position, length) {
