@@ -2,6 +2,18 @@ import { MAX_BLOCK_BYTES } from './limits';
 import { mergeRecords } from './metadata/mergeRecords';
 import { parseXmp } from './metadata/xmp';
 
+/** Editors repeat the capture time less precisely, but its sub-seconds tell burst frames apart. */
+function completeCaptureTime(captureTime, metadata) {
+  if (captureTime?.takenAt !== metadata.takenAt) {
+    return captureTime;
+  }
+  return {
+    takenAt: captureTime.takenAt,
+    takenAtSubseconds: metadata.takenAtSubseconds ?? captureTime.takenAtSubseconds,
+    takenAtOffset: captureTime.takenAtOffset ?? metadata.takenAtOffset,
+  };
+}
+
 /** Returns `metadata` with each value that the XMP sidecar holds in place of the embedded one. */
 export function applySidecar(metadata, xmpBytes) {
   const { takenAt, takenAtSubseconds, takenAtOffset, lat, lon, altitudeM } = metadata;
@@ -14,5 +26,6 @@ export function applySidecar(metadata, xmpBytes) {
     keywords: sidecar.keywords.length > 0 ? [] : metadata.iptcKeywords,
     caption: metadata.iptcCaption,
   };
-  return mergeRecords([sidecar, embedded]);
+  const captureTime = completeCaptureTime(sidecar.captureTime, metadata);
+  return mergeRecords([{ ...sidecar, captureTime }, embedded]);
 }

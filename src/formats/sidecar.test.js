@@ -33,6 +33,13 @@ test('replaces a capture time together with its offset', () => {
   });
 });
 
+test('keeps the sub-seconds and offset of a capture time that the sidecar repeats', () => {
+  const burstFrame = { ...embedded, takenAtSubseconds: '42' };
+  const sidecar = buildXmp({ attributes: 'exif:DateTimeOriginal="2021:08:28 23:30:00.000"' });
+
+  expect(applySidecar(burstFrame, sidecar)).toEqual(burstFrame);
+});
+
 test('replaces a location together with its altitude', () => {
   const sidecar = buildXmp({ attributes: 'exif:GPSLatitude="1,0N" exif:GPSLongitude="2,0W"' });
 

@@ -1,7 +1,27 @@
+import { decodeUtf8 } from '../bytes';
 import { parseKeywords } from './values';
 
 const NO_CAPTURE_TIME = { takenAt: null, takenAtSubseconds: null, takenAtOffset: null };
 const NO_LOCATION = { lat: null, lon: null, altitudeM: null };
+
+const MAX_IPTC_KEYWORD_BYTES = 64;
+
+/** Returns the whole characters of `keyword` that fit into IPTC, or null when all of them do. */
+function truncateKeyword(keyword) {
+  const bytes = new TextEncoder().encode(keyword);
+  if (bytes.length <= MAX_IPTC_KEYWORD_BYTES) {
+    return null;
+  }
+  const text = decodeUtf8(bytes.subarray(0, MAX_IPTC_KEYWORD_BYTES));
+  return text.replace(/\uFFFD$/, '').trim();
+}
+
+/** Editors write a long keyword to XMP in full and to IPTC truncated; it counts once. */
+function uniteKeywords(records) {
+  const keywords = parseKeywords(records.flatMap((record) => record.keywords ?? []));
+  const truncatedKeywords = new Set(keywords.map(truncateKeyword));
+  return keywords.filter((keyword) => !truncatedKeywords.has(keyword));
+}
 
 /**
  * Returns the metadata of `records`. A record holds what one EXIF, XMP, IPTC or QuickTime block
@@ -19,7 +39,7 @@ export function mergeRecords(records) {
     exposureSec: findValue('exposureSec'),
     focalLengthMm: findValue('focalLengthMm'),
     ...(findValue('location') ?? NO_LOCATION),
-    iptcKeywords: parseKeywords(records.flatMap((record) => record.keywords ?? [])),
+    iptcKeywords: uniteKeywords(records),
     iptcCaption: findValue('caption'),
   };
 }

@@ -163,6 +163,25 @@ describe('text', () => {
     expect(metadata.iptcKeywords).toEqual(['sea', 'été', 'boat']);
   });
 
+  test('has a keyword once when IPTC holds only its first 64 bytes', async () => {
+    const keyword = 'Национальный парк Куршская коса летом';
+    const metadata = await readMetadata({
+      xmp: buildXmp({ keywords: [keyword] }),
+      iptc: buildIptc({ keywords: [keyword.slice(0, 34), 'Национальный'] }),
+    });
+
+    expect(metadata.iptcKeywords).toEqual([keyword, 'Национальный']);
+  });
+
+  test.each([
+    ['a comment', '<!-- <rdf:li>old</rdf:li> --><rdf:li>R&amp;D</rdf:li>'],
+    ['a CDATA section', '<rdf:li><![CDATA[R&D]]></rdf:li>'],
+  ])('is read from XMP with %s', async (_, items) => {
+    const elements = `<dc:subject><rdf:Bag>${items}</rdf:Bag></dc:subject>`;
+
+    expect((await readXmpMetadata({ elements })).iptcKeywords).toEqual(['R&D']);
+  });
+
   test('takes the caption in the default language', async () => {
     const items = '<rdf:li xml:lang="de">Meer</rdf:li><rdf:li xml:lang="x-default">Sea</rdf:li>';
     const elements = `<dc:description><rdf:Alt>${items}</rdf:Alt></dc:description>`;

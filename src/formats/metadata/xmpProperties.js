@@ -1,4 +1,4 @@
-import { decodeXML } from 'entities';
+import { decodeXML, escapeUTF8 } from 'entities';
 import { decodeLatin1, reinterpretAsUtf8 } from '../bytes';
 
 const PREFIXES_BY_NAMESPACE = new Map([
@@ -17,6 +17,13 @@ const PREFIXES_BY_NAMESPACE = new Map([
 const TAG_PATTERN =
   /<(\/?)([\w.:-]+)((?:\s+[\w.:-]+\s*=\s*(?:"[^"<]*"|'[^'<]*'))*)\s*(\/?)>([^<]*)/g;
 const ATTRIBUTE_PATTERN = /([\w.:-]+)\s*=\s*(?:"([^"]*)"|'([^']*)')/g;
+// An unclosed section runs to the end of the packet, so that it too is matched only once.
+const COMMENT_OR_CDATA_PATTERN = /<!--[^]*?(?:-->|$)|<!\[CDATA\[([^]*?)(?:\]\]>|$)/g;
+
+/** Removes comments, and turns CDATA sections into escaped text. */
+function normalizePacket(packet) {
+  return packet.replace(COMMENT_OR_CDATA_PATTERN, (_, text = '') => escapeUTF8(text));
+}
 
 function parseAttributes(text) {
   return Array.from(text.matchAll(ATTRIBUTE_PATTERN), ([, name, doubleQuoted, singleQuoted]) => ({
@@ -32,7 +39,7 @@ function parseAttributes(text) {
  */
 export function parseXmpProperties(bytes) {
   // Expo's TextDecoder is slow JavaScript and markup is ASCII, so only values are decoded as UTF-8.
-  const packet = decodeLatin1(bytes);
+  const packet = normalizePacket(decodeLatin1(bytes));
   const properties = new Map();
   const conventionalPrefixes = new Map();
   // The open elements, from rdf:RDF down: rdf:Description, the property, rdf:Bag, rdf:li.
