@@ -29,6 +29,9 @@ export function createImageProcessorStandIn({ cacheDirectory, resolveHostPath, c
       if (rotation !== 0) {
         image.rotate(rotation);
       }
+      if (format === 'jpeg') {
+        image.flatten({ background: 'white' });
+      }
       const fitOptions =
         mode === 'stretch' ? { fit: 'fill' } : { fit: 'inside', withoutEnlargement: true };
       return image

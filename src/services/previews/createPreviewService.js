@@ -4,6 +4,7 @@ import { encodePng } from '@/formats/encodePng';
 import { HEADER_BYTES } from '@/formats/limits';
 import { extractPreview } from '@/formats/raw/extractPreview';
 import { decodeTiff } from '@/formats/tiff/decodeTiff';
+import { assertJpegIsComplete } from '@/formats/truncation';
 import { createViewerCopyCache } from './viewerCopyCache';
 
 const JPEG_QUALITY = 85;
@@ -47,8 +48,12 @@ export function createPreviewService(services) {
     return uri;
   }
 
+  function createRangeReader(uri) {
+    return (position, length) => fileSystem.readRange(uri, position, length);
+  }
+
   async function openInput({ uri, sizeBytes, name }) {
-    const readRange = (position, length) => fileSystem.readRange(uri, position, length);
+    const readRange = createRangeReader(uri);
     return { readRange, sizeBytes, fileName: name, header: await readRange(0, HEADER_BYTES) };
   }
 
@@ -92,6 +97,12 @@ export function createPreviewService(services) {
    */
   async function renderImage(file, maxSize) {
     await fileSystem.prepareRead(file.uri);
+    if (file.format === 'jpeg') {
+      await assertJpegIsComplete({
+        readRange: createRangeReader(file.uri),
+        sizeBytes: file.sizeBytes,
+      });
+    }
     const temporaryUri = await writeIntermediateImage(file, maxSize);
     return temporaryUri ? resizeAndDelete(temporaryUri, maxSize) : resizeImage(file.uri, maxSize);
   }
@@ -114,5 +125,5 @@ export function createPreviewService(services) {
     return uri;
   }
 
-  return { renderImage, getViewableUri };
+  return { renderImage, getViewableUri, deleteViewerCopies: viewerCopies.deleteCopies };
 }

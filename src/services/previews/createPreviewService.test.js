@@ -40,6 +40,26 @@ describe('renderImage', () => {
     expect(await measureMeanDifference(uri, sharp(await buildImage()).rotate(90))).toBeLessThan(5);
   });
 
+  test('refuses a truncated JPEG without relying on the decoder', async () => {
+    const { previews, addFile } = await launchPreviews();
+    const jpeg = await buildImage({ width: 2000, height: 2000 });
+    const file = await addFile('a.jpg', jpeg.subarray(0, -1000));
+
+    await expect(previews.renderImage(file, 48)).rejects.toMatchObject({ code: 'CORRUPT_FILE' });
+  });
+
+  test('shows transparent pixels as white', async () => {
+    const { previews, addFile } = await launchPreviews();
+    const png = await sharp(await buildImage({ color: 'black' }))
+      .ensureAlpha(0)
+      .png()
+      .toBuffer();
+
+    const { uri } = await previews.renderImage(await addFile('a.png', png), 48);
+
+    expect(await measureMeanDifference(uri, sharp(await buildImage({ color: 'white' })))).toBe(0);
+  });
+
   test('decodes a TIFF that the platform cannot', async () => {
     const { previews, addFile } = await launchPreviews();
     const tiff = await buildLzwTiff({ width: 600, height: 400 });

@@ -62,5 +62,12 @@ export function createViewerCopyCache(
     return pendingUris.get(key);
   }
 
-  return { getCopy };
+  function deleteCopies() {
+    return manifestMutex.runExclusive(async () => {
+      await appStorage.deleteEntry(directoryUri);
+      await keyValueStorage.removeItem(MANIFEST_KEY);
+    });
+  }
+
+  return { getCopy, deleteCopies };
 }
