@@ -76,6 +76,16 @@ describe.each(IMPLEMENTATIONS)('database on %s', (_, createDevice) => {
     expect(await database.query('SELECT text FROM user.notes')).toEqual([{ text: 'a' }]);
   });
 
+  test('compactIndex returns the pages of deleted rows', async () => {
+    const database = await openDatabase();
+    await database.executeBatch([['INSERT INTO items (value) VALUES (zeroblob(100000))', []]]);
+    await database.executeBatch([['DELETE FROM items', []]]);
+
+    await database.compactIndex();
+
+    expect(await database.query('PRAGMA main.freelist_count')).toEqual([{ freelist_count: 0 }]);
+  });
+
   test('has the sqlite-vec functions', async () => {
     const rows = await (
       await openDatabase()

@@ -46,6 +46,7 @@ export function createDatabaseStandIn({ indexPath, userPath }) {
     connection.prepare('ATTACH DATABASE ? AS user').run(userPath);
     connection.pragma('journal_mode = WAL');
     connection.pragma('foreign_keys = ON');
+    connection.pragma('secure_delete = ON');
     // Tests kill the app, never the host, so nothing needs to reach the disk.
     connection.pragma('main.synchronous = OFF');
     connection.pragma('user.synchronous = OFF');
@@ -76,10 +77,16 @@ export function createDatabaseStandIn({ indexPath, userPath }) {
     })();
   }
 
+  function compactIndex() {
+    connection.exec('VACUUM main');
+    connection.pragma('wal_checkpoint(TRUNCATE)');
+  }
+
   return {
     open: () => runDeferred(open),
     close: () => runDeferred(close),
     query: (sql, parameters = []) => runDeferred(() => query(sql, parameters)),
     executeBatch: (statements) => runDeferred(() => executeBatch(statements)),
+    compactIndex: () => runDeferred(compactIndex),
   };
 }

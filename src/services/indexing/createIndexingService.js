@@ -19,7 +19,7 @@ const RESCAN_INTERVALS_MS = {
 
 /** Decides when sources are scanned. docs/indexing.md describes the parts. */
 export function createIndexingService(services) {
-  const { database, events, fileSystem, sources, thumbnails } = services;
+  const { database, events, fileSystem, previews, sources, thumbnails } = services;
   const repository = createPipelineRepository(database);
   // One more than a single source uses, so that a stalled source does not stop the others.
   const limitReads = pLimit(READ_CONCURRENCY + 1);
@@ -112,6 +112,7 @@ export function createIndexingService(services) {
     await thumbnails.ensureDirectory();
     events.on('sourceAvailable', resumeWork);
     events.on('sourceRelocated', ({ sourceId }) => scanSource(sourceId));
+    events.on('sourceRemoved', () => trackTask(previews.deleteViewerCopies()));
     events.on('locationAccessGranted', handleForeground);
     handleForeground();
   }
@@ -149,7 +150,7 @@ export function createIndexingService(services) {
     await Promise.all(getSourceIds().map(reindexSource));
   }
 
-  /** Deletes all rows and thumbnails. Sources stay idle until they are scanned. */
+  /** Deletes all rows, thumbnails and viewer copies. Sources stay idle until they are scanned. */
   async function clearIndex() {
     const sourceIds = getSourceIds();
     await sources.runExclusive(sourceIds, async () => {
@@ -158,6 +159,8 @@ export function createIndexingService(services) {
         await sources.deleteIndex(sourceId);
       }
       await thumbnails.deleteAllThumbnails();
+      await previews.deleteViewerCopies();
+      await database.compactIndex();
     });
     events.emit('indexCleared');
   }

@@ -3,6 +3,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { pathToFileURL, fileURLToPath } from 'node:url';
 import sharp from 'sharp';
+import { createFilterRow, toFilterGroups } from '@/services/search/filterRows';
 import { buildImage, buildImages } from '@dev/testing/buildImage';
 import {
   getIndexedFiles,
@@ -77,6 +78,20 @@ describe('listing', () => {
 
     expect(source.indexedCount).toBe(7);
     expect((await getIndexedPaths(services)).sort()).toEqual([...names, 'Café/é.jpg'].sort());
+  });
+
+  test('finds a decomposed name by its composed spelling in any letter case', async () => {
+    const { services } = await indexFiles(await buildImages(['Cafe\u0301.jpg', 'Cafe.jpg']));
+    const filterGroups = toFilterGroups([{ ...createFilterRow('name'), text: 'CAF\u00c9' }]);
+
+    const { rowIds } = await services.search.runQuery({
+      type: 'metadata',
+      scope: { type: 'all' },
+      filterGroups,
+      payload: {},
+    });
+
+    expect(await services.files.getFiles(rowIds)).toMatchObject([{ name: 'Caf\u00e9.jpg' }]);
   });
 
   test('indexes both files when two names differ only in Unicode form', async () => {
