@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
+import { snapshotDirectory } from '@dev/testing/directorySnapshot';
 import {
   buildFiles,
   launchWithLibraries,
@@ -8,12 +9,22 @@ import {
   waitUntilSettled,
 } from '@dev/testing/fileOperations';
 import { launchServices } from '@dev/testing/launchServices';
-import { createTemporaryDirectory } from '@dev/testing/temporaryDirectory';
 import { getMediaType } from '@/formats/mediaTypes';
 
 const SWEEP_TIMEOUT_MS = 180_000;
 const PORT_NAMES = ['fileSystem', 'database', 'keyValueStorage', 'appStorage'];
 const WRITE_METHOD_PATTERN = /^(copy|move|rename|make|trash|delete|execute|set|import)/;
+const TABLE_NAMES = [
+  'sources',
+  'directories',
+  'files',
+  'file_tags',
+  'operations',
+  'operation_items',
+];
+/** Generated ids, also in staged names, and the current time. */
+const VOLATILE_PATTERN =
+  /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}|proofsheet-[\da-f]{8}|\b1[1-9]\d{11}\b/g;
 
 const isStep = (call) => PORT_NAMES.includes(call.portName);
 const hashBytes = (bytes) => createHash('sha256').update(bytes).digest('hex');
@@ -53,18 +64,13 @@ async function arrangeLibraries() {
 async function takeSnapshot({ device, phone, drive }) {
   const appDirectory = path.join(path.dirname(device.trashDirectory), 'app');
   const directories = [appDirectory, phone.volume.directory, drive.volume.directory];
-  const snapshotDirectory = createTemporaryDirectory();
-  const copyTree = (from, to) => fs.cpSync(from, to, { recursive: true, preserveTimestamps: true });
   const favorites = await device.ports.keyValueStorage.getItem('favorites');
   await device.shutDown();
-  directories.forEach((directory, index) => copyTree(directory, `${snapshotDirectory}/${index}`));
+  const restoreCallbacks = directories.map(snapshotDirectory);
 
   return async () => {
     await device.shutDown();
-    directories.forEach((directory, index) => {
-      fs.rmSync(directory, { recursive: true });
-      copyTree(`${snapshotDirectory}/${index}`, directory);
-    });
+    restoreCallbacks.forEach((restoreDirectory) => restoreDirectory());
     await device.ports.keyValueStorage.setItem('favorites', favorites);
   };
 }
@@ -95,6 +101,22 @@ async function readIndex({ database, favorites, files, fileSystem, sources }) {
   }
   const taggedIds = indexedFiles.filter((file) => file.tags.length > 0).map((file) => file.id);
   return { hashes, taggedIds: taggedIds.sort(), favoriteId: favorites.getFavorites()[0].targetId };
+}
+
+/** Returns a key of what a restart would find: the disk, the databases and the favorites. */
+async function readStateKey({ device, phone, drive }, disk) {
+  const { database, keyValueStorage } = device.ports;
+  const state = [disk, await keyValueStorage.getItem('favorites')];
+  for (const { volume } of [phone, drive]) {
+    state.push(fs.readdirSync(volume.directory, { recursive: true }).sort());
+  }
+  for (const tableName of TABLE_NAMES) {
+    state.push(await database.query(`SELECT * FROM ${tableName}`));
+  }
+  const isSourceId = (text) => text === phone.id || text === drive.id;
+  return JSON.stringify(state, (_, value) =>
+    ArrayBuffer.isView(value) ? hashBytes(value) : value,
+  ).replace(VOLATILE_PATTERN, (text) => (isSourceId(text) ? text : ''));
 }
 
 function selectMedia(hashesById) {
@@ -138,14 +160,15 @@ test.each(Object.keys(SCENARIOS))(
     const expectedIndex = await readIndex(referenceServices);
     expect(reference.state).toBe('done');
 
-    function expectCompleteCopies(step) {
-      const hashes = Object.values(readDisk(libraries));
+    function expectCompleteCopies(step, disk) {
+      const hashes = Object.values(disk);
       const lostHashes = Object.values(expectedDisk).filter((hash) => !hashes.includes(hash));
       expect({ step, lostHashes }).toEqual({ step, lostHashes: [] });
     }
 
     async function expectIndexMatchesDisk(step, services) {
       const disk = readDisk(libraries);
+      expectCompleteCopies(step, disk);
       const strayIds = Object.keys(disk).filter(
         (id) => id.includes('.proofsheet') || !originalHashes.has(disk[id]),
       );
@@ -165,6 +188,8 @@ test.each(Object.keys(SCENARIOS))(
       expect(result).toEqual({ step, disk: expectedDisk, index: expectedIndex });
     }
 
+    // Many faults leave the same state, such as all failed reads before the first write.
+    const recoveredStateKeys = new Set();
     for (const [skipCount, call] of steps.entries()) {
       for (const effect of getEffects(call)) {
         const step = `${effect} at step ${skipCount}, ${call.portName}.${call.methodName}`;
@@ -173,12 +198,17 @@ test.each(Object.keys(SCENARIOS))(
         const fault = device.injectFault({ matches: isStep, skipCount, effect });
         const run = Promise.allSettled([fileOperations.runOperation(plan)]);
         await (effect.startsWith('kill') ? Promise.race([fault, run]) : run);
-        expectCompleteCopies(step);
+        device.killApp();
+        const disk = readDisk(libraries);
+        expectCompleteCopies(step, disk);
 
-        const services = await restartApp(device);
-        expectCompleteCopies(step);
-        await expectIndexMatchesDisk(step, services);
-        await expectRetryFinishes(step, services);
+        const stateKey = await readStateKey(libraries, disk);
+        if (!recoveredStateKeys.has(stateKey)) {
+          recoveredStateKeys.add(stateKey);
+          const services = await restartApp(device);
+          await expectIndexMatchesDisk(step, services);
+          await expectRetryFinishes(step, services);
+        }
       }
     }
   },
