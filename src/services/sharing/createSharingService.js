@@ -4,6 +4,16 @@ import { CodedError, throwIfCancelled } from '@/core/errors';
 /** Android passes shared URIs in one Binder transaction, which is limited to 1 MB. */
 export const MAX_SHARED_FILE_COUNT = 500;
 
+/** Settles as `promise` does, or rejects CANCELLED first: a read from a lost share can hang. */
+function raceWithSignal(promise, signal) {
+  return new Promise((resolve, reject) => {
+    signal?.addEventListener('abort', () =>
+      reject(new CodedError('CANCELLED', 'Staging was cancelled through its signal')),
+    );
+    promise.then(resolve, reject);
+  });
+}
+
 /**
  * The share sheet can read only the app's cache, so files are copied there first. A receiving app
  * may read late, so the copies stay until the next launch.
@@ -31,8 +41,7 @@ export function createSharingService({ appStorage, shareSheet, fileSystem, files
     return stagingUri;
   }
 
-  /** Copies the files of `rowIds` into the cache and returns the URIs for shareStagedFiles. */
-  async function stageFiles(rowIds, { signal, onProgress } = {}) {
+  async function copyFilesToCache(rowIds, { signal, onProgress }) {
     if (rowIds.length > MAX_SHARED_FILE_COUNT) {
       throw new CodedError(
         'TOO_MANY_TO_SHARE',
@@ -54,6 +63,11 @@ export function createSharingService({ appStorage, shareSheet, fileSystem, files
       onProgress?.(uris.length / sharedFiles.length);
     }
     return uris;
+  }
+
+  /** Copies the files of `rowIds` into the cache and returns the URIs for shareStagedFiles. */
+  function stageFiles(rowIds, options = {}) {
+    return raceWithSignal(copyFilesToCache(rowIds, options), options.signal);
   }
 
   async function shareText({ fileName, text, mimeType }) {

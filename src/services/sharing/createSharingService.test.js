@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { buildImages } from '@dev/testing/buildImage';
+import { matchMethod } from '@dev/testing/indexInspection';
 import { launchServices } from '@dev/testing/launchServices';
 import { MAX_SHARED_FILE_COUNT } from './createSharingService';
 
@@ -18,7 +19,7 @@ async function launchWithFiles(paths) {
     return device.state.sharedItems[0].hostPaths;
   }
 
-  return { device, volume, contents, shareAllFiles };
+  return { device, services, files, volume, contents, shareAllFiles };
 }
 
 test('shares both of two files with the same name', async () => {
@@ -46,6 +47,18 @@ test('rejects with SOURCE_UNREACHABLE when the drive is gone', async () => {
   volume.isConnected = false;
 
   await expect(shareAllFiles()).rejects.toMatchObject({ code: 'SOURCE_UNREACHABLE' });
+});
+
+test('can be cancelled while a read hangs', async () => {
+  const { device, services, files } = await launchWithFiles(['a.jpg']);
+  const controller = new AbortController();
+  const hang = device.injectFault({ matches: matchMethod('importFile'), effect: 'hang' });
+  const staging = services.sharing.stageFiles([files[0].rowId], { signal: controller.signal });
+  await hang;
+
+  controller.abort();
+
+  await expect(staging).rejects.toMatchObject({ code: 'CANCELLED' });
 });
 
 test('refuses more files than the share sheet can take', async () => {
