@@ -34,14 +34,11 @@ export function TagEditorSheet({ rowIds, onClose }) {
     setText('');
   }
 
-  async function saveAndClose({ includesTypedTag }) {
-    try {
-      await saveChanges();
-      if (includesTypedTag && typedTag !== '') {
-        await tags.addTag(rowIds, typedTag);
-      }
-    } catch (error) {
-      showError(error);
+  /** A failed save leaves the sheet open with its changes. */
+  async function saveAndClose() {
+    await saveChanges();
+    if (typedTag !== '') {
+      await tags.addTag(rowIds, typedTag);
     }
     onClose();
   }
@@ -65,7 +62,7 @@ export function TagEditorSheet({ rowIds, onClose }) {
     <Sheet
       isFullHeight
       title={t('tags:editor.title', { count: rowIds.length })}
-      onDismiss={() => saveAndClose({ includesTypedTag: false })}
+      onDismiss={() => saveChanges().catch(showError).then(onClose)}
     >
       <TextField
         label={t('tags:editor.input')}
@@ -111,7 +108,7 @@ export function TagEditorSheet({ rowIds, onClose }) {
       <Button
         variant="primary"
         title={t('common:done')}
-        onPress={() => saveAndClose({ includesTypedTag: true })}
+        onPress={() => saveAndClose().catch(showError)}
       />
     </Sheet>
   );

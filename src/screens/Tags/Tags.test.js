@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildImages } from '@dev/testing/buildImage';
+import { matchMethod } from '@dev/testing/indexInspection';
 import { launchServices } from '@dev/testing/launchServices';
 import { pressControl, renderApp } from '@dev/testing/renderApp';
 
@@ -17,7 +18,7 @@ async function renderWithTags(tags) {
     (await device.ports.database.query('SELECT path, tag FROM file_tags ORDER BY path, tag')).map(
       ({ path, tag }) => `${path} ${tag}`,
     );
-  return { getStoredTags };
+  return { device, getStoredTags };
 }
 
 async function openEditorForBothFiles() {
@@ -61,6 +62,24 @@ test('saves a tag that was typed but not yet added', async () => {
   await waitFor(async () =>
     expect(await getStoredTags()).toEqual(['a.jpg summer', 'b.jpg summer']),
   );
+});
+
+test('keeps the changes in the editor when saving fails', async () => {
+  const { device, getStoredTags } = await renderWithTags(['coast']);
+  await openEditorForBothFiles();
+  await pressControl('checkbox', 'coast');
+  const failure = device.injectFault({
+    matches: matchMethod('executeBatch'),
+    effect: 'fail',
+    code: 'NO_SPACE',
+  });
+  await pressControl('button', 'Done');
+  await failure;
+  await screen.findByText(/space/);
+
+  await pressControl('button', 'Done');
+
+  await waitFor(async () => expect(await getStoredTags()).toEqual(['a.jpg coast', 'b.jpg coast']));
 });
 
 test('shows the new name of a renamed tag', async () => {
