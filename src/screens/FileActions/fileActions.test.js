@@ -32,6 +32,10 @@ async function startRename(...names) {
   await pressButton('Rename');
 }
 
+async function chooseDirectory(sheetTitle, name) {
+  fireEvent.press(await within(await screen.findByLabelText(sheetTitle)).findByText(name));
+}
+
 test('offers Keep both for a name that is taken', async () => {
   const { library } = await openLibrary(['a.jpg', 'b.jpg']);
   await startRename('a.jpg');
@@ -70,6 +74,32 @@ test('copies into a directory created in the chooser', async () => {
   expect(library.listFiles()).toEqual(['Best/a.jpg', 'a.jpg']);
 });
 
+test('moves only the files without a conflict on Skip', async () => {
+  const { library } = await openLibrary(['a.jpg', 'b.jpg', 'Trip/c.jpg', 'Trip/b.JPG']);
+  await selectFiles('a.jpg', 'b.jpg');
+  await pressButton('Move');
+  await chooseDirectory('Move to', 'Trip');
+  await pressButton('Move here');
+
+  await pressButton('Skip these');
+
+  expect(await screen.findByText('Moved 1 file to “Trip”.')).toBeOnTheScreen();
+  expect(library.listFiles()).toEqual(['Trip/a.jpg', 'Trip/b.JPG', 'Trip/c.jpg', 'b.jpg']);
+});
+
+test('copies a directory into the one of its name on Merge', async () => {
+  const { library } = await openLibrary(['Trip/a.jpg', 'Backup/Trip/b.jpg']);
+  fireEvent(await screen.findByRole('button', { name: /^Trip/ }), 'longPress');
+  await pressButton('Copy');
+  await chooseDirectory('Copy to', 'Backup');
+  await pressButton('Copy here');
+
+  await pressButton('Merge');
+
+  await screen.findByText(/^Copied/);
+  expect(library.listFiles()).toEqual(['Backup/Trip/a.jpg', 'Backup/Trip/b.jpg', 'Trip/a.jpg']);
+});
+
 test('deletes a companion only when it is ticked', async () => {
   const { library } = await openLibrary(['a.jpg', 'a.nef', 'b.jpg']);
   await selectFiles('a.jpg');
@@ -103,7 +133,7 @@ test('names a file that failed and moves it on Retry', async () => {
   device.injectFault({ matches: matchMethod('moveEntry'), effect: 'fail' });
   await selectFiles('a.jpg');
   await pressButton('Move');
-  fireEvent.press(await within(await screen.findByLabelText('Move to')).findByText('Trip'));
+  await chooseDirectory('Move to', 'Trip');
   await pressButton('Move here');
   await screen.findByText('Photos/a.jpg');
 
@@ -123,6 +153,26 @@ test('reports an operation that was finished at launch', async () => {
   await renderApp(device);
 
   expect(await screen.findByText('Renamed 1 file.')).toBeOnTheScreen();
+});
+
+test('shows an operation that is resumed at launch and stops it on Cancel', async () => {
+  const { device, addLibrary, planRename, runPlan } = await launchWithLibraries();
+  const library = await addLibrary(['a.jpg', 'b.jpg']);
+  const matches = matchMethod('renameEntry');
+  const kill = device.injectFault({ matches, effect: 'killBefore' });
+  runPlan(planRename(await library.getRowIds('a.jpg', 'b.jpg'), 'Trip'));
+  await kill;
+  let releaseRename;
+  const result = new Promise((resolve) => (releaseRename = resolve));
+  device.injectFault({ matches, effect: 'delay', result });
+  await renderApp(device);
+  await screen.findByRole('heading', { name: 'Finishing your last change' });
+
+  await pressButton('Cancel');
+  releaseRename();
+
+  expect(await screen.findByText(/1 of 2 done/)).toBeOnTheScreen();
+  expect(library.listFiles()).toEqual(['Trip 01.jpg', 'b.jpg']);
 });
 
 test('undoes a rename later from the recent changes', async () => {
