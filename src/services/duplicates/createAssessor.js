@@ -4,7 +4,7 @@ import { forEachBatch } from './forEachBatch';
 import {
   findAttachmentReason,
   findContentReason,
-  haveSimilarDimensions,
+  haveComparableThumbnails,
   isCompanionOf,
 } from './reasons';
 
@@ -22,12 +22,16 @@ function compareContent({ keptFile, file, level, hasSimilarEmbedding }) {
     return { reason: null };
   }
   const matchPicture = keptFile.luma && file.luma && createPictureMatcher(keptFile, level);
-  const orientationIndex = matchPicture ? matchPicture(file, hasSimilarEmbedding) : null;
-  if (orientationIndex === null) {
+  if (!matchPicture || matchPicture(file, hasSimilarEmbedding) === null) {
     return { reason: 'unmatched' };
   }
+  // A match by embedding alone shows the same subject, not the same pixels.
+  const orientationIndex = matchPicture(file, false);
+  if (orientationIndex === null) {
+    return { reason: 'difference' };
+  }
   const reason = findContentReason(file, keptFile, orientationIndex);
-  return reason === null && haveSimilarDimensions(file, keptFile)
+  return reason === null && haveComparableThumbnails(file, keptFile)
     ? { orientationIndex }
     : { reason };
 }

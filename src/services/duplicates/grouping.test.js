@@ -79,9 +79,9 @@ test('does not group C with A through B', async () => {
   const { findGroups, services, source } = await launchDuplicates({});
   const picture = buildPicture(1);
   await insertDuplicateFiles(services, source.id, [
-    { name: 'a.jpg', contentId: 1, width: 900, picture },
-    { name: 'b.jpg', contentId: 2, width: 600, picture: flipHashBits(picture, 0, 5) },
-    { name: 'c.jpg', contentId: 3, width: 300, picture: flipHashBits(picture, 0, 10) },
+    { name: 'a.jpg', contentId: 1, width: 300, picture },
+    { name: 'b.jpg', contentId: 2, width: 200, picture: flipHashBits(picture, 0, 5) },
+    { name: 'c.jpg', contentId: 3, width: 100, picture: flipHashBits(picture, 0, 10) },
   ]);
 
   expect(await findGroups('near')).toEqual([{ kept: 'a.jpg', marked: ['b.jpg'], unmarked: {} }]);

@@ -4,6 +4,7 @@ import { buildJpeg } from '@dev/testing/formats/buildImageFiles';
 import { buildVideo } from '@dev/testing/formats/buildIsoMedia';
 import { buildExif, buildXmp } from '@dev/testing/formats/buildMetadata';
 import { buildRaw } from '@dev/testing/formats/buildRaw';
+import { buildSimilarVector, buildVector, insertEmbeddings } from '@dev/testing/insertEmbeddings';
 import { launchDuplicates } from '@dev/testing/launchDuplicates';
 
 const LARGE = { width: 768, height: 512 };
@@ -29,6 +30,13 @@ async function buildReceipt(lastWordWidth) {
 test('marks a recompressed copy of the same dimensions', async () => {
   const image = await buildImage(LARGE);
   const files = { 'a.jpg': image, 'b.jpg': await sharp(image).jpeg({ quality: 50 }).toBuffer() };
+
+  expect(await findGroups(files)).toEqual([{ kept: 'a.jpg', marked: ['b.jpg'], unmarked: {} }]);
+});
+
+test('marks a copy of half the width', async () => {
+  const image = await buildImage(LARGE);
+  const files = { 'a.jpg': image, 'b.jpg': await sharp(image).resize(384).toBuffer() };
 
   expect(await findGroups(files)).toEqual([{ kept: 'a.jpg', marked: ['b.jpg'], unmarked: {} }]);
 });
@@ -79,6 +87,33 @@ test('does not mark another receipt in the same layout', async () => {
   const files = { 'a.jpg': await buildReceipt(40), 'b.jpg': await buildReceipt(46) };
 
   expect(await findGroups(files)).toMatchObject([{ unmarked: { 'b.jpg': 'difference' } }]);
+});
+
+test('does not mark another receipt that was scanned at a lower resolution', async () => {
+  const smallReceipt = await sharp(await buildReceipt(46))
+    .resize(300)
+    .toBuffer();
+  const files = { 'a.jpg': await buildReceipt(40), 'b.jpg': smallReceipt };
+
+  expect(await findGroups(files)).toMatchObject([{ unmarked: { 'b.jpg': 'difference' } }]);
+});
+
+test('does not mark another dark picture that matches by its embedding alone', async () => {
+  const buildDarkImage = async (options) =>
+    sharp(await buildImage(options))
+      .grayscale()
+      .linear(0.1)
+      .toBuffer();
+  const app = await launchDuplicates({
+    'a.jpg': await buildDarkImage({ seed: 1, ...LARGE }),
+    'b.jpg': await buildDarkImage({ seed: 2 }),
+  });
+  await insertEmbeddings(app.services, [
+    { rowId: await app.getRowId('a.jpg'), vector: buildVector(1) },
+    { rowId: await app.getRowId('b.jpg'), vector: buildSimilarVector(buildVector(1), 0.96, 2) },
+  ]);
+
+  expect(await app.findGroups('loose')).toMatchObject([{ unmarked: { 'b.jpg': 'difference' } }]);
 });
 
 test('does not mark a GIF by its first frame', async () => {

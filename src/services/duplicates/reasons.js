@@ -1,5 +1,6 @@
 import { hasFeatureDifference } from '@/algorithms/duplicates/visibleDifference';
 import { areCompanions } from '@/formats/companions';
+import { THUMBNAIL_SIZE } from '@/services/indexing/createMediaReader';
 
 /** Members with one of these reasons are no duplicates of the kept file, and cannot be marked. */
 export const LOCKING_REASONS = ['unmatched', 'companionOfKept'];
@@ -7,7 +8,6 @@ export const LOCKING_REASONS = ['unmatched', 'companionOfKept'];
 /** These reasons follow from a file's bytes, so they hold for each of its identical copies. */
 export const CONTENT_REASONS = ['format', 'animation', 'captureTime', 'difference'];
 
-// A copy that is hardly smaller was not made to save space, so it is checked like one of equal size.
 const MIN_SAME_SIZE_PIXEL_SHARE = 0.8;
 
 const isArchivalFormat = (file) => Boolean(file.isRaw) || file.format === 'tiff';
@@ -21,9 +21,13 @@ export function isCompanionOf(file, keptFile) {
   );
 }
 
-export function haveSimilarDimensions(left, right) {
+/** A picture smaller than a thumbnail is blurred beside a larger one, so every copy would differ. */
+export function haveComparableThumbnails(left, right) {
   const pixelCounts = [left, right].map(({ width, height }) => width * height);
-  return Math.min(...pixelCounts) >= MIN_SAME_SIZE_PIXEL_SHARE * Math.max(...pixelCounts);
+  return (
+    [left, right].every(({ width, height }) => Math.max(width, height) >= THUMBNAIL_SIZE) ||
+    Math.min(...pixelCounts) >= MIN_SAME_SIZE_PIXEL_SHARE * Math.max(...pixelCounts)
+  );
 }
 
 /** Editors drop the sub-seconds, so those count only when both files have them. */
