@@ -1,5 +1,6 @@
 import { isPathWithin, rebasePath } from '@/core/paths';
 import { buildScopeCondition } from './scopeCondition';
+import { buildInCondition } from './sql';
 
 /** Returns SQL that says whether a rule of `kind` covers the row of table `files`. */
 function buildRuleTest(kind) {
@@ -43,6 +44,18 @@ export function createDirectoryRuleRepository(database) {
     return fileCount;
   }
 
+  /** Returns a protecting rule within `sourceIds` whose directory is not indexed, or null. */
+  async function findOrphanedProtection(sourceIds) {
+    const selection = buildInCondition('source_id', sourceIds);
+    const [rule] = await database.query(
+      `SELECT source_id AS sourceId, kind, path FROM directory_rules
+       WHERE kind = 'protected' AND path <> '' AND ${selection.sql}
+         AND (source_id, path) NOT IN (SELECT source_id, path FROM directories)`,
+      selection.parameters,
+    );
+    return rule ?? null;
+  }
+
   /** Makes the rules within a renamed or moved directory follow it. It is safe to repeat. */
   async function moveDirectory({ from, to }) {
     const movedRules = (await getRules()).filter(
@@ -65,6 +78,7 @@ export function createDirectoryRuleRepository(database) {
     addRule: (rule) => database.executeBatch([buildRuleInsert(rule)]),
     removeRule: (rule) => database.executeBatch([buildRuleDelete(rule)]),
     countIncludedFiles,
+    findOrphanedProtection,
     moveDirectory,
   };
 }

@@ -111,6 +111,13 @@ export function createDuplicateService(services) {
     await forEachGroupPage(options, (groups) => {
       groups.forEach((group) => addGroupToPlan(plan, group));
     });
+    // Another app may have renamed the directory, which leaves its files without protection.
+    const rule = await ruleRepository.findOrphanedProtection(
+      Object.keys(plan.fileCountsBySourceId),
+    );
+    if (rule) {
+      throw new CodedError('PROTECTED_DIRECTORY_MISSING', `Path ${rule.path} is not indexed`);
+    }
     return plan;
   }
 

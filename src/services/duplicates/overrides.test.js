@@ -1,3 +1,5 @@
+import fs from 'node:fs';
+import nodePath from 'node:path';
 import * as fc from 'fast-check';
 import { buildImage } from '@dev/testing/buildImage';
 import {
@@ -84,9 +86,9 @@ test('locks a member that is beyond the threshold of the new kept file', async (
   const { duplicates, findGroups, getRowId, services, source } = await launchDuplicates({});
   const picture = buildPicture(1);
   await insertDuplicateFiles(services, source.id, [
-    { name: 'a.jpg', contentId: 1, width: 900, picture },
-    { name: 'b.jpg', contentId: 2, width: 600, picture: flipHashBits(picture, 0, 5) },
-    { name: 'c.jpg', contentId: 3, width: 300, picture: flipHashBits(picture, 5, 10) },
+    { name: 'a.jpg', contentId: 1, width: 300, picture },
+    { name: 'b.jpg', contentId: 2, width: 200, picture: flipHashBits(picture, 0, 5) },
+    { name: 'c.jpg', contentId: 3, width: 100, picture: flipHashBits(picture, 5, 10) },
   ]);
   await findGroups('near');
   const [groupId] = await duplicates.getGroupIds();
@@ -163,6 +165,20 @@ test('keeps a directory protected when it is renamed', async () => {
 
   expect(await readGroups(services)).toMatchObject([{ unmarked: { 'backup/b.jpg': 'protected' } }]);
 });
+
+test.each(['planDeletion', 'planMove'])(
+  'refuses %s after another app has renamed a protected directory',
+  async (methodName) => {
+    const { duplicates, protectDirectory, services, source, volume } = await launchWithGroup();
+    await protectDirectory('x');
+    fs.renameSync(nodePath.join(volume.directory, 'x'), nodePath.join(volume.directory, 'backup'));
+    await services.indexing.scanSource(source.id);
+
+    const planning = duplicates[methodName]();
+
+    await expect(planning).rejects.toMatchObject({ code: 'PROTECTED_DIRECTORY_MISSING' });
+  },
+);
 
 test('prefers a directory in all groups that have a file there', async () => {
   const [first, second, third] = await Promise.all([1, 2, 3].map((seed) => buildImage({ seed })));
