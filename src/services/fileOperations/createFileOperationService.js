@@ -1,5 +1,6 @@
 import { CodedError } from '@/core/errors';
 import { createOperationRepository } from '@/database/operationRepository';
+import { splitIntoBatches } from '@/services/indexing/batches';
 import { createDestinationBrowser } from './createDestinationBrowser';
 import { createDiskView } from './createDiskView';
 import { createOperationQueue } from './createOperationQueue';
@@ -13,6 +14,7 @@ import { planFileUndo } from './planning/planFileUndo';
 import { filterInSlices, mapInSlices } from './slices';
 
 const RECENT_OPERATION_COUNT = 50;
+const MARK_PAGE_SIZE = 1000;
 
 /**
  * Renames, moves, copies and deletes. A `plan…` method returns a plan for the user to confirm, and
@@ -68,20 +70,33 @@ export function createFileOperationService(services) {
     return filterInSlices(services, await repository.getItems(operationId), isSelected);
   }
 
+  /** Returns the row ids of the duplicates among `items` that the user no longer has marked. */
+  async function findRevokedRowIds(items) {
+    const duplicateItems = await filterInSlices(services, items, (item) => item.kept?.rowId);
+    const revokedRowIds = new Set();
+    for (const page of splitIntoBatches(duplicateItems, MARK_PAGE_SIZE)) {
+      const pairs = page.map(({ rowId, kept }) => ({ rowId, keptRowId: kept.rowId }));
+      (await services.duplicates.findRevokedRowIds(pairs)).forEach((id) => revokedRowIds.add(id));
+    }
+    return revokedRowIds;
+  }
+
   /** A started item keeps that state, so that it is settled before it runs again. */
   function requeueItems(operationId, { isSelected, changes }, options) {
     return enqueueOperation(async () => {
       const operation = await requireOperation(operationId, ({ isUndone }) => !isUndone);
-      const items = await mapInSlices(
-        services,
-        await selectItems(operationId, isSelected),
-        (item) => ({
+      const selectedItems = await selectItems(operationId, isSelected);
+      const revokedRowIds = await findRevokedRowIds(selectedItems);
+      const items = await mapInSlices(services, selectedItems, (item) => {
+        const errorCode = revokedRowIds.has(item.rowId) ? 'MARK_REVOKED' : null;
+        const nextState = errorCode === null ? 'queued' : 'failed';
+        return {
           ...item,
           ...changes,
-          state: item.state === 'started' ? 'started' : 'queued',
-          errorCode: null,
-        }),
-      );
+          errorCode,
+          state: item.state === 'started' ? 'started' : nextState,
+        };
+      });
       const queuedOperation = { ...operation, state: 'queued' };
       await queue.saveOperations([queuedOperation]);
       await repository.saveItems(operationId, items);

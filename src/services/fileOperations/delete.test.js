@@ -128,6 +128,20 @@ describe('duplicates', () => {
     expect(library.listFiles()).toEqual(expect.arrayContaining(['b.jpg', 'c.jpg']));
   });
 
+  test('does not delete on Retry a file that is no longer marked', async () => {
+    const { services, operations, library } = await launchWithDuplicates();
+    const { duplicates } = services;
+    await duplicates.findDuplicates({ sourceIds: [library.id], level: 'exact' });
+    const plan = await operations.planDuplicateDelete((await duplicates.planDeletion()).duplicates);
+    const { id } = await operations.runOperation(plan, { signal: AbortSignal.abort() });
+    await duplicates.setSkipped((await duplicates.getGroupIds())[0], true);
+
+    const retry = await operations.retryOperation(id);
+
+    expect(retry).toMatchObject({ error: 'MARK_REVOKED', canRetry: false });
+    expect(library.listFiles()).toEqual(['a.jpg', 'b.jpg', 'c.jpg']);
+  });
+
   test('never deletes a file as the duplicate of itself', async () => {
     const { device, services, operations, library, runPlan } = await launchWithLibrary(['a.jpg']);
     const alias = device.addVolume({ directory: library.volume.directory, id: 'alias' });

@@ -2,12 +2,7 @@ import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 import { snapshotDirectory } from '@dev/testing/directorySnapshot';
-import {
-  buildFiles,
-  launchWithLibraries,
-  toDuplicate,
-  waitUntilSettled,
-} from '@dev/testing/fileOperations';
+import { buildFiles, launchWithLibraries, waitUntilSettled } from '@dev/testing/fileOperations';
 import { launchServices } from '@dev/testing/launchServices';
 import { getMediaType } from '@/formats/mediaTypes';
 
@@ -57,7 +52,7 @@ async function arrangeLibraries() {
     targetType: 'file',
     ...phone.locate(photo.path),
   });
-  return { ...context, phone, drive, photo, backup: await phone.findFile('Backup/a.jpg') };
+  return { ...context, phone, drive, photo };
 }
 
 /** Saves the app's data and the volumes, and returns the function that puts them back. */
@@ -123,6 +118,15 @@ function selectMedia(hashesById) {
   return Object.fromEntries(Object.entries(hashesById).filter(([id]) => getMediaType(id)));
 }
 
+/** Keeps Backup/a.jpg and marks Trip/a.jpg. */
+async function planMarkedDelete(operations, { services: { duplicates }, phone, photo }) {
+  await duplicates.findDuplicates({ sourceIds: [phone.id], level: 'exact' });
+  const [groupId] = await duplicates.getGroupIds();
+  await duplicates.keepFile(groupId, (await phone.findFile('Backup/a.jpg')).rowId);
+  await duplicates.setMarked(groupId, photo.rowId, true);
+  return operations.planDuplicateDelete((await duplicates.planDeletion()).duplicates);
+}
+
 const SCENARIOS = {
   'a move to another source': (operations, { photo, drive }) =>
     operations.planTransfer('move', [photo.rowId], drive.locate()),
@@ -133,8 +137,7 @@ const SCENARIOS = {
   'a rename of the letter case': async (operations, { photo }) =>
     operations.planRename(await operations.selectGroups([photo.rowId]), { baseName: 'A' }),
   'a delete': (operations, { photo }) => operations.planDelete([photo.rowId]),
-  'a delete of a duplicate': (operations, { photo, backup }) =>
-    operations.planDuplicateDelete([toDuplicate(photo, backup)]),
+  'a delete of a duplicate': planMarkedDelete,
   'a directory rename': (operations, { phone }) =>
     operations.planDirectoryRename(phone.locate('Trip'), 'Italy'),
   'a directory move to another source': (operations, { phone, drive }) =>

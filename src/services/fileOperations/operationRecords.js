@@ -7,7 +7,13 @@ import { filterInSlices, forEachInSlices } from './slices';
 const PREVIEW_FILE_COUNT = 5;
 
 /** The file has to be looked at again before anything is done to it. */
-const FINAL_ERROR_CODES = ['FILE_CHANGED', 'KEPT_FILE_CHANGED', 'SAME_FILE', 'NOT_FOUND'];
+const FINAL_ERROR_CODES = [
+  'FILE_CHANGED',
+  'KEPT_FILE_CHANGED',
+  'MARK_REVOKED',
+  'SAME_FILE',
+  'NOT_FOUND',
+];
 
 export const hasFailed = (item) => item.errorCode !== null;
 
