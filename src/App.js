@@ -1,6 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { reaction } from 'mobx';
-import { useEffect, useState } from 'react';
+import { useEffect, useLayoutEffect, useState } from 'react';
 import { I18nextProvider, useTranslation } from 'react-i18next';
 import { AppState, StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -14,21 +14,41 @@ import { createStores } from '@/store/createStores';
 import { ThemeProvider, useTheme } from '@/theme';
 import { createI18n, getLocale } from '@/translations/createI18n';
 
-async function launchApp(adapters, i18n) {
+// Android mounts the app again in the same JavaScript runtime when it recreates its activity.
+// Services that started twice would each run the same file operation.
+const launchesByAdapters = new WeakMap();
+
+async function launchApp(adapters) {
   const services = createServices(adapters);
   await startServices(services);
-  const stores = createStores(services);
-  reaction(
-    () => stores.settings.values.language,
-    (language) => i18n.changeLanguage(getLocale(language)),
-    { fireImmediately: true },
+  return { services, stores: createStores(services) };
+}
+
+function launchAppOnce(adapters) {
+  if (!launchesByAdapters.has(adapters)) {
+    const launch = launchApp(adapters);
+    launchesByAdapters.set(adapters, launch);
+    launch.catch(() => launchesByAdapters.delete(adapters));
+  }
+  return launchesByAdapters.get(adapters);
+}
+
+function useLanguageSetting(i18n, { settings }) {
+  useLayoutEffect(
+    () =>
+      reaction(
+        () => settings.values.language,
+        (language) => i18n.changeLanguage(getLocale(language)),
+        { fireImmediately: true },
+      ),
+    [i18n, settings],
   );
-  return { services, stores };
 }
 
 /** Holds jobs while the app is in the background, and checks the sources when it returns. */
 function useAppLifecycle({ scheduler, indexing }) {
   useEffect(() => {
+    scheduler.resume();
     const subscription = AppState.addEventListener('change', (appState) => {
       if (appState === 'background') {
         scheduler.pause();
@@ -44,7 +64,8 @@ function useAppLifecycle({ scheduler, indexing }) {
   }, [scheduler, indexing]);
 }
 
-function RunningApp({ context }) {
+function RunningApp({ context, i18n }) {
+  useLanguageSetting(i18n, context.stores);
   useAppLifecycle(context.services);
   return (
     <AppContext value={context}>
@@ -62,17 +83,17 @@ function AppLauncher({ adapters, i18n }) {
   const { context, error, attemptCount } = launch;
 
   useEffect(() => {
-    launchApp(adapters, i18n).then(
+    launchAppOnce(adapters).then(
       (newContext) => setLaunch({ attemptCount, context: newContext }),
       (newError) => setLaunch({ attemptCount, error: newError }),
     );
-  }, [adapters, i18n, attemptCount]);
+  }, [adapters, attemptCount]);
 
   return (
     <>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       {context ? (
-        <RunningApp context={context} />
+        <RunningApp context={context} i18n={i18n} />
       ) : (
         <ScreenLayout>
           {error && (

@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { createTestDevice } from '@dev/testing/createTestDevice';
 import { launchServices } from '@dev/testing/launchServices';
 import { renderApp } from '@dev/testing/renderApp';
+import { App } from './App';
 
 function failDatabaseOnce(device) {
   device.injectFault({
@@ -36,4 +37,15 @@ test('starts on the second attempt after the database failed to open', async () 
   fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
 
   expect(await screen.findByRole('tab', { name: 'Sources' })).toBeVisible();
+});
+
+test('does not start the services again when Android recreates the activity', async () => {
+  const { device, adapters } = await renderApp();
+  const calls = device.recordCalls();
+
+  screen.unmount();
+  render(<App adapters={adapters} />);
+  await screen.findByRole('tab', { name: 'Sources' });
+
+  expect(calls.filter((call) => call.methodName === 'open')).toEqual([]);
 });

@@ -28,7 +28,7 @@ export async function renderApp(device = createTestDevice(), { platformComponent
   const { unmount } = render(<App adapters={adapters} />);
   addCleanup(unmount);
   await screen.findAllByRole('heading');
-  return { device };
+  return { device, adapters };
 }
 
 /** Waits for the control with `role` and `name`, then presses it. */

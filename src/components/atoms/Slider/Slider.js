@@ -10,6 +10,7 @@ export function Slider({ label, valueText, style, ...sliderProps }) {
   return (
     <CommunitySlider
       accessibilityLabel={label}
+      accessibilityValue={{ text: valueText }}
       aria-valuetext={valueText}
       minimumTrackTintColor={colors.foreground}
       maximumTrackTintColor={colors.foreground}

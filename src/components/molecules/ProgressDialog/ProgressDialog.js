@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ProgressBar } from '@/components/atoms';
+import { useBackHandler } from '@/components/hooks/useBackHandler';
 import { Dialog } from '../Dialog/Dialog';
 
 const APPEARANCE_DELAY_MS = 400;
@@ -24,6 +25,8 @@ export function ProgressDialog({ title, task, onClose, children }) {
     setIsCancelling(true);
     controller.abort();
   }
+
+  useBackHandler(cancelTask, !isVisible);
 
   if (!isVisible) {
     return null;
