@@ -1,3 +1,5 @@
+const os = require('node:os');
+
 const ES_MODULE_PACKAGES = [
   'react-native',
   '@react-native',
@@ -41,6 +43,8 @@ function createPlatformProject(platform) {
 }
 
 module.exports = {
+  // Jest's default leaves one of two cores idle.
+  maxWorkers: Math.min(4, os.availableParallelism()),
   testTimeout: 60_000,
   projects: [
     {

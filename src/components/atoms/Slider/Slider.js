@@ -1,4 +1,5 @@
 import CommunitySlider from '@react-native-community/slider';
+import { Platform } from 'react-native';
 import { TOUCH_TARGET_SIZE, useTheme } from '@/theme';
 import thumbImage from '../../../../assets/images/slider-thumb.png';
 
@@ -15,6 +16,8 @@ export function Slider({ label, valueText, style, ...sliderProps }) {
       minimumTrackTintColor={colors.foreground}
       maximumTrackTintColor={colors.foreground}
       thumbImage={thumbImage}
+      // iOS cannot load thumbImage without the legacy bridge and draws a disc; Android would tint it.
+      thumbTintColor={Platform.OS === 'ios' ? colors.accent : undefined}
       thumbSize={THUMB_SIZE}
       tapToSeek
       style={[{ height: TOUCH_TARGET_SIZE }, style]}
