@@ -9,7 +9,7 @@ export const READ_CONCURRENCY = 3;
 const WORKER_COUNT = READ_CONCURRENCY + 2;
 
 const BATCH_SIZE = 96;
-const BATCH_DURATION_MS = 1000;
+export const WRITE_INTERVAL_MS = 1000;
 
 // These say nothing about the file that was being read.
 const APP_ERROR_CODES = ['NO_SPACE', 'DATABASE_ERROR'];
@@ -89,16 +89,30 @@ export function createPipeline(services, { stepsByName, limitReads }) {
       });
   }
 
-  /** Starts no file after BATCH_DURATION_MS, so that a slow source still shows steady progress. */
-  async function runBatch(session, { stepName, files }) {
-    const deadline = Date.now() + BATCH_DURATION_MS;
+  /**
+   * Stores the results every WRITE_INTERVAL_MS while the other workers keep reading. The batch ends
+   * at such a write instead when other files have come on screen.
+   */
+  async function runBatch(session, { stepName, files }, onProgress) {
+    const initialVisibleRowIds = visibleRowIds;
     const limitRead = createReadLimit(session);
     const results = [];
+    let writeTime = Date.now() + WRITE_INTERVAL_MS;
 
     async function runWorker() {
-      while (files.length > 0 && Date.now() < deadline && !session.signal.aborted) {
+      while (files.length > 0 && !session.signal.aborted) {
         const file = files.shift();
-        results.push({ ...(await runStep(stepName, file, limitRead)), rowId: file.rowId });
+        const result = await runStep(stepName, file, limitRead);
+        results.push({ ...result, rowId: file.rowId });
+        if (Date.now() >= writeTime) {
+          if (visibleRowIds !== initialVisibleRowIds) {
+            return;
+          }
+          writeTime = Date.now() + WRITE_INTERVAL_MS;
+          await storeResults(session, stepName, results.splice(0));
+          onProgress?.();
+        }
+        await scheduler.waitUntilResumed();
       }
     }
 
@@ -114,7 +128,7 @@ export function createPipeline(services, { stepsByName, limitReads }) {
     const selectNextBatch = () => selectBatch(session.sourceId, getSelections(session.sourceId));
     for (let batch = await selectNextBatch(); batch !== null; batch = await selectNextBatch()) {
       onProgress();
-      await runBatch(session, batch);
+      await runBatch(session, batch, onProgress);
       await scheduler.yieldThread(session.signal);
     }
   }
