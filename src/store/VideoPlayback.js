@@ -49,14 +49,19 @@ export class VideoPlayback {
     return this.isPlaying && !this.isReversed && !this.isScrubbing;
   }
 
+  /** Whether nothing remains to play in the current direction. */
+  get isAtEnd() {
+    const remainingSec = this.isReversed ? this.positionSec : this.durationSec - this.positionSec;
+    return this.isLoaded && remainingSec < END_TOLERANCE_SEC;
+  }
+
   /** `seekPlayer(positionSec)` seeks the player whose events reach the `handle` methods. */
   attachPlayer(seekPlayer) {
     this.seekPlayer = seekPlayer;
   }
 
   play() {
-    const remainingSec = this.isReversed ? this.positionSec : this.durationSec - this.positionSec;
-    if (this.isLoaded && remainingSec < END_TOLERANCE_SEC) {
+    if (this.isAtEnd) {
       this.seekTo(this.isReversed ? this.durationSec : 0);
     }
     this.isPlaying = true;
@@ -86,6 +91,10 @@ export class VideoPlayback {
   setScrubbing(isScrubbing) {
     this.isScrubbing = isScrubbing;
     this.applyState();
+    // Android reported the end during the scrub and does not report it again.
+    if (this.isAtEnd && this.isPlayingForward) {
+      this.handleEnd();
+    }
   }
 
   seekTo(positionSec) {
@@ -120,9 +129,14 @@ export class VideoPlayback {
     }
   }
 
-  /** Both phones also report the end of each repetition, and Android a seek to the end. */
+  /**
+   * Both phones also report the end of each repetition. Android reports a seek to the end with this
+   * event instead of onSeek.
+   */
   handleEnd() {
-    if (this.isPlayingForward && !this.isLooping) {
+    if (!this.isPlayingForward) {
+      this.seekQueue.handleSeekEnd(this.durationSec);
+    } else if (!this.isLooping) {
       this.positionSec = this.durationSec;
       this.finishPlayback();
     }

@@ -29,6 +29,7 @@ const PLAYER_FACTORIES = {
   },
 
   // A seek buffers. Only the last one is reported, in whole milliseconds, when buffering ends.
+  // A seek to the end reports only the end.
   android({ playback, shownPositions, seekDurationMs }) {
     let timer = null;
     return (seekTime) => {
@@ -39,6 +40,10 @@ const PLAYER_FACTORIES = {
       timer = setTimeout(() => {
         timer = null;
         shownPositions.push(seekTime);
+        if (seekTime === DURATION_SEC) {
+          playback.handleEnd();
+          return;
+        }
         playback.handleSeek({ seekTime: Math.round(seekTime * 1000) / 1000 });
         playback.handleBuffer({ isBuffering: false });
       }, seekDurationMs);
@@ -130,6 +135,27 @@ test('ignores the end that Android reports for a seek to the last frame', () => 
   playback.handleEnd();
 
   expect(playback.isPlaying).toBe(true);
+});
+
+test('steps back at once from a seek to the end on Android', () => {
+  const { playback, shownPositions } = startPlayback({ platform: 'android', positionSec: 0 });
+  playback.setReversed(true);
+  playback.play();
+
+  jest.advanceTimersByTime(200);
+
+  expect(shownPositions.at(-1)).toBeLessThan(DURATION_SEC);
+});
+
+test('stops when a scrub is released at the end', () => {
+  const { playback } = startPlayback({ platform: 'android' });
+  playback.setScrubbing(true);
+  playback.seekTo(DURATION_SEC);
+  jest.advanceTimersByTime(100);
+
+  playback.setScrubbing(false);
+
+  expect(playback.isPlaying).toBe(false);
 });
 
 test('ignores the end of a repetition', () => {
