@@ -27,6 +27,10 @@ export class ViewerSession {
   isPaging = false;
   isScrubbing = false;
   isClosing = false;
+  /** False while another screen or app covers the Viewer. */
+  isInForeground = true;
+  /** Whether the current page's video starts by itself once it is mounted. */
+  canAutoplay = true;
 
   constructor({ getRowIds, initialRowId, revealFile }) {
     this.getRowIds = getRowIds;
@@ -45,12 +49,14 @@ export class ViewerSession {
       isPaging: observable,
       isScrubbing: observable,
       isClosing: observable,
+      canAutoplay: observable,
       rowIds: computed,
       index: computed,
       update: action,
       selectFile: action,
       dropFile: action,
       setSlideshowState: action,
+      setInForeground: action,
       suspendPlayback: action,
     });
   }
@@ -147,8 +153,16 @@ export class ViewerSession {
     this.areControlsShown = slideshowState !== 'playing';
   }
 
+  setInForeground(isInForeground) {
+    this.isInForeground = isInForeground;
+    if (!isInForeground) {
+      this.suspendPlayback();
+    }
+  }
+
   /** Pauses the video and the slideshow, for when the user's attention leaves the Viewer. */
   suspendPlayback() {
+    this.canAutoplay = false;
     this.playback.pause();
     if (this.slideshowState === 'playing') {
       this.setSlideshowState('paused');
@@ -158,5 +172,6 @@ export class ViewerSession {
   resetPlayback() {
     this.playback.dispose();
     this.playback = new VideoPlayback();
+    this.canAutoplay = this.isInForeground;
   }
 }

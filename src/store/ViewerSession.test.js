@@ -94,6 +94,25 @@ test('stops a video when its page is left', () => {
   expect(playback.isPlaying).toBe(false);
 });
 
+test('does not start the next video when its file is deleted from another screen', () => {
+  const { session, setRowIds } = startSession([1, 2], 1);
+  session.setInForeground(false);
+
+  setRowIds([2]);
+  session.setInForeground(true);
+
+  expect(session).toMatchObject({ currentRowId: 2, canAutoplay: false });
+});
+
+test('starts the next video after a suspension', () => {
+  const { session } = startSession([1, 2], 1);
+  session.suspendPlayback();
+
+  session.selectFile(2);
+
+  expect(session.canAutoplay).toBe(true);
+});
+
 test('the slideshow continues with the first file after the last', () => {
   const { session } = startSession([1, 2, 3], 3);
 

@@ -78,6 +78,23 @@ describe('a video', () => {
     await waitForProp('video', 'paused', true);
   });
 
+  test('pauses when another app takes the audio focus', async () => {
+    await launchOnVideo();
+
+    fireEvent(await findOnStage('video'), 'audioFocusChanged', { hasAudioFocus: false });
+
+    await waitForProp('video', 'paused', true);
+  });
+
+  test('lets the screen sleep while it is paused', async () => {
+    const { device } = await launchOnVideo();
+
+    await pressControl('button', 'Pause');
+
+    await waitFor(() => expect(device.state.keepAwakeTags.size).toBe(0));
+    await waitForProp('video', 'preventsDisplaySleepDuringVideoPlayback', false);
+  });
+
   test('that the player refuses says so', async () => {
     await launchOnVideo();
 
@@ -120,6 +137,16 @@ describe('the slideshow', () => {
 
     await pressControl('button', 'Resume');
     await waitForProp('video', 'paused', false);
+  });
+
+  test('offers Resume when headphones are unplugged during its video', async () => {
+    await launchOnVideo();
+    await startSlideshow();
+    await loadVideo();
+
+    fireEvent(await findOnStage('video'), 'audioBecomingNoisy');
+
+    expect(await screen.findByRole('button', { name: 'Resume' })).toBeOnTheScreen();
   });
 
   test('stores the interval that is set while it is paused', async () => {

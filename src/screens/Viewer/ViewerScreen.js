@@ -45,14 +45,10 @@ function useCurrentFile(session) {
 
 function useSuspensionOnLeave(session, isFocused) {
   useEffect(() => {
-    if (!isFocused) {
-      session.suspendPlayback();
-    }
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState !== 'active') {
-        session.suspendPlayback();
-      }
-    });
+    session.setInForeground(isFocused);
+    const subscription = AppState.addEventListener('change', (appState) =>
+      session.setInForeground(isFocused && appState === 'active'),
+    );
     return () => subscription.remove();
   }, [session, isFocused]);
 }

@@ -54,7 +54,11 @@ function FilePageView({ session, rowId, size, isCurrent, isHdr, isOriginalDeferr
   return (
     <ZoomableView {...frameProps}>
       {isCurrent && !isOriginalDeferred ? (
-        <VideoPlayer file={file} playback={session.playback} shouldPlay={!isMotionReduced} />
+        <VideoPlayer
+          file={file}
+          session={session}
+          shouldPlay={session.canAutoplay && !isMotionReduced}
+        />
       ) : (
         <ThumbnailLayer file={file} />
       )}

@@ -54,9 +54,7 @@ function SlideContentView({ session, file, size, isCurrent, isHdr }) {
         />
       )}
       {isVideo && !isCurrent && <ThumbnailLayer file={file} />}
-      {isVideo && isCurrent && (
-        <VideoPlayer file={file} playback={session.playback} shouldPlay={isPlaying} />
-      )}
+      {isVideo && isCurrent && <VideoPlayer file={file} session={session} shouldPlay={isPlaying} />}
     </View>
   );
 }

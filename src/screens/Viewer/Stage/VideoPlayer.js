@@ -8,7 +8,8 @@ import { styles } from './styles';
 const PROGRESS_INTERVAL_MS = 100;
 
 /** Fills its parent with the video of `file`. Playback starts or pauses as `shouldPlay` changes. */
-function VideoPlayerView({ file, playback, shouldPlay }) {
+function VideoPlayerView({ file, session, shouldPlay }) {
+  const { playback } = session;
   const { Video } = useAppServices().platformComponents;
   const { uri, error, reportDecodeFailure } = useViewableUri(file);
   const source = useMemo(() => ({ uri }), [uri]);
@@ -28,6 +29,13 @@ function VideoPlayerView({ file, playback, shouldPlay }) {
     return playback.pause;
   }, [playback, shouldPlay, hasFailed]);
 
+  // Android pauses its player when another app takes the audio focus.
+  function handleAudioFocusChanged({ hasAudioFocus }) {
+    if (!hasAudioFocus) {
+      session.suspendPlayback();
+    }
+  }
+
   return (
     <>
       <ThumbnailLayer file={file} isDimmed={hasFailed} />
@@ -41,13 +49,16 @@ function VideoPlayerView({ file, playback, shouldPlay }) {
           resizeMode="contain"
           // A video starts by itself when it is swiped to, so a silenced phone stays silent.
           ignoreSilentSwitch="obey"
+          // The Viewer holds its own wake lock. Android would keep this one while paused.
+          preventsDisplaySleepDuringVideoPlayback={false}
           progressUpdateInterval={PROGRESS_INTERVAL_MS}
           onLoad={playback.handleLoad}
           onProgress={playback.handleProgress}
           onSeek={playback.handleSeek}
           onBuffer={playback.handleBuffer}
           onEnd={playback.handleEnd}
-          onAudioBecomingNoisy={playback.pause}
+          onAudioBecomingNoisy={() => session.suspendPlayback()}
+          onAudioFocusChanged={handleAudioFocusChanged}
           onError={reportDecodeFailure}
           style={styles.fill}
         />
