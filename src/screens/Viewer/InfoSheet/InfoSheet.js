@@ -9,11 +9,9 @@ import { useSearchActions } from '@/screens/Search/useSearchActions';
 import { useTagActions } from '@/screens/Tags/useTagActions';
 import { useAppStores } from '@/store/AppContext';
 import { useFormatters } from '@/translations/useFormatters';
+import { INFO_SHEET_HEIGHT_SHARE } from '../Stage/stageGeometry';
 import { describeFile } from './describeFile';
 import { styles } from './styles';
-
-/** The share of the screen's height that the sheet covers until it is pulled further. */
-const INFO_SHEET_HEIGHT_SHARE = 0.55;
 
 function FactRow({ icon, title, details }) {
   return (
