@@ -1,16 +1,14 @@
 import { observer } from 'mobx-react-lite';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Slider } from '@/components/atoms';
+import { AppText } from '@/components/atoms';
 import { useOverlays, useToast } from '@/components/hooks';
 import { ListRow, MenuSheet, Section } from '@/components/molecules';
-import { SLIDESHOW_SEC_RANGE } from '@/services/settings/createSettingsService';
+import { LEVELS } from '@/services/duplicates/createDuplicateService';
 import { useAppStores } from '@/store/AppContext';
 import { LANGUAGE_NAMES } from '@/translations/languages';
+import { SlideshowIntervalSlider } from './SlideshowIntervalSlider';
 import { useStyles } from './styles';
-
-const DUPLICATE_LEVELS = ['exact', 'near', 'loose'];
 
 function ChoiceRow({ title, items, value, onChange }) {
   const { showOverlay } = useOverlays();
@@ -26,41 +24,8 @@ function ChoiceRow({ title, items, value, onChange }) {
   return <ListRow title={title} value={valueTitle} hasChevron onPress={chooseValue} />;
 }
 
-function SlideshowRow({ slideshowSec, onChange }) {
-  const styles = useStyles();
-  const { t } = useTranslation();
-  const [shownSec, setShownSec] = useState(slideshowSec);
-  const valueText = t('settings:seconds', { count: shownSec });
-
-  // A screen reader changes the value without the end of a drag, so every step is stored.
-  function changeValue(newSec) {
-    setShownSec(newSec);
-    onChange(newSec);
-  }
-
-  return (
-    <View style={styles.sliderRow}>
-      <AppText variant="bodyStrong">{t('settings:slideshow')}</AppText>
-      <View style={styles.sliderGroup}>
-        <Slider
-          label={t('settings:slideshow')}
-          valueText={valueText}
-          value={shownSec}
-          minimumValue={SLIDESHOW_SEC_RANGE.minimum}
-          maximumValue={SLIDESHOW_SEC_RANGE.maximum}
-          step={1}
-          onValueChange={changeValue}
-          style={styles.slider}
-        />
-        <AppText variant="caption" color="secondaryText" style={styles.sliderValue}>
-          {valueText}
-        </AppText>
-      </View>
-    </View>
-  );
-}
-
 function PreferenceSectionView() {
+  const styles = useStyles();
   const { t } = useTranslation();
   const { settings } = useAppStores();
   const { showError } = useToast();
@@ -71,7 +36,7 @@ function PreferenceSectionView() {
     { value: 'system', title: t('settings:systemLanguage') },
     ...Object.entries(LANGUAGE_NAMES).map(([value, title]) => ({ value, title })),
   ];
-  const levelItems = DUPLICATE_LEVELS.map((level) => ({
+  const levelItems = LEVELS.map((level) => ({
     value: level,
     title: t(`duplicates:levels.${level}`),
   }));
@@ -90,10 +55,13 @@ function PreferenceSectionView() {
         value={settings.values.duplicateDefault}
         onChange={bindSetting('duplicateDefault')}
       />
-      <SlideshowRow
-        slideshowSec={settings.values.slideshowSec}
-        onChange={bindSetting('slideshowSec')}
-      />
+      <View style={styles.sliderRow}>
+        <AppText variant="bodyStrong">{t('settings:slideshow')}</AppText>
+        <SlideshowIntervalSlider
+          label={t('settings:slideshow')}
+          textProps={{ color: 'secondaryText' }}
+        />
+      </View>
     </Section>
   );
 }

@@ -43,6 +43,26 @@ test('stores the slideshow interval', async () => {
   await waitFor(async () => expect(await getStoredSettings()).toMatchObject({ slideshowSec: 12 }));
 });
 
+test('shows the stored interval again when a new one cannot be saved', async () => {
+  const { device } = await openSettings();
+  device.injectFault({ matches: ({ methodName }) => methodName === 'setItem', effect: 'fail' });
+
+  fireEvent(screen.getByLabelText('Slideshow'), 'valueChange', 12);
+  await screen.findByText('The file could not be read or written.');
+
+  expect(screen.getByText('5 s')).toBeVisible();
+});
+
+test('re-indexes after a confirmation', async () => {
+  await openSettings();
+
+  await pressControl('button', 'Re-index');
+  await screen.findByText('Re-index?');
+  await pressControl('button', 'Re-index');
+
+  expect(await screen.findByText('Re-indexing has started')).toBeOnTheScreen();
+});
+
 test('clears the index after a confirmation', async () => {
   const { device } = await openSettings();
 

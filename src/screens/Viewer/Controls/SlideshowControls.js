@@ -1,48 +1,22 @@
-import { observer } from 'mobx-react-lite';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Button, Icon, Slider } from '@/components/atoms';
-import { useToast } from '@/components/hooks';
-import { SLIDESHOW_SEC_RANGE } from '@/services/settings/createSettingsService';
-import { useAppStores } from '@/store/AppContext';
+import { Button, Icon } from '@/components/atoms';
+import { SlideshowIntervalSlider } from '@/screens/Settings/SlideshowIntervalSlider';
 import { MAX_OVERLAY_FONT_SCALE, useStyles } from './styles';
 
 /** The controls of a paused slideshow. The interval is the one in Settings. */
-function SlideshowControlsView({ session }) {
+export function SlideshowControls({ session }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { showError } = useToast();
-  const { settings } = useAppStores();
-  const [shownSec, setShownSec] = useState(settings.values.slideshowSec);
-  const valueText = t('viewer:slideshow.seconds', { seconds: shownSec });
-
-  function changeInterval(slideshowSec) {
-    setShownSec(slideshowSec);
-    settings.updateSettings({ slideshowSec }).catch(showError);
-  }
 
   return (
     <View style={[styles.panel, styles.slideshowPanel]}>
       <View style={styles.sliderRow}>
         <Icon name="timer-outline" />
-        <Slider
+        <SlideshowIntervalSlider
           label={t('viewer:slideshow.interval')}
-          valueText={valueText}
-          value={shownSec}
-          minimumValue={SLIDESHOW_SEC_RANGE.minimum}
-          maximumValue={SLIDESHOW_SEC_RANGE.maximum}
-          step={1}
-          onValueChange={changeInterval}
-          style={styles.slider}
+          textProps={{ maxFontSizeMultiplier: MAX_OVERLAY_FONT_SCALE }}
         />
-        <AppText
-          variant="caption"
-          maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
-          style={styles.intervalText}
-        >
-          {valueText}
-        </AppText>
       </View>
       <View style={styles.buttonRow}>
         <Button
@@ -61,5 +35,3 @@ function SlideshowControlsView({ session }) {
     </View>
   );
 }
-
-export const SlideshowControls = observer(SlideshowControlsView);

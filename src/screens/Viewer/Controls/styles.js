@@ -82,7 +82,6 @@ export const useStyles = createStylesHook((colors) => ({
   sliderRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   slider: { flex: 1 },
   sliderText: { fontVariant: ['tabular-nums'] },
-  intervalText: { minWidth: 40, textAlign: 'right' },
   buttonRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   growingButton: { flex: 1 },
   slideshowPanel: { gap: SPACING.xs, paddingBottom: SPACING.md },
