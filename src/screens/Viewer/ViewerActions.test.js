@@ -90,3 +90,11 @@ test('the drag handle offers the original of a RAW file, not its preview', async
   expect(type).toBe('file');
   expect(await device.ports.fileSystem.statFile(value)).toMatchObject({ name: 'a.nef' });
 });
+
+test('a tap on the drag handle explains it', async () => {
+  await launchViewer();
+
+  fireEvent.press(await screen.findByRole('button', { name: /^Drag to/, disabled: false }));
+
+  expect(await screen.findByText(/^Touch and hold this handle/)).toBeOnTheScreen();
+});

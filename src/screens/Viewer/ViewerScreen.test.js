@@ -111,6 +111,16 @@ describe('leaving', () => {
     expect(await screen.findByRole('button', { name: 'Find similar' })).toBeOnTheScreen();
   });
 
+  test('a swipe down closes only the info sheet while that is open', async () => {
+    await launchViewer();
+    await pressControl('button', 'Info');
+    await screen.findByRole('button', { name: 'Find similar' });
+
+    swipeVertically(200);
+
+    expect(await screen.findByRole('button', { name: 'Slideshow' })).toBeOnTheScreen();
+  });
+
   test("the platform's back action closes the info sheet before the Viewer", async () => {
     const backHandlers = new Set();
     jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, handler) => {
