@@ -49,7 +49,7 @@ function useScrollToFraction(viewport) {
     (fraction) => {
       cancelAnimationFrame(frameIdRef.current);
       frameIdRef.current = requestAnimationFrame(() =>
-        viewport.scrollTo(fraction * viewport.maxOffset),
+        viewport.jumpTo(fraction * viewport.maxOffset),
       );
     },
     [viewport],
@@ -122,7 +122,8 @@ function FastScrollerView({ browser, viewport, bottomInset, isHeld, onHeldChange
       <GestureDetector gesture={gesture}>
         <View
           accessible
-          role="slider"
+          // iOS gives role="slider" no adjustable trait.
+          accessibilityRole="adjustable"
           aria-label={t('browser:fastScroller')}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={handleAccessibilityAction}

@@ -2,6 +2,12 @@ import { action, computedStruct, makeObservable, observable, observableRef } fro
 import { clampNumber, MAX_MOUNTED_TILE_COUNT } from './gridGeometry';
 
 const ANCHOR_SAMPLE_COUNT = 5;
+const OFFSET_TOLERANCE = 1;
+
+/** A scroll view rounds an offset to its pixels. */
+export function isSameOffset(first, second) {
+  return Math.abs(first - second) < OFFSET_TOLERANCE;
+}
 
 /** A file seldom moves far, so the search of a long list starts shortly before its old index. */
 function findIndexNear(rowIds, rowId, oldIndex) {
@@ -14,6 +20,10 @@ export class GridViewport {
   offset = 0;
   /** A new object for each offset that the scroll view has to take. */
   scrollRequest = null;
+  /** The requested offsets whose scroll events have not arrived yet, oldest first. */
+  pendingOffsets = [];
+  /** While the fast scroller skips whole screens, the rows around the visible ones are not mounted. */
+  isJumping = false;
   pinnedPoint = null;
 
   constructor(geometry, height) {
@@ -24,10 +34,13 @@ export class GridViewport {
       height: observable,
       offset: observable,
       scrollRequest: observableRef,
+      isJumping: observable,
       visibleRange: computedStruct,
       mountedRange: computedStruct,
       setOffset: action,
       scrollTo: action,
+      jumpTo: action,
+      finishJump: action,
       setGeometry: action,
     });
   }
@@ -45,7 +58,7 @@ export class GridViewport {
     const { columnCount, stride } = this.geometry;
     const maxRowCount = Math.floor(MAX_MOUNTED_TILE_COUNT / columnCount);
     const spareHeight = (maxRowCount - 2) * stride - this.height;
-    const margin = clampNumber(spareHeight / 2, 0, this.height);
+    const margin = this.isJumping ? 0 : clampNumber(spareHeight / 2, 0, this.height);
     return this.geometry.getIndexRange(this.offset - margin, this.offset + this.height + margin);
   }
 
@@ -53,13 +66,31 @@ export class GridViewport {
     return { x, y: y + this.offset };
   }
 
+  /**
+   * Takes the offset of a scroll event. A native scroll view answers a request a frame or more
+   * later, so the event of a request that a newer one has replaced is ignored.
+   */
   setOffset(offset) {
-    this.offset = offset;
+    const index = this.pendingOffsets.findLastIndex((pending) => isSameOffset(pending, offset));
+    this.pendingOffsets = index === -1 ? [] : this.pendingOffsets.slice(index + 1);
+    if (this.pendingOffsets.length === 0) {
+      this.offset = offset;
+    }
   }
 
   scrollTo(offset) {
     this.offset = clampNumber(offset, 0, this.maxOffset);
     this.scrollRequest = { offset: this.offset };
+    this.pendingOffsets.push(this.offset);
+  }
+
+  jumpTo(offset) {
+    this.isJumping ||= Math.abs(offset - this.offset) > this.height;
+    this.scrollTo(offset);
+  }
+
+  finishJump() {
+    this.isJumping = false;
   }
 
   /** Makes the next change of geometry keep the tile at `point` under that point. */

@@ -125,6 +125,59 @@ describe('a change of geometry', () => {
   });
 });
 
+describe('scroll events', () => {
+  function buildViewportWithRequests() {
+    const viewport = buildScrolledViewport();
+    viewport.scrollTo(8000);
+    viewport.scrollTo(9000);
+    return viewport;
+  }
+
+  test('ignores the late event of a replaced request', () => {
+    const viewport = buildViewportWithRequests();
+
+    viewport.setOffset(8000.33);
+
+    expect(viewport.offset).toBe(9000);
+  });
+
+  test('follows an event that answers no request', () => {
+    const viewport = buildViewportWithRequests();
+
+    viewport.setOffset(8500);
+
+    expect(viewport.offset).toBe(8500);
+  });
+
+  test('follows the user back to an offset that was requested earlier', () => {
+    const viewport = buildViewportWithRequests();
+    viewport.setOffset(9000);
+
+    viewport.setOffset(8000);
+
+    expect(viewport.offset).toBe(8000);
+  });
+});
+
+describe('a jump of more than one screen', () => {
+  test('mounts only the visible rows', () => {
+    const viewport = buildScrolledViewport();
+
+    viewport.jumpTo(9000);
+
+    expect(viewport.mountedRange).toEqual(viewport.visibleRange);
+  });
+
+  test('mounts the rows around them once it has finished', () => {
+    const viewport = buildScrolledViewport();
+    viewport.jumpTo(9000);
+
+    viewport.finishJump();
+
+    expect(viewport.mountedRange.start).toBeLessThan(viewport.visibleRange.start);
+  });
+});
+
 test('centers a revealed file that is off screen', () => {
   const { y, height } = buildScrolledViewport().revealFile(800);
 

@@ -20,6 +20,7 @@ import { FastScroller } from './FastScroller';
 import { GridCells } from './GridCells';
 import { createGridGeometry } from './gridGeometry';
 import { GridViewport } from './GridViewport';
+import { ScrollRequestEffect } from './ScrollRequestEffect';
 import { useStyles } from './styles';
 import { useDragSelection } from './useDragSelection';
 import { useGridPinch } from './useGridPinch';
@@ -88,7 +89,7 @@ function ThumbnailGridView({
     () => Gesture.Race(pinchGesture, dragGesture),
     [pinchGesture, dragGesture],
   );
-  const scrollHandlers = useGridScroll({
+  const { scrollHandlers, startRequest } = useGridScroll({
     scrollRef,
     viewport,
     isGestureActive: isDragging || isPinching || isScrollerHeld,
@@ -144,6 +145,7 @@ function ThumbnailGridView({
           </Animated.View>
         </View>
       </GestureDetector>
+      <ScrollRequestEffect viewport={viewport} onRequest={startRequest} />
       {hasScroller && (
         <FastScroller
           browser={browser}

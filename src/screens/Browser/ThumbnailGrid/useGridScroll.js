@@ -1,25 +1,27 @@
-import { useCallback, useEffect, useLayoutEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
+import { isSameOffset } from './GridViewport';
 
 const IDLE_DELAY_MS = 200;
 
 /**
  * Keeps a scroll view and `viewport` at one offset. `onInteractionChange` receives true from the
- * first scroll event until the view rests, and while `isGestureActive`.
+ * first scroll event until the view rests, and while `isGestureActive`. Returns `scrollHandlers`
+ * for the scroll view and `startRequest` for ScrollRequestEffect.
  */
 export function useGridScroll({ scrollRef, viewport, isGestureActive, onInteractionChange }) {
   const idleTimerRef = useRef(null);
   const isGestureActiveRef = useRef(false);
   const unsettledRequestRef = useRef(null);
-  const { scrollRequest } = viewport;
 
   const reportActivity = useCallback(() => {
     onInteractionChange(true);
     clearTimeout(idleTimerRef.current);
     idleTimerRef.current = setTimeout(() => {
       unsettledRequestRef.current = null;
+      viewport.finishJump();
       onInteractionChange(isGestureActiveRef.current);
     }, IDLE_DELAY_MS);
-  }, [onInteractionChange]);
+  }, [onInteractionChange, viewport]);
 
   useEffect(() => {
     if (isGestureActive !== isGestureActiveRef.current) {
@@ -42,14 +44,17 @@ export function useGridScroll({ scrollRef, viewport, isGestureActive, onInteract
     }
   }, [scrollRef]);
 
-  useLayoutEffect(() => {
-    unsettledRequestRef.current = scrollRequest;
-    applyRequest();
-  }, [scrollRequest, applyRequest]);
+  const startRequest = useCallback(
+    (scrollRequest) => {
+      unsettledRequestRef.current = scrollRequest;
+      applyRequest();
+    },
+    [applyRequest],
+  );
 
   function handleScroll({ nativeEvent }) {
     const offset = nativeEvent.contentOffset.y;
-    if (Math.abs(offset - unsettledRequestRef.current?.offset) < 1) {
+    if (unsettledRequestRef.current && isSameOffset(offset, unsettledRequestRef.current.offset)) {
       unsettledRequestRef.current = null;
     }
     viewport.setOffset(offset);
@@ -57,5 +62,6 @@ export function useGridScroll({ scrollRef, viewport, isGestureActive, onInteract
   }
 
   // A native scroll command can run before the taller content is mounted, and is then cut short.
-  return { onScroll: handleScroll, onContentSizeChange: applyRequest };
+  const scrollHandlers = { onScroll: handleScroll, onContentSizeChange: applyRequest };
+  return { scrollHandlers, startRequest };
 }
