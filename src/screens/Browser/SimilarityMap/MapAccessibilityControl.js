@@ -27,7 +27,8 @@ export function MapAccessibilityControl({ geometry, controls, fileCount, span })
   return (
     <View
       accessible
-      role="slider"
+      // iOS gives role="slider" no adjustable trait.
+      accessibilityRole="adjustable"
       aria-label={t('map:label', { count: fileCount })}
       aria-valuetext={span > 1 ? t('map:showsSample', { count: span ** 2 }) : t('map:showsAll')}
       accessibilityActions={[...Object.keys(ZOOM_FACTORS), ...Object.keys(PAN_STEPS)].map(

@@ -183,7 +183,7 @@ test('a touch in the overview moves the map there', async () => {
 test('a screen reader can zoom in', async () => {
   await renderMap();
 
-  fireEvent(screen.getByRole('slider', { name: 'Map of 36 files' }), 'accessibilityAction', {
+  fireEvent(screen.getByRole('adjustable', { name: 'Map of 36 files' }), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
 
