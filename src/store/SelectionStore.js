@@ -1,4 +1,4 @@
-import { action, makeObservable, observable, observableRef } from 'mobx';
+import { action, computed, makeObservable, observable, observableRef } from 'mobx';
 import { filterRowIds, findMaxRowId } from '@/services/browsing/rowIdLists';
 
 /** The selected files of one list. Indexes refer to `rowIds`, the list in its shown order. */
@@ -18,12 +18,17 @@ export class SelectionStore {
       count: observable,
       revision: observable,
       flags: observableRef,
+      isEmpty: computed,
       setRowIds: action,
       startSelecting: action,
       stopSelecting: action,
       setRange: action,
       extendDrag: action,
     });
+  }
+
+  get isEmpty() {
+    return this.count === 0;
   }
 
   isSelected(rowId) {

@@ -105,9 +105,7 @@ function SelectionBarView({ selection }) {
     },
   ];
 
-  return (
-    <ActionBar items={items.map((item) => ({ ...item, isDisabled: selection.count === 0 }))} />
-  );
+  return <ActionBar items={items.map((item) => ({ ...item, isDisabled: selection.isEmpty }))} />;
 }
 
 export const SelectionBar = observer(SelectionBarView);

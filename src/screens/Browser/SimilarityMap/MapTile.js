@@ -1,3 +1,4 @@
+import { computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { View } from 'react-native';
 import { NO_COLOR } from '@/algorithms/layout/computeLayout';
@@ -13,7 +14,8 @@ function MapTileView({ rowId, color, isSelecting, isSelected, onPress, onLongPre
   const styles = useStyles();
   const file = useFile(rowId);
   const size = { width: frame.width - GRID_GAP, height: frame.height - GRID_GAP };
-  const isFileSelected = Boolean(file) && isSelected(rowId);
+  // A change of the selection renders only the tiles whose own value changed.
+  const isFileSelected = Boolean(file) && computed(() => isSelected(rowId)).get();
   if (Math.min(size.width, size.height) <= 0) {
     return null;
   }

@@ -1,3 +1,4 @@
+import { computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useMemo } from 'react';
 import { FileTile } from '@/components/molecules';
@@ -7,6 +8,8 @@ import { useStyles } from './styles';
 function GridTileView({ browser, rowId, x, y, size, isHighlighted, onPress, onLongPress }) {
   const styles = useStyles();
   const { selection, resultSet } = browser;
+  // A change of the selection renders only the tiles whose own value changed.
+  const isSelected = computed(() => selection.isSelected(rowId)).get();
   const style = useMemo(
     () => [styles.tile, isHighlighted && styles.highlightedTile, { left: x, top: y }],
     [isHighlighted, styles, x, y],
@@ -17,7 +20,7 @@ function GridTileView({ browser, rowId, x, y, size, isHighlighted, onPress, onLo
       size={size}
       badgeText={resultSet?.getBadgeText(rowId)}
       isSelecting={selection.isSelecting}
-      isSelected={selection.isSelected(rowId)}
+      isSelected={isSelected}
       onPress={onPress}
       onLongPress={onLongPress}
       style={style}
