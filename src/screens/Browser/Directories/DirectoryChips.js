@@ -3,10 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native-gesture-handler';
 import { Chip } from '@/components/atoms';
 import { useAppStores } from '@/store/AppContext';
+import { DRAG_DELAY_MS } from '../ThumbnailGrid/useDragSelection';
 import { styles } from './styles';
 import { useDirectoryActions } from './useDirectoryActions';
 
 const MAX_CHIP_COUNT = 12;
+// The grid's drag cancels every press inside it. Its timer is native and a chip's runs in JavaScript.
+const LONG_PRESS_DELAY_MS = DRAG_DELAY_MS - 150;
 
 /**
  * Returns `{ name, sourceId, path }` of each directory that the scope leads to, or null when the
@@ -65,6 +68,7 @@ function DirectoryChipsView({ browser, directories }) {
           title={name}
           isDisabled={isDisabled}
           onPress={() => actions.openDirectory(chipLocation)}
+          delayLongPress={LONG_PRESS_DELAY_MS}
           onLongPress={() => actions.showDirectoryMenu(chipLocation)}
           style={styles.chip}
         />

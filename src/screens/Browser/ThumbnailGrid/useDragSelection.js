@@ -3,7 +3,7 @@ import { Gesture } from 'react-native-gesture-handler';
 import { clampNumber } from './gridGeometry';
 
 // Just after the long press of a tile, which therefore never ends as a tap.
-const ACTIVATION_DELAY_MS = 520;
+export const DRAG_DELAY_MS = 520;
 const EDGE_HEIGHT = 72;
 const MAX_SPEED_PER_MS = 1.2;
 const MAX_FRAME_MS = 50;
@@ -83,7 +83,7 @@ export function useDragSelection({ viewport, selection }) {
       Gesture.Pan()
         .runOnJS(true)
         .maxPointers(1)
-        .activateAfterLongPress(ACTIVATION_DELAY_MS)
+        .activateAfterLongPress(DRAG_DELAY_MS)
         .onStart(handlers.startDrag)
         .onUpdate(handlers.moveDrag)
         .onFinalize(handlers.endDrag),
