@@ -1,5 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { BackHandler, Platform, RefreshControl } from 'react-native';
 import { buildImages } from '@dev/testing/buildImage';
 import { insertFiles } from '@dev/testing/insertFiles';
 import { launchServices } from '@dev/testing/launchServices';
@@ -136,6 +136,20 @@ test('finds new files when an empty source is rescanned', async () => {
   await pressButton('Scan for changes');
 
   await expectTiles(['new.jpg']);
+});
+
+test('finds new files when the grid is pulled down', async () => {
+  const { device, addSource } = await launchServices();
+  const { volume } = await addSource({ name: 'Travel', files: await buildImages(['old.jpg']) });
+  await renderApp(device);
+  await pressButton(/^Travel, /);
+  await expectTiles(['old.jpg']);
+  writeFiles(volume.directory, await buildImages(['new.jpg']));
+
+  const grid = screen.getByTestId('thumbnail-grid');
+  fireEvent(within(grid).UNSAFE_getByType(RefreshControl), 'refresh');
+
+  expect(await screen.findByRole('button', { name: 'new.jpg' })).toBeOnTheScreen();
 });
 
 test('loads on the second attempt after the query failed', async () => {
