@@ -122,11 +122,11 @@ function BrowserBodyView({ browser, revealRowId }) {
       )}
       {!selection.isSelecting && browser.isLayoutOutdated && (
         <Chip
-          variant="inverted"
+          variant="hatched"
           icon="refresh"
           title={t('browser:rearrange')}
           onPress={() => browser.load()}
-          style={styles.rearrangeChip}
+          style={[styles.rearrangeChip, chips && !isMapSort(sort) && styles.belowDirectoryChips]}
         />
       )}
     </View>

@@ -1,4 +1,5 @@
 import { createStylesHook, SPACING, TILT } from '@/theme';
+import { CHIP_ROW_HEIGHT } from './Directories/styles';
 
 export const useStyles = createStylesHook((colors) => ({
   body: { flex: 1, overflow: 'hidden' },
@@ -13,4 +14,5 @@ export const useStyles = createStylesHook((colors) => ({
   sortButton: { borderColor: colors.background, ...TILT.tile },
   searchButton: { borderColor: colors.onAccent },
   rearrangeChip: { position: 'absolute', top: SPACING.sm, alignSelf: 'center' },
+  belowDirectoryChips: { marginTop: CHIP_ROW_HEIGHT },
 }));
