@@ -23,6 +23,9 @@ const Stack = createStackNavigator();
 
 const TAB_OPTIONS = { animation: 'none', gestureEnabled: false };
 
+// The default of 50 would give iOS's back swipe the drags that start at the left of the map.
+const BROWSER_OPTIONS = { gestureResponseDistance: 20 };
+
 // The Viewer animates itself and shows the screen below while it opens and closes.
 const VIEWER_OPTIONS = {
   presentation: 'transparentModal',
@@ -55,7 +58,7 @@ export function AppNavigator() {
           <Stack.Screen name="Duplicates" component={DuplicatesScreen} options={TAB_OPTIONS} />
           <Stack.Screen name="Favorites" component={FavoritesScreen} options={TAB_OPTIONS} />
           <Stack.Screen name="Settings" component={SettingsScreen} options={TAB_OPTIONS} />
-          <Stack.Screen name="Browser" component={BrowserScreen} />
+          <Stack.Screen name="Browser" component={BrowserScreen} options={BROWSER_OPTIONS} />
           <Stack.Screen name="Viewer" component={ViewerScreen} options={VIEWER_OPTIONS} />
           <Stack.Screen name="NetworkShares" component={NetworkSharesScreen} />
           <Stack.Screen name="UnreadableFiles" component={UnreadableFilesScreen} />
