@@ -12,6 +12,7 @@ const DEFAULT_FIELDS = {
   height: null,
   camera: null,
   lens: null,
+  caption: null,
   iso: null,
   lat: null,
   lon: null,
@@ -22,7 +23,7 @@ const DEFAULT_FIELDS = {
 };
 
 function buildFileStatements(sourceId, rowId, file) {
-  const { path, camera, lens, keywords, tags, features } = file;
+  const { path, camera, lens, caption, keywords, tags, features } = file;
   const columns = {
     row_id: rowId,
     ...buildLocationColumns({ sourceId, path, relativeUri: path }),
@@ -40,6 +41,8 @@ function buildFileStatements(sourceId, rowId, file) {
     folded_camera: camera && foldText(camera),
     lens,
     folded_lens: lens && foldText(lens),
+    iptc_caption: caption,
+    folded_caption: caption && foldText(caption),
     iso: file.iso,
     lat: file.lat,
     lon: file.lon,

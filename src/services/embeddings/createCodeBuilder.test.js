@@ -2,13 +2,14 @@ import { projectVector } from '@/algorithms/principalComponents';
 import { createEmbeddingRepository } from '@/database/embeddingRepository';
 import { toFloat32Array } from '@/database/sql';
 import { buildVector, insertEmbeddings } from '@dev/testing/insertEmbeddings';
-import { insertSearchFiles } from '@dev/testing/insertSearchFiles';
+import { insertFiles } from '@dev/testing/insertFiles';
 import { launchServices } from '@dev/testing/launchServices';
 
 async function addEmbeddings(services, firstSeed, count) {
   const seeds = Array.from({ length: count }, (_, index) => firstSeed + index);
-  const rowIds = await insertSearchFiles(
-    services,
+  const rowIds = await insertFiles(
+    services.database,
+    'source',
     seeds.map((seed) => ({ path: `${seed}.jpg` })),
   );
   await insertEmbeddings(
@@ -71,7 +72,7 @@ test('fits the basis again when the number of embeddings has doubled', async () 
 test('samples both subjects when files alternate between two', async () => {
   const { services } = await launchServices();
   const files = Array.from({ length: 20 }, (_, index) => ({ path: `${index}.jpg` }));
-  const rowIds = await insertSearchFiles(services, files);
+  const rowIds = await insertFiles(services.database, 'source', files);
   await insertEmbeddings(
     services,
     rowIds.map((rowId) => ({ rowId, vector: buildVector(rowId % 2) })),

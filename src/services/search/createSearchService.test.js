@@ -3,7 +3,7 @@ import { buildScopeCondition } from '@/database/scopeCondition';
 import { STORED_QUERY_LIMIT } from '@/database/searchQueryRepository';
 import { buildImage, buildImages } from '@dev/testing/buildImage';
 import { buildSimilarVector, buildVector, insertEmbeddings } from '@dev/testing/insertEmbeddings';
-import { insertSearchFiles } from '@dev/testing/insertSearchFiles';
+import { insertFiles } from '@dev/testing/insertFiles';
 import { launchServices } from '@dev/testing/launchServices';
 import { createRanker } from './createRanker';
 
@@ -16,11 +16,16 @@ async function search(services, query) {
   return { ...result, paths: files.map((file) => file.path) };
 }
 
+function toFeatureColumns({ pHash, colorVector }) {
+  return { p_hash: pHash, color_vector: colorVector, luma: new Uint8Array(256) };
+}
+
 /** `cosinesByPath` gives each file's similarity to QUERY_VECTOR. */
 async function addEmbeddedFiles(services, cosinesByPath) {
   const entries = Object.entries(cosinesByPath);
-  const rowIds = await insertSearchFiles(
-    services,
+  const rowIds = await insertFiles(
+    services.database,
+    'source',
     entries.map(([path]) => ({ path })),
   );
   const embeddings = rowIds.map((rowId, index) => ({
@@ -35,8 +40,8 @@ describe('word search', () => {
   test('looks in names, directories, captions, keywords and tags', async () => {
     const { services, addSource } = await launchServices();
     const { source } = await addSource();
-    const [taggedRowId] = await insertSearchFiles(services, [
-      { sourceId: source.id, path: 'tagged.jpg' },
+    const [taggedRowId] = await insertFiles(services.database, source.id, [
+      { path: 'tagged.jpg' },
       { path: 'old-café.jpg' },
       { path: 'Cafés/directory.jpg' },
       { path: 'caption.jpg', caption: 'At the café' },
@@ -67,7 +72,7 @@ describe('word search', () => {
   test('ranks by the number of words and ignores the short ones', async () => {
     const { services } = await launchServices();
     const files = ['beach/dog.jpg', 'beach/sand.jpg', 'balloon.jpg'].map((path) => ({ path }));
-    await insertSearchFiles(services, files);
+    await insertFiles(services.database, 'source', files);
 
     const { paths } = await search(services, { payload: { prompt: 'dog on a beach' } });
 
@@ -82,7 +87,7 @@ describe('word search', () => {
     ],
   ])('accepts a prompt of %s', async (_, prompt) => {
     const { services } = await launchServices();
-    await insertSearchFiles(services, [{ path: 'a.jpg' }]);
+    await insertFiles(services.database, 'source', [{ path: 'a.jpg' }]);
 
     expect((await search(services, { payload: { prompt } })).paths).toEqual([]);
   });
@@ -135,7 +140,7 @@ describe('AI search', () => {
     async (scope) => {
       const { services } = await launchServices();
       await addEmbeddedFiles(services, { embedded: 0.5 });
-      await insertSearchFiles(services, [{ path: 'queued' }]);
+      await insertFiles(services.database, 'source', [{ path: 'queued' }]);
 
       expect((await search(services, { ...query, scope })).coverage).toEqual({
         coveredCount: 1,
@@ -182,9 +187,9 @@ describe('Find similar', () => {
       colorVector: buildVector(seed).slice(0, 12).map(Math.abs),
       pHash: new Uint8Array(8).fill(seed),
     }));
-    const [rowId] = await insertSearchFiles(services, [
-      { path: 'a', features: features[0] },
-      { path: 'b', features: features[1] },
+    const [rowId] = await insertFiles(services.database, 'source', [
+      { path: 'a', features: toFeatureColumns(features[0]) },
+      { path: 'b', features: toFeatureColumns(features[1]) },
     ]);
 
     expect(await findSimilar(services, rowId)).toMatchObject({
@@ -195,7 +200,7 @@ describe('Find similar', () => {
 
   test('rejects a file that has no features', async () => {
     const { services } = await launchServices();
-    const [rowId] = await insertSearchFiles(services, [{ path: 'a' }]);
+    const [rowId] = await insertFiles(services.database, 'source', [{ path: 'a' }]);
 
     await expect(findSimilar(services, rowId)).rejects.toMatchObject({ code: 'NOT_ANALYZED' });
   });

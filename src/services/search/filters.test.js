@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { buildImage } from '@dev/testing/buildImage';
-import { insertSearchFiles } from '@dev/testing/insertSearchFiles';
+import { insertFiles } from '@dev/testing/insertFiles';
 import { launchServices } from '@dev/testing/launchServices';
 import { createFilterRow, parseRow, toFilterGroups } from './filterRows';
 
@@ -16,7 +16,7 @@ async function findPaths(services, rows, scope = ALL) {
 
 async function filterFiles(files, ...rows) {
   const { services } = await launchServices();
-  await insertSearchFiles(services, files);
+  await insertFiles(services.database, 'source', files);
   return (await findPaths(services, rows)).sort();
 }
 
@@ -68,8 +68,7 @@ describe('text fields', () => {
   test('a tag matches only the files that carry it', async () => {
     const { services, addSource } = await launchServices();
     const { source } = await addSource();
-    const files = ['a', 'b'].map((path) => ({ sourceId: source.id, path }));
-    const [rowId] = await insertSearchFiles(services, files);
+    const [rowId] = await insertFiles(services.database, source.id, [{ path: 'a' }, { path: 'b' }]);
     await services.tags.addTag([rowId], 'Straße');
 
     expect(await findPaths(services, [buildRow('tag', { text: 'STRASSE' })])).toEqual(['a']);
@@ -103,8 +102,8 @@ describe('ranges', () => {
 
   test('3:2 matches a sensor that is a few pixels off', async () => {
     const files = [
-      { path: 'a', aspect: 6016 / 4016 },
-      { path: 'b', aspect: 4 / 3 },
+      { path: 'a', width: 6016, height: 4016 },
+      { path: 'b', width: 4000, height: 3000 },
     ];
     const row = buildRow('aspect', { minimum: '3:2', maximum: '3:2' });
 
@@ -148,7 +147,7 @@ describe('operators', () => {
 
   test('AND binds tighter than OR for any rows', async () => {
     const { services } = await launchServices();
-    await insertSearchFiles(services, files);
+    await insertFiles(services.database, 'source', files);
     const rowArbitrary = fc
       .record({ operator: fc.constantFrom('and', 'or'), text: fc.constantFrom('a', 'b', 'c') })
       .map((values) => buildRow('name', values));
@@ -173,7 +172,8 @@ describe('operators', () => {
 
   test('an OR row does not reach outside the scope', async () => {
     const { services } = await launchServices();
-    await insertSearchFiles(services, [{ path: 'a' }, { sourceId: 'other', path: 'b' }]);
+    await insertFiles(services.database, 'source', [{ path: 'a' }]);
+    await insertFiles(services.database, 'other', [{ path: 'b' }]);
     const rows = [buildRow('name', { text: 'a' }), buildRow('name', { operator: 'or', text: 'b' })];
 
     expect(await findPaths(services, rows, { type: 'source', sourceId: 'source' })).toEqual(['a']);
@@ -182,13 +182,13 @@ describe('operators', () => {
 
 test('suggests the matching values of the scope, most frequent first', async () => {
   const { services } = await launchServices();
-  await insertSearchFiles(services, [
+  await insertFiles(services.database, 'source', [
     { path: 'a', camera: 'Nikon D750' },
     { path: 'b', camera: 'Nikon Z 6' },
     { path: 'c', camera: 'Nikon Z 6' },
     { path: 'd', camera: 'Leica M6' },
-    { path: 'e', camera: 'Nikon F3', sourceId: 'other' },
   ]);
+  await insertFiles(services.database, 'other', [{ path: 'e', camera: 'Nikon F3' }]);
   const scope = { type: 'source', sourceId: 'source' };
 
   expect(await services.search.getSuggestions({ scope, field: 'camera', text: 'NIK' })).toEqual([
