@@ -14,6 +14,7 @@ import { SearchTabs } from './SearchTabs/SearchTabs';
 import { TextTab } from './TextTab/TextTab';
 
 const ALL_SOURCES = { type: 'all' };
+const DEFAULT_RADIUS_KM = 5;
 
 function NoSourcesState() {
   const { t } = useTranslation();
@@ -38,9 +39,12 @@ function SearchScreenView({ navigation, route }) {
   const { t } = useTranslation();
   const { search } = useAppStores();
   const { sources } = useAppServices();
-  const { scope: initialScope = ALL_SOURCES, tab: initialTab, referenceRowId } = route.params ?? {};
+  const { scope: initialScope = ALL_SOURCES, tab: initialTab } = route.params ?? {};
   const [scope, setScope] = useState(initialScope);
   const [tab, setTab] = useState(initialTab ?? search.lastTab);
+  // The Location tab's state is here, so that it survives a visit to the filters.
+  const [referenceRowId, setReferenceRowId] = useState(route.params?.referenceRowId ?? null);
+  const [radiusKm, setRadiusKm] = useState(DEFAULT_RADIUS_KM);
 
   function selectTab(newTab) {
     setTab(newTab);
@@ -72,7 +76,15 @@ function SearchScreenView({ navigation, route }) {
       <SearchTabs tab={tab} hasFilters={search.filterGroups.length > 0} onChange={selectTab} />
       {tab === 'text' && <TextTab scope={scope} />}
       {tab === 'image' && <ImageTab scope={scope} />}
-      {tab === 'location' && <LocationTab scope={scope} referenceRowId={referenceRowId} />}
+      {tab === 'location' && (
+        <LocationTab
+          scope={scope}
+          referenceRowId={referenceRowId}
+          radiusKm={radiusKm}
+          onChangeReference={setReferenceRowId}
+          onChangeRadius={setRadiusKm}
+        />
+      )}
       {tab === 'metadata' && <MetadataTab scope={scope} />}
     </Layout>
   );

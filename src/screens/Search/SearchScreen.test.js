@@ -19,7 +19,7 @@ async function openSearch({ tab, aiEnabled = false, hasEndpoint = true } = {}) {
     'red-dog.jpg': await buildImage({ color: '#ff0000', exif: CAMERA_EXIF }),
     'blue-dog.jpg': await buildImage({ color: '#0000ff' }),
   };
-  await addSource({ files });
+  await addSource({ name: 'Pets', files });
   await services.settings.updateSettings({ aiEnabled });
   await services.embeddings.waitUntilIdle();
   await renderApp(device, { platformComponents: { DateTimePickerModal } });
@@ -62,6 +62,18 @@ describe('Text', () => {
     await searchText('cat');
 
     expect(await screen.findByText('Nothing found')).toBeVisible();
+  });
+
+  test('forgets that nothing was found when the scope changes', async () => {
+    await openSearch();
+    await searchText('cat');
+    await screen.findByText('Nothing found');
+
+    await pressControl('button', 'Search in: All sources');
+    await pressControl('radio', 'Pets');
+
+    await screen.findByRole('button', { name: 'Search in: Pets' });
+    await waitFor(() => expect(screen.queryByText('Nothing found')).toBeNull());
   });
 
   test('refuses a prompt of 201 characters', async () => {

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 const IDLE_STATE = { isPending: false, result: null, error: null };
 
@@ -30,10 +30,10 @@ export function useLatestTask() {
     }
   }
 
-  function reset() {
+  const reset = useCallback(() => {
     latestPromise.current = null;
     setState(IDLE_STATE);
-  }
+  }, []);
 
   return { ...state, startTask, reset };
 }

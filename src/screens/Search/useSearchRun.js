@@ -1,16 +1,20 @@
+import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
 import { useAppStores } from '@/store/AppContext';
 import { useLatestTask } from './useLatestTask';
 import { useOpenResults } from './useOpenResults';
 
 /**
- * The state of one tab's search. `startSearch(query, fetchVector)` opens the results if there are
- * any; `fetchVector` is given for an AI search. `reset` also cancels a search that is running.
+ * The state of one tab's search in `scope`. `startSearch(query, fetchVector)` opens any
+ * results; `fetchVector` is given for an AI search. `reset` also cancels a search that is running.
  */
-export function useSearchRun() {
+export function useSearchRun(scope) {
   const { search } = useAppStores();
   const openResults = useOpenResults();
   const { startTask, reset, isPending, result: lastOutcome, error } = useLatestTask();
+
+  // "Nothing found" in one scope says nothing about another.
+  useEffect(reset, [reset, scope]);
 
   function handleSuccess(outcome) {
     if (outcome.result.rowIds.length > 0) {
@@ -21,7 +25,7 @@ export function useSearchRun() {
   function startSearch(query, fetchVector) {
     Keyboard.dismiss();
     startTask(
-      async () => search.runQuery({ ...query, vector: await fetchVector?.() }),
+      async () => search.runQuery({ ...query, scope, vector: await fetchVector?.() }),
       handleSuccess,
     );
   }

@@ -64,6 +64,8 @@ export function DropArea({ reference, isLoading, onDrop, onCancel, onRemove }) {
       testID="reference-drop-area"
       onEnter={() => setIsHovered(true)}
       onExit={() => setIsHovered(false)}
+      // Neither platform sends onExit for a drag that ends inside without a usable file.
+      onDragEnd={() => setIsHovered(false)}
       onDrop={handleDrop}
     >
       <View style={[styles.area, !reference && styles.emptyArea]}>

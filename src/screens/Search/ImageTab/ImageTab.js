@@ -18,7 +18,7 @@ function ImageTabView({ scope }) {
   const services = useAppServices();
   const { embeddings, search } = useAppStores();
   const { formatError } = useFormatters();
-  const run = useSearchRun();
+  const run = useSearchRun(scope);
   const scrollRef = useRef(null);
   const loading = useLatestTask();
   const { reference } = search;
@@ -38,7 +38,7 @@ function ImageTabView({ scope }) {
     loading.reset();
     // A failure is reported at the top.
     scrollRef.current.scrollTo({ y: 0 });
-    const query = { type: 'image', scope, payload: { name: reference.name }, ...queryFields };
+    const query = { type: 'image', payload: { name: reference.name }, ...queryFields };
     run.startSearch(query, fetchVector);
   }
 

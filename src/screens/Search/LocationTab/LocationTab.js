@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/atoms';
 import { EmptyState, LoadingState } from '@/components/molecules';
@@ -6,7 +5,7 @@ import { useFile } from '@/store/useFile';
 import { NearbyResults } from './NearbyResults';
 import { ReferenceChooser } from './ReferenceChooser';
 
-function ReferenceArea({ scope, rowId, onChangeReference }) {
+function ReferenceArea({ rowId, onClearReference, ...resultsProps }) {
   const { t } = useTranslation();
   const reference = useFile(rowId);
 
@@ -17,20 +16,33 @@ function ReferenceArea({ scope, rowId, onChangeReference }) {
     const title = reference ? t('search:noLocation') : t('location:referenceMissing');
     return (
       <EmptyState icon="map-marker-off-outline" title={title}>
-        <Button variant="primary" title={t('location:chooseAnother')} onPress={onChangeReference} />
+        <Button variant="primary" title={t('location:chooseAnother')} onPress={onClearReference} />
       </EmptyState>
     );
   }
   return (
-    <NearbyResults scope={scope} reference={reference} onChangeReference={onChangeReference} />
+    <NearbyResults reference={reference} onChangeReference={onClearReference} {...resultsProps} />
   );
 }
 
-export function LocationTab({ scope, referenceRowId = null }) {
-  const [rowId, setRowId] = useState(referenceRowId);
-  return rowId === null ? (
-    <ReferenceChooser scope={scope} onChoose={setRowId} />
-  ) : (
-    <ReferenceArea scope={scope} rowId={rowId} onChangeReference={() => setRowId(null)} />
+/** `referenceRowId` is null until the user has chosen a photo. */
+export function LocationTab({
+  scope,
+  referenceRowId,
+  radiusKm,
+  onChangeReference,
+  onChangeRadius,
+}) {
+  if (referenceRowId === null) {
+    return <ReferenceChooser scope={scope} onChoose={onChangeReference} />;
+  }
+  return (
+    <ReferenceArea
+      scope={scope}
+      rowId={referenceRowId}
+      radiusKm={radiusKm}
+      onChangeRadius={onChangeRadius}
+      onClearReference={() => onChangeReference(null)}
+    />
   );
 }

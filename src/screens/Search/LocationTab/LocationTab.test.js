@@ -47,3 +47,24 @@ test('drops a photo from the results when the radius shrinks', async () => {
 
   expect(await screen.findByRole('button', { name: 'Show 1 result' })).toBeVisible();
 });
+
+async function returnWithFilter() {
+  await openLocationTab({ 'a.jpg': await buildImageAtMinute(37) });
+  await pressControl('button', 'a.jpg');
+  fireEvent(await screen.findByLabelText('Radius'), 'valueChange', 0);
+  await pressControl('tab', 'Metadata');
+  fireEvent.changeText(await screen.findByLabelText('Camera'), 'Zenit');
+  await pressControl('tab', 'Location');
+}
+
+test('keeps the photo and the radius during a visit to the filters', async () => {
+  await returnWithFilter();
+
+  expect(await screen.findByText('100 m')).toBeVisible();
+});
+
+test('names the filters as the reason for an empty area', async () => {
+  await returnWithFilter();
+
+  expect(await screen.findByText(/^The filters under Metadata/)).toBeVisible();
+});

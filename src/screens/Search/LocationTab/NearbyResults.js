@@ -1,6 +1,6 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { observer } from 'mobx-react-lite';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { AppText, Button, Slider } from '@/components/atoms';
@@ -16,7 +16,6 @@ import { useTileLayout } from './useTileLayout';
 
 /** Round values at nearly equal ratios make the slider logarithmic. */
 const RADIUS_STOPS_KM = [0.1, 0.15, 0.2, 0.3, 0.5, 0.7, 1, 1.5, 2, 3, 5, 7, 10, 15, 20, 30, 50];
-const DEFAULT_RADIUS_KM = 5;
 const PREVIEW_ROW_COUNT = 6;
 const MAP_HEIGHT_SHARE = 0.3;
 const MIN_MAP_HEIGHT = 190;
@@ -46,7 +45,7 @@ function RadiusSlider({ radiusKm, onChange }) {
   );
 }
 
-function MatchGrid({ matches, referenceRowId, tileLayout, onOpen }) {
+function MatchGrid({ matches, referenceRowId, hasFilters, tileLayout, onOpen }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const formatDistance = useFormatDistance();
@@ -66,7 +65,7 @@ function MatchGrid({ matches, referenceRowId, tileLayout, onOpen }) {
       </View>
       {shownMatches.every(({ rowId }) => rowId === referenceRowId) && (
         <AppText color="secondaryText" style={styles.note}>
-          {t('location:nothingNearby')}
+          {hasFilters ? t('search:filtersApplied') : t('location:nothingNearby')}
         </AppText>
       )}
     </>
@@ -74,17 +73,16 @@ function MatchGrid({ matches, referenceRowId, tileLayout, onOpen }) {
 }
 
 /** The files around `reference`: one query feeds the map and the grid, so they change together. */
-function NearbyResultsView({ scope, reference, onChangeReference }) {
+function NearbyResultsView({ scope, reference, radiusKm, onChangeReference, onChangeRadius }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { location } = useAppServices();
-  const { filterCondition } = useAppStores().search;
+  const { filterCondition, filterGroups } = useAppStores().search;
   const { showResults } = useSearchActions();
   const openViewer = useOpenViewer();
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
   const tileLayout = useTileLayout(isLandscape ? 0.5 : 1);
-  const [radiusKm, setRadiusKm] = useState(DEFAULT_RADIUS_KM);
   const center = useMemo(
     () => ({ lat: reference.lat, lon: reference.lon }),
     [reference.lat, reference.lon],
@@ -140,10 +138,11 @@ function NearbyResultsView({ scope, reference, onChangeReference }) {
       <View style={{ width: tileLayout.width }}>
         <ScrollView>
           {!isLandscape && map}
-          <RadiusSlider radiusKm={radiusKm} onChange={setRadiusKm} />
+          <RadiusSlider radiusKm={radiusKm} onChange={onChangeRadius} />
           <MatchGrid
             matches={area.matches}
             referenceRowId={reference.rowId}
+            hasFilters={filterGroups.length > 0}
             tileLayout={tileLayout}
             onOpen={(rowId) =>
               openFiles(

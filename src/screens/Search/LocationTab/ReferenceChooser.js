@@ -28,7 +28,12 @@ function ReferenceChooserView({ scope, onChoose }) {
     getNextPageParam: (page, pages) =>
       page.length === PAGE_SIZE ? pages.length * PAGE_SIZE : null,
   });
-  useRefetchOnEvents(query.refetch, ['sourceIndexed']);
+  const rowIds = [...new Set(query.data?.pages.flat())];
+  // A first scan can take an hour. Once there are tiles, they stay still until it has finished.
+  useRefetchOnEvents(
+    query.refetch,
+    rowIds.length === 0 ? ['filesChanged', 'sourceIndexed'] : ['sourceIndexed'],
+  );
 
   if (query.isPending) {
     return <LoadingState />;
@@ -36,7 +41,6 @@ function ReferenceChooserView({ scope, onChoose }) {
   if (query.isError) {
     return <ErrorState error={query.error} onRetry={query.refetch} />;
   }
-  const rowIds = [...new Set(query.data.pages.flat())];
   if (rowIds.length === 0) {
     return (
       <EmptyState

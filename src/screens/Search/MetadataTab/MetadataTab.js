@@ -40,7 +40,7 @@ function MetadataTabView({ scope }) {
   const { control, fields, changeRow, removeRow, addRow, resetRows } = useFilterForm();
   const { count, error, refetch } = useResultCount(scope, filterGroups);
   const chooseField = useChooseField();
-  const run = useSearchRun();
+  const run = useSearchRun(scope);
   const scrollRef = useRef(null);
   const rowOffsets = useRef({});
   const listHeight = useRef(0);
@@ -70,7 +70,7 @@ function MetadataTabView({ scope }) {
       run={run}
       title={hasCount ? t('search:filters.showCount', { count }) : t('search:filters.show')}
       isDisabled={!hasFilters || hasInvalidRow || count === 0}
-      onPress={() => run.startSearch({ type: 'metadata', scope, payload: {} })}
+      onPress={() => run.startSearch({ type: 'metadata', payload: {} })}
     >
       <Button title={t('search:filters.reset')} onPress={resetRows} />
     </SearchButton>

@@ -19,7 +19,7 @@ function TextTabView({ scope }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { embeddings, search } = useAppStores();
-  const run = useSearchRun();
+  const run = useSearchRun(scope);
   const scrollRef = useRef(null);
   const characterCount = countPromptCharacters(search.prompt);
   const isTooLong = characterCount > MAX_PROMPT_LENGTH;
@@ -33,7 +33,7 @@ function TextTabView({ scope }) {
   function startSearch(payload, fetchVector) {
     // A failure is reported at the top.
     scrollRef.current.scrollTo({ y: 0 });
-    run.startSearch({ type: 'text', scope, payload }, fetchVector);
+    run.startSearch({ type: 'text', payload }, fetchVector);
   }
 
   function searchPrompt() {
