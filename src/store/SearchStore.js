@@ -48,8 +48,16 @@ export class SearchStore {
     this.prompt = prompt;
   }
 
-  setReference(reference) {
+  /** Also deletes the thumbnail of the reference that it replaces. It never rejects. */
+  async setReference(reference) {
+    const { events, search } = this.services;
+    const previousReference = this.reference;
     this.reference = reference;
+    if (previousReference) {
+      await search
+        .deleteReference(previousReference)
+        .catch((error) => events.emit('backgroundError', error));
+    }
   }
 
   setFilterRows(filterRows) {

@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { when } from 'mobx';
 import { createFilterRow } from '@/services/search/filterRows';
-import { buildImages } from '@dev/testing/buildImage';
+import { buildImage, buildImages } from '@dev/testing/buildImage';
 import { launchServices } from '@dev/testing/launchServices';
 import { SearchStore } from './SearchStore';
 
@@ -48,6 +48,18 @@ test('does not change an open result set when the filter rows change', async () 
 
   expect(resultSet.query.filterGroups).toEqual([]);
   expect(resultSet.rowIds).toHaveLength(2);
+});
+
+test('deletes the thumbnail of a removed reference image', async () => {
+  const { device, services } = await launchServices();
+  const store = new SearchStore(services);
+  device.state.clipboardImage = await buildImage();
+  const reference = await services.search.pasteReference();
+  await store.setReference(reference);
+
+  await store.setReference(null);
+
+  expect(await services.appStorage.hasEntry(reference.thumbnailUri)).toBe(false);
 });
 
 test('forgets only the result sets that are no longer open', async () => {

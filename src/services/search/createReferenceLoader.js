@@ -8,7 +8,7 @@ const DEFAULT_EXTENSION = '.jpg';
 
 /**
  * Loads the reference image of a search: `{ name, thumbnailUri, features }`. Only its thumbnail is
- * kept, until the next launch.
+ * kept, until `deleteReference` or the next launch.
  */
 export function createReferenceLoader({ appStorage, clipboard, fileSystem, indexing }) {
   const directoryUri = `${appStorage.cacheDirectoryUri}/searchReferences`;
@@ -33,13 +33,26 @@ export function createReferenceLoader({ appStorage, clipboard, fileSystem, index
     return loadReference(name, (copyUri) => appStorage.importFile(uri, copyUri));
   }
 
+  /** On iOS the drop view leaves a full-size copy of each file. Android gives content URIs. */
+  async function deleteDroppedCopies(assets) {
+    const copies = assets.filter(({ uri }) => uri?.startsWith('file://'));
+    await Promise.all(copies.map(({ uri }) => appStorage.deleteEntry(uri)));
+  }
+
   /** `assets` come from the drop event. Dropped text has no `uri`. */
   async function importDroppedReference(assets) {
     const asset = assets.find(({ uri }) => uri);
     if (!asset) {
       throw new CodedError('DROP_EMPTY', `None of the ${assets.length} dropped assets is a file`);
     }
-    return importReference({ uri: asset.uri, name: asset.fileName ?? '' });
+    try {
+      const reference = await importReference({ uri: asset.uri, name: asset.fileName ?? '' });
+      // iOS names a dropped image with a random UUID.
+      const isNameGenerated = uuid.validate(splitFileName(reference.name).stem);
+      return isNameGenerated ? { ...reference, name: '' } : reference;
+    } finally {
+      await deleteDroppedCopies(assets);
+    }
   }
 
   /** Resolves with null when the user cancels. */
@@ -60,6 +73,7 @@ export function createReferenceLoader({ appStorage, clipboard, fileSystem, index
     importDroppedReference,
     pickReference,
     pasteReference,
+    deleteReference: ({ thumbnailUri }) => appStorage.deleteEntry(thumbnailUri),
     deleteReferences: () => appStorage.deleteEntry(directoryUri),
   };
 }
