@@ -1,3 +1,4 @@
+import { STRAIGHT_QUOTES_BY_VARIANT, straightenQuotes } from '@/core/quotes';
 import { foldText } from '@/core/text';
 import { joinConditions } from './sql';
 
@@ -23,16 +24,32 @@ export function buildMembershipSql(condition) {
     : `row_id IN (SELECT files.row_id FROM files WHERE ${condition.sql})`;
 }
 
-/** Matches a text field that equals or contains `text`. Unlike LIKE, instr has no wildcards. */
-export function buildTextCondition({ field, text, isExact }) {
-  const columnName = TEXT_COLUMNS[field];
-  const comparison = isExact ? `${columnName} = ?` : `instr(${columnName}, ?) > 0`;
+function buildStraightenedSql(columnName) {
+  return Object.entries(STRAIGHT_QUOTES_BY_VARIANT).reduce(
+    (sql, [variant, quote]) => `replace(${sql}, '${variant}', char(${quote.charCodeAt(0)}))`,
+    columnName,
+  );
+}
+
+/** Matches a folded column that equals or contains `text`. Unlike LIKE, instr has no wildcards. */
+export function buildTextComparison(columnName, { text, isExact }) {
+  const searchedText = straightenQuotes(foldText(text));
+  // The replacements rule out an index, so only a text with quotes pays for them.
+  const valueSql = /['"]/.test(searchedText) ? buildStraightenedSql(columnName) : columnName;
+  return {
+    sql: isExact ? `${valueSql} = ?` : `instr(${valueSql}, ?) > 0`,
+    parameters: [searchedText],
+  };
+}
+
+export function buildTextCondition(filter) {
+  const { sql: comparison, parameters } = buildTextComparison(TEXT_COLUMNS[filter.field], filter);
   const subqueries = {
     keyword: `files.row_id IN (SELECT row_id FROM file_keywords WHERE ${comparison})`,
     tag: `files.row_id IN (SELECT row_id FROM file_tags
       CROSS JOIN files AS tagged USING (source_id, path) WHERE ${comparison})`,
   };
-  return { sql: subqueries[field] ?? comparison, parameters: [foldText(text)] };
+  return { sql: subqueries[filter.field] ?? comparison, parameters };
 }
 
 function buildRangeCondition(columnName, minimum, maximum) {

@@ -1,5 +1,4 @@
-import { foldText } from '@/core/text';
-import { buildMembershipSql, buildTextCondition } from './filterCondition';
+import { buildMembershipSql, buildTextComparison, buildTextCondition } from './filterCondition';
 import { joinConditions } from './sql';
 
 const WORD_FIELDS = ['name', 'directory', 'caption', 'keyword', 'tag'];
@@ -65,16 +64,17 @@ export function createSearchRepository(database) {
   /** Returns `{ text, fileCount }` for the most frequent values of `field` that contain `text`. */
   function findSuggestions({ condition, field, text, limit }) {
     const tables = TABLES_BY_SUGGESTED_FIELD[field];
+    const comparison = buildTextComparison('foldedText', { text, isExact: false });
     // The spelling is looked up for the few results only, so that counting can stay in an index.
     return database.query(
       `SELECT (SELECT ${field} FROM ${tables} WHERE folded_${field} = foldedText) AS text, fileCount
        FROM (
          SELECT folded_${field} AS foldedText, count(*) AS fileCount FROM ${tables}
-         WHERE instr(foldedText, ?) > 0 AND ${buildMembershipSql(condition)}
+         WHERE ${comparison.sql} AND ${buildMembershipSql(condition)}
          GROUP BY foldedText ORDER BY fileCount DESC, foldedText LIMIT ?
        )
        ORDER BY fileCount DESC, foldedText`,
-      [foldText(text), ...condition.parameters, limit],
+      [...comparison.parameters, ...condition.parameters, limit],
     );
   }
 

@@ -52,10 +52,19 @@ export function createRanker({ database, embeddings }, { candidateCount = CANDID
     return toResult('hue', visibleMatches, analyzedCount, totalCount);
   }
 
-  /** Uses what the index holds for `rowId`, so it sends nothing. The file itself comes first. */
+  /** With AI search off, the files without an embedding never get one and could never be found. */
+  async function canUseEmbeddings(condition) {
+    if (embeddings.isEnabled()) {
+      return true;
+    }
+    const { embeddedCount, analyzedCount } = await repository.getCoverage(condition);
+    return embeddedCount >= analyzedCount;
+  }
+
+  /** Uses what the index holds for `rowId`, so it sends nothing. */
   async function rankBySimilarity(condition, rowId) {
     const vector = await embeddingRepository.findVector(rowId);
-    if (vector) {
+    if (vector && (await canUseEmbeddings(condition))) {
       return rankByVector(condition, vector);
     }
     const features = await repository.findFeatures(rowId);

@@ -1,4 +1,5 @@
 import uuid from 'react-native-uuid';
+import { straightenQuotes } from '@/core/quotes';
 import { foldText } from '@/core/text';
 import { buildGroupsCondition, MATCH_ALL } from '@/database/filterCondition';
 import { buildScopeCondition } from '@/database/scopeCondition';
@@ -38,7 +39,7 @@ export function createSearchService(services) {
   function findSourceIds(word) {
     return sources
       .getSources()
-      .filter((source) => foldText(source.name).includes(word))
+      .filter((source) => straightenQuotes(foldText(source.name)).includes(word))
       .map((source) => source.id);
   }
 
@@ -95,12 +96,12 @@ export function createSearchService(services) {
     });
   }
 
-  /** Adds `query` to the search history. */
+  /** Adds `query` to the search history. That is backed up and outlives files, so it gets no `center`. */
   async function saveQuery({ type, payload, filterGroups = [] }) {
     await queryRepository.insertQuery({
       id: uuid.v4(),
       type,
-      payload: { ...payload, filterGroups },
+      payload: { ...payload, center: undefined, filterGroups },
       createdAt: Date.now(),
     });
     events.emit('searchHistoryChanged');

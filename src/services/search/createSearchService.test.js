@@ -61,6 +61,16 @@ describe('word search', () => {
     ]);
   });
 
+  test.each(['On the beach.', '“beach”', '¿beach?', 'mom’s'])(
+    'matches %s despite its punctuation',
+    async (prompt) => {
+      const { services } = await launchServices();
+      await insertFiles(services.database, 'source', [{ path: "mom's beach 1.jpg" }]);
+
+      expect((await search(services, { payload: { prompt } })).paths).toHaveLength(1);
+    },
+  );
+
   test('treats the name of a source as a directory name', async () => {
     const { services, addSource } = await launchServices();
     await addSource({ name: 'Wedding', files: await buildImages(['a.jpg']) });
@@ -181,6 +191,17 @@ describe('Find similar', () => {
     expect(calls.filter((call) => call.portName === 'embeddingService')).toEqual([]);
   });
 
+  test('also finds files without an embedding while AI search is off', async () => {
+    const { services, addSource } = await launchServices();
+    const { source } = await addSource({ files: await buildImages(['a.jpg', 'b.jpg']) });
+    const { rowId } = await services.files.findFile(source.id, 'a.jpg');
+    await insertEmbeddings(services, [{ rowId, vector: QUERY_VECTOR }]);
+
+    const result = await findSimilar(services, rowId);
+
+    expect(result).toMatchObject({ method: 'colors', paths: ['a.jpg', 'b.jpg'] });
+  });
+
   test('falls back to the distance that the similarity sorts use', async () => {
     const { services } = await launchServices();
     const features = [1, 2].map((seed) => ({
@@ -236,6 +257,28 @@ describe('reference images', () => {
     expect(await appStorage.getDirectorySize(appStorage.cacheDirectoryUri)).toBe(0);
   });
 
+  async function dropImage({ appStorage, search: searchService }, fileName) {
+    const uri = `${appStorage.cacheDirectoryUri}/${fileName}`;
+    await appStorage.writeFile(uri, await buildImage());
+    return { uri, reference: await searchService.importDroppedReference([{ uri, fileName }]) };
+  }
+
+  test('the copy that iOS makes of a dropped image is deleted', async () => {
+    const { services } = await launchServices();
+
+    const { uri } = await dropImage(services, 'a.jpg');
+
+    expect(await services.appStorage.hasEntry(uri)).toBe(false);
+  });
+
+  test('the name that iOS generates for a dropped image is not shown', async () => {
+    const { services } = await launchServices();
+
+    const { reference } = await dropImage(services, 'E621E1F8-C36C-495A-93FC-0C247A3E6E5F.jpeg');
+
+    expect(reference.name).toBe('');
+  });
+
   test('the thumbnail is deleted at the next launch', async () => {
     const { device, services } = await launchServices();
     device.state.clipboardImage = await buildImage();
@@ -271,6 +314,16 @@ describe('history', () => {
     await services.search.deletePrompt('dog');
 
     expect(await services.search.getRecentPrompts()).toEqual(['cat']);
+  });
+
+  test('stores no coordinates', async () => {
+    const { services } = await launchServices();
+    const payload = { referenceRowId: 1, center: { lat: 40.6, lon: 14.5 }, radiusKm: 5 };
+
+    await services.search.saveQuery({ type: 'location', payload });
+
+    const [row] = await services.database.query('SELECT payload FROM search_queries');
+    expect(JSON.parse(row.payload)).toEqual({ referenceRowId: 1, radiusKm: 5, filterGroups: [] });
   });
 
   test('keeps a limited number of queries of each type', async () => {

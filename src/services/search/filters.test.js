@@ -56,6 +56,16 @@ describe('text fields', () => {
     expect(await filterFiles(files, buildRow('name', { text }))).toEqual([`a${text}b.jpg`]);
   });
 
+  test.each([
+    ['Mom’s', "Mom's"],
+    ["Mom's", 'Mom’s'],
+    ['„Anna“', '"Anna"'],
+  ])('the typed %s finds the keyword %s', async (text, keyword) => {
+    const files = [{ path: 'a', keywords: [keyword] }, { path: 'b' }];
+
+    expect(await filterFiles(files, buildRow('keyword', { text }))).toEqual(['a']);
+  });
+
   test('a name with decomposed accents is found by the composed spelling in any case', async () => {
     const { services, addSource } = await launchServices();
     await addSource({ files: { ['Jönköping.jpg'.normalize('NFD')]: await buildImage() } });
