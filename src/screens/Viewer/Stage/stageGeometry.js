@@ -1,5 +1,6 @@
-/** The share of the screen's height that the info sheet covers until it is pulled further. */
-export const INFO_SHEET_HEIGHT_SHARE = 0.55;
+/** The share of the screen's height that stays above the info sheet at its first stop. */
+const INFO_PHOTO_HEIGHT_SHARE = 0.45;
+export const INFO_SHEET_HEIGHT_SHARE = 1 - INFO_PHOTO_HEIGHT_SHARE;
 const MIN_DRAG_SCALE = 0.5;
 /** Without a tile, the photo fades in from this scale. */
 const FADE_START_SCALE = 0.92;
@@ -11,7 +12,7 @@ function mix(start, end, fraction) {
 
 /** Returns the scale and the vertical shift that put the photo above the info sheet. */
 export function getInfoPlacement({ screenSize, fittedSize, topInset }) {
-  const availableHeight = screenSize.height * (1 - INFO_SHEET_HEIGHT_SHARE) - topInset;
+  const availableHeight = screenSize.height * INFO_PHOTO_HEIGHT_SHARE - topInset;
   return {
     scale: Math.min(1, availableHeight / fittedSize.height),
     shiftY: topInset + availableHeight / 2 - screenSize.height / 2,
