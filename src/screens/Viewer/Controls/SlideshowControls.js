@@ -20,11 +20,13 @@ export function SlideshowControls({ session }) {
       </View>
       <View style={styles.buttonRow}>
         <Button
+          size="small"
           icon="stop"
           title={t('viewer:slideshow.stop')}
           onPress={() => session.setSlideshowState('stopped')}
         />
         <Button
+          size="small"
           variant="primary"
           icon="play"
           title={t('viewer:slideshow.resume')}
