@@ -174,6 +174,20 @@ test('does not delete a file that is reached through two sources', async () => {
   expect(listFiles(directory)).toEqual(['a.jpg']);
 });
 
+test('does not delete on Retry a file that has been protected since', async () => {
+  const { duplicates, listDisk, services, source } = await launchWithGroup();
+  const { fileOperations } = services;
+  const plan = await fileOperations.planDuplicateDelete(
+    (await duplicates.planDeletion()).duplicates,
+  );
+  const operation = await fileOperations.runOperation(plan, { signal: AbortSignal.abort() });
+  await duplicates.addDirectoryRule({ sourceId: source.id, path: 'copy/deep', kind: 'protected' });
+
+  await fileOperations.retryOperation(operation.id);
+
+  expect(listDisk()).toEqual(['a.jpg', 'copy/deep/a.jpg']);
+});
+
 describe('with hashes made without ACCESS_MEDIA_LOCATION', () => {
   function launchRedacted() {
     const device = createTestDevice();
