@@ -174,6 +174,17 @@ test('does not delete a file that is reached through two sources', async () => {
   expect(listFiles(directory)).toEqual(['a.jpg']);
 });
 
+test('does not delete a file that is also reached through a link', async () => {
+  const app = await launchDuplicates({ 'a.jpg': await buildImage() });
+  const { directory } = app.volume;
+  fs.symlinkSync(directory, `${directory}-link`);
+  await app.indexVolume(app.device.addVolume({ directory: `${directory}-link`, id: 'link' }));
+  await app.findGroups('exact');
+
+  expect(await app.deleteMarked()).toEqual(['SAME_FILE']);
+  expect(listFiles(directory)).toEqual(['a.jpg']);
+});
+
 test('does not delete on Retry a file that has been protected since', async () => {
   const { duplicates, listDisk, services, source } = await launchWithGroup();
   const { fileOperations } = services;
