@@ -118,13 +118,15 @@ export function DuplicateReviewScreen({ navigation }) {
     <View style={styles.footer}>
       <ButtonRow style={styles.footerButtons}>
         <Button
-          title={t('duplicates:review.move')}
+          title={isNarrow ? t('operations:kinds.move') : t('duplicates:review.move')}
+          label={t('duplicates:review.move')}
           {...footerButtonProps}
           onPress={actions.moveMarked}
         />
         <Button
           variant="danger"
-          title={t('duplicates:review.delete')}
+          title={isNarrow ? t('operations:kinds.delete') : t('duplicates:review.delete')}
+          label={t('duplicates:review.delete')}
           {...footerButtonProps}
           onPress={actions.deleteMarked}
         />
