@@ -94,6 +94,24 @@ test('a flung photo glides on and stops at its edge', async () => {
   await waitFor(() => expect(getTransform().translateX).toBe(width / 2));
 });
 
+test('a pinched photo stays in place when a finger lifts and lands elsewhere', async () => {
+  await launchViewer({ files: await buildImages(['a.jpg']) });
+  const content = await findOnStage('zoom-content-a.jpg');
+  const focalX = getAnimatedStyle(content).width / 2;
+  const getTransform = () => Object.assign({}, ...getAnimatedStyle(content).transform);
+
+  fireGestureHandler(getByGestureTestId('zoom-pinch'), [
+    { numberOfPointers: 2, scale: 1, focalX },
+    { numberOfPointers: 2, scale: 1, focalX },
+    { numberOfPointers: 2, scale: 2, focalX },
+    { numberOfPointers: 1, scale: 2, focalX: focalX + 100 },
+    { numberOfPointers: 2, scale: 2, focalX: focalX + 50 },
+    { numberOfPointers: 2, scale: 2, focalX: focalX + 50 },
+  ]);
+
+  await waitFor(() => expect(getTransform()).toMatchObject({ scale: 2, translateX: 0 }));
+});
+
 describe('leaving', () => {
   test('a swipe down closes the Viewer', async () => {
     await launchViewer();

@@ -35,23 +35,30 @@ function animateZoom(context, targetScale, x, y) {
   scheduleOnRN(context.setIsZoomed, targetScale > 1);
 }
 
+function toPinchState(startScale, { numberOfPointers, focalX, focalY }) {
+  'worklet';
+  return { startScale, pointerCount: numberOfPointers, focalX, focalY };
+}
+
 export function createPinchGesture(context) {
   const { scale, offsetX, offsetY, pinchState, panState, xAxis, yAxis, maxScale, setIsZoomed } =
     context;
   return Gesture.Pinch()
-    .onStart(({ focalX, focalY }) => {
+    .withTestId('zoom-pinch')
+    .onStart((event) => {
       'worklet';
       panState.set(null);
-      pinchState.set({ startScale: scale.get(), focalX, focalY });
+      pinchState.set(toPinchState(scale.get(), event));
       scheduleOnRN(setIsZoomed, true);
     })
     .onUpdate((event) => {
       'worklet';
-      // The focal point jumps to the remaining finger when the other one lifts.
-      if (event.numberOfPointers < 2) {
+      const { startScale, pointerCount, focalX, focalY } = pinchState.get();
+      pinchState.set(toPinchState(startScale, event));
+      // The focal point jumps when a finger lifts or lands.
+      if (event.numberOfPointers !== pointerCount) {
         return;
       }
-      const { startScale, focalX, focalY } = pinchState.get();
       const newScale = dampOvershoot(startScale * event.scale, 1, maxScale);
       const scaleChange = newScale / scale.get();
       offsetX.set(
@@ -63,7 +70,6 @@ export function createPinchGesture(context) {
           (event.focalY - focalY) / yAxis.fittedLength,
       );
       scale.set(newScale);
-      pinchState.set({ startScale, focalX: event.focalX, focalY: event.focalY });
     })
     .onEnd(() => {
       'worklet';
