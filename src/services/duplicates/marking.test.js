@@ -116,10 +116,13 @@ test('does not mark another dark picture that matches by its embedding alone', a
   expect(await app.findGroups('loose')).toMatchObject([{ unmarked: { 'b.jpg': 'difference' } }]);
 });
 
-test('does not mark a GIF by its first frame', async () => {
-  const files = { 'a.jpg': await buildImage(LARGE), 'b.gif': await buildImage({ format: 'gif' }) };
+test.each(['gif', 'webp', 'tiff'])('does not mark a %s file by its first frame', async (format) => {
+  const files = {
+    [`a.${format}`]: await buildImage({ ...LARGE, format }),
+    [`b.${format}`]: await buildImage({ format }),
+  };
 
-  expect(await findGroups(files)).toMatchObject([{ unmarked: { 'b.gif': 'animation' } }]);
+  expect(await findGroups(files)).toMatchObject([{ unmarked: { [`b.${format}`]: 'frames' } }]);
 });
 
 test('does not group a RAW file with its JPEG in one directory', async () => {

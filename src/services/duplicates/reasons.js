@@ -6,8 +6,9 @@ import { THUMBNAIL_SIZE } from '@/services/indexing/createMediaReader';
 export const LOCKING_REASONS = ['unmatched', 'companionOfKept'];
 
 /** These reasons follow from a file's bytes, so they hold for each of its identical copies. */
-export const CONTENT_REASONS = ['format', 'animation', 'captureTime', 'difference'];
+export const CONTENT_REASONS = ['format', 'frames', 'captureTime', 'difference'];
 
+const MULTI_FRAME_FORMATS = ['gif', 'webp', 'tiff'];
 const MIN_SAME_SIZE_PIXEL_SHARE = 0.8;
 
 const isArchivalFormat = (file) => Boolean(file.isRaw) || file.format === 'tiff';
@@ -44,9 +45,9 @@ export function findContentReason(file, keptFile, orientationIndex) {
   if (file.format !== keptFile.format && (isArchivalFormat(file) || isArchivalFormat(keptFile))) {
     return 'format';
   }
-  // Only the first frame has been compared.
-  if (file.format === 'gif') {
-    return 'animation';
+  // Only the first frame or page has been compared.
+  if (MULTI_FRAME_FORMATS.includes(file.format)) {
+    return 'frames';
   }
   if (hasOtherCaptureTime(file, keptFile)) {
     return 'captureTime';
