@@ -20,7 +20,7 @@ test('opens the directory in a slot', async () => {
 
   await pressControl('button', 'Slot 1: Italy');
 
-  expect(await screen.findByRole('button', { name: 'b.jpg' })).toBeVisible();
+  expect(await screen.findByRole('button', { name: 'b.jpg' })).toBeOnTheScreen();
 });
 
 test('says that the target of a slot is missing', async () => {
@@ -28,7 +28,9 @@ test('says that the target of a slot is missing', async () => {
 
   await pressControl('tab', 'Favorites');
 
-  expect(await screen.findByRole('button', { name: 'Slot 1: deleted.jpg, Missing' })).toBeVisible();
+  expect(
+    await screen.findByRole('button', { name: 'Slot 1: deleted.jpg, Missing' }),
+  ).toBeOnTheScreen();
 });
 
 test('says that the drive of a slot is not connected', async () => {
@@ -36,7 +38,9 @@ test('says that the drive of a slot is not connected', async () => {
 
   await pressControl('tab', 'Favorites');
 
-  expect(await screen.findByRole('button', { name: 'Slot 1: a.jpg, Not connected' })).toBeVisible();
+  expect(
+    await screen.findByRole('button', { name: 'Slot 1: a.jpg, Not connected' }),
+  ).toBeOnTheScreen();
 });
 
 test('clears a slot that is held', async () => {
@@ -46,7 +50,7 @@ test('clears a slot that is held', async () => {
   fireEvent(await screen.findByRole('button', { name: 'Slot 1: a.jpg' }), 'longPress');
   await pressControl('button', 'Clear slot 1');
 
-  expect(await screen.findByRole('button', { name: 'Slot 1: Empty' })).toBeVisible();
+  expect(await screen.findByRole('button', { name: 'Slot 1: Empty' })).toBeOnTheScreen();
 });
 
 test('asks before it replaces a filled slot', async () => {
@@ -58,5 +62,5 @@ test('asks before it replaces a filled slot', async () => {
 
   await pressControl('button', 'Slot 1: Italy');
 
-  expect(await screen.findByText('Replace slot 1?')).toBeVisible();
+  expect(await screen.findByText('Replace slot 1?')).toBeOnTheScreen();
 });

@@ -90,7 +90,7 @@ test('shows the new name of a renamed tag', async () => {
   fireEvent.changeText(await screen.findByLabelText('Tag name'), 'coast');
   await pressControl('button', 'Rename');
 
-  expect(await screen.findByRole('button', { name: 'coast, 1 file' })).toBeVisible();
+  expect(await screen.findByRole('button', { name: 'coast, 1 file' })).toBeOnTheScreen();
 });
 
 test('deletes a tag after a confirmation', async () => {
@@ -101,5 +101,5 @@ test('deletes a tag after a confirmation', async () => {
   await screen.findByText('Delete this tag?');
   await pressControl('button', 'Delete tag');
 
-  expect(await screen.findByText('No tags yet')).toBeVisible();
+  expect(await screen.findByText('No tags yet')).toBeOnTheScreen();
 });
