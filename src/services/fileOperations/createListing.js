@@ -2,6 +2,15 @@ import { foldText } from '@/core/text';
 
 const ENTRIES_PER_SLICE = 200;
 
+function* collectNames(entries) {
+  const names = new Set();
+  for (const entry of entries) {
+    names.add(entry.name);
+    yield;
+  }
+  return names;
+}
+
 /**
  * A computation that indexes the `entries` of one directory by name. Each is held in a node,
  * `{ entry }`, on which the disk view caches what it learns about that entry.
@@ -26,7 +35,7 @@ export function* createListing(entries) {
 
   // As in the index, a name is in NFC unless that is the name of another entry, and of several
   // entries with one name a path identifies the first.
-  const providerNames = new Set(entries.map((entry) => entry.name));
+  const providerNames = yield* collectNames(entries);
   for (const [index, entry] of entries.entries()) {
     const normalizedName = entry.name.normalize('NFC');
     const name = providerNames.has(normalizedName) ? entry.name : normalizedName;

@@ -4,7 +4,7 @@ import { getSharedStem } from '@/formats/companions';
 import { getCopySuffix } from '../fileNames';
 import { getChild, getSibling, isSameLocation, toLocationKey } from '../locations';
 
-const GROUPS_PER_SLICE = 100;
+const GROUPS_PER_SLICE = 50;
 
 const toFoldedKey = (location) => foldText(toLocationKey(location));
 
@@ -62,7 +62,9 @@ export async function assignTargets({ scheduler }, disk, groups, { action, signa
     while (!(await areAvailable(group.members, getTargets(group, copyNumber)))) {
       copyNumber += 1;
     }
-    nextCopyNumbers.set(key, copyNumber + 1);
+    if (copyNumber > 1) {
+      nextCopyNumbers.set(key, copyNumber + 1);
+    }
     return copyNumber;
   }
 
