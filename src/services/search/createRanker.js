@@ -6,7 +6,7 @@ import { createRankingRepository } from '@/database/rankingRepository';
 export const RESULT_LIMIT = 100;
 
 /** Above twice this many embeddings, only this many are scored exactly. */
-const CANDIDATE_COUNT = 4000;
+const CANDIDATE_COUNT = 4250;
 
 /** A photo with less of a hue than this does not show it. */
 const MIN_HUE_SCORE = 0.02;
