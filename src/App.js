@@ -11,7 +11,7 @@ import { AppNavigator } from '@/navigators/AppNavigator';
 import { createServices, startServices } from '@/services/createServices';
 import { AppContext } from '@/store/AppContext';
 import { createStores } from '@/store/createStores';
-import { ThemeProvider, useTheme } from '@/theme';
+import { SystemThemeProvider, useTheme } from '@/theme';
 import { createI18n, getLocale } from '@/translations/createI18n';
 
 // Android mounts the app again in the same JavaScript runtime when it recreates its activity.
@@ -116,9 +116,9 @@ export function App({ adapters }) {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <I18nextProvider i18n={i18n}>
-          <ThemeProvider>
+          <SystemThemeProvider>
             <AppLauncher adapters={adapters} i18n={i18n} />
-          </ThemeProvider>
+          </SystemThemeProvider>
         </I18nextProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -4,10 +4,14 @@ import { THEMES } from './tokens';
 
 const ThemeContext = createContext(THEMES.light);
 
-/** Follows the system, unless `themeName` names one of THEMES. */
+/** `themeName` names one of THEMES. */
 export function ThemeProvider({ themeName, children }) {
-  const systemThemeName = useColorScheme() === 'dark' ? 'dark' : 'light';
-  return <ThemeContext value={THEMES[themeName ?? systemThemeName]}>{children}</ThemeContext>;
+  return <ThemeContext value={THEMES[themeName]}>{children}</ThemeContext>;
+}
+
+export function SystemThemeProvider({ children }) {
+  const themeName = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return <ThemeProvider themeName={themeName}>{children}</ThemeProvider>;
 }
 
 export function useTheme() {
