@@ -15,7 +15,12 @@ export function PreviewPage() {
 
   return (
     <div className="preview">
-      <iframe key={launchCount} title="Proofsheet" src="/?app" style={SCREEN_SIZES[sizeName]} />
+      <iframe
+        key={`${sizeName} ${launchCount}`}
+        title="Proofsheet"
+        src="/?app"
+        style={SCREEN_SIZES[sizeName]}
+      />
       <aside>
         <h1>Proofsheet preview</h1>
         <fieldset>

@@ -62,7 +62,17 @@ function applyLanguage(language) {
   return i18n.changeLanguage(language ?? i18n.originalLanguage).then(() => undefined);
 }
 
+/** Runs in the page. Chromium scrolls even a clipped View to reveal a target; a phone cannot. */
+function resetClippedViews() {
+  for (const element of document.querySelectorAll('#root div')) {
+    if (!('getScrollResponder' in element) && getComputedStyle(element).overflowY === 'hidden') {
+      element.scrollTop = 0;
+    }
+  }
+}
+
 async function captureWhenStable(page) {
+  await page.evaluate(resetClippedViews);
   let previousImage = await page.screenshot();
   for (let attempt = 0; attempt < 8; attempt += 1) {
     const image = await page.screenshot();
@@ -111,8 +121,9 @@ export const test = appTest.extend({
       });
 
     async function applyVariant({ width, height, insets, colorScheme = 'light', ...text }) {
-      await applyInsets(insets);
+      // safe-area-context measures its frame only when the insets change, so they come second.
       await page.setViewportSize({ width, height });
+      await applyInsets(insets);
       await page.emulateMedia({ colorScheme });
       await page.evaluate(applyLanguage, text.language);
       await page.evaluate(applyFontScale, text.fontScale ?? 1);
