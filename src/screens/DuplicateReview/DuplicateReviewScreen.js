@@ -12,7 +12,7 @@ import {
 import { ScreenLayout } from '@/components/templates';
 import { useDuplicateSummary } from '@/screens/Duplicates/queries';
 import { useDescribeSearch } from '@/screens/Duplicates/useDescribeSearch';
-import { useAppServices } from '@/store/AppContext';
+import { useAppServices, useAppStores } from '@/store/AppContext';
 import { useServiceQuery } from '@/store/useServiceQuery';
 import { GroupCard } from './GroupCard';
 import { ReviewNotices } from './ReviewNotices';
@@ -26,6 +26,8 @@ const renderGroup = ({ item }) => <GroupCard groupId={item} />;
 
 function NoGroupsState({ summary, onBack }) {
   const { t } = useTranslation();
+  const { duplicates, sources } = useAppStores();
+  const hasOmittedSources = duplicates.selectedSourceIds.length < sources.sources.length;
   const isCleared = summary === null || summary.resolvedCount > 0;
   const sentences = isCleared
     ? [t('duplicates:cleared.message')]
@@ -33,6 +35,7 @@ function NoGroupsState({ summary, onBack }) {
         t('duplicates:noGroups.compared', { count: summary.comparedCount }),
         summary.uncomparedCount > 0 &&
           t('duplicates:review.uncompared', { count: summary.uncomparedCount }),
+        hasOmittedSources && t('duplicates:noGroups.sourcesLeftOut'),
         summary.level !== 'loose' && t('duplicates:noGroups.tryLooser'),
       ];
 
