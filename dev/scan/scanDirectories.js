@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
+import { EVENTS } from '@/core/events';
 import { createServices, startServices } from '@/services/createServices';
 import { createDevice } from '../standIns/createDevice';
 import { LAYOUT_SORTS } from './parseOptions';
@@ -43,7 +44,7 @@ async function scanOnDevice(device, options) {
   );
   const services = createServices(device.createAdapters());
   const backgroundErrors = [];
-  services.events.on('backgroundError', (error) => backgroundErrors.push(error));
+  services.events.on(EVENTS.backgroundError, (error) => backgroundErrors.push(error));
   await startServices(services);
 
   const sourceIds = await Promise.all(accessTokens.map((token) => startScan(services, token)));

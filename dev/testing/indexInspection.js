@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { EVENTS } from '@/core/events';
 
 const READ_METHOD_NAMES = ['readRange', 'prepareRead', 'hashFile', 'resizeImage'];
 
@@ -36,7 +37,7 @@ export function matchMethod(methodName) {
 export function waitForSources(services, isMet) {
   return new Promise((resolve) => {
     const check = () => isMet() && resolve();
-    services.events.on('sourcesChanged', check);
+    services.events.on(EVENTS.sourcesChanged, check);
     check();
   });
 }

@@ -1,3 +1,4 @@
+import { toFileId } from '@/core/fileIdentity';
 import { getBaseName, getParentPath, splitFileName } from '@/core/paths';
 import { createSortKey, foldText } from '@/core/text';
 import { toWallClock } from '@/core/wallClock';
@@ -25,7 +26,7 @@ export const FILE_COLUMNS = `
 export function toFile(row) {
   return {
     ...row,
-    id: `${row.sourceId}/${row.path}`,
+    id: toFileId(row),
     isRaw: row.isRaw === 1,
     isHdr: row.isHdr === 1,
     isLocationRedacted: row.isLocationRedacted === 1,

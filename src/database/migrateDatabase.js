@@ -5,11 +5,20 @@ import { createBrowsingIndexes } from './migrations/index/003-browsing';
 import { createLayouts } from './migrations/index/004-layouts';
 import { createDuplicateGroups } from './migrations/index/005-duplicates';
 import { createLocationIndex } from './migrations/index/006-location';
+import { addMetadataFields } from './migrations/index/007-metadataFields';
+import { addIndexingState } from './migrations/index/008-indexingState';
+import { addDuplicateDecisions } from './migrations/index/009-duplicateDecisions';
+import { createPixelVerdicts } from './migrations/index/010-pixelVerdicts';
 import { createSources } from './migrations/user/001-sources';
 import { createTags } from './migrations/user/002-tags';
 import { createOperations } from './migrations/user/003-operations';
 import { createProtectedDirectories } from './migrations/user/004-protectedDirectories';
 import { createSearchQueries } from './migrations/user/005-searchQueries';
+import { createUserData } from './migrations/user/006-userData';
+import { updateDirectoryRules } from './migrations/user/007-directoryRules';
+import { updateOperations } from './migrations/user/008-operations';
+import { createTrash } from './migrations/user/009-trash';
+import { addSourceLabels } from './migrations/user/010-sourceLabels';
 
 /** A released migration never changes: append a new one. */
 const MIGRATIONS_BY_SCHEMA = {
@@ -19,6 +28,11 @@ const MIGRATIONS_BY_SCHEMA = {
     createOperations,
     createProtectedDirectories,
     createSearchQueries,
+    createUserData,
+    updateDirectoryRules,
+    updateOperations,
+    createTrash,
+    addSourceLabels,
   ],
   main: [
     createFiles,
@@ -27,6 +41,10 @@ const MIGRATIONS_BY_SCHEMA = {
     createLayouts,
     createDuplicateGroups,
     createLocationIndex,
+    addMetadataFields,
+    addIndexingState,
+    addDuplicateDecisions,
+    createPixelVerdicts,
   ],
 };
 

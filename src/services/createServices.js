@@ -1,4 +1,4 @@
-import mitt from 'mitt';
+import { createEventBus } from '@/core/events';
 import { createScheduler } from '@/core/scheduler';
 import { createFileRepository } from '@/database/fileRepository';
 import { migrateDatabase } from '@/database/migrateDatabase';
@@ -23,7 +23,7 @@ import { createThumbnailService } from './thumbnails/createThumbnailService';
  * the services above it; news travels the other way as events (docs/architecture.md).
  */
 export function createServices(adapters) {
-  const services = { ...adapters, events: mitt(), scheduler: createScheduler() };
+  const services = { ...adapters, events: createEventBus(), scheduler: createScheduler() };
   services.files = createFileRepository(adapters.database);
   services.settings = createSettingsService(services);
   services.thumbnails = createThumbnailService(services);

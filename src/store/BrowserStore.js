@@ -10,6 +10,7 @@ import {
 } from 'mobx';
 import { NO_COLOR } from '@/algorithms/layout/computeLayout';
 import { throwIfCancelled } from '@/core/errors';
+import { EVENTS } from '@/core/events';
 import { getScopeLocation } from '@/services/browsing/scopes';
 import { DATE_SORT, isFieldSort, isLayoutSort, RANK_SORT } from '@/services/browsing/sorts';
 import { RefreshQueue } from './RefreshQueue';
@@ -250,7 +251,7 @@ export class BrowserStore {
       }
     } catch (error) {
       if (!signal.aborted) {
-        this.services.events.emit('backgroundError', error);
+        this.services.events.emit(EVENTS.backgroundError, error);
       }
     }
   }

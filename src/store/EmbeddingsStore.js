@@ -1,4 +1,5 @@
 import { action, makeObservable, observableRef } from 'mobx';
+import { EVENTS } from '@/core/events';
 
 export class EmbeddingsStore {
   constructor({ embeddings, embeddingService, events }, { queryClient, settings }) {
@@ -8,7 +9,7 @@ export class EmbeddingsStore {
     this.endpoint = embeddingService.endpoint;
     this.progress = embeddings.getProgress();
     makeObservable(this, { progress: observableRef, setProgress: action });
-    events.on('embeddingProgress', (progress) => this.setProgress(progress));
+    events.on(EVENTS.embeddingProgress, (progress) => this.setProgress(progress));
   }
 
   get isEnabled() {

@@ -1,11 +1,12 @@
 import { action, makeObservable, observableRef } from 'mobx';
+import { EVENTS } from '@/core/events';
 import { toTargetId } from '@/services/favorites/createFavoriteService';
 
 export class FavoritesStore {
   constructor({ favorites, events }) {
     this.favorites = favorites.getFavorites();
     makeObservable(this, { favorites: observableRef, setFavorites: action });
-    events.on('favoritesChanged', () => this.setFavorites(favorites.getFavorites()));
+    events.on(EVENTS.favoritesChanged, () => this.setFavorites(favorites.getFavorites()));
   }
 
   setFavorites(favorites) {

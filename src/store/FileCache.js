@@ -1,3 +1,5 @@
+import { EVENTS } from '@/core/events';
+
 const MAX_CACHED_FILE_COUNT = 2000;
 
 /**
@@ -12,8 +14,8 @@ export class FileCache {
   constructor({ files, events }) {
     this.files = files;
     this.events = events;
-    events.on('filesChanged', ({ rowIds }) => this.invalidate(rowIds));
-    for (const eventName of ['tagsChanged', 'indexCleared', 'sourceRemoved']) {
+    events.on(EVENTS.filesChanged, ({ rowIds }) => this.invalidate(rowIds));
+    for (const eventName of [EVENTS.tagsChanged, EVENTS.indexCleared, EVENTS.sourceRemoved]) {
       events.on(eventName, () => this.invalidate(null));
     }
   }
@@ -52,7 +54,7 @@ export class FileCache {
   queueLoad(rowId) {
     if (this.queuedRowIds.size === 0) {
       queueMicrotask(() =>
-        this.loadQueuedFiles().catch((error) => this.events.emit('backgroundError', error)),
+        this.loadQueuedFiles().catch((error) => this.events.emit(EVENTS.backgroundError, error)),
       );
     }
     this.queuedRowIds.add(rowId);

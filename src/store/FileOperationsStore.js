@@ -1,11 +1,12 @@
 import { action, autorun, makeObservable, observableRef, when } from 'mobx';
+import { EVENTS } from '@/core/events';
 
 export class FileOperationsStore {
   constructor({ fileOperations, events }) {
     /** The running operation as `{ operation, progress, cancelRecovery }`, or null. */
     this.activity = fileOperations.getActivity();
     makeObservable(this, { activity: observableRef, setActivity: action });
-    events.on('operationProgress', (activity) => this.setActivity(activity));
+    events.on(EVENTS.operationProgress, (activity) => this.setActivity(activity));
   }
 
   /** Cancels the running operation if it was resumed after an interruption; otherwise undefined. */

@@ -1,6 +1,7 @@
 import { action, computed, makeObservable, observable, observableRef } from 'mobx';
 import uuid from 'react-native-uuid';
 import { throwIfCancelled } from '@/core/errors';
+import { EVENTS } from '@/core/events';
 import { createFilterRow, removeFilter, toFilterGroups } from '@/services/search/filterRows';
 import { ResultSet } from './ResultSet';
 
@@ -23,10 +24,10 @@ export class SearchStore {
       setReference: action,
       setFilterRows: action,
     });
-    services.events.on('filesChanged', ({ rowIds, isStructural }) => {
+    services.events.on(EVENTS.filesChanged, ({ rowIds, isStructural }) => {
       if (isStructural) {
         this.dropRemovedFiles(rowIds).catch((error) =>
-          services.events.emit('backgroundError', error),
+          services.events.emit(EVENTS.backgroundError, error),
         );
       }
     });
@@ -56,7 +57,7 @@ export class SearchStore {
     if (previousReference) {
       await search
         .deleteReference(previousReference)
-        .catch((error) => events.emit('backgroundError', error));
+        .catch((error) => events.emit(EVENTS.backgroundError, error));
     }
   }
 

@@ -1,4 +1,5 @@
 import { action, computed, makeObservable, observableRef } from 'mobx';
+import { EVENTS } from '@/core/events';
 
 export class SourcesStore {
   sources = [];
@@ -17,7 +18,7 @@ export class SourcesStore {
       failedCount: computed,
       copyState: action,
     });
-    services.events.on('sourcesChanged', () => this.copyState());
+    services.events.on(EVENTS.sourcesChanged, () => this.copyState());
   }
 
   get totalFileCount() {

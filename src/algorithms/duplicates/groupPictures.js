@@ -1,4 +1,4 @@
-import { forEachIndex, scaleProgress } from '../layout/progress';
+import { forEachIndex, scaleProgress } from '@/core/slices';
 import { ORIENTATION_COUNT } from '../perceptualHash';
 import { findHashMatches, findHashPairs } from './hammingJoin';
 import { buildAdjacency, createPairList, forEachPair } from './pairList';

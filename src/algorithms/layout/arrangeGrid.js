@@ -1,6 +1,6 @@
+import { forEachIndex, scaleProgress } from '@/core/slices';
 import { createRandom } from '../random';
 import { applyBoxFilter } from './boxFilter';
-import { forEachIndex, scaleProgress } from './progress';
 import { snapToGrid } from './snapToGrid';
 
 const MAX_PASS_COUNT = 110;

@@ -1,7 +1,7 @@
+import { forEachIndex, scaleProgress } from '@/core/slices';
 import { arrangeGrid } from './arrangeGrid';
 import { buildChain } from './buildChain';
 import { buildColorVectors, buildSimilarityVectors } from './mapVectors';
-import { forEachIndex, scaleProgress } from './progress';
 import {
   computeColorStripDistance,
   computeEmbeddingDistance,

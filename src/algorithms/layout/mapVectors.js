@@ -1,6 +1,6 @@
+import { forEachIndex, scaleProgress } from '@/core/slices';
 import { computePrincipalComponents, projectVector } from '../principalComponents';
 import { COLOR_BIN_COUNT, HASH_BIT_COUNT } from '../similarity';
-import { forEachIndex, scaleProgress } from './progress';
 
 /** The distance from black to white, on the scale of the color vector. */
 export const LIGHTNESS_WEIGHT = 0.3;

@@ -1,5 +1,5 @@
+import { forEachIndex, scaleProgress } from '@/core/slices';
 import { computePrincipalComponents, projectVector } from '../principalComponents';
-import { forEachIndex, scaleProgress } from './progress';
 
 /** Returns the indexes of `keys` in about ascending order: a bucket sort, so that it can yield. */
 function* sortByBuckets(keys) {

@@ -10,6 +10,7 @@ import {
   ScreenHeader,
 } from '@/components/molecules';
 import { ScreenLayout } from '@/components/templates';
+import { EVENTS } from '@/core/events';
 import { useDuplicateSummary } from '@/screens/Duplicates/queries';
 import { useDescribeSearch } from '@/screens/Duplicates/useDescribeSearch';
 import { useAppServices, useAppStores } from '@/store/AppContext';
@@ -62,7 +63,7 @@ export function DuplicateReviewScreen({ navigation }) {
   const orderQuery = useServiceQuery({
     queryKey: ['duplicateGroupIds'],
     queryFn: duplicates.getGroupIds,
-    refetchOn: ['operationFinished'],
+    refetchOn: [EVENTS.operationFinished],
   });
   const actions = useReviewActions({ onGroupsReordered: orderQuery.refetch });
   const summary = summaryQuery.data;

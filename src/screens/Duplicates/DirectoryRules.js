@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { AppText, Button, IconButton } from '@/components/atoms';
 import { useToast } from '@/components/hooks';
 import { ListRow, Section } from '@/components/molecules';
+import { toFileId } from '@/core/fileIdentity';
 import { useFileActions } from '@/screens/FileActions/useFileActions';
 import { useAppServices } from '@/store/AppContext';
 import { useFormatters } from '@/translations/useFormatters';
@@ -22,7 +23,7 @@ function RuleRows({ rules }) {
     <View>
       {rules.map((rule) => (
         <ListRow
-          key={`${rule.sourceId}/${rule.path}`}
+          key={toFileId(rule)}
           icon={RULE_ICONS[rule.kind]}
           title={formatLocation(rule)}
           accessory={

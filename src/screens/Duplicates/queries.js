@@ -1,13 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
+import { EVENTS } from '@/core/events';
 import { useAppServices } from '@/store/AppContext';
 import { useServiceQuery } from '@/store/useServiceQuery';
 
 // The totals read every member, so they wait for a scan or an operation to end.
 const SUMMARY_EVENT_NAMES = [
-  'duplicatesChanged',
-  'operationFinished',
-  'sourceIndexed',
-  'sourceRemoved',
+  EVENTS.duplicatesChanged,
+  EVENTS.operationFinished,
+  EVENTS.sourceIndexed,
+  EVENTS.sourceRemoved,
 ];
 
 /** The last search with its current totals; `data` is null before the first one. */
@@ -26,7 +27,7 @@ export function useDirectoryRules() {
   return useServiceQuery({
     queryKey: ['directoryRules'],
     queryFn: duplicates.getDirectoryRules,
-    refetchOn: ['duplicatesChanged', 'operationFinished', 'sourceRemoved'],
+    refetchOn: [EVENTS.duplicatesChanged, EVENTS.operationFinished, EVENTS.sourceRemoved],
   });
 }
 
@@ -40,6 +41,6 @@ export function useDuplicateGroup(groupId, fileCount = 0) {
       const rowIds = group?.members.slice(0, fileCount).map((member) => member.rowId);
       return group ? { ...group, files: await files.getFiles(rowIds) } : null;
     },
-    refetchOn: ['duplicatesChanged', 'filesChanged'],
+    refetchOn: [EVENTS.duplicatesChanged, EVENTS.filesChanged],
   });
 }

@@ -1,3 +1,4 @@
+import { EVENTS } from '@/core/events';
 import { getBaseName } from '@/core/paths';
 import { FAVORITE_SLOTS } from '@/services/favorites/createFavoriteService';
 import { useAppServices, useAppStores } from '@/store/AppContext';
@@ -23,7 +24,12 @@ export function useSlots() {
   const query = useServiceQuery({
     queryKey: ['favorites'],
     queryFn: favorites.resolveFavorites,
-    refetchOn: ['favoritesChanged', 'filesChanged', 'indexCleared', 'sourceRemoved'],
+    refetchOn: [
+      EVENTS.favoritesChanged,
+      EVENTS.filesChanged,
+      EVENTS.indexCleared,
+      EVENTS.sourceRemoved,
+    ],
   });
 
   function describeSlot(slot) {

@@ -2,6 +2,7 @@ import { reaction } from 'mobx';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProgressDialog, useToast } from '@/components/hooks';
+import { EVENTS } from '@/core/events';
 import { useAppServices, useAppStores } from '@/store/AppContext';
 import { ActivityDetails } from './dialogs/ActivityDetails';
 import { useOperationRunner } from './useOperationRunner';
@@ -31,14 +32,14 @@ export function OperationMonitor() {
   useEffect(() => {
     const handleRecovered = () => showResults();
     handleRecovered();
-    events.on('operationRecovered', handleRecovered);
+    events.on(EVENTS.operationRecovered, handleRecovered);
     const stopReaction = reaction(
       () => store.cancelRecovery,
       (cancelRecovery) => showProgress(cancelRecovery),
       { fireImmediately: true },
     );
     return () => {
-      events.off('operationRecovered', handleRecovered);
+      events.off(EVENTS.operationRecovered, handleRecovered);
       stopReaction();
     };
   }, [events, store]);

@@ -3,6 +3,7 @@ import { FlatList } from 'react-native';
 import { useToast } from '@/components/hooks';
 import { EmptyState, ErrorState, LoadingState, ScreenHeader } from '@/components/molecules';
 import { ScreenLayout, useListContentStyle } from '@/components/templates';
+import { EVENTS } from '@/core/events';
 import { useOperationRunner } from '@/screens/FileActions/useOperationRunner';
 import { useAppServices } from '@/store/AppContext';
 import { useServiceQuery } from '@/store/useServiceQuery';
@@ -19,7 +20,7 @@ function OperationList() {
   const query = useServiceQuery({
     queryKey: ['recentOperations'],
     queryFn: fileOperations.getRecentOperations,
-    refetchOn: ['operationsChanged'],
+    refetchOn: [EVENTS.operationsChanged],
   });
 
   if (query.isError) {

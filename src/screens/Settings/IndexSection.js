@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/atoms';
 import { useOverlays, useToast } from '@/components/hooks';
 import { ButtonRow, ConfirmDialog, ListRow, Section } from '@/components/molecules';
+import { EVENTS } from '@/core/events';
 import { useAppServices, useAppStores } from '@/store/AppContext';
 import { useServiceQuery } from '@/store/useServiceQuery';
 import { useFormatters } from '@/translations/useFormatters';
@@ -39,7 +40,7 @@ function IndexSectionView() {
   const { data: sizeBytes } = useServiceQuery({
     queryKey: ['indexSize'],
     queryFn: () => indexing.getIndexSize(),
-    refetchOn: ['sourceIndexed', 'indexCleared'],
+    refetchOn: [EVENTS.sourceIndexed, EVENTS.indexCleared],
   });
 
   const reindexing = useConfirmedTask(

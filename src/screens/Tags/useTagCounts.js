@@ -1,3 +1,4 @@
+import { EVENTS } from '@/core/events';
 import { foldText } from '@/core/text';
 import { normalizeTag } from '@/services/tags/createTagService';
 import { useAppServices } from '@/store/AppContext';
@@ -9,7 +10,7 @@ export function useTagCounts() {
   return useServiceQuery({
     queryKey: ['tagCounts'],
     queryFn: () => tags.countTags({ type: 'all' }),
-    refetchOn: ['tagsChanged', 'sourceIndexed'],
+    refetchOn: [EVENTS.tagsChanged, EVENTS.sourceIndexed],
   });
 }
 

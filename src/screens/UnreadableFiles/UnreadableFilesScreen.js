@@ -6,6 +6,8 @@ import { AppText, Button } from '@/components/atoms';
 import { useToast } from '@/components/hooks';
 import { EmptyState, ErrorState, LoadingState, ScreenHeader } from '@/components/molecules';
 import { ScreenLayout } from '@/components/templates';
+import { EVENTS } from '@/core/events';
+import { toFileId } from '@/core/fileIdentity';
 import { countUnreadableItems } from '@/screens/Sources/sourceStates';
 import { useAppServices, useAppStores } from '@/store/AppContext';
 import { useServiceQuery } from '@/store/useServiceQuery';
@@ -14,7 +16,7 @@ import { UnreadableDirectoryRow, UnreadableFileRow } from './UnreadableRow';
 
 // An item is the row id of a file or the location of a directory.
 const isRowId = (item) => typeof item === 'number';
-const getItemKey = (item) => (isRowId(item) ? String(item) : `${item.sourceId}/${item.path}`);
+const getItemKey = (item) => (isRowId(item) ? String(item) : toFileId(item));
 const renderItem = ({ item }) =>
   isRowId(item) ? <UnreadableFileRow rowId={item} /> : <UnreadableDirectoryRow {...item} />;
 
@@ -26,7 +28,7 @@ function UnreadableList({ sources }) {
   const query = useServiceQuery({
     queryKey: ['failedRowIds', sourceIds],
     queryFn: () => indexing.getFailedRowIds(sourceIds),
-    refetchOn: ['filesChanged'],
+    refetchOn: [EVENTS.filesChanged],
   });
 
   if (query.error) {

@@ -1,6 +1,6 @@
 import { createPictureMatcher, MIN_COSINE } from '@/algorithms/duplicates/pictureMatching';
+import { forEachBatch } from '@/core/slices';
 import { createThumbnailComparer } from './createThumbnailComparer';
-import { forEachBatch } from './forEachBatch';
 import {
   findAttachmentReason,
   findContentReason,

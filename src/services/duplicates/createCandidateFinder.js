@@ -5,8 +5,7 @@ import { groupPictures } from '@/algorithms/duplicates/groupPictures';
 import { createPairList } from '@/algorithms/duplicates/pairList';
 import { createPictureList } from '@/algorithms/duplicates/pictureList';
 import { MIN_COSINE } from '@/algorithms/duplicates/pictureMatching';
-import { forEachIndex } from '@/algorithms/layout/progress';
-import { forEachBatch } from './forEachBatch';
+import { forEachBatch, forEachIndex } from '@/core/slices';
 
 const READ_BATCH_SIZE = 500;
 const COSINE_BATCH_SIZE = 2000;

@@ -1,5 +1,8 @@
 import { Mutex } from 'async-mutex';
 import { CodedError } from '@/core/errors';
+import { EVENTS } from '@/core/events';
+import { toFileId } from '@/core/fileIdentity';
+import { forEachBatch } from '@/core/slices';
 import { toWallClock } from '@/core/wallClock';
 import { createDirectoryRuleRepository } from '@/database/directoryRuleRepository';
 import { createDuplicateGroupRepository } from '@/database/duplicateGroupRepository';
@@ -8,14 +11,11 @@ import { addGroupToPlan, createCleanupPlan } from './cleanupPlan';
 import { createAssessor } from './createAssessor';
 import { createOverrides } from './createOverrides';
 import { createSearch } from './createSearch';
-import { forEachBatch } from './forEachBatch';
 import { formatReportLines, REPORT_HEADER } from './report';
 
 export const LEVELS = ['exact', 'near', 'loose'];
 
 const GROUP_BATCH_SIZE = 200;
-
-const toFileId = ({ sourceId, path }) => `${sourceId}/${path}`;
 
 /**
  * Finds duplicates and keeps the result with the user's overrides; docs/duplicate-detection.md
@@ -40,7 +40,7 @@ export function createDuplicateService(services) {
     return (...parameters) =>
       mutex
         .runExclusive(() => change(...parameters))
-        .finally(() => events.emit('duplicatesChanged'));
+        .finally(() => events.emit(EVENTS.duplicatesChanged));
   }
 
   const addDirectoryRule = serializeChange(ruleRepository.addRule);

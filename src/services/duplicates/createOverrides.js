@@ -1,6 +1,6 @@
 import { CodedError } from '@/core/errors';
 import { isPathWithin } from '@/core/paths';
-import { forEachBatch } from './forEachBatch';
+import { forEachBatch } from '@/core/slices';
 import { LOCKING_REASONS } from './reasons';
 
 const GROUP_BATCH_SIZE = 100;

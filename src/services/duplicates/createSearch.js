@@ -1,7 +1,6 @@
 import uuid from 'react-native-uuid';
-import { forEachIndex } from '@/algorithms/layout/progress';
+import { forEachBatch, forEachIndex } from '@/core/slices';
 import { createCandidateFinder } from './createCandidateFinder';
-import { forEachBatch } from './forEachBatch';
 import { CONTENT_REASONS, LOCKING_REASONS } from './reasons';
 
 const WRITE_BATCH_SIZE = 200;

@@ -1,3 +1,4 @@
+import { EVENTS } from '@/core/events';
 import { createEmbeddingRepository } from '@/database/embeddingRepository';
 import { createCodeBuilder } from './createCodeBuilder';
 import { createEmbedder } from './createEmbedder';
@@ -27,7 +28,7 @@ export function createEmbeddingIndexService(services) {
   }
 
   function refreshCounts() {
-    job.refreshCounts().catch((error) => events.emit('backgroundError', error));
+    job.refreshCounts().catch((error) => events.emit(EVENTS.backgroundError, error));
   }
 
   async function start() {
@@ -35,15 +36,15 @@ export function createEmbeddingIndexService(services) {
     await repository.deleteOtherModels(modelName);
 
     let wasEnabled = embedder.isEnabled();
-    events.on('settingsChanged', () => {
+    events.on(EVENTS.settingsChanged, () => {
       if (embedder.isEnabled() && !wasEnabled) {
         job.embedQueuedFiles();
       }
       wasEnabled = embedder.isEnabled();
     });
-    events.on('sourceIndexed', job.embedQueuedFiles);
-    events.on('sourceRemoved', refreshCounts);
-    events.on('indexCleared', refreshCounts);
+    events.on(EVENTS.sourceIndexed, job.embedQueuedFiles);
+    events.on(EVENTS.sourceRemoved, refreshCounts);
+    events.on(EVENTS.indexCleared, refreshCounts);
     job.embedQueuedFiles();
   }
 

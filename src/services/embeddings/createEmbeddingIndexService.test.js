@@ -3,6 +3,7 @@ import path from 'node:path';
 import { buildImage, buildImages } from '@dev/testing/buildImage';
 import { createTestDevice } from '@dev/testing/createTestDevice';
 import { launchServices } from '@dev/testing/launchServices';
+import { EVENTS } from '@/core/events';
 
 const isImageRequest = (call) => call.methodName === 'embedImage';
 
@@ -45,7 +46,7 @@ describe('the embedded step', () => {
   test('reports progress while it runs', async () => {
     const { services } = await indexPhotos(6);
     const reports = [];
-    services.events.on('embeddingProgress', (progress) => reports.push(progress));
+    services.events.on(EVENTS.embeddingProgress, (progress) => reports.push(progress));
 
     await enableAiSearch(services);
 
@@ -102,7 +103,7 @@ describe('the embedded step', () => {
 
   test('stops when AI search is turned off', async () => {
     const { services } = await indexPhotos(10);
-    services.events.on('embeddingProgress', ({ embeddedCount }) => {
+    services.events.on(EVENTS.embeddingProgress, ({ embeddedCount }) => {
       if (embeddedCount === 4) {
         services.settings.updateSettings({ aiEnabled: false });
       }

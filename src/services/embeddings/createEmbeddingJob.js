@@ -1,3 +1,4 @@
+import { EVENTS } from '@/core/events';
 import { buildEmbeddingInsert } from '@/database/embeddingRepository';
 
 const CONCURRENT_REQUEST_COUNT = 4;
@@ -20,7 +21,7 @@ export function createEmbeddingJob(services, { repository, embedder, ensureCodes
 
   function publishProgress(changes) {
     progress = { ...progress, ...changes };
-    events.emit('embeddingProgress', progress);
+    events.emit(EVENTS.embeddingProgress, progress);
   }
 
   async function embedFile(file) {
@@ -68,7 +69,7 @@ export function createEmbeddingJob(services, { repository, embedder, ensureCodes
     } catch (error) {
       isPassRequested = false;
       if (error.code !== 'EMBEDDING_UNAVAILABLE') {
-        events.emit('backgroundError', error);
+        events.emit(EVENTS.backgroundError, error);
       }
       return 'interrupted';
     }
@@ -82,7 +83,7 @@ export function createEmbeddingJob(services, { repository, embedder, ensureCodes
         await ensureCodes();
       }
     } catch (error) {
-      events.emit('backgroundError', error);
+      events.emit(EVENTS.backgroundError, error);
     } finally {
       runningTask = null;
     }

@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import { EVENTS } from '@/core/events';
 import { isPathWithin, rebasePath } from '@/core/paths';
 
 const STORAGE_KEY = 'favorites';
@@ -21,11 +22,11 @@ export function createFavoriteService({ keyValueStorage, events, files, sources 
   let favorites = [];
 
   async function start() {
-    events.on('sourceRemoved', ({ sourceId }) =>
-      clearSource(sourceId).catch((error) => events.emit('backgroundError', error)),
+    events.on(EVENTS.sourceRemoved, ({ sourceId }) =>
+      clearSource(sourceId).catch((error) => events.emit(EVENTS.backgroundError, error)),
     );
     favorites = JSON.parse(await keyValueStorage.getItem(STORAGE_KEY)) ?? [];
-    events.emit('favoritesChanged');
+    events.emit(EVENTS.favoritesChanged);
   }
 
   function updateFavorites(computeFavorites) {
@@ -34,7 +35,7 @@ export function createFavoriteService({ keyValueStorage, events, files, sources 
       if (JSON.stringify(nextFavorites) !== JSON.stringify(favorites)) {
         await keyValueStorage.setItem(STORAGE_KEY, JSON.stringify(nextFavorites));
         favorites = nextFavorites;
-        events.emit('favoritesChanged');
+        events.emit(EVENTS.favoritesChanged);
       }
     });
   }

@@ -1,5 +1,6 @@
 import { buildImages } from '@dev/testing/buildImage';
 import { launchServices } from '@dev/testing/launchServices';
+import { EVENTS } from '@/core/events';
 
 async function launchWithFiles() {
   const { device, services, addSource } = await launchServices();
@@ -76,7 +77,7 @@ test('covers a directory with one of its photos', async () => {
 test('clears the slots of a removed source', async () => {
   const { services, source, favorites, assignFile } = await launchWithFiles();
   await assignFile(1, 'a.jpg');
-  const change = new Promise((resolve) => services.events.on('favoritesChanged', resolve));
+  const change = new Promise((resolve) => services.events.on(EVENTS.favoritesChanged, resolve));
 
   await services.sources.removeSource(source.id);
   await change;

@@ -1,14 +1,13 @@
 import { CodedError, throwIfCancelled } from '@/core/errors';
+import { toFileId } from '@/core/fileIdentity';
 import { getBaseName } from '@/core/paths';
+import { CALL_TIMEOUT_MS, getTransferTimeout } from '@/core/timeouts';
 import { createListing } from './createListing';
-import { getChild, getParent, toLocationKey } from './locations';
+import { getChild, getParent } from './locations';
 
-export const CALL_TIMEOUT_MS = 60_000;
-const MIN_BYTES_PER_MS = 100;
 const UNKNOWN_SIZE_BYTES = 1e9;
 
-const getTransferTimeout = ({ sizeBytes }) =>
-  CALL_TIMEOUT_MS + (sizeBytes ?? UNKNOWN_SIZE_BYTES) / MIN_BYTES_PER_MS;
+const getEntryTimeout = (entry) => getTransferTimeout(entry.sizeBytes ?? UNKNOWN_SIZE_BYTES);
 
 export const toVersion = ({ sizeBytes, mtime }) => ({ sizeBytes, mtime });
 
@@ -59,7 +58,7 @@ export function createDiskView({ fileSystem, scheduler, sources }, { onWriteTime
   async function requireNode(location) {
     const node = await findNode(location);
     if (!node) {
-      throw new CodedError('NOT_FOUND', `No entry at location ${toLocationKey(location)}`);
+      throw new CodedError('NOT_FOUND', `No entry at location ${toFileId(location)}`);
     }
     return node;
   }
@@ -118,7 +117,7 @@ export function createDiskView({ fileSystem, scheduler, sources }, { onWriteTime
       entry.mtime === null ||
       !isSameVersion(hashed, entry)
     ) {
-      const hash = await read(fileSystem.hashFile(entry.uri), getTransferTimeout(entry));
+      const hash = await read(fileSystem.hashFile(entry.uri), getEntryTimeout(entry));
       node.hashed = { ...toVersion(entry), hash };
     }
     return node.hashed.hash;
@@ -137,7 +136,7 @@ export function createDiskView({ fileSystem, scheduler, sources }, { onWriteTime
 
   async function openFile(location) {
     const entry = await statEntry(location);
-    await read(fileSystem.readRange(entry.uri, 0, 1), getTransferTimeout(entry));
+    await read(fileSystem.readRange(entry.uri, 0, 1), getEntryTimeout(entry));
     return entry;
   }
 
@@ -173,7 +172,9 @@ export function createDiskView({ fileSystem, scheduler, sources }, { onWriteTime
     const entry = await requireEntry(location);
     const name = getBaseName(target.path);
     const startCall = (directoryUri) => fileSystem.copyFile(entry.uri, directoryUri, name);
-    return writeEntry(getParent(target), startCall, { timeoutMs: getTransferTimeout(entry) });
+    return writeEntry(getParent(target), startCall, {
+      timeoutMs: getEntryTimeout(entry),
+    });
   }
 
   /** Creates `directory` and its missing ancestors. */
@@ -187,9 +188,9 @@ export function createDiskView({ fileSystem, scheduler, sources }, { onWriteTime
       throw new CodedError('ALREADY_EXISTS', `Name ${name} is taken`);
     }
     // A provider that changes the name would otherwise make a new directory for every file.
-    if (!createdDirectoryKeys.has(toLocationKey(directory))) {
+    if (!createdDirectoryKeys.has(toFileId(directory))) {
       await writeEntry(getParent(directory), (uri) => fileSystem.makeDirectory(uri, name));
-      createdDirectoryKeys.add(toLocationKey(directory));
+      createdDirectoryKeys.add(toFileId(directory));
     }
     if (!(await findEntry(directory))) {
       throw new CodedError('IO_ERROR', `The provider did not accept name ${name}`);
@@ -198,7 +199,7 @@ export function createDiskView({ fileSystem, scheduler, sources }, { onWriteTime
 
   async function removeEntry(location, remove) {
     const entry = await requireEntry(location);
-    await write(location, remove(entry.uri), getTransferTimeout(entry));
+    await write(location, remove(entry.uri), getEntryTimeout(entry));
     await detachNode(location);
   }
 

@@ -1,6 +1,6 @@
 import { CodedError } from '@/core/errors';
+import { filterInSlices, mapInSlices, splitIntoBatches } from '@/core/slices';
 import { createOperationRepository } from '@/database/operationRepository';
-import { splitIntoBatches } from '@/services/indexing/batches';
 import { createDestinationBrowser } from './createDestinationBrowser';
 import { createDiskView } from './createDiskView';
 import { createOperationQueue } from './createOperationQueue';
@@ -11,7 +11,6 @@ import { isLocationWithin } from './locations';
 import { createDirectoryPlanner } from './planning/createDirectoryPlanner';
 import { createFilePlanner } from './planning/createFilePlanner';
 import { planFileUndo } from './planning/planFileUndo';
-import { filterInSlices, mapInSlices } from './slices';
 
 const RECENT_OPERATION_COUNT = 50;
 const MARK_PAGE_SIZE = 1000;
@@ -35,7 +34,10 @@ export function createFileOperationService(services) {
   /** The operation is stored after its items, so an interrupted write of them runs nothing. */
   async function storePlan(plan) {
     const operation = await createOperation(services, plan);
-    await repository.saveItems(operation.id, await mapInSlices(services, plan.items, toQueuedItem));
+    await repository.saveItems(
+      operation.id,
+      await mapInSlices(services.scheduler, plan.items, toQueuedItem),
+    );
     await queue.saveOperations([operation]);
     return operation;
   }
@@ -67,12 +69,16 @@ export function createFileOperationService(services) {
   }
 
   async function selectItems(operationId, isSelected) {
-    return filterInSlices(services, await repository.getItems(operationId), isSelected);
+    return filterInSlices(services.scheduler, await repository.getItems(operationId), isSelected);
   }
 
   /** Returns the row ids of the duplicates among `items` that the user no longer has marked. */
   async function findRevokedRowIds(items) {
-    const duplicateItems = await filterInSlices(services, items, (item) => item.kept?.rowId);
+    const duplicateItems = await filterInSlices(
+      services.scheduler,
+      items,
+      (item) => item.kept?.rowId,
+    );
     const revokedRowIds = new Set();
     for (const page of splitIntoBatches(duplicateItems, MARK_PAGE_SIZE)) {
       const pairs = page.map(({ rowId, kept }) => ({ rowId, keptRowId: kept.rowId }));
@@ -87,7 +93,7 @@ export function createFileOperationService(services) {
       const operation = await requireOperation(operationId, ({ isUndone }) => !isUndone);
       const selectedItems = await selectItems(operationId, isSelected);
       const revokedRowIds = await findRevokedRowIds(selectedItems);
-      const items = await mapInSlices(services, selectedItems, (item) => {
+      const items = await mapInSlices(services.scheduler, selectedItems, (item) => {
         const errorCode = revokedRowIds.has(item.rowId) ? 'MARK_REVOKED' : null;
         const nextState = errorCode === null ? 'queued' : 'failed';
         return {
@@ -157,7 +163,7 @@ export function createFileOperationService(services) {
 
   async function getFailures(operationId) {
     const toFailure = ({ from, rowId, errorCode }) => ({ ...from, rowId, errorCode });
-    return mapInSlices(services, await selectItems(operationId, hasFailed), toFailure);
+    return mapInSlices(services.scheduler, await selectItems(operationId, hasFailed), toFailure);
   }
 
   async function getDoneRowIds(operationId) {

@@ -1,9 +1,10 @@
 import { Mutex } from 'async-mutex';
+import { EVENTS } from '@/core/events';
+import { forEachInSlices } from '@/core/slices';
 import { getMediaType } from '@/formats/mediaTypes';
 import { createStalledWrites } from './createStalledWrites';
 import { createItemRunner } from './execution/createItemRunner';
 import { finishOperation, hasTakenEffect } from './operationRecords';
-import { forEachInSlices } from './slices';
 
 const KEEP_AWAKE_TAG = 'file-operation';
 
@@ -32,7 +33,7 @@ export function createOperationQueue(services, { repository, commitItems }) {
 
   function publishActivity(nextActivity) {
     activity = nextActivity;
-    events.emit('operationProgress', activity);
+    events.emit(EVENTS.operationProgress, activity);
   }
 
   async function saveOperations(operations) {
@@ -43,7 +44,7 @@ export function createOperationQueue(services, { repository, commitItems }) {
         unsettledOperations.set(operation.id, operation);
       }
     }
-    events.emit('operationsChanged');
+    events.emit(EVENTS.operationsChanged);
   }
 
   /** An Undo that changed nothing leaves the operation as it was, so it can be tried again. */
@@ -55,7 +56,7 @@ export function createOperationQueue(services, { repository, commitItems }) {
 
   async function rescanStaleSources(items) {
     const sourceIds = new Set();
-    await forEachInSlices(services, items, (item) =>
+    await forEachInSlices(services.scheduler, items, (item) =>
       findStaleLocations(item).forEach(({ sourceId }) => sourceIds.add(sourceId)),
     );
     for (const sourceId of sourceIds) {
@@ -96,7 +97,7 @@ export function createOperationQueue(services, { repository, commitItems }) {
       const finishedOperation = await sources.runExclusive(operation.sourceIds, () =>
         runLockedOperation(operation, { signal, onProgress: publishProgress }),
       );
-      events.emit('operationFinished', finishedOperation);
+      events.emit(EVENTS.operationFinished, finishedOperation);
       return finishedOperation;
     } finally {
       publishActivity(null);
@@ -113,13 +114,15 @@ export function createOperationQueue(services, { repository, commitItems }) {
     const controller = new AbortController();
     const options = { signal: controller.signal, cancelRecovery: () => controller.abort() };
     recoveredOperations.push(await executeOperation(operation, options));
-    events.emit('operationRecovered');
+    events.emit(EVENTS.operationRecovered);
   }
 
   /** An operation that cannot be recovered now is tried again later, and holds up no other. */
   async function recoverOperations() {
     for (const operation of [...unsettledOperations.values()]) {
-      await recoverOperation(operation).catch((error) => events.emit('backgroundError', error));
+      await recoverOperation(operation).catch((error) =>
+        events.emit(EVENTS.backgroundError, error),
+      );
     }
   }
 
@@ -141,7 +144,7 @@ export function createOperationQueue(services, { repository, commitItems }) {
     for (const operation of await repository.getUnsettledOperations()) {
       unsettledOperations.set(operation.id, operation);
     }
-    events.on('sourceAvailable', handleSourceAvailable);
+    events.on(EVENTS.sourceAvailable, handleSourceAvailable);
     startRecovery();
   }
 

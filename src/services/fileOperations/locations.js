@@ -4,8 +4,6 @@ import { getParentPath, isPathWithin, joinPath, rebasePath } from '@/core/paths'
 
 export const toLocation = ({ sourceId, path }) => ({ sourceId, path });
 
-export const toLocationKey = ({ sourceId, path }) => `${sourceId}/${path}`;
-
 export const getParent = ({ sourceId, path }) => ({ sourceId, path: getParentPath(path) });
 
 export const getChild = ({ sourceId, path }, name) => ({ sourceId, path: joinPath(path, name) });

@@ -1,8 +1,8 @@
 import uuid from 'react-native-uuid';
+import { filterInSlices, forEachInSlices } from '@/core/slices';
 import { isFinishedItem } from './execution/createItemRunner';
 import { getSourceIds } from './execution/createSourceGuard';
 import { isCountedItem } from './planning/plans';
-import { filterInSlices, forEachInSlices } from './slices';
 
 const PREVIEW_FILE_COUNT = 5;
 
@@ -24,10 +24,10 @@ export function toQueuedItem(item, position) {
 /** Returns the FileOperation of `plan`. Its items, in the journal, name its files. */
 export async function createOperation(services, plan) {
   const { kind, destination, directory = null, undoneId = null, items } = plan;
-  const countedItems = await filterInSlices(services, items, isCountedItem);
-  const indexedItems = await filterInSlices(services, items, (item) => item.rowId);
+  const countedItems = await filterInSlices(services.scheduler, items, isCountedItem);
+  const indexedItems = await filterInSlices(services.scheduler, items, (item) => item.rowId);
   const sourceIds = new Set();
-  await forEachInSlices(services, items, (item) =>
+  await forEachInSlices(services.scheduler, items, (item) =>
     getSourceIds(item).forEach((sourceId) => sourceIds.add(sourceId)),
   );
   const { from, to } = directory ?? countedItems[0] ?? items[0];
@@ -55,7 +55,7 @@ export async function createOperation(services, plan) {
 export async function finishOperation(services, operation, items) {
   const counts = { done: 0, skipped: 0, failed: 0, cancelled: 0 };
   let isPermanent = false;
-  await forEachInSlices(services, items, (item) => {
+  await forEachInSlices(services.scheduler, items, (item) => {
     if (hasFailed(item)) {
       counts.failed += 1;
     } else if (isCountedItem(item)) {
@@ -63,7 +63,11 @@ export async function finishOperation(services, operation, items) {
     }
     isPermanent ||= Boolean(item.isPermanent);
   });
-  const openItems = await filterInSlices(services, items, (item) => !isFinishedItem(item));
+  const openItems = await filterInSlices(
+    services.scheduler,
+    items,
+    (item) => !isFinishedItem(item),
+  );
   const isDone = openItems.length === 0;
   return {
     ...operation,

@@ -2,7 +2,8 @@ import { buildImage } from '@dev/testing/buildImage';
 import { launchWithLibraries, toDuplicate, waitUntilSettled } from '@dev/testing/fileOperations';
 import { matchMethod } from '@dev/testing/indexInspection';
 import { launchServices } from '@dev/testing/launchServices';
-import { CALL_TIMEOUT_MS } from './createDiskView';
+import { EVENTS } from '@/core/events';
+import { CALL_TIMEOUT_MS } from '@/core/timeouts';
 
 async function planMoveToDrive() {
   const context = await launchWithLibraries();
@@ -43,7 +44,7 @@ async function runIntoTimeout({ device, services, operations }, plan, methodName
 
   function releaseCall() {
     release();
-    return new Promise((resolve) => services.events.on('operationFinished', resolve));
+    return new Promise((resolve) => services.events.on(EVENTS.operationFinished, resolve));
   }
 
   return { operation: await run, releaseCall };
@@ -164,7 +165,10 @@ test('removes a partial copy when its drive returns during another operation', a
   const { services, planRename, runPlan } = await launchWithLibraries(device);
   const { rowId } = await services.files.findFile(phone.id, 'b.jpg');
   const returned = new Promise((resolve) =>
-    services.events.on('sourceAvailable', ({ sourceId }) => sourceId === drive.id && resolve()),
+    services.events.on(
+      EVENTS.sourceAvailable,
+      ({ sourceId }) => sourceId === drive.id && resolve(),
+    ),
   );
   const renameFault = { matches: matchMethod('renameEntry'), effect: 'delay', result: returned };
   const renameStarted = device.injectFault(renameFault);

@@ -3,6 +3,7 @@ import { buildFiles, launchWithLibraries, waitUntilSettled } from '@dev/testing/
 import { matchMethod } from '@dev/testing/indexInspection';
 import { launchServices } from '@dev/testing/launchServices';
 import { writeFiles } from '@dev/testing/temporaryDirectory';
+import { EVENTS } from '@/core/events';
 import { getConflicts, omitConflicts } from './planning/plans';
 
 async function launchWithTwoSources(paths, targetPaths = [], targetOptions = {}) {
@@ -190,7 +191,7 @@ test.each(['move', 'copy'])('refuses a %s while Android redacts locations', asyn
 test('cancels between files and never between companions', async () => {
   const context = await launchWithTwoSources(['a.jpg', 'a.nef', 'b.jpg']);
   const controller = new AbortController();
-  context.services.events.on('operationProgress', (activity) => {
+  context.services.events.on(EVENTS.operationProgress, (activity) => {
     if (activity?.progress) {
       controller.abort();
     }

@@ -11,9 +11,8 @@ import {
   matchMethod,
 } from '@dev/testing/indexInspection';
 import { launchServices } from '@dev/testing/launchServices';
+import { CALL_TIMEOUT_MS } from '@/core/timeouts';
 import { ACCESS_TIMEOUT_MS } from '../sources/createSourceAccess';
-import { LISTING_TIMEOUT_MS } from '../sources/createSourceService';
-import { READ_TIMEOUT_MS } from './createMediaReader';
 
 function installFakeTimers() {
   jest.useFakeTimers({ advanceTimers: true, doNotFake: ['setImmediate', 'nextTick'] });
@@ -49,7 +48,7 @@ describe.each([
     const scan = app.rescan();
     await firstFault;
     if (fault.effect === 'hang') {
-      jest.advanceTimersByTime(LISTING_TIMEOUT_MS);
+      jest.advanceTimersByTime(CALL_TIMEOUT_MS);
     }
     await scan;
   }
@@ -173,7 +172,7 @@ test('a read that hangs fails its file with a timeout', async () => {
   installFakeTimers();
   device
     .injectFault({ matches: matchMethod('hashFile'), effect: 'hang' })
-    .then(() => jest.advanceTimersByTime(2 * READ_TIMEOUT_MS));
+    .then(() => jest.advanceTimersByTime(2 * CALL_TIMEOUT_MS));
 
   await addSource({ files });
 

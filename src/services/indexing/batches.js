@@ -1,8 +1,4 @@
-export function splitIntoBatches(items, batchSize) {
-  return Array.from({ length: Math.ceil(items.length / batchSize) }, (_, index) =>
-    items.slice(index * batchSize, (index + 1) * batchSize),
-  );
-}
+import { EVENTS } from '@/core/events';
 
 /** Returns a function that writes one batch inside a session and announces it. */
 export function createBatchWriter({ database, events, sources }) {
@@ -10,7 +6,7 @@ export function createBatchWriter({ database, events, sources }) {
     return runWrite(async () => {
       await database.executeBatch(statements);
       await sources.refreshCounts(sourceId);
-      events.emit('filesChanged', { sourceId, rowIds, isStructural });
+      events.emit(EVENTS.filesChanged, { sourceId, rowIds, isStructural });
     });
   };
 }

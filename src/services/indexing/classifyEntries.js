@@ -1,3 +1,4 @@
+import { toSidecarVersion } from '@/core/fileIdentity';
 import { joinPath } from '@/core/paths';
 import { getCompanionKey, isSidecarName, isSidecarOf } from '@/formats/companions';
 import { getMediaType } from '@/formats/mediaTypes';
@@ -43,8 +44,6 @@ function normalizeName(name, providerNames) {
   const normalizedName = NON_ASCII_PATTERN.test(name) ? name.normalize('NFC') : name;
   return providerNames.has(normalizedName) ? name : normalizedName;
 }
-
-const toVersion = ({ sizeBytes, mtime }) => `${sizeBytes}:${mtime}`;
 
 /** Returns the sidecars of a file, longest name first: `a.jpg.xmp` takes precedence over `a.xmp`. */
 function findSidecars(fileName, sidecarsByKey) {
@@ -103,8 +102,8 @@ export function* classifyEntries({ sourceId, directoryPath, entries, toRelativeU
       mtime: entry.mtime,
       sidecarName: sidecar ? sidecar.name.normalize('NFC') : null,
       sidecarRelativeUri: sidecar ? toRelativeUri(sidecar.uri) : null,
-      sidecarVersion: sidecar ? toVersion(sidecar) : null,
-      editSidecarVersion: editSidecars.map(toVersion).join() || null,
+      sidecarVersion: sidecar ? toSidecarVersion(sidecar) : null,
+      editSidecarVersion: editSidecars.map(toSidecarVersion).join() || null,
     });
   }
 

@@ -1,4 +1,5 @@
 import { CodedError, throwIfCancelled } from '@/core/errors';
+import { splitIntoBatches } from '@/core/slices';
 import {
   buildContentReset,
   buildDirectoryUpsert,
@@ -7,7 +8,7 @@ import {
   buildVersionUpdate,
   createListingRepository,
 } from '@/database/listingRepository';
-import { createBatchWriter, splitIntoBatches } from './batches';
+import { createBatchWriter } from './batches';
 import { classifyEntries } from './classifyEntries';
 
 export const LISTING_CONCURRENCY = 4;

@@ -1,5 +1,6 @@
 import { throwIfCancelled } from '@/core/errors';
-import { splitIntoBatches } from './batches';
+import { EVENTS } from '@/core/events';
+import { splitIntoBatches } from '@/core/slices';
 import { READ_CONCURRENCY } from './createPipeline';
 
 const BATCH_SIZE = 8 * READ_CONCURRENCY;
@@ -23,7 +24,7 @@ export function createFileHasher(services, { computeHashUpdate, limitReads }) {
     const failedFiles = unhashedFiles.filter((_, index) => !outcomes[index].value);
     await database.executeBatch(outcomes.map((outcome) => outcome.value).filter(Boolean));
     for (const sourceId of new Set(hashedFiles.map((file) => file.sourceId))) {
-      events.emit('filesChanged', { sourceId, rowIds, isStructural: false });
+      events.emit(EVENTS.filesChanged, { sourceId, rowIds, isStructural: false });
     }
     throwIfCancelled(signal);
     for (const sourceId of new Set(failedFiles.map((file) => file.sourceId))) {

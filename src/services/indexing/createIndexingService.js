@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+import { EVENTS } from '@/core/events';
 import { buildContentReset } from '@/database/listingRepository';
 import { buildAttemptReset, createPipelineRepository } from '@/database/pipelineRepository';
 import { createFileHasher } from './createFileHasher';
@@ -36,7 +37,7 @@ export function createIndexingService(services) {
   /** The result never rejects, because most callers do not wait for it. */
   function trackTask(promise) {
     const task = promise
-      .catch((error) => events.emit('backgroundError', error))
+      .catch((error) => events.emit(EVENTS.backgroundError, error))
       .finally(() => runningTasks.delete(task));
     runningTasks.add(task);
     return task;
@@ -110,10 +111,10 @@ export function createIndexingService(services) {
 
   async function start() {
     await thumbnails.ensureDirectory();
-    events.on('sourceAvailable', resumeWork);
-    events.on('sourceRelocated', ({ sourceId }) => scanSource(sourceId));
-    events.on('sourceRemoved', () => trackTask(previews.deleteViewerCopies()));
-    events.on('locationAccessGranted', handleForeground);
+    events.on(EVENTS.sourceAvailable, resumeWork);
+    events.on(EVENTS.sourceRelocated, ({ sourceId }) => scanSource(sourceId));
+    events.on(EVENTS.sourceRemoved, () => trackTask(previews.deleteViewerCopies()));
+    events.on(EVENTS.locationAccessGranted, handleForeground);
     handleForeground();
   }
 
@@ -130,7 +131,7 @@ export function createIndexingService(services) {
       await database.executeBatch(buildContentReset(page.map((file) => file.rowId)));
       await thumbnails.deleteThumbnails(page.map((file) => file.thumbnailName));
     });
-    events.emit('filesChanged', { sourceId, rowIds: null, isStructural: true });
+    events.emit(EVENTS.filesChanged, { sourceId, rowIds: null, isStructural: true });
   }
 
   async function reindexSource(sourceId) {
@@ -162,7 +163,7 @@ export function createIndexingService(services) {
       await previews.deleteViewerCopies();
       await database.compactIndex();
     });
-    events.emit('indexCleared');
+    events.emit(EVENTS.indexCleared);
   }
 
   async function getIndexSize() {

@@ -1,11 +1,12 @@
 import { CodedError } from '@/core/errors';
+import { splitIntoBatches } from '@/core/slices';
 import {
   buildDirectoryDelete,
   buildFileDelete,
   createListingRepository,
 } from '@/database/listingRepository';
 import { buildRedactionReset, buildRetryUpdate } from '@/database/pipelineRepository';
-import { createBatchWriter, splitIntoBatches } from './batches';
+import { createBatchWriter } from './batches';
 import { createDirectoryWalker } from './createDirectoryWalker';
 
 const REMOVAL_BATCH_SIZE = 250;

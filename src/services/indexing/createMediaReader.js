@@ -1,13 +1,11 @@
 import { SAMPLE_SIZE } from '@/algorithms/perceptualHash';
+import { CALL_TIMEOUT_MS, getTransferTimeout } from '@/core/timeouts';
 import { HEADER_BYTES, MAX_BLOCK_BYTES } from '@/formats/limits';
 import { readMediaInfo } from '@/formats/readMediaInfo';
 import { decodeFeatures } from './decodeFeatures';
 
 export const THUMBNAIL_SIZE = 384;
-export const READ_TIMEOUT_MS = 60_000;
 
-// A call that may transfer the whole file gets time for it at this rate: 100 kB a second.
-const MIN_BYTES_PER_MS = 100;
 // Android decodes TIFF in JavaScript, one file at a time: 10 seconds a megapixel with the wait.
 const MIN_TIFF_PIXELS_PER_MS = 100;
 
@@ -16,11 +14,11 @@ export function createMediaReader(services) {
   const { appStorage, fileSystem, hasher, imageProcessor, previews, scheduler } = services;
 
   function withFileTimeout(promise, sizeBytes, extraMs = 0) {
-    return scheduler.withTimeout(promise, READ_TIMEOUT_MS + sizeBytes / MIN_BYTES_PER_MS + extraMs);
+    return scheduler.withTimeout(promise, getTransferTimeout(sizeBytes) + extraMs);
   }
 
   function readRange(uri, position, length) {
-    return scheduler.withTimeout(fileSystem.readRange(uri, position, length), READ_TIMEOUT_MS);
+    return scheduler.withTimeout(fileSystem.readRange(uri, position, length), CALL_TIMEOUT_MS);
   }
 
   /** Finds the size of a file whose provider reports none, by bisection with one-byte reads. */

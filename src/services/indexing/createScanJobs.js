@@ -1,4 +1,5 @@
 import { throwIfCancelled } from '@/core/errors';
+import { EVENTS } from '@/core/events';
 import { createPipelineRepository } from '@/database/pipelineRepository';
 import { createProgressEstimator, LISTING_PROGRESS } from './progress';
 
@@ -26,7 +27,7 @@ export function createScanJobs(services, { lister, pipeline, moveTracker }) {
     throwIfCancelled(signal);
     const lastScan = job.hasListed ? Date.now() : sources.getSource(sourceId).lastScan;
     await sources.saveSource(sourceId, { indexStatus: 'ready', lastScan });
-    events.emit('sourceIndexed', { sourceId });
+    events.emit(EVENTS.sourceIndexed, { sourceId });
   }
 
   async function runSession(session, job) {

@@ -1,4 +1,5 @@
 import uuid from 'react-native-uuid';
+import { EVENTS } from '@/core/events';
 import { straightenQuotes } from '@/core/quotes';
 import { foldText } from '@/core/text';
 import { buildGroupsCondition, MATCH_ALL } from '@/database/filterCondition';
@@ -104,12 +105,12 @@ export function createSearchService(services) {
       payload: { ...payload, center: undefined, filterGroups },
       createdAt: Date.now(),
     });
-    events.emit('searchHistoryChanged');
+    events.emit(EVENTS.searchHistoryChanged);
   }
 
   async function deletePrompt(prompt) {
     await queryRepository.deletePrompt(prompt);
-    events.emit('searchHistoryChanged');
+    events.emit(EVENTS.searchHistoryChanged);
   }
 
   return {

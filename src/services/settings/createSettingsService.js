@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import { EVENTS } from '@/core/events';
 
 const STORAGE_KEY = 'settings';
 
@@ -21,7 +22,7 @@ export function createSettingsService({ keyValueStorage, events }) {
 
   function publishSettings(nextSettings) {
     settings = nextSettings;
-    events.emit('settingsChanged', settings);
+    events.emit(EVENTS.settingsChanged, settings);
   }
 
   async function start() {

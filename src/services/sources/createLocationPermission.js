@@ -1,3 +1,5 @@
+import { EVENTS } from '@/core/events';
+
 /** Android zeroes the GPS tags in everything it reads until ACCESS_MEDIA_LOCATION is granted. */
 export function createLocationPermission({ permissions, events }) {
   let status = 'notRequired';
@@ -9,7 +11,7 @@ export function createLocationPermission({ permissions, events }) {
   function applyStatus(nextStatus) {
     if (nextStatus !== status) {
       status = nextStatus;
-      events.emit('sourcesChanged');
+      events.emit(EVENTS.sourcesChanged);
     }
   }
 
@@ -23,7 +25,7 @@ export function createLocationPermission({ permissions, events }) {
     if (status === 'blocked') {
       await permissions.openSettings();
     } else if (status === 'granted') {
-      events.emit('locationAccessGranted');
+      events.emit(EVENTS.locationAccessGranted);
     }
     return hasLocationAccess();
   }

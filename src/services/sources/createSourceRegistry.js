@@ -1,3 +1,4 @@
+import { EVENTS } from '@/core/events';
 import { EMPTY_COUNTS } from '@/database/sourceRepository';
 
 const UNAVAILABLE_CODES = ['SOURCE_UNREACHABLE', 'LISTING_FAILED', 'EMPTY_LISTING'];
@@ -31,7 +32,7 @@ export function createSourceRegistry({ repository, events }) {
 
   function publishSources(nextSources) {
     sources = nextSources;
-    events.emit('sourcesChanged');
+    events.emit(EVENTS.sourcesChanged);
   }
 
   function buildSource(fields) {

@@ -1,6 +1,8 @@
 import { Mutex } from 'async-mutex';
 import uuid from 'react-native-uuid';
 import { CodedError, throwIfCancelled } from '@/core/errors';
+import { EVENTS } from '@/core/events';
+import { CALL_TIMEOUT_MS } from '@/core/timeouts';
 import { createSourceRepository } from '@/database/sourceRepository';
 import { createLocationPermission } from './createLocationPermission';
 import { createSourceAccess, toAccessFields } from './createSourceAccess';
@@ -8,7 +10,6 @@ import { createSourceLocks } from './createSourceLocks';
 import { createSourceRegistry } from './createSourceRegistry';
 import { assertNoOverlap, containsFiles } from './directoryMatching';
 
-export const LISTING_TIMEOUT_MS = 60_000;
 const SAMPLE_FILE_COUNT = 20;
 const PAGE_SIZE = 1000;
 
@@ -33,12 +34,12 @@ export function createSourceService(services) {
   }
 
   function listDirectory(uri) {
-    return scheduler.withTimeout(fileSystem.listDirectory(uri), LISTING_TIMEOUT_MS);
+    return scheduler.withTimeout(fileSystem.listDirectory(uri), CALL_TIMEOUT_MS);
   }
 
   async function checkSource(sourceId) {
     if ((await access.refreshAccess(sourceId)) === null) {
-      events.emit('sourceAvailable', { sourceId });
+      events.emit(EVENTS.sourceAvailable, { sourceId });
     }
     return getSource(sourceId);
   }
@@ -50,7 +51,7 @@ export function createSourceService(services) {
       for (const sourceId of sourceIds) {
         await registry.refreshCounts(sourceId);
         if (getSource(sourceId)?.errorCode === null) {
-          events.emit('sourceAvailable', { sourceId });
+          events.emit(EVENTS.sourceAvailable, { sourceId });
         }
       }
     }
@@ -86,7 +87,7 @@ export function createSourceService(services) {
   async function replaceAccess(source, fields) {
     await runExclusive([source.id], async () => {
       await registry.saveSource(source.id, { ...fields, indexStatus: 'indexing' });
-      events.emit('sourceRelocated', { sourceId: source.id });
+      events.emit(EVENTS.sourceRelocated, { sourceId: source.id });
     });
     await releaseUnusedAccess(source);
     return getSource(source.id);
@@ -113,7 +114,7 @@ export function createSourceService(services) {
       }
       const id = uuid.v4();
       await registry.insertSource({ ...fields, id, indexStatus: 'indexing', lastScan: null });
-      events.emit('sourceAvailable', { sourceId: id });
+      events.emit(EVENTS.sourceAvailable, { sourceId: id });
       return getSource(id);
     });
   }
@@ -178,7 +179,7 @@ export function createSourceService(services) {
       unreadablePaths: [],
     });
     await repository.deleteIndex(sourceId);
-    events.emit('filesChanged', { sourceId, rowIds: null, isStructural: true });
+    events.emit(EVENTS.filesChanged, { sourceId, rowIds: null, isStructural: true });
   }
 
   /** Forgets a source with its index and tags. No file in its directory is touched. */
@@ -192,7 +193,7 @@ export function createSourceService(services) {
       await deleteIndex(sourceId);
       await registry.deleteSource(sourceId);
     });
-    events.emit('sourceRemoved', { sourceId });
+    events.emit(EVENTS.sourceRemoved, { sourceId });
     for (const thumbnailNames of thumbnailPages) {
       await thumbnails.deleteThumbnails(thumbnailNames);
     }

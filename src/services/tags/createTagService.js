@@ -1,4 +1,5 @@
 import { CodedError } from '@/core/errors';
+import { EVENTS } from '@/core/events';
 import { rebasePath } from '@/core/paths';
 import { foldText } from '@/core/text';
 import { buildScopeCondition } from '@/database/scopeCondition';
@@ -34,7 +35,7 @@ export function createTagService({ database, events, settings }) {
 
   async function publishChange(write) {
     await write;
-    events.emit('tagsChanged');
+    events.emit(EVENTS.tagsChanged);
   }
 
   function isLastUsedTag(tag) {

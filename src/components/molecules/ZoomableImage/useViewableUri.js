@@ -1,5 +1,6 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { CodedError } from '@/core/errors';
+import { EVENTS } from '@/core/events';
 import { useAppServices, useAppStores } from '@/store/AppContext';
 
 /** Indexing refused these files unread; decoding one could exhaust the phone's memory. */
@@ -50,6 +51,6 @@ export function useViewableUri(file, { isEnabled = true } = {}) {
     isRetrying: query.isRefetching,
     retry: () => query.refetch(),
     reportDecodeFailure: () =>
-      reportDecodeFailure().catch((error) => services.events.emit('backgroundError', error)),
+      reportDecodeFailure().catch((error) => services.events.emit(EVENTS.backgroundError, error)),
   };
 }

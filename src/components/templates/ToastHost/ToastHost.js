@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { AppText, Icon, Touchable } from '@/components/atoms';
 import { useToast } from '@/components/hooks';
+import { EVENTS } from '@/core/events';
 import { useAppServices } from '@/store/AppContext';
 import { useStyles } from './styles';
 
@@ -52,8 +53,8 @@ export function ToastHost() {
   const { showError } = useToast();
 
   useEffect(() => {
-    events.on('backgroundError', showError);
-    return () => events.off('backgroundError', showError);
+    events.on(EVENTS.backgroundError, showError);
+    return () => events.off(EVENTS.backgroundError, showError);
   }, [events, showError]);
 
   return (

@@ -2,6 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native-gesture-handler';
 import { Chip } from '@/components/atoms';
+import { toFileId } from '@/core/fileIdentity';
 import { useAppStores } from '@/store/AppContext';
 import { DRAG_DELAY_MS } from '../ThumbnailGrid/useDragSelection';
 import { styles } from './styles';
@@ -63,7 +64,7 @@ function DirectoryChipsView({ browser, directories }) {
       )}
       {directories.map(({ name, ...chipLocation }) => (
         <Chip
-          key={`${chipLocation.sourceId}/${chipLocation.path}`}
+          key={toFileId(chipLocation)}
           icon="folder-outline"
           title={name}
           isDisabled={isDisabled}

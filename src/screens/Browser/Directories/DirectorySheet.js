@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, IconButton, Toggle } from '@/components/atoms';
 import { ErrorState, ListRow, LoadingState, Sheet, TextField } from '@/components/molecules';
+import { EVENTS } from '@/core/events';
 import { foldText } from '@/core/text';
 import { useAppServices, useAppStores } from '@/store/AppContext';
 import { useServiceQuery } from '@/store/useServiceQuery';
@@ -24,7 +25,7 @@ export function DirectorySheet({ location, isRecursive, onClose }) {
   const query = useServiceQuery({
     queryKey: ['subdirectories', sourceId, location.path],
     queryFn: () => browsing.getSubdirectories(sourceId, location.path),
-    refetchOn: ['sourceIndexed'],
+    refetchOn: [EVENTS.sourceIndexed],
   });
   const foldedText = foldText(searchText.trim());
   const matches = query.data?.filter(({ name }) => foldText(name).includes(foldedText)) ?? [];

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { EVENTS } from '@/core/events';
 import { isPathWithin, rebasePath } from '@/core/paths';
 import { useAppServices } from '@/store/AppContext';
 
@@ -25,7 +26,7 @@ export function useFollowDirectory(scope) {
         navigation.setParams({ scope: { ...scope, sourceId: to.sourceId, path } });
       }
     }
-    events.on('operationFinished', followOperation);
-    return () => events.off('operationFinished', followOperation);
+    events.on(EVENTS.operationFinished, followOperation);
+    return () => events.off(EVENTS.operationFinished, followOperation);
   }, [events, navigation, scope]);
 }

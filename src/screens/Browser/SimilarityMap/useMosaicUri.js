@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { isCancellation } from '@/core/errors';
+import { EVENTS } from '@/core/events';
 import { useAppServices } from '@/store/AppContext';
 import { useTheme } from '@/theme';
 import { encodeMosaic } from './encodeMosaic';
@@ -16,7 +17,7 @@ export function useMosaicUri(layout) {
       .run(encodeMosaic(layout, emptyColor), { signal: controller.signal })
       .then(setUri, (error) => {
         if (!isCancellation(error)) {
-          events.emit('backgroundError', error);
+          events.emit(EVENTS.backgroundError, error);
         }
       });
     return () => controller.abort();

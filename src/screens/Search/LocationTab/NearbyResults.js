@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { AppText, Button, Slider } from '@/components/atoms';
 import { ErrorState, FileTile, LoadingState } from '@/components/molecules';
+import { EVENTS } from '@/core/events';
 import { useOpenViewer } from '@/screens/Viewer/useOpenViewer';
 import { useAppServices, useAppStores } from '@/store/AppContext';
 import { useServiceQuery } from '@/store/useServiceQuery';
@@ -97,7 +98,7 @@ function NearbyResultsView({ scope, reference, radiusKm, onChangeReference, onCh
     queryFn: ({ signal }) =>
       location.surveyArea({ center, radiusKm, scope, filterCondition, signal }),
     placeholderData: keepPreviousData,
-    refetchOn: ['filesChanged', 'tagsChanged'],
+    refetchOn: [EVENTS.filesChanged, EVENTS.tagsChanged],
   });
   if (error) {
     return <ErrorState title={t('search:failed')} error={error} onRetry={refetch} />;

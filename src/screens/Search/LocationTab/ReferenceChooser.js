@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { AppText, Button } from '@/components/atoms';
 import { EmptyState, ErrorState, FileTile, LoadingState } from '@/components/molecules';
+import { EVENTS } from '@/core/events';
 import { useLocationAccess } from '@/screens/Sources/useLocationAccess';
 import { useAppServices, useAppStores } from '@/store/AppContext';
 import { useRefetchOnEvents } from '@/store/useServiceQuery';
@@ -32,7 +33,7 @@ function ReferenceChooserView({ scope, onChoose }) {
   // A first scan can take an hour. Once there are tiles, they stay still until it has finished.
   useRefetchOnEvents(
     query.refetch,
-    rowIds.length === 0 ? ['filesChanged', 'sourceIndexed'] : ['sourceIndexed'],
+    rowIds.length === 0 ? [EVENTS.filesChanged, EVENTS.sourceIndexed] : [EVENTS.sourceIndexed],
   );
 
   if (query.isPending) {

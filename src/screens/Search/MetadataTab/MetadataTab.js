@@ -4,6 +4,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Button } from '@/components/atoms';
 import { Notice } from '@/components/molecules';
+import { EVENTS } from '@/core/events';
 import { parseRow } from '@/services/search/filterRows';
 import { useAppServices, useAppStores } from '@/store/AppContext';
 import { useServiceQuery } from '@/store/useServiceQuery';
@@ -27,7 +28,7 @@ function useResultCount(scope, filterGroups) {
     queryKey: ['filterCount', scope, countedGroups],
     queryFn: () => (countedGroups.length > 0 ? search.countFiles(scope, countedGroups) : null),
     placeholderData: keepPreviousData,
-    refetchOn: ['filesChanged', 'tagsChanged'],
+    refetchOn: [EVENTS.filesChanged, EVENTS.tagsChanged],
   });
   return { count: filterGroups.length > 0 ? (data ?? undefined) : undefined, error, refetch };
 }

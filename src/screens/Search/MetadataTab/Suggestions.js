@@ -2,6 +2,7 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { AppText, Chip } from '@/components/atoms';
+import { EVENTS } from '@/core/events';
 import { useAppServices } from '@/store/AppContext';
 import { useServiceQuery } from '@/store/useServiceQuery';
 import { useFormatters } from '@/translations/useFormatters';
@@ -35,7 +36,7 @@ export function IndexSuggestions({ scope, row, onSelect }) {
     queryKey: ['filterSuggestions', request],
     queryFn: () => search.getSuggestions(request),
     placeholderData: keepPreviousData,
-    refetchOn: ['sourceIndexed', 'tagsChanged'],
+    refetchOn: [EVENTS.sourceIndexed, EVENTS.tagsChanged],
   });
 
   if (error) {

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText, Icon, IconButton } from '@/components/atoms';
 import { useToast } from '@/components/hooks';
 import { ListRow, Section } from '@/components/molecules';
+import { EVENTS } from '@/core/events';
 import { useAppServices } from '@/store/AppContext';
 import { useServiceQuery } from '@/store/useServiceQuery';
 import { useFormatters } from '@/translations/useFormatters';
@@ -16,7 +17,7 @@ export function RecentPrompts({ onSelect }) {
   const { data: prompts = [], error } = useServiceQuery({
     queryKey: ['recentPrompts'],
     queryFn: search.getRecentPrompts,
-    refetchOn: ['searchHistoryChanged'],
+    refetchOn: [EVENTS.searchHistoryChanged],
   });
 
   if (prompts.length === 0 && !error) {

@@ -1,4 +1,6 @@
+import { EVENTS } from '@/core/events';
 import { getBaseName } from '@/core/paths';
+import { splitIntoBatches } from '@/core/slices';
 import { buildLocationColumns } from '@/database/fileRows';
 import {
   buildDirectoryDelete,
@@ -7,7 +9,6 @@ import {
   createListingRepository,
 } from '@/database/listingRepository';
 import { buildRowMove } from '@/database/relocationRepository';
-import { splitIntoBatches } from '@/services/indexing/batches';
 import { getChild } from '../locations';
 
 const BATCH_SIZE = 200;
@@ -24,7 +25,7 @@ export function createDirectoryIndexer({ database, events, sources, thumbnails }
       await thumbnails.deleteThumbnails(thumbnailNames);
     }
     await database.executeBatch([buildDirectoryDelete(sourceId, path)]);
-    events.emit('filesChanged', { sourceId, rowIds, isStructural: true });
+    events.emit(EVENTS.filesChanged, { sourceId, rowIds, isStructural: true });
   }
 
   async function findRelativeUri(disk, location) {
@@ -69,7 +70,7 @@ export function createDirectoryIndexer({ database, events, sources, thumbnails }
   async function moveTree(disk, { from, to }) {
     await moveBranch(disk, from, to);
     await removeTree(from);
-    events.emit('filesChanged', { sourceId: to.sourceId, rowIds: null, isStructural: true });
+    events.emit(EVENTS.filesChanged, { sourceId: to.sourceId, rowIds: null, isStructural: true });
   }
 
   return { removeTree, moveTree };

@@ -1,3 +1,5 @@
+import { EVENTS } from '@/core/events';
+import { toFileId, toSidecarVersion } from '@/core/fileIdentity';
 import { getBaseName } from '@/core/paths';
 import { buildLocationColumns, toDisplayDate } from '@/database/fileRows';
 import {
@@ -9,9 +11,8 @@ import { buildRowMove, buildSidecarMove } from '@/database/relocationRepository'
 import { isSidecarName } from '@/formats/companions';
 import { getMediaType } from '@/formats/mediaTypes';
 import { isSameVersion } from '../createDiskView';
-import { getParent, toLocationKey } from '../locations';
+import { getParent } from '../locations';
 
-const toSidecarVersion = ({ sizeBytes, mtime }) => `${sizeBytes}:${mtime}`;
 const getRowVersion = (file) => ({ sizeBytes: file.sizeBytes, mtime: file.providerMtime });
 
 /**
@@ -55,10 +56,10 @@ export function createIndexBatch(services, { disk, relocationRepository }) {
 
   /** Adds the rows of `directory` and its ancestors. */
   async function addDirectory(directory) {
-    if (directoryKeys.has(toLocationKey(directory))) {
+    if (directoryKeys.has(toFileId(directory))) {
       return;
     }
-    directoryKeys.add(toLocationKey(directory));
+    directoryKeys.add(toFileId(directory));
     statements.push(buildDirectoryUpsert(await describeEntry(directory)));
     recordChange(directory.sourceId);
     await addDirectory(getParent(directory));
@@ -129,7 +130,7 @@ export function createIndexBatch(services, { disk, relocationRepository }) {
     await database.executeBatch(statements);
     for (const [sourceId, rowIds] of rowIdsBySource) {
       await sources.refreshCounts(sourceId);
-      events.emit('filesChanged', { sourceId, rowIds, isStructural: true });
+      events.emit(EVENTS.filesChanged, { sourceId, rowIds, isStructural: true });
     }
     await thumbnails.deleteThumbnails(staleThumbnailNames);
   }

@@ -1,11 +1,12 @@
 import { CodedError } from '@/core/errors';
+import { toFileId } from '@/core/fileIdentity';
 import { getBaseName } from '@/core/paths';
 import { isSameVersion } from '../createDiskView';
 import { describeTree } from '../describeTree';
-import { getSibling, isSameLocation, toLocationKey } from '../locations';
+import { getSibling, isSameLocation } from '../locations';
 
 export function createItemError(code, { from }, cause) {
-  return new CodedError(code, `Item ${toLocationKey(from)} failed with code ${code}`, { cause });
+  return new CodedError(code, `Item ${toFileId(from)} failed with code ${code}`, { cause });
 }
 
 /** The conditions under which an item may run. None of them writes to the disk. */

@@ -1,9 +1,9 @@
+import { toFileId } from '@/core/fileIdentity';
 import { getBaseName } from '@/core/paths';
-import { splitIntoBatches } from '@/services/indexing/batches';
+import { filterInSlices, forEachInSlices, indexInSlices, splitIntoBatches } from '@/core/slices';
 import { createDiskView, toVersion } from '../createDiskView';
-import { getSibling, toLocationKey } from '../locations';
+import { getSibling } from '../locations';
 import { isCountedItem } from '../planning/plans';
-import { filterInSlices, forEachInSlices, indexInSlices } from '../slices';
 import { createItemChecks, createItemError } from './createItemChecks';
 import { createItemSettler, describeDoneItem } from './createItemSettler';
 import { createItemSteps } from './createItemSteps';
@@ -17,7 +17,7 @@ export const isFinishedItem = ({ state }) => state === 'done' || state === 'skip
 
 async function splitIntoGroups(services, items) {
   const groups = [];
-  await forEachInSlices(services, items, (item, index) => {
+  await forEachInSlices(services.scheduler, items, (item, index) => {
     if (item.groupIndex === undefined || item.groupIndex !== items[index - 1]?.groupIndex) {
       groups.push([]);
     }
@@ -47,7 +47,8 @@ export function createItemRunner(services, context) {
   const { scheduler } = services;
   const saveItems = (changedItems) => repository.saveItems(operationId, changedItems);
   const openDisk = () => createDiskView(services, { onWriteTimeout: stalledWrites.addWrite });
-  const selectItems = (state) => filterInSlices(services, items, (item) => item.state === state);
+  const selectItems = (state) =>
+    filterInSlices(services.scheduler, items, (item) => item.state === state);
 
   async function settleStartedItems() {
     const disk = openDisk();
@@ -72,7 +73,9 @@ export function createItemRunner(services, context) {
     const checks = createItemChecks(disk);
     const detachOrphans = await createOrphanDetacher(services, disk);
     const performItem = createItemSteps(services, { operationId, disk, checks });
-    const itemsByOrigin = await indexInSlices(services, items, ({ from }) => toLocationKey(from));
+    const itemsByOrigin = await indexInSlices(services.scheduler, items, ({ from }) =>
+      toFileId(from),
+    );
     const reportProgress = createProgressReporter(items, queuedItems, onProgress);
     let uncommittedItems = [];
     let commitTime = Date.now();
@@ -95,7 +98,7 @@ export function createItemRunner(services, context) {
     /** A sidecar stays with a file that could not go, and fails for the same reason. */
     function assertOwnersFinished(item) {
       for (const name of item.ownerNames ?? []) {
-        const owner = itemsByOrigin.get(toLocationKey(getSibling(item.from, name)));
+        const owner = itemsByOrigin.get(toFileId(getSibling(item.from, name)));
         if (owner && !isFinishedItem(owner)) {
           throw createItemError(owner.errorCode ?? 'CANCELLED', item);
         }
@@ -165,7 +168,7 @@ export function createItemRunner(services, context) {
     await performQueuedItems(options);
     await settleStartedItems();
     const unreachedItems = await selectItems('queued');
-    await forEachInSlices(services, unreachedItems, (item) => (item.state = 'cancelled'));
+    await forEachInSlices(services.scheduler, unreachedItems, (item) => (item.state = 'cancelled'));
     await saveItems(unreachedItems);
   };
 }

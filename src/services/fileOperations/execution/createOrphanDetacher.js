@@ -1,6 +1,7 @@
+import { toFileId } from '@/core/fileIdentity';
 import { getBaseName, joinPath } from '@/core/paths';
-import { isLocationWithin, rebaseLocation, toLocation, toLocationKey } from '../locations';
-import { indexInSlices } from '../slices';
+import { indexInSlices } from '@/core/slices';
+import { isLocationWithin, rebaseLocation, toLocation } from '../locations';
 
 /** Hidden, so no indexed file ever has a path below it. */
 const DETACHED_DIRECTORY_PATH = '.detached';
@@ -17,7 +18,7 @@ function getDetachedLocation({ sourceId, path, hash }) {
 export async function createOrphanDetacher(services, disk) {
   const { favorites, files, tags } = services;
   const orphans = (await tags.getOrphans()).concat(await favorites.getOrphans());
-  const orphansByKey = await indexInSlices(services, orphans, toLocationKey);
+  const orphansByKey = await indexInSlices(services.scheduler, orphans, toFileId);
 
   function findOrphans({ action, to, isDirectory }) {
     if (action !== 'move' && action !== 'copy') {
@@ -25,7 +26,7 @@ export async function createOrphanDetacher(services, disk) {
     }
     return isDirectory
       ? orphans.filter((orphan) => isLocationWithin(orphan, to))
-      : [orphansByKey.get(toLocationKey(to))].filter(Boolean);
+      : [orphansByKey.get(toFileId(to))].filter(Boolean);
   }
 
   return async function detachOrphans(item) {

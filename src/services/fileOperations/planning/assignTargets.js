@@ -1,12 +1,13 @@
 import { throwIfCancelled } from '@/core/errors';
+import { toFileId } from '@/core/fileIdentity';
 import { foldText } from '@/core/text';
 import { getSharedStem } from '@/formats/companions';
 import { getCopySuffix } from '../fileNames';
-import { getChild, getSibling, isSameLocation, toLocationKey } from '../locations';
+import { getChild, getSibling, isSameLocation } from '../locations';
 
 const GROUPS_PER_SLICE = 50;
 
-const toFoldedKey = (location) => foldText(toLocationKey(location));
+const toFoldedKey = (location) => foldText(toFileId(location));
 
 /** Returns what follows the stem that a file shares with its companions: ".jpg", ".jpg.xmp". */
 export const getExtensions = (name) => name.slice(getSharedStem(name).length);

@@ -1,5 +1,6 @@
 import { CodedError } from '@/core/errors';
 import { getBaseName } from '@/core/paths';
+import { forEachInSlices, mapInSlices } from '@/core/slices';
 import { createListingRepository } from '@/database/listingRepository';
 import { createDiskView } from '../createDiskView';
 import { describeTree } from '../describeTree';
@@ -11,7 +12,6 @@ import {
   isSameLocation,
   rebaseLocation,
 } from '../locations';
-import { forEachInSlices, mapInSlices } from '../slices';
 import { assignTargets, findFreeLocation } from './assignTargets';
 import { groupBranch } from './groupFiles';
 import { toCopyRemoval } from './plans';
@@ -38,7 +38,7 @@ export function createDirectoryPlanner(services) {
       const isIndexed = (await files.findDirectory(directory.sourceId, directory.path)) !== null;
       const item = { action: 'makeDirectory', from: directory, to: targetDirectory };
       directoryItems.push({ ...item, isDirectory: true, isIndexed });
-      await forEachInSlices(services, await groupBranch(services, branch), (group) =>
+      await forEachInSlices(services.scheduler, await groupBranch(services, branch), (group) =>
         groups.push({ ...group, targetDirectory }),
       );
     }
@@ -50,7 +50,7 @@ export function createDirectoryPlanner(services) {
   /** Moves a directory file by file: no original goes until every copy has been verified. */
   async function planTreeMove(directory, options) {
     const { directoryItems, copyItems } = await planTreeCopy(directory, options);
-    const deleteItems = await mapInSlices(services, copyItems, (item) => ({
+    const deleteItems = await mapInSlices(services.scheduler, copyItems, (item) => ({
       ...toCopyRemoval(item),
       isCleanup: true,
     }));

@@ -1,10 +1,10 @@
 import { CodedError } from '@/core/errors';
 import { getBaseName } from '@/core/paths';
+import { filterInSlices, forEachInSlices, indexInSlices, mapInSlices } from '@/core/slices';
 import { createDiskView } from '../createDiskView';
 import { createListing } from '../createListing';
 import { buildNumberedStem, parseStem } from '../fileNames';
 import { getChild, isSameLocation, toLocation } from '../locations';
-import { filterInSlices, forEachInSlices, indexInSlices, mapInSlices } from '../slices';
 import { assignTargets, getExtensions } from './assignTargets';
 import { groupFiles } from './groupFiles';
 
@@ -47,11 +47,11 @@ export function createFilePlanner(services) {
   /** Returns the files of `duplicates`, each with its `kept` file. */
   async function loadDuplicates(duplicates) {
     const keptRowIds = new Set();
-    await forEachInSlices(services, duplicates, ({ kept }) => keptRowIds.add(kept.rowId));
+    await forEachInSlices(services.scheduler, duplicates, ({ kept }) => keptRowIds.add(kept.rowId));
     const keptFiles = await loadFiles([...keptRowIds]);
-    const keptFilesByRowId = await indexInSlices(services, keptFiles, getRowId);
-    const duplicatesByRowId = await indexInSlices(services, duplicates, getRowId);
-    return mapInSlices(services, await requireFiles(duplicates.map(getRowId)), (file) => {
+    const keptFilesByRowId = await indexInSlices(services.scheduler, keptFiles, getRowId);
+    const duplicatesByRowId = await indexInSlices(services.scheduler, duplicates, getRowId);
+    return mapInSlices(services.scheduler, await requireFiles(duplicates.map(getRowId)), (file) => {
       const { kept, destinationPath = '', ...version } = duplicatesByRowId.get(file.rowId);
       const keptFile = keptFilesByRowId.get(kept.rowId);
       return {
@@ -77,7 +77,7 @@ export function createFilePlanner(services) {
   /** `naming` is `{ baseName }` for one group and `{ baseName, firstNumber }` for several. */
   async function planRename(groups, naming, options) {
     const baseName = parseStem(naming.baseName, getExtensions(groups[0].members[0].name));
-    const renamedGroups = await mapInSlices(services, groups, (group, index) => ({
+    const renamedGroups = await mapInSlices(services.scheduler, groups, (group, index) => ({
       ...group,
       targetDirectory: group.directory,
       targetStem:
@@ -90,7 +90,7 @@ export function createFilePlanner(services) {
       ...options,
       action: 'move',
     });
-    await forEachInSlices(services, items, ({ to }) => parseStem(getBaseName(to.path)));
+    await forEachInSlices(services.scheduler, items, ({ to }) => parseStem(getBaseName(to.path)));
     return { kind: 'rename', destination: null, items };
   }
 
@@ -98,7 +98,7 @@ export function createFilePlanner(services) {
     const disk = createDiskView(services);
     await disk.requireEntry(destination);
     const movingGroups = await filterInSlices(
-      services,
+      services.scheduler,
       groups,
       (group) => kind === 'copy' || !isSameLocation(group.directory, group.targetDirectory),
     );
@@ -112,7 +112,7 @@ export function createFilePlanner(services) {
   /** `kind` is move or copy. */
   async function planTransfer(kind, rowIds, destination, options) {
     const groups = await selectGroups(rowIds, options);
-    const targetedGroups = await mapInSlices(services, groups, (group) => ({
+    const targetedGroups = await mapInSlices(services.scheduler, groups, (group) => ({
       ...group,
       targetDirectory: destination,
     }));
@@ -121,15 +121,15 @@ export function createFilePlanner(services) {
 
   async function planDuplicateMove(duplicates, destination, options = {}) {
     const markedFiles = await loadDuplicates(duplicates);
-    const filesByRowId = await indexInSlices(services, markedFiles, getRowId);
+    const filesByRowId = await indexInSlices(services.scheduler, markedFiles, getRowId);
     const { getListing } = createDiskView(services);
     const groups = await groupFiles(services, markedFiles, { ...options, getListing });
-    const targetedGroups = await mapInSlices(services, groups, (group) => {
+    const targetedGroups = await mapInSlices(services.scheduler, groups, (group) => {
       const { destinationPath } = filesByRowId.get(group.members[0].rowId);
       return { ...group, targetDirectory: getChild(destination, destinationPath) };
     });
     const plan = await planGroupTransfer('move', targetedGroups, destination, options);
-    const items = await mapInSlices(services, plan.items, (item) => {
+    const items = await mapInSlices(services.scheduler, plan.items, (item) => {
       const { expected, kept } = filesByRowId.get(item.rowId) ?? {};
       return { ...item, expected, kept };
     });
@@ -139,7 +139,7 @@ export function createFilePlanner(services) {
   /** The files of an unreachable source become items that fail, unless no source is reachable. */
   async function groupReachableFiles(selectedFiles, options) {
     const sourceIds = [
-      ...(await indexInSlices(services, selectedFiles, (file) => file.sourceId)).keys(),
+      ...(await indexInSlices(services.scheduler, selectedFiles, (file) => file.sourceId)).keys(),
     ];
     const outcomes = await Promise.allSettled(sourceIds.map(sources.requireReachable));
     const reachableIds = sourceIds.filter((_, index) => outcomes[index].status === 'fulfilled');
@@ -156,7 +156,7 @@ export function createFilePlanner(services) {
 
   /** The duplicates of one kept file form a group, so that one changed file protects them all. */
   async function planFileDelete(selectedFiles, options) {
-    const filesByRowId = await indexInSlices(services, selectedFiles, getRowId);
+    const filesByRowId = await indexInSlices(services.scheduler, selectedFiles, getRowId);
     const duplicateItemsByKeptId = new Map();
     const otherItems = [];
 
@@ -173,8 +173,10 @@ export function createFilePlanner(services) {
       }
     }
 
-    await forEachInSlices(services, await groupReachableFiles(selectedFiles, options), (group) =>
-      group.members.filter((member) => member.role !== 'sharedSidecar').forEach(addItem),
+    await forEachInSlices(
+      services.scheduler,
+      await groupReachableFiles(selectedFiles, options),
+      (group) => group.members.filter((member) => member.role !== 'sharedSidecar').forEach(addItem),
     );
     // Sidecars come after all duplicates, because each waits for its owners.
     const items = [...duplicateItemsByKeptId.values()].flat().concat(otherItems);

@@ -1,4 +1,6 @@
 import { throwIfCancelled } from '@/core/errors';
+import { toFileId } from '@/core/fileIdentity';
+import { indexInSlices, mapInSlices } from '@/core/slices';
 import { foldText } from '@/core/text';
 import { createListingRepository } from '@/database/listingRepository';
 import {
@@ -9,8 +11,7 @@ import {
   isSidecarOf,
 } from '@/formats/companions';
 import { toVersion } from '../createDiskView';
-import { getChild, getParent, toLocationKey } from '../locations';
-import { indexInSlices, mapInSlices } from '../slices';
+import { getChild, getParent } from '../locations';
 
 // A group is { directory, members }: the files of one directory that get one new stem and one
 // suffix. A member is { name, role, from, rowId, expected }; its role is selected, companion,
@@ -107,12 +108,12 @@ function* buildSelectedGroups(files, { filesByKey, contentsByDirectory, includes
   const groups = [];
   for (const file of files) {
     yield;
-    if (groupedKeys.has(toLocationKey(file))) {
+    if (groupedKeys.has(toFileId(file))) {
       continue;
     }
     const directory = getParent(file);
-    const toKey = (name) => toLocationKey(getChild(directory, name));
-    const contents = contentsByDirectory.get(toLocationKey(directory));
+    const toKey = (name) => toFileId(getChild(directory, name));
+    const contents = contentsByDirectory.get(toFileId(directory));
     const relatedNames = contents.relatedNamesByName.get(file.name) ?? [file.name];
     const selectedNames = relatedNames.filter((name) => filesByKey.has(toKey(name)));
     const names = includesCompanions ? addCompanions(selectedNames, relatedNames) : selectedNames;
@@ -131,10 +132,10 @@ function* buildSelectedGroups(files, { filesByKey, contentsByDirectory, includes
 
 /** Groups `files` with their sidecars, in the order of `files`. */
 export async function groupFiles(services, files, { getListing, includesCompanions, signal }) {
-  const filesByKey = await indexInSlices(services, files, toLocationKey);
-  const parents = await mapInSlices(services, files, getParent);
+  const filesByKey = await indexInSlices(services.scheduler, files, toFileId);
+  const parents = await mapInSlices(services.scheduler, files, getParent);
   const contentsByDirectory = new Map();
-  for (const [key, directory] of await indexInSlices(services, parents, toLocationKey)) {
+  for (const [key, directory] of await indexInSlices(services.scheduler, parents, toFileId)) {
     throwIfCancelled(signal);
     const listing = await getListing(directory);
     contentsByDirectory.set(key, await readDirectory(services, directory, listing));

@@ -1,8 +1,9 @@
+import { toFileId } from '@/core/fileIdentity';
 import { getBaseName } from '@/core/paths';
+import { filterInSlices, indexInSlices, mapInSlices } from '@/core/slices';
 import { getSharedStem, isSidecarName } from '@/formats/companions';
 import { createDiskView } from '../createDiskView';
-import { getSibling, toLocationKey } from '../locations';
-import { filterInSlices, indexInSlices, mapInSlices } from '../slices';
+import { getSibling } from '../locations';
 import { getExtensions } from './assignTargets';
 import { groupFiles } from './groupFiles';
 import { toCopyRemoval } from './plans';
@@ -15,9 +16,15 @@ const GROUPS_PER_SLICE = 100;
  */
 export async function planFileUndo(services, items, { signal } = {}) {
   const disk = createDiskView(services);
-  const doneItems = await filterInSlices(services, items, (item) => item.state === 'done');
-  const itemsByTarget = await indexInSlices(services, doneItems, ({ to }) => toLocationKey(to));
-  const findItem = (location) => itemsByTarget.get(toLocationKey(location));
+  const doneItems = await filterInSlices(
+    services.scheduler,
+    items,
+    (item) => item.state === 'done',
+  );
+  const itemsByTarget = await indexInSlices(services.scheduler, doneItems, ({ to }) =>
+    toFileId(to),
+  );
+  const findItem = (location) => itemsByTarget.get(toFileId(location));
 
   /** An edited file keeps its row. With another row, it must look as the operation left it. */
   function reversePhoto({ from, rowId, expected }) {
@@ -47,8 +54,12 @@ export async function planFileUndo(services, items, { signal } = {}) {
     return { ...reversal, action: isShared ? 'copy' : 'move' };
   }
 
-  const photoItems = await filterInSlices(services, doneItems, ({ to }) => !isSidecarName(to.path));
-  const photos = await mapInSlices(services, photoItems, ({ to }) => ({
+  const photoItems = await filterInSlices(
+    services.scheduler,
+    doneItems,
+    ({ to }) => !isSidecarName(to.path),
+  );
+  const photos = await mapInSlices(services.scheduler, photoItems, ({ to }) => ({
     ...to,
     name: getBaseName(to.path),
   }));

@@ -1,0 +1,58 @@
+import mitt from 'mitt';
+
+/** The name of every event. Each comment gives the payload, if any, and when it is emitted. */
+export const EVENTS = Object.freeze({
+  /** `error`: work that no caller awaits has failed. A toast shows the error. */
+  backgroundError: 'backgroundError',
+  /** A search, a mark or a directory rule was stored. */
+  duplicatesChanged: 'duplicatesChanged',
+  /** `progress` of the embedding job. */
+  embeddingProgress: 'embeddingProgress',
+  favoritesChanged: 'favoritesChanged',
+  /**
+   * `{ sourceId, rowIds, isStructural }`, after each committed batch. `rowIds` is null for any row.
+   * `isStructural` means that rows were added, removed or moved, or that sort fields changed.
+   */
+  filesChanged: 'filesChanged',
+  indexCleared: 'indexCleared',
+  /** Android now returns files with their GPS data. */
+  locationAccessGranted: 'locationAccessGranted',
+  /** `operation`: a run has ended, in any state. */
+  operationFinished: 'operationFinished',
+  /** `activity` of the running operation, or null. */
+  operationProgress: 'operationProgress',
+  /** An interrupted operation was continued without a request from the user. */
+  operationRecovered: 'operationRecovered',
+  operationsChanged: 'operationsChanged',
+  searchHistoryChanged: 'searchHistoryChanged',
+  /** `settings`: all values. */
+  settingsChanged: 'settingsChanged',
+  /** `{ sourceId }`: the source is reachable and may have files to index. */
+  sourceAvailable: 'sourceAvailable',
+  /** `{ sourceId }`: a scan has ended. */
+  sourceIndexed: 'sourceIndexed',
+  /** `{ sourceId }`: the source has a new access token. */
+  sourceRelocated: 'sourceRelocated',
+  /** `{ sourceId }` */
+  sourceRemoved: 'sourceRemoved',
+  /** The status, counts, name or progress of a source changed. */
+  sourcesChanged: 'sourcesChanged',
+  tagsChanged: 'tagsChanged',
+  trashChanged: 'trashChanged',
+});
+
+/** Returns mitt's `on`, `off` and `emit`, which here throw for a name that is not in EVENTS. */
+export function createEventBus() {
+  const emitter = mitt();
+  const requireKnownName = (method) => (eventName, argument) => {
+    if (!(eventName in EVENTS)) {
+      throw new RangeError(`eventName must be in EVENTS, received ${eventName}`);
+    }
+    method(eventName, argument);
+  };
+  return {
+    on: requireKnownName(emitter.on),
+    off: requireKnownName(emitter.off),
+    emit: requireKnownName(emitter.emit),
+  };
+}
