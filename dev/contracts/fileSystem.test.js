@@ -19,7 +19,7 @@ describe.each(IMPLEMENTATIONS)('fileSystem on %s', (_, createDevice) => {
 
     const entries = await fileSystem.listDirectory(rootUri);
 
-    const common = { uri: expect.any(String), mtime: expect.any(Number) };
+    const common = { uri: expect.any(String), mtime: expect.any(Number), isSymbolicLink: false };
     expect(entries).toEqual([
       { ...common, name: '.hidden', isDirectory: false, sizeBytes: 3 },
       { ...common, name: 'trip', isDirectory: true, sizeBytes: null },

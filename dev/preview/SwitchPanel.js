@@ -3,6 +3,7 @@ import { callControl } from './callApi';
 
 const POLL_INTERVAL_MS = 1000;
 const SLOW_DELAY_MS = 300;
+const AMPLE_FREE_BYTES = 64 * 1024 ** 3;
 
 function Choice({ title, options, value, onChange }) {
   return (
@@ -72,6 +73,11 @@ function SystemSwitches({ state, runControl }) {
         options={['notRequired', 'granted', 'denied', 'blocked']}
         value={state.mediaLocationStatus}
         onChange={bindField('mediaLocationStatus')}
+      />
+      <Switch
+        title="Phone storage full"
+        isOn={state.freeBytes === 0}
+        onChange={(isOn) => bindField('freeBytes')(isOn ? 0 : AMPLE_FREE_BYTES)}
       />
       <Switch
         title="Local network allowed"

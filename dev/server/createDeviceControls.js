@@ -4,6 +4,7 @@ import { CodedError } from '@/core/errors';
 
 const VOLUME_SWITCHES = ['kind', 'isConnected', 'isFull', 'hasTrash', 'delayMs'];
 const STATE_SWITCHES = [
+  'freeBytes',
   'embeddingMode',
   'mediaLocationStatus',
   'isLocalNetworkAllowed',

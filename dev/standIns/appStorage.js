@@ -3,7 +3,7 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { CodedError } from '@/core/errors';
-import { withCodedErrors } from './hostErrors';
+import { assertFreeSpace, withCodedErrors } from './hostErrors';
 
 const ASSET_DIRECTORY = path.resolve(__dirname, '../../assets');
 
@@ -20,8 +20,21 @@ function readAsset(assetPath) {
   return fs.readFile(path.join(ASSET_DIRECTORY, assetPath), 'utf8');
 }
 
-export function createAppStorageStandIn({ indexDirectory, cacheDirectory, resolveHostPath }) {
-  const writeFile = (uri, content) => fs.writeFile(resolveHostPath(uri), content);
+export function createAppStorageStandIn({
+  indexDirectory,
+  cacheDirectory,
+  resolveHostPath,
+  state,
+}) {
+  function writeFile(uri, content) {
+    assertFreeSpace(state, Buffer.byteLength(content));
+    return fs.writeFile(resolveHostPath(uri), content);
+  }
+
+  async function importFile(uri, destinationUri) {
+    assertFreeSpace(state, (await fs.stat(resolveHostPath(uri))).size);
+    await fs.copyFile(resolveHostPath(uri), resolveHostPath(destinationUri));
+  }
 
   return {
     indexDirectoryUri: pathToFileURL(indexDirectory).href,
@@ -36,10 +49,11 @@ export function createAppStorageStandIn({ indexDirectory, cacheDirectory, resolv
       hasEntry: (uri) => existsSync(resolveHostPath(uri)),
       moveFile: (uri, destinationUri) =>
         fs.rename(resolveHostPath(uri), resolveHostPath(destinationUri)),
-      importFile: (uri, destinationUri) =>
-        fs.copyFile(resolveHostPath(uri), resolveHostPath(destinationUri)),
+      importFile,
       deleteEntry: (uri) => fs.rm(resolveHostPath(uri), { recursive: true, force: true }),
       getDirectorySize: (uri) => measureDirectory(resolveHostPath(uri)),
+      listDirectory: (uri) => fs.readdir(resolveHostPath(uri)),
+      getFreeSpace: () => state.freeBytes,
       readAsset,
     }),
     getDisplayUri: (uri) => uri,

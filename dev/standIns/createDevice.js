@@ -33,8 +33,13 @@ export function createDevice({ dataDirectory, canDecodeTiff = false, hasEndpoint
 
   const ports = {
     fileSystem: createFileSystemStandIn({ volumes, picker, trashDirectory }),
-    appStorage: createAppStorageStandIn({ indexDirectory, cacheDirectory, resolveHostPath }),
-    imageProcessor: createImageProcessorStandIn({ cacheDirectory, resolveHostPath, canDecodeTiff }),
+    appStorage: createAppStorageStandIn({ indexDirectory, cacheDirectory, resolveHostPath, state }),
+    imageProcessor: createImageProcessorStandIn({
+      cacheDirectory,
+      resolveHostPath,
+      state,
+      canDecodeTiff,
+    }),
     database: createDatabaseStandIn({
       indexPath: path.join(indexDirectory, 'index.sqlite'),
       userPath: path.join(appDirectory, 'user.sqlite'),

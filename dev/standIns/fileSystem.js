@@ -12,25 +12,27 @@ import { withCodedErrors } from './hostErrors';
 const HASH_CHUNK_BYTES = 1024 * 1024;
 
 async function readEntry({ uri, hostPath, volume }) {
-  const stats = await fs.stat(hostPath);
+  const stats = await fs.lstat(hostPath);
   return {
     uri,
     name: path.basename(hostPath),
     isDirectory: stats.isDirectory(),
-    sizeBytes: stats.isDirectory() ? null : stats.size,
+    isSymbolicLink: stats.isSymbolicLink(),
+    sizeBytes: stats.isFile() ? stats.size : null,
     mtime: volume?.hasMtime === false ? null : Math.floor(stats.mtimeMs),
   };
 }
 
 /** A child that cannot be opened, such as one with a name that is not UTF-8, is still listed. */
-async function readListedEntry(document, isDirectory) {
+async function readListedEntry(document, child) {
   const [outcome] = await Promise.allSettled([readEntry(document)]);
   const { uri, hostPath } = document;
   return (
     outcome.value ?? {
       uri,
       name: path.basename(hostPath),
-      isDirectory,
+      isDirectory: child.isDirectory(),
+      isSymbolicLink: child.isSymbolicLink(),
       sizeBytes: null,
       mtime: null,
     }
@@ -57,7 +59,7 @@ async function getUnusedChild(directory, name) {
   return directory.getChild(unusedName);
 }
 
-function assertFreeSpace(volume) {
+function assertVolumeHasSpace(volume) {
   if (volume.isFull) {
     throw new CodedError('NO_SPACE', `Volume ${volume.name} is full`);
   }
@@ -72,6 +74,15 @@ export function createFileSystemStandIn({ volumes, picker, trashDirectory }) {
     const document = volumes.resolveDocument(uri);
     if (document.volume.delayMs > 0) {
       await delay(document.volume.delayMs);
+    }
+    return document;
+  }
+
+  /** For the methods that would follow a symbolic link, which the port does not allow. */
+  async function openContent(uri) {
+    const document = await openDocument(uri);
+    if ((await fs.lstat(document.hostPath)).isSymbolicLink()) {
+      throw new CodedError('IO_ERROR', `uri ${uri} is a symbolic link`);
     }
     return document;
   }
@@ -94,19 +105,19 @@ export function createFileSystemStandIn({ volumes, picker, trashDirectory }) {
   }
 
   async function listDirectory(uri) {
-    const directory = await openDocument(uri);
+    const directory = await openContent(uri);
     const children = await fs.readdir(directory.hostPath, { withFileTypes: true });
-    // Document providers expose neither symbolic links nor device files.
-    const documents = children.filter((child) => child.isFile() || child.isDirectory());
+    // Document providers expose no device files. iOS lists symbolic links.
+    const documents = children.filter(
+      (child) => child.isFile() || child.isDirectory() || child.isSymbolicLink(),
+    );
     return Promise.all(
-      documents.map((child) =>
-        readListedEntry(directory.getChild(child.name), child.isDirectory()),
-      ),
+      documents.map((child) => readListedEntry(directory.getChild(child.name), child)),
     );
   }
 
   async function readRange(uri, position, length) {
-    const fileHandle = await fs.open((await openDocument(uri)).hostPath);
+    const fileHandle = await fs.open((await openContent(uri)).hostPath);
     try {
       const bytes = new Uint8Array(length);
       const { bytesRead } = await fileHandle.read(bytes, 0, length, position);
@@ -117,16 +128,16 @@ export function createFileSystemStandIn({ volumes, picker, trashDirectory }) {
   }
 
   async function hashFile(uri) {
-    const { hostPath } = await openDocument(uri);
+    const { hostPath } = await openContent(uri);
     const hash = createHash('sha256');
     await pipeline(createReadStream(hostPath, { highWaterMark: HASH_CHUNK_BYTES }), hash);
     return hash.digest('hex');
   }
 
   async function copyFile(uri, directoryUri, name) {
-    const original = await openDocument(uri);
-    const directory = await openDocument(directoryUri);
-    assertFreeSpace(directory.volume);
+    const original = await openContent(uri);
+    const directory = await openContent(directoryUri);
+    assertVolumeHasSpace(directory.volume);
     const copy = await getUnusedChild(directory, name);
     await fs.copyFile(original.hostPath, copy.hostPath, fileConstants.COPYFILE_EXCL);
     const mtime = directory.volume.preservesMtime
@@ -139,7 +150,7 @@ export function createFileSystemStandIn({ volumes, picker, trashDirectory }) {
   async function moveEntry(uri, parentUri, directoryUri) {
     const document = await openDocument(uri);
     const parent = await openDocument(parentUri);
-    const directory = await openDocument(directoryUri);
+    const directory = await openContent(directoryUri);
     if (!document.volume.canMove || document.treeUri !== directory.treeUri) {
       throw new CodedError('MOVE_UNSUPPORTED', `The provider cannot move uri ${uri}`);
     }
@@ -162,8 +173,8 @@ export function createFileSystemStandIn({ volumes, picker, trashDirectory }) {
   }
 
   async function makeDirectory(parentUri, name) {
-    const parent = await openDocument(parentUri);
-    assertFreeSpace(parent.volume);
+    const parent = await openContent(parentUri);
+    assertVolumeHasSpace(parent.volume);
     const directory = await getUnusedChild(parent, name);
     await fs.mkdir(directory.hostPath);
     return readEntry(directory);
@@ -175,7 +186,11 @@ export function createFileSystemStandIn({ volumes, picker, trashDirectory }) {
       throw new CodedError('TRASH_UNSUPPORTED', `Volume ${volume.name} has no trash`);
     }
     const trashPath = path.join(trashDirectory, randomUUID(), path.basename(hostPath));
-    await fs.cp(hostPath, trashPath, { recursive: true, preserveTimestamps: true });
+    await fs.cp(hostPath, trashPath, {
+      recursive: true,
+      preserveTimestamps: true,
+      verbatimSymlinks: true,
+    });
     await fs.rm(hostPath, { recursive: true });
   }
 

@@ -1,21 +1,22 @@
-import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
+import fs from 'node:fs/promises';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
-import { promisify } from 'node:util';
-import sharp from 'sharp';
 import { CodedError } from '@/core/errors';
-import { openImage } from './openImage';
+import { assertFreeSpace } from './hostErrors';
+import { openImage, openVideoFrame } from './openImage';
 
-const runProgram = promisify(execFile);
-
-export function createImageProcessorStandIn({ cacheDirectory, resolveHostPath, canDecodeTiff }) {
-  /** Native decoders report every failure alike, a lost drive included. */
-  async function produceImage(uri, format, writeImage) {
-    const outputPath = path.join(cacheDirectory, `${randomUUID()}.${format}`);
+export function createImageProcessorStandIn({
+  cacheDirectory,
+  resolveHostPath,
+  state,
+  canDecodeTiff,
+}) {
+  /** Native decoders report every read failure alike, a lost drive included. */
+  async function encodeImage(uri, createPipeline) {
     try {
-      const { width, height } = await writeImage(resolveHostPath(uri), outputPath);
-      return { uri: pathToFileURL(outputPath).href, width, height };
+      const image = await createPipeline(resolveHostPath(uri));
+      return await image.toBuffer({ resolveWithObject: true });
     } catch (cause) {
       throw new CodedError('DECODE_FAILED', `Cannot decode uri ${uri}: ${cause.message}`, {
         cause,
@@ -23,8 +24,16 @@ export function createImageProcessorStandIn({ cacheDirectory, resolveHostPath, c
     }
   }
 
+  async function writeImage(uri, createPipeline) {
+    const { data, info } = await encodeImage(uri, createPipeline);
+    assertFreeSpace(state, data.length);
+    const outputPath = path.join(cacheDirectory, `${randomUUID()}.${info.format}`);
+    await fs.writeFile(outputPath, data);
+    return { uri: pathToFileURL(outputPath).href, width: info.width, height: info.height };
+  }
+
   function resizeImage({ uri, width, height, mode, format, quality, rotation = 0 }) {
-    return produceImage(uri, format, async (inputPath, outputPath) => {
+    return writeImage(uri, async (inputPath) => {
       const image = await openImage(inputPath, { canDecodeTiff });
       if (rotation !== 0) {
         image.rotate(rotation);
@@ -37,17 +46,14 @@ export function createImageProcessorStandIn({ cacheDirectory, resolveHostPath, c
       return image
         .resize(width, height, fitOptions)
         .toColourspace('srgb')
-        .toFormat(format, format === 'jpeg' ? { quality } : {})
-        .toFile(outputPath);
+        .toFormat(format, format === 'jpeg' ? { quality } : {});
     });
   }
 
   function extractVideoFrame(uri) {
-    return produceImage(uri, 'jpeg', async (inputPath, outputPath) => {
-      const inputOptions = ['-v', 'error', '-f', 'mov', '-i', inputPath];
-      await runProgram('ffmpeg', [...inputOptions, '-frames:v', '1', '-q:v', '3', outputPath]);
-      return sharp(outputPath).metadata();
-    });
+    return writeImage(uri, async (inputPath) =>
+      (await openVideoFrame(inputPath)).jpeg({ quality: 90 }),
+    );
   }
 
   return { canDecodeTiff, resizeImage, extractVideoFrame };

@@ -1,9 +1,13 @@
 import { createHash } from 'node:crypto';
 import { CodedError } from '@/core/errors';
 
+const DEFAULT_FREE_BYTES = 64 * 1024 ** 3;
+
 /** What the scripted ports answer and what they recorded. Tests and the preview change it. */
 export function createSystemState() {
   return {
+    // Writes do not lower it. An app file or image that is larger cannot be written.
+    freeBytes: DEFAULT_FREE_BYTES,
     sharedItems: [],
     clipboardImage: null,
     clipboardText: null,

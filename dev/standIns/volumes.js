@@ -77,15 +77,15 @@ export function createVolumes({ dataDirectory, appDirectory }) {
       .forEach(grants.remove);
   }
 
-  function describeDocument(volume, treeUri, volumePath) {
+  function createDocument(volume, treeUri, volumePath) {
     return {
       volume,
       treeUri,
       volumePath,
       uri: `${treeUri}/document/${encodeDocumentId(volume, volumePath)}`,
       hostPath: path.join(volume.directory, volumePath),
-      getParent: () => describeDocument(volume, treeUri, getParentPath(volumePath)),
-      getChild: (name) => describeDocument(volume, treeUri, joinPath(volumePath, name)),
+      getParent: () => createDocument(volume, treeUri, getParentPath(volumePath)),
+      getChild: (name) => createDocument(volume, treeUri, joinPath(volumePath, name)),
     };
   }
 
@@ -104,15 +104,21 @@ export function createVolumes({ dataDirectory, appDirectory }) {
     if (mountId !== tree.mountId || !isPathWithin(volumePath, tree.volumePath)) {
       throw new CodedError('NOT_FOUND', `uri ${uri} is not a descendant of its tree`);
     }
-    const document = describeDocument(volume, treeUri, volumePath);
-    assertWithinDirectory(document.hostPath, volume.directory);
+    if (volumePath.split('/').includes('..')) {
+      throw new CodedError('ACCESS_REVOKED', `volumePath ${volumePath} contains ".."`);
+    }
+    const document = createDocument(volume, treeUri, volumePath);
+    // The document itself can be a link to anywhere, which can be renamed or deleted but not read.
+    assertWithinDirectory(document.getParent().hostPath, volume.directory);
     return document;
   }
 
   /** Returns the host path of a document URI or of an app storage URI. */
   function resolveHostPath(uri) {
     if (!uri.startsWith('file://')) {
-      return resolveDocument(uri).hostPath;
+      const { hostPath, volume } = resolveDocument(uri);
+      assertWithinDirectory(hostPath, volume.directory);
+      return hostPath;
     }
     const hostPath = fileURLToPath(uri);
     assertWithinDirectory(hostPath, appDirectory);

@@ -11,7 +11,9 @@ export function withErrorCodes(getCode, methods) {
         if (cause instanceof CodedError) {
           throw cause;
         }
-        throw new CodedError(getCode(cause), `${methodName} failed: ${cause.message}`, { cause });
+        throw new CodedError(await getCode(cause), `${methodName} failed: ${cause.message}`, {
+          cause,
+        });
       }
     };
   return Object.fromEntries(

@@ -30,7 +30,7 @@ export function createPhoneDouble(platform) {
   const createProvider = platform.OS === 'ios' ? createIosProvider : createAndroidProvider;
   const provider = createProvider({ volumes, appDirectory });
   const resolveHostPath = (uri) => provider.resolveUri(uri).hostPath;
-  const nativeFs = createNativeFsDouble({ platform, appDirectory });
+  const nativeFs = createNativeFsDouble({ platform, appDirectory, state });
   const cacheDirectory = nativeFs.CachesDirectoryPath;
 
   const libraries = {
@@ -39,10 +39,10 @@ export function createPhoneDouble(platform) {
     crypto,
     nativeFs,
     picker: createPickerDouble({ platform, provider, queuedPicks }),
-    scopedStorage: createScopedStorageDouble({ platform, provider }),
+    scopedStorage: createScopedStorageDouble({ platform, provider, state }),
     sqlite: createSqliteDouble(),
     Zeroconf: createZeroconfDouble(state),
-    ...createImageLibraries({ platform, cacheDirectory, resolveHostPath }),
+    ...createImageLibraries({ platform, cacheDirectory, resolveHostPath, state }),
     ...createSystemLibraries({ platform, state, cacheDirectory }),
   };
   const ports = createPhonePorts(libraries);

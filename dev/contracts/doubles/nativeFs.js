@@ -8,7 +8,7 @@ const ASSET_DIRECTORY = path.resolve(__dirname, '../../../assets');
 const stripScheme = (libraryPath) => libraryPath.replace(/^file:\/\//, '');
 
 /** @dr.pogodin/react-native-fs 2.40, with each platform's overwrite rules and error codes. */
-export function createNativeFsDouble({ platform, appDirectory }) {
+export function createNativeFsDouble({ platform, appDirectory, state }) {
   const isIos = platform.OS === 'ios';
   const cacheDirectory = path.join(appDirectory, isIos ? 'Library/Caches' : 'cache');
   const excludedFromBackup = new Set();
@@ -63,6 +63,11 @@ export function createNativeFsDouble({ platform, appDirectory }) {
     readFile,
     async writeFile(libraryPath, content, encoding) {
       requirePath(path.dirname(toStreamPath(libraryPath)));
+      if (Buffer.byteLength(content, encoding) > state.freeBytes) {
+        throw isIos
+          ? createNativeError('NSCocoaErrorDomain:640')
+          : createNativeError('RNFS', 'write failed: ENOSPC (No space left on device)');
+      }
       fs.writeFileSync(toStreamPath(libraryPath), content, encoding);
     },
     moveFile: async (from, into) => moveFile(stripScheme(from), stripScheme(into)),

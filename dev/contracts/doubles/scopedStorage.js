@@ -5,24 +5,25 @@ import { listFiles } from '../../testing/temporaryDirectory';
 import { createNativeError } from './nativeError';
 
 /** modules/scoped-storage on host files. `provider` supplies the platform's URIs and grants. */
-export function createScopedStorageDouble({ platform, provider }) {
+export function createScopedStorageDouble({ platform, provider, state }) {
   const isIos = platform.OS === 'ios';
 
   function openEntry(uri) {
     const location = provider.resolveUri(uri);
-    if (!fs.existsSync(location.hostPath)) {
+    if (!fs.lstatSync(location.hostPath, { throwIfNoEntry: false })) {
       throw createNativeError('NOT_FOUND');
     }
     return location;
   }
 
   function readEntry(hostPath, toUri) {
-    const stats = fs.statSync(hostPath);
+    const stats = fs.lstatSync(hostPath);
     return {
       uri: toUri(hostPath),
       name: path.basename(hostPath),
       isDirectory: stats.isDirectory(),
-      sizeBytes: stats.isDirectory() ? null : stats.size,
+      isSymbolicLink: stats.isSymbolicLink(),
+      sizeBytes: stats.isFile() ? stats.size : null,
       mtime: Math.floor(stats.mtimeMs),
     };
   }
@@ -78,8 +79,15 @@ export function createScopedStorageDouble({ platform, provider }) {
     },
     copyFile: async (uri, directoryUri, name) =>
       createChild(directoryUri, name, (childPath) => fs.writeFileSync(childPath, readBytes(uri))),
-    importFile: async (uri, destinationUri) =>
-      fs.writeFileSync(provider.resolveUri(destinationUri).hostPath, readBytes(uri)),
+    async importFile(uri, destinationUri) {
+      const bytes = readBytes(uri);
+      if (bytes.length > state.freeBytes) {
+        throw createNativeError('NO_SPACE');
+      }
+      fs.writeFileSync(provider.resolveUri(destinationUri).hostPath, bytes);
+    },
+    listNames: async (uri) => fs.readdirSync(openEntry(uri).hostPath),
+    getFreeSpace: async () => state.freeBytes,
     makeDirectory: async (parentUri, name) => createChild(parentUri, name, fs.mkdirSync),
     async moveEntry(uri, parentUri, directoryUri) {
       const { volume, hostPath, toUri } = openEntry(uri);
