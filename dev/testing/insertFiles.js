@@ -1,6 +1,6 @@
 import { getParentPath } from '@/core/paths';
 import { foldText } from '@/core/text';
-import { buildLocationColumns, toDisplayDate } from '@/database/fileRows';
+import { buildLocationColumns, METADATA_VERSION, toDisplayDate } from '@/database/fileRows';
 import { buildDirectoryUpsert } from '@/database/listingRepository';
 import { buildInsert } from '@/database/sql';
 
@@ -30,6 +30,7 @@ function buildFileStatements(sourceId, rowId, file) {
     media_type: 'image',
     format: 'jpeg',
     index_state: 'hashed',
+    metadata_version: METADATA_VERSION,
     size_bytes: file.sizeBytes,
     mtime: file.mtime,
     taken_at: file.takenAt,

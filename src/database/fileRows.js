@@ -3,6 +3,16 @@ import { getBaseName, getParentPath, splitFileName } from '@/core/paths';
 import { createSortKey, foldText } from '@/core/text';
 import { toWallClock } from '@/core/wallClock';
 
+/** Increase it when the readers learn a field or a format: every source is then read again. */
+export const METADATA_VERSION = 1;
+
+/**
+ * False for a row that an earlier version of the app read, or that has not been read: its fields
+ * and its sidecars are unknown. It needs table `files` under that name.
+ */
+export const HAS_CURRENT_METADATA = `(files.metadata_version = ${METADATA_VERSION}
+  AND files.index_state NOT IN ('pending', 'failed'))`;
+
 /** The select list of a file object. It needs table `files` under that name. */
 export const FILE_COLUMNS = `
   files.row_id AS rowId, files.source_id AS sourceId, files.path,
@@ -19,6 +29,8 @@ export const FILE_COLUMNS = `
   files.camera, files.lens, files.iso, files.aperture, files.exposure_sec AS exposureSec,
   files.focal_length_mm AS focalLengthMm, files.lat, files.lon, files.altitude_m AS altitudeM,
   files.iptc_keywords AS iptcKeywords, files.iptc_caption AS iptcCaption,
+  files.takeout_name AS takeoutName, files.is_undecodable AS isUndecodable,
+  ${HAS_CURRENT_METADATA} AS hasCurrentMetadata,
   (SELECT json_group_array(tag) FROM file_tags
     WHERE file_tags.source_id = files.source_id AND file_tags.path = files.path) AS tags`;
 
@@ -30,6 +42,8 @@ export function toFile(row) {
     isRaw: row.isRaw === 1,
     isHdr: row.isHdr === 1,
     isLocationRedacted: row.isLocationRedacted === 1,
+    isUndecodable: row.isUndecodable === 1,
+    hasCurrentMetadata: row.hasCurrentMetadata === 1,
     iptcKeywords: JSON.parse(row.iptcKeywords),
     tags: JSON.parse(row.tags),
   };

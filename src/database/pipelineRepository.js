@@ -1,17 +1,16 @@
 import { foldText } from '@/core/text';
-import { FILE_COLUMNS, toDisplayDate, toFile } from './fileRows';
+import { FILE_COLUMNS, METADATA_VERSION, toDisplayDate, toFile } from './fileRows';
 import { buildRowCondition } from './listingRepository';
 import { buildInCondition, buildUpdate } from './sql';
 
 const MAX_ATTEMPT_COUNT = 2;
 
-// Written as index files_by_state spells its last column.
-const UNRENDERED_CONDITION = `index_state = 'metadata' AND (thumbnail_name IS NULL) = 1`;
+const UNRENDERED_CONDITION = `index_state = 'metadata' AND needs_thumbnail = 1`;
 const CONDITIONS_BY_STEP = {
   metadata: `index_state = 'pending'`,
   thumbnail: UNRENDERED_CONDITION,
   thumbnailAndHash: UNRENDERED_CONDITION,
-  hash: `index_state = 'metadata' AND (thumbnail_name IS NULL) = 0`,
+  hash: `index_state = 'metadata' AND needs_thumbnail = 0`,
 };
 
 const foldOptionalText = (text) => (text === null ? null : foldText(text));
@@ -44,6 +43,7 @@ export function buildMetadataUpdate(file, { info, headerHash, isLocationRedacted
   const columns = {
     ...buildMetadataColumns(metadata),
     index_state: 'metadata',
+    metadata_version: METADATA_VERSION,
     size_bytes: info.sizeBytes,
     display_date: toDisplayDate({ takenAt: metadata.takenAt, mtime: file.mtime }),
     media_type: info.mediaType,
