@@ -1,6 +1,5 @@
-import { isPathWithin, rebasePath } from '@/core/paths';
 import { buildScopeCondition } from './scopeCondition';
-import { buildInCondition } from './sql';
+import { buildDescendantCondition, buildInCondition } from './sql';
 
 /** Returns SQL that says whether a rule of `kind` covers the row of table `files`. */
 function buildRuleTest(kind) {
@@ -23,6 +22,19 @@ function buildRuleDelete({ sourceId, kind, path }) {
   return [
     'DELETE FROM directory_rules WHERE source_id = ? AND kind = ? AND path = ?',
     [sourceId, kind, path],
+  ];
+}
+
+/** Makes the rules within a renamed or moved directory follow it. It is safe to repeat. */
+export function buildRuleMoveStatements({ from, to }) {
+  const descendants = buildDescendantCondition('path', from.path);
+  return [
+    [
+      `UPDATE OR REPLACE directory_rules
+       SET source_id = ?, path = trim(? || '/' || ltrim(substr(path, length(?) + 1), '/'), '/')
+       WHERE source_id = ? AND (path = ? OR (${descendants.sql}))`,
+      [to.sourceId, to.path, from.path, from.sourceId, from.path, ...descendants.parameters],
+    ],
   ];
 }
 
@@ -56,29 +68,12 @@ export function createDirectoryRuleRepository(database) {
     return rule ?? null;
   }
 
-  /** Makes the rules within a renamed or moved directory follow it. It is safe to repeat. */
-  async function moveDirectory({ from, to }) {
-    const movedRules = (await getRules()).filter(
-      (rule) => rule.sourceId === from.sourceId && isPathWithin(rule.path, from.path),
-    );
-    await database.executeBatch(
-      movedRules.flatMap((rule) => [
-        buildRuleDelete(rule),
-        buildRuleInsert({
-          kind: rule.kind,
-          sourceId: to.sourceId,
-          path: rebasePath(rule.path, from.path, to.path),
-        }),
-      ]),
-    );
-  }
-
   return {
     getRules,
     addRule: (rule) => database.executeBatch([buildRuleInsert(rule)]),
     removeRule: (rule) => database.executeBatch([buildRuleDelete(rule)]),
     countIncludedFiles,
     findOrphanedProtection,
-    moveDirectory,
+    moveDirectory: (move) => database.executeBatch(buildRuleMoveStatements(move)),
   };
 }
