@@ -18,6 +18,7 @@ async function readEntry({ uri, hostPath, volume }) {
     name: path.basename(hostPath),
     isDirectory: stats.isDirectory(),
     isSymbolicLink: stats.isSymbolicLink(),
+    ...(stats.isSymbolicLink() && { linkTarget: await fs.readlink(hostPath) }),
     sizeBytes: stats.isFile() ? stats.size : null,
     mtime: volume?.hasMtime === false ? null : Math.floor(stats.mtimeMs),
   };
@@ -135,10 +136,15 @@ export function createFileSystemStandIn({ volumes, picker, trashDirectory }) {
   }
 
   async function copyFile(uri, directoryUri, name) {
-    const original = await openContent(uri);
+    const original = await openDocument(uri);
     const directory = await openContent(directoryUri);
     assertVolumeHasSpace(directory.volume);
     const copy = await getUnusedChild(directory, name);
+    const { linkTarget } = await readEntry(original);
+    if (linkTarget !== undefined) {
+      await fs.symlink(linkTarget, copy.hostPath);
+      return readEntry(copy);
+    }
     await fs.copyFile(original.hostPath, copy.hostPath, fileConstants.COPYFILE_EXCL);
     const mtime = directory.volume.preservesMtime
       ? (await fs.stat(original.hostPath)).mtime

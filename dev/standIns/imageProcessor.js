@@ -3,6 +3,7 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { CodedError } from '@/core/errors';
+import { encodeImage } from './encodeImage';
 import { assertFreeSpace } from './hostErrors';
 import { openImage, openVideoFrame } from './openImage';
 
@@ -12,48 +13,35 @@ export function createImageProcessorStandIn({
   state,
   canDecodeTiff,
 }) {
-  /** Native decoders report every read failure alike, a lost drive included. */
-  async function encodeImage(uri, createPipeline) {
-    try {
-      const image = await createPipeline(resolveHostPath(uri));
-      return await image.toBuffer({ resolveWithObject: true });
-    } catch (cause) {
+  async function writeImage({ uri, format, quality }, createPipeline) {
+    const encodeInput = async () =>
+      encodeImage(await createPipeline(resolveHostPath(uri)), format, quality);
+    // Native decoders report every read failure alike, a lost drive included.
+    const { bytes, width, height } = await encodeInput().catch((cause) => {
       throw new CodedError('DECODE_FAILED', `Cannot decode uri ${uri}: ${cause.message}`, {
         cause,
       });
-    }
-  }
-
-  async function writeImage(uri, createPipeline) {
-    const { data, info } = await encodeImage(uri, createPipeline);
-    assertFreeSpace(state, data.length);
-    const outputPath = path.join(cacheDirectory, `${randomUUID()}.${info.format}`);
-    await fs.writeFile(outputPath, data);
-    return { uri: pathToFileURL(outputPath).href, width: info.width, height: info.height };
+    });
+    assertFreeSpace(state, bytes.length);
+    const outputPath = path.join(cacheDirectory, `${randomUUID()}.${format}`);
+    await fs.writeFile(outputPath, bytes);
+    return { uri: pathToFileURL(outputPath).href, width, height };
   }
 
   function resizeImage({ uri, width, height, mode, format, quality, rotation = 0 }) {
-    return writeImage(uri, async (inputPath) => {
+    return writeImage({ uri, format, quality }, async (inputPath) => {
       const image = await openImage(inputPath, { canDecodeTiff });
       if (rotation !== 0) {
         image.rotate(rotation);
       }
-      if (format === 'jpeg') {
-        image.flatten({ background: 'white' });
-      }
       const fitOptions =
         mode === 'stretch' ? { fit: 'fill' } : { fit: 'inside', withoutEnlargement: true };
-      return image
-        .resize(width, height, fitOptions)
-        .toColourspace('srgb')
-        .toFormat(format, format === 'jpeg' ? { quality } : {});
+      return image.resize(width, height, fitOptions);
     });
   }
 
   function extractVideoFrame(uri) {
-    return writeImage(uri, async (inputPath) =>
-      (await openVideoFrame(inputPath)).jpeg({ quality: 90 }),
-    );
+    return writeImage({ uri, format: 'jpeg', quality: 90 }, openVideoFrame);
   }
 
   return { canDecodeTiff, resizeImage, extractVideoFrame };

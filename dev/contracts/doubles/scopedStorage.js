@@ -23,6 +23,7 @@ export function createScopedStorageDouble({ platform, provider, state }) {
       name: path.basename(hostPath),
       isDirectory: stats.isDirectory(),
       isSymbolicLink: stats.isSymbolicLink(),
+      ...(stats.isSymbolicLink() && { linkTarget: fs.readlinkSync(hostPath) }),
       sizeBytes: stats.isFile() ? stats.size : null,
       mtime: Math.floor(stats.mtimeMs),
     };
@@ -78,7 +79,9 @@ export function createScopedStorageDouble({ platform, provider, state }) {
       return listFiles(hostPath).reduce((total, filePath) => total + getSize(filePath), 0);
     },
     copyFile: async (uri, directoryUri, name) =>
-      createChild(directoryUri, name, (childPath) => fs.writeFileSync(childPath, readBytes(uri))),
+      createChild(directoryUri, name, (childPath) =>
+        fs.cpSync(openEntry(uri).hostPath, childPath, { verbatimSymlinks: true }),
+      ),
     async importFile(uri, destinationUri) {
       const bytes = readBytes(uri);
       if (bytes.length > state.freeBytes) {
