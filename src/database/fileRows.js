@@ -2,6 +2,7 @@ import { toFileId } from '@/core/fileIdentity';
 import { getBaseName, getParentPath, splitFileName } from '@/core/paths';
 import { createSortKey, foldText } from '@/core/text';
 import { toWallClock } from '@/core/wallClock';
+import { FIELD_COLUMNS, parseFieldValues } from './fileFields';
 
 /** Increase it when the readers learn a field or a format: every source is then read again. */
 export const METADATA_VERSION = 1;
@@ -20,17 +21,11 @@ export const FILE_COLUMNS = `
   files.media_type AS mediaType, files.size_bytes AS sizeBytes,
   coalesce(files.original_mtime, files.mtime) AS mtime, files.mtime AS providerMtime,
   files.display_date AS displayDate, files.index_state AS indexState, files.error_code AS errorCode,
-  files.format, files.is_raw AS isRaw, files.width, files.height, files.aspect, files.orientation,
-  files.is_hdr AS isHdr, files.duration_sec AS durationSec,
+  files.aspect, ${FIELD_COLUMNS},
   nullif(lower(hex(files.hash)), '') AS hash, files.is_location_redacted AS isLocationRedacted,
   files.sidecar_name AS sidecarName, files.thumbnail_name AS thumbnailName,
-  files.placeholder_color AS placeholderColor, files.taken_at AS takenAt,
-  files.taken_at_subseconds AS takenAtSubseconds, files.taken_at_offset AS takenAtOffset,
-  files.camera, files.lens, files.iso, files.aperture, files.exposure_sec AS exposureSec,
-  files.focal_length_mm AS focalLengthMm, files.lat, files.lon, files.altitude_m AS altitudeM,
-  files.iptc_keywords AS iptcKeywords, files.iptc_caption AS iptcCaption,
-  files.takeout_name AS takeoutName, files.is_undecodable AS isUndecodable,
-  ${HAS_CURRENT_METADATA} AS hasCurrentMetadata,
+  files.placeholder_color AS placeholderColor, files.takeout_name AS takeoutName,
+  files.is_undecodable AS isUndecodable, ${HAS_CURRENT_METADATA} AS hasCurrentMetadata,
   (SELECT json_group_array(tag) FROM file_tags
     WHERE file_tags.source_id = files.source_id AND file_tags.path = files.path) AS tags`;
 
@@ -39,12 +34,10 @@ export function toFile(row) {
   return {
     ...row,
     id: toFileId(row),
-    isRaw: row.isRaw === 1,
-    isHdr: row.isHdr === 1,
+    ...parseFieldValues(row),
     isLocationRedacted: row.isLocationRedacted === 1,
     isUndecodable: row.isUndecodable === 1,
     hasCurrentMetadata: row.hasCurrentMetadata === 1,
-    iptcKeywords: JSON.parse(row.iptcKeywords),
     tags: JSON.parse(row.tags),
   };
 }

@@ -4,10 +4,21 @@ import { buildDescendantCondition, buildInCondition, buildInsert, buildUpdate } 
 
 const PAGE_SIZE = 2000;
 
-const KNOWN_FILE_COLUMNS = `row_id AS rowId, name, relative_uri AS relativeUri,
-  size_bytes AS sizeBytes, mtime, sidecar_name AS sidecarName,
-  sidecar_relative_uri AS sidecarRelativeUri, sidecar_version AS sidecarVersion,
-  edit_sidecar_version AS editSidecarVersion`;
+/** The fields of a listed file that describe its sidecars: XMP, of other editors, and Takeout. */
+const SIDECAR_COLUMNS_BY_FIELD = {
+  sidecarName: 'sidecar_name',
+  sidecarRelativeUri: 'sidecar_relative_uri',
+  sidecarVersion: 'sidecar_version',
+  editSidecarVersion: 'edit_sidecar_version',
+  takeoutName: 'takeout_name',
+  takeoutRelativeUri: 'takeout_relative_uri',
+  takeoutVersion: 'takeout_version',
+};
+export const SIDECAR_FIELD_NAMES = Object.keys(SIDECAR_COLUMNS_BY_FIELD);
+
+export const KNOWN_FILE_COLUMNS = `row_id AS rowId, name, relative_uri AS relativeUri,
+  size_bytes AS sizeBytes, mtime,
+  ${SIDECAR_FIELD_NAMES.map((name) => `${SIDECAR_COLUMNS_BY_FIELD[name]} AS ${name}`).join(', ')}`;
 
 const UNREAD_COLUMNS = {
   index_state: 'pending',
@@ -17,6 +28,8 @@ const UNREAD_COLUMNS = {
   hash: null,
   is_location_redacted: 0,
   thumbnail_name: null,
+  is_thumbnail_stale: 0,
+  is_undecodable: 0,
 };
 
 export function buildRowCondition(rowId) {
@@ -24,12 +37,12 @@ export function buildRowCondition(rowId) {
 }
 
 function buildSidecarColumns(listedFile) {
-  return {
-    sidecar_name: listedFile.sidecarName,
-    sidecar_relative_uri: listedFile.sidecarRelativeUri,
-    sidecar_version: listedFile.sidecarVersion,
-    edit_sidecar_version: listedFile.editSidecarVersion ?? null,
-  };
+  return Object.fromEntries(
+    Object.entries(SIDECAR_COLUMNS_BY_FIELD).map(([fieldName, columnName]) => [
+      columnName,
+      listedFile[fieldName] ?? null,
+    ]),
+  );
 }
 
 // A listed file is what a directory listing says about a file, with its sourceId and path.
@@ -50,8 +63,9 @@ export function buildFileUpdate(rowId, listedFile) {
   const condition = buildRowCondition(rowId);
   return [
     [
-      `UPDATE files SET index_state = 'pending' WHERE row_id = ? AND sidecar_version IS NOT ?`,
-      [rowId, listedFile.sidecarVersion],
+      `UPDATE files SET index_state = 'pending'
+       WHERE row_id = ? AND (sidecar_version IS NOT ? OR takeout_version IS NOT ?)`,
+      [rowId, listedFile.sidecarVersion ?? null, listedFile.takeoutVersion ?? null],
     ],
     buildUpdate(
       'files',

@@ -1,9 +1,11 @@
 import { foldText } from '@/core/text';
+import { buildFieldColumns } from './fileFields';
 import { FILE_COLUMNS, METADATA_VERSION, toDisplayDate, toFile } from './fileRows';
 import { buildRowCondition } from './listingRepository';
 import { buildInCondition, buildUpdate } from './sql';
 
 const MAX_ATTEMPT_COUNT = 2;
+const VERSION_COLUMNS_BY_SIDECAR_KIND = { xmp: 'sidecar_version', takeout: 'takeout_version' };
 
 const UNRENDERED_CONDITION = `index_state = 'metadata' AND needs_thumbnail = 1`;
 const CONDITIONS_BY_STEP = {
@@ -13,48 +15,17 @@ const CONDITIONS_BY_STEP = {
   hash: `index_state = 'metadata' AND needs_thumbnail = 0`,
 };
 
-const foldOptionalText = (text) => (text === null ? null : foldText(text));
-
-function buildMetadataColumns(metadata) {
-  return {
-    taken_at: metadata.takenAt,
-    taken_at_subseconds: metadata.takenAtSubseconds,
-    taken_at_offset: metadata.takenAtOffset,
-    camera: metadata.camera,
-    folded_camera: foldOptionalText(metadata.camera),
-    lens: metadata.lens,
-    folded_lens: foldOptionalText(metadata.lens),
-    iso: metadata.iso,
-    aperture: metadata.aperture,
-    exposure_sec: metadata.exposureSec,
-    focal_length_mm: metadata.focalLengthMm,
-    lat: metadata.lat,
-    lon: metadata.lon,
-    altitude_m: metadata.altitudeM,
-    iptc_keywords: JSON.stringify(metadata.iptcKeywords),
-    iptc_caption: metadata.iptcCaption,
-    folded_caption: foldOptionalText(metadata.iptcCaption),
-  };
-}
-
 export function buildMetadataUpdate(file, { info, headerHash, isLocationRedacted }) {
   const { rowId } = file;
   const { width, height, metadata } = info;
   const columns = {
-    ...buildMetadataColumns(metadata),
+    ...buildFieldColumns({ ...info, ...metadata }),
     index_state: 'metadata',
     metadata_version: METADATA_VERSION,
     size_bytes: info.sizeBytes,
     display_date: toDisplayDate({ takenAt: metadata.takenAt, mtime: file.mtime }),
     media_type: info.mediaType,
-    format: info.format,
-    is_raw: Number(info.isRaw),
-    width,
-    height,
     aspect: width && height ? width / height : null,
-    orientation: info.orientation,
-    is_hdr: Number(info.isHdr),
-    duration_sec: info.durationSec,
     is_location_redacted: Number(isLocationRedacted || file.isLocationRedacted),
   };
   return [
@@ -68,9 +39,13 @@ export function buildMetadataUpdate(file, { info, headerHash, isLocationRedacted
   ];
 }
 
-/** Makes the next scan treat the sidecar of a row as changed. */
-export function buildSidecarReset(rowId) {
-  return ['UPDATE files SET sidecar_version = NULL WHERE row_id = ?', [rowId]];
+/**
+ * Records that a row has a sidecar of `kind` that could not be read. The stored version equals no
+ * other, so the next scan reads the sidecar, and no other file counts as having the same one.
+ */
+export function buildUnreadSidecarUpdate(rowId, kind) {
+  const columns = { [VERSION_COLUMNS_BY_SIDECAR_KIND[kind]]: `unread:${rowId}` };
+  return buildUpdate('files', columns, buildRowCondition(rowId));
 }
 
 export function buildThumbnailUpdate(rowId, thumbnailName, features) {
@@ -140,7 +115,8 @@ export function createPipelineRepository(database) {
   async function getQueuedFiles({ sourceId, stepName, rowIds, limit }) {
     const selection = rowIds ? buildInCondition('row_id', rowIds) : { sql: 'TRUE', parameters: [] };
     const rows = await database.query(
-      `SELECT ${FILE_COLUMNS}, sidecar_relative_uri AS sidecarRelativeUri
+      `SELECT ${FILE_COLUMNS}, sidecar_relative_uri AS sidecarRelativeUri,
+         takeout_relative_uri AS takeoutRelativeUri
        FROM files ${rowIds ? 'NOT INDEXED' : 'INDEXED BY files_by_state'}
        WHERE source_id = ? AND ${CONDITIONS_BY_STEP[stepName]} AND ${selection.sql} LIMIT ?`,
       [sourceId, ...selection.parameters, limit],

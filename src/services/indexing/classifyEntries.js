@@ -1,11 +1,10 @@
 import { toSidecarVersion } from '@/core/fileIdentity';
 import { joinPath } from '@/core/paths';
-import { getCompanionKey, isSidecarName, isSidecarOf } from '@/formats/companions';
+import { forEachIndex } from '@/core/slices';
+import { createSidecarIndex, getSidecarKind } from '@/formats/companions';
 import { getMediaType } from '@/formats/mediaTypes';
 
-const ENTRIES_PER_SLICE = 200;
 const NON_ASCII_PATTERN = /[^ -~]/;
-const XMP_PATTERN = /\.xmp$/i;
 
 /** Thumbnail caches, recycle bins and snapshots of NAS and desktop systems, in lower case. */
 const SYSTEM_DIRECTORY_NAMES = new Set([
@@ -30,8 +29,9 @@ const SYSTEM_DIRECTORY_NAMES = new Set([
 // The system photo library is never read, also where it is a directory on a drive.
 const LIBRARY_PACKAGE_PATTERN = /\.(photoslibrary|lrdata)$/i;
 
-function isIgnoredEntry({ name, isDirectory }) {
+function isIgnoredEntry({ name, isDirectory, isSymbolicLink }) {
   return (
+    isSymbolicLink ||
     name.startsWith('.') ||
     (isDirectory &&
       (SYSTEM_DIRECTORY_NAMES.has(name.toLowerCase()) || LIBRARY_PACKAGE_PATTERN.test(name)))
@@ -39,47 +39,53 @@ function isIgnoredEntry({ name, isDirectory }) {
 }
 
 /** Returns `name` in NFC, unless that is the name of another entry in the directory. */
-function normalizeName(name, providerNames) {
+function normalizeName(name, entriesByName) {
   // On Hermes, normalize is a call into the platform.
   const normalizedName = NON_ASCII_PATTERN.test(name) ? name.normalize('NFC') : name;
-  return providerNames.has(normalizedName) ? name : normalizedName;
+  return entriesByName.has(normalizedName) ? name : normalizedName;
 }
 
-/** Returns the sidecars of a file, longest name first: `a.jpg.xmp` takes precedence over `a.xmp`. */
-function findSidecars(fileName, sidecarsByKey) {
-  const candidates = sidecarsByKey.size === 0 ? null : sidecarsByKey.get(getCompanionKey(fileName));
-  return (candidates ?? [])
-    .filter((sidecar) => isSidecarOf(sidecar.name, fileName))
-    .sort(
-      (left, right) => right.name.length - left.name.length || (left.name < right.name ? -1 : 1),
-    );
+/** Returns the sidecar fields of a listed file. `sidecars` are its entries, in order of precedence. */
+function buildSidecarFields(sidecars, toRelativeUri) {
+  const filterByKind = (kind) => sidecars.filter(({ name }) => getSidecarKind(name) === kind);
+  const [xmp] = filterByKind('xmp');
+  const [takeout] = filterByKind('takeout');
+  return {
+    sidecarName: xmp ? xmp.name.normalize('NFC') : null,
+    sidecarRelativeUri: xmp ? toRelativeUri(xmp.uri) : null,
+    sidecarVersion: xmp ? toSidecarVersion(xmp) : null,
+    editSidecarVersion: filterByKind('edit').map(toSidecarVersion).join() || null,
+    takeoutName: takeout ? takeout.name.normalize('NFC') : null,
+    takeoutRelativeUri: takeout ? toRelativeUri(takeout.uri) : null,
+    takeoutVersion: takeout ? toSidecarVersion(takeout) : null,
+  };
 }
+
+const NO_SIDECAR_FIELDS = buildSidecarFields([]);
 
 /** A computation that sorts the `entries` of one directory into `{ directories, files }`. */
 export function* classifyEntries({ sourceId, directoryPath, entries, toRelativeUri }) {
-  const providerNames = new Set();
-  const sidecarsByKey = new Map();
-  for (let index = 0; index < entries.length; index += 1) {
-    const entry = entries[index];
-    providerNames.add(entry.name);
-    if (!entry.isDirectory && isSidecarName(entry.name)) {
-      const key = getCompanionKey(entry.name);
-      sidecarsByKey.set(key, [...(sidecarsByKey.get(key) ?? []), entry]);
+  // Some cloud providers allow several entries with one name; a path can identify only the first.
+  const entriesByName = new Map();
+  const sidecarIndex = createSidecarIndex();
+  const directories = [];
+  const files = [];
+  const usedNames = new Set();
+
+  function registerName(entry) {
+    if (isIgnoredEntry(entry) || entriesByName.has(entry.name)) {
+      return;
     }
-    if (index % ENTRIES_PER_SLICE === 0) {
-      yield;
+    entriesByName.set(entry.name, entry);
+    if (!entry.isDirectory) {
+      sidecarIndex.addName(entry.name);
     }
   }
 
-  const directories = [];
-  const files = [];
-  // Some cloud providers allow several entries with one name; a path can identify only the first.
-  const usedNames = new Set();
-
   function addEntry(entry) {
-    const name = normalizeName(entry.name, providerNames);
+    const name = normalizeName(entry.name, entriesByName);
     const mediaType = entry.isDirectory ? null : getMediaType(name);
-    if (isIgnoredEntry(entry) || usedNames.has(name) || (!entry.isDirectory && !mediaType)) {
+    if (usedNames.has(name) || (!entry.isDirectory && !mediaType)) {
       return;
     }
     usedNames.add(name);
@@ -89,9 +95,9 @@ export function* classifyEntries({ sourceId, directoryPath, entries, toRelativeU
       directories.push({ sourceId, path, relativeUri });
       return;
     }
-    const sidecars = findSidecars(name, sidecarsByKey);
-    const sidecar = sidecars.find((candidate) => XMP_PATTERN.test(candidate.name));
-    const editSidecars = sidecars.filter((candidate) => !XMP_PATTERN.test(candidate.name));
+    const sidecars = sidecarIndex
+      .findSidecarNames(name)
+      .map((sidecarName) => entriesByName.get(sidecarName));
     files.push({
       sourceId,
       path,
@@ -100,18 +106,12 @@ export function* classifyEntries({ sourceId, directoryPath, entries, toRelativeU
       mediaType,
       sizeBytes: entry.sizeBytes,
       mtime: entry.mtime,
-      sidecarName: sidecar ? sidecar.name.normalize('NFC') : null,
-      sidecarRelativeUri: sidecar ? toRelativeUri(sidecar.uri) : null,
-      sidecarVersion: sidecar ? toSidecarVersion(sidecar) : null,
-      editSidecarVersion: editSidecars.map(toSidecarVersion).join() || null,
+      ...(sidecars.length === 0 ? NO_SIDECAR_FIELDS : buildSidecarFields(sidecars, toRelativeUri)),
     });
   }
 
-  for (let index = 0; index < entries.length; index += 1) {
-    addEntry(entries[index]);
-    if (index % ENTRIES_PER_SLICE === 0) {
-      yield;
-    }
-  }
+  yield* forEachIndex(entries.length, (index) => registerName(entries[index]));
+  const visibleEntries = [...entriesByName.values()];
+  yield* forEachIndex(visibleEntries.length, (index) => addEntry(visibleEntries[index]));
   return { directories, files };
 }

@@ -7,6 +7,7 @@ import {
   buildFileUpdate,
   buildVersionUpdate,
   createListingRepository,
+  SIDECAR_FIELD_NAMES,
 } from '@/database/listingRepository';
 import { createBatchWriter } from './batches';
 import { classifyEntries } from './classifyEntries';
@@ -26,10 +27,7 @@ function hasContentChanged(knownFile, { sizeBytes, mtime }) {
 function hasEntryChanged(knownFile, listedFile) {
   return (
     knownFile.relativeUri !== listedFile.relativeUri ||
-    knownFile.sidecarName !== listedFile.sidecarName ||
-    knownFile.sidecarRelativeUri !== listedFile.sidecarRelativeUri ||
-    knownFile.sidecarVersion !== listedFile.sidecarVersion ||
-    knownFile.editSidecarVersion !== listedFile.editSidecarVersion
+    SIDECAR_FIELD_NAMES.some((name) => knownFile[name] !== listedFile[name])
   );
 }
 

@@ -1,11 +1,12 @@
+import { isCancellation } from '@/core/errors';
 import {
   buildCompletionUpdate,
   buildHashUpdate,
   buildMetadataUpdate,
-  buildSidecarReset,
   buildThumbnailUpdate,
+  buildUnreadSidecarUpdate,
 } from '@/database/pipelineRepository';
-import { applySidecar } from '@/formats/sidecar';
+import { resolveMetadata } from '@/formats/resolveMetadata';
 
 /**
  * The steps of the pipeline by name. Each takes a file and `limitRead`, which runs the part that
@@ -14,31 +15,39 @@ import { applySidecar } from '@/formats/sidecar';
 export function createSteps({ sources, thumbnails }, { mediaReader }) {
   const withUri = (file) => ({ ...file, uri: sources.getEntryUri(file) });
 
-  /** Returns null for a sidecar that has been moved or deleted since the listing. */
-  async function readSidecar({ sourceId, sidecarRelativeUri }) {
-    const uri = sources.getEntryUri({ sourceId, relativeUri: sidecarRelativeUri });
+  /** Returns `{ bytes, statements }`. Rejects only when the source is lost, not for the sidecar. */
+  async function readSidecar({ sourceId, rowId }, { kind, relativeUri }, limitRead) {
+    if (relativeUri === null) {
+      return { bytes: null, statements: [] };
+    }
+    const uri = sources.getEntryUri({ sourceId, relativeUri });
     try {
-      return await mediaReader.readSidecar(uri);
+      return { bytes: await limitRead(() => mediaReader.readSidecar(uri)), statements: [] };
     } catch (error) {
-      if (error.code === 'NOT_FOUND') {
-        return null;
+      if (isCancellation(error)) {
+        throw error;
       }
-      throw error;
+      await sources.requireReachable(sourceId);
+      return { bytes: null, statements: [buildUnreadSidecarUpdate(rowId, kind)] };
     }
   }
 
   async function readMetadata(file, limitRead) {
     const isLocationRedacted = !sources.hasLocationAccess();
     const { info, headerHash } = await limitRead(() => mediaReader.readInfo(withUri(file)));
-    const xmpBytes =
-      file.sidecarRelativeUri === null ? null : await limitRead(() => readSidecar(file));
-    const metadata = xmpBytes ? await applySidecar(info.metadata, xmpBytes) : info.metadata;
+    const [xmp, takeout] = await Promise.all([
+      readSidecar(file, { kind: 'xmp', relativeUri: file.sidecarRelativeUri }, limitRead),
+      readSidecar(file, { kind: 'takeout', relativeUri: file.takeoutRelativeUri }, limitRead),
+    ]);
+    const metadata = resolveMetadata({
+      metadata: info.metadata,
+      fileName: file.name,
+      xmpBytes: xmp.bytes,
+      takeoutBytes: takeout.bytes,
+    });
     const result = { info: { ...info, metadata }, headerHash, isLocationRedacted };
     return {
-      statements: [
-        ...buildMetadataUpdate(file, result),
-        ...(xmpBytes ? [] : [buildSidecarReset(file.rowId)]),
-      ],
+      statements: [...buildMetadataUpdate(file, result), ...xmp.statements, ...takeout.statements],
     };
   }
 
