@@ -1,14 +1,17 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { reaction } from 'mobx';
 import { useEffect, useLayoutEffect, useState } from 'react';
-import { I18nextProvider, useTranslation } from 'react-i18next';
+import { I18nextProvider } from 'react-i18next';
 import { AppState, StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { ErrorState } from '@/components/molecules';
 import { ScreenLayout } from '@/components/templates';
 import { AppNavigator } from '@/navigators/AppNavigator';
+import { CrashScreen } from '@/screens/Failure/CrashScreen';
+import { ErrorBoundary } from '@/screens/Failure/ErrorBoundary';
+import { LaunchFailureScreen } from '@/screens/Failure/LaunchFailureScreen';
 import { createServices, startServices } from '@/services/createServices';
+import { recoverUserData } from '@/services/maintenance/openDatabase';
 import { AppContext } from '@/store/AppContext';
 import { createStores } from '@/store/createStores';
 import { SystemThemeProvider, useTheme } from '@/theme';
@@ -20,7 +23,12 @@ const launchesByAdapters = new WeakMap();
 
 async function launchApp(adapters) {
   const services = createServices(adapters);
-  await startServices(services);
+  try {
+    await startServices(services);
+  } catch (error) {
+    await services.errorLog.recordError('launch', error);
+    throw error;
+  }
   return { services, stores: createStores(services) };
 }
 
@@ -70,14 +78,18 @@ function RunningApp({ context, i18n }) {
   return (
     <AppContext value={context}>
       <QueryClientProvider client={context.stores.queryClient}>
-        <AppNavigator />
+        <ErrorBoundary
+          onError={(error) => context.services.errorLog.recordError('screen', error)}
+          renderFallback={(reset) => <CrashScreen onReset={reset} />}
+        >
+          <AppNavigator />
+        </ErrorBoundary>
       </QueryClientProvider>
     </AppContext>
   );
 }
 
 function AppLauncher({ adapters, i18n }) {
-  const { t } = useTranslation();
   const { isDark } = useTheme();
   const [launch, setLaunch] = useState({ attemptCount: 0 });
   const { context, error, attemptCount } = launch;
@@ -89,22 +101,23 @@ function AppLauncher({ adapters, i18n }) {
     );
   }, [adapters, attemptCount]);
 
+  const retryLaunch = () => setLaunch({ attemptCount: attemptCount + 1 });
+
+  function recoverAndLaunch() {
+    setLaunch({ attemptCount });
+    recoverUserData(adapters.database).then(retryLaunch, (newError) =>
+      setLaunch({ attemptCount, error: newError }),
+    );
+  }
+
   return (
     <>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-      {context ? (
-        <RunningApp context={context} i18n={i18n} />
-      ) : (
-        <ScreenLayout>
-          {error && (
-            <ErrorState
-              title={t('common:startFailed')}
-              error={error}
-              onRetry={() => setLaunch({ attemptCount: attemptCount + 1 })}
-            />
-          )}
-        </ScreenLayout>
+      {context && <RunningApp context={context} i18n={i18n} />}
+      {error && (
+        <LaunchFailureScreen error={error} onRetry={retryLaunch} onRecover={recoverAndLaunch} />
       )}
+      {!context && !error && <ScreenLayout />}
     </>
   );
 }

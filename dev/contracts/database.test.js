@@ -76,14 +76,55 @@ describe.each(IMPLEMENTATIONS)('database on %s', (_, createDevice) => {
     expect(await database.query('SELECT text FROM user.notes')).toEqual([{ text: 'a' }]);
   });
 
-  test('compactIndex returns the pages of deleted rows', async () => {
+  test('compact returns the pages of deleted rows', async () => {
     const database = await openDatabase();
     await database.executeBatch([['INSERT INTO items (value) VALUES (zeroblob(100000))', []]]);
     await database.executeBatch([['DELETE FROM items', []]]);
 
-    await database.compactIndex();
+    await database.compact();
 
     expect(await database.query('PRAGMA main.freelist_count')).toEqual([{ freelist_count: 0 }]);
+  });
+
+  test('deleteIndex removes the index and keeps the user data', async () => {
+    const database = await openDatabase();
+
+    await database.deleteIndex();
+
+    expect(
+      await database.query("SELECT name FROM pragma_table_list WHERE name NOT LIKE 'sqlite%'"),
+    ).toEqual([{ name: 'notes' }]);
+  });
+
+  test('answers a query that is made while the index is compacted', async () => {
+    const database = await openDatabase();
+
+    const [, rows] = await Promise.all([database.compact(), database.query('SELECT * FROM items')]);
+
+    expect(rows).toEqual([]);
+  });
+
+  test('rejects with NO_SPACE when a database cannot grow', async () => {
+    const database = await openDatabase();
+
+    const batch = database.executeBatch([
+      ['PRAGMA main.max_page_count = 5', []],
+      ['INSERT INTO items (value) VALUES (zeroblob(100000))', []],
+    ]);
+
+    await expect(batch).rejects.toMatchObject({ code: 'NO_SPACE' });
+  });
+
+  test.each([
+    'UPDATE items SET value = sqrt(value)',
+    'CREATE VIRTUAL TABLE words USING fts5 (text)',
+    'CREATE VIRTUAL TABLE boxes USING rtree (id, x0, x1)',
+    'INSERT INTO items (value) SELECT name FROM dbstat',
+    'DELETE FROM items LIMIT 1',
+  ])("refuses %s, as the phone's SQLite does", async (sql) => {
+    const batch = (await openDatabase()).executeBatch([[sql, []]]);
+
+    await expect(batch).rejects.toMatchObject({ code: 'DATABASE_ERROR' });
   });
 
   test('has the sqlite-vec functions', async () => {

@@ -1,3 +1,4 @@
+import { Semaphore } from 'async-mutex';
 import { getAppDirectories } from './appDirectories';
 import { withErrorCodes } from './codedErrors';
 
@@ -8,6 +9,8 @@ const SHARED_PRAGMAS = [
 ];
 
 const WRITER_PRAGMAS = [
+  // On iOS a plain fsync leaves the data in the drive's cache. Other systems ignore this.
+  'PRAGMA fullfsync = ON',
   'PRAGMA journal_mode = WAL',
   'PRAGMA foreign_keys = ON',
   'PRAGMA secure_delete = ON',
@@ -17,6 +20,19 @@ const WRITER_PRAGMAS = [
 ];
 
 const READER_PRAGMAS = ['PRAGMA query_only = ON'];
+
+// The log is first: one that remained alone would be applied to the next database of that name.
+const FILE_SUFFIXES = ['-wal', '-shm', ''];
+
+const MAX_CONCURRENT_CALL_COUNT = 1_000_000;
+
+/** Matches SQLite's own messages for SQLITE_CORRUPT, SQLITE_NOTADB and SQLITE_FULL. */
+function getErrorCode({ message }) {
+  if (/image is malformed|malformed database schema|is not a database|file format/.test(message)) {
+    return 'DATABASE_DAMAGED';
+  }
+  return /database or disk is full/.test(message) ? 'NO_SPACE' : 'DATABASE_ERROR';
+}
 
 function convertBlobs(row) {
   for (const columnName in row) {
@@ -28,14 +44,25 @@ function convertBlobs(row) {
 }
 
 /** Each op-sqlite connection has one worker thread, so reads do not queue behind a long batch. */
-export function createDatabase({ platform, nativeFs, sqlite }) {
-  const { indexPath, userPath } = getAppDirectories({ platform, nativeFs });
+export function createSqliteDatabase({ sqlite, nativeFs, indexPath, userPath }) {
+  const indexFilePath = `${indexPath}/index.sqlite`;
+  const userFilePath = `${userPath}/user.sqlite`;
   const connections = { writer: null, reader: null };
+  const semaphore = new Semaphore(MAX_CONCURRENT_CALL_COUNT);
+
+  const withSharedLock =
+    (method) =>
+    (...parameters) =>
+      semaphore.runExclusive(() => method(...parameters));
+
+  /** Closing a connection interrupts its statements, so such a method waits for all others. */
+  const withExclusiveLock = (method) => () =>
+    semaphore.runExclusive(method, MAX_CONCURRENT_CALL_COUNT);
 
   async function openConnection(role, pragmas) {
     const connection = sqlite.open({ name: 'index.sqlite', location: indexPath });
     connections[role] = connection;
-    await connection.execute('ATTACH DATABASE ? AS user', [`${userPath}/user.sqlite`]);
+    await connection.execute('ATTACH DATABASE ? AS user', [userFilePath]);
     for (const pragma of [...SHARED_PRAGMAS, ...pragmas]) {
       await connection.execute(pragma);
     }
@@ -71,11 +98,87 @@ export function createDatabase({ platform, nativeFs, sqlite }) {
     }
   }
 
-  // op-sqlite 19 runs a whole batch as one task of the worker, so VACUUM is never inside one.
-  async function compactIndex() {
-    await connections.writer.execute('VACUUM main');
-    await connections.writer.execute('PRAGMA wal_checkpoint(TRUNCATE)');
+  async function forEachDatabaseFile(filePath, handleSuffix) {
+    for (const suffix of FILE_SUFFIXES) {
+      if (await nativeFs.exists(filePath + suffix)) {
+        await handleSuffix(suffix);
+      }
+    }
   }
 
-  return withErrorCodes(() => 'DATABASE_ERROR', { open, close, query, executeBatch, compactIndex });
+  function deleteDatabaseFiles(filePath) {
+    return forEachDatabaseFile(filePath, (suffix) => nativeFs.unlink(filePath + suffix));
+  }
+
+  async function withClosedConnections(changeFiles) {
+    close();
+    try {
+      await changeFiles();
+    } finally {
+      await open();
+    }
+  }
+
+  function deleteIndex() {
+    return withClosedConnections(() => deleteDatabaseFiles(indexFilePath));
+  }
+
+  /** A plain VACUUM of the index would hold all of its rows in memory (temp_store). */
+  async function compact() {
+    const copyPath = `${indexFilePath}.compacted`;
+    await connections.writer.execute('VACUUM user');
+    await connections.writer.execute('PRAGMA wal_checkpoint(TRUNCATE)');
+    try {
+      await deleteDatabaseFiles(copyPath);
+      await connections.writer.execute('VACUUM main INTO ?', [copyPath]);
+      await withClosedConnections(async () => {
+        await deleteDatabaseFiles(indexFilePath);
+        await nativeFs.moveFile(copyPath, indexFilePath);
+      });
+    } finally {
+      await deleteDatabaseFiles(copyPath);
+    }
+  }
+
+  /** Uses a connection of its own, so that a damaged index has no effect on the result. */
+  async function isUserDataIntact() {
+    await nativeFs.mkdir(userPath);
+    const connection = sqlite.open({ name: 'user.sqlite', location: userPath });
+    try {
+      const { rows } = await connection.execute('PRAGMA quick_check(1)');
+      return rows[0].quick_check === 'ok';
+    } catch (error) {
+      if (getErrorCode(error) === 'DATABASE_DAMAGED') {
+        return false;
+      }
+      throw error;
+    } finally {
+      connection.close();
+    }
+  }
+
+  function archiveUserData() {
+    const archivePath = `${userPath}/damaged-${Date.now()}.sqlite`;
+    return withClosedConnections(async () => {
+      await deleteDatabaseFiles(indexFilePath);
+      await forEachDatabaseFile(userFilePath, (suffix) =>
+        nativeFs.moveFile(userFilePath + suffix, archivePath + suffix),
+      );
+    });
+  }
+
+  return withErrorCodes(getErrorCode, {
+    query: withSharedLock(query),
+    executeBatch: withSharedLock(executeBatch),
+    open: withExclusiveLock(open),
+    close: withExclusiveLock(close),
+    compact: withExclusiveLock(compact),
+    deleteIndex: withExclusiveLock(deleteIndex),
+    isUserDataIntact: withExclusiveLock(isUserDataIntact),
+    archiveUserData: withExclusiveLock(archiveUserData),
+  });
+}
+
+export function createDatabase({ platform, nativeFs, sqlite }) {
+  return createSqliteDatabase({ sqlite, nativeFs, ...getAppDirectories({ platform, nativeFs }) });
 }

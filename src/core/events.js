@@ -4,6 +4,8 @@ import mitt from 'mitt';
 export const EVENTS = Object.freeze({
   /** `error`: work that no caller awaits has failed. A toast shows the error. */
   backgroundError: 'backgroundError',
+  /** A call found a damaged page in one of the two database files. */
+  databaseDamaged: 'databaseDamaged',
   /** A search, a mark or a directory rule was stored. */
   duplicatesChanged: 'duplicatesChanged',
   /** `progress` of the embedding job. */
@@ -14,7 +16,10 @@ export const EVENTS = Object.freeze({
    * `isStructural` means that rows were added, removed or moved, or that sort fields changed.
    */
   filesChanged: 'filesChanged',
+  /** The index is new and empty, after Clear index or a rebuild. */
   indexCleared: 'indexCleared',
+  /** A damaged index was replaced. */
+  indexRebuilt: 'indexRebuilt',
   /** Android now returns files with their GPS data. */
   locationAccessGranted: 'locationAccessGranted',
   /** `operation`: a run has ended, in any state. */

@@ -9,6 +9,7 @@ import { addMetadataFields } from './migrations/index/007-metadataFields';
 import { addIndexingState } from './migrations/index/008-indexingState';
 import { addDuplicateDecisions } from './migrations/index/009-duplicateDecisions';
 import { createPixelVerdicts } from './migrations/index/010-pixelVerdicts';
+import { copyFingerprintsToUserData } from './migrations/index/011-userData';
 import { createSources } from './migrations/user/001-sources';
 import { createTags } from './migrations/user/002-tags';
 import { createOperations } from './migrations/user/003-operations';
@@ -45,6 +46,7 @@ const MIGRATIONS_BY_SCHEMA = {
     addIndexingState,
     addDuplicateDecisions,
     createPixelVerdicts,
+    copyFingerprintsToUserData,
   ],
 };
 
@@ -66,4 +68,9 @@ export async function migrateDatabase(database, migrationsBySchema = MIGRATIONS_
       await database.executeBatch(statements.map((sql) => [sql, []]));
     }
   }
+}
+
+/** Brings a new user database to `version`, which may be earlier than the current one. */
+export function migrateUserData(database, version) {
+  return migrateDatabase(database, { user: MIGRATIONS_BY_SCHEMA.user.slice(0, version) });
 }

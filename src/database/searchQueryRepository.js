@@ -31,5 +31,9 @@ export function createSearchQueryRepository(database) {
     ]);
   }
 
-  return { insertQuery, getRecentPrompts, deletePrompt };
+  function deleteQueries() {
+    return database.executeBatch([['DELETE FROM search_queries', []]]);
+  }
+
+  return { insertQuery, getRecentPrompts, deletePrompt, deleteQueries };
 }

@@ -1,3 +1,6 @@
+const SAMPLE_FILE_COUNT = 20;
+const SOURCE_TABLE_NAMES = ['finished_scans', 'files', 'directories', 'source_counts'];
+
 export const EMPTY_COUNTS = {
   fileCount: 0,
   pendingCount: 0,
@@ -10,22 +13,34 @@ export function createSourceRepository(database) {
   /** Returns the sources in the order in which they were added. */
   function getSources() {
     return database.query(
-      `SELECT id, access_token AS accessToken, uri, name, kind, location_key AS locationKey,
-         status AS indexStatus, last_scan AS lastScan
+      `SELECT id, access_token AS accessToken, uri, name AS directoryName, label, kind,
+         location_key AS locationKey, status AS indexStatus, last_scan AS lastScan
        FROM sources ORDER BY rowid`,
     );
   }
 
-  function saveSource({ id, accessToken, uri, name, kind, locationKey, indexStatus, lastScan }) {
+  function saveSource(source) {
+    const { id, accessToken, uri, directoryName, label, kind, locationKey } = source;
     return database.executeBatch([
       [
-        `INSERT INTO sources (id, access_token, uri, name, kind, location_key, status, last_scan)
-         VALUES (?, ?, ?, ?, ?, ?, ?, ?)
+        `INSERT INTO sources
+           (id, access_token, uri, name, label, kind, location_key, status, last_scan)
+         VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)
          ON CONFLICT (id) DO UPDATE SET
            access_token = excluded.access_token, uri = excluded.uri, name = excluded.name,
-           kind = excluded.kind, location_key = excluded.location_key, status = excluded.status,
-           last_scan = excluded.last_scan`,
-        [id, accessToken, uri, name, kind, locationKey, indexStatus, lastScan],
+           label = excluded.label, kind = excluded.kind, location_key = excluded.location_key,
+           status = excluded.status, last_scan = excluded.last_scan`,
+        [
+          id,
+          accessToken,
+          uri,
+          directoryName,
+          label,
+          kind,
+          locationKey,
+          source.indexStatus,
+          source.lastScan,
+        ],
       ],
     ]);
   }
@@ -45,13 +60,31 @@ export function createSourceRepository(database) {
     return counts ?? EMPTY_COUNTS;
   }
 
-  /** Returns `{ path, sizeBytes }` of up to `limit` files, spread over the whole source. */
-  function sampleFiles(sourceId, limit) {
+  /** Returns `{ path, sizeBytes }` of a few files, spread over the whole source. */
+  function queryIndexedSample(sourceId) {
     return database.query(
-      `SELECT path, size_bytes AS sizeBytes FROM files WHERE source_id = ?
-       ORDER BY random() LIMIT ?`,
-      [sourceId, limit],
+      `SELECT path, size_bytes AS sizeBytes FROM files WHERE row_id IN
+         (SELECT row_id FROM files WHERE source_id = ? ORDER BY random() LIMIT ?)`,
+      [sourceId, SAMPLE_FILE_COUNT],
     );
+  }
+
+  /** Stores a sample of the indexed files with the source, where it outlasts the index. */
+  async function saveSampleFiles(sourceId) {
+    const sampleJson = JSON.stringify(await queryIndexedSample(sourceId));
+    await database.executeBatch([
+      ['UPDATE sources SET sample_files = ? WHERE id = ?', [sampleJson, sourceId]],
+    ]);
+  }
+
+  /** Returns a sample from the index, or the stored one when the source has no rows. */
+  async function getSampleFiles(sourceId) {
+    const indexedSample = await queryIndexedSample(sourceId);
+    if (indexedSample.length > 0) {
+      return indexedSample;
+    }
+    const rows = await database.query('SELECT sample_files FROM sources WHERE id = ?', [sourceId]);
+    return JSON.parse(rows[0].sample_files);
   }
 
   /** Returns `{ rowId, thumbnailName }` of up to `limit` files with a row id above `afterRowId`. */
@@ -65,13 +98,21 @@ export function createSourceRepository(database) {
   }
 
   function deleteIndex(sourceId) {
-    return database.executeBatch(
-      ['finished_scans', 'files', 'directories', 'source_counts'].map((tableName) => [
-        `DELETE FROM ${tableName} WHERE source_id = ?`,
-        [sourceId],
-      ]),
-    );
+    return database.executeBatch([
+      ...SOURCE_TABLE_NAMES.map((name) => [`DELETE FROM ${name} WHERE source_id = ?`, [sourceId]]),
+      // A layout's cache key can contain a path.
+      ['DELETE FROM layouts', []],
+    ]);
   }
 
-  return { getSources, saveSource, deleteSource, getCounts, sampleFiles, getFilePage, deleteIndex };
+  return {
+    getSources,
+    saveSource,
+    deleteSource,
+    getCounts,
+    saveSampleFiles,
+    getSampleFiles,
+    getFilePage,
+    deleteIndex,
+  };
 }

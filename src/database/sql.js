@@ -1,10 +1,11 @@
 // A condition is { sql, parameters }. Column names come from code; values are always parameters.
 
-export function buildInsert(tableName, columns) {
+/** `verb` is INSERT, INSERT OR IGNORE or REPLACE. */
+export function buildInsert(tableName, columns, verb = 'INSERT') {
   const columnNames = Object.keys(columns);
   const placeholders = columnNames.map(() => '?');
   return [
-    `INSERT INTO ${tableName} (${columnNames.join(', ')}) VALUES (${placeholders.join(', ')})`,
+    `${verb} INTO ${tableName} (${columnNames.join(', ')}) VALUES (${placeholders.join(', ')})`,
     Object.values(columns),
   ];
 }

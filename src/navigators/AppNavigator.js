@@ -6,10 +6,13 @@ import { BrowserScreen } from '@/screens/Browser/BrowserScreen';
 import { DuplicateCompareScreen } from '@/screens/DuplicateCompare/DuplicateCompareScreen';
 import { DuplicateReviewScreen } from '@/screens/DuplicateReview/DuplicateReviewScreen';
 import { DuplicatesScreen } from '@/screens/Duplicates/DuplicatesScreen';
+import { ErrorLogScreen } from '@/screens/ErrorLog/ErrorLogScreen';
+import { RebuildMonitor } from '@/screens/Failure/RebuildMonitor';
 import { FavoritesScreen } from '@/screens/Favorites/FavoritesScreen';
 import { OperationMonitor } from '@/screens/FileActions/OperationMonitor';
 import { LicensesScreen } from '@/screens/Licenses/LicensesScreen';
 import { NetworkSharesScreen } from '@/screens/NetworkShares/NetworkSharesScreen';
+import { PrivacyScreen } from '@/screens/Privacy/PrivacyScreen';
 import { RecentOperationsScreen } from '@/screens/RecentOperations/RecentOperationsScreen';
 import { SearchScreen } from '@/screens/Search/SearchScreen';
 import { SettingsScreen } from '@/screens/Settings/SettingsScreen';
@@ -66,9 +69,12 @@ export function AppNavigator() {
           <Stack.Screen name="DuplicateCompare" component={DuplicateCompareScreen} />
           <Stack.Screen name="RecentOperations" component={RecentOperationsScreen} />
           <Stack.Screen name="Tags" component={TagsScreen} />
+          <Stack.Screen name="ErrorLog" component={ErrorLogScreen} />
+          <Stack.Screen name="Privacy" component={PrivacyScreen} />
           <Stack.Screen name="Licenses" component={LicensesScreen} />
         </Stack.Navigator>
         <OperationMonitor />
+        <RebuildMonitor />
       </OverlayHost>
       <ToastHost />
     </NavigationContainer>

@@ -1,15 +1,18 @@
 import { createEventBus } from '@/core/events';
 import { createScheduler } from '@/core/scheduler';
 import { createFileRepository } from '@/database/fileRepository';
-import { migrateDatabase } from '@/database/migrateDatabase';
 import { createBrowsingService } from './browsing/createBrowsingService';
 import { createDuplicateService } from './duplicates/createDuplicateService';
 import { createEmbeddingIndexService } from './embeddings/createEmbeddingIndexService';
+import { createErrorLog } from './errorLog/createErrorLog';
 import { createFavoriteService } from './favorites/createFavoriteService';
 import { createFileOperationService } from './fileOperations/createFileOperationService';
 import { createIndexingService } from './indexing/createIndexingService';
 import { createLayoutService } from './layouts/createLayoutService';
 import { createLocationService } from './location/createLocationService';
+import { createMaintenanceService } from './maintenance/createMaintenanceService';
+import { openDatabase } from './maintenance/openDatabase';
+import { reportDamage } from './maintenance/reportDamage';
 import { createPreviewService } from './previews/createPreviewService';
 import { createSearchService } from './search/createSearchService';
 import { createSettingsService } from './settings/createSettingsService';
@@ -24,7 +27,9 @@ import { createThumbnailService } from './thumbnails/createThumbnailService';
  */
 export function createServices(adapters) {
   const services = { ...adapters, events: createEventBus(), scheduler: createScheduler() };
-  services.files = createFileRepository(adapters.database);
+  services.database = reportDamage(services);
+  services.errorLog = createErrorLog(services);
+  services.files = createFileRepository(services.database);
   services.settings = createSettingsService(services);
   services.thumbnails = createThumbnailService(services);
   services.sources = createSourceService(services);
@@ -38,22 +43,28 @@ export function createServices(adapters) {
   services.layouts = createLayoutService(services);
   services.fileOperations = createFileOperationService(services);
   services.duplicates = createDuplicateService(services);
-  services.search = createSearchService(services);
   services.location = createLocationService(services);
+  services.search = createSearchService(services);
+  services.maintenance = createMaintenanceService(services);
   return services;
 }
 
 /** Loads stored state and starts background work. It does not wait for any source. */
 export async function startServices(services) {
-  await services.database.open();
-  await migrateDatabase(services.database);
-  await services.settings.start();
-  await services.favorites.start();
-  await services.sharing.start();
-  await services.search.start();
-  await services.sources.start();
-  // Interrupted operations take their sources' locks before the first scan does.
-  await services.fileOperations.start();
-  await services.indexing.start();
-  await services.embeddings.start();
+  const launchSteps = [
+    () => openDatabase(services.database),
+    services.settings.start,
+    services.favorites.start,
+    services.sharing.start,
+    services.search.start,
+    services.sources.start,
+    services.embeddings.start,
+    services.maintenance.start,
+    // Interrupted operations take their sources' locks before the first scan does.
+    services.fileOperations.start,
+    services.indexing.start,
+  ];
+  for (const runStep of launchSteps) {
+    await services.maintenance.runLaunchStep(runStep);
+  }
 }

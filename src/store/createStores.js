@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryCache, QueryClient } from '@tanstack/react-query';
 import { DuplicatesStore } from './DuplicatesStore';
 import { EmbeddingsStore } from './EmbeddingsStore';
 import { FavoritesStore } from './FavoritesStore';
@@ -13,6 +13,9 @@ import { ViewerStore } from './ViewerStore';
 export function createStores(services) {
   const stores = {};
   stores.queryClient = new QueryClient({
+    queryCache: new QueryCache({
+      onError: (error) => services.errorLog.recordError('query', error),
+    }),
     defaultOptions: {
       queries: {
         retry: false,

@@ -1,7 +1,12 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import { setImmediate as waitForImmediate } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import * as sqliteVec from 'sqlite-vec';
+import { assertPhoneSql } from './sqliteFeatures';
+
+// Tests kill the app, never the host, so nothing needs to reach the disk.
+const SYNCHRONOUS_PATTERN = /^(PRAGMA \w+\.synchronous) = \w+$/;
 
 const isObject = (value) => typeof value === 'object' && value !== null;
 
@@ -9,12 +14,23 @@ function toBinding(value) {
   if (typeof value === 'number' && (value | 0) === value) {
     return BigInt(value);
   }
-  return isObject(value) ? Buffer.from(value.buffer, value.byteOffset, value.byteLength) : value;
+  if (ArrayBuffer.isView(value)) {
+    return Buffer.from(value.buffer, value.byteOffset, value.byteLength);
+  }
+  if (value === null || typeof value === 'string' || typeof value === 'number') {
+    return value;
+  }
+  throw new TypeError(`A parameter must be text, a number, null or bytes, received ${value}`);
 }
 
 function toRow(row) {
-  const toValue = (value) => (isObject(value) ? new Uint8Array(value).buffer : value);
-  return Object.fromEntries(Object.entries(row).map(([name, value]) => [name, toValue(value)]));
+  const plainRow = { ...row };
+  for (const columnName in plainRow) {
+    if (isObject(plainRow[columnName])) {
+      plainRow[columnName] = new Uint8Array(plainRow[columnName]).buffer;
+    }
+  }
+  return plainRow;
 }
 
 /** Any object in first position, a blob included, makes the parameters a list of lists. */
@@ -33,8 +49,12 @@ function openConnection({ name, location }) {
   // better-sqlite3 turns foreign keys on by default; op-sqlite does not.
   connection.pragma('foreign_keys = OFF');
 
-  function runStatement(sql, parameters) {
-    const statement = connection.prepare(sql);
+  function prepareStatement(sql) {
+    assertPhoneSql(sql);
+    return connection.prepare(sql.replace(SYNCHRONOUS_PATTERN, '$1 = OFF'));
+  }
+
+  function runStatement(statement, parameters) {
     if (statement.reader) {
       return statement.all(parameters.map(toBinding)).map(toRow);
     }
@@ -43,13 +63,23 @@ function openConnection({ name, location }) {
   }
 
   return {
-    execute: async (sql, parameters = []) => ({ rows: runStatement(sql, parameters) }),
+    async execute(sql, parameters = []) {
+      await waitForImmediate();
+      return { rows: runStatement(prepareStatement(sql), parameters) };
+    },
     async executeBatch(commands) {
       if (commands.length === 0) {
         throw new Error('No SQL commands provided');
       }
       const statements = commands.flatMap(expandCommand);
-      connection.transaction(() => statements.forEach((statement) => runStatement(...statement)))();
+      const statementsBySql = new Map();
+      await waitForImmediate();
+      connection.transaction(() => {
+        for (const [sql, parameters] of statements) {
+          statementsBySql.set(sql, statementsBySql.get(sql) ?? prepareStatement(sql));
+          runStatement(statementsBySql.get(sql), parameters);
+        }
+      })();
       return { rowsAffected: statements.length };
     },
     close: () => connection.close(),

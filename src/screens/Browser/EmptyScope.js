@@ -8,6 +8,7 @@ import { useAppStores } from '@/store/AppContext';
 const ICONS = {
   results: 'image-search-outline',
   tag: 'tag-outline',
+  unindexed: 'database-off-outline',
   missing: 'folder-remove-outline',
   unavailable: 'folder-alert-outline',
   direct: 'folder-multiple-outline',
@@ -22,10 +23,15 @@ function getReason(browser, sources) {
   if (scope.type === 'tag') {
     return 'tag';
   }
-  if (
-    sources.sources.some(({ id, status }) => status === 'indexing' && browser.includesSource(id))
-  ) {
+  const includedSources = sources.sources.filter(({ id }) => browser.includesSource(id));
+  if (includedSources.some(({ status }) => status === 'indexing')) {
     return 'indexing';
+  }
+  if (includedSources.some(({ status, lastScan }) => status === 'idle' && lastScan === null)) {
+    return 'unindexed';
+  }
+  if (includedSources.some(({ id, fileCount }) => fileCount === 0 && !sources.isAvailable(id))) {
+    return 'unavailable';
   }
   if (location && (!directory || !sources.getSource(location.sourceId))) {
     return 'missing';
@@ -51,11 +57,11 @@ function EmptyScopeView({ browser, refresh }) {
       title={t(`browser:emptyTitles.${reason}`)}
       message={t(`browser:emptyMessages.${reason}`)}
     >
-      {reason === 'files' && (
+      {['files', 'unindexed'].includes(reason) && (
         <Button
           variant="primary"
           icon="refresh"
-          title={t('browser:actions.rescan')}
+          title={reason === 'files' ? t('browser:actions.rescan') : t('sources:actions.index')}
           isBusy={refresh.isRefreshing}
           onPress={refresh.startRefresh}
         />

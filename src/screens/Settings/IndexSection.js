@@ -35,7 +35,7 @@ function IndexSectionView() {
   const { t } = useTranslation();
   const { formatBytes } = useFormatters();
   const navigation = useNavigation();
-  const { indexing } = useAppServices();
+  const { indexing, maintenance } = useAppServices();
   const { sources } = useAppStores();
   const { data: sizeBytes } = useServiceQuery({
     queryKey: ['indexSize'],
@@ -53,7 +53,7 @@ function IndexSectionView() {
     t('settings:reindex.started'),
   );
   const clearing = useConfirmedTask(
-    indexing.clearIndex,
+    maintenance.clearIndex,
     {
       title: t('settings:clear.title'),
       message: t('settings:clear.message'),

@@ -23,6 +23,16 @@ export function SettingsScreen({ navigation }) {
         <Section title={t('settings:sections.about')}>
           <ListRow title={t('settings:version')} value={packageManifest.version} />
           <ListRow
+            title={t('settings:policy.title')}
+            hasChevron
+            onPress={() => navigation.push('Privacy')}
+          />
+          <ListRow
+            title={t('settings:errorLog.title')}
+            hasChevron
+            onPress={() => navigation.push('ErrorLog')}
+          />
+          <ListRow
             title={t('settings:licenses.title')}
             hasChevron
             onPress={() => navigation.push('Licenses')}

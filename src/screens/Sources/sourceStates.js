@@ -4,7 +4,7 @@ const STATES = {
   indexing: { labelName: 'indexing', labelVariant: 'hatched', actionNames: ['pause'] },
   paused: { labelName: 'paused', actionNames: ['resume'], hasCardAction: true },
   unindexed: { labelName: 'idle', actionNames: ['index'], hasCardAction: true },
-  unreachable: { labelName: 'unavailable', actionNames: ['retry', 'locate'] },
+  unreachable: { labelName: 'unavailable', actionNames: ['retry', 'locate'], hasCardAction: true },
   emptied: {
     labelName: 'unavailable',
     actionNames: ['confirmEmpty', 'retry', 'locate'],
@@ -50,6 +50,7 @@ export function getMenuActionNames(source) {
   return [
     ...getSourceState(source).actionNames,
     ...(countUnreadableItems(source) > 0 ? ['showUnreadable'] : []),
+    'rename',
     'favorite',
     'remove',
   ];

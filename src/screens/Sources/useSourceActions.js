@@ -4,6 +4,7 @@ import { useOverlays, useProgressDialog, useToast } from '@/components/hooks';
 import { ConfirmDialog, MenuSheet } from '@/components/molecules';
 import { useFavoriteActions } from '@/screens/Favorites/useFavoriteActions';
 import { useAppServices, useAppStores } from '@/store/AppContext';
+import { RenameSourceDialog } from './RenameSourceDialog';
 import { getMenuActionNames } from './sourceStates';
 
 const ACTION_ICONS = {
@@ -16,6 +17,7 @@ const ACTION_ICONS = {
   grant: 'folder-key-outline',
   confirmEmpty: 'folder-question-outline',
   showUnreadable: 'file-alert-outline',
+  rename: 'pencil-outline',
   favorite: 'star-outline',
   remove: 'folder-remove-outline',
 };
@@ -24,7 +26,7 @@ const ACTION_ICONS = {
 export function useSourceActions(source) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { fileSystem, indexing, sources } = useAppServices();
+  const { fileSystem, indexing, maintenance, sources } = useAppServices();
   const stores = useAppStores();
   const { showOverlay } = useOverlays();
   const { showError } = useToast();
@@ -69,7 +71,7 @@ export function useSourceActions(source) {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await sources.removeSource(sourceId);
+      await maintenance.removeSource(sourceId);
     }
   }
 
@@ -83,6 +85,7 @@ export function useSourceActions(source) {
     grant: locateSource,
     confirmEmpty: confirmEmptySource,
     showUnreadable: async () => navigation.push('UnreadableFiles', { sourceId }),
+    rename: () => showOverlay(RenameSourceDialog, { source }),
     favorite: () => assignFavorite({ targetType: 'directory', sourceId, path: '' }),
     remove: removeSource,
   };

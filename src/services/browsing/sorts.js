@@ -1,3 +1,4 @@
+import { LAYOUT_KINDS } from '@/algorithms/layout/computeLayout';
 import { FIELD_SORT_KEYS } from '@/database/sortOrders';
 
 export { ASPECT_NAMES } from '@/database/sortOrders';
@@ -19,6 +20,11 @@ export function isMapSort({ key }) {
 
 export function isLayoutSort(sort) {
   return isMapSort(sort) || sort.key.endsWith('-strip');
+}
+
+/** Returns whether `sort` is one that the settings can hold. */
+export function isStorableSort(sort) {
+  return isFieldSort(sort) ? sort.direction !== undefined : Object.hasOwn(LAYOUT_KINDS, sort.key);
 }
 
 /** Returns the sort by field `key`: reversed if `currentSort` has that key, else the usual way. */

@@ -155,7 +155,7 @@ describe('the cache', () => {
     const { services } = await launchWithFiles();
     await services.layouts.getLayout(COLOR_MAP);
 
-    await services.indexing.clearIndex();
+    await services.maintenance.clearIndex();
 
     expect(await services.database.query('SELECT cache_key FROM layouts')).toEqual([]);
   });

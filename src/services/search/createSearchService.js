@@ -29,12 +29,26 @@ function buildCondition(scope, filterGroups) {
  * - location: `{ referenceRowId, center, radiusKm }`.
  * - metadata: `{}`.
  */
-export function createSearchService(services) {
-  const { database, events, sources } = services;
+export function createSearchService({
+  appStorage,
+  clipboard,
+  database,
+  embeddings,
+  events,
+  fileSystem,
+  indexing,
+  location,
+  sources,
+}) {
   const repository = createSearchRepository(database);
   const queryRepository = createSearchQueryRepository(database);
-  const ranker = createRanker(services);
-  const { deleteReferences, ...referenceLoader } = createReferenceLoader(services);
+  const ranker = createRanker({ database, embeddings });
+  const { deleteReferences, ...referenceLoader } = createReferenceLoader({
+    appStorage,
+    clipboard,
+    fileSystem,
+    indexing,
+  });
 
   /** A source is the topmost directory of its files, so its name counts as a directory name. */
   function findSourceIds(word) {
@@ -51,8 +65,7 @@ export function createSearchService(services) {
   }
 
   async function findNearby(condition, { center, radiusKm }) {
-    // The location service is built after this one.
-    const matches = await services.location.findNearby({ center, radiusKm, condition });
+    const matches = await location.findNearby({ center, radiusKm, condition });
     return {
       method: 'distance',
       rowIds: matches.map((match) => match.rowId),
@@ -97,14 +110,17 @@ export function createSearchService(services) {
     });
   }
 
-  /** Adds `query` to the search history. That is backed up and outlives files, so it gets no `center`. */
-  async function saveQuery({ type, payload, filterGroups = [] }) {
-    await queryRepository.insertQuery({
-      id: uuid.v4(),
-      type,
-      payload: { ...payload, center: undefined, filterGroups },
-      createdAt: Date.now(),
-    });
+  /** Stores the prompt of `query`. No other search is listed, so no other is stored. */
+  async function saveQuery({ type, payload: { prompt } }) {
+    if (prompt !== undefined) {
+      const id = uuid.v4();
+      await queryRepository.insertQuery({ id, type, payload: { prompt }, createdAt: Date.now() });
+      events.emit(EVENTS.searchHistoryChanged);
+    }
+  }
+
+  async function deleteHistory() {
+    await queryRepository.deleteQueries();
     events.emit(EVENTS.searchHistoryChanged);
   }
 
@@ -123,6 +139,7 @@ export function createSearchService(services) {
     saveQuery,
     getRecentPrompts: () => queryRepository.getRecentPrompts(RECENT_PROMPT_LIMIT),
     deletePrompt,
+    deleteHistory,
     ...referenceLoader,
   };
 }

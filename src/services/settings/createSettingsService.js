@@ -1,20 +1,36 @@
 import { Mutex } from 'async-mutex';
+import { z } from 'zod';
 import { EVENTS } from '@/core/events';
+import { parseStoredJson } from '@/core/storedJson';
+import { DATE_SORT, isStorableSort } from '@/services/browsing/sorts';
+import { LANGUAGE_NAMES } from '@/translations/languages';
 
 const STORAGE_KEY = 'settings';
 
 export const SLIDESHOW_SEC_RANGE = { minimum: 1, maximum: 30 };
 
-export const DEFAULT_SETTINGS = {
-  aiEnabled: false,
-  slideshowSec: 5,
-  language: 'system',
-  duplicateDefault: 'exact',
+/** A stored value that is missing or invalid becomes its default, and the others stay. */
+const SETTINGS_SCHEMA = z.object({
+  aiEnabled: z.boolean().catch(false),
+  slideshowSec: z
+    .number()
+    .min(SLIDESHOW_SEC_RANGE.minimum)
+    .max(SLIDESHOW_SEC_RANGE.maximum)
+    .catch(5),
+  language: z.enum(['system', ...Object.keys(LANGUAGE_NAMES)]).catch('system'),
+  duplicateDefault: z.enum(['exact', 'near', 'loose']).catch('exact'),
   // Remembered choices that have no row in Settings.
-  sort: { key: 'date', direction: 'descending' },
-  portraitColumnCount: 4,
-  lastUsedTag: null,
-};
+  sort: z
+    .object({ key: z.string(), direction: z.enum(['ascending', 'descending']).optional() })
+    .refine(isStorableSort)
+    .catch(DATE_SORT),
+  portraitColumnCount: z.number().int().positive().catch(4),
+  // By source id, whether the source is ticked for a duplicate search.
+  duplicateSourceChoices: z.record(z.string(), z.boolean()).catch({}),
+  lastUsedTag: z.string().nullable().catch(null),
+});
+
+export const DEFAULT_SETTINGS = SETTINGS_SCHEMA.parse({});
 
 export function createSettingsService({ keyValueStorage, events }) {
   const writeMutex = new Mutex();
@@ -26,8 +42,8 @@ export function createSettingsService({ keyValueStorage, events }) {
   }
 
   async function start() {
-    const storedSettings = JSON.parse(await keyValueStorage.getItem(STORAGE_KEY));
-    publishSettings({ ...DEFAULT_SETTINGS, ...storedSettings });
+    const storedSettings = parseStoredJson(await keyValueStorage.getItem(STORAGE_KEY));
+    publishSettings(SETTINGS_SCHEMA.catch(DEFAULT_SETTINGS).parse(storedSettings));
   }
 
   /** Stores `changes`, then applies them, so that a failed write changes nothing. */

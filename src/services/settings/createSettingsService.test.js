@@ -1,4 +1,6 @@
+import { createTestDevice } from '@dev/testing/createTestDevice';
 import { launchServices } from '@dev/testing/launchServices';
+import { DEFAULT_SETTINGS } from './createSettingsService';
 
 test('has AI search off on a new install', async () => {
   const { services } = await launchServices();
@@ -28,4 +30,30 @@ test('applies no change that could not be stored', async () => {
   await expect(services.settings.updateSettings({ language: 'es' })).rejects.toThrow();
 
   expect(services.settings.getSettings().language).toBe('system');
+});
+
+async function launchWithStoredSettings(text) {
+  const device = createTestDevice();
+  await device.ports.keyValueStorage.setItem('settings', text);
+  return (await launchServices(device)).services.settings.getSettings();
+}
+
+test.each(['{"language":', 'null', '[]', '7'])(
+  'has the defaults when %s is stored',
+  async (text) => {
+    expect(await launchWithStoredSettings(text)).toEqual(DEFAULT_SETTINGS);
+  },
+);
+
+test('keeps the valid values beside invalid ones', async () => {
+  const storedSettings = {
+    language: 'de',
+    aiEnabled: 'no',
+    sort: { key: 'date' },
+    slideshowSec: 0,
+  };
+
+  const settings = await launchWithStoredSettings(JSON.stringify(storedSettings));
+
+  expect(settings).toEqual({ ...DEFAULT_SETTINGS, language: 'de' });
 });

@@ -16,7 +16,7 @@ function raceWithSignal(promise, signal) {
 
 /**
  * The share sheet can read only the app's cache, so files are copied there first. A receiving app
- * may read late, so the copies stay until the next launch.
+ * may read late, so the copies stay until the next launch, Clear index or Remove source.
  */
 export function createSharingService({ appStorage, shareSheet, fileSystem, files, sources }) {
   const stagingRootUri = `${appStorage.cacheDirectoryUri}/share`;
@@ -76,8 +76,11 @@ export function createSharingService({ appStorage, shareSheet, fileSystem, files
     await shareSheet.shareFiles({ uris: [uri], mimeType });
   }
 
+  const deleteStagedFiles = () => appStorage.deleteEntry(stagingRootUri);
+
   return {
-    start: () => appStorage.deleteEntry(stagingRootUri),
+    start: deleteStagedFiles,
+    deleteStagedFiles,
     stageFile,
     stageFiles,
     shareStagedFiles: (uris) => shareSheet.shareFiles({ uris }),

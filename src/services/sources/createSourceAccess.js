@@ -1,16 +1,29 @@
 import { CodedError, isCancellation } from '@/core/errors';
+import { CALL_TIMEOUT_MS } from '@/core/timeouts';
 
 export const ACCESS_TIMEOUT_MS = 10_000;
 
 /** Returns the fields of a source that an access of the fileSystem port determines. */
-export function toAccessFields({ rootUri, ...access }) {
-  return { ...access, uri: rootUri, accessErrorCode: null };
+export function toAccessFields({ rootUri, name, ...access }) {
+  return { ...access, uri: rootUri, directoryName: name, accessErrorCode: null };
 }
 
 /** Reachability and URIs. Only the outcome of `restoreAccess` decides whether a source is there. */
 export function createSourceAccess({ fileSystem, scheduler, registry }) {
   function restoreAccess(accessToken) {
     return scheduler.withTimeout(fileSystem.restoreAccess(accessToken), ACCESS_TIMEOUT_MS);
+  }
+
+  /** Ends a grant unless a source depends on it: Android has one grant for each directory. */
+  async function releaseUnusedAccess({ accessToken, uri }) {
+    const usesGrant = (source) => source.accessToken === accessToken || source.uri === uri;
+    if (!registry.getSources().some(usesGrant)) {
+      await fileSystem.releaseAccess(accessToken);
+    }
+  }
+
+  function listDirectory(uri) {
+    return scheduler.withTimeout(fileSystem.listDirectory(uri), CALL_TIMEOUT_MS);
   }
 
   function createAccessError(code, sourceId, cause) {
@@ -61,6 +74,8 @@ export function createSourceAccess({ fileSystem, scheduler, registry }) {
 
   return {
     restoreAccess,
+    releaseUnusedAccess,
+    listDirectory,
     refreshAccess,
     requireReachable,
     classifyError,

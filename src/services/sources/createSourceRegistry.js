@@ -1,5 +1,6 @@
 import { EVENTS } from '@/core/events';
 import { EMPTY_COUNTS } from '@/database/sourceRepository';
+import { parseLabel, selectLabel } from './sourceLabels';
 
 const UNAVAILABLE_CODES = ['SOURCE_UNREACHABLE', 'LISTING_FAILED', 'EMPTY_LISTING'];
 
@@ -23,9 +24,15 @@ function deriveStatus(source) {
   return { errorCode, status: UNAVAILABLE_CODES.includes(errorCode) ? 'unavailable' : 'error' };
 }
 
+function buildSource(fields, otherSources) {
+  const source = { ...SESSION_DEFAULTS, ...fields };
+  const label = selectLabel(source, otherSources);
+  return { ...source, ...deriveStatus(source), label, name: label ?? source.directoryName };
+}
+
 /**
  * Holds an immutable object for each source. Its `status` is its `indexStatus` (idle, indexing or
- * ready) unless it has an `errorCode`.
+ * ready) unless it has an `errorCode`. Its `name` differs from that of every other source.
  */
 export function createSourceRegistry({ repository, events }) {
   let sources = [];
@@ -35,9 +42,8 @@ export function createSourceRegistry({ repository, events }) {
     events.emit(EVENTS.sourcesChanged);
   }
 
-  function buildSource(fields) {
-    const source = { ...SESSION_DEFAULTS, ...fields };
-    return { ...source, ...deriveStatus(source) };
+  function getOtherSources(sourceId) {
+    return sources.filter((source) => source.id !== sourceId);
   }
 
   function getSource(sourceId) {
@@ -45,14 +51,18 @@ export function createSourceRegistry({ repository, events }) {
   }
 
   async function loadSources() {
-    const rows = await repository.getSources();
-    const counts = await Promise.all(rows.map((row) => repository.getCounts(row.id)));
-    publishSources(rows.map((row, index) => buildSource({ ...row, ...counts[index] })));
+    const loadedSources = [];
+    for (const row of await repository.getSources()) {
+      const counts = await repository.getCounts(row.id);
+      loadedSources.push(buildSource({ ...row, ...counts }, loadedSources));
+    }
+    publishSources(loadedSources);
   }
 
   async function insertSource(fields) {
-    await repository.saveSource(fields);
-    publishSources([...sources, buildSource(fields)]);
+    const source = buildSource(fields, sources);
+    await repository.saveSource(source);
+    publishSources([...sources, source]);
   }
 
   /** Changes the source in memory. Returns false when nothing differs or it has been removed. */
@@ -61,7 +71,7 @@ export function createSourceRegistry({ repository, events }) {
     if (!source || Object.entries(changes).every(([name, value]) => source[name] === value)) {
       return false;
     }
-    const nextSource = buildSource({ ...source, ...changes });
+    const nextSource = buildSource({ ...source, ...changes }, getOtherSources(sourceId));
     publishSources(sources.map((other) => (other === source ? nextSource : other)));
     return true;
   }
@@ -73,9 +83,16 @@ export function createSourceRegistry({ repository, events }) {
     }
   }
 
+  /** Changes only what the app shows, and not the directory. */
+  async function renameSource(sourceId, text) {
+    const label = parseLabel(text, getOtherSources(sourceId));
+    await repository.saveSource({ ...getSource(sourceId), label });
+    await saveSource(sourceId, { label });
+  }
+
   async function deleteSource(sourceId) {
-    publishSources(sources.filter((source) => source.id !== sourceId));
     await repository.deleteSource(sourceId);
+    publishSources(getOtherSources(sourceId));
   }
 
   async function refreshCounts(sourceId) {
@@ -89,6 +106,7 @@ export function createSourceRegistry({ repository, events }) {
     insertSource,
     updateSource,
     saveSource,
+    renameSource,
     deleteSource,
     refreshCounts,
   };

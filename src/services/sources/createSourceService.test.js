@@ -153,20 +153,20 @@ describe('locating again', () => {
 
 describe('removing', () => {
   test('deletes the rows and thumbnails for good', async () => {
-    const { sources, device, source } = await indexDirectory();
+    const { services, device, source } = await indexDirectory();
 
-    await sources.removeSource(source.id);
+    await services.maintenance.removeSource(source.id);
 
-    const { services } = await launchServices(device);
-    expect(services.sources.getSources()).toEqual([]);
-    expect(await getIndexedFiles(services)).toEqual([]);
-    expect(listThumbnailNames(services)).toEqual([]);
+    const { services: restartedServices } = await launchServices(device);
+    expect(restartedServices.sources.getSources()).toEqual([]);
+    expect(await getIndexedFiles(restartedServices)).toEqual([]);
+    expect(listThumbnailNames(restartedServices)).toEqual([]);
   });
 
   test('touches no file', async () => {
-    const { sources, volume, source } = await indexDirectory();
+    const { services, volume, source } = await indexDirectory();
 
-    await sources.removeSource(source.id);
+    await services.maintenance.removeSource(source.id);
 
     expect(listFiles(volume.directory)).toEqual([...PATHS].sort());
   });
@@ -176,7 +176,7 @@ describe('removing', () => {
     const volume = device.createVolume({ files: await buildImages(PATHS) });
     const { id } = await services.sources.addSource(device.grantAccess(volume));
 
-    await services.sources.removeSource(id);
+    await services.maintenance.removeSource(id);
     await services.indexing.waitUntilIdle();
 
     expect(await getIndexedFiles(services)).toEqual([]);

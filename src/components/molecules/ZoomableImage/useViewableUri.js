@@ -38,6 +38,8 @@ export function useViewableUri(file, { isEnabled = true } = {}) {
     staleTime: Infinity,
   });
 
+  const emitError = (error) => services.events.emit(EVENTS.backgroundError, error);
+
   /** A view also fails when its drive disappears, so the source is checked first. */
   async function reportDecodeFailure() {
     const decodeError = new CodedError('DECODE_FAILED', `The view could not decode ${file.name}`);
@@ -45,12 +47,17 @@ export function useViewableUri(file, { isEnabled = true } = {}) {
     queryClient.setQueryData(queryKey, { error });
   }
 
+  /** A source that has returned changes the query key, which loads every page again. */
+  async function retry() {
+    await services.sources.checkSource(sourceId);
+    await queryClient.refetchQueries({ queryKey, type: 'active' });
+  }
+
   return {
     uri: query.data?.uri,
     error: query.data?.error ?? query.error,
     isRetrying: query.isRefetching,
-    retry: () => query.refetch(),
-    reportDecodeFailure: () =>
-      reportDecodeFailure().catch((error) => services.events.emit(EVENTS.backgroundError, error)),
+    retry: () => retry().catch(emitError),
+    reportDecodeFailure: () => reportDecodeFailure().catch(emitError),
   };
 }
