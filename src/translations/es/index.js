@@ -9,6 +9,7 @@ import search from './search.json';
 import settings from './settings.json';
 import sources from './sources.json';
 import tags from './tags.json';
+import trash from './trash.json';
 import viewer from './viewer.json';
 
 export const es = {
@@ -23,5 +24,6 @@ export const es = {
   settings,
   sources,
   tags,
+  trash,
   viewer,
 };

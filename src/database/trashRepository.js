@@ -1,0 +1,109 @@
+import { buildDescendantCondition } from './sql';
+
+// A trash file is { sourceId, deletionName, path, mediaType, sizeBytes }, with its original path.
+
+const TRASH_FILE_COLUMNS = `source_id AS sourceId, deletion_name AS deletionName, path,
+  media_type AS mediaType, size_bytes AS sizeBytes`;
+
+const INDEXED_FILE_COLUMNS = `row_id AS rowId, source_id AS sourceId, path,
+  media_type AS mediaType, size_bytes AS sizeBytes, mtime, thumbnail_name AS thumbnailName,
+  iif(is_location_redacted, NULL, nullif(lower(hex(hash)), '')) AS hash`;
+
+/** Inserts nothing for a source that has been removed meanwhile. */
+function buildInsert({ sourceId, deletionName, path, mediaType, sizeBytes }) {
+  return [
+    `INSERT OR REPLACE INTO trash_files (source_id, deletion_name, path, media_type, size_bytes)
+     SELECT id, ?, ?, ?, ? FROM sources WHERE id = ?`,
+    [deletionName, path, mediaType, sizeBytes ?? 0, sourceId],
+  ];
+}
+
+function buildDelete({ sourceId, deletionName, path }) {
+  return [
+    'DELETE FROM trash_files WHERE source_id = ? AND deletion_name = ? AND path = ?',
+    [sourceId, deletionName, path],
+  ];
+}
+
+export function createTrashRepository(database) {
+  const insertFiles = (files) => database.executeBatch(files.map(buildInsert));
+  const deleteFiles = (files) => database.executeBatch(files.map(buildDelete));
+
+  /** Returns the totals and the first and last path of each deletion, newest first. */
+  function getDeletions() {
+    return database.query(
+      `SELECT source_id AS sourceId, deletion_name AS deletionName, count(*) AS fileCount,
+         sum(size_bytes) AS sizeBytes, min(path) AS firstPath, max(path) AS lastPath
+       FROM trash_files GROUP BY source_id, deletion_name ORDER BY deletion_name DESC, source_id`,
+      [],
+    );
+  }
+
+  /** Returns a page of a deletion's files: photos and videos first, then by path. */
+  function getFilePage({ sourceId, deletionName }, { offset, limit }) {
+    return database.query(
+      `SELECT ${TRASH_FILE_COLUMNS} FROM trash_files WHERE source_id = ? AND deletion_name = ?
+       ORDER BY media_type IS NULL, path LIMIT ? OFFSET ?`,
+      [sourceId, deletionName, limit, offset],
+    );
+  }
+
+  function getSourceFiles(sourceId) {
+    return database.query(`SELECT ${TRASH_FILE_COLUMNS} FROM trash_files WHERE source_id = ?`, [
+      sourceId,
+    ]);
+  }
+
+  function getFilesBelow({ sourceId, deletionName, path }) {
+    const { sql, parameters } = buildDescendantCondition('path', path);
+    return database.query(
+      `SELECT ${TRASH_FILE_COLUMNS} FROM trash_files
+       WHERE source_id = ? AND deletion_name = ? AND ${sql}`,
+      [sourceId, deletionName, ...parameters],
+    );
+  }
+
+  /** `hash` is null in the results below when it is unknown or was made without the GPS data. */
+  function getIndexedFiles(rowIds) {
+    return database.query(
+      `SELECT ${INDEXED_FILE_COLUMNS} FROM files WHERE row_id IN (SELECT value FROM json_each(?))`,
+      [JSON.stringify(rowIds)],
+    );
+  }
+
+  function getIndexedFilesIn({ sourceId, path }) {
+    return database.query(
+      `SELECT ${INDEXED_FILE_COLUMNS} FROM files WHERE source_id = ? AND directory_path = ?`,
+      [sourceId, path],
+    );
+  }
+
+  function getIndexedFilesBelow({ sourceId, path }) {
+    const { sql, parameters } = buildDescendantCondition('path', path);
+    return database.query(
+      `SELECT ${INDEXED_FILE_COLUMNS} FROM files WHERE source_id = ? AND ${sql}`,
+      [sourceId, ...parameters],
+    );
+  }
+
+  function getIndexedFilesByHash(hashes) {
+    return database.query(
+      `SELECT ${INDEXED_FILE_COLUMNS} FROM files
+       WHERE files.hash IN (SELECT unhex(value) FROM json_each(?)) AND NOT is_location_redacted`,
+      [JSON.stringify(hashes)],
+    );
+  }
+
+  return {
+    insertFiles,
+    deleteFiles,
+    getDeletions,
+    getFilePage,
+    getSourceFiles,
+    getFilesBelow,
+    getIndexedFiles,
+    getIndexedFilesIn,
+    getIndexedFilesBelow,
+    getIndexedFilesByHash,
+  };
+}

@@ -1,0 +1,99 @@
+import { EVENTS } from '@/core/events';
+import { forEachBatch } from '@/core/slices';
+import { isTrashPath } from '@/core/trashPaths';
+import { createTrashRepository } from '@/database/trashRepository';
+import { getMediaType } from '@/formats/mediaTypes';
+import { rebaseLocation } from '@/services/fileOperations/locations';
+import { createTrashThumbnailStore } from './createTrashThumbnailStore';
+import { toTrashKey } from './trashLocations';
+
+const BATCH_SIZE = 200;
+
+/**
+ * The stored list of trashed files and their thumbnails, which the Trash screen shows also while
+ * a drive is away. It is a cache of the disk: no restore or purge is planned from it.
+ */
+export function createTrashCatalog({
+  appStorage,
+  database,
+  events,
+  files,
+  hasher,
+  scheduler,
+  thumbnails,
+}) {
+  const repository = createTrashRepository(database);
+  const thumbnailStore = createTrashThumbnailStore({ appStorage, hasher });
+  const batchOptions = { batchSize: BATCH_SIZE, scheduler };
+  const revisions = new Map();
+
+  /** Returns a number that changes whenever an operation changes the trash of `sourceId`. */
+  const getRevision = (sourceId) => revisions.get(sourceId) ?? 0;
+
+  /** The thumbnail is moved, not copied, so that trashing also works on a full phone. */
+  function takeThumbnail({ thumbnailName, ...trashFile }) {
+    return (
+      thumbnailName &&
+      thumbnailStore.storeThumbnail(trashFile, thumbnails.getThumbnailUri(thumbnailName))
+    );
+  }
+
+  function addFiles(trashFiles) {
+    return forEachBatch(trashFiles, batchOptions, async (batch) => {
+      // A thumbnail that is missing or cannot be moved is rendered again when it is shown.
+      await Promise.allSettled(batch.map(takeThumbnail));
+      await repository.insertFiles(batch);
+    });
+  }
+
+  function removeFiles(trashFiles) {
+    return forEachBatch(trashFiles, batchOptions, async (batch) => {
+      await Promise.all(batch.map(thumbnailStore.deleteThumbnail));
+      await repository.deleteFiles(batch);
+    });
+  }
+
+  /** The unindexed files of a directory are added by the next refresh, which reads the disk. */
+  async function getArrivedFiles({ action, from, to, isDirectory, version }) {
+    if (action !== 'move') {
+      return [];
+    }
+    if (isDirectory) {
+      return (await repository.getIndexedFilesBelow(from)).map((file) => ({
+        ...file,
+        ...toTrashKey(rebaseLocation(file, from, to)),
+      }));
+    }
+    const file = await files.findFile(from.sourceId, from.path);
+    return {
+      ...toTrashKey(to),
+      mediaType: getMediaType(to.path),
+      sizeBytes: version?.sizeBytes ?? file?.sizeBytes,
+      thumbnailName: file?.thumbnailName,
+    };
+  }
+
+  async function getDepartedFiles({ action, from, isDirectory }) {
+    if (action !== 'move' && action !== 'delete') {
+      return [];
+    }
+    return isDirectory ? repository.getFilesBelow(toTrashKey(from)) : toTrashKey(from);
+  }
+
+  /** Follows the `doneItems` of an operation, before their index rows go. Safe to repeat. */
+  async function recordItems(doneItems) {
+    const departures = doneItems.filter(({ from }) => isTrashPath(from.path));
+    const arrivals = doneItems.filter(({ to }) => to && isTrashPath(to.path));
+    if (departures.length + arrivals.length === 0) {
+      return;
+    }
+    for (const { from } of [...departures, ...arrivals]) {
+      revisions.set(from.sourceId, getRevision(from.sourceId) + 1);
+    }
+    await removeFiles((await Promise.all(departures.map(getDepartedFiles))).flat());
+    await addFiles((await Promise.all(arrivals.map(getArrivedFiles))).flat());
+    events.emit(EVENTS.trashChanged);
+  }
+
+  return { recordItems, addFiles, removeFiles, getRevision, thumbnailStore };
+}
