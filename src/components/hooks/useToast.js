@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { isCancellation } from '@/core/errors';
+import { useAppServices } from '@/store/AppContext';
 import { useFormatters } from '@/translations/useFormatters';
 
 const DURATION_MS = 4000;
@@ -19,6 +20,7 @@ function presentToast(type, message, action) {
 
 export function useToast() {
   const { formatError } = useFormatters();
+  const { errorLog } = useAppServices();
 
   return useMemo(() => {
     /** `action` is an optional `{ title, onPress }`, such as Undo. */
@@ -27,10 +29,11 @@ export function useToast() {
     /** Shows the text of the error's code. A cancellation was the user's choice and shows nothing. */
     function showError(error) {
       if (!isCancellation(error)) {
+        errorLog.recordError('action', error);
         presentToast('error', formatError(error));
       }
     }
 
     return { showToast, showError };
-  }, [formatError]);
+  }, [errorLog, formatError]);
 }
