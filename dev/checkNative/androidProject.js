@@ -19,6 +19,8 @@ const EXPECTED_PERMISSIONS = [
   'android.permission.INTERNET',
 ];
 
+const ARCHITECTURES_64_BIT = ['arm64-v8a', 'x86_64'];
+
 // Some libraries keep a second manifest, without a package name, for newer Gradle plugins.
 const MANIFEST_NAMES = ['AndroidManifest.xml', 'AndroidManifestNew.xml'];
 
@@ -64,6 +66,19 @@ async function checkResourceSyntax() {
   return problems;
 }
 
+/** Without the property, React Native builds all four architectures. */
+function checkArchitectures() {
+  const properties = readText('android/gradle.properties');
+  const [, architectures = 'all'] = /^reactNativeArchitectures=(.+)$/m.exec(properties) ?? [];
+  return architectures
+    .split(',')
+    .filter((architecture) => !ARCHITECTURES_64_BIT.includes(architecture))
+    .map(
+      (architecture) =>
+        `reactNativeArchitectures includes ${architecture}, but sqlite-vec loads only on 64-bit`,
+    );
+}
+
 export async function checkAndroidProject() {
   const buildScript = readText(APP_DIRECTORY, 'build.gradle');
   const locales = readText(APP_DIRECTORY, 'src/main/res/xml/locales_config.xml');
@@ -72,6 +87,7 @@ export async function checkAndroidProject() {
   return [
     ...(await checkPermissions()),
     ...(await checkResourceSyntax()),
+    ...checkArchitectures(),
     ...keystorePaths.map((filePath) => `${filePath} is a keystore in the repository`),
     ...getLanguages()
       .filter((language) => !locales.includes(`"${language}"`))

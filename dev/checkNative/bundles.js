@@ -10,7 +10,8 @@ import {
 // Source map paths are relative to the repository root and start with "/".
 const FORBIDDEN_SOURCE_PATTERN =
   /^\/(dev|e2e|benchmarks|node_modules\/react-native-web)\/|\.test\.js$/;
-const ADAPTERS_SOURCE = '/src/adapters/createNativeAdapters.js';
+const STAND_IN_SOURCE_PATTERN = /\/(standIns|contracts|preview|react-native-web)\//;
+const LIBRARIES_SOURCE = '/src/adapters/nativeLibraries.js';
 
 const COMPILER_PATHS = {
   darwin: 'osx-bin/hermesc',
@@ -28,26 +29,48 @@ function compileBundle(bundlePath) {
   return runProgram(compilerPath, [...options, bundlePath]);
 }
 
-async function checkBundle(outputDirectory, platform) {
+async function checkBundle({ outputDirectory, platform, expectedSources, forbiddenPattern }) {
   const { bundle } = readJson(outputDirectory, 'metadata.json').fileMetadata[platform];
   await compileBundle(path.join(outputDirectory, bundle));
   const { sources } = readJson(outputDirectory, `${bundle}.map`);
   return [
-    !sources.includes(ADAPTERS_SOURCE) && `The ${platform} bundle lacks ${ADAPTERS_SOURCE}`,
+    ...expectedSources
+      .filter((expectedSource) => !sources.some((source) => source.endsWith(expectedSource)))
+      .map((source) => `The ${platform} bundle lacks ${source}`),
     ...sources
-      .filter((source) => FORBIDDEN_SOURCE_PATTERN.test(source))
+      .filter((source) => forbiddenPattern.test(source))
       .map((source) => `The ${platform} bundle contains ${source}`),
-  ].filter(Boolean);
+  ];
 }
 
-/** Builds the release bundles, compiles them for Hermes and checks which files went into them. */
-export async function checkBundles() {
-  const outputDirectory = createOutputDirectory('bundles');
+/** Bundles the Expo project in `projectDirectory`, compiles it for Hermes and checks its files. */
+async function checkProject({ projectDirectory, outputDirectory, ...expectations }) {
   await runNodeScript('expo/bin/cli', [
     'export',
+    projectDirectory,
     ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
     ...['--output-dir', outputDirectory, '--source-maps', '--no-bytecode', '--no-minify'],
   ]);
-  const checks = PLATFORMS.map((platform) => checkBundle(outputDirectory, platform));
+  const checks = PLATFORMS.map((platform) =>
+    checkBundle({ outputDirectory, platform, ...expectations }),
+  );
   return (await Promise.all(checks)).flat();
+}
+
+export function checkBundles() {
+  return checkProject({
+    projectDirectory: '.',
+    outputDirectory: createOutputDirectory('bundles'),
+    expectedSources: [LIBRARIES_SOURCE],
+    forbiddenPattern: FORBIDDEN_SOURCE_PATTERN,
+  });
+}
+
+export function checkDeviceCheckBundles() {
+  return checkProject({
+    projectDirectory: 'dev/deviceCheck',
+    outputDirectory: createOutputDirectory('deviceCheck'),
+    expectedSources: [LIBRARIES_SOURCE, '/runDeviceCheck.js'],
+    forbiddenPattern: STAND_IN_SOURCE_PATTERN,
+  });
 }

@@ -1,7 +1,12 @@
 import { IOSConfig, XML } from 'expo/config-plugins';
 import { getLanguages, hasPath, listNames, readJson, readText, resolvePath } from './repository';
 
-const EXPECTED_USAGE_KEY = 'NSLocalNetworkUsageDescription';
+const EXPECTED_USAGE_KEYS = [
+  'NSLocalNetworkUsageDescription',
+  // Never shown. App Store Connect refuses an upload without it, because react-native-share 12 links
+  // the Photos framework: https://github.com/react-native-share/react-native-share/issues/1783
+  'NSPhotoLibraryUsageDescription',
+];
 
 const unquote = (value = '') => value.replaceAll('"', '');
 
@@ -41,9 +46,11 @@ async function checkInfoPlist() {
   const fontNames = listNames('assets/fonts').filter((name) => name.endsWith('.ttf'));
   const expectedValues = ['_smb._tcp', 'MaterialDesignIcons.ttf', ...fontNames, ...getLanguages()];
   return [
-    !keys.includes(EXPECTED_USAGE_KEY) && `Info.plist lacks ${EXPECTED_USAGE_KEY}`,
+    ...EXPECTED_USAGE_KEYS.filter((key) => !keys.includes(key)).map(
+      (key) => `Info.plist lacks ${key}`,
+    ),
     ...keys
-      .filter((key) => key.endsWith('UsageDescription') && key !== EXPECTED_USAGE_KEY)
+      .filter((key) => key.endsWith('UsageDescription') && !EXPECTED_USAGE_KEYS.includes(key))
       .map((key) => `Info.plist declares the permission ${key}`),
     ...expectedValues
       .filter((value) => !plistText.includes(`<string>${value}</string>`))
@@ -54,8 +61,11 @@ async function checkInfoPlist() {
 function checkTranslations() {
   return getLanguages()
     .map((language) => `ios/Proofsheet/Supporting/${language}.lproj/InfoPlist.strings`)
-    .filter((filePath) => !hasPath(filePath) || !readText(filePath).includes(EXPECTED_USAGE_KEY))
-    .map((filePath) => `${filePath} lacks ${EXPECTED_USAGE_KEY}`);
+    .flatMap((filePath) =>
+      EXPECTED_USAGE_KEYS.filter(
+        (key) => !hasPath(filePath) || !readText(filePath).includes(key),
+      ).map((key) => `${filePath} lacks ${key}`),
+    );
 }
 
 export async function checkIosProject() {

@@ -1,6 +1,6 @@
 import { checkAndroidProject } from './androidProject';
 import { checkAutolinking } from './autolinking';
-import { checkBundles } from './bundles';
+import { checkBundles, checkDeviceCheckBundles } from './bundles';
 import { checkCodegen } from './codegen';
 import { checkIosProject } from './iosProject';
 import { checkModules } from './modules';
@@ -15,6 +15,7 @@ const CHECKS = {
   ios: checkIosProject,
   codegen: checkCodegen,
   bundles: checkBundles,
+  deviceCheck: checkDeviceCheckBundles,
 };
 
 async function runCheck(checkName) {

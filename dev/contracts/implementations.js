@@ -6,7 +6,7 @@ import { createPhoneDouble } from './doubles/createPhoneDouble';
 
 export const createIosDevice = () => createPhoneDouble({ OS: 'ios', Version: '18.0' });
 
-export const createAndroidDevice = (apiLevel = 36) =>
+export const createAndroidDevice = (apiLevel = 37) =>
   createPhoneDouble({ OS: 'android', Version: apiLevel });
 
 export const PHONE_IMPLEMENTATIONS = [

@@ -73,3 +73,26 @@ test('the iOS adapter hands a server to the system', async () => {
   expect(await ports.shareDiscovery.openServer(SERVER.host)).toBe(true);
   expect(state.openedHosts).toEqual([SERVER.host]);
 });
+
+describe('while the local network prompt of iOS outlasts the check', () => {
+  async function findServersAfterAnswer(isLocalNetworkAllowed) {
+    const { ports, state, libraries } = createIosDevice();
+    state.servers = [SERVER];
+    libraries.appState.setState('inactive');
+    setImmediate(() => {
+      state.isLocalNetworkAllowed = isLocalNetworkAllowed;
+      libraries.appState.setState('active');
+    });
+    return ports.shareDiscovery.findServers(0);
+  }
+
+  test('finds servers once the user allows it', async () => {
+    expect(await findServersAfterAnswer(true)).toEqual([SERVER]);
+  });
+
+  test('reports the denial once the user refuses', async () => {
+    await expect(findServersAfterAnswer(false)).rejects.toMatchObject({
+      code: 'PERMISSION_DENIED',
+    });
+  });
+});

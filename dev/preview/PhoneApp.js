@@ -1,6 +1,5 @@
 import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
-import { App } from '@/App';
 import { createPreviewAdapters } from './createPreviewAdapters';
 
 // The native projects bundle these fonts; a page has to load them.
@@ -11,7 +10,8 @@ const FONT_FILES = {
   MaterialDesignIcons: require('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf'),
 };
 
-export function PhoneApp() {
+/** Renders `RootComponent` with the ports of the simulated phone as its `adapters`. */
+export function PhoneApp({ RootComponent }) {
   const [areFontsLoaded] = useFonts(FONT_FILES);
   const [adapters, setAdapters] = useState(null);
 
@@ -19,5 +19,5 @@ export function PhoneApp() {
     createPreviewAdapters().then(setAdapters);
   }, []);
 
-  return areFontsLoaded && adapters ? <App adapters={adapters} /> : null;
+  return areFontsLoaded && adapters ? <RootComponent adapters={adapters} /> : null;
 }

@@ -11,6 +11,7 @@ const SCREEN_SIZES = {
 /** The app in a phone-sized frame, with the simulated phone's switches beside it. */
 export function PreviewPage() {
   const [sizeName, setSizeName] = useState('Phone');
+  const [entryName, setEntryName] = useState('app');
   const [launchCount, setLaunchCount] = useState(0);
 
   return (
@@ -18,7 +19,7 @@ export function PreviewPage() {
       <iframe
         key={`${sizeName} ${launchCount}`}
         title="Proofsheet"
-        src="/?app"
+        src={`/?${entryName}`}
         style={SCREEN_SIZES[sizeName]}
       />
       <aside>
@@ -31,6 +32,13 @@ export function PreviewPage() {
               {Object.keys(SCREEN_SIZES).map((name) => (
                 <option key={name}>{name}</option>
               ))}
+            </select>
+          </label>
+          <label>
+            Entry point
+            <select value={entryName} onChange={(event) => setEntryName(event.target.value)}>
+              <option value="app">App</option>
+              <option value="deviceCheck">Device check</option>
             </select>
           </label>
           <button onClick={() => setLaunchCount(launchCount + 1)}>Kill and restart the app</button>

@@ -17,16 +17,14 @@ function isTrustedRequest({ method, headers }) {
     : headers.origin === `http://${headers.host}`;
 }
 
-function describePorts(ports) {
-  const describePort = (port) => ({
+function listPortMembers(ports) {
+  const listMembers = (port) => ({
     methodNames: Object.keys(port).filter((name) => typeof port[name] === 'function'),
     properties: Object.fromEntries(
       Object.entries(port).filter(([, member]) => typeof member !== 'function'),
     ),
   });
-  return Object.fromEntries(
-    Object.entries(ports).map(([name, port]) => [name, describePort(port)]),
-  );
+  return Object.fromEntries(Object.entries(ports).map(([name, port]) => [name, listMembers(port)]));
 }
 
 /** Serves `POST /api/<port>/<method>` with MessagePack bodies, and `GET /api/media?uri=`. */
@@ -36,7 +34,7 @@ export function createApiMiddleware(device) {
   /** A page load is an app launch: it kills the process of the previous page. */
   function launchApp() {
     adapters = device.createAdapters();
-    return describePorts(adapters);
+    return listPortMembers(adapters);
   }
 
   const controls = { ...createDeviceControls(device), launchApp };

@@ -52,7 +52,7 @@ export function createAppStorageStandIn({
       importFile,
       deleteEntry: (uri) => fs.rm(resolveHostPath(uri), { recursive: true, force: true }),
       getDirectorySize: (uri) => measureDirectory(resolveHostPath(uri)),
-      listDirectory: (uri) => fs.readdir(resolveHostPath(uri)),
+      listNames: (uri) => fs.readdir(resolveHostPath(uri)),
       getFreeSpace: () => state.freeBytes,
       readAsset,
     }),

@@ -94,7 +94,7 @@ export function createAppStorage({ platform, nativeFs, scopedStorage, base64 }) 
       deleteEntry: (uri) => deletePath(toLibraryPath(uri)),
       // readDir would build an object for each of 100,000 thumbnails on the JavaScript thread.
       getDirectorySize: (uri) => scopedStorage.measureDirectory(uri),
-      listDirectory: (uri) => scopedStorage.listNames(uri),
+      listNames: (uri) => scopedStorage.listNames(uri),
       // getFSInfo counts Android's reserved blocks as free, and omits the purgeable space of iOS.
       getFreeSpace: () => scopedStorage.getFreeSpace(),
       readAsset,

@@ -1,6 +1,7 @@
 import { CodedError } from '@/core/errors';
+import { withNameOnDisk } from './androidDocuments';
+import { buildAndroidAccess, buildIosAccess } from './buildAccess';
 import { withErrorCodes } from './codedErrors';
-import { describeAndroidAccess, describeIosAccess } from './describeAccess';
 
 const PORT_ERROR_CODES = new Set([
   'ACCESS_REVOKED',
@@ -56,7 +57,17 @@ export function createFileSystem({ platform, picker, scopedStorage }) {
 
   async function restoreAccess(accessToken) {
     const root = await scopedStorage.restoreAccess(accessToken);
-    return isIos ? describeIosAccess(root) : describeAndroidAccess(accessToken, root);
+    return isIos ? buildIosAccess(root) : buildAndroidAccess(accessToken, root, platform.Version);
+  }
+
+  async function listDirectory(uri) {
+    const entries = await scopedStorage.listDirectory(uri);
+    return isIos ? entries : entries.map(withNameOnDisk);
+  }
+
+  async function statFile(uri) {
+    const entry = await scopedStorage.statFile(uri);
+    return isIos ? entry : withNameOnDisk(entry);
   }
 
   return {
@@ -65,8 +76,8 @@ export function createFileSystem({ platform, picker, scopedStorage }) {
       pickFile,
       restoreAccess,
       releaseAccess: (accessToken) => scopedStorage.releaseAccess(accessToken),
-      listDirectory: (uri) => scopedStorage.listDirectory(uri),
-      statFile: (uri) => scopedStorage.statFile(uri),
+      listDirectory,
+      statFile,
       prepareRead: (uri) => scopedStorage.prepareRead(uri),
       readRange: (uri, position, length) => scopedStorage.readRange(uri, position, length),
       hashFile: (uri) => scopedStorage.hashFile(uri),

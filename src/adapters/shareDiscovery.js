@@ -25,8 +25,34 @@ function scanServices(zeroconf, durationMs) {
   });
 }
 
-export function createShareDiscovery({ platform, Zeroconf, linking }) {
+function waitUntilActive(appState) {
+  return new Promise((resolve) => {
+    const subscription = appState.addEventListener('change', (state) => {
+      if (state === 'active') {
+        subscription.remove();
+        resolve();
+      }
+    });
+  });
+}
+
+export function createShareDiscovery({ platform, Zeroconf, linking, appState }) {
   const isIos = platform.OS === 'ios';
+
+  /**
+   * On iOS, react-native-zeroconf 0.17 answers "denied" after 5 seconds even while the system's
+   * prompt is still open. The app is inactive during the prompt, so the check is repeated after it.
+   */
+  async function isAccessDenied(zeroconf) {
+    if ((await zeroconf.checkLocalNetworkAccess({ type: SERVICE_TYPE })) !== 'denied') {
+      return false;
+    }
+    if (!isIos || appState.currentState === 'active') {
+      return true;
+    }
+    await waitUntilActive(appState);
+    return isAccessDenied(zeroconf);
+  }
 
   /** The provider apps that mount a share on Android often cannot resolve a ".local" name. */
   function toServer({ name, host, ipv4 }) {
@@ -37,7 +63,7 @@ export function createShareDiscovery({ platform, Zeroconf, linking }) {
   async function findServers(durationMs) {
     const zeroconf = new Zeroconf();
     try {
-      if ((await zeroconf.checkLocalNetworkAccess({ type: SERVICE_TYPE })) === 'denied') {
+      if (await isAccessDenied(zeroconf)) {
         throw new CodedError('PERMISSION_DENIED', 'Local network access is denied');
       }
       const services = await scanServices(zeroconf, durationMs);

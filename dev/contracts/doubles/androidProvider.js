@@ -5,11 +5,16 @@ import { createNativeError } from './nativeError';
 
 const AUTHORITY = 'com.android.externalstorage.documents';
 
+// The system's top directories cannot be trashed, although their contents can.
+const UNTRASHABLE_ID_PATTERN = /:(DCIM|Pictures|Movies|Documents)$/;
+
 const encodeDocumentId = (volume, hostPath) =>
   encodeURIComponent(`${volume.id}:${path.relative(volume.directory, hostPath)}`);
 
+export const hasTrashApi = (platform) => platform.OS === 'android' && platform.Version >= 37;
+
 /** Android's storage provider: tree and document URIs under persisted grants. */
-export function createAndroidProvider({ volumes }) {
+export function createAndroidProvider({ platform, volumes }) {
   const volumesByTreeUri = new Map();
 
   function grantAccess(volume, volumePath) {
@@ -55,7 +60,10 @@ export function createAndroidProvider({ volumes }) {
       name: path.basename(hostPath),
       authority: AUTHORITY,
       documentId,
-      canTrash: volume.hasTrash === true,
+      canTrash:
+        hasTrashApi(platform) &&
+        volume.hasTrash === true &&
+        !UNTRASHABLE_ID_PATTERN.test(documentId),
     };
   }
 

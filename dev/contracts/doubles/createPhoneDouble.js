@@ -7,6 +7,7 @@ import { createSystemState } from '../../standIns/systemServices';
 import { addCleanup } from '../../testing/cleanup';
 import { createTemporaryDirectory, writeFiles } from '../../testing/temporaryDirectory';
 import { createAndroidProvider } from './androidProvider';
+import { createAppStateDouble } from './appState';
 import { createImageLibraries } from './imageLibraries';
 import { createIosProvider } from './iosProvider';
 import { createNativeFsDouble } from './nativeFs';
@@ -28,10 +29,12 @@ export function createPhoneDouble(platform) {
   const volumes = [];
   const queuedPicks = [];
   const createProvider = platform.OS === 'ios' ? createIosProvider : createAndroidProvider;
-  const provider = createProvider({ volumes, appDirectory });
+  const provider = createProvider({ platform, volumes, appDirectory });
   const resolveHostPath = (uri) => provider.resolveUri(uri).hostPath;
   const nativeFs = createNativeFsDouble({ platform, appDirectory, state });
   const cacheDirectory = nativeFs.CachesDirectoryPath;
+
+  const appState = createAppStateDouble();
 
   const libraries = {
     platform,
@@ -41,7 +44,8 @@ export function createPhoneDouble(platform) {
     picker: createPickerDouble({ platform, provider, queuedPicks }),
     scopedStorage: createScopedStorageDouble({ platform, provider, state }),
     sqlite: createSqliteDouble(),
-    Zeroconf: createZeroconfDouble(state),
+    appState,
+    Zeroconf: createZeroconfDouble({ state, appState }),
     ...createImageLibraries({ platform, cacheDirectory, resolveHostPath, state }),
     ...createSystemLibraries({ platform, state, cacheDirectory }),
   };

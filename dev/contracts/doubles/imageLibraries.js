@@ -3,7 +3,12 @@ import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
+import { encodeImage } from '../../standIns/encodeImage';
 import { openImage, openVideoFrame } from '../../standIns/openImage';
+import { NATIVE_FIXES } from './nativeFixes';
+
+/** iOS ends an app that uses about this much memory on a phone with 3 GB. */
+const IOS_MEMORY_LIMIT_BYTES = 1.5 * 1024 ** 3;
 
 function readFirstFrameTimeMs(hostPath) {
   const options = '-v error -select_streams v:0 -show_entries stream=start_time -of json';
@@ -15,7 +20,7 @@ function readFirstFrameTimeMs(hostPath) {
 export function createImageLibraries({ platform, cacheDirectory, resolveHostPath, state }) {
   const isIos = platform.OS === 'ios';
 
-  function writeOutput(directory, bytes, { format, width, height }) {
+  function writeOutput(directory, format, { bytes, width, height }) {
     const hostPath = path.join(directory, `${randomUUID()}.${format}`);
     fs.writeFileSync(hostPath, bytes);
     return { uri: pathToFileURL(hostPath).href, width, height };
@@ -32,26 +37,38 @@ export function createImageLibraries({ platform, cacheDirectory, resolveHostPath
     keepMeta,
     { mode, onlyScaleDown },
   ) {
-    if (!['JPEG', 'PNG'].includes(format) || typeof quality !== 'number') {
+    if (!['JPEG', 'PNG', 'RGBA'].includes(format) || typeof quality !== 'number') {
       throw new Error(`Invalid format ${format} or quality ${quality}`);
     }
-    const image = await openImage(resolveHostPath(uri), { canDecodeTiff: isIos });
+    const hostPath = resolveHostPath(uri);
+    if (
+      isIos &&
+      !NATIVE_FIXES.decodesFromUrl &&
+      fs.statSync(hostPath).size > IOS_MEMORY_LIMIT_BYTES
+    ) {
+      throw new Error('RCTNetworkTask copied the whole file into memory, and iOS ended the app');
+    }
+    const image = await openImage(hostPath, {
+      canDecodeTiff: isIos,
+      ignoresColorProfile: !isIos && !NATIVE_FIXES.decodesToSrgb,
+    });
     const fit = mode === 'stretch' ? 'fill' : 'inside';
     image.rotate(rotation).resize(width, height, { fit, withoutEnlargement: onlyScaleDown });
     if (keepMeta) {
       image.keepExif();
     }
-    const { data, info } = await image
-      .toFormat(format.toLowerCase())
-      .toBuffer({ resolveWithObject: true });
-    if (data.length > state.freeBytes) {
+    const output = await encodeImage(image, format.toLowerCase(), quality);
+    if (output.bytes.length > state.freeBytes) {
       throw new Error(
         isIos
           ? "Can't save the image. Check your compression format and your output path"
           : 'write failed: ENOSPC (No space left on device)',
       );
     }
-    return { ...writeOutput(outputPath ?? cacheDirectory, data, info), size: data.length };
+    return {
+      ...writeOutput(outputPath ?? cacheDirectory, format, output),
+      size: output.bytes.length,
+    };
   }
 
   /** iOS uses zero tolerance within the duration; Android takes the closest key frame. */
@@ -65,13 +82,13 @@ export function createImageLibraries({ platform, cacheDirectory, resolveHostPath
 
   async function getThumbnailAsync(uri, { time }) {
     const frame = await openFrame(resolveHostPath(uri), time);
-    const { data, info } = await frame.jpeg().toBuffer({ resolveWithObject: true });
-    const hasSpace = data.length <= state.freeBytes;
+    const output = await encodeImage(frame, 'jpeg');
+    const hasSpace = output.bytes.length <= state.freeBytes;
     if (isIos && !hasSpace) {
       throw new Error('Writing image data to the file has failed: The volume is out of space.');
     }
     // Android ignores the result of Bitmap.compress.
-    return writeOutput(cacheDirectory, hasSpace ? data : '', info);
+    return writeOutput(cacheDirectory, 'jpg', hasSpace ? output : { ...output, bytes: '' });
   }
 
   return { imageResizer: { createResizedImage }, videoThumbnails: { getThumbnailAsync } };

@@ -2,7 +2,14 @@ import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 import { listFiles } from '../../testing/temporaryDirectory';
+import { hasTrashApi } from './androidProvider';
 import { createNativeError } from './nativeError';
+import { NATIVE_FIXES } from './nativeFixes';
+
+const TRASHED_PREFIX_PATTERN = /^\.trashed-\d+-/;
+
+// A file without write permission stands for one with the immutable flag.
+const isLocked = (hostPath) => (fs.lstatSync(hostPath).mode & 0o200) === 0;
 
 /** modules/scoped-storage on host files. `provider` supplies the platform's URIs and grants. */
 export function createScopedStorageDouble({ platform, provider, state }) {
@@ -16,11 +23,32 @@ export function createScopedStorageDouble({ platform, provider, state }) {
     return location;
   }
 
+  function openUnlockedEntry(uri) {
+    const location = openEntry(uri);
+    if (isIos && isLocked(location.hostPath)) {
+      throw createNativeError('IO_ERROR', 'Operation not permitted');
+    }
+    return location;
+  }
+
+  /** FileManager.copyItem copies a link as a link, and keeps the immutable flag. */
+  function copyItem(hostPath, copyPath) {
+    fs.cpSync(hostPath, copyPath, { verbatimSymlinks: true });
+    if (isLocked(copyPath) && (!isIos || NATIVE_FIXES.unlocksCopies)) {
+      fs.chmodSync(copyPath, 0o644);
+    }
+  }
+
+  function getDisplayName(hostPath) {
+    const name = path.basename(hostPath);
+    return hasTrashApi(platform) ? name.replace(TRASHED_PREFIX_PATTERN, '') : name;
+  }
+
   function readEntry(hostPath, toUri) {
     const stats = fs.lstatSync(hostPath);
     return {
       uri: toUri(hostPath),
-      name: path.basename(hostPath),
+      name: getDisplayName(hostPath),
       isDirectory: stats.isDirectory(),
       isSymbolicLink: stats.isSymbolicLink(),
       ...(stats.isSymbolicLink() && { linkTarget: fs.readlinkSync(hostPath) }),
@@ -79,9 +107,7 @@ export function createScopedStorageDouble({ platform, provider, state }) {
       return listFiles(hostPath).reduce((total, filePath) => total + getSize(filePath), 0);
     },
     copyFile: async (uri, directoryUri, name) =>
-      createChild(directoryUri, name, (childPath) =>
-        fs.cpSync(openEntry(uri).hostPath, childPath, { verbatimSymlinks: true }),
-      ),
+      createChild(directoryUri, name, (childPath) => copyItem(openEntry(uri).hostPath, childPath)),
     async importFile(uri, destinationUri) {
       const bytes = readBytes(uri);
       if (bytes.length > state.freeBytes) {
@@ -93,7 +119,7 @@ export function createScopedStorageDouble({ platform, provider, state }) {
     getFreeSpace: async () => state.freeBytes,
     makeDirectory: async (parentUri, name) => createChild(parentUri, name, fs.mkdirSync),
     async moveEntry(uri, parentUri, directoryUri) {
-      const { volume, hostPath, toUri } = openEntry(uri);
+      const { volume, hostPath, toUri } = openUnlockedEntry(uri);
       if (!isIos && !volume.canMove) {
         throw createNativeError('MOVE_UNSUPPORTED');
       }
@@ -108,18 +134,21 @@ export function createScopedStorageDouble({ platform, provider, state }) {
       return readEntry(movedPath, toUri);
     },
     async renameEntry(uri, name) {
-      const { hostPath, toUri } = openEntry(uri);
+      const { hostPath, toUri } = openUnlockedEntry(uri);
       const renamedPath = getUnusedPath(path.dirname(hostPath), name);
       fs.renameSync(hostPath, renamedPath);
       return readEntry(renamedPath, toUri);
     },
     async trashEntry(uri) {
-      const { volume, hostPath } = openEntry(uri);
-      if (!volume.hasTrash) {
+      const { volume, hostPath } = openUnlockedEntry(uri);
+      if (isIos && !NATIVE_FIXES.trashesAfterCoordination) {
+        await new Promise(() => {});
+      }
+      if (!volume.hasTrash || !(isIos || hasTrashApi(platform))) {
         throw createNativeError('TRASH_UNSUPPORTED');
       }
       fs.rmSync(hostPath, { recursive: true });
     },
-    deleteEntry: async (uri) => fs.rmSync(openEntry(uri).hostPath, { recursive: true }),
+    deleteEntry: async (uri) => fs.rmSync(openUnlockedEntry(uri).hostPath, { recursive: true }),
   };
 }

@@ -1,5 +1,7 @@
 import { fileURLToPath } from 'node:url';
+import sharp from 'sharp';
 import { isPathWithin } from '@/core/paths';
+import { NATIVE_FIXES } from './nativeFixes';
 
 const ACCESS_MEDIA_LOCATION = 'android.permission.ACCESS_MEDIA_LOCATION';
 
@@ -22,10 +24,11 @@ function createClipboard({ platform, state }) {
     if (!state.clipboardImage) {
       return platform.OS === 'ios' ? null : '';
     }
-    const bytes = Buffer.from(state.clipboardImage);
-    if (platform.OS === 'android' && bytes.toString('latin1').startsWith('GIF')) {
-      return new Promise(() => {});
-    }
+    // Unpatched, Android encodes a decoded Bitmap again, without the EXIF orientation.
+    const bytes =
+      platform.OS === 'android' && !NATIVE_FIXES.pastesOriginalBytes
+        ? await sharp(state.clipboardImage).toBuffer()
+        : Buffer.from(state.clipboardImage);
     return `data:image/png;base64,${bytes.toString('base64').replace(/.{64}/g, '$&\r\n')}`;
   }
 

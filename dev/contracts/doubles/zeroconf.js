@@ -1,7 +1,7 @@
 import { EventEmitter } from 'node:events';
 
 /** react-native-zeroconf 0.17. It reports `state.servers` and sends nothing. */
-export function createZeroconfDouble(state) {
+export function createZeroconfDouble({ state, appState }) {
   return class ZeroconfDouble extends EventEmitter {
     static instances = [];
     /** Emitted during each scan. */
@@ -16,8 +16,11 @@ export function createZeroconfDouble(state) {
       ZeroconfDouble.instances.push(this);
     }
 
+    /** The app is inactive while the prompt of iOS is open, and the check then times out as denied. */
     async checkLocalNetworkAccess() {
-      return state.isLocalNetworkAllowed ? 'granted' : 'denied';
+      return state.isLocalNetworkAllowed && appState.currentState === 'active'
+        ? 'granted'
+        : 'denied';
     }
 
     scan({ type }) {

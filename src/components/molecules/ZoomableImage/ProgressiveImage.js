@@ -36,12 +36,33 @@ export function ThumbnailLayer({ file, isDimmed = false }) {
   );
 }
 
+/**
+ * On iOS, SDWebImage 5.21 fits a photo into the view's size before it applies the EXIF orientation
+ * (SDImageIOAnimatedCoder.m), so a 3:4 photo that is stored sideways would get 56% of its pixels.
+ * This extends the view to a square around the photo, which fits both ways round.
+ */
+function getSquareStyle({ width, height }) {
+  if (Platform.OS !== 'ios' || !width || !height) {
+    return null;
+  }
+  const toInset = (length) => `${50 * (1 - Math.max(width, height) / length)}%`;
+  const [horizontal, vertical] = [toInset(width), toInset(height)];
+  return {
+    position: 'absolute',
+    left: horizontal,
+    right: horizontal,
+    top: vertical,
+    bottom: vertical,
+  };
+}
+
 /** expo-image 57 decodes to the size of its view: always on Android, on iOS with early resizing. */
-function OriginalLayer({ uri, isHdr, ...imageProps }) {
+function OriginalLayer({ file, uri, isHdr, ...imageProps }) {
   return (
     <Image
       {...LAYER_PROPS}
       source={{ uri }}
+      style={getSquareStyle(file) ?? styles.layer}
       enforceEarlyResizing
       // The cache key ignores the dynamic range and the file's modification time.
       cachePolicy="none"
@@ -96,6 +117,7 @@ function ProgressiveImageView({
       {uri && (
         <OriginalLayer
           testID={`original-${file.name}`}
+          file={file}
           uri={uri}
           isHdr={isHdr}
           onLoad={handleLoad}
@@ -104,7 +126,7 @@ function ProgressiveImageView({
       )}
       {isLoaded && hasDetail && canAddDetail && (
         <View style={[styles.detailLayer, getDetailStyle(fittedSize, detailScale)]}>
-          <OriginalLayer testID={`detail-${file.name}`} uri={uri} isHdr={isHdr} />
+          <OriginalLayer testID={`detail-${file.name}`} file={file} uri={uri} isHdr={isHdr} />
         </View>
       )}
     </>

@@ -11,6 +11,9 @@ import { useStyles } from './styles';
 /** Android's picker starts at 1900 unless told otherwise, and family photos can be older. */
 const EARLIEST_DATE = new Date(1826, 0, 1);
 
+/** Without this list, a modal turns an iPhone to portrait. */
+const IOS_MODAL_PROPS = { supportedOrientations: ['portrait', 'landscape'] };
+
 /** Noon exists on every day, whatever the daylight saving rules. */
 function toLocalDate(day) {
   return day ? new Date(`${day}T12:00:00`) : new Date();
@@ -65,6 +68,7 @@ export function DateRangeInput({ row, fieldTitle, onChange }) {
         minimumDate={EARLIEST_DATE}
         locale={i18n.language}
         isDarkModeEnabled={isDark}
+        modalPropsIOS={IOS_MODAL_PROPS}
         confirmTextIOS={t('common:done')}
         cancelTextIOS={t('common:cancel')}
         onConfirm={confirmDate}

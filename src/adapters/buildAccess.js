@@ -1,10 +1,12 @@
 // Turns the facts that modules/scoped-storage reports about a root into the port's access.
 
 import { CodedError } from '@/core/errors';
+import { STORAGE_AUTHORITY } from './androidDocuments';
 
 const IOS_TRASH_PATTERN = /\/\.Trash(es)?\//;
 
-const STORAGE_AUTHORITY = 'com.android.externalstorage.documents';
+const TRASH_API_LEVEL = 37;
+const TOP_DIRECTORY_PATTERN = /^[^/]+\/[^/]+$/;
 
 const KINDS_BY_AUTHORITY = {
   'com.android.providers.downloads.documents': 'local',
@@ -28,8 +30,21 @@ function getAndroidKind(authority, path) {
   return KINDS_BY_AUTHORITY[authority] ?? 'network';
 }
 
-export function describeAndroidAccess(accessToken, root) {
-  const { rootUri, baseUri, name, authority, documentId, canTrash } = root;
+/**
+ * The system's provider reports no trash for a top directory such as DCIM, which cannot be trashed
+ * itself, and has one for the files in it. `trashEntry` reads the flag of each file.
+ */
+function getAndroidTrashSupport({ authority, canTrash }, path, apiLevel) {
+  if (canTrash) {
+    return 'supported';
+  }
+  const isTopDirectory =
+    authority === STORAGE_AUTHORITY && TOP_DIRECTORY_PATTERN.test(joinKeySegments(path));
+  return isTopDirectory && apiLevel >= TRASH_API_LEVEL ? 'unknown' : 'unsupported';
+}
+
+export function buildAndroidAccess(accessToken, root, apiLevel) {
+  const { rootUri, baseUri, name, authority, documentId } = root;
   const path = authority === STORAGE_AUTHORITY ? getStoragePath(documentId) : documentId;
   const kind = getAndroidKind(authority, path);
   return {
@@ -39,7 +54,7 @@ export function describeAndroidAccess(accessToken, root) {
     name,
     kind,
     locationKey: joinKeySegments(`${authority}/${path}`),
-    trashSupport: canTrash ? 'supported' : 'unsupported',
+    trashSupport: getAndroidTrashSupport(root, path, apiLevel),
     isCloudBacked: kind === 'network',
   };
 }
@@ -53,7 +68,7 @@ function getIosKind({ rootUri, isVolumeLocal, isVolumeInternal }) {
   return isDrive || !isVolumeInternal ? 'external' : 'local';
 }
 
-export function describeIosAccess(root) {
+export function buildIosAccess(root) {
   // A bookmark follows its directory into Recently Deleted. A file there must never count as the
   // kept copy of a duplicate.
   if (IOS_TRASH_PATTERN.test(root.rootUri)) {

@@ -1,13 +1,13 @@
-import { describeAndroidAccess, describeIosAccess } from './describeAccess';
+import { buildAndroidAccess, buildIosAccess } from './buildAccess';
 
 const STORAGE = 'com.android.externalstorage.documents';
 const LIVE_FILES = 'file:///private/var/mobile/Library/LiveFiles';
 
-const describeAndroid = (authority, documentId) =>
-  describeAndroidAccess('token', { authority, documentId, canTrash: false });
+const buildAndroid = (authority, documentId) =>
+  buildAndroidAccess('token', { authority, documentId, canTrash: false });
 
-const describeIos = (root) =>
-  describeIosAccess({
+const buildIos = (root) =>
+  buildIosAccess({
     rootUri: 'file:///private/var/mobile/Photos/',
     isVolumeLocal: true,
     isVolumeInternal: true,
@@ -21,12 +21,12 @@ test.each([
   ['com.android.mtp.documents', '7', 'external'],
   ['com.example.shares', 'archive/photos', 'network'],
 ])('Android authority %s with documentId %s has kind %s', (authority, documentId, kind) => {
-  expect(describeAndroid(authority, documentId).kind).toBe(kind);
+  expect(buildAndroid(authority, documentId).kind).toBe(kind);
 });
 
 test('both Android ids of the Documents directory have one locationKey', () => {
-  expect(describeAndroid(STORAGE, 'home:Scans').locationKey).toBe(
-    describeAndroid(STORAGE, 'primary:Documents/Scans').locationKey,
+  expect(buildAndroid(STORAGE, 'home:Scans').locationKey).toBe(
+    buildAndroid(STORAGE, 'primary:Documents/Scans').locationKey,
   );
 });
 
@@ -37,24 +37,24 @@ test.each([
   [{ isVolumeLocal: false }, 'network'],
   [{ rootUri: `${LIVE_FILES}/com.apple.filesystems.smbclientd/Archive/` }, 'network'],
 ])('iOS root %j has kind %s', (root, kind) => {
-  expect(describeIos(root).kind).toBe(kind);
+  expect(buildIos(root).kind).toBe(kind);
 });
 
 test('an iOS path has one locationKey with and without /private', () => {
-  expect(describeIos({ rootUri: 'file:///var/mobile/Photos/' }).locationKey).toBe(
-    describeIos({}).locationKey,
+  expect(buildIos({ rootUri: 'file:///var/mobile/Photos/' }).locationKey).toBe(
+    buildIos({}).locationKey,
   );
 });
 
 test('iOS access carries the renewed bookmark', () => {
-  expect(describeIos({ accessToken: 'renewed' }).accessToken).toBe('renewed');
+  expect(buildIos({ accessToken: 'renewed' }).accessToken).toBe('renewed');
 });
 
 test.each([
   'file:///private/var/mobile/Documents/.Trash/Photos/',
   `${LIVE_FILES}/com.apple.filesystems.userfsd/SSD/.Trashes/501/Photos/`,
 ])('the trashed iOS root %s is unreachable', (rootUri) => {
-  expect(() => describeIos({ rootUri })).toThrow(
+  expect(() => buildIos({ rootUri })).toThrow(
     expect.objectContaining({ code: 'SOURCE_UNREACHABLE' }),
   );
 });
