@@ -1,7 +1,7 @@
 import { fromByteArray } from 'base64-js';
 import ky from 'ky';
 import { z } from 'zod';
-import { EMBEDDING_DIMENSION_COUNT, EMBEDDING_TIMEOUT_MS } from '@/core/embeddingProtocol';
+import { EMBEDDING_DIMENSION_COUNT } from '@/core/embeddingProtocol';
 import { CodedError } from '@/core/errors';
 
 const vectorSchema = z
@@ -14,20 +14,18 @@ const vectorSchema = z
 
 const responseSchema = z.object({ data: z.array(z.object({ embedding: vectorSchema })).min(1) });
 
-/** The HTTP client of docs/embedding-endpoint.md. `timeoutMs` covers headers and body together. */
-export function createEmbeddingClient({ url, modelName, timeoutMs }) {
-  async function requestVector(modality, input) {
-    const controller = new AbortController();
-    const timer = setTimeout(() => controller.abort(), timeoutMs);
+/** The HTTP client of docs/embedding-endpoint.md. `signal` aborts the headers and the body. */
+export function createEmbeddingClient({ url, modelName }) {
+  async function requestVector(modality, input, signal) {
     // React Native's Request drops `redirect`, so these options go to fetch itself. A redirect
     // would send the input to a host that the user has not agreed to.
-    const fetchOptions = { signal: controller.signal, redirect: 'error', credentials: 'omit' };
+    const fetchOptions = { signal, redirect: 'error', credentials: 'omit' };
     try {
       const body = await ky
         .post(url, {
           json: { model: modelName, input: [input], modality, encoding_format: 'float' },
           retry: 0,
-          // The timeout of ky 1 ends when the headers arrive.
+          // The caller has the timeout, because that of ky 1 ends when the headers arrive.
           timeout: false,
           fetch: (request) => fetch(request, fetchOptions),
         })
@@ -36,16 +34,14 @@ export function createEmbeddingClient({ url, modelName, timeoutMs }) {
     } catch (cause) {
       const message = `The request with modality ${modality} failed: ${cause.message}`;
       throw new CodedError('EMBEDDING_UNAVAILABLE', message, { cause });
-    } finally {
-      clearTimeout(timer);
     }
   }
 
   return {
     endpoint: { host: new URL(url).host, modelName },
-    embedText: (prompt) => requestVector('text', prompt),
-    embedImage: (jpegBytes) =>
-      requestVector('image', `data:image/jpeg;base64,${fromByteArray(jpegBytes)}`),
+    embedText: (prompt, { signal } = {}) => requestVector('text', prompt, signal),
+    embedImage: (jpegBytes, { signal } = {}) =>
+      requestVector('image', `data:image/jpeg;base64,${fromByteArray(jpegBytes)}`, signal),
   };
 }
 
@@ -60,5 +56,5 @@ export function createEmbeddingService({ url, modelName }) {
   if (!modelName) {
     throw new RangeError(`modelName must be set together with url, received ${modelName}`);
   }
-  return createEmbeddingClient({ url, modelName, timeoutMs: EMBEDDING_TIMEOUT_MS });
+  return createEmbeddingClient({ url, modelName });
 }

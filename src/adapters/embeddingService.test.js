@@ -8,10 +8,13 @@ const SHORT_TIMEOUT_MS = 200;
 const toBody = (embedding) => JSON.stringify({ data: [{ embedding }] });
 const sendVector = (response) => response.end(toBody(VECTOR));
 
-async function connectClient(respond, timeoutMs = 30_000) {
+async function connectClient(respond) {
   const { url, requests } = await startEmbeddingServer(respond);
-  return { client: createEmbeddingClient({ url, modelName: 'clip', timeoutMs }), requests };
+  return { client: createEmbeddingClient({ url, modelName: 'clip' }), requests };
 }
+
+const embedWithTimeout = (client) =>
+  client.embedText('dog', { signal: AbortSignal.timeout(SHORT_TIMEOUT_MS) });
 
 describe('createEmbeddingClient', () => {
   test('resolves with the vector of the response', async () => {
@@ -48,18 +51,18 @@ describe('createEmbeddingClient', () => {
   });
 
   test('fails at the deadline when the headers are slow', async () => {
-    const { client } = await connectClient(() => {}, SHORT_TIMEOUT_MS);
+    const { client } = await connectClient(() => {});
 
-    await expect(client.embedText('dog')).rejects.toMatchObject(UNAVAILABLE);
+    await expect(embedWithTimeout(client)).rejects.toMatchObject(UNAVAILABLE);
   });
 
   test('fails at the deadline when the body trickles in', async () => {
     const { client } = await connectClient((response) => {
       const timer = setInterval(() => response.write(' '), SHORT_TIMEOUT_MS / 10);
       response.on('close', () => clearInterval(timer));
-    }, SHORT_TIMEOUT_MS);
+    });
 
-    await expect(client.embedText('dog')).rejects.toMatchObject(UNAVAILABLE);
+    await expect(embedWithTimeout(client)).rejects.toMatchObject(UNAVAILABLE);
   });
 
   test('fails without a retry when the connection is reset', async () => {

@@ -1,5 +1,5 @@
 import { buildScopeCondition } from './scopeCondition';
-import { describeSort } from './sortOrders';
+import { buildSortOrders } from './sortOrders';
 import { buildInCondition } from './sql';
 
 export const NO_LIMIT = -1;
@@ -28,7 +28,7 @@ export function createBrowsingRepository(database) {
    * both, so no file is missing or doubled while indexing changes the order.
    */
   async function getOrderedFiles(scope, sort, limit) {
-    const { orders, sectionTitle, sqlDirection } = describeSort(sort);
+    const { orders, sectionTitle, sqlDirection } = buildSortOrders(sort);
     const { sql, parameters } = buildScopeCondition(scope);
     const selects = orders.map(
       (order) => `SELECT * FROM (
@@ -89,5 +89,23 @@ export function createBrowsingRepository(database) {
     );
   }
 
-  return { getOrderedFiles, countFiles, sumSizes, getSubdirectories, getCountedSubdirectories };
+  /** Returns the files of a directory whose folded name is `foldedStem` and an extension. */
+  async function findRowIdsByStem({ sourceId, directoryPath }, foldedStem) {
+    // "/" is the character after ".".
+    const rows = await database.query(
+      `SELECT row_id AS rowId FROM files
+       WHERE source_id = ? AND directory_path = ? AND folded_name > ? AND folded_name < ?`,
+      [sourceId, directoryPath, `${foldedStem}.`, `${foldedStem}/`],
+    );
+    return rows.map((row) => row.rowId);
+  }
+
+  return {
+    findRowIdsByStem,
+    getOrderedFiles,
+    countFiles,
+    sumSizes,
+    getSubdirectories,
+    getCountedSubdirectories,
+  };
 }

@@ -1,19 +1,21 @@
+import { FILE_FIELDS } from './fileFields';
 import { buildMembershipSql, buildTextComparison, buildTextCondition } from './filterCondition';
+import { buildValueSource, QUERY_FIELDS } from './queryFields';
 import { joinConditions } from './sql';
 
-const WORD_FIELDS = ['name', 'directory', 'caption', 'keyword', 'tag'];
-
-/** Each has row_id, a column named as the field, and that column's folded twin. */
-const TABLES_BY_SUGGESTED_FIELD = {
-  camera: 'files',
-  lens: 'files',
-  keyword: 'file_keywords',
-  tag: 'file_tags CROSS JOIN files USING (source_id, path)',
-};
+const WORD_FIELDS = [
+  QUERY_FIELDS.name,
+  { column: 'folded_directory_path' },
+  QUERY_FIELDS.keyword,
+  QUERY_FIELDS.tag,
+  ...FILE_FIELDS.filter((field) => field.isWordSearchable).map((field) => ({
+    column: field.foldedColumn,
+  })),
+];
 
 function buildWordCondition({ text, sourceIds }) {
   return joinConditions('OR', [
-    ...WORD_FIELDS.map((field) => buildTextCondition({ field, text, isExact: false })),
+    ...WORD_FIELDS.map((field) => buildTextCondition(field, { text, isExact: false })),
     ...sourceIds.map((sourceId) => ({ sql: 'files.source_id = ?', parameters: [sourceId] })),
   ]);
 }
@@ -63,13 +65,14 @@ export function createSearchRepository(database) {
 
   /** Returns `{ text, fileCount }` for the most frequent values of `field` that contain `text`. */
   function findSuggestions({ condition, field, text, limit }) {
-    const tables = TABLES_BY_SUGGESTED_FIELD[field];
+    const { column, textColumn } = QUERY_FIELDS[field];
+    const tables = buildValueSource(QUERY_FIELDS[field]);
     const comparison = buildTextComparison('foldedText', { text, isExact: false });
     // The spelling is looked up for the few results only, so that counting can stay in an index.
     return database.query(
-      `SELECT (SELECT ${field} FROM ${tables} WHERE folded_${field} = foldedText) AS text, fileCount
+      `SELECT (SELECT ${textColumn} FROM ${tables} WHERE ${column} = foldedText) AS text, fileCount
        FROM (
-         SELECT folded_${field} AS foldedText, count(*) AS fileCount FROM ${tables}
+         SELECT ${column} AS foldedText, count(*) AS fileCount FROM ${tables}
          WHERE ${comparison.sql} AND ${buildMembershipSql(condition)}
          GROUP BY foldedText ORDER BY fileCount DESC, foldedText LIMIT ?
        )

@@ -19,7 +19,6 @@ export class SearchStore {
       reference: observableRef,
       filterRows: observableRef,
       filterGroups: computed,
-      filterCondition: computed,
       setPrompt: action,
       setReference: action,
       setFilterRows: action,
@@ -35,10 +34,6 @@ export class SearchStore {
 
   get filterGroups() {
     return toFilterGroups(this.filterRows);
-  }
-
-  get filterCondition() {
-    return this.services.search.buildFilterCondition(this.filterRows);
   }
 
   setLastTab(tab) {

@@ -11,7 +11,8 @@ export function useRefetchOnEvents(refetch, refetchOn) {
     let isStale = false;
     let isRefetching = false;
 
-    // Events during a query cause one more query, so a burst neither starves nor outruns it.
+    // A running query is never restarted, so frequent events cannot keep it from finishing. Any
+    // number of events during a query cause exactly one more query after it.
     async function refetchUntilCurrent() {
       isStale = true;
       if (isRefetching) {

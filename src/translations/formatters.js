@@ -8,9 +8,18 @@ const DATE_STYLES = {
   day: { year: 'numeric', month: 'short', day: 'numeric' },
   fullDay: { weekday: 'long', year: 'numeric', month: 'long', day: 'numeric' },
   time: { hour: 'numeric', minute: '2-digit' },
+  exactTime: { hour: 'numeric', minute: '2-digit', second: '2-digit' },
 };
 
 const WALL_CLOCK_TEMPLATE = '0000-01-01T00:00:00';
+
+/** Returns the options of a style without the parts that a date such as "1965-07" lacks. */
+function selectKnownParts(wallClock, { year, month, ...options }) {
+  if (wallClock.length === 'YYYY'.length) {
+    return { year };
+  }
+  return wallClock.length === 'YYYY-MM'.length ? { year, month } : { year, month, ...options };
+}
 
 /** Formats seconds as "0:42" or "1:02:03". */
 export function formatDuration(durationSec) {
@@ -31,7 +40,9 @@ export function createFormatters(locale, t) {
     numberFormats[maximumFractionDigits] ??= new Intl.NumberFormat(locale, {
       maximumFractionDigits,
     });
-    return numberFormats[maximumFractionDigits].format(value);
+    // Intl formats a negative number that rounds to zero as "-0".
+    const isZero = Math.abs(value) < 0.5 / 10 ** maximumFractionDigits;
+    return numberFormats[maximumFractionDigits].format(isZero ? 0 : value);
   }
 
   /** Uses decimal units, as the phone's own file manager does. */
@@ -50,12 +61,13 @@ export function createFormatters(locale, t) {
 
   /** Formats wall-clock text, or a prefix of it such as "2026-07", in one of DATE_STYLES. */
   function formatDate(wallClock, styleName) {
-    dateFormats[styleName] ??= new Intl.DateTimeFormat(locale, {
-      ...DATE_STYLES[styleName],
+    const formatKey = `${styleName}:${wallClock.length}`;
+    dateFormats[formatKey] ??= new Intl.DateTimeFormat(locale, {
+      ...selectKnownParts(wallClock, DATE_STYLES[styleName]),
       timeZone: 'UTC',
     });
     const date = new Date(`${wallClock}${WALL_CLOCK_TEMPLATE.slice(wallClock.length)}Z`);
-    return dateFormats[styleName].format(date);
+    return dateFormats[formatKey].format(date);
   }
 
   /** Returns the text under `errors.<code>` of whichever namespace defines it. */

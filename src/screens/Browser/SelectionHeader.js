@@ -1,26 +1,17 @@
-import { keepPreviousData } from '@tanstack/react-query';
 import { observer } from 'mobx-react-lite';
-import { useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { Button, IconButton } from '@/components/atoms';
 import { ScreenHeader } from '@/components/molecules';
-import { useAppServices } from '@/store/AppContext';
-import { useServiceQuery } from '@/store/useServiceQuery';
+import { useSelectionSize } from '@/store/queries/browsingQueries';
 import { useFormatters } from '@/translations/useFormatters';
 
 const MIN_WIDTH_FOR_BUTTON_TITLE = 360;
 
 function useSizeText(selection) {
   const { t } = useTranslation();
-  const { browsing } = useAppServices();
   const { formatBytes, formatError } = useFormatters();
-  const { data: sizeBytes, error } = useServiceQuery({
-    queryKey: ['selectionSize', useId(), selection.revision],
-    queryFn: ({ signal }) => browsing.getTotalSize(selection.getSelectedRowIds(), { signal }),
-    placeholderData: keepPreviousData,
-    enabled: selection.count > 0,
-  });
+  const { data: sizeBytes, error } = useSelectionSize(selection);
   if (selection.count === 0) {
     return t('browser:selection.hint');
   }

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { isRangeField } from '@/services/search/filterRows';
+import { getFilterType, isRangeField } from '@/services/search/filterRows';
 import { useFormatters } from '@/translations/useFormatters';
+
+const isDayField = (field) => getFilterType(field) === 'day';
 
 function getRangeKind({ minimum, maximum }) {
   if (minimum === maximum) {
@@ -19,7 +21,7 @@ export function useFilterText() {
 
   function formatBounds({ field, minimum, maximum }) {
     const formatBound = (bound) =>
-      bound !== null && (field === 'date' ? formatDate(bound, 'day') : formatNumber(bound, 2));
+      bound !== null && (isDayField(field) ? formatDate(bound, 'day') : formatNumber(bound, 2));
     return { minimum: formatBound(minimum), maximum: formatBound(maximum) };
   }
 
@@ -37,7 +39,7 @@ export function useFilterText() {
       return t(`search:filters.textClauses.${kind}`, { subject, text: filter.text });
     }
     const values = { subject, ...formatBounds(filter) };
-    return filter.field === 'date'
+    return isDayField(filter.field)
       ? t(`search:filters.dateClauses.${getRangeKind(filter)}`, values)
       : t(`search:filters.numberClauses.${getRangeKind(filter)}`, values);
   }

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
 import { useAppStores } from '@/store/AppContext';
-import { useLatestTask } from './useLatestTask';
+import { useLatestTask } from '@/store/queries/useLatestTask';
 import { useOpenResults } from './useOpenResults';
 
 /**
@@ -13,7 +13,7 @@ export function useSearchRun(scope) {
   const openResults = useOpenResults();
   const { startTask, reset, isPending, result: lastOutcome, error } = useLatestTask();
 
-  // "Nothing found" in one scope says nothing about another.
+  // The outcome of a search is valid only for its scope.
   useEffect(reset, [reset, scope]);
 
   function handleSuccess(outcome) {

@@ -1,7 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useToast } from '@/components/hooks';
 import { useAppServices, useAppStores } from '@/store/AppContext';
+import { useHdrSupport } from '@/store/queries/viewerQueries';
 
 /**
  * Puts the window in HDR mode while `isHdrImageShown`, unless the user chose SDR. `isSupported` is
@@ -11,7 +11,7 @@ export function useHdrDisplay(isHdrImageShown) {
   const { display } = useAppServices();
   const { viewer } = useAppStores();
   const { showError } = useToast();
-  const query = useQuery({ queryKey: ['isHdrSupported'], queryFn: () => display.isHdrSupported() });
+  const query = useHdrSupport();
   const isSupported = query.isError ? false : query.data;
   const isEnabled = isHdrImageShown && isSupported === true && viewer.isHdrPreferred;
 

@@ -2,6 +2,7 @@ import { throwIfCancelled } from '@/core/errors';
 import { getBaseName } from '@/core/paths';
 import { createSortKey } from '@/core/text';
 import { createBrowsingRepository, NO_LIMIT } from '@/database/browsingRepository';
+import { getCompanionKey, isPair } from '@/formats/companions';
 import {
   buildRowFlags,
   clearMissingCells,
@@ -92,7 +93,15 @@ export function createBrowsingService({ database, files, scheduler }) {
     return { subdirectories: sortByName(await repository.getSubdirectories(sourceId, path)) };
   }
 
+  /** Returns the names of the other files of a RAW+JPEG pair or a Live Photo. */
+  async function getPairedNames(file) {
+    const rowIds = await repository.findRowIdsByStem(file, getCompanionKey(file.name));
+    const candidates = await files.getFiles(rowIds);
+    return candidates.filter((other) => isPair(file, other)).map((other) => other.name);
+  }
+
   return {
+    getPairedNames,
     getFirstPage,
     getListing,
     getArrangedListing,

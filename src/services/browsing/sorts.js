@@ -1,7 +1,8 @@
 import { LAYOUT_KINDS } from '@/algorithms/layout/computeLayout';
+import { QUERY_FIELDS } from '@/database/queryFields';
 import { FIELD_SORT_KEYS } from '@/database/sortOrders';
 
-export { ASPECT_NAMES } from '@/database/sortOrders';
+export { ASPECT_NAMES, FIELD_SORT_KEYS } from '@/database/sortOrders';
 
 // A sort is { key, direction }. Only a field sort has a direction.
 
@@ -32,6 +33,6 @@ export function selectFieldSort(key, currentSort) {
   const isDescending =
     key === currentSort.key
       ? currentSort.direction === 'ascending'
-      : key === 'date' || key === 'size';
+      : QUERY_FIELDS[key].isDescendingFirst;
   return { key, direction: isDescending ? 'descending' : 'ascending' };
 }

@@ -12,7 +12,7 @@ const PAGE_SIZE = 1000;
 const REFIT_FACTOR = 2;
 
 /** Returns `ensureCodes`, which gives every embedding its sign bits and its projection. */
-export function createCodeBuilder({ scheduler }, { repository, modelName }) {
+export function createCodeBuilder({ modelName, repository, scheduler }) {
   const mutex = new Mutex();
 
   async function fitBasis(embeddingCount, signal) {

@@ -6,14 +6,19 @@ import {
   MAX_PROMPT_LENGTH,
 } from '@/core/embeddingProtocol';
 import { CodedError } from '@/core/errors';
+import { readResizedImage } from '@/services/readResizedImage';
 import { removeJpegMetadata } from './removeJpegMetadata';
 
 const JPEG_QUALITY = 85;
 
 /** The only caller of the embeddingService port, and so the only way that data leaves the device. */
-export function createEmbedder(services) {
-  const { appStorage, embeddingService, imageProcessor, scheduler, settings } = services;
-
+export function createEmbedder({
+  appStorage,
+  embeddingService,
+  imageProcessor,
+  scheduler,
+  settings,
+}) {
   function isEnabled() {
     return embeddingService.endpoint !== null && settings.getSettings().aiEnabled;
   }
@@ -22,27 +27,26 @@ export function createEmbedder(services) {
     if (!isEnabled()) {
       throw new CodedError('AI_DISABLED', 'aiEnabled is false or the build has no endpoint');
     }
+    const controller = new AbortController();
     try {
-      return toUnitVector(await scheduler.withTimeout(sendRequest(), EMBEDDING_TIMEOUT_MS));
+      const request = sendRequest({ signal: controller.signal });
+      return toUnitVector(await scheduler.withTimeout(request, EMBEDDING_TIMEOUT_MS));
     } catch (cause) {
+      controller.abort();
       throw new CodedError('EMBEDDING_UNAVAILABLE', cause.message, { cause });
     }
   }
 
   async function renderJpeg(uri) {
-    const image = await imageProcessor.resizeImage({
+    const options = {
       uri,
       width: EMBEDDING_IMAGE_SIZE,
       height: EMBEDDING_IMAGE_SIZE,
       mode: 'contain',
       format: 'jpeg',
       quality: JPEG_QUALITY,
-    });
-    try {
-      return removeJpegMetadata(await appStorage.readFile(image.uri));
-    } finally {
-      await appStorage.deleteEntry(image.uri);
-    }
+    };
+    return removeJpegMetadata(await readResizedImage({ appStorage, imageProcessor }, options));
   }
 
   /** Resolves with the unit vector of `prompt`. */
@@ -53,13 +57,13 @@ export function createEmbedder(services) {
         `prompt must have 1 to ${MAX_PROMPT_LENGTH} characters, received ${length}`,
       );
     }
-    return requestVector(() => embeddingService.embedText(prompt.trim()));
+    return requestVector((options) => embeddingService.embedText(prompt.trim(), options));
   }
 
   /** Resolves with the unit vector of the thumbnail at `uri`. */
   async function embedImage(uri) {
     const jpegBytes = await renderJpeg(uri);
-    return requestVector(() => embeddingService.embedImage(jpegBytes));
+    return requestVector((options) => embeddingService.embedImage(jpegBytes, options));
   }
 
   return { isEnabled, embedText, embedImage };

@@ -7,14 +7,38 @@ import { createEmbeddingJob } from './createEmbeddingJob';
 const HOST_STORAGE_KEY = 'embeddingHost';
 
 /** Keeps the embeddings of the index, which all belong to the model of this build. */
-export function createEmbeddingIndexService(services) {
-  const { database, embeddingService, events, keyValueStorage, settings } = services;
+export function createEmbeddingIndexService({
+  appStorage,
+  database,
+  embeddingService,
+  events,
+  imageProcessor,
+  keyValueStorage,
+  scheduler,
+  settings,
+  thumbnails,
+}) {
   const { endpoint } = embeddingService;
   const modelName = endpoint?.modelName ?? null;
   const repository = createEmbeddingRepository(database);
-  const embedder = createEmbedder(services);
-  const ensureCodes = createCodeBuilder(services, { repository, modelName });
-  const job = createEmbeddingJob(services, { repository, embedder, ensureCodes, modelName });
+  const embedder = createEmbedder({
+    appStorage,
+    embeddingService,
+    imageProcessor,
+    scheduler,
+    settings,
+  });
+  const ensureCodes = createCodeBuilder({ modelName, repository, scheduler });
+  const job = createEmbeddingJob({
+    database,
+    embedder,
+    ensureCodes,
+    events,
+    modelName,
+    repository,
+    scheduler,
+    thumbnails,
+  });
 
   /** The user agreed to one host. A build that names another one has to ask again. */
   async function revokeStaleConsent() {

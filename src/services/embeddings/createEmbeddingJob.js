@@ -11,8 +11,16 @@ const SKIPPED_ERROR_CODES = ['DECODE_FAILED', 'AI_DISABLED'];
  * reachable. Its progress is `{ status, embeddedCount, totalCount }`, where `status` is idle,
  * running or interrupted.
  */
-export function createEmbeddingJob(services, { repository, embedder, ensureCodes, modelName }) {
-  const { database, events, scheduler, thumbnails } = services;
+export function createEmbeddingJob({
+  database,
+  embedder,
+  ensureCodes,
+  events,
+  modelName,
+  repository,
+  scheduler,
+  thumbnails,
+}) {
   let progress = { status: 'idle', embeddedCount: 0, totalCount: 0 };
   let runningTask = null;
   let isPassRequested = false;

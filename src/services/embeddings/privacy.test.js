@@ -21,11 +21,7 @@ async function indexPrivatePhoto() {
     response.end(JSON.stringify({ data: [{ embedding: Array.from(buildVector(1)) }] })),
   );
   const device = createTestDevice();
-  device.ports.embeddingService = createEmbeddingClient({
-    url,
-    modelName: 'clip',
-    timeoutMs: 30_000,
-  });
+  device.ports.embeddingService = createEmbeddingClient({ url, modelName: 'clip' });
   const { services, addSource } = await launchServices(device);
   const image = await buildImage({ width: 900, height: 600, exif: EXIF });
   const files = { [`${PRIVATE_WORD}/${PRIVATE_WORD}.jpg`]: image };

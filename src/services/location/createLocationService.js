@@ -1,9 +1,9 @@
 import { getBoundingBox } from '@/algorithms/geography/distance';
 import { clusterMatches, rankByDistance } from '@/algorithms/geography/nearbyFiles';
 import { throwIfCancelled } from '@/core/errors';
+import { buildSearchCondition } from '@/database/filterCondition';
 import { createLocationRepository } from '@/database/locationRepository';
 import { buildScopeCondition } from '@/database/scopeCondition';
-import { joinConditions } from '@/database/sql';
 import { createMapLoader } from './createMapLoader';
 
 const MIN_RADIUS_KM = 0.1;
@@ -36,8 +36,8 @@ export function createLocationService({ database, scheduler, appStorage }) {
   }
 
   /** Returns what the map and the grid show together: `{ center, radiusKm, matches, clusters }`. */
-  async function surveyArea({ center, radiusKm, scope, filterCondition, signal }) {
-    const condition = joinConditions('AND', [buildScopeCondition(scope), filterCondition]);
+  async function findNearbyClusters({ center, radiusKm, scope, filterGroups, signal }) {
+    const condition = buildSearchCondition(scope, filterGroups);
     const matches = await findNearby({ center, radiusKm, condition, signal });
     const spacingKm = radiusKm * CLUSTER_SPACING_RATIO;
     const clusters = await scheduler.run(clusterMatches(matches, center, spacingKm), { signal });
@@ -51,7 +51,7 @@ export function createLocationService({ database, scheduler, appStorage }) {
 
   return {
     findNearby,
-    surveyArea,
+    findNearbyClusters,
     getLocatedRowIds,
     ...createMapLoader({ appStorage, scheduler }),
   };

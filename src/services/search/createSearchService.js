@@ -2,25 +2,15 @@ import uuid from 'react-native-uuid';
 import { EVENTS } from '@/core/events';
 import { straightenQuotes } from '@/core/quotes';
 import { foldText } from '@/core/text';
-import { buildGroupsCondition, MATCH_ALL } from '@/database/filterCondition';
-import { buildScopeCondition } from '@/database/scopeCondition';
+import { buildSearchCondition } from '@/database/filterCondition';
 import { createSearchQueryRepository } from '@/database/searchQueryRepository';
 import { createSearchRepository } from '@/database/searchRepository';
-import { joinConditions } from '@/database/sql';
 import { createRanker } from './createRanker';
 import { createReferenceLoader } from './createReferenceLoader';
-import { toFilterGroups } from './filterRows';
 import { splitWords } from './splitWords';
 
 const RECENT_PROMPT_LIMIT = 6;
 const SUGGESTION_LIMIT = 8;
-
-function buildCondition(scope, filterGroups) {
-  if (scope.type === 'all' && filterGroups.length === 0) {
-    return MATCH_ALL;
-  }
-  return joinConditions('AND', [buildScopeCondition(scope), buildGroupsCondition(filterGroups)]);
-}
 
 /**
  * A query is `{ type, scope, filterGroups, payload }`, with one of these payloads:
@@ -78,7 +68,7 @@ export function createSearchService({
    * distance or filters. `coverage` is `{ coveredCount, totalCount }` if files could not be compared.
    */
   async function runQuery({ type, scope, filterGroups = [], payload, vector, features }) {
-    const condition = buildCondition(scope, filterGroups);
+    const condition = buildSearchCondition(scope, filterGroups);
     if (vector) {
       return ranker.rankByVector(condition, vector);
     }
@@ -101,7 +91,7 @@ export function createSearchService({
   }
 
   function getSuggestions({ scope, field, text }) {
-    const condition = buildCondition(scope, []);
+    const condition = buildSearchCondition(scope, []);
     return repository.findSuggestions({
       condition,
       field,
@@ -132,8 +122,8 @@ export function createSearchService({
   return {
     start: deleteReferences,
     runQuery,
-    buildFilterCondition: (rows) => buildGroupsCondition(toFilterGroups(rows)),
-    countFiles: (scope, filterGroups) => repository.countFiles(buildCondition(scope, filterGroups)),
+    countFiles: (scope, filterGroups) =>
+      repository.countFiles(buildSearchCondition(scope, filterGroups)),
     getSuggestions,
     findRemovedRowIds: repository.findRemovedRowIds,
     saveQuery,

@@ -1,10 +1,9 @@
 // A row is what the user typed: { operator, field, text, isExact, minimum, maximum }, where
 // operator ('and' or 'or') joins it to the row above. A filter is a row after parsing.
 
-export const SUGGESTED_FIELDS = ['camera', 'lens', 'keyword', 'tag'];
+import { QUERY_FIELDS } from '@/database/queryFields';
 
-/** These match whole values only, so that the tag "cat" does not find "vacation". */
-const WHOLE_VALUE_FIELDS = ['keyword', 'tag'];
+export const FILTER_FIELD_KEYS = Object.keys(QUERY_FIELDS).filter(getFilterType);
 
 const DECIMAL = String.raw`(\d+[.,]?\d*|[.,]\d+)`;
 const ASPECT_PATTERN = new RegExp(String.raw`^${DECIMAL}(?:\s*[:/x×]\s*${DECIMAL})?$`, 'i');
@@ -17,14 +16,22 @@ function parseAspect(text) {
 
 /** Each returns the value of a bound, or undefined when `text` is not valid. */
 const BOUND_PARSERS = {
-  iso: (text) => (/^\d{1,9}$/.test(text) ? Number(text) : undefined),
+  integer: (text) => (/^\d{1,9}$/.test(text) ? Number(text) : undefined),
   // A day such as "2021-08-28" comes from the date picker and is never typed.
-  date: (day) => day,
-  aspect: parseAspect,
+  day: (day) => day,
+  ratio: parseAspect,
 };
 
+export function getFilterType(field) {
+  return QUERY_FIELDS[field].filterType;
+}
+
+export function hasSuggestions(field) {
+  return QUERY_FIELDS[field].textColumn !== undefined;
+}
+
 export function isRangeField(field) {
-  return field in BOUND_PARSERS;
+  return getFilterType(field) in BOUND_PARSERS;
 }
 
 export function createFilterRow(field, operator = 'and') {
@@ -33,7 +40,7 @@ export function createFilterRow(field, operator = 'and') {
 
 function parseRange(row) {
   const [minimum, maximum] = [row.minimum.trim(), row.maximum.trim()].map((text) =>
-    text === '' ? null : BOUND_PARSERS[row.field](text),
+    text === '' ? null : BOUND_PARSERS[getFilterType(row.field)](text),
   );
   if (minimum === undefined || maximum === undefined) {
     return { errorName: row.field };
@@ -51,7 +58,7 @@ export function parseRow(row) {
     return parseRange(row);
   }
   const text = row.text.trim();
-  const isExact = row.isExact || WHOLE_VALUE_FIELDS.includes(row.field);
+  const isExact = row.isExact || getFilterType(row.field) === 'wholeText';
   return text === '' ? {} : { filter: { field: row.field, text, isExact } };
 }
 

@@ -206,3 +206,18 @@ test('suggests the matching values of the scope, most frequent first', async () 
     { text: 'Nikon D750', fileCount: 1 },
   ]);
 });
+
+describe('a date that is known only to the year or month', () => {
+  const files = ['1977', '1978', '1978-06', '1978-07', '1979'].map((takenAt) => ({
+    path: takenAt,
+    takenAt,
+  }));
+
+  test.each([
+    ['1978-01-01', '1978-12-31', ['1978', '1978-06', '1978-07']],
+    ['1978-07-10', '1978-07-20', ['1978', '1978-07']],
+    ['', '1977-12-31', ['1977']],
+  ])('matches the range from "%s" to "%s" if it overlaps', async (minimum, maximum, paths) => {
+    expect(await filterFiles(files, buildRow('date', { minimum, maximum }))).toEqual(paths);
+  });
+});

@@ -3,24 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Checkbox, Hatching, Icon, SegmentedControl } from '@/components/atoms';
 import { ListRow, Sheet } from '@/components/molecules';
-import { isMapSort, RANK_SORT, selectFieldSort } from '@/services/browsing/sorts';
+import { listPresentedFields } from '@/screens/fieldPresentation';
+import { FIELD_SORT_KEYS, isMapSort, RANK_SORT, selectFieldSort } from '@/services/browsing/sorts';
 import { useStyles } from './styles';
 import { TileSizeRow } from './TileSizeRow';
 
-const MAIN_FIELD_ICONS = {
-  name: 'sort-alphabetical-variant',
-  date: 'calendar',
-  size: 'weight',
-  aspect: 'aspect-ratio',
-};
-
-const METADATA_FIELD_ICONS = {
-  camera: 'camera-outline',
-  lens: 'camera-iris',
-  iso: 'film',
-  keyword: 'label-outline',
-  tag: 'tag-outline',
-};
+const SORT_FIELDS = listPresentedFields(FIELD_SORT_KEYS);
+const MAIN_FIELDS = SORT_FIELDS.filter((field) => field.isMainSort);
+const METADATA_FIELDS = SORT_FIELDS.filter((field) => !field.isMainSort);
 
 const LAYOUT_ICONS = { similarity: 'image-multiple-outline', color: 'palette-outline' };
 
@@ -88,11 +78,11 @@ function LayoutRow({ basis, icon, sort, onChoose }) {
 /** Closes with the chosen sort, or undefined. `isRanked` adds the order of a ranked result set. */
 export function SortSheet({ sort, isRanked, onClose }) {
   const { t } = useTranslation();
-  const [isExpanded, setIsExpanded] = useState(Object.hasOwn(METADATA_FIELD_ICONS, sort.key));
+  const [isExpanded, setIsExpanded] = useState(METADATA_FIELDS.some(({ key }) => key === sort.key));
   const isByRank = sort.key === RANK_SORT.key;
 
-  const renderFieldRows = (iconsByKey) =>
-    Object.entries(iconsByKey).map(([key, icon]) => (
+  const renderFieldRows = (fields) =>
+    fields.map(({ key, icon }) => (
       <FieldRow key={key} sortKey={key} icon={icon} sort={sort} onChoose={onClose} />
     ));
 
@@ -108,9 +98,9 @@ export function SortSheet({ sort, isRanked, onClose }) {
           onPress={() => onClose(RANK_SORT)}
         />
       )}
-      {renderFieldRows(MAIN_FIELD_ICONS)}
+      {renderFieldRows(MAIN_FIELDS)}
       {isExpanded ? (
-        renderFieldRows(METADATA_FIELD_ICONS)
+        renderFieldRows(METADATA_FIELDS)
       ) : (
         <ListRow
           hasChevron

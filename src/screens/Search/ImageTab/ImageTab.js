@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/atoms';
 import { ButtonRow, Notice } from '@/components/molecules';
 import { useAppServices, useAppStores } from '@/store/AppContext';
+import { useLatestTask } from '@/store/queries/useLatestTask';
 import { useFormatters } from '@/translations/useFormatters';
 import { AiStatus } from '../AiStatus';
 import { SearchButton } from '../SearchButton';
 import { SearchRunNotice } from '../SearchRunNotice';
 import { TabBody } from '../TabBody/TabBody';
-import { useLatestTask } from '../useLatestTask';
 import { useSearchRun } from '../useSearchRun';
 import { DropArea } from './DropArea';
 

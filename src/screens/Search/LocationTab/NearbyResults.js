@@ -1,14 +1,12 @@
-import { keepPreviousData } from '@tanstack/react-query';
 import { observer } from 'mobx-react-lite';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { AppText, Button, Slider } from '@/components/atoms';
 import { ErrorState, FileTile, LoadingState } from '@/components/molecules';
-import { EVENTS } from '@/core/events';
 import { useOpenViewer } from '@/screens/Viewer/useOpenViewer';
-import { useAppServices, useAppStores } from '@/store/AppContext';
-import { useServiceQuery } from '@/store/useServiceQuery';
+import { useAppStores } from '@/store/AppContext';
+import { useNearbyArea } from '@/store/queries/locationQueries';
 import { useFormatDistance } from '../useFormatDistance';
 import { useSearchActions } from '../useSearchActions';
 import { PlaceMap } from './PlaceMap/PlaceMap';
@@ -77,8 +75,7 @@ function MatchGrid({ matches, referenceRowId, hasFilters, tileLayout, onOpen }) 
 function NearbyResultsView({ scope, reference, radiusKm, onChangeReference, onChangeRadius }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { location } = useAppServices();
-  const { filterCondition, filterGroups } = useAppStores().search;
+  const { filterGroups } = useAppStores().search;
   const { showResults } = useSearchActions();
   const openViewer = useOpenViewer();
   const { width, height } = useWindowDimensions();
@@ -89,17 +86,7 @@ function NearbyResultsView({ scope, reference, radiusKm, onChangeReference, onCh
     [reference.lat, reference.lon],
   );
 
-  const {
-    data: area,
-    error,
-    refetch,
-  } = useServiceQuery({
-    queryKey: ['nearbyFiles', center, radiusKm, scope, filterCondition],
-    queryFn: ({ signal }) =>
-      location.surveyArea({ center, radiusKm, scope, filterCondition, signal }),
-    placeholderData: keepPreviousData,
-    refetchOn: [EVENTS.filesChanged, EVENTS.tagsChanged],
-  });
+  const { data: area, error, refetch } = useNearbyArea({ center, radiusKm, scope, filterGroups });
   if (error) {
     return <ErrorState title={t('search:failed')} error={error} onRetry={refetch} />;
   }

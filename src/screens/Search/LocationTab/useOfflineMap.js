@@ -1,6 +1,5 @@
-import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { useAppServices } from '@/store/AppContext';
+import { useMapAround } from '@/store/queries/locationQueries';
 import { useFormatDistance } from '../useFormatDistance';
 
 const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'];
@@ -8,12 +7,8 @@ const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'];
 /** Returns the `map` around `center` once it has loaded, and `placeText`: "Amalfi, 2 km NE". */
 export function useOfflineMap(center) {
   const { t } = useTranslation();
-  const { location } = useAppServices();
   const formatDistance = useFormatDistance();
-  const { data: map, isError } = useQuery({
-    queryKey: ['offlineMap', center],
-    queryFn: ({ signal }) => location.loadMap(center, { signal }),
-  });
+  const { data: map, isError } = useMapAround(center);
 
   if (!map?.nearestTown) {
     return { map, placeText: isError ? t('location:mapFailed') : null };

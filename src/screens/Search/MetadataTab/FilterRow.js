@@ -2,10 +2,16 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { AppText, Icon, IconButton, SegmentedControl, Touchable } from '@/components/atoms';
-import { createFilterRow, parseRow, SUGGESTED_FIELDS } from '@/services/search/filterRows';
+import { FIELD_PRESENTATION } from '@/screens/fieldPresentation';
+import {
+  createFilterRow,
+  getFilterType,
+  hasSuggestions,
+  parseRow,
+} from '@/services/search/filterRows';
 import { DateRangeInput } from './DateRangeInput';
 import { useStyles } from './styles';
-import { AspectSuggestions, IndexSuggestions } from './Suggestions';
+import { IndexSuggestions, PresetSuggestions } from './Suggestions';
 import { useChooseField } from './useChooseField';
 import { NumberRangeInput, TextValueInput } from './ValueInputs';
 
@@ -13,7 +19,7 @@ const MIN_VALUE_WIDTH = 200;
 
 const OPERATORS = ['and', 'or'];
 
-const RANGE_INPUTS = { iso: NumberRangeInput, aspect: NumberRangeInput, date: DateRangeInput };
+const RANGE_INPUTS = { integer: NumberRangeInput, ratio: NumberRangeInput, day: DateRangeInput };
 
 export function FilterRow({
   control,
@@ -32,7 +38,8 @@ export function FilterRow({
   const row = useWatch({ control, name: `rows.${index}` });
   const { filter, errorName } = parseRow(row);
   const fieldTitle = t(`search:filters.fields.${row.field}`);
-  const ValueInput = RANGE_INPUTS[row.field] ?? TextValueInput;
+  const ValueInput = RANGE_INPUTS[getFilterType(row.field)] ?? TextValueInput;
+  const { presets } = FIELD_PRESENTATION[row.field];
   const showsSuggestions = (isFocused || !filter) && !row.isExact;
 
   async function changeField() {
@@ -83,7 +90,7 @@ export function FilterRow({
             {t(`search:filters.invalid.${errorName}`)}
           </AppText>
         )}
-        {showsSuggestions && SUGGESTED_FIELDS.includes(row.field) && (
+        {showsSuggestions && hasSuggestions(row.field) && (
           <IndexSuggestions
             key={row.field}
             scope={scope}
@@ -91,8 +98,11 @@ export function FilterRow({
             onSelect={(text) => onChange({ text, isExact: true })}
           />
         )}
-        {showsSuggestions && row.field === 'aspect' && (
-          <AspectSuggestions onSelect={(ratio) => onChange({ minimum: ratio, maximum: ratio })} />
+        {showsSuggestions && presets && (
+          <PresetSuggestions
+            presets={presets}
+            onSelect={(value) => onChange({ minimum: value, maximum: value })}
+          />
         )}
       </View>
     </>

@@ -1,13 +1,11 @@
-import { keepPreviousData } from '@tanstack/react-query';
 import { observer } from 'mobx-react-lite';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Button } from '@/components/atoms';
 import { Notice } from '@/components/molecules';
-import { EVENTS } from '@/core/events';
 import { parseRow } from '@/services/search/filterRows';
-import { useAppServices, useAppStores } from '@/store/AppContext';
-import { useServiceQuery } from '@/store/useServiceQuery';
+import { useAppStores } from '@/store/AppContext';
+import { useFilteredCount } from '@/store/queries/searchQueries';
 import { SPACING } from '@/theme';
 import { useFormatters } from '@/translations/useFormatters';
 import { SearchButton } from '../SearchButton';
@@ -22,14 +20,7 @@ import { useFilterForm } from './useFilterForm';
 
 /** `count` is undefined without filters and until the first answer. */
 function useResultCount(scope, filterGroups) {
-  const { search } = useAppServices();
-  const countedGroups = useDebouncedValue(filterGroups);
-  const { data, error, refetch } = useServiceQuery({
-    queryKey: ['filterCount', scope, countedGroups],
-    queryFn: () => (countedGroups.length > 0 ? search.countFiles(scope, countedGroups) : null),
-    placeholderData: keepPreviousData,
-    refetchOn: [EVENTS.filesChanged, EVENTS.tagsChanged],
-  });
+  const { data, error, refetch } = useFilteredCount(scope, useDebouncedValue(filterGroups));
   return { count: filterGroups.length > 0 ? (data ?? undefined) : undefined, error, refetch };
 }
 

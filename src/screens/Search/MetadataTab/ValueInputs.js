@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 import { AppText } from '@/components/atoms';
+import { getFilterType } from '@/services/search/filterRows';
 import { DEFAULT_MAX_FONT_SCALE, useTheme } from '@/theme';
 import { useStyles } from './styles';
 
 // Android has no keypad with ":", and shows the full keyboard for the second type.
-const KEYBOARD_TYPES = { iso: 'number-pad', aspect: 'numbers-and-punctuation' };
+const KEYBOARD_TYPES = { integer: 'number-pad', ratio: 'numbers-and-punctuation' };
 
 function RowInput({ style, ...inputProps }) {
   const styles = useStyles();
@@ -47,7 +48,7 @@ export function NumberRangeInput({ row, fieldTitle, onFocus, onChange }) {
     <RowInput
       aria-label={t(`search:filters.boundLabels.${bound}`, { field: fieldTitle })}
       placeholder={t(`search:filters.bounds.${bound}`)}
-      keyboardType={KEYBOARD_TYPES[row.field]}
+      keyboardType={KEYBOARD_TYPES[getFilterType(row.field)]}
       value={row[bound]}
       style={styles.boundInput}
       onFocus={onFocus}

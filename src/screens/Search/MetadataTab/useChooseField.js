@@ -1,18 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useOverlays } from '@/components/hooks';
 import { MenuSheet } from '@/components/molecules';
-
-const FIELD_ICONS = {
-  camera: 'camera-outline',
-  lens: 'camera-iris',
-  iso: 'film',
-  date: 'calendar-range',
-  keyword: 'key-outline',
-  caption: 'text',
-  aspect: 'aspect-ratio',
-  name: 'file-outline',
-  tag: 'tag-outline',
-};
+import { listPresentedFields } from '@/screens/fieldPresentation';
+import { FILTER_FIELD_KEYS } from '@/services/search/filterRows';
 
 /** Returns `chooseField(currentField)`, which resolves with a filter field or undefined. */
 export function useChooseField() {
@@ -23,9 +13,9 @@ export function useChooseField() {
     showOverlay(MenuSheet, {
       title: t('search:filters.chooseField'),
       selectedValue: currentField,
-      items: Object.entries(FIELD_ICONS).map(([field, icon]) => ({
-        value: field,
-        title: t(`search:filters.menu.${field}`),
+      items: listPresentedFields(FILTER_FIELD_KEYS).map(({ key, icon }) => ({
+        value: key,
+        title: t(`search:filters.menu.${key}`),
         icon,
       })),
     });

@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { AppText, Icon, IconButton } from '@/components/atoms';
 import { useToast } from '@/components/hooks';
 import { ListRow, Section } from '@/components/molecules';
-import { EVENTS } from '@/core/events';
 import { useAppServices } from '@/store/AppContext';
-import { useServiceQuery } from '@/store/useServiceQuery';
+import { useRecentPrompts } from '@/store/queries/searchQueries';
 import { useFormatters } from '@/translations/useFormatters';
 import { useStyles } from './styles';
 
@@ -14,11 +13,7 @@ export function RecentPrompts({ onSelect }) {
   const { search } = useAppServices();
   const { showError } = useToast();
   const { formatError } = useFormatters();
-  const { data: prompts = [], error } = useServiceQuery({
-    queryKey: ['recentPrompts'],
-    queryFn: search.getRecentPrompts,
-    refetchOn: [EVENTS.searchHistoryChanged],
-  });
+  const { data: prompts = [], error } = useRecentPrompts();
 
   if (prompts.length === 0 && !error) {
     return null;

@@ -8,9 +8,10 @@ import { joinPath } from '@/core/paths';
 import { useSearchActions } from '@/screens/Search/useSearchActions';
 import { useTagActions } from '@/screens/Tags/useTagActions';
 import { useAppStores } from '@/store/AppContext';
+import { usePairedNames } from '@/store/queries/browsingQueries';
 import { useFormatters } from '@/translations/useFormatters';
 import { INFO_SHEET_HEIGHT_SHARE } from '../Stage/stageGeometry';
-import { describeFile } from './describeFile';
+import { buildFactRows } from './buildFactRows';
 import { styles } from './styles';
 
 function FactRow({ icon, title, details }) {
@@ -40,6 +41,11 @@ function InfoSheetView({ file, onDismiss }) {
   const { editTags } = useTagActions();
   const { rowId, sourceId, directoryPath } = file;
   const source = sources.getSource(sourceId);
+  const { data: pairedNames = [] } = usePairedNames(file);
+  const companionNames = [...pairedNames, ...(file.sidecarNames ?? [])];
+  const captions = [...new Set([file.iptcCaption, ...(file.descriptions ?? [])])].filter(
+    (caption) => caption && caption !== file.title,
+  );
 
   function showInDirectory() {
     const scope = { type: 'directory', sourceId, path: directoryPath, isRecursive: false };
@@ -54,7 +60,16 @@ function InfoSheetView({ file, onDismiss }) {
       onDismiss={onDismiss}
     >
       <View style={styles.content}>
-        {Boolean(file.iptcCaption) && <AppText selectable>{file.iptcCaption}</AppText>}
+        {Boolean(file.title) && (
+          <AppText selectable variant="bodyStrong">
+            {file.title}
+          </AppText>
+        )}
+        {captions.map((caption) => (
+          <AppText key={caption} selectable>
+            {caption}
+          </AppText>
+        ))}
         <ButtonRow>
           <Button
             size="small"
@@ -70,7 +85,7 @@ function InfoSheetView({ file, onDismiss }) {
             onPress={() => findNearby(file)}
           />
         </ButtonRow>
-        {describeFile(file, { t, ...formatters }).map((fact) => (
+        {buildFactRows({ ...file, companionNames }, { t, ...formatters }).map((fact) => (
           <FactRow key={fact.icon} {...fact} />
         ))}
         {source && (

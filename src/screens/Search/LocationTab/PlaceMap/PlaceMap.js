@@ -66,7 +66,7 @@ function layOutMap(size, { radiusKm, clusters }) {
   return { view, markerBoxes, obstacles: [...markerBoxes, ...cornerBoxes] };
 }
 
-/** A picture of `area`, the result of surveyArea. It does not pan or zoom: the radius sets its scale. */
+/** A picture of `area`, from findNearbyClusters. It does not pan or zoom: the radius sets its scale. */
 export function PlaceMap({ area, reference, onOpenFiles, onChangeReference, style }) {
   const styles = useStyles();
   const { t } = useTranslation();

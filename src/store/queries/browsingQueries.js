@@ -1,0 +1,41 @@
+import { keepPreviousData } from '@tanstack/react-query';
+import { useId } from 'react';
+import { EVENTS } from '@/core/events';
+import { COVER_FILE_COUNT, countRenderedFiles } from '@/services/indexing/progress';
+import { useAppServices } from '../AppContext';
+import { useServiceQuery } from '../useServiceQuery';
+
+/** `data` is the bytes of the selected files. Call it from a MobX observer. */
+export function useSelectionSize(selection) {
+  const { browsing } = useAppServices();
+  return useServiceQuery({
+    queryKey: ['selectionSize', useId(), selection.revision],
+    queryFn: ({ signal }) => browsing.getTotalSize(selection.getSelectedRowIds(), { signal }),
+    placeholderData: keepPreviousData,
+    enabled: selection.count > 0,
+  });
+}
+
+export function useSourceCoverFiles(source) {
+  const { files } = useAppServices();
+  // While indexing, the cover is read only until it is full, not after every batch.
+  const version =
+    source.indexStatus === 'indexing'
+      ? Math.min(countRenderedFiles(source), COVER_FILE_COUNT)
+      : [source.fileCount, source.lastScan];
+  return useServiceQuery({
+    queryKey: ['sourceCover', source.id, version],
+    queryFn: () => files.getCoverFiles({ type: 'source', sourceId: source.id }, COVER_FILE_COUNT),
+    placeholderData: keepPreviousData,
+  });
+}
+
+/** `data` is the names of the files that form a pair with `file`. */
+export function usePairedNames(file) {
+  const { browsing } = useAppServices();
+  return useServiceQuery({
+    queryKey: ['pairedNames', file.id],
+    queryFn: () => browsing.getPairedNames(file),
+    refetchOn: [EVENTS.sourceIndexed, EVENTS.operationFinished],
+  });
+}
