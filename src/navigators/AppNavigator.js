@@ -18,6 +18,8 @@ import { SearchScreen } from '@/screens/Search/SearchScreen';
 import { SettingsScreen } from '@/screens/Settings/SettingsScreen';
 import { SourcesScreen } from '@/screens/Sources/SourcesScreen';
 import { TagsScreen } from '@/screens/Tags/TagsScreen';
+import { TrashDeletionScreen } from '@/screens/Trash/TrashDeletionScreen';
+import { TrashScreen } from '@/screens/Trash/TrashScreen';
 import { UnreadableFilesScreen } from '@/screens/UnreadableFiles/UnreadableFilesScreen';
 import { ViewerScreen } from '@/screens/Viewer/ViewerScreen';
 import { useTheme } from '@/theme';
@@ -68,6 +70,8 @@ export function AppNavigator() {
           <Stack.Screen name="DuplicateReview" component={DuplicateReviewScreen} />
           <Stack.Screen name="DuplicateCompare" component={DuplicateCompareScreen} />
           <Stack.Screen name="RecentOperations" component={RecentOperationsScreen} />
+          <Stack.Screen name="Trash" component={TrashScreen} />
+          <Stack.Screen name="TrashDeletion" component={TrashDeletionScreen} />
           <Stack.Screen name="Tags" component={TagsScreen} />
           <Stack.Screen name="ErrorLog" component={ErrorLogScreen} />
           <Stack.Screen name="Privacy" component={PrivacyScreen} />

@@ -20,6 +20,8 @@ import { createSharingService } from './sharing/createSharingService';
 import { createSourceService } from './sources/createSourceService';
 import { createTagService } from './tags/createTagService';
 import { createThumbnailService } from './thumbnails/createThumbnailService';
+import { createTrashCatalog } from './trash/createTrashCatalog';
+import { createTrashService } from './trash/createTrashService';
 
 /**
  * Builds the services from the adapters. Each factory takes what it needs from the ports and from
@@ -41,7 +43,9 @@ export function createServices(adapters) {
   services.embeddings = createEmbeddingIndexService(services);
   services.browsing = createBrowsingService(services);
   services.layouts = createLayoutService(services);
+  services.trashCatalog = createTrashCatalog(services);
   services.fileOperations = createFileOperationService(services);
+  services.trash = createTrashService(services);
   services.duplicates = createDuplicateService(services);
   services.location = createLocationService(services);
   services.search = createSearchService(services);

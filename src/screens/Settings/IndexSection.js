@@ -7,6 +7,7 @@ import { useOverlays, useToast } from '@/components/hooks';
 import { ButtonRow, ConfirmDialog, ListRow, Section } from '@/components/molecules';
 import { EVENTS } from '@/core/events';
 import { useAppServices, useAppStores } from '@/store/AppContext';
+import { useTrashSummaryText } from '@/store/queries/trashQueries';
 import { useServiceQuery } from '@/store/useServiceQuery';
 import { useFormatters } from '@/translations/useFormatters';
 import { useStyles } from './styles';
@@ -62,6 +63,7 @@ function IndexSectionView() {
     },
     t('settings:clear.finished'),
   );
+  const trashSummary = useTrashSummaryText();
   const isDisabled = sources.sources.length === 0 || reindexing.isPending || clearing.isPending;
 
   return (
@@ -80,6 +82,12 @@ function IndexSectionView() {
         title={t('settings:recentOperations')}
         hasChevron
         onPress={() => navigation.push('RecentOperations')}
+      />
+      <ListRow
+        title={t('trash:title')}
+        value={trashSummary}
+        hasChevron
+        onPress={() => navigation.push('Trash')}
       />
       <ButtonRow style={styles.indexButtons}>
         <Button
