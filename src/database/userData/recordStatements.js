@@ -1,0 +1,232 @@
+import { toDisplayDate } from '../fileRows';
+import { buildInCondition } from '../sql';
+import {
+  buildOlderFileTest,
+  FINGERPRINT_EXPRESSIONS,
+  HAS_OTHER_CONTENT,
+  IS_AT_RECORD_PATH,
+} from './fingerprints';
+import {
+  buildFileCondition,
+  buildIdCondition,
+  buildLocationCondition,
+  buildLocationJoin,
+  narrowCondition,
+} from './recordConditions';
+
+/**
+ * The columns of file_records that hold one value of user data each. All pass to a copy of the
+ * file. `isInheritedByKeptFile` says whether one also passes from a duplicate to the kept file.
+ */
+const VALUE_COLUMNS = [{ name: 'original_mtime', isInheritedByKeptFile: false }];
+
+const IS_ATTACHED = `records.state = 'attached'`;
+
+const toMoveList = (moves) =>
+  JSON.stringify(moves.map(({ recordId, to }) => [recordId, to.sourceId, to.path]));
+
+/** Replaces the fingerprints of the records with those of the files at their paths. */
+export function buildFingerprintUpdate({ sql, parameters }) {
+  const columns = Object.keys(FINGERPRINT_EXPRESSIONS).join(', ');
+  const expressions = Object.values(FINGERPRINT_EXPRESSIONS).join(', ');
+  return [
+    `UPDATE file_records AS records
+     SET (${columns}) = (SELECT ${expressions} FROM files WHERE ${IS_AT_RECORD_PATH})
+     WHERE ${sql} AND EXISTS (SELECT 1 FROM files WHERE ${IS_AT_RECORD_PATH})`,
+    parameters,
+  ];
+}
+
+/** Gives each of the index rows an attached record. Call it in the batch that writes user data. */
+export function buildRecordCreation(rowIds) {
+  const { sql, parameters } = buildInCondition('row_id', rowIds);
+  const isNew = `${IS_ATTACHED} AND records.size_bytes IS NULL AND records.hash IS NULL`;
+  return [
+    [
+      `INSERT OR IGNORE INTO file_records (source_id, path)
+       SELECT source_id, path FROM files WHERE ${sql}`,
+      parameters,
+    ],
+    buildFingerprintUpdate(narrowCondition(buildFileCondition(rowIds), isNew)),
+  ];
+}
+
+/** Inserts an attached record, unless the location has one. It needs no index row. */
+export function buildRecordInsert({ sourceId, path, hash = null }) {
+  return [
+    'INSERT OR IGNORE INTO file_records (source_id, path, hash) VALUES (?, ?, unhex(?))',
+    [sourceId, path, hash],
+  ];
+}
+
+export function buildStateUpdate({ sql, parameters }, state) {
+  return [`UPDATE file_records AS records SET state = ? WHERE ${sql}`, [state, ...parameters]];
+}
+
+function buildKnownCopyInsert({ sql, parameters }, fileTest) {
+  // Grouping keeps thousands of identical files linear.
+  return [
+    `INSERT OR IGNORE INTO known_copies (source_id, path, hash)
+     SELECT files.source_id, files.path, files.hash
+     FROM (SELECT DISTINCT source_id, hash FROM file_records AS records WHERE ${sql}) AS records
+     CROSS JOIN files ON files.hash = records.hash
+     WHERE ${fileTest} AND +files.source_id IN (SELECT id FROM sources)`,
+    parameters,
+  ];
+}
+
+/** For records whose file another app changed: a copy that is new since the last scan may be it. */
+export function buildSuspension(condition) {
+  return [
+    buildKnownCopyInsert(condition, buildOlderFileTest('files')),
+    buildStateUpdate(condition, 'unverified'),
+  ];
+}
+
+/** For records whose file the app has removed: none of the indexed copies is that file. */
+export function buildRemoval(condition, state) {
+  return [buildKnownCopyInsert(condition, 'TRUE'), buildStateUpdate(condition, state)];
+}
+
+/** Puts each `{ recordId, to }` at its location, unverified, so that records can trade paths. */
+export function buildRelocation(moves) {
+  return [
+    `UPDATE file_records SET
+       state = 'unverified', source_id = moves.value ->> 1, path = moves.value ->> 2
+     FROM json_each(?) AS moves WHERE record_id = moves.value ->> 0`,
+    [toMoveList(moves)],
+  ];
+}
+
+/** Accepts the mtime that the files at the paths of the records have now. */
+export function buildMtimeUpdate({ sql, parameters }) {
+  return [
+    `UPDATE file_records AS records
+     SET mtime = coalesce((SELECT files.mtime FROM files WHERE ${IS_AT_RECORD_PATH}), mtime)
+     WHERE ${sql}`,
+    parameters,
+  ];
+}
+
+/** `links` selects `giver_id` and `receiver_id`. A value that the receiver has is kept. */
+function buildDataTransfer(links, valueColumns) {
+  return [
+    [
+      `INSERT OR IGNORE INTO record_tags (record_id, folded_tag, tag)
+       SELECT receiver_id, folded_tag, tag
+       FROM (${links.sql}) CROSS JOIN record_tags ON record_id = giver_id`,
+      links.parameters,
+    ],
+    ...valueColumns.map(({ name }) => [
+      `UPDATE file_records AS receivers SET ${name} = givers.${name}
+       FROM (${links.sql}) CROSS JOIN file_records AS givers ON givers.record_id = giver_id
+       WHERE receivers.record_id = receiver_id AND receivers.${name} IS NULL`,
+      links.parameters,
+    ]),
+  ];
+}
+
+/** Attaches unattached records at their paths. Each absorbs the record that is attached there. */
+export function buildAttachment(condition) {
+  const links = {
+    sql: `SELECT residents.record_id AS giver_id, records.record_id AS receiver_id
+      FROM file_records AS records CROSS JOIN file_records AS residents USING (source_id, path)
+      WHERE ${condition.sql} AND residents.state = 'attached' AND NOT ${IS_ATTACHED}`,
+    parameters: condition.parameters,
+  };
+  return [
+    ...buildDataTransfer(links, VALUE_COLUMNS),
+    [
+      `DELETE FROM file_records WHERE record_id IN (SELECT giver_id FROM (${links.sql}))`,
+      links.parameters,
+    ],
+    [
+      `UPDATE OR IGNORE file_records AS records SET state = 'attached' WHERE ${condition.sql}`,
+      condition.parameters,
+    ],
+    buildMtimeUpdate(condition),
+  ];
+}
+
+function buildDataCopy(copies, valueColumns) {
+  const links = {
+    sql: `SELECT copies.value ->> 0 AS giver_id, records.record_id AS receiver_id
+      FROM json_each(?) AS copies CROSS JOIN file_records AS records
+        ON records.source_id = copies.value ->> 1 AND records.path = copies.value ->> 2
+      WHERE ${IS_ATTACHED}`,
+    parameters: [toMoveList(copies)],
+  };
+  return [
+    [
+      `INSERT OR IGNORE INTO file_records (source_id, path)
+       SELECT value ->> 1, value ->> 2 FROM json_each(?)`,
+      links.parameters,
+    ],
+    ...buildDataTransfer(links, valueColumns),
+  ];
+}
+
+/** Gives the data of each `{ recordId, to }` to the copy of its file at `to`. */
+export function buildRecordCopy(copies) {
+  return buildDataCopy(copies, VALUE_COLUMNS);
+}
+
+/** Gives the data of each `{ recordId, to }` to the file at `to`, which is kept in its place. */
+export function buildRecordMerge(merges) {
+  return buildDataCopy(
+    merges,
+    VALUE_COLUMNS.filter((column) => column.isInheritedByKeptFile),
+  );
+}
+
+export const IS_CONTRADICTED = `EXISTS (SELECT 1 FROM files
+  WHERE ${IS_AT_RECORD_PATH} AND ${HAS_OTHER_CONTENT})`;
+
+/** Detaches what other files left at `locations`, which the app has just filled. */
+export function buildTargetRelease(locations, arrivingRecordIds) {
+  const residents = buildLocationCondition(locations);
+  const arrivals = buildIdCondition(arrivingRecordIds);
+  return [
+    ...buildSuspension(narrowCondition(residents, `${IS_ATTACHED} AND ${IS_CONTRADICTED}`)),
+    buildStateUpdate(
+      {
+        sql: `${residents.sql} AND records.state = 'unverified' AND NOT ${arrivals.sql}`,
+        parameters: [...residents.parameters, ...arrivals.parameters],
+      },
+      'detached',
+    ),
+  ];
+}
+
+/** Stores the dates that the index holds for files at or below `locations` whose mtime was reset. */
+export function buildOriginalMtimeInsert(locations) {
+  const { sql, parameters } = buildLocationJoin('files', locations);
+  return [
+    `INSERT INTO file_records (source_id, path, original_mtime)
+     SELECT entries.source_id, entries.path, entries.original_mtime FROM ${sql}
+     WHERE entries.original_mtime IS NOT NULL
+     ON CONFLICT (source_id, path) WHERE state = 'attached'
+     DO UPDATE SET original_mtime = excluded.original_mtime WHERE original_mtime IS NULL`,
+    parameters,
+  ];
+}
+
+/** Writes the original date of a record to its index row, where sorts and filters read it. */
+export function buildIndexDateUpdate({ rowId, takenAt, originalMtime }) {
+  return [
+    'UPDATE files SET original_mtime = ?, display_date = ? WHERE row_id = ?',
+    [originalMtime, toDisplayDate({ takenAt, mtime: originalMtime }), rowId],
+  ];
+}
+
+/** Deletes the records of a source that hold no data and are not among `favoriteRecordIds`. */
+export function buildEmptyRecordDelete(sourceId, favoriteRecordIds) {
+  const favorites = buildIdCondition(favoriteRecordIds);
+  const hasNoValue = VALUE_COLUMNS.map(({ name }) => `${name} IS NULL`).join(' AND ');
+  return [
+    `DELETE FROM file_records AS records
+     WHERE source_id = ? AND ${hasNoValue} AND NOT ${favorites.sql}
+       AND NOT EXISTS (SELECT 1 FROM record_tags WHERE record_id = records.record_id)`,
+    [sourceId, ...favorites.parameters],
+  ];
+}

@@ -1,0 +1,76 @@
+import { Mutex } from 'async-mutex';
+import { EVENTS } from '@/core/events';
+import { buildIdCondition } from '@/database/userData/recordConditions';
+import { createRecordRepository } from '@/database/userData/recordRepository';
+import { createDirectoryFollower } from './createDirectoryFollower';
+import { createEntryMover } from './createEntryMover';
+import { createFavoriteSlots } from './createFavoriteSlots';
+import { createReconciler } from './createReconciler';
+import { createRecordVerifier } from './createRecordVerifier';
+
+/**
+ * Decides which file the tags, favorite slots and original dates belong to, and moves the slots
+ * and rules of directories. docs/user-data.md describes the rule and when each method is called.
+ */
+export function createUserDataService({ database, events, keyValueStorage, scheduler }) {
+  const mutex = new Mutex();
+  const runExclusive = (task) => mutex.runExclusive(task);
+  const repository = createRecordRepository(database);
+  const slots = createFavoriteSlots({ database, events, keyValueStorage, repository });
+  const verifier = createRecordVerifier({ database, events, scheduler, repository, slots });
+  const mover = createEntryMover({ database, repository, slots, verifier });
+  const directoryFollower = createDirectoryFollower({ database, events, slots, mover });
+  const reconcileSource = createReconciler({
+    database,
+    scheduler,
+    repository,
+    slots,
+    verifier,
+    directoryFollower,
+    runExclusive,
+  });
+
+  function serializeCalls(method) {
+    return (...parameters) => runExclusive(() => method(...parameters));
+  }
+
+  /** Stores the fingerprints of the targets of new slots. */
+  async function verifySlots() {
+    if (slots.getRecordIds().length > 0) {
+      await verifier.verifyRecords(buildIdCondition(slots.getRecordIds()));
+    }
+  }
+
+  async function start() {
+    events.on(EVENTS.sourceRemoved, () =>
+      runExclusive(slots.refreshSlots).catch((error) => events.emit(EVENTS.backgroundError, error)),
+    );
+    await slots.loadSlots();
+    await verifySlots();
+  }
+
+  async function assignSlot(slot, target) {
+    await slots.assignSlot(slot, target);
+    await verifySlots();
+    await directoryFollower.sampleDirectories();
+  }
+
+  return {
+    start: serializeCalls(start),
+    getFavorites: slots.getFavorites,
+    assignSlot: serializeCalls(assignSlot),
+    clearSlot: serializeCalls(slots.clearSlot),
+
+    moveEntries: serializeCalls(mover.moveEntries),
+    copyEntries: serializeCalls(mover.copyEntries),
+    mergeIntoKeptFiles: serializeCalls(mover.mergeIntoKeptFiles),
+    removeEntries: serializeCalls(mover.removeEntries),
+
+    suspendChangedFiles: serializeCalls(verifier.suspendChangedFiles),
+    suspendMissingFiles: serializeCalls(verifier.suspendMissingFiles),
+    verifyFiles: serializeCalls(verifier.verifyFiles),
+    reconcileSource,
+    getTrackedDirectories: directoryFollower.getTrackedDirectories,
+    sampleDirectories: serializeCalls(directoryFollower.sampleDirectories),
+  };
+}
