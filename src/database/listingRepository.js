@@ -90,6 +90,15 @@ export function buildVersionUpdate(rowId, { sizeBytes, mtime }) {
   return buildUpdate('files', columns, buildRowCondition(rowId));
 }
 
+/** Stores the new mtime of an unchanged file, which keeps its date. */
+export function buildMtimeShift(rowId, mtime) {
+  return [
+    `UPDATE files SET original_mtime = nullif(coalesce(original_mtime, mtime), ?), mtime = ?
+     WHERE row_id = ?`,
+    [mtime, mtime, rowId],
+  ];
+}
+
 export function buildFileDelete(rowIds) {
   const { sql, parameters } = buildInCondition('row_id', rowIds);
   return [`DELETE FROM files WHERE ${sql}`, parameters];
@@ -103,11 +112,13 @@ export function buildDirectoryUpsert({ sourceId, path, relativeUri }) {
   ];
 }
 
+/** Deletes a subdirectory and its descendants. The outer range lets SQLite use the primary key. */
 export function buildDirectoryDelete(sourceId, path) {
-  const { sql, parameters } = buildDescendantCondition('path', path);
+  const { sql, parameters } = buildDescendantCondition('+path', path);
   return [
-    `DELETE FROM directories WHERE source_id = ? AND (path = ? OR (${sql}))`,
-    [sourceId, path, ...parameters],
+    `DELETE FROM directories
+     WHERE source_id = ? AND path >= ? AND path < ? AND (+path = ? OR (${sql}))`,
+    [sourceId, path, `${path}0`, path, ...parameters],
   ];
 }
 
@@ -130,7 +141,8 @@ export function createListingRepository(database) {
   /** Returns the relativeUri of the subdirectories of `parentPath`, or of the root, by path. */
   async function getKnownDirectories(sourceId, parentPath) {
     const rows = await database.query(
-      'SELECT path, relative_uri FROM directories WHERE source_id = ? AND parent_path IS ?',
+      `SELECT path, relative_uri FROM directories INDEXED BY directories_by_parent
+       WHERE source_id = ? AND parent_path IS ?`,
       [sourceId, parentPath],
     );
     return new Map(rows.map((row) => [row.path, row.relative_uri]));
@@ -149,6 +161,17 @@ export function createListingRepository(database) {
     const { sql, parameters } = buildInCondition('row_id', rowIds);
     const rows = await database.query(`SELECT thumbnail_name FROM files WHERE ${sql}`, parameters);
     return rows.map((row) => row.thumbnail_name);
+  }
+
+  /** Returns a Map by row id, without the rows that have not been read. */
+  async function getHeaderHashes(rowIds) {
+    const { sql, parameters } = buildInCondition('row_id', rowIds);
+    const rows = await database.query(
+      `SELECT row_id, lower(hex(header_hash)) AS hash FROM files
+       WHERE ${sql} AND header_hash IS NOT NULL`,
+      parameters,
+    );
+    return new Map(rows.map((row) => [row.row_id, row.hash]));
   }
 
   /** Returns the unread files that have the size and mtime of one of `missingRowIds`. */
@@ -180,6 +203,7 @@ export function createListingRepository(database) {
     getKnownDirectories,
     getRowIdsBelow,
     getThumbnailNames,
+    getHeaderHashes,
     getMoveCandidates,
     getFingerprints,
   };

@@ -8,19 +8,22 @@ const MAX_ATTEMPT_COUNT = 2;
 const VERSION_COLUMNS_BY_SIDECAR_KIND = { xmp: 'sidecar_version', takeout: 'takeout_version' };
 
 const UNRENDERED_CONDITION = `index_state = 'metadata' AND needs_thumbnail = 1`;
+const OUTDATED_CONDITION = `index_state IN ('hashed', 'embedded') AND needs_thumbnail = 0
+  AND metadata_version < ${METADATA_VERSION}`;
 const CONDITIONS_BY_STEP = {
   metadata: `index_state = 'pending'`,
   thumbnail: UNRENDERED_CONDITION,
   thumbnailAndHash: UNRENDERED_CONDITION,
   hash: `index_state = 'metadata' AND needs_thumbnail = 0`,
+  upgrade: OUTDATED_CONDITION,
 };
 
+/** A row that is past the metadata step keeps its state. */
 export function buildMetadataUpdate(file, { info, headerHash, isLocationRedacted }) {
   const { rowId } = file;
   const { width, height, metadata } = info;
   const columns = {
     ...buildFieldColumns({ ...info, ...metadata }),
-    index_state: 'metadata',
     metadata_version: METADATA_VERSION,
     size_bytes: info.sizeBytes,
     display_date: toDisplayDate({ takenAt: metadata.takenAt, mtime: file.mtime }),
@@ -30,7 +33,12 @@ export function buildMetadataUpdate(file, { info, headerHash, isLocationRedacted
   };
   return [
     buildUpdate('files', columns, buildRowCondition(rowId)),
-    ['UPDATE files SET header_hash = unhex(?) WHERE row_id = ?', [headerHash, rowId]],
+    [
+      `UPDATE files SET header_hash = unhex(?),
+         index_state = iif(index_state = 'pending', 'metadata', index_state)
+       WHERE row_id = ?`,
+      [headerHash, rowId],
+    ],
     ['DELETE FROM file_keywords WHERE row_id = ?', [rowId]],
     ...metadata.iptcKeywords.map((keyword) => [
       'INSERT OR IGNORE INTO file_keywords (row_id, folded_keyword, keyword) VALUES (?, ?, ?)',
@@ -49,7 +57,11 @@ export function buildUnreadSidecarUpdate(rowId, kind) {
 }
 
 export function buildThumbnailUpdate(rowId, thumbnailName, features) {
-  const columns = { thumbnail_name: thumbnailName, placeholder_color: features.placeholderColor };
+  const columns = {
+    thumbnail_name: thumbnailName,
+    is_thumbnail_stale: 0,
+    placeholder_color: features.placeholderColor,
+  };
   return [
     buildUpdate('files', columns, buildRowCondition(rowId)),
     [
@@ -57,6 +69,15 @@ export function buildThumbnailUpdate(rowId, thumbnailName, features) {
        VALUES (?, ?, ?, ?, ?)`,
       [rowId, features.pHash, features.colorVector, features.luma, features.orientedHashes],
     ],
+  ];
+}
+
+/** Ends the thumbnail step of a file whose format the phone cannot decode. */
+export function buildUndecodableUpdate(rowId) {
+  const columns = { is_undecodable: 1, thumbnail_name: null, is_thumbnail_stale: 0 };
+  return [
+    buildUpdate('files', columns, buildRowCondition(rowId)),
+    ['DELETE FROM file_features WHERE row_id = ?', [rowId]],
   ];
 }
 
@@ -73,7 +94,7 @@ export function buildCompletionUpdate(rowId) {
   return [
     `UPDATE files SET error_code = NULL, attempt_count = 0, index_state =
        iif(EXISTS (SELECT 1 FROM embeddings WHERE row_id = files.row_id), 'embedded', 'hashed')
-     WHERE row_id = ? AND hash IS NOT NULL`,
+     WHERE row_id = ? AND hash IS NOT NULL AND NOT needs_thumbnail`,
     [rowId],
   ];
 }
@@ -83,6 +104,25 @@ export function buildFailureUpdate(rowId, errorCode) {
     `UPDATE files SET index_state = 'failed', error_code = ?, attempt_count = attempt_count + 1
      WHERE row_id = ?`,
     [errorCode, rowId],
+  ];
+}
+
+/** Fails a file that no scan retries until it changes or the user asks. */
+export function buildFinalFailureUpdate(rowId, errorCode) {
+  const columns = {
+    index_state: 'failed',
+    error_code: errorCode,
+    attempt_count: MAX_ATTEMPT_COUNT,
+  };
+  return buildUpdate('files', columns, buildRowCondition(rowId));
+}
+
+/** Queues the metadata step of the unfinished files that an earlier version of the app read. */
+export function buildOutdatedMetadataReset(sourceId) {
+  return [
+    `UPDATE files SET index_state = 'pending'
+     WHERE source_id = ? AND index_state = 'metadata' AND metadata_version < ?`,
+    [sourceId, METADATA_VERSION],
   ];
 }
 
@@ -124,7 +164,17 @@ export function createPipelineRepository(database) {
     return rows.map(toFile);
   }
 
-  /** Returns the row ids of the failed files of one source, or of all, in path order. */
+  /** Returns how many indexed files wait for the upgrade step. */
+  async function countOutdatedFiles(sourceId) {
+    const [{ fileCount }] = await database.query(
+      `SELECT count(*) AS fileCount FROM files INDEXED BY files_by_state
+       WHERE source_id = ? AND ${OUTDATED_CONDITION}`,
+      [sourceId],
+    );
+    return fileCount;
+  }
+
+  /** Returns the row ids of the failed files of `sourceIds`, in path order. */
   async function getFailedRowIds(sourceIds) {
     const { sql, parameters } = buildInCondition('source_id', sourceIds);
     const [{ rowIds }] = await database.query(
@@ -149,16 +199,6 @@ export function createPipelineRepository(database) {
     return new Map(rows.map((row) => [row.source_id, row.last_row_id]));
   }
 
-  function recordFinishedScan(sourceId) {
-    return database.executeBatch([
-      [
-        `INSERT OR REPLACE INTO finished_scans (source_id, last_row_id)
-         SELECT ?, coalesce(max(row_id), 0) FROM files`,
-        [sourceId],
-      ],
-    ]);
-  }
-
   function findFilesByHash(hash, afterRowId) {
     return database.query(
       'SELECT source_id AS sourceId, path FROM files WHERE hash = unhex(?) AND row_id > ?',
@@ -176,10 +216,10 @@ export function createPipelineRepository(database) {
 
   return {
     getQueuedFiles,
+    countOutdatedFiles,
     getFailedRowIds,
     hasRedactedFiles,
     getFinishedScans,
-    recordFinishedScan,
     findFilesByHash,
     getDatabaseSize,
   };

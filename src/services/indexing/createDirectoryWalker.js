@@ -1,20 +1,20 @@
 import { CodedError, throwIfCancelled } from '@/core/errors';
-import { splitIntoBatches } from '@/core/slices';
+import { forEachIndex, splitIntoBatches } from '@/core/slices';
 import {
   buildContentReset,
   buildDirectoryUpsert,
   buildFileInsert,
   buildFileUpdate,
+  buildMtimeShift,
   buildVersionUpdate,
   createListingRepository,
   SIDECAR_FIELD_NAMES,
 } from '@/database/listingRepository';
-import { createBatchWriter } from './batches';
 import { classifyEntries } from './classifyEntries';
+import { requireFreeSpace } from './indexSpace';
 
 export const LISTING_CONCURRENCY = 4;
 const WRITE_BATCH_SIZE = 100;
-const COMPARISONS_PER_SLICE = 1000;
 
 /** A size or mtime that the provider does not report is no evidence of a change. */
 function hasContentChanged(knownFile, { sizeBytes, mtime }) {
@@ -34,34 +34,43 @@ function hasEntryChanged(knownFile, listedFile) {
 /** A computation that returns the differences, and leaves the missing files in `knownFiles`. */
 function* compareFiles(listedFiles, knownFiles) {
   const differences = [];
-  for (let index = 0; index < listedFiles.length; index += 1) {
+  yield* forEachIndex(listedFiles.length, (index) => {
     const listedFile = listedFiles[index];
-    const knownFile = knownFiles.get(listedFile.name);
+    const knownFile = knownFiles.get(listedFile.name) ?? null;
     knownFiles.delete(listedFile.name);
-    const isModified = knownFile !== undefined && hasContentChanged(knownFile, listedFile);
-    if (!knownFile || isModified || hasEntryChanged(knownFile, listedFile)) {
-      differences.push({ listedFile, rowId: knownFile?.rowId ?? null, isModified });
+    const isModified = knownFile !== null && hasContentChanged(knownFile, listedFile);
+    if (knownFile === null || isModified || hasEntryChanged(knownFile, listedFile)) {
+      differences.push({ listedFile, knownFile, isModified, isShifted: false });
     }
-    if (index % COMPARISONS_PER_SLICE === 0) {
-      yield;
-    }
-  }
+  });
   return differences;
 }
 
-function buildDifferenceStatements({ listedFile, rowId, isModified }) {
-  if (rowId === null) {
+function buildDifferenceStatements({ listedFile, knownFile, isModified, isShifted }) {
+  if (knownFile === null) {
     return [buildFileInsert(listedFile)];
   }
-  const statements = buildFileUpdate(rowId, listedFile);
-  return isModified ? [...statements, buildVersionUpdate(rowId, listedFile)] : statements;
+  return [
+    ...buildFileUpdate(knownFile.rowId, listedFile),
+    ...(isModified ? [buildVersionUpdate(knownFile.rowId, listedFile)] : []),
+    ...(isShifted ? [buildMtimeShift(knownFile.rowId, listedFile.mtime)] : []),
+  ];
 }
 
+const getRowIds = (differences) => differences.flatMap(({ knownFile }) => knownFile?.rowId ?? []);
+
 /** Lists a source and stores its new and changed files. It reports missing ones and removes none. */
-export function createDirectoryWalker(services, { pipeline }) {
-  const { database, scheduler, sources, thumbnails } = services;
+export function createDirectoryWalker({
+  appStorage,
+  database,
+  scheduler,
+  sources,
+  thumbnails,
+  detectShifts,
+  processVisibleFiles,
+  writeBatch,
+}) {
   const repository = createListingRepository(database);
-  const writeBatch = createBatchWriter(services);
 
   /** Rejects with the source's access error, or with LISTING_FAILED while it is reachable. */
   async function listRoot(sourceId) {
@@ -105,8 +114,11 @@ export function createDirectoryWalker(services, { pipeline }) {
   }
 
   async function storeDifferences(session, differences) {
-    const rowIds = differences.map(({ rowId }) => rowId).filter((rowId) => rowId !== null);
-    const modifiedRowIds = differences.filter((item) => item.isModified).map(({ rowId }) => rowId);
+    if (differences.some(({ knownFile }) => knownFile === null)) {
+      await requireFreeSpace(appStorage);
+    }
+    const rowIds = getRowIds(differences);
+    const modifiedRowIds = getRowIds(differences.filter(({ isModified }) => isModified));
     const staleThumbnailNames = await repository.getThumbnailNames(modifiedRowIds);
     const statements = [
       ...differences.flatMap(buildDifferenceStatements),
@@ -137,7 +149,7 @@ export function createDirectoryWalker(services, { pipeline }) {
 
     await storeDirectories(session, directories, knownDirectories);
     for (const batch of splitIntoBatches(differences, WRITE_BATCH_SIZE)) {
-      await storeDifferences(session, batch);
+      await storeDifferences(session, await detectShifts(session, batch));
     }
 
     report.listedFileCount += files.length;
@@ -170,7 +182,7 @@ export function createDirectoryWalker(services, { pipeline }) {
       subdirectories.flat().forEach((directory) => queue.push(directory));
       // In a later scan, a new file stays unread until it is known not to be a moved one.
       if (sources.getSource(sourceId).lastScan === null) {
-        await pipeline.processVisibleFiles(session);
+        await processVisibleFiles(session);
       }
     }
     return report;

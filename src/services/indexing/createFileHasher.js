@@ -6,9 +6,15 @@ import { READ_CONCURRENCY } from './createPipeline';
 const BATCH_SIZE = 8 * READ_CONCURRENCY;
 
 /** Hashes chosen files ahead of the pipeline. It takes no lock, so an exclusive task may call it. */
-export function createFileHasher(services, { computeHashUpdate, limitReads }) {
-  const { database, events, files, scheduler, sources } = services;
-
+export function createFileHasher({
+  database,
+  events,
+  files,
+  scheduler,
+  sources,
+  computeHashUpdate,
+  limitReads,
+}) {
   async function hashFile(file, signal) {
     throwIfCancelled(signal);
     return computeHashUpdate(file);

@@ -1,14 +1,10 @@
-import pLimit from 'p-limit';
 import { EVENTS } from '@/core/events';
-import { buildContentReset } from '@/database/listingRepository';
 import { buildAttemptReset, createPipelineRepository } from '@/database/pipelineRepository';
-import { createFileHasher } from './createFileHasher';
-import { createLister } from './createLister';
+import { createScanRepository } from '@/database/scanRepository';
+import { createIndexer } from './createIndexer';
 import { createMediaReader } from './createMediaReader';
-import { createMoveTracker } from './createMoveTracker';
-import { createPipeline, READ_CONCURRENCY } from './createPipeline';
-import { createScanJobs } from './createScanJobs';
-import { createSteps } from './createSteps';
+import { createScanJobs, DEFAULT_LISTING_OPTIONS } from './createScanJobs';
+import { createThumbnailAudit } from './createThumbnailAudit';
 import { countUnfinishedFiles } from './progress';
 
 const MINUTE_MS = 60_000;
@@ -19,17 +15,60 @@ const RESCAN_INTERVALS_MS = {
 };
 
 /** Decides when sources are scanned. docs/indexing.md describes the parts. */
-export function createIndexingService(services) {
-  const { database, events, fileSystem, previews, sources, thumbnails } = services;
-  const repository = createPipelineRepository(database);
-  // One more than a single source uses, so that a stalled source does not stop the others.
-  const limitReads = pLimit(READ_CONCURRENCY + 1);
-  const mediaReader = createMediaReader(services);
-  const { stepsByName, computeHashUpdate } = createSteps(services, { mediaReader });
-  const moveTracker = createMoveTracker(services, { mediaReader, limitReads });
-  const pipeline = createPipeline(services, { stepsByName, limitReads });
-  const lister = createLister(services, { moveTracker, pipeline });
-  const jobs = createScanJobs(services, { lister, pipeline, moveTracker });
+export function createIndexingService({
+  appStorage,
+  database,
+  display,
+  events,
+  favorites,
+  files,
+  fileSystem,
+  hasher,
+  imageProcessor,
+  previews,
+  scheduler,
+  sources,
+  tags,
+  thumbnails,
+}) {
+  const pipelineRepository = createPipelineRepository(database);
+  const scanRepository = createScanRepository(database);
+  const mediaReader = createMediaReader({
+    appStorage,
+    fileSystem,
+    hasher,
+    imageProcessor,
+    previews,
+    scheduler,
+  });
+  const { decodeGuard, hashFiles, lister, moveTracker, pipeline } = createIndexer({
+    appStorage,
+    database,
+    events,
+    favorites,
+    files,
+    scheduler,
+    sources,
+    tags,
+    thumbnails,
+    mediaReader,
+  });
+  const jobs = createScanJobs({
+    database,
+    display,
+    events,
+    sources,
+    lister,
+    moveTracker,
+    pipeline,
+  });
+  const audit = createThumbnailAudit({
+    database,
+    scheduler,
+    sources,
+    thumbnails,
+    onFilesQueued: processQueuedFiles,
+  });
   const runningTasks = new Set();
 
   const getSourceIds = () => sources.getSources().map((source) => source.id);
@@ -49,9 +88,24 @@ export function createIndexingService(services) {
     }
   }
 
-  /** Resolves when the scan has ended. A failure shows in the source's status and `errorCode`. */
-  function scanSource(sourceId) {
-    return trackTask(jobs.startJob(sourceId, { isEmptyConfirmed: false }));
+  function startScan(sourceId) {
+    return trackTask(jobs.startJob(sourceId, DEFAULT_LISTING_OPTIONS));
+  }
+
+  function processQueuedFiles({ sourceId }) {
+    const source = sources.getSource(sourceId);
+    if (source?.status === 'ready' && countUnfinishedFiles(source) > 0 && !jobs.hasJob(sourceId)) {
+      trackTask(jobs.startJob(sourceId, null));
+    }
+  }
+
+  /**
+   * Scans a source and checks the thumbnail files. Resolves when both have ended. A failure shows in
+   * the source's status and `errorCode`.
+   */
+  async function scanSource(sourceId) {
+    await Promise.all([startScan(sourceId), trackTask(audit.auditThumbnails())]);
+    await jobs.waitForJob(sourceId);
   }
 
   /** Scans a source that lists nothing, and accepts that its files are gone. */
@@ -70,13 +124,14 @@ export function createIndexingService(services) {
 
   function resumeWork({ sourceId }) {
     const source = sources.getSource(sourceId);
-    if (!source || jobs.hasJob(sourceId)) {
-      return;
+    if (source?.indexStatus === 'indexing' && !jobs.hasJob(sourceId)) {
+      startScan(sourceId);
+    } else {
+      processQueuedFiles({ sourceId });
     }
-    if (source.indexStatus === 'indexing') {
-      scanSource(sourceId);
-    } else if (source.indexStatus === 'ready' && countUnfinishedFiles(source) > 0) {
-      trackTask(jobs.startJob(sourceId, null));
+    // A file operation may have renamed or deleted an unreadable directory.
+    if (source?.unreadablePaths.length > 0) {
+      trackTask(lister.loadUnreadablePaths(sourceId));
     }
   }
 
@@ -84,18 +139,18 @@ export function createIndexingService(services) {
     if (indexStatus === 'idle') {
       return false;
     }
-    if (sources.hasLocationAccess() && (await repository.hasRedactedFiles(id))) {
+    if (sources.hasLocationAccess() && (await pipelineRepository.hasRedactedFiles(id))) {
       return true;
     }
-    // A restored backup has the sources but no index, and so no finished scan.
-    const hasIndex = (await repository.getFinishedScans()).has(id);
-    return !jobs.hasJob(id) && (!hasIndex || Date.now() - lastScan > RESCAN_INTERVALS_MS[kind]);
+    const hasCurrentScan = await scanRepository.hasCurrentScan(id);
+    const hasExpired = Date.now() - lastScan > RESCAN_INTERVALS_MS[kind];
+    return !jobs.hasJob(id) && (!hasCurrentScan || hasExpired);
   }
 
   async function refreshSource(sourceId) {
     const source = await sources.checkSource(sourceId);
     if (source?.errorCode === null && (await isRescanDue(source))) {
-      scanSource(sourceId);
+      startScan(sourceId);
     }
   }
 
@@ -111,44 +166,30 @@ export function createIndexingService(services) {
 
   async function start() {
     await thumbnails.ensureDirectory();
+    await decodeGuard.start();
+    await Promise.all(getSourceIds().map(lister.loadUnreadablePaths));
     events.on(EVENTS.sourceAvailable, resumeWork);
-    events.on(EVENTS.sourceRelocated, ({ sourceId }) => scanSource(sourceId));
+    events.on(EVENTS.sourceRelocated, ({ sourceId }) => startScan(sourceId));
     events.on(EVENTS.sourceRemoved, () => trackTask(previews.deleteViewerCopies()));
     events.on(EVENTS.locationAccessGranted, handleForeground);
-    handleForeground();
+    trackTask(handleForeground().then(audit.auditThumbnails));
   }
 
   /** Reads the failed files of a source again, however often they have failed. */
   async function retryFailedFiles(sourceId) {
     await sources.requireReachable(sourceId);
     await database.executeBatch([buildAttemptReset(sourceId)]);
-    await scanSource(sourceId);
-  }
-
-  async function resetSource(sourceId) {
-    await sources.saveSource(sourceId, { indexStatus: 'indexing' });
-    await sources.forEachFilePage(sourceId, async (page) => {
-      await database.executeBatch(buildContentReset(page.map((file) => file.rowId)));
-      await thumbnails.deleteThumbnails(page.map((file) => file.thumbnailName));
-    });
-    events.emit(EVENTS.filesChanged, { sourceId, rowIds: null, isStructural: true });
-  }
-
-  async function reindexSource(sourceId) {
-    const source = await sources.checkSource(sourceId);
-    if (source?.errorCode === null && (await lister.hasEntries(sourceId))) {
-      await sources.runExclusive([sourceId], () => resetSource(sourceId));
-    }
-    scanSource(sourceId);
+    await startScan(sourceId);
   }
 
   /**
-   * Queues every file to be read again and resolves once the scans have started. A source that is
-   * not reachable keeps its index, because its thumbnails could not be made again.
+   * Has every file read again and resolves once the scans have started. A source that is not
+   * reachable keeps its index as it is until it returns.
    */
   async function reindex() {
-    await moveTracker.refreshUserHashes();
-    await Promise.all(getSourceIds().map(reindexSource));
+    const sourceIds = getSourceIds();
+    await scanRepository.requestReindex(sourceIds);
+    sourceIds.forEach(startScan);
   }
 
   /** Deletes all rows, thumbnails and viewer copies. Sources stay idle until they are scanned. */
@@ -167,16 +208,7 @@ export function createIndexingService(services) {
   }
 
   async function getIndexSize() {
-    return (await repository.getDatabaseSize()) + (await thumbnails.getTotalSize());
-  }
-
-  /** For a file outside the index. The caller moves or deletes the file at `thumbnailUri`. */
-  async function computeReferenceFeatures(uri) {
-    const { name, sizeBytes } = await fileSystem.statFile(uri);
-    const { info } = await mediaReader.readInfo({ uri, name, sizeBytes: sizeBytes ?? 0 });
-    const thumbnailUri = await mediaReader.renderThumbnail({ ...info, uri, name });
-    const features = await mediaReader.computeFeatures(thumbnailUri);
-    return { ...features, thumbnailUri, metadata: info.metadata };
+    return (await pipelineRepository.getDatabaseSize()) + (await thumbnails.getTotalSize());
   }
 
   return {
@@ -186,13 +218,15 @@ export function createIndexingService(services) {
     pauseSource,
     retryFailedFiles,
     handleForeground,
+    handleBackground: () => trackTask(decodeGuard.discountRunningAttempts()),
     waitUntilIdle,
     prioritizeFiles: pipeline.prioritizeFiles,
-    hashFiles: createFileHasher(services, { computeHashUpdate, limitReads }),
-    getFailedRowIds: repository.getFailedRowIds,
+    renewThumbnail: (file) => trackTask(audit.renewThumbnail(file)),
+    hashFiles,
+    getFailedRowIds: pipelineRepository.getFailedRowIds,
     reindex,
     clearIndex,
     getIndexSize,
-    computeReferenceFeatures,
+    computeReferenceFeatures: mediaReader.computeReferenceFeatures,
   };
 }

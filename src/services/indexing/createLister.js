@@ -5,9 +5,16 @@ import {
   buildFileDelete,
   createListingRepository,
 } from '@/database/listingRepository';
-import { buildRedactionReset, buildRetryUpdate } from '@/database/pipelineRepository';
-import { createBatchWriter } from './batches';
-import { createDirectoryWalker } from './createDirectoryWalker';
+import {
+  buildOutdatedMetadataReset,
+  buildRedactionReset,
+  buildRetryUpdate,
+} from '@/database/pipelineRepository';
+import {
+  buildReindex,
+  buildUnreadablePathsUpdate,
+  createScanRepository,
+} from '@/database/scanRepository';
 
 const REMOVAL_BATCH_SIZE = 250;
 
@@ -16,14 +23,12 @@ function createEmptyListingError(sourceId) {
 }
 
 /** The first part of a scan: makes the rows of a source match its directories. */
-export function createLister(services, { moveTracker, pipeline }) {
-  const { database, sources, thumbnails } = services;
+export function createLister({ database, sources, thumbnails, moveTracker, walker, writeBatch }) {
   const repository = createListingRepository(database);
-  const walker = createDirectoryWalker(services, { pipeline });
-  const writeBatch = createBatchWriter(services);
+  const scanRepository = createScanRepository(database);
 
   /** A provider whose drive is gone can answer with empty listings instead of errors. */
-  async function assertListingIsTrustworthy(sourceId, { listedFileCount }) {
+  async function assertSourceNotEmptied(sourceId, { listedFileCount }) {
     await sources.requireReachable(sourceId);
     const wasEmptied =
       listedFileCount === 0
@@ -59,36 +64,50 @@ export function createLister(services, { moveTracker, pipeline }) {
     );
   }
 
-  function queueRetries({ sourceId, runWrite }) {
+  async function applyReindexRequest(session) {
+    if (await scanRepository.isReindexRequested(session.sourceId)) {
+      await moveTracker.refreshUserHashes();
+      await writeBatch(session, buildReindex(session.sourceId), {
+        rowIds: null,
+        isStructural: true,
+      });
+    }
+  }
+
+  /** Copies the stored unreadable directories of a source to its `unreadablePaths`. */
+  async function loadUnreadablePaths(sourceId) {
+    const unreadablePaths = await scanRepository.getUnreadablePaths(sourceId);
+    sources.updateSource(sourceId, { unreadablePaths });
+  }
+
+  /** Stores the unreadable directories, and queues the unchanged files that must be read again. */
+  function finishListing({ sourceId, runWrite }, { unreadablePaths }) {
     return runWrite(async () => {
       await database.executeBatch([
+        ...buildUnreadablePathsUpdate(sourceId, unreadablePaths),
         buildRetryUpdate(sourceId),
+        buildOutdatedMetadataReset(sourceId),
         ...(sources.hasLocationAccess() ? [buildRedactionReset(sourceId)] : []),
       ]);
       await sources.refreshCounts(sourceId);
+      await loadUnreadablePaths(sourceId);
     });
   }
 
-  /** `isEmptyConfirmed` is the user's word that the directory holds no photos any more. */
+  /** `isEmptyConfirmed`: the user has confirmed that the directory no longer holds any photo. */
   async function listSource(session, { isEmptyConfirmed }) {
     const report = await walker.walkSource(session);
     if (report.missingRowIds.length > 0 || report.missingDirectoryPaths.length > 0) {
       if (isEmptyConfirmed) {
         await sources.requireReachable(session.sourceId);
       } else {
-        await assertListingIsTrustworthy(session.sourceId, report);
+        await assertSourceNotEmptied(session.sourceId, report);
       }
       await removeMissingEntries(session, report);
     }
-    await queueRetries(session);
-    sources.updateSource(session.sourceId, { unreadablePaths: report.unreadablePaths.sort() });
+    await applyReindexRequest(session);
+    await finishListing(session, report);
   }
 
-  /** Returns false when the root is empty or cannot be listed. */
-  async function hasEntries(sourceId) {
-    const [outcome] = await Promise.allSettled([walker.listRoot(sourceId)]);
-    return outcome.status === 'fulfilled' && outcome.value.length > 0;
-  }
-
-  return { listSource, hasEntries };
+  return { listSource, loadUnreadablePaths };
 }

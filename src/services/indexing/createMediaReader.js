@@ -2,6 +2,7 @@ import { SAMPLE_SIZE } from '@/algorithms/perceptualHash';
 import { CALL_TIMEOUT_MS, getTransferTimeout } from '@/core/timeouts';
 import { HEADER_BYTES, MAX_BLOCK_BYTES } from '@/formats/limits';
 import { readMediaInfo } from '@/formats/readMediaInfo';
+import { readResizedImage } from '../readResizedImage';
 import { decodeFeatures } from './decodeFeatures';
 
 export const THUMBNAIL_SIZE = 384;
@@ -10,9 +11,14 @@ export const THUMBNAIL_SIZE = 384;
 const MIN_TIFF_PIXELS_PER_MS = 100;
 
 /** Everything that indexing reads from one file, each read with a timeout. */
-export function createMediaReader(services) {
-  const { appStorage, fileSystem, hasher, imageProcessor, previews, scheduler } = services;
-
+export function createMediaReader({
+  appStorage,
+  fileSystem,
+  hasher,
+  imageProcessor,
+  previews,
+  scheduler,
+}) {
   function withFileTimeout(promise, sizeBytes, extraMs = 0) {
     return scheduler.withTimeout(promise, getTransferTimeout(sizeBytes) + extraMs);
   }
@@ -67,19 +73,18 @@ export function createMediaReader(services) {
 
   /** Samples the thumbnail, not the original, whose subsampled decode aliases on Android. */
   async function sampleThumbnail(thumbnailUri) {
-    const sample = await imageProcessor.resizeImage({
-      uri: thumbnailUri,
-      width: SAMPLE_SIZE,
-      height: SAMPLE_SIZE,
-      mode: 'stretch',
-      format: 'png',
-      quality: 100,
-    });
-    try {
-      return decodeFeatures(await appStorage.readFile(sample.uri));
-    } finally {
-      await appStorage.deleteEntry(sample.uri);
-    }
+    const pngBytes = await readResizedImage(
+      { appStorage, imageProcessor },
+      {
+        uri: thumbnailUri,
+        width: SAMPLE_SIZE,
+        height: SAMPLE_SIZE,
+        mode: 'stretch',
+        format: 'png',
+        quality: 100,
+      },
+    );
+    return decodeFeatures(pngBytes);
   }
 
   /** Returns the URI of a temporary JPEG, which the caller moves or deletes. */
@@ -104,5 +109,22 @@ export function createMediaReader(services) {
     return withFileTimeout(fileSystem.hashFile(uri), sizeBytes);
   }
 
-  return { readSidecar, readHeaderHash, readInfo, renderThumbnail, computeFeatures, hashFile };
+  /** For a file outside the index. The caller moves or deletes the file at `thumbnailUri`. */
+  async function computeReferenceFeatures(uri) {
+    const { name, sizeBytes } = await fileSystem.statFile(uri);
+    const { info } = await readInfo({ uri, name, sizeBytes: sizeBytes ?? 0 });
+    const thumbnailUri = await renderThumbnail({ ...info, uri, name });
+    const features = await computeFeatures(thumbnailUri);
+    return { ...features, thumbnailUri, metadata: info.metadata };
+  }
+
+  return {
+    readSidecar,
+    readHeaderHash,
+    readInfo,
+    renderThumbnail,
+    computeFeatures,
+    hashFile,
+    computeReferenceFeatures,
+  };
 }

@@ -1,7 +1,12 @@
 import pLimit from 'p-limit';
 import { isCancellation, throwIfCancelled } from '@/core/errors';
-import { buildFailureUpdate, createPipelineRepository } from '@/database/pipelineRepository';
-import { createBatchWriter } from './batches';
+import {
+  buildFailureUpdate,
+  buildUndecodableUpdate,
+  createPipelineRepository,
+} from '@/database/pipelineRepository';
+import { isDecodeFailureExpected } from '@/formats/mediaTypes';
+import { requireFreeSpace } from './indexSpace';
 import { countRenderedFiles, COVER_FILE_COUNT } from './progress';
 
 export const READ_CONCURRENCY = 3;
@@ -11,14 +16,32 @@ const WORKER_COUNT = READ_CONCURRENCY + 2;
 const BATCH_SIZE = 96;
 export const WRITE_INTERVAL_MS = 1000;
 
-// These say nothing about the file that was being read.
+// Failures of the phone's own storage. They end the job and do not count against a file.
 const APP_ERROR_CODES = ['NO_SPACE', 'DATABASE_ERROR'];
+const DECODING_STEP_NAMES = ['thumbnail', 'thumbnailAndHash'];
+const METADATA_STEP_NAMES = ['metadata', 'upgrade'];
+
+function buildFailureResult(file, error) {
+  if (error.code === 'DECODE_FAILED' && isDecodeFailureExpected(file.format)) {
+    const statements = buildUndecodableUpdate(file.rowId);
+    return { statements, replacedThumbnailName: file.thumbnailName };
+  }
+  return { statements: [buildFailureUpdate(file.rowId, error.code ?? 'CORRUPT_FILE')] };
+}
 
 /** The second part of a scan: takes the queued files of a source through the steps, in batches. */
-export function createPipeline(services, { stepsByName, limitReads }) {
-  const { database, scheduler, sources, thumbnails } = services;
+export function createPipeline({
+  appStorage,
+  database,
+  scheduler,
+  sources,
+  thumbnails,
+  decodeGuard,
+  limitReads,
+  stepsByName,
+  writeBatch,
+}) {
   const repository = createPipelineRepository(database);
-  const writeBatch = createBatchWriter(services);
   let visibleRowIds = [];
 
   function getVisibleSelections() {
@@ -35,6 +58,7 @@ export function createPipeline(services, { stepsByName, limitReads }) {
       'metadata',
       source.kind === 'local' ? 'thumbnailAndHash' : 'thumbnail',
       'hash',
+      'upgrade',
     ];
     return [
       ...getVisibleSelections(),
@@ -53,7 +77,7 @@ export function createPipeline(services, { stepsByName, limitReads }) {
     return null;
   }
 
-  /** A file fails alone. Rejects only when the source or the app is at fault. */
+  /** Stores a failure of the file. Rejects when the source is lost or the phone is full. */
   async function runStep(stepName, file, limitRead) {
     try {
       return await stepsByName[stepName](file, limitRead);
@@ -62,7 +86,9 @@ export function createPipeline(services, { stepsByName, limitReads }) {
       if (cause !== error || isCancellation(error) || APP_ERROR_CODES.includes(error.code)) {
         throw cause;
       }
-      return { statements: [buildFailureUpdate(file.rowId, error.code ?? 'CORRUPT_FILE')] };
+      // A decoder that cannot write its output may report that as a damaged file.
+      await requireFreeSpace(appStorage);
+      return buildFailureResult(file, error);
     }
   }
 
@@ -71,12 +97,16 @@ export function createPipeline(services, { stepsByName, limitReads }) {
       await writeBatch(
         session,
         results.flatMap((result) => result.statements),
-        { rowIds: results.map((result) => result.rowId), isStructural: stepName === 'metadata' },
+        {
+          rowIds: results.map((result) => result.rowId),
+          isStructural: METADATA_STEP_NAMES.includes(stepName),
+        },
       );
     } catch (error) {
       await thumbnails.deleteThumbnails(results.map((result) => result.thumbnailName));
       throw error;
     }
+    await thumbnails.deleteThumbnails(results.map((result) => result.replacedThumbnailName));
   }
 
   /** Applies the source's limit and the app's. A cancelled session starts no further read. */
@@ -93,7 +123,7 @@ export function createPipeline(services, { stepsByName, limitReads }) {
    * Stores the results every WRITE_INTERVAL_MS while the other workers keep reading. The batch ends
    * at such a write instead when other files have come on screen.
    */
-  async function runBatch(session, { stepName, files }, onProgress) {
+  async function runWorkers(session, { stepName, files }, onProgress) {
     const initialVisibleRowIds = visibleRowIds;
     const limitRead = createReadLimit(session);
     const results = [];
@@ -110,7 +140,7 @@ export function createPipeline(services, { stepsByName, limitReads }) {
           }
           writeTime = Date.now() + WRITE_INTERVAL_MS;
           await storeResults(session, stepName, results.splice(0));
-          onProgress?.();
+          await onProgress?.();
         }
         await scheduler.waitUntilResumed();
       }
@@ -124,10 +154,18 @@ export function createPipeline(services, { stepsByName, limitReads }) {
     }
   }
 
+  async function runBatch(session, batch, onProgress) {
+    await requireFreeSpace(appStorage);
+    const processFiles = () => runWorkers(session, batch, onProgress);
+    await (DECODING_STEP_NAMES.includes(batch.stepName)
+      ? decodeGuard.recordBatch(batch.files, processFiles)
+      : processFiles());
+  }
+
   async function processSource(session, { onProgress }) {
     const selectNextBatch = () => selectBatch(session.sourceId, getSelections(session.sourceId));
     for (let batch = await selectNextBatch(); batch !== null; batch = await selectNextBatch()) {
-      onProgress();
+      await onProgress();
       await runBatch(session, batch, onProgress);
       await scheduler.yieldThread(session.signal);
     }

@@ -1,7 +1,10 @@
 import { throwIfCancelled } from '@/core/errors';
 import { EVENTS } from '@/core/events';
 import { createPipelineRepository } from '@/database/pipelineRepository';
+import { createScanRepository } from '@/database/scanRepository';
 import { createProgressEstimator, LISTING_PROGRESS } from './progress';
+
+export const DEFAULT_LISTING_OPTIONS = { isEmptyConfirmed: false };
 
 function waitForAbort(signal) {
   return new Promise((resolve) => signal.addEventListener('abort', resolve));
@@ -11,9 +14,17 @@ function waitForAbort(signal) {
  * Runs at most one job for each source, for as long as its `indexStatus` is `indexing`. A job
  * whose session is cancelled opens another and continues from what the index holds.
  */
-export function createScanJobs(services, { lister, pipeline, moveTracker }) {
-  const { database, display, events, sources } = services;
-  const repository = createPipelineRepository(database);
+export function createScanJobs({
+  database,
+  display,
+  events,
+  sources,
+  lister,
+  moveTracker,
+  pipeline,
+}) {
+  const pipelineRepository = createPipelineRepository(database);
+  const scanRepository = createScanRepository(database);
   const jobs = new Map();
 
   const isIndexing = (sourceId) => sources.getSource(sourceId)?.indexStatus === 'indexing';
@@ -22,7 +33,7 @@ export function createScanJobs(services, { lister, pipeline, moveTracker }) {
     await moveTracker.refreshUserHashes();
     if (job.hasListed) {
       await moveTracker.reattachOrphans(sourceId);
-      await repository.recordFinishedScan(sourceId);
+      await scanRepository.recordFinishedScan(sourceId);
     }
     throwIfCancelled(signal);
     const lastScan = job.hasListed ? Date.now() : sources.getSource(sourceId).lastScan;
@@ -33,6 +44,10 @@ export function createScanJobs(services, { lister, pipeline, moveTracker }) {
   async function runSession(session, job) {
     const { sourceId, signal } = session;
     await sources.requireReachable(sourceId);
+    // A row must not count as upgraded before a listing has looked for its sidecars.
+    if (!job.hasListed && !(await scanRepository.hasCurrentScan(sourceId))) {
+      job.listingOptions ??= DEFAULT_LISTING_OPTIONS;
+    }
     throwIfCancelled(signal);
     if (job.listingOptions !== null) {
       sources.updateSource(sourceId, { progress: LISTING_PROGRESS });
@@ -41,10 +56,11 @@ export function createScanJobs(services, { lister, pipeline, moveTracker }) {
       job.listingOptions = null;
       job.hasListed = true;
     }
-    const publishProgress = () => {
+    const publishProgress = async () => {
+      const outdatedCount = await pipelineRepository.countOutdatedFiles(sourceId);
       throwIfCancelled(signal);
-      const progress = job.estimateProgress(sources.getSource(sourceId), Date.now());
-      sources.updateSource(sourceId, { progress });
+      const counts = { ...sources.getSource(sourceId), outdatedCount };
+      sources.updateSource(sourceId, { progress: job.estimateProgress(counts, Date.now()) });
     };
     await pipeline.processSource(session, { onProgress: publishProgress });
     await session.runWrite(() => finishJob(session, job));
@@ -110,5 +126,9 @@ export function createScanJobs(services, { lister, pipeline, moveTracker }) {
     return job.completion;
   }
 
-  return { startJob, hasJob: (sourceId) => jobs.has(sourceId) };
+  return {
+    startJob,
+    hasJob: (sourceId) => jobs.has(sourceId),
+    waitForJob: async (sourceId) => jobs.get(sourceId)?.completion,
+  };
 }

@@ -6,13 +6,15 @@ import {
   buildThumbnailUpdate,
   buildUnreadSidecarUpdate,
 } from '@/database/pipelineRepository';
+import { isDecodeFailureExpected } from '@/formats/mediaTypes';
 import { resolveMetadata } from '@/formats/resolveMetadata';
 
 /**
  * The steps of the pipeline by name. Each takes a file and `limitRead`, which runs the part that
- * reads the source, and returns `{ statements }`.
+ * reads the source. It returns `{ statements }`; a thumbnail step also returns the `thumbnailName`
+ * that it stored and the `replacedThumbnailName`.
  */
-export function createSteps({ sources, thumbnails }, { mediaReader }) {
+export function createSteps({ sources, thumbnails, decodeGuard, mediaReader }) {
   const withUri = (file) => ({ ...file, uri: sources.getEntryUri(file) });
 
   /** Returns `{ bytes, statements }`. Rejects only when the source is lost, not for the sidecar. */
@@ -52,10 +54,16 @@ export function createSteps({ sources, thumbnails }, { mediaReader }) {
   }
 
   async function createThumbnail(file, limitRead) {
-    const thumbnailUri = await limitRead(() => mediaReader.renderThumbnail(withUri(file)));
+    const thumbnailUri = await decodeGuard.runDecode(file, () =>
+      limitRead(() => mediaReader.renderThumbnail(withUri(file))),
+    );
     const features = await mediaReader.computeFeatures(thumbnailUri);
     const thumbnailName = await thumbnails.storeThumbnail(thumbnailUri);
-    return { statements: buildThumbnailUpdate(file.rowId, thumbnailName, features), thumbnailName };
+    return {
+      statements: buildThumbnailUpdate(file.rowId, thumbnailName, features),
+      thumbnailName,
+      replacedThumbnailName: file.thumbnailName,
+    };
   }
 
   /** Returns the statement that stores the SHA-256 of `file`. */
@@ -71,13 +79,15 @@ export function createSteps({ sources, thumbnails }, { mediaReader }) {
     return { statements: [...hashStatements, buildCompletionUpdate(file.rowId)] };
   }
 
-  /** A video is hashed later: its frame needs only a small part of the file. */
+  /** Leaves the hash to its own step for a video, and for a file that may get no thumbnail. */
   async function createThumbnailAndHash(file, limitRead) {
+    if (file.mediaType === 'video' || isDecodeFailureExpected(file.format)) {
+      return createThumbnail(file, limitRead);
+    }
     // The hash is first, so that its failure leaves no thumbnail to delete.
-    const hashStatements =
-      file.mediaType === 'video' ? [] : (await completeFile(file, limitRead)).statements;
-    const { statements, thumbnailName } = await createThumbnail(file, limitRead);
-    return { statements: [...statements, ...hashStatements], thumbnailName };
+    const completion = await completeFile(file, limitRead);
+    const result = await createThumbnail(file, limitRead);
+    return { ...result, statements: [...result.statements, ...completion.statements] };
   }
 
   return {
@@ -86,6 +96,7 @@ export function createSteps({ sources, thumbnails }, { mediaReader }) {
       thumbnail: createThumbnail,
       thumbnailAndHash: createThumbnailAndHash,
       hash: completeFile,
+      upgrade: readMetadata,
     },
     computeHashUpdate,
   };

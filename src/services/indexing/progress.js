@@ -26,19 +26,23 @@ function measureRemainingWork(source) {
   return (
     STEP_WEIGHTS.metadata * source.pendingCount +
     STEP_WEIGHTS.thumbnail * source.unrenderedCount +
-    STEP_WEIGHTS.hash * countUnfinishedFiles(source)
+    STEP_WEIGHTS.hash * countUnfinishedFiles(source) +
+    (source.outdatedCount ?? 0)
   );
 }
 
 /**
  * Returns the earliest unfinished step and the count of the files past it. `fraction` covers all
- * steps, so it does not start again with each.
+ * steps, so it does not start again with each. `source.outdatedCount` is optional: the indexed
+ * files that wait for the upgrade step, which is all of their remaining work.
  */
 export function describeProgress(source) {
   const [stepName, remainingCount] = [
     ['metadata', source.pendingCount],
     ['thumbnail', source.unrenderedCount],
-  ].find(([, count]) => count > 0) ?? ['hash', countUnfinishedFiles(source)];
+    ['hash', countUnfinishedFiles(source)],
+    ['upgrade', source.outdatedCount],
+  ].find(([, count]) => count > 0) ?? ['hash', 0];
   return {
     stepName,
     completedCount: source.fileCount - remainingCount,

@@ -7,6 +7,8 @@ const DELETE_CONCURRENCY = 8;
 export function createThumbnailService({ appStorage }) {
   const directoryUri = `${appStorage.indexDirectoryUri}/thumbnails`;
   const limitDeletes = pLimit(DELETE_CONCURRENCY);
+  const launchId = uuid.v4();
+  let createdCount = 0;
 
   function getThumbnailUri(thumbnailName) {
     return `${directoryUri}/${thumbnailName}`;
@@ -17,7 +19,8 @@ export function createThumbnailService({ appStorage }) {
   }
 
   async function createThumbnail(writeFile) {
-    const thumbnailName = `${uuid.v4()}.jpg`;
+    createdCount += 1;
+    const thumbnailName = `${launchId}-${createdCount}.jpg`;
     await writeFile(getThumbnailUri(thumbnailName));
     return thumbnailName;
   }
@@ -40,6 +43,11 @@ export function createThumbnailService({ appStorage }) {
     );
   }
 
+  async function listThumbnailNames() {
+    await ensureDirectory();
+    return appStorage.listDirectory(directoryUri);
+  }
+
   async function deleteAllThumbnails() {
     await appStorage.deleteEntry(directoryUri);
     await ensureDirectory();
@@ -52,6 +60,8 @@ export function createThumbnailService({ appStorage }) {
     copyThumbnail,
     deleteThumbnails,
     deleteAllThumbnails,
+    listThumbnailNames,
+    isFromThisLaunch: (thumbnailName) => thumbnailName.startsWith(launchId),
     getTotalSize: () => appStorage.getDirectorySize(directoryUri),
   };
 }

@@ -56,6 +56,9 @@ export const addIndexingState = [
 
   // The sources whose next listing queues all their files again.
   'CREATE TABLE reindex_requests (source_id TEXT PRIMARY KEY) WITHOUT ROWID',
+  `CREATE TRIGGER clear_reindex_request AFTER DELETE ON source_counts BEGIN
+    DELETE FROM reindex_requests WHERE source_id = OLD.source_id;
+  END`,
 
   // A row exists while a file is being decoded, so one that is found at launch was interrupted.
   // attempt_count is 0 for a file that was only part of a running batch.

@@ -1,0 +1,37 @@
+import { buildInCondition } from './sql';
+
+export function createThumbnailRepository(database) {
+  /** Returns the thumbnail names of all rows, from one snapshot. */
+  async function getAllNames() {
+    // Splitting 100,000 names is faster than receiving as many rows. No name contains "/".
+    const [{ names }] = await database.query(
+      `SELECT group_concat(thumbnail_name, '/') AS names FROM files`,
+    );
+    return names === null ? [] : names.split('/');
+  }
+
+  /** Returns `{ rowId, sourceId }` of the rows with one of `thumbnailNames` that are not queued. */
+  function findUnqueuedFiles(thumbnailNames) {
+    const { sql, parameters } = buildInCondition('thumbnail_name', thumbnailNames);
+    return database.query(
+      `SELECT row_id AS rowId, source_id AS sourceId FROM files
+       WHERE ${sql} AND NOT is_thumbnail_stale`,
+      parameters,
+    );
+  }
+
+  /** Queues the thumbnail step. The rows keep their hash, features and embedding. */
+  function queueRenewal(rowIds) {
+    const { sql, parameters } = buildInCondition('row_id', rowIds);
+    return database.executeBatch([
+      [
+        `UPDATE files SET is_thumbnail_stale = 1,
+           index_state = iif(index_state IN ('hashed', 'embedded'), 'metadata', index_state)
+         WHERE ${sql} AND thumbnail_name IS NOT NULL`,
+        parameters,
+      ],
+    ]);
+  }
+
+  return { getAllNames, findUnqueuedFiles, queueRenewal };
+}

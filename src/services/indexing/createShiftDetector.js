@@ -1,0 +1,56 @@
+import { throwIfCancelled } from '@/core/errors';
+import { createListingRepository } from '@/database/listingRepository';
+
+const TIME_ZONE_STEP_MS = 15 * 60_000;
+/** Time zones range from UTC-12 to UTC+14. */
+const MAX_SHIFT_MS = 26 * 60 * 60_000;
+
+function hasShiftedMtime({ knownFile, listedFile, isModified }) {
+  if (!isModified || listedFile.sizeBytes !== knownFile.sizeBytes) {
+    return false;
+  }
+  const shiftMs = listedFile.mtime - knownFile.mtime;
+  return Math.abs(shiftMs) <= MAX_SHIFT_MS && shiftMs % TIME_ZONE_STEP_MS === 0;
+}
+
+/**
+ * FAT stores local times, so its mtimes shift with daylight saving time and with the phone's time
+ * zone. Such a file is unchanged if it has its previous size and header hash.
+ */
+export function createShiftDetector({ database, sources, mediaReader, limitReads }) {
+  const repository = createListingRepository(database);
+
+  /** Returns null for a file that cannot be read now: its row stays as it is until the next scan. */
+  async function confirmShift({ sourceId, signal }, difference, storedHeaderHash) {
+    const uri = sources.getEntryUri(difference.listedFile);
+    const [outcome] = await Promise.allSettled([
+      limitReads(() => {
+        throwIfCancelled(signal);
+        return mediaReader.readHeaderHash(uri);
+      }),
+    ]);
+    throwIfCancelled(signal);
+    if (outcome.status === 'rejected') {
+      await sources.requireReachable(sourceId);
+      return null;
+    }
+    const isShifted = outcome.value === storedHeaderHash;
+    return { ...difference, isShifted, isModified: !isShifted };
+  }
+
+  /** Returns `differences` with `isShifted` in place of `isModified` where only the mtime shifted. */
+  return async function detectShifts(session, differences) {
+    const rowIds = differences.filter(hasShiftedMtime).map(({ knownFile }) => knownFile.rowId);
+    if (rowIds.length === 0) {
+      return differences;
+    }
+    const headerHashes = await repository.getHeaderHashes(rowIds);
+    const results = await Promise.all(
+      differences.map((difference) => {
+        const headerHash = headerHashes.get(difference.knownFile?.rowId);
+        return headerHash ? confirmShift(session, difference, headerHash) : difference;
+      }),
+    );
+    return results.filter((difference) => difference !== null);
+  };
+}
