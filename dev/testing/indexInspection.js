@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { EVENTS } from '@/core/events';
+import { launchServices } from './launchServices';
 
 const READ_METHOD_NAMES = ['readRange', 'prepareRead', 'hashFile', 'resizeImage'];
 
@@ -40,6 +41,13 @@ export function waitForSources(services, isMet) {
     services.events.on(EVENTS.sourcesChanged, check);
     check();
   });
+}
+
+/** Restarts the app on `device` and resolves with its services once no source is being indexed. */
+export async function relaunchUntilIdle(device) {
+  const { services } = await launchServices(device);
+  await services.indexing.waitUntilIdle();
+  return services;
 }
 
 /** Returns `count` file names: img0.jpg, img1.jpg and so on, each in its own directory if asked. */

@@ -25,9 +25,17 @@ export const FILE_COLUMNS = `
   nullif(lower(hex(files.hash)), '') AS hash, files.is_location_redacted AS isLocationRedacted,
   files.sidecar_name AS sidecarName, files.thumbnail_name AS thumbnailName,
   files.placeholder_color AS placeholderColor, files.takeout_name AS takeoutName,
+  files.other_sidecar_suffixes AS otherSidecarSuffixes,
   files.is_undecodable AS isUndecodable, ${HAS_CURRENT_METADATA} AS hasCurrentMetadata,
   (SELECT json_group_array(tag) FROM file_tags
     WHERE file_tags.source_id = files.source_id AND file_tags.path = files.path) AS tags`;
+
+function listSidecarNames({ name, sidecarName, otherSidecarSuffixes, takeoutName }) {
+  const otherNames = otherSidecarSuffixes
+    ?.split('/')
+    .map((suffix) => splitFileName(name).stem + suffix);
+  return [sidecarName, ...(otherNames ?? []), takeoutName].filter(Boolean);
+}
 
 /** Converts a row of FILE_COLUMNS to a file object: an ImageFile with its Metadata fields. */
 export function toFile(row) {
@@ -38,6 +46,7 @@ export function toFile(row) {
     isLocationRedacted: row.isLocationRedacted === 1,
     isUndecodable: row.isUndecodable === 1,
     hasCurrentMetadata: row.hasCurrentMetadata === 1,
+    sidecarNames: listSidecarNames(row),
     tags: JSON.parse(row.tags),
   };
 }

@@ -10,6 +10,7 @@ const SIDECAR_COLUMNS_BY_FIELD = {
   sidecarRelativeUri: 'sidecar_relative_uri',
   sidecarVersion: 'sidecar_version',
   editSidecarVersion: 'edit_sidecar_version',
+  otherSidecarSuffixes: 'other_sidecar_suffixes',
   takeoutName: 'takeout_name',
   takeoutRelativeUri: 'takeout_relative_uri',
   takeoutVersion: 'takeout_version',

@@ -6,11 +6,10 @@ import { AppText, Button } from '@/components/atoms';
 import { useToast } from '@/components/hooks';
 import { EmptyState, ErrorState, LoadingState, ScreenHeader } from '@/components/molecules';
 import { ScreenLayout } from '@/components/templates';
-import { EVENTS } from '@/core/events';
 import { toFileId } from '@/core/fileIdentity';
 import { countUnreadableItems } from '@/screens/Sources/sourceStates';
 import { useAppServices, useAppStores } from '@/store/AppContext';
-import { useServiceQuery } from '@/store/useServiceQuery';
+import { useFailedRowIdsQuery } from '@/store/queries/indexingQueries';
 import { useStyles } from './styles';
 import { UnreadableDirectoryRow, UnreadableFileRow } from './UnreadableRow';
 
@@ -23,13 +22,7 @@ const renderItem = ({ item }) =>
 function UnreadableList({ sources }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { indexing } = useAppServices();
-  const sourceIds = sources.map((source) => source.id);
-  const query = useServiceQuery({
-    queryKey: ['failedRowIds', sourceIds],
-    queryFn: () => indexing.getFailedRowIds(sourceIds),
-    refetchOn: [EVENTS.filesChanged],
-  });
+  const query = useFailedRowIdsQuery(sources.map((source) => source.id));
 
   if (query.error) {
     return <ErrorState error={query.error} onRetry={query.refetch} />;

@@ -9,6 +9,7 @@ import {
   getOpenedNames,
   listThumbnailNames,
   matchMethod,
+  relaunchUntilIdle,
 } from '@dev/testing/indexInspection';
 import { launchServices } from '@dev/testing/launchServices';
 import { CALL_TIMEOUT_MS } from '@/core/timeouts';
@@ -114,18 +115,41 @@ describe('a directory that is really empty', () => {
   });
 });
 
-test('one unreadable subdirectory is reported and keeps its rows', async () => {
-  const { services, device, getSource, rescan } = await indexTaggedSource(2);
-  device.injectFault({
-    matches: ({ methodName, parameters }) =>
-      methodName === 'listDirectory' && device.resolveHostPath(parameters[0]).endsWith('roll1'),
-    effect: 'fail',
+describe('one unreadable subdirectory', () => {
+  async function scanUnreadableDirectory() {
+    const app = await indexTaggedSource(2);
+    const { device } = app;
+    device.injectFault({
+      matches: ({ methodName, parameters }) =>
+        methodName === 'listDirectory' && device.resolveHostPath(parameters[0]).endsWith('roll1'),
+      effect: 'fail',
+    });
+    await app.rescan();
+    return app;
+  }
+
+  test('is reported and keeps its rows', async () => {
+    const { services, getSource } = await scanUnreadableDirectory();
+
+    expect(getSource()).toMatchObject({ status: 'ready', unreadablePaths: ['roll1'] });
+    expect(await getIndexedPaths(services)).toHaveLength(2);
   });
 
-  await rescan();
+  test('is still reported after a restart', async () => {
+    const { device } = await scanUnreadableDirectory();
 
-  expect(getSource()).toMatchObject({ status: 'ready', unreadablePaths: ['roll1'] });
-  expect(await getIndexedPaths(services)).toHaveLength(2);
+    const services = await relaunchUntilIdle(device);
+
+    expect(services.sources.getSources()).toMatchObject([{ unreadablePaths: ['roll1'] }]);
+  });
+
+  test('is no longer reported once a scan has listed it', async () => {
+    const { getSource, rescan } = await scanUnreadableDirectory();
+
+    await rescan();
+
+    expect(getSource().unreadablePaths).toEqual([]);
+  });
 });
 
 describe('a drive that is disconnected while its files are read', () => {

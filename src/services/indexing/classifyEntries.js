@@ -1,7 +1,7 @@
 import { toSidecarVersion } from '@/core/fileIdentity';
 import { joinPath } from '@/core/paths';
 import { forEachIndex } from '@/core/slices';
-import { createSidecarIndex, getSidecarKind } from '@/formats/companions';
+import { createSidecarIndex, getSharedStem, getSidecarKind } from '@/formats/companions';
 import { getMediaType } from '@/formats/mediaTypes';
 
 const NON_ASCII_PATTERN = /[^ -~]/;
@@ -45,16 +45,20 @@ function normalizeName(name, entriesByName) {
   return entriesByName.has(normalizedName) ? name : normalizedName;
 }
 
+const getSuffix = ({ name }) => name.slice(getSharedStem(name).length);
+
 /** Returns the sidecar fields of a listed file. `sidecars` are its entries, in order of precedence. */
 function buildSidecarFields(sidecars, toRelativeUri) {
   const filterByKind = (kind) => sidecars.filter(({ name }) => getSidecarKind(name) === kind);
-  const [xmp] = filterByKind('xmp');
+  const [xmp, ...otherXmps] = filterByKind('xmp');
+  const edits = filterByKind('edit');
   const [takeout] = filterByKind('takeout');
   return {
     sidecarName: xmp ? xmp.name.normalize('NFC') : null,
     sidecarRelativeUri: xmp ? toRelativeUri(xmp.uri) : null,
     sidecarVersion: xmp ? toSidecarVersion(xmp) : null,
-    editSidecarVersion: filterByKind('edit').map(toSidecarVersion).join() || null,
+    editSidecarVersion: edits.map(toSidecarVersion).join() || null,
+    otherSidecarSuffixes: [...otherXmps, ...edits].map(getSuffix).join('/') || null,
     takeoutName: takeout ? takeout.name.normalize('NFC') : null,
     takeoutRelativeUri: takeout ? toRelativeUri(takeout.uri) : null,
     takeoutVersion: takeout ? toSidecarVersion(takeout) : null,

@@ -170,7 +170,6 @@ export function createIndexingService({
     await Promise.all(getSourceIds().map(lister.loadUnreadablePaths));
     events.on(EVENTS.sourceAvailable, resumeWork);
     events.on(EVENTS.sourceRelocated, ({ sourceId }) => startScan(sourceId));
-    events.on(EVENTS.sourceRemoved, () => trackTask(previews.deleteViewerCopies()));
     events.on(EVENTS.locationAccessGranted, handleForeground);
     trackTask(handleForeground().then(audit.auditThumbnails));
   }
@@ -192,21 +191,6 @@ export function createIndexingService({
     sourceIds.forEach(startScan);
   }
 
-  /** Deletes all rows, thumbnails and viewer copies. Sources stay idle until they are scanned. */
-  async function clearIndex() {
-    const sourceIds = getSourceIds();
-    await sources.runExclusive(sourceIds, async () => {
-      await moveTracker.refreshUserHashes();
-      for (const sourceId of sourceIds) {
-        await sources.deleteIndex(sourceId);
-      }
-      await thumbnails.deleteAllThumbnails();
-      await previews.deleteViewerCopies();
-      await database.compactIndex();
-    });
-    events.emit(EVENTS.indexCleared);
-  }
-
   async function getIndexSize() {
     return (await pipelineRepository.getDatabaseSize()) + (await thumbnails.getTotalSize());
   }
@@ -225,7 +209,6 @@ export function createIndexingService({
     hashFiles,
     getFailedRowIds: pipelineRepository.getFailedRowIds,
     reindex,
-    clearIndex,
     getIndexSize,
     computeReferenceFeatures: mediaReader.computeReferenceFeatures,
   };

@@ -17,7 +17,7 @@ const BATCH_SIZE = 96;
 export const WRITE_INTERVAL_MS = 1000;
 
 // Failures of the phone's own storage. They end the job and do not count against a file.
-const APP_ERROR_CODES = ['NO_SPACE', 'DATABASE_ERROR'];
+const APP_ERROR_CODES = ['NO_SPACE', 'DATABASE_ERROR', 'DATABASE_DAMAGED'];
 const DECODING_STEP_NAMES = ['thumbnail', 'thumbnailAndHash'];
 const METADATA_STEP_NAMES = ['metadata', 'upgrade'];
 

@@ -8,6 +8,7 @@ import {
   getIndexedPaths,
   getOpenedNames,
   matchMethod,
+  relaunchUntilIdle,
   waitForSources,
 } from '@dev/testing/indexInspection';
 import { launchServices } from '@dev/testing/launchServices';
@@ -23,12 +24,6 @@ async function indexUntilFault(fileCount, fault) {
 }
 
 const HANGING_HASH = { matches: matchMethod('hashFile'), effect: 'hang' };
-
-async function relaunchUntilIdle(device) {
-  const { services } = await launchServices(device);
-  await services.indexing.waitUntilIdle();
-  return services;
-}
 
 describe('after a kill', () => {
   test.each(['listDirectory', 'readRange', 'resizeImage', 'hashFile'])(

@@ -45,7 +45,7 @@ export function createThumbnailService({ appStorage }) {
 
   async function listThumbnailNames() {
     await ensureDirectory();
-    return appStorage.listDirectory(directoryUri);
+    return appStorage.listNames(directoryUri);
   }
 
   async function deleteAllThumbnails() {

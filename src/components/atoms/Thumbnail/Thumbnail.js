@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import { observer } from 'mobx-react-lite';
 import { View } from 'react-native';
 import { useAppServices, useAppStores } from '@/store/AppContext';
+import { AppText } from '../AppText/AppText';
 import { Icon } from '../Icon/Icon';
 import { useStyles } from './styles';
 
@@ -9,10 +10,24 @@ function toHexColor(packedColor) {
   return `#${packedColor.toString(16).padStart(6, '0')}`;
 }
 
+/** Stands for the picture of a file whose format this phone cannot decode. */
+function FileKindLabel({ file }) {
+  const styles = useStyles();
+  const iconName = file.mediaType === 'video' ? 'file-video-outline' : 'file-image-outline';
+  return (
+    <View aria-hidden style={styles.kindLabel}>
+      <Icon name={iconName} size={20} color="secondaryText" />
+      <AppText variant="smallLabel" color="secondaryText" numberOfLines={1}>
+        {file.ext}
+      </AppText>
+    </View>
+  );
+}
+
 /** The cached thumbnail of `file` over its mean color; greyed while its source is unavailable. */
 function ThumbnailView({ file, style, children }) {
   const styles = useStyles();
-  const { appStorage, thumbnails } = useAppServices();
+  const { appStorage, indexing, thumbnails } = useAppServices();
   const { sources } = useAppStores();
 
   return (
@@ -25,6 +40,7 @@ function ThumbnailView({ file, style, children }) {
           contentFit="cover"
           draggable={false}
           accessibilityLabel=""
+          onError={() => indexing.renewThumbnail(file)}
           style={[
             styles.image,
             file.placeholderColor !== null && {
@@ -37,6 +53,7 @@ function ThumbnailView({ file, style, children }) {
       {file?.indexState === 'failed' && !file.thumbnailName && (
         <Icon name="image-broken-variant" color="secondaryText" />
       )}
+      {file?.isUndecodable && <FileKindLabel file={file} />}
       {children}
     </View>
   );

@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, Icon, Thumbnail, Touchable } from '@/components/atoms';
 import { useFile } from '@/store/useFile';
@@ -8,14 +9,24 @@ import { useStyles } from './styles';
 const MIN_SIZE_FOR_BADGES = 56;
 
 function FormatBadge({ file }) {
+  if (file.isUndecodable) {
+    return null;
+  }
   if (file.mediaType === 'video') {
     const duration = file.durationSec === null ? null : formatDuration(file.durationSec);
     return <Badge icon="play" title={duration} />;
   }
-  if (file.isRaw || file.isHdr) {
-    return <Badge title={file.isRaw ? 'RAW' : 'HDR'} />;
+  const title = file.isRaw ? 'RAW' : file.isHdr && 'HDR';
+  const icon = file.hasMotion && 'motion-play-outline';
+  return title || icon ? <Badge icon={icon} title={title} /> : null;
+}
+
+/** Returns the translation key of what the tile shows only as an icon, or null. */
+function getHintKey(file) {
+  if (file?.isUndecodable) {
+    return 'indexing:tile.noPreview';
   }
-  return null;
+  return file?.hasMotion ? 'indexing:tile.motionPhoto' : null;
 }
 
 /**
@@ -33,13 +44,16 @@ function FileTileView({
   style,
 }) {
   const styles = useStyles();
+  const { t } = useTranslation();
   const file = useFile(rowId);
+  const hintKey = getHintKey(file);
   const hasBadge = Boolean(file) && size >= MIN_SIZE_FOR_BADGES;
 
   return (
     <Touchable
       role={isSelecting ? 'checkbox' : 'button'}
       label={file?.name}
+      accessibilityHint={hintKey ? t(hintKey) : undefined}
       aria-checked={isSelecting ? isSelected : undefined}
       // The long press that selects a tile ends with the finger still on it.
       hasPressedStyle={!isSelecting}

@@ -21,6 +21,10 @@ export const addIndexingState = [
   'ALTER TABLE files ADD COLUMN takeout_relative_uri TEXT',
   'ALTER TABLE files ADD COLUMN takeout_version TEXT',
 
+  // The remaining sidecars, by what follows the file's stem, so that they follow a rename: '.aae'
+  // or '.jpg.pp3/.xmp'.
+  'ALTER TABLE files ADD COLUMN other_sidecar_suffixes TEXT',
+
   // is_undecodable: the phone has no decoder for the format, so the file has no thumbnail.
   // is_thumbnail_stale: the thumbnail is shown until its replacement is stored.
   'ALTER TABLE files ADD COLUMN is_undecodable INTEGER NOT NULL DEFAULT 0',
