@@ -5,6 +5,8 @@ const buildCountStatements = (row, sign) => `
     unrendered_count = unrendered_count ${sign}
       (${row}.index_state IN ('pending', 'metadata') AND ${row}.needs_thumbnail),
     indexed_count = indexed_count ${sign} (${row}.index_state IN ('hashed', 'embedded')),
+    undecodable_count = undecodable_count ${sign}
+      (${row}.index_state IN ('hashed', 'embedded') AND ${row}.is_undecodable),
     failed_count = failed_count ${sign} (${row}.index_state = 'failed')
   WHERE source_id = ${row}.source_id;`;
 
@@ -40,6 +42,8 @@ export const addIndexingState = [
   `CREATE INDEX files_by_state
     ON files (source_id, index_state, needs_thumbnail, metadata_version)`,
 
+  // The part of indexed_count that has no picture to compare or embed.
+  'ALTER TABLE source_counts ADD COLUMN undecodable_count INTEGER NOT NULL DEFAULT 0',
   'DROP TRIGGER count_inserted_file',
   'DROP TRIGGER count_deleted_file',
   'DROP TRIGGER count_updated_file',
