@@ -7,7 +7,7 @@ import { useToast } from '@/components/hooks';
 import { EmptyState, ErrorState, LoadingState, ScreenHeader } from '@/components/molecules';
 import { ScreenLayout } from '@/components/templates';
 import { toFileId } from '@/core/fileIdentity';
-import { countUnreadableItems } from '@/screens/Sources/sourceStates';
+import { countUnreadableItems } from '@/services/indexing/progress';
 import { useAppServices, useAppStores } from '@/store/AppContext';
 import { useFailedRowIdsQuery } from '@/store/queries/indexingQueries';
 import { useStyles } from './styles';

@@ -18,6 +18,10 @@ export function countUnfinishedFiles({ fileCount, indexedCount, failedCount }) {
   return fileCount - indexedCount - failedCount;
 }
 
+export function countUnreadableItems({ failedCount, unreadablePaths }) {
+  return failedCount + unreadablePaths.length;
+}
+
 export function countRenderedFiles({ fileCount, unrenderedCount, failedCount }) {
   return fileCount - unrenderedCount - failedCount;
 }
