@@ -2,6 +2,7 @@ import browser from './browser.json';
 import common from './common.json';
 import duplicates from './duplicates.json';
 import favorites from './favorites.json';
+import indexing from './indexing.json';
 import location from './location.json';
 import map from './map.json';
 import operations from './operations.json';
@@ -17,6 +18,7 @@ export const en = {
   common,
   duplicates,
   favorites,
+  indexing,
   location,
   map,
   operations,
