@@ -6,6 +6,8 @@ export const EVENTS = Object.freeze({
   backgroundError: 'backgroundError',
   /** A call found a damaged page in one of the two database files. */
   databaseDamaged: 'databaseDamaged',
+  /** `{ from, to }`: a scan found that another app moved or renamed a directory. */
+  directoryMoved: 'directoryMoved',
   /** A search, a mark or a directory rule was stored. */
   duplicatesChanged: 'duplicatesChanged',
   /** `progress` of the embedding job. */

@@ -22,6 +22,7 @@ import { createTagService } from './tags/createTagService';
 import { createThumbnailService } from './thumbnails/createThumbnailService';
 import { createTrashCatalog } from './trash/createTrashCatalog';
 import { createTrashService } from './trash/createTrashService';
+import { createUserDataService } from './userData/createUserDataService';
 
 /**
  * Builds the services from the adapters. Each factory takes what it needs from the ports and from
@@ -36,6 +37,7 @@ export function createServices(adapters) {
   services.thumbnails = createThumbnailService(services);
   services.sources = createSourceService(services);
   services.previews = createPreviewService(services);
+  services.userData = createUserDataService(services);
   services.tags = createTagService(services);
   services.favorites = createFavoriteService(services);
   services.sharing = createSharingService(services);
