@@ -1,6 +1,6 @@
 import { action, makeObservable, observableRef } from 'mobx';
 import { EVENTS } from '@/core/events';
-import { toTargetId } from '@/services/favorites/createFavoriteService';
+import { toFileId } from '@/core/fileIdentity';
 
 export class FavoritesStore {
   constructor({ favorites, events }) {
@@ -15,7 +15,7 @@ export class FavoritesStore {
 
   /** Returns the slot that holds the file or directory at `{ sourceId, path }`, or null. */
   findSlot(location) {
-    const targetId = toTargetId(location);
+    const targetId = toFileId(location);
     return this.favorites.find((favorite) => favorite.targetId === targetId)?.slot ?? null;
   }
 }

@@ -46,6 +46,8 @@ function FavoritesScreenView({ navigation }) {
   function openSlot({ slot, favorite }) {
     if (!favorite) {
       showToast(t('favorites:hint'));
+    } else if (favorite.problem === 'inTrash') {
+      navigation.push('Trash');
     } else if (favorite.problem === 'missing') {
       confirmClearing({ slot, favorite });
     } else if (favorite.isMissing) {

@@ -4,6 +4,7 @@ import { AppText, Badge, Icon, Thumbnail, Touchable } from '@/components/atoms';
 import { useStyles } from './styles';
 
 const PROBLEM_ICONS = {
+  inTrash: 'trash-can-outline',
   missing: 'file-question-outline',
   unavailable: 'power-plug-off-outline',
   notIndexed: 'timer-sand',

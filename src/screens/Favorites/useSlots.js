@@ -1,10 +1,12 @@
-import { EVENTS } from '@/core/events';
 import { getBaseName } from '@/core/paths';
-import { FAVORITE_SLOTS } from '@/services/favorites/createFavoriteService';
-import { useAppServices, useAppStores } from '@/store/AppContext';
-import { useServiceQuery } from '@/store/useServiceQuery';
+import { FAVORITE_SLOTS } from '@/services/userData/createFavoriteSlots';
+import { useAppStores } from '@/store/AppContext';
+import { useResolvedFavorites } from '@/store/queries/favoriteQueries';
 
-function findProblem({ isMissing }, source) {
+function findProblem({ isMissing, isInTrash }, source) {
+  if (isInTrash) {
+    return 'inTrash';
+  }
   if (source && ['unavailable', 'error'].includes(source.status)) {
     return 'unavailable';
   }
@@ -16,23 +18,13 @@ function findProblem({ isMissing }, source) {
 
 /**
  * Returns the query state and the nine `{ slot, favorite }`. A favorite also has its `name` and its
- * `problem`: null, missing, unavailable or notIndexed. Call it in an observer.
+ * `problem`: null, inTrash, missing, unavailable or notIndexed. Call it in an observer.
  */
 export function useSlots() {
-  const { favorites } = useAppServices();
   const { sources } = useAppStores();
-  const query = useServiceQuery({
-    queryKey: ['favorites'],
-    queryFn: favorites.resolveFavorites,
-    refetchOn: [
-      EVENTS.favoritesChanged,
-      EVENTS.filesChanged,
-      EVENTS.indexCleared,
-      EVENTS.sourceRemoved,
-    ],
-  });
+  const query = useResolvedFavorites();
 
-  function describeSlot(slot) {
+  function buildSlotState(slot) {
     const favorite = query.data?.find((candidate) => candidate.slot === slot);
     if (!favorite) {
       return { slot, favorite: null };
@@ -42,5 +34,5 @@ export function useSlots() {
     return { slot, favorite: { ...favorite, name, problem: findProblem(favorite, source) } };
   }
 
-  return { query, slots: FAVORITE_SLOTS.map(describeSlot) };
+  return { query, slots: FAVORITE_SLOTS.map(buildSlotState) };
 }

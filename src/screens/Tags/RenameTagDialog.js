@@ -5,7 +5,7 @@ import { ButtonRow, Dialog, TextField } from '@/components/molecules';
 import { MAX_TAG_LENGTH } from '@/services/tags/createTagService';
 import { useAppServices } from '@/store/AppContext';
 import { useFormatters } from '@/translations/useFormatters';
-import { findTag } from './useTagCounts';
+import { findTag } from './tagMatching';
 
 export function RenameTagDialog({ tag, tagCounts, onClose }) {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import { ErrorState, ListRow, LoadingState, Sheet, TextField } from '@/component
 import { MAX_TAG_LENGTH, normalizeTag } from '@/services/tags/createTagService';
 import { useAppServices } from '@/store/AppContext';
 import { styles } from './styles';
-import { filterTags, findTag } from './useTagCounts';
+import { filterTags, findTag } from './tagMatching';
 import { useTagEditor } from './useTagEditor';
 
 /** Adds and removes tags of the files of `rowIds`. However it is closed, it saves. */

@@ -15,9 +15,10 @@ import {
 } from '@/components/molecules';
 import { ScreenLayout, useListContentStyle } from '@/components/templates';
 import { useAppServices } from '@/store/AppContext';
+import { useTagCounts } from '@/store/queries/tagQueries';
 import { RenameTagDialog } from './RenameTagDialog';
 import { styles } from './styles';
-import { filterTags, useTagCounts } from './useTagCounts';
+import { filterTags } from './tagMatching';
 
 const MIN_TAG_COUNT_FOR_SEARCH = 8;
 

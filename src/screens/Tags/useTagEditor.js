@@ -1,25 +1,16 @@
-import { useId, useState } from 'react';
+import { useState } from 'react';
 import { foldText } from '@/core/text';
 import { useAppServices } from '@/store/AppContext';
-import { useServiceQuery } from '@/store/useServiceQuery';
-
-const toFileCountMap = (tagCounts) =>
-  new Map(tagCounts.map(({ tag, fileCount }) => [tag, fileCount]));
+import { useSelectionTagCounts } from '@/store/queries/tagQueries';
 
 /**
- * Holds the tag changes for `rowIds` until they are saved, so that a slip cannot erase which files
+ * Holds the tag changes for `rowIds` until they are saved, so that a wrong tap cannot erase which files
  * of a mixed selection had a tag. A row is `{ tag, taggedCount, checked }`.
  */
 export function useTagEditor(rowIds) {
   const { tags } = useAppServices();
   const [changes, setChanges] = useState(new Map());
-  const query = useServiceQuery({
-    queryKey: ['tagEditor', useId()],
-    queryFn: async () => ({
-      allTags: await tags.countTags({ type: 'all' }),
-      taggedCounts: toFileCountMap(await tags.countTags({ type: 'rows', rowIds })),
-    }),
-  });
+  const query = useSelectionTagCounts(rowIds);
   const { allTags = [], taggedCounts = new Map() } = query.data ?? {};
 
   function getStoredState(tag) {

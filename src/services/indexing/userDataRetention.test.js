@@ -1,7 +1,10 @@
 import { buildImages } from '@dev/testing/buildImage';
 import { launchServices } from '@dev/testing/launchServices';
 
-describe.each(['clearIndex', 'reindex'])('after %s and a scan', (methodName) => {
+describe.each([
+  ['clearIndex', 'maintenance'],
+  ['reindex', 'indexing'],
+])('after %s and a scan', (methodName, serviceName) => {
   async function rebuildIndex() {
     const { services, addSource } = await launchServices();
     const { source } = await addSource({ files: await buildImages(['a.jpg', 'Italy/b.jpg']) });
@@ -9,7 +12,7 @@ describe.each(['clearIndex', 'reindex'])('after %s and a scan', (methodName) => 
     await services.favorites.assignSlot(1, { targetType: 'file', sourceId, path: 'a.jpg' });
     await services.favorites.assignSlot(2, { targetType: 'directory', sourceId, path: 'Italy' });
 
-    await services.indexing[methodName]();
+    await services[serviceName][methodName]();
     await services.indexing.scanSource(sourceId);
     await services.indexing.waitUntilIdle();
     return services;

@@ -1,6 +1,5 @@
 import { CodedError } from '@/core/errors';
 import { EVENTS } from '@/core/events';
-import { rebasePath } from '@/core/paths';
 import { foldText } from '@/core/text';
 import { buildScopeCondition } from '@/database/scopeCondition';
 import { createTagRepository } from '@/database/tagRepository';
@@ -24,13 +23,8 @@ function parseTag(text) {
   return tag;
 }
 
-const isRelocation = ({ from, to }) => from.sourceId !== to.sourceId || from.path !== to.path;
-
-/**
- * Tags belong to a location, `{ sourceId, path }`, and so outlive the index. Tags that differ only
- * in letter case are one tag. Every method that follows a file operation is safe to repeat.
- */
-export function createTagService({ database, events, settings }) {
+/** Tags that differ only in letter case are one tag. The userData service decides whose they are. */
+export function createTagService({ database, events, settings, userData }) {
   const repository = createTagRepository(database);
 
   async function publishChange(write) {
@@ -65,32 +59,17 @@ export function createTagService({ database, events, settings }) {
     }
   }
 
-  /** Moves the tags of each `from` location to its `to` location, beside the tags there. */
-  function moveFileTags(pairs) {
-    return publishChange(repository.moveFileTags(pairs.filter(isRelocation)));
-  }
-
-  async function moveDirectoryTags(from, to) {
-    const paths = await repository.getTaggedPathsBelow(from);
-    await moveFileTags(
-      paths.map((path) => ({
-        from: { sourceId: from.sourceId, path },
-        to: { sourceId: to.sourceId, path: rebasePath(path, from.path, to.path) },
-      })),
-    );
-  }
-
   return {
     countTags: (scope) => repository.countTags(buildScopeCondition(scope)),
     addTag,
     removeTag: (rowIds, tag) => publishChange(repository.removeTag(rowIds, tag)),
     renameTag,
     deleteTag,
-    copyFileTags: (pairs) => publishChange(repository.copyFileTags(pairs)),
-    moveFileTags,
-    moveDirectoryTags,
-    removeFileTags: (locations) => publishChange(repository.removeFileTags(locations)),
-    refreshHashes: repository.refreshHashes,
-    getOrphans: repository.getOrphans,
+    copyFileTags: userData.copyEntries,
+    moveFileTags: userData.moveEntries,
+    moveDirectoryTags: (from, to) => userData.moveEntries([{ from, to, isDirectory: true }]),
+    removeFileTags: userData.removeEntries,
+    refreshHashes: async () => {},
+    getOrphans: async () => [],
   };
 }

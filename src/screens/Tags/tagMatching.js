@@ -1,18 +1,5 @@
-import { EVENTS } from '@/core/events';
 import { foldText } from '@/core/text';
 import { normalizeTag } from '@/services/tags/createTagService';
-import { useAppServices } from '@/store/AppContext';
-import { useServiceQuery } from '@/store/useServiceQuery';
-
-/** Returns the query for `{ tag, fileCount }` of every tag. */
-export function useTagCounts() {
-  const { tags } = useAppServices();
-  return useServiceQuery({
-    queryKey: ['tagCounts'],
-    queryFn: () => tags.countTags({ type: 'all' }),
-    refetchOn: [EVENTS.tagsChanged, EVENTS.sourceIndexed],
-  });
-}
 
 export function filterTags(tagCounts, text) {
   const foldedText = foldText(normalizeTag(text));
