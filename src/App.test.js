@@ -1,7 +1,9 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { buildImages } from '@dev/testing/buildImage';
+import { damageTable, rewriteDatabase } from '@dev/testing/databaseFiles';
 import { createTestDevice } from '@dev/testing/createTestDevice';
 import { launchServices } from '@dev/testing/launchServices';
-import { renderApp } from '@dev/testing/renderApp';
+import { pressControl, renderApp } from '@dev/testing/renderApp';
 import { App } from './App';
 
 function failDatabaseOnce(device) {
@@ -48,4 +50,29 @@ test('does not start the services again when Android recreates the activity', as
   await screen.findByRole('tab', { name: 'Sources' });
 
   expect(calls.filter((call) => call.methodName === 'open')).toEqual([]);
+});
+
+async function indexSource() {
+  const { device, addSource } = await launchServices();
+  await addSource({ name: 'Travel', files: await buildImages(['a.jpg']) });
+  return device;
+}
+
+test('says that it rebuilds a damaged index', async () => {
+  const device = await indexSource();
+  await rewriteDatabase(device, 'main', () => Buffer.alloc(9000, 'garbage'));
+
+  await renderApp(device);
+
+  expect(await screen.findByText('The index is being rebuilt')).toBeVisible();
+});
+
+test('goes on with the sources after the user recovers damaged data', async () => {
+  const device = await indexSource();
+  await damageTable(device, 'user', 'search_queries');
+  await renderApp(device);
+
+  await pressControl('button', 'Recover and go on');
+
+  expect(await screen.findByRole('button', { name: /^Travel, 1 file/ })).toBeVisible();
 });

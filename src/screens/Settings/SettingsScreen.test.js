@@ -82,3 +82,22 @@ test('shows the licence of a bundled font', async () => {
 
   expect(await screen.findByText(/SIL Open Font License/)).toBeVisible();
 });
+
+test('lists an error that was shown in the error log', async () => {
+  const { device } = await openSettings();
+  device.injectFault({ matches: ({ methodName }) => methodName === 'setItem', effect: 'fail' });
+  fireEvent(screen.getByLabelText('Slideshow'), 'valueChange', 12);
+  await screen.findByText('The file could not be read or written.');
+
+  await pressControl('button', 'Error log');
+
+  expect(await screen.findByText('IO_ERROR')).toBeOnTheScreen();
+});
+
+test('shows the privacy policy', async () => {
+  await openSettings();
+
+  await pressControl('button', 'Privacy policy');
+
+  expect(await screen.findByText('What leaves this phone')).toBeOnTheScreen();
+});

@@ -129,3 +129,36 @@ test('removes a source after a confirmation and leaves its files', async () => {
   expect(await screen.findByText('Add a folder to begin')).toBeVisible();
   expect(listFiles(volume.directory)).toEqual(['trip/a.jpg']);
 });
+
+test('has Try again on the card of an unavailable source', async () => {
+  const { device, volume } = await indexSource();
+  volume.isConnected = false;
+  await renderApp(device);
+  await findButton(/Unavailable$/);
+
+  volume.isConnected = true;
+  await pressButton('Try again');
+
+  expect(await findButton(/Ready$/)).toBeVisible();
+});
+
+test('renames a source', async () => {
+  await renderApp((await indexSource()).device);
+  await pressButton('Options for Travel');
+  await pressButton('Rename');
+
+  fireEvent.changeText(await screen.findByLabelText('Name in Proofsheet'), 'Studio SSD');
+  await pressButton('Rename');
+
+  expect(await findButton(/^Studio SSD, 1 file/)).toBeVisible();
+});
+
+test('does not call a source empty after Clear index', async () => {
+  const { device, services } = await indexSource();
+  await services.maintenance.clearIndex();
+  await renderApp(device);
+
+  await pressButton(/^Travel, /);
+
+  expect(await screen.findByText(/^Your photos are still in their folders/)).toBeOnTheScreen();
+});

@@ -202,6 +202,20 @@ describe('formats and unreadable files', () => {
     expect(await findOnStage('original-c.jpg')).toBeTruthy();
   });
 
+  test('Try again makes the source of a returned drive available', async () => {
+    const { volume } = await launchViewer();
+    volume.isConnected = false;
+    fireEvent.press(await findOnStage('strip-c.jpg'));
+    await screen.findByText('Source not reachable');
+
+    volume.isConnected = true;
+    await pressControl('button', 'Try again');
+
+    const findNotice = () =>
+      screen.queryByText('This source is unavailable', { includeHiddenElements: true });
+    await waitFor(() => expect(findNotice() === null).toBe(true));
+  });
+
   test('a picture that fails to decode says so', async () => {
     await launchViewer();
 

@@ -1,0 +1,50 @@
+import { buildImages } from '@dev/testing/buildImage';
+import { damageTable } from '@dev/testing/databaseFiles';
+import { launchServices } from '@dev/testing/launchServices';
+import { crashScreen } from '../support/failure';
+import { test } from '../support/screenshots';
+
+const pressButton = (page, name) => page.getByRole('button', { name }).click();
+
+async function indexSameNamedSources(device) {
+  const { addSource } = await launchServices(device);
+  await addSource({ name: 'DCIM', files: await buildImages(['a.jpg', 'b.jpg']) });
+  return addSource({ name: 'DCIM', kind: 'external', files: await buildImages(['c.jpg']) });
+}
+
+test('a failed screen, the log and the policy', async ({ page, device, launchApp, capture }) => {
+  await crashScreen({ page, device, launchApp });
+  await capture('failure-screen', { isMain: true });
+  await pressButton(page, 'Back to Sources');
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await pressButton(page, 'Error log');
+  await page.getByRole('button', { name: 'Share log' }).waitFor();
+  await capture('error-log', { isMain: true });
+  await pressButton(page, 'Clear log');
+  await page.getByText('No errors').waitFor();
+  await capture('error-log-empty');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Privacy policy');
+  await capture('privacy-policy');
+});
+
+test('damaged user data', async ({ device, launchApp, capture }) => {
+  await indexSameNamedSources(device);
+  await damageTable(device, 'user', 'search_queries');
+  await launchApp();
+  await capture('failure-user-data', { isMain: true });
+});
+
+test('a damaged index and a source name', async ({ page, device, launchApp, capture }) => {
+  const { volume } = await indexSameNamedSources(device);
+  await damageTable(device, 'main', 'source_counts');
+  volume.isConnected = false;
+  await launchApp();
+  await page.getByText('The index is being rebuilt').waitFor();
+  await capture('failure-index');
+  await pressButton(page, 'Close');
+  await capture('sources-same-name');
+  await pressButton(page, 'Options for DCIM (2)');
+  await pressButton(page, 'Rename');
+  await capture('source-rename');
+});
