@@ -58,6 +58,10 @@ function useAppLifecycle({ scheduler, indexing }) {
   useEffect(() => {
     scheduler.resume();
     const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState !== 'active') {
+        // On iOS, the app switcher can end an app that is only inactive.
+        indexing.handleBackground();
+      }
       if (appState === 'background') {
         scheduler.pause();
       } else if (appState === 'active') {

@@ -4,7 +4,14 @@ import path from 'node:path';
 import { EXPO_ENVIRONMENT } from '@dev/expoEnvironment';
 
 const REPOSITORY_ROOT = path.resolve(__dirname, '../..');
-const BUNDLE_INPUTS = ['src', 'assets', 'dev/preview', 'dev/index.js', 'package-lock.json'];
+const BUNDLE_INPUTS = [
+  'src',
+  'assets',
+  'dev/preview',
+  'dev/deviceCheck',
+  'dev/index.js',
+  'package-lock.json',
+];
 
 export const EXPORT_DIRECTORY = path.join(REPOSITORY_ROOT, '.output/preview-export');
 

@@ -26,6 +26,7 @@ async function startServer(device) {
 /**
  * Gives each test its own simulated phone. `device` is the one of createTestDevice, with the
  * option `deviceOptions`. `launchApp()` opens the app on it; a second call is a kill and a restart.
+ * `launchApp('deviceCheck')` opens the device check instead.
  */
 export const test = baseTest.extend({
   deviceOptions: [{}, { option: true }],
@@ -40,8 +41,8 @@ export const test = baseTest.extend({
     const pageErrors = [];
     page.on('pageerror', (error) => pageErrors.push(error.stack));
 
-    await provideFixture(async () => {
-      await page.goto(`${origin}/?app`);
+    await provideFixture(async (entryName = 'app') => {
+      await page.goto(`${origin}/?${entryName}`);
       await page.getByRole('heading').first().waitFor();
     });
 

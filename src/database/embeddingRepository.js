@@ -42,7 +42,7 @@ export function createEmbeddingRepository(database) {
   function getQueuedFiles(afterRowId, limit) {
     return database.query(
       `SELECT row_id AS rowId, thumbnail_name AS thumbnailName FROM files
-       WHERE row_id > ? AND index_state = 'hashed' ORDER BY row_id LIMIT ?`,
+       WHERE row_id > ? AND index_state = 'hashed' AND NOT is_undecodable ORDER BY row_id LIMIT ?`,
       [afterRowId, limit],
     );
   }
@@ -51,7 +51,7 @@ export function createEmbeddingRepository(database) {
   async function getCounts() {
     const [counts] = await database.query(
       `SELECT (SELECT count(*) FROM embeddings) AS embeddedCount,
-         (SELECT coalesce(sum(indexed_count), 0) FROM source_counts) AS totalCount`,
+         (SELECT coalesce(sum(indexed_count - undecodable_count), 0) FROM source_counts) AS totalCount`,
     );
     return counts;
   }

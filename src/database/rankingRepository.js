@@ -3,8 +3,8 @@ import { buildMembershipSql, MATCH_ALL } from './filterCondition';
 import { joinConditions, toFloat32Array } from './sql';
 
 const STORED_COVERAGE_SQL = `
-  SELECT total(file_count - failed_count) AS totalCount,
-    total(file_count - failed_count - unrendered_count) AS analyzedCount,
+  SELECT total(file_count - failed_count - undecodable_count) AS totalCount,
+    total(file_count - failed_count - undecodable_count - unrendered_count) AS analyzedCount,
     (SELECT count(*) FROM embeddings) AS embeddedCount
   FROM source_counts`;
 
@@ -21,7 +21,7 @@ export function createRankingRepository(database) {
         total(index_state NOT IN ('pending', 'metadata') OR thumbnail_name IS NOT NULL)
           AS analyzedCount,
         total(index_state = 'embedded') AS embeddedCount
-      FROM files WHERE ${condition.sql} AND index_state <> 'failed'`;
+      FROM files WHERE ${condition.sql} AND index_state <> 'failed' AND NOT is_undecodable`;
     const [coverage] = await database.query(
       condition === MATCH_ALL ? STORED_COVERAGE_SQL : countingSql,
       condition.parameters,

@@ -1,5 +1,6 @@
 import { action, computed, makeObservable, observableRef } from 'mobx';
 import { EVENTS } from '@/core/events';
+import { countUnreadableItems } from '@/services/indexing/progress';
 
 export class SourcesStore {
   sources = [];
@@ -15,7 +16,7 @@ export class SourcesStore {
       unavailableIds: observableRef,
       hasLocationAccess: observableRef,
       totalFileCount: computed,
-      failedCount: computed,
+      unreadableCount: computed,
       copyState: action,
     });
     services.events.on(EVENTS.sourcesChanged, () => this.copyState());
@@ -25,8 +26,8 @@ export class SourcesStore {
     return this.sources.reduce((total, source) => total + source.fileCount, 0);
   }
 
-  get failedCount() {
-    return this.sources.reduce((total, source) => total + source.failedCount, 0);
+  get unreadableCount() {
+    return this.sources.reduce((total, source) => total + countUnreadableItems(source), 0);
   }
 
   getSource(sourceId) {

@@ -34,7 +34,7 @@ function useConfirmedTask(task, dialogProps, successMessage) {
 function IndexSectionView() {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { formatBytes } = useFormatters();
+  const { formatBytes, formatNumber } = useFormatters();
   const navigation = useNavigation();
   const { indexing, maintenance } = useAppServices();
   const { sources } = useAppStores();
@@ -74,7 +74,7 @@ function IndexSectionView() {
       />
       <ListRow
         title={t('settings:unreadable')}
-        value={t('common:fileCount', { count: sources.failedCount })}
+        value={formatNumber(sources.unreadableCount)}
         hasChevron
         onPress={() => navigation.push('UnreadableFiles')}
       />

@@ -14,11 +14,12 @@ import {
 import {
   countRenderedFiles,
   countUnfinishedFiles,
+  countUnreadableItems,
   describeProgress,
   LISTING_PROGRESS,
 } from '@/services/indexing/progress';
 import { SourceCover } from './SourceCover';
-import { countUnreadableItems, getSourceState } from './sourceStates';
+import { getSourceState } from './sourceStates';
 import { useStyles } from './styles';
 import { useSourceActions } from './useSourceActions';
 import { useSourceSummary } from './useSourceSummary';

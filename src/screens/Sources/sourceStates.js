@@ -1,3 +1,5 @@
+import { countUnreadableItems } from '@/services/indexing/progress';
+
 /** How each state of a source is shown. The first of `actionNames` is the one to try first. */
 const STATES = {
   ready: { labelName: 'ready', labelVariant: 'accent', actionNames: ['rescan'] },
@@ -40,10 +42,6 @@ function getStateName({ status, errorCode, fileCount }) {
 export function getSourceState(source) {
   const name = getStateName(source);
   return { name, ...STATES[name] };
-}
-
-export function countUnreadableItems({ failedCount, unreadablePaths }) {
-  return failedCount + unreadablePaths.length;
 }
 
 export function getMenuActionNames(source) {
