@@ -60,7 +60,7 @@ export async function startServices(services) {
   const launchSteps = [
     () => openDatabase(services.database),
     services.settings.start,
-    services.favorites.start,
+    services.userData.start,
     services.sharing.start,
     services.search.start,
     services.sources.start,

@@ -11,6 +11,7 @@ import {
   StatusLabel,
   Touchable,
 } from '@/components/atoms';
+import { estimateIndexBytes } from '@/services/indexing/indexSpace';
 import {
   countRenderedFiles,
   countUnfinishedFiles,
@@ -18,6 +19,7 @@ import {
   describeProgress,
   LISTING_PROGRESS,
 } from '@/services/indexing/progress';
+import { useFormatters } from '@/translations/useFormatters';
 import { SourceCover } from './SourceCover';
 import { getSourceState } from './sourceStates';
 import { useStyles } from './styles';
@@ -40,6 +42,21 @@ function IndexProgress({ progress }) {
         {stepTitle}
       </AppText>
     </View>
+  );
+}
+
+/** Only a large source has one. */
+function ExpectedIndexSize({ source }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { formatBytes } = useFormatters();
+  const sizeBytes = estimateIndexBytes(source);
+  return (
+    sizeBytes !== null && (
+      <AppText variant="caption" color="secondaryText" style={styles.cardItem}>
+        {t('sources:expectedSize', { size: formatBytes(sizeBytes) })}
+      </AppText>
+    )
   );
 }
 
@@ -109,6 +126,7 @@ function SourceCardView({ source }) {
       {state.name === 'paused' && countUnfinishedFiles(source) > 0 && (
         <IndexProgress progress={describeProgress(source)} />
       )}
+      {source.lastScan === null && <ExpectedIndexSize source={source} />}
       {state.hasCardAction && (
         <Button
           size="small"

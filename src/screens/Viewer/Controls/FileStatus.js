@@ -40,13 +40,22 @@ function FileStatusView({ file }) {
     return uri ? null : <DelayedSpinner />;
   }
 
-  const isVideoUnplayable = file.mediaType === 'video' && error.code === 'DECODE_FAILED';
+  function getMessage() {
+    if (error.code !== 'DECODE_FAILED') {
+      return formatError(error);
+    }
+    if (file.isUndecodable) {
+      return t('viewer:undecodable', { format: file.ext.toUpperCase() });
+    }
+    return file.mediaType === 'video' ? t('viewer:video.unplayable') : formatError(error);
+  }
+
   return (
     <View aria-live="polite" style={styles.notice}>
       <Icon name="alert" color="dangerText" />
       <View style={styles.noticeText}>
         <AppText variant="captionStrong" maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}>
-          {isVideoUnplayable ? t('viewer:video.unplayable') : formatError(error)}
+          {getMessage()}
         </AppText>
         {file.thumbnailName && (
           <AppText
