@@ -1,6 +1,5 @@
-import { splitFileName } from '@/core/paths';
-import { buildRowCondition } from './listingRepository';
-import { buildUpdate } from './sql';
+import { buildContentReset, buildRowCondition, KNOWN_FILE_COLUMNS } from './listingRepository';
+import { buildInCondition, buildUpdate } from './sql';
 
 /** The tables with a `row_id` whose rows a copy of a file inherits, parents first. */
 const INHERITED_TABLE_NAMES = ['file_features', 'file_keywords', 'embeddings', 'embedding_codes'];
@@ -16,22 +15,40 @@ export function buildRowMove(rowId, columns) {
   ];
 }
 
+/** The prefix of the columns that name a sidecar of each kind. Edit sidecars have only a version. */
+const SIDECAR_COLUMN_PREFIXES = { xmp: 'sidecar', takeout: 'takeout' };
+
 /**
- * Points the rows that had the sidecar `previous` at `current`; both are `{ name, version }`.
- * A row that was read from an older version keeps it, so that the next scan reads the sidecar.
+ * Points the rows at `ownerPaths` that had the sidecar `previous`, a `{ name, version }`, at
+ * `current`. A row that was read from an older version keeps that version, so that the next scan
+ * reads the sidecar.
  */
-export function buildSidecarMove(previous, current) {
-  const ownerPath = splitFileName(current.path).stem;
+export function buildSidecarMove({ kind, sourceId, ownerPaths }, previous, current) {
+  const owners = buildInCondition('path', ownerPaths);
+  const prefix = SIDECAR_COLUMN_PREFIXES[kind];
+  if (!prefix) {
+    return [
+      `UPDATE files SET edit_sidecar_version = replace(edit_sidecar_version, ?, ?)
+       WHERE source_id = ? AND ${owners.sql}`,
+      [previous.version, current.version, sourceId, ...owners.parameters],
+    ];
+  }
   return [
-    `UPDATE files SET sidecar_name = ?, sidecar_relative_uri = ?,
-       sidecar_version = iif(sidecar_version = ?, ?, sidecar_version)
-     WHERE source_id = ? AND path >= ? AND path < ? AND sidecar_name = ?
-       AND (path = ? OR path > ?)`,
+    `UPDATE files SET ${prefix}_name = ?, ${prefix}_relative_uri = ?,
+       ${prefix}_version = iif(${prefix}_version = ?, ?, ${prefix}_version)
+     WHERE source_id = ? AND ${owners.sql} AND ${prefix}_name = ?`,
     [
       ...[current.name, current.relativeUri, previous.version, current.version],
-      ...[current.sourceId, ownerPath, `${ownerPath}/`, previous.name],
-      ...[ownerPath, `${ownerPath}.`],
+      ...[sourceId, ...owners.parameters, previous.name],
     ],
+  ];
+}
+
+/** Stores the `hash` that was read from a file whose row has another, and queues the row. */
+export function buildHashCorrection(rowId, hash) {
+  return [
+    ...buildContentReset([rowId]),
+    ['UPDATE files SET hash = unhex(?) WHERE row_id = ?', [hash, rowId]],
   ];
 }
 
@@ -75,5 +92,24 @@ export function createRelocationRepository(database) {
     return statements;
   }
 
-  return { buildRowCopy };
+  /** Returns the fields of `rowIds` that come from a listing, such as the sidecar versions. */
+  function getListedFields(rowIds) {
+    const { sql, parameters } = buildInCondition('row_id', rowIds);
+    return database.query(`SELECT ${KNOWN_FILE_COLUMNS} FROM files WHERE ${sql}`, parameters);
+  }
+
+  /** Returns, for each of `rowIds`, its index among them by date and then by name. */
+  async function getAgeRanks(rowIds) {
+    const [{ ranks }] = await database.query(
+      `SELECT json_group_array(age_rank) AS ranks FROM (
+         SELECT row_number() OVER (
+           ORDER BY display_date, taken_at_subseconds, name_sort_key, requested.key) - 1 AS age_rank
+         FROM json_each(?) AS requested LEFT JOIN files ON row_id = requested.value
+         ORDER BY requested.key)`,
+      [JSON.stringify(rowIds)],
+    );
+    return JSON.parse(ranks);
+  }
+
+  return { buildRowCopy, getListedFields, getAgeRanks };
 }

@@ -1,22 +1,16 @@
 import { CodedError } from '@/core/errors';
 import { getBaseName } from '@/core/paths';
 import { createSortKey } from '@/core/text';
-import { createRelocationRepository } from '@/database/relocationRepository';
 import { classifyEntries } from '@/services/indexing/classifyEntries';
-import { createDiskView } from './createDiskView';
-import { createIndexBatch } from './execution/createIndexBatch';
 import { parseStem } from './fileNames';
 import { getChild } from './locations';
 
 /** Lists and creates the directories that files can be moved or copied to. */
-export function createDestinationBrowser(services) {
-  const { database, scheduler, sources } = services;
-  const relocationRepository = createRelocationRepository(database);
-
+export function createDestinationBrowser({ indexDirectory, openDisk, scheduler, sources }) {
   /** Returns `{ sourceId, path, name }` of each subdirectory that a scan would index, by name. */
   async function listSubdirectories(directory) {
     const { sourceId, path: directoryPath } = directory;
-    const { uri } = await createDiskView(services).requireEntry(directory);
+    const { uri } = await openDisk().requireEntry(directory);
     const entries = (await sources.listDirectory(uri)).filter((entry) => entry.isDirectory);
     const toRelativeUri = (entryUri) => sources.toRelativeUri(sourceId, entryUri);
     const { directories } = await scheduler.run(
@@ -32,14 +26,12 @@ export function createDestinationBrowser(services) {
   function createDirectory(parent, name) {
     return sources.runExclusive([parent.sourceId], async () => {
       const directory = getChild(parent, parseStem(name));
-      const disk = createDiskView(services);
+      const disk = openDisk();
       if ((await disk.findEquivalentNames(directory)).length > 0) {
         throw new CodedError('ALREADY_EXISTS', `Name ${name} is taken in path ${parent.path}`);
       }
       await disk.ensureDirectory(directory);
-      const batch = createIndexBatch(services, { disk, relocationRepository });
-      await batch.addDirectory(directory);
-      await batch.commit();
+      await indexDirectory(disk, directory);
       return directory;
     });
   }

@@ -20,6 +20,11 @@ export function isSameVersion(version, otherVersion) {
   );
 }
 
+/** Without an mtime, nothing shows that a file is unchanged since it was `hashed`. */
+function isHashCurrent(hashed, entry) {
+  return entry.mtime !== null && hashed?.mtime === entry.mtime && isSameVersion(hashed, entry);
+}
+
 /**
  * The fileSystem port addressed by location, with timeouts. It lists each directory once and
  * applies its own writes to the listings. A write returns the location that the provider chose.
@@ -29,16 +34,26 @@ export function createDiskView({ fileSystem, scheduler, sources }, { onWriteTime
   const rootNodes = new Map();
   const createdDirectoryKeys = new Set();
 
-  const read = (call, timeoutMs = CALL_TIMEOUT_MS) => scheduler.withTimeout(call, timeoutMs);
+  const callWithTimeout = (call, timeoutMs = CALL_TIMEOUT_MS) =>
+    scheduler.withTimeout(call, timeoutMs);
 
-  async function write({ sourceId }, call, timeoutMs) {
+  async function awaitWrite({ sourceId }, call, timeoutMs) {
     try {
-      return await read(call, timeoutMs);
+      return await callWithTimeout(call, timeoutMs);
     } catch (error) {
       if (error.code === 'TIMEOUT') {
         onWriteTimeout?.(sourceId, call);
       }
       throw error;
+    }
+  }
+
+  /** The error has the `sourceId` in its details, so that a message can name the drive. */
+  async function requireSource(sourceId) {
+    try {
+      await sources.requireReachable(sourceId);
+    } catch (cause) {
+      throw new CodedError(cause.code, cause.message, { cause, details: { sourceId } });
     }
   }
 
@@ -48,7 +63,7 @@ export function createDiskView({ fileSystem, scheduler, sources }, { onWriteTime
       return (await getListing(getParent(location))).nodesByName.get(getBaseName(path));
     }
     if (!rootNodes.has(sourceId)) {
-      await sources.requireReachable(sourceId);
+      await requireSource(sourceId);
       const { uri } = sources.getSource(sourceId);
       rootNodes.set(sourceId, { entry: { uri, isDirectory: true } });
     }
@@ -86,13 +101,16 @@ export function createDiskView({ fileSystem, scheduler, sources }, { onWriteTime
   /** Returns `{ directory, listing }` for `root` and each directory below it, parents first. */
   async function listTree(root, signal) {
     await requireNode(root);
-    const tree = [{ directory: root }];
-    for (const branch of tree) {
+    const directories = [root];
+    const tree = [];
+    // The iteration also visits the directories that it appends.
+    for (const directory of directories) {
       throwIfCancelled(signal);
-      branch.listing = await getListing(branch.directory);
-      branch.listing.nodesByName.forEach(({ entry }, name) => {
+      const listing = await getListing(directory);
+      tree.push({ directory, listing });
+      listing.nodesByName.forEach(({ entry }, name) => {
         if (entry.isDirectory) {
-          tree.push({ directory: getChild(branch.directory, name) });
+          directories.push(getChild(directory, name));
         }
       });
     }
@@ -102,7 +120,7 @@ export function createDiskView({ fileSystem, scheduler, sources }, { onWriteTime
   /** Asks the provider, not the listing. */
   async function statEntry(location) {
     const node = await requireNode(location);
-    node.entry = await read(fileSystem.statFile(node.entry.uri));
+    node.entry = await callWithTimeout(fileSystem.statFile(node.entry.uri));
     return node.entry;
   }
 
@@ -110,22 +128,22 @@ export function createDiskView({ fileSystem, scheduler, sources }, { onWriteTime
   async function hashFile(location) {
     const entry = await statEntry(location);
     const node = await requireNode(location);
-    const { hashed } = node;
-    if (
-      !hashed ||
-      hashed.mtime !== entry.mtime ||
-      entry.mtime === null ||
-      !isSameVersion(hashed, entry)
-    ) {
-      const hash = await read(fileSystem.hashFile(entry.uri), getEntryTimeout(entry));
+    if (!isHashCurrent(node.hashed, entry)) {
+      const hash = await callWithTimeout(fileSystem.hashFile(entry.uri), getEntryTimeout(entry));
       node.hashed = { ...toVersion(entry), hash };
     }
     return node.hashed.hash;
   }
 
-  /** Sizes count too: a provider that streams nothing gives an empty copy the hash it reads. */
+  /**
+   * Sizes are compared too: if a provider streams no bytes, the original and its empty copy have
+   * equal hashes. Symbolic links are equal when they have the same target.
+   */
   async function hasSameContent(location, otherLocation) {
     const entries = [await statEntry(location), await statEntry(otherLocation)];
+    if (entries.some((entry) => entry.isSymbolicLink)) {
+      return entries[0].linkTarget === entries[1].linkTarget;
+    }
     const [size, otherSize] = entries.map((entry) => entry.sizeBytes);
     return (
       entries.every((entry) => !entry.isDirectory) &&
@@ -136,7 +154,9 @@ export function createDiskView({ fileSystem, scheduler, sources }, { onWriteTime
 
   async function openFile(location) {
     const entry = await statEntry(location);
-    await read(fileSystem.readRange(entry.uri, 0, 1), getEntryTimeout(entry));
+    if (!entry.isSymbolicLink) {
+      await callWithTimeout(fileSystem.readRange(entry.uri, 0, 1), getEntryTimeout(entry));
+    }
     return entry;
   }
 
@@ -149,7 +169,7 @@ export function createDiskView({ fileSystem, scheduler, sources }, { onWriteTime
   /** Runs a write that yields an entry in `directory`, in place of the one at `oldLocation`. */
   async function writeEntry(directory, startCall, { oldLocation, timeoutMs } = {}) {
     const listing = await getListing(directory);
-    const entry = await write(directory, startCall(await getUri(directory)), timeoutMs);
+    const entry = await awaitWrite(directory, startCall(await getUri(directory)), timeoutMs);
     const hashed = oldLocation && (await detachNode(oldLocation)).hashed;
     const name = entry.name.normalize('NFC');
     listing.addNode(name, { entry, hashed });
@@ -199,12 +219,14 @@ export function createDiskView({ fileSystem, scheduler, sources }, { onWriteTime
 
   async function removeEntry(location, remove) {
     const entry = await requireEntry(location);
-    await write(location, remove(entry.uri), getEntryTimeout(entry));
+    await awaitWrite(location, remove(entry.uri), getEntryTimeout(entry));
     await detachNode(location);
   }
 
   return {
+    requireSource,
     findEntry,
+    hasEntry: async (location) => (await findEntry(location)) !== null,
     requireEntry,
     findEquivalentNames,
     getListing,

@@ -1,30 +1,44 @@
 import { Mutex } from 'async-mutex';
 import { EVENTS } from '@/core/events';
 import { forEachInSlices } from '@/core/slices';
+import { isTrashPath } from '@/core/trashPaths';
 import { getMediaType } from '@/formats/mediaTypes';
 import { createStalledWrites } from './createStalledWrites';
-import { createItemRunner } from './execution/createItemRunner';
-import { finishOperation, hasTakenEffect } from './operationRecords';
+import { openJournal } from './execution/openJournal';
+import { finishOperation, isInProgress } from './operationRecords';
 
 const KEEP_AWAKE_TAG = 'file-operation';
 
-const STALE_INDEX_CODES = ['FILE_CHANGED', 'KEPT_FILE_CHANGED', 'NOT_FOUND'];
+const STALE_INDEX_CODES = [
+  'FILE_CHANGED',
+  'KEPT_FILE_CHANGED',
+  'ORIGINAL_CHANGED',
+  'SIDECAR_CHANGED',
+  'NOT_FOUND',
+];
 
-const isInProgress = ({ state }) => state === 'queued' || state === 'running';
-
-/** Returns where `item` showed that the index differs from the disk in ways that it cannot fix. */
+/** Returns where `item` showed a difference between the index and the disk that needs a scan. */
 function findStaleLocations({ from, to, kept, rowId, contents, state, errorCode }) {
   const isPartlyDeleted = contents !== undefined && errorCode !== null;
   if (STALE_INDEX_CODES.includes(errorCode) || isPartlyDeleted) {
     return [from, kept?.location ?? from];
   }
-  const isUnindexedPhoto = state === 'done' && to && rowId === null && getMediaType(to.path);
-  return isUnindexedPhoto ? [to] : [];
+  if (state !== 'done' || !to || isTrashPath(to.path)) {
+    return [];
+  }
+  const isUnindexedPhoto = rowId === null && getMediaType(to.path) !== null;
+  return isUnindexedPhoto || isTrashPath(from.path) ? [to] : [];
 }
 
 /** Runs stored operations one at a time, and recovers those that were interrupted. */
-export function createOperationQueue(services, { repository, commitItems }) {
-  const { display, events, indexing, sources } = services;
+export function createOperationQueue({
+  display,
+  events,
+  repository,
+  runItems,
+  scheduler,
+  sources,
+}) {
   const mutex = new Mutex();
   const unsettledOperations = new Map();
   const stalledWrites = createStalledWrites({ onSettled: startRecovery });
@@ -36,8 +50,7 @@ export function createOperationQueue(services, { repository, commitItems }) {
     events.emit(EVENTS.operationProgress, activity);
   }
 
-  async function saveOperations(operations) {
-    await repository.saveOperations(operations);
+  function trackOperations(operations) {
     for (const operation of operations) {
       unsettledOperations.delete(operation.id);
       if (isInProgress(operation) || operation.hasStartedItems) {
@@ -47,36 +60,49 @@ export function createOperationQueue(services, { repository, commitItems }) {
     events.emit(EVENTS.operationsChanged);
   }
 
+  async function saveOperations(operations) {
+    await repository.saveOperations(operations);
+    trackOperations(operations);
+  }
+
   /** An Undo that changed nothing leaves the operation as it was, so it can be tried again. */
-  async function getUndoneOperations(operation) {
-    const isUndo = operation.undoneId !== null && hasTakenEffect(operation);
-    const undoneOperation = isUndo && (await repository.getOperation(operation.undoneId));
+  async function getUndoneOperations({ undoneId, state, hasChanges }) {
+    const hasUndone = undoneId !== null && (state === 'done' || hasChanges);
+    const undoneOperation = hasUndone && (await repository.getOperation(undoneId));
     return undoneOperation ? [{ ...undoneOperation, isUndone: true }] : [];
   }
 
-  async function rescanStaleSources(items) {
+  /** Later Undo and Retry follow a directory that has gone to one other place, or is deleted. */
+  async function recordDirectoryMove({ id, kind, state, directory }) {
+    if (state === 'done' && directory && kind !== 'copy' && !directory.isMerge) {
+      const to = kind === 'delete' ? null : directory.to;
+      await repository.addDirectoryMove({ operationId: id, from: directory.from, to });
+    }
+  }
+
+  /** The scan starts when the lock is released, or at the next launch after a kill. */
+  async function requestScans(items) {
     const sourceIds = new Set();
-    await forEachInSlices(services.scheduler, items, (item) =>
+    await forEachInSlices(scheduler, items, (item) =>
       findStaleLocations(item).forEach(({ sourceId }) => sourceIds.add(sourceId)),
     );
     for (const sourceId of sourceIds) {
       if (sources.getSource(sourceId)?.status === 'ready') {
-        indexing.scanSource(sourceId);
+        await sources.saveSource(sourceId, { indexStatus: 'indexing' });
       }
     }
   }
 
   async function runLockedOperation(operation, options) {
-    const operationId = operation.id;
-    const items = await repository.getItems(operationId);
+    const journal = await openJournal({ repository, scheduler }, operation.id);
     if (isInProgress(operation)) {
       await saveOperations([{ ...operation, state: 'running' }]);
     }
-    const context = { operationId, items, repository, commitItems, stalledWrites };
-    await createItemRunner(services, context)(options);
-    const finishedOperation = await finishOperation(services, operation, items);
+    await runItems(journal, { ...options, stalledWrites });
+    const finishedOperation = await finishOperation(scheduler, operation, journal.getItems());
+    await requestScans(journal.getItems());
+    await recordDirectoryMove(finishedOperation);
     await saveOperations([finishedOperation, ...(await getUndoneOperations(finishedOperation))]);
-    await rescanStaleSources(items);
     return finishedOperation;
   }
 
@@ -86,7 +112,7 @@ export function createOperationQueue(services, { repository, commitItems }) {
   }
 
   /** `cancelRecovery` is set for an operation that no screen has started. */
-  async function executeOperation(operation, { signal, onProgress, cancelRecovery }) {
+  async function executeOperation(operation, { signal, onProgress, isContinued, cancelRecovery }) {
     function publishProgress(progress) {
       publishActivity({ operation, progress, cancelRecovery });
       onProgress?.(progress?.fraction ?? null);
@@ -95,7 +121,7 @@ export function createOperationQueue(services, { repository, commitItems }) {
     setKeepAwake(true);
     try {
       const finishedOperation = await sources.runExclusive(operation.sourceIds, () =>
-        runLockedOperation(operation, { signal, onProgress: publishProgress }),
+        runLockedOperation(operation, { signal, isContinued, onProgress: publishProgress }),
       );
       events.emit(EVENTS.operationFinished, finishedOperation);
       return finishedOperation;
@@ -108,16 +134,17 @@ export function createOperationQueue(services, { repository, commitItems }) {
   /** An operation that has already failed only has items to settle, which needs no report. */
   async function recoverOperation(operation) {
     if (!isInProgress(operation)) {
-      await executeOperation(operation, {});
+      await executeOperation(operation, { isContinued: true });
       return;
     }
     const controller = new AbortController();
-    const options = { signal: controller.signal, cancelRecovery: () => controller.abort() };
+    const cancelRecovery = () => controller.abort();
+    const options = { signal: controller.signal, isContinued: true, cancelRecovery };
     recoveredOperations.push(await executeOperation(operation, options));
     events.emit(EVENTS.operationRecovered);
   }
 
-  /** An operation that cannot be recovered now is tried again later, and holds up no other. */
+  /** An operation that cannot be recovered now is tried again later, and delays no other. */
   async function recoverOperations() {
     for (const operation of [...unsettledOperations.values()]) {
       await recoverOperation(operation).catch((error) =>
@@ -127,14 +154,15 @@ export function createOperationQueue(services, { repository, commitItems }) {
   }
 
   function startRecovery() {
-    mutex.runExclusive(recoverOperations);
+    return mutex.runExclusive(recoverOperations);
   }
+
+  const getUnsettledOperations = (sourceId) =>
+    [...unsettledOperations.values()].filter(({ sourceIds }) => sourceIds.includes(sourceId));
 
   // Each run ends with this event for its own sources, which must not start the next.
   function handleSourceAvailable({ sourceId }) {
-    const isAwaited = [...unsettledOperations.values()].some(({ sourceIds }) =>
-      sourceIds.includes(sourceId),
-    );
+    const isAwaited = getUnsettledOperations(sourceId).length > 0;
     if (isAwaited && !activity?.operation.sourceIds.includes(sourceId)) {
       startRecovery();
     }
@@ -155,14 +183,17 @@ export function createOperationQueue(services, { repository, commitItems }) {
   function enqueue(prepareOperation, options = {}) {
     return mutex.runExclusive(async () => {
       await recoverOperations();
-      return executeOperation(await prepareOperation(), options);
+      const operation = await prepareOperation();
+      trackOperations([operation]);
+      return executeOperation(operation, options);
     });
   }
 
   return {
     start,
     enqueue,
-    saveOperations,
+    startRecovery,
+    getUnsettledOperations,
     takeRecoveredOperations: () => recoveredOperations.splice(0),
     getActivity: () => activity,
     waitUntilIdle: () => mutex.waitForUnlock(),

@@ -35,7 +35,10 @@ test('deletes permanently only on request when the trash turns out to be unsuppo
   const operation = await context.runPlan(context.planDelete(['a.jpg']));
   const filesBeforeRequest = context.library.listFiles();
 
-  await context.operations.deletePermanently(operation.id);
+  await context.operations.changeItems(operation.id, {
+    errorCode: 'TRASH_UNSUPPORTED',
+    changeItem: (item) => ({ ...item, isPermanent: true }),
+  });
 
   expect(operation.error).toBe('TRASH_UNSUPPORTED');
   expect(filesBeforeRequest).toEqual(['a.jpg', 'a.xmp']);

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { CodedError } from '@/core/errors';
+import { splitFileName } from '@/core/paths';
+import { getSharedStem } from '@/formats/companions';
 
 const MAX_NAME_BYTES = 255;
 const MIN_COUNTER_DIGIT_COUNT = 2;
@@ -66,4 +68,22 @@ export function buildNumberedStem({ baseName, firstNumber }, index, groupCount) 
 /** Returns the suffix of "Keep both": none for `copyNumber` 1, then " (2)", " (3)". */
 export function getCopySuffix(copyNumber) {
   return copyNumber === 1 ? '' : ` (${copyNumber})`;
+}
+
+/** Returns what follows the stem that a file shares with its companions: ".jpg", ".jpg.xmp". */
+export const getExtensions = (name) => name.slice(getSharedStem(name).length);
+
+/** Returns `stem` without an extension that the user typed although one of `names` keeps it. */
+export function removeTypedExtension(stem, names) {
+  const toKind = (name) => splitFileName(name).extension.toLowerCase().replace('.jpeg', '.jpg');
+  const isTyped = toKind(stem) !== '' && names.some((name) => toKind(name) === toKind(stem));
+  return isTyped ? splitFileName(stem).stem.trim() : stem;
+}
+
+/** Returns a valid directory name for a label that need not be one, such as "Card: 2024". */
+export function toDirectoryName(label) {
+  const isInvalid = (character) =>
+    INVALID_CHARACTER_PATTERN.test(character) || CONTROL_CHARACTER_PATTERN.test(character);
+  const name = [...label].map((character) => (isInvalid(character) ? '_' : character)).join('');
+  return parseStem(name.replace(/^\.|\.$/g, '_'));
 }

@@ -1,4 +1,7 @@
+import { CodedError } from '@/core/errors';
+import { toFileId } from '@/core/fileIdentity';
 import { getParentPath, isPathWithin, joinPath, rebasePath } from '@/core/paths';
+import { foldText } from '@/core/text';
 
 // A location is { sourceId, path }.
 
@@ -21,4 +24,13 @@ export function isLocationWithin(location, directory) {
 /** Returns `location`, which is within `from`, as it is after `from` has moved to `to`. */
 export function rebaseLocation(location, from, to) {
   return { sourceId: to.sourceId, path: rebasePath(location.path, from.path, to.path) };
+}
+
+/** Locations with equal folded ids are one entry on a case-insensitive volume. */
+export const toFoldedId = (location) => foldText(toFileId(location));
+
+export function assertNotRoot({ sourceId, path }) {
+  if (path === '') {
+    throw new CodedError('SOURCE_ROOT', `The root of source ${sourceId} cannot be changed`);
+  }
 }

@@ -1,36 +1,58 @@
 import uuid from 'react-native-uuid';
-import { filterInSlices, forEachInSlices } from '@/core/slices';
-import { isFinishedItem } from './execution/createItemRunner';
-import { getSourceIds } from './execution/createSourceGuard';
-import { isCountedItem } from './planning/plans';
+import { toFileId } from '@/core/fileIdentity';
+import { filterInSlices, forEachInSlices, indexInSlices, mapInSlices } from '@/core/slices';
+import {
+  getFailure,
+  getSourceIds,
+  hasChangedDisk,
+  hasFailed,
+  isCountedItem,
+  isDuplicateItem,
+  isFinishedItem,
+} from './items';
 
 const PREVIEW_FILE_COUNT = 5;
 
-/** The file has to be looked at again before anything is done to it. */
+/** The user has to look at the file again, so Retry cannot resolve these. */
 const FINAL_ERROR_CODES = [
   'FILE_CHANGED',
   'KEPT_FILE_CHANGED',
+  'ORIGINAL_CHANGED',
+  'SIDECAR_CHANGED',
   'MARK_REVOKED',
   'SAME_FILE',
   'NOT_FOUND',
 ];
 
-export const hasFailed = (item) => item.errorCode !== null;
+export const isTransferOperation = ({ kind }) => ['rename', 'move', 'copy'].includes(kind);
 
-export function toQueuedItem(item, position) {
-  return { rowId: null, ...item, position, state: 'queued', errorCode: null };
-}
+const createCounts = () => ({ done: 0, skipped: 0, failed: 0, cancelled: 0 });
 
-/** Returns the FileOperation of `plan`. Its items, in the journal, name its files. */
-export async function createOperation(services, plan) {
-  const { kind, destination, directory = null, undoneId = null, items } = plan;
-  const countedItems = await filterInSlices(services.scheduler, items, isCountedItem);
-  const indexedItems = await filterInSlices(services.scheduler, items, (item) => item.rowId);
+/** Returns the fields of an operation that are derived from a plan. */
+export async function summarizeItems(scheduler, { directory, items }) {
+  const countedItems = await filterInSlices(scheduler, items, isCountedItem);
+  const indexedItems = await filterInSlices(scheduler, countedItems, (item) => item.rowId);
   const sourceIds = new Set();
-  await forEachInSlices(services.scheduler, items, (item) =>
+  await forEachInSlices(scheduler, items, (item) =>
     getSourceIds(item).forEach((sourceId) => sourceIds.add(sourceId)),
   );
-  const { from, to } = directory ?? countedItems[0] ?? items[0];
+  const firstItem = directory ?? countedItems[0] ?? items[0];
+  return {
+    ...(firstItem && {
+      firstItem: { from: firstItem.plannedFrom ?? firstItem.from, to: firstItem.to },
+    }),
+    ...(sourceIds.size > 0 && { sourceIds: [...sourceIds] }),
+    directory: directory
+      ? { from: directory.from, to: directory.to, isMerge: directory.isMerge }
+      : null,
+    previewRowIds: indexedItems.slice(0, PREVIEW_FILE_COUNT).map((item) => item.rowId),
+    totalCount: countedItems.length,
+  };
+}
+
+/** Returns the FileOperation of `plan`. A plan without items has `firstItem` and `sourceIds`. */
+export async function createOperation(scheduler, plan) {
+  const { kind, destination, firstItem, sourceIds, undoneId = null, items } = plan;
   return {
     id: uuid.v4(),
     kind,
@@ -38,12 +60,12 @@ export async function createOperation(services, plan) {
     error: null,
     createdAt: Date.now(),
     destination,
-    directory: directory && { from, to },
-    firstItem: { from, to },
-    sourceIds: [...sourceIds],
-    previewRowIds: indexedItems.slice(0, PREVIEW_FILE_COUNT).map((item) => item.rowId),
-    totalCount: countedItems.length,
-    counts: { done: 0, skipped: 0, failed: 0, cancelled: 0 },
+    firstItem,
+    sourceIds,
+    ...(await summarizeItems(scheduler, plan)),
+    counts: createCounts(),
+    hasDuplicates: items.some(isDuplicateItem),
+    hasChanges: false,
     hasStartedItems: false,
     canRetry: false,
     undoneId,
@@ -51,44 +73,59 @@ export async function createOperation(services, plan) {
   };
 }
 
-/** Returns `operation` as it is after a run that left `items`. */
-export async function finishOperation(services, operation, items) {
-  const counts = { done: 0, skipped: 0, failed: 0, cancelled: 0 };
-  let isPermanent = false;
-  await forEachInSlices(services.scheduler, items, (item) => {
-    if (hasFailed(item)) {
-      counts.failed += 1;
-    } else if (isCountedItem(item)) {
-      counts[item.state] += 1;
-    }
-    isPermanent ||= Boolean(item.isPermanent);
-  });
-  const openItems = await filterInSlices(
-    services.scheduler,
-    items,
-    (item) => !isFinishedItem(item),
+/**
+ * Returns the items that the user sees. Once a directory move has begun to remove originals, a file
+ * has the state of that step, because it has not moved while its original remains.
+ */
+export async function listFileResults(scheduler, items) {
+  const hasCleanupBegun = items.every((item) => item.isCleanup || isFinishedItem(item));
+  const isOpenRemoval = (item) => hasCleanupBegun && item.isCleanup && !isFinishedItem(item);
+  const removalsByFileId = await indexInSlices(
+    scheduler,
+    await filterInSlices(scheduler, items, isOpenRemoval),
+    (item) => toFileId(item.from),
   );
+  return mapInSlices(scheduler, await filterInSlices(scheduler, items, isCountedItem), (item) => {
+    const removal = removalsByFileId.get(toFileId(item.from));
+    return removal ? { ...item, ...getFailure(removal), state: removal.state } : item;
+  });
+}
+
+/** Returns whether Retry plans the rest of the operation again from what the disk holds then. */
+export function isReplannedOnRetry({ kind, directory, undoneId, hasDuplicates }) {
+  const isFixedSelection = directory === null && (undoneId !== null || hasDuplicates);
+  return isTransferOperation({ kind }) && !isFixedSelection;
+}
+
+/** Returns `operation` as it is after a run that left `items`. */
+export async function finishOperation(scheduler, operation, items) {
+  const counts = createCounts();
+  await forEachInSlices(scheduler, await listFileResults(scheduler, items), (item) => {
+    counts[hasFailed(item) ? 'failed' : item.state] += 1;
+  });
+  const openItems = await filterInSlices(scheduler, items, (item) => !isFinishedItem(item));
   const isDone = openItems.length === 0;
+  const isRetryable = (item) =>
+    isReplannedOnRetry(operation) || !FINAL_ERROR_CODES.includes(item.errorCode);
   return {
     ...operation,
     state: isDone ? 'done' : 'failed',
     error: isDone ? null : (openItems.find(hasFailed)?.errorCode ?? 'CANCELLED'),
     counts,
-    isPermanent,
+    isPermanent: items.some((item) => item.isPermanent && !item.kept?.isCopy),
+    hasChanges: items.some(hasChangedDisk),
     hasStartedItems: openItems.some((item) => item.state === 'started'),
-    canRetry: openItems.some((item) => !FINAL_ERROR_CODES.includes(item.errorCode)),
+    canRetry: openItems.some(isRetryable),
   };
 }
 
-export function hasTakenEffect({ state, counts, hasStartedItems }) {
-  return state === 'done' || counts.done > 0 || hasStartedItems;
-}
+export const isInProgress = ({ state }) => state === 'queued' || state === 'running';
 
-export function canUndoOperation({ kind, state, directory, counts, ...operation }) {
-  const isReversible = ['rename', 'move'].includes(kind) && operation.undoneId === null;
-  const hasResult = directory ? state === 'done' : counts.done > 0;
-  const isSettled = ['done', 'failed'].includes(state) && !operation.hasStartedItems;
-  return isReversible && hasResult && isSettled && !operation.isUndone;
+/** An operation that failed or was cancelled is undone as far as it got. */
+export function canUndoOperation(operation) {
+  const { undoneId, isUndone, hasChanges } = operation;
+  const isReversible = isTransferOperation(operation) && undoneId === null;
+  return isReversible && hasChanges && !isUndone && !isInProgress(operation);
 }
 
 export function canRetryOperation({ canRetry, isUndone }) {

@@ -150,7 +150,7 @@ test('stops waiting for a source that was removed', async () => {
   const context = await planMoveToDrive();
   await killRun(context, 'copyFile', 'killDuring');
   context.drive.volume.isConnected = false;
-  await (await restartApp(context.device)).sources.removeSource(context.drive.id);
+  await (await restartApp(context.device)).maintenance.removeSource(context.drive.id);
 
   const { fileOperations } = await restartApp(context.device);
 

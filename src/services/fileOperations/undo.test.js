@@ -44,7 +44,7 @@ test('takes back a photo that was edited since', async () => {
 test('takes back a photo after the index was cleared', async () => {
   const { services, library, operations, renameFile } = await launchWithLibrary(['a.jpg']);
   const operation = await renameFile('a.jpg', 'b');
-  await services.indexing.clearIndex();
+  await services.maintenance.clearIndex();
 
   await operations.undoOperation(operation.id);
 
@@ -74,7 +74,7 @@ test('takes back a photo whose sidecar was deleted since', async () => {
 test('leaves a copy of a sidecar that another photo needs by now', async () => {
   const { library, operations, renameFile } = await launchWithLibrary(['a.jpg', 'a.xmp', 'c.png']);
   const operation = await renameFile('a.jpg', 'b');
-  await renameFile('c.png', 'b');
+  fs.renameSync(library.getHostPath('c.png'), library.getHostPath('b.png'));
 
   await operations.undoOperation(operation.id);
 

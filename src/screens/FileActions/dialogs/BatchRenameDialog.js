@@ -5,8 +5,11 @@ import { View } from 'react-native';
 import { z } from 'zod';
 import { Button } from '@/components/atoms';
 import { ButtonRow, Dialog } from '@/components/molecules';
-import { buildNumberedStem, createStemSchema } from '@/services/fileOperations/fileNames';
-import { getExtensions } from '@/services/fileOperations/planning/assignTargets';
+import {
+  buildNumberedStem,
+  createStemSchema,
+  getExtensions,
+} from '@/services/fileOperations/fileNames';
 import { useFormatters } from '@/translations/useFormatters';
 import { useOperationTexts } from '../useOperationTexts';
 import { FormField } from './FormField';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { getSharedStem } from '@/formats/companions';
-import { getExtensions } from '@/services/fileOperations/planning/assignTargets';
+import { getExtensions } from '@/services/fileOperations/fileNames';
 import { NameChanges } from './NameChanges';
 import { NameDialog } from './NameDialog';
 

@@ -24,7 +24,7 @@ function FailureReason({ code, failures }) {
       <View style={styles.reason}>
         {failures.slice(0, shownCount).map((failure, index) => (
           <AppText key={index} variant="caption">
-            {formatLocation(failure)}
+            {formatLocation(failure.from)}
           </AppText>
         ))}
       </View>

@@ -1,72 +1,103 @@
-import { createRelocationRepository } from '@/database/relocationRepository';
-import { getParent } from '../locations';
+import { EVENTS } from '@/core/events';
+import { isTrashPath } from '@/core/trashPaths';
+import { buildHashCorrection, createRelocationRepository } from '@/database/relocationRepository';
+import { getParent, isSameLocation } from '../locations';
 import { createDirectoryIndexer } from './createDirectoryIndexer';
 import { createIndexBatch } from './createIndexBatch';
 
-const toKeptPair = ({ from, kept }) => ({ from, to: kept.location });
+/** The index has no rows for the trash. */
+const hasIndexedTarget = ({ to }) => Boolean(to) && !isTrashPath(to.path);
 
-/** Makes the index, tags and favorites follow items that are done on the disk. Safe to repeat. */
-export function createCommitter(services, { directoryMoveListeners }) {
-  const { database, favorites, tags } = services;
+/** A removeDirectory with a target ends a directory move that was made file by file. */
+const isRelocation = ({ action, to }) => action === 'move' || (action === 'removeDirectory' && to);
+
+const isRemoval = ({ action, to }) => action === 'delete' || (action === 'removeDirectory' && !to);
+
+const toPair = ({ from, to, isDirectory }) => ({ from, to, isDirectory });
+
+/** Makes the index and the user data follow items that are done on the disk. Safe to repeat. */
+export function createCommitter({
+  database,
+  events,
+  files,
+  sources,
+  thumbnails,
+  trashCatalog,
+  userData,
+}) {
   const relocationRepository = createRelocationRepository(database);
-  const directoryIndexer = createDirectoryIndexer(services);
+  const directoryIndexer = createDirectoryIndexer({ database, events, sources, thumbnails });
+
+  const createBatch = (disk) =>
+    createIndexBatch({ database, disk, events, files, relocationRepository, sources, thumbnails });
+
+  async function addToBatch(batch, item) {
+    if (!item.isDirectory) {
+      await (hasIndexedTarget(item) ? batch.transferFile(item) : batch.removeFile(item.from));
+    } else if (item.action === 'move' && hasIndexedTarget(item)) {
+      await batch.addDirectory(getParent(item.to));
+    } else if (item.action === 'makeDirectory' && item.isIndexed && hasIndexedTarget(item)) {
+      await batch.addDirectory(item.to);
+    }
+  }
 
   async function updateIndex(disk, items) {
-    const batch = createIndexBatch(services, { disk, relocationRepository });
+    const batch = createBatch(disk);
     for (const item of items) {
-      if (item.action === 'makeDirectory' && item.isIndexed) {
-        await batch.addDirectory(item.to);
-      } else if (item.action === 'move' && item.isDirectory) {
-        await batch.addDirectory(getParent(item.to));
-      } else if (!item.isDirectory) {
-        await (item.to ? batch.transferFile(item) : batch.removeFile(item.from));
+      await addToBatch(batch, item);
+    }
+    await batch.commit();
+    for (const item of items) {
+      if (item.isDirectory && item.action === 'move' && hasIndexedTarget(item)) {
+        await directoryIndexer.moveTree(disk, item);
+      } else if (item.isDirectory && item.action !== 'makeDirectory') {
+        await directoryIndexer.removeTree(item.from);
       }
     }
+  }
+
+  async function updateUserData(items) {
+    const keptPairs = items
+      .filter((item) => item.kept)
+      .map(({ from, kept }) => ({ from, to: kept.location }));
+    const moves = items.filter((item) => isRelocation(item) && !isSameLocation(item.from, item.to));
+    await userData.copyEntries(items.filter((item) => item.action === 'copy').map(toPair));
+    await userData.mergeIntoKeptFiles(keptPairs);
+    await userData.moveEntries(moves.filter((item) => !item.isDirectory).map(toPair));
+    await userData.removeEntries(items.filter(isRemoval).map((item) => item.from));
+    // A directory covers everything below it, so its files are handled first.
+    for (const item of moves.filter(({ isDirectory }) => isDirectory)) {
+      await userData.moveEntries([toPair(item)]);
+    }
+  }
+
+  /** The trash takes its thumbnails from the rows, so it is updated before the index. */
+  async function commitItems(disk, items) {
+    if (items.length > 0) {
+      await trashCatalog.recordItems(items);
+      await updateIndex(disk, items);
+      await updateUserData(items);
+    }
+  }
+
+  async function indexDirectory(disk, directory) {
+    const batch = createBatch(disk);
+    await batch.addDirectory(directory);
     await batch.commit();
   }
 
-  /** A file in the trash keeps its tags, for the case that the user restores it. */
-  async function updateUserData(fileItems) {
-    const selectItems = (action) => fileItems.filter((item) => item.action === action);
-    const [moves, deletes] = [selectItems('move'), selectItems('delete')];
-    const keptPairs = fileItems.filter((item) => item.kept).map(toKeptPair);
-    const removals = deletes.filter((item) => item.isPermanent || item.kept);
-    const tagUpdates = [
-      [tags.copyFileTags, [...selectItems('copy'), ...keptPairs]],
-      [tags.moveFileTags, moves],
-      [tags.removeFileTags, removals.map((item) => item.from)],
-    ];
-    for (const [updateTags, changes] of tagUpdates) {
-      if (changes.length > 0) {
-        await updateTags(changes);
-      }
-    }
-    await favorites.moveTargets([...keptPairs, ...moves]);
-  }
-
-  async function commitDirectory(disk, { action, from, to }) {
-    await (action === 'move'
-      ? directoryIndexer.moveTree(disk, { from, to })
-      : directoryIndexer.removeTree(from));
-    if (to) {
-      await tags.moveDirectoryTags(from, to);
-      await favorites.moveTargets([{ from, to }]);
-      for (const listener of directoryMoveListeners) {
-        await listener({ from, to });
-      }
+  /**
+   * A scan misses an edit that keeps the size and mtime, so the row would otherwise keep matching
+   * its former duplicates. Without location access, Android returns other bytes than the file has.
+   */
+  async function storeVerifiedHash({ sourceId, path }, hash) {
+    const file = await files.findFile(sourceId, path);
+    if (file && file.hash !== hash && sources.hasLocationAccess()) {
+      await database.executeBatch(buildHashCorrection(file.rowId, hash));
+      await thumbnails.deleteThumbnails([file.thumbnailName]);
+      events.emit(EVENTS.filesChanged, { sourceId, rowIds: [file.rowId], isStructural: false });
     }
   }
 
-  return async function commitItems(disk, items) {
-    if (items.length === 0) {
-      return;
-    }
-    await updateIndex(disk, items);
-    await updateUserData(items.filter((item) => !item.isDirectory));
-    for (const item of items) {
-      if (item.isDirectory && item.action !== 'makeDirectory') {
-        await commitDirectory(disk, item);
-      }
-    }
-  };
+  return { commitItems, indexDirectory, storeVerifiedHash };
 }

@@ -37,14 +37,17 @@ export function createDirectoryIndexer({ database, events, sources, thumbnails }
     const { sourceId } = directory;
     const knownFiles = await repository.getKnownFiles(sourceId, oldDirectory.path);
     const statements = [];
-    for (const { rowId, name, sidecarName } of knownFiles.values()) {
+    const findSidecarUri = (name) => name && findRelativeUri(disk, getChild(directory, name));
+    for (const { rowId, name, sidecarName, takeoutName } of knownFiles.values()) {
       const location = getChild(directory, name);
       const relativeUri = await findRelativeUri(disk, location);
       if (relativeUri !== null) {
-        const sidecarUri =
-          sidecarName && (await findRelativeUri(disk, getChild(directory, sidecarName)));
-        const columns = buildLocationColumns({ ...location, relativeUri });
-        statements.push(...buildRowMove(rowId, { ...columns, sidecar_relative_uri: sidecarUri }));
+        const columns = {
+          ...buildLocationColumns({ ...location, relativeUri }),
+          sidecar_relative_uri: await findSidecarUri(sidecarName),
+          takeout_relative_uri: await findSidecarUri(takeoutName),
+        };
+        statements.push(...buildRowMove(rowId, columns));
       }
       if (statements.length >= BATCH_SIZE) {
         await database.executeBatch(statements.splice(0));

@@ -8,10 +8,10 @@ import {
   buildFileInsert,
 } from '@/database/listingRepository';
 import { buildRowMove, buildSidecarMove } from '@/database/relocationRepository';
-import { isSidecarName } from '@/formats/companions';
+import { getSidecarKind } from '@/formats/companions';
 import { getMediaType } from '@/formats/mediaTypes';
 import { isSameVersion } from '../createDiskView';
-import { getParent } from '../locations';
+import { getParent, getSibling } from '../locations';
 
 const getRowVersion = (file) => ({ sizeBytes: file.sizeBytes, mtime: file.providerMtime });
 
@@ -34,21 +34,27 @@ function buildDateColumns(file, version, entry) {
  * Collects changes to the index for one transaction. Rows are found by location, so a change is
  * safe to repeat, also after a scan has seen the disk in between.
  */
-export function createIndexBatch(services, { disk, relocationRepository }) {
-  const { database, events, files, sources, thumbnails } = services;
+export function createIndexBatch({
+  database,
+  disk,
+  events,
+  files,
+  relocationRepository,
+  sources,
+  thumbnails,
+}) {
   const statements = [];
   const staleThumbnailNames = [];
   const rowIdsBySource = new Map();
-  const directoryKeys = new Set();
+  const directoryIds = new Set();
 
   const findFile = ({ sourceId, path }) => files.findFile(sourceId, path);
 
-  function recordChange(sourceId, rowId) {
-    const rowIds = rowIdsBySource.get(sourceId) ?? [];
-    rowIdsBySource.set(sourceId, rowId === undefined ? rowIds : [...rowIds, rowId]);
+  function recordChange(sourceId, rowIds = []) {
+    rowIdsBySource.set(sourceId, [...(rowIdsBySource.get(sourceId) ?? []), ...rowIds]);
   }
 
-  async function describeEntry(location) {
+  async function readListedEntry(location) {
     const entry = await disk.requireEntry(location);
     const relativeUri = sources.toRelativeUri(location.sourceId, entry.uri);
     return { ...entry, ...location, name: getBaseName(location.path), relativeUri };
@@ -56,11 +62,11 @@ export function createIndexBatch(services, { disk, relocationRepository }) {
 
   /** Adds the rows of `directory` and its ancestors. */
   async function addDirectory(directory) {
-    if (directoryKeys.has(toFileId(directory))) {
+    if (directoryIds.has(toFileId(directory))) {
       return;
     }
-    directoryKeys.add(toFileId(directory));
-    statements.push(buildDirectoryUpsert(await describeEntry(directory)));
+    directoryIds.add(toFileId(directory));
+    statements.push(buildDirectoryUpsert(await readListedEntry(directory)));
     recordChange(directory.sourceId);
     await addDirectory(getParent(directory));
   }
@@ -68,7 +74,7 @@ export function createIndexBatch(services, { disk, relocationRepository }) {
   function removeRow({ rowId, sourceId, thumbnailName }) {
     statements.push(buildFileDelete([rowId]));
     staleThumbnailNames.push(thumbnailName);
-    recordChange(sourceId, rowId);
+    recordChange(sourceId, [rowId]);
   }
 
   async function removeFile(location) {
@@ -78,51 +84,67 @@ export function createIndexBatch(services, { disk, relocationRepository }) {
     }
   }
 
-  function addPendingRow(entry) {
-    const sidecar = { sidecarName: null, sidecarRelativeUri: null, sidecarVersion: null };
-    statements.push(buildFileInsert({ ...entry, ...sidecar, mediaType: getMediaType(entry.name) }));
+  async function addPendingRow(entry) {
+    await addDirectory(getParent(entry));
+    statements.push(buildFileInsert({ ...entry, mediaType: getMediaType(entry.name) }));
+  }
+
+  /** Removes any other row at `entry`, and returns the columns that `file` has there. */
+  async function prepareTarget({ file, targetFile, entry, version }) {
+    await addDirectory(getParent(entry));
+    if (targetFile && targetFile.rowId !== file.rowId) {
+      removeRow(targetFile);
+    }
+    return { ...buildLocationColumns(entry), ...buildDateColumns(file, version, entry) };
+  }
+
+  async function moveRow(transfer) {
+    const { rowId, sourceId } = transfer.file;
+    statements.push(...buildRowMove(rowId, await prepareTarget(transfer)));
+    recordChange(sourceId, [rowId]);
   }
 
   /** A thumbnail that cannot be copied is rendered again, through a pending row. */
-  async function copyRow(file, entry, columns) {
+  async function copyRow(transfer) {
+    const { file, targetFile, entry } = transfer;
+    const isAlreadyIndexed = targetFile && isSameVersion(getRowVersion(targetFile), entry);
+    if (isAlreadyIndexed) {
+      return;
+    }
+    const columns = await prepareTarget(transfer);
     const [thumbnail] = await Promise.allSettled([
       file.thumbnailName && thumbnails.copyThumbnail(file.thumbnailName),
     ]);
     if (thumbnail.status === 'rejected') {
-      addPendingRow(entry);
+      await addPendingRow(entry);
       return;
     }
     const copyColumns = { ...columns, thumbnail_name: thumbnail.value };
     statements.push(...(await relocationRepository.buildRowCopy(file.rowId, copyColumns)));
   }
 
-  /** `action` is move or copy. `version` is the size and mtime that the file had at `from`. */
-  async function transferFile({ action, from, to, rowId, version }) {
-    const entry = await describeEntry(to);
-    if (isSidecarName(entry.name)) {
-      const previous = { name: getBaseName(from.path), version: toSidecarVersion(version) };
-      statements.push(buildSidecarMove(previous, { ...entry, version: toSidecarVersion(entry) }));
+  function transferSidecar({ from, to, version, targetOwnerNames = [] }, entry) {
+    const ownerPaths = targetOwnerNames.map((name) => getSibling(to, name).path);
+    const owners = { kind: getSidecarKind(entry.name), sourceId: to.sourceId, ownerPaths };
+    const previous = { name: getBaseName(from.path), version: toSidecarVersion(version) };
+    const current = { ...entry, version: toSidecarVersion(entry) };
+    statements.push(buildSidecarMove(owners, previous, current));
+  }
+
+  /** `item` is a move or a copy of one file. */
+  async function transferFile(item) {
+    const entry = await readListedEntry(item.to);
+    if (getSidecarKind(entry.name) !== null) {
+      transferSidecar(item, entry);
       return;
     }
-    const [file, targetFile] = [await findFile(from), await findFile(to)];
-    const isTargetCurrent = targetFile && isSameVersion(getRowVersion(targetFile), entry);
-    if (file ? action === 'copy' && isTargetCurrent : targetFile || rowId === null) {
-      return;
-    }
-    await addDirectory(getParent(to));
-    if (!file) {
-      addPendingRow(entry);
-      return;
-    }
-    if (targetFile && targetFile.rowId !== file.rowId) {
-      removeRow(targetFile);
-    }
-    const columns = { ...buildLocationColumns(entry), ...buildDateColumns(file, version, entry) };
-    if (action === 'copy') {
-      await copyRow(file, entry, columns);
-    } else {
-      statements.push(...buildRowMove(file.rowId, columns));
-      recordChange(from.sourceId, file.rowId);
+    const [file, targetFile] = [await findFile(item.from), await findFile(item.to)];
+    if (file) {
+      const transferRow = item.action === 'copy' ? copyRow : moveRow;
+      await transferRow({ file, targetFile, entry, version: item.version });
+    } else if (!targetFile && item.rowId !== null) {
+      // A scan removed the row while the operation was interrupted.
+      await addPendingRow(entry);
     }
   }
 

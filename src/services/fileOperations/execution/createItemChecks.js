@@ -1,21 +1,45 @@
-import { CodedError } from '@/core/errors';
-import { toFileId } from '@/core/fileIdentity';
 import { getBaseName } from '@/core/paths';
 import { isSameVersion } from '../createDiskView';
 import { describeTree } from '../describeTree';
+import { createItemError, isTransferItem } from '../items';
 import { getSibling, isSameLocation } from '../locations';
 
-export function createItemError(code, { from }, cause) {
-  return new CodedError(code, `Item ${toFileId(from)} failed with code ${code}`, { cause });
+function getKeptErrorCode({ isCopy, isOriginal }) {
+  if (!isCopy) {
+    return 'KEPT_FILE_CHANGED';
+  }
+  return isOriginal ? 'ORIGINAL_CHANGED' : 'COPY_MISMATCH';
 }
 
-/** The conditions under which an item may run. None of them writes to the disk. */
-export function createItemChecks(disk) {
+/** Resolves with false when `check` rejects with NOT_FOUND. */
+async function failWhenMissing(check) {
+  try {
+    return await check;
+  } catch (error) {
+    if (error.code === 'NOT_FOUND') {
+      return false;
+    }
+    throw error;
+  }
+}
+
+/**
+ * The conditions under which an item may run. None of them writes to the disk.
+ * `onHashMismatch(location, hash)` is awaited with the hash of a file that has an unexpected one.
+ */
+export function createItemChecks({ disk, sidecarChecks, onHashMismatch }) {
   async function matchesExpected(location, expected) {
-    return (
-      isSameVersion(await disk.statEntry(location), expected) &&
-      (!expected.hash || (await disk.hashFile(location)) === expected.hash)
-    );
+    if (!isSameVersion(await disk.statEntry(location), expected)) {
+      return false;
+    }
+    if (!expected.hash) {
+      return true;
+    }
+    const hash = await disk.hashFile(location);
+    if (hash !== expected.hash) {
+      await onHashMismatch(location, hash);
+    }
+    return hash === expected.hash;
   }
 
   async function isUnchanged({ from, expected, contents }) {
@@ -27,28 +51,22 @@ export function createItemChecks(disk) {
   }
 
   async function isKeptFileIntact({ from, kept }) {
-    try {
-      return (
-        kept.location !== null &&
-        (await (kept.isCopy
-          ? disk.hasSameContent(from, kept.location)
-          : matchesExpected(kept.location, kept.expected)))
-      );
-    } catch (error) {
-      if (error.code === 'NOT_FOUND') {
-        return false;
-      }
-      throw error;
+    if (kept.location === null) {
+      return false;
     }
+    if (kept.isCopy) {
+      return disk.hasSameContent(from, kept.location);
+    }
+    return (
+      (await matchesExpected(kept.location, kept.expected)) &&
+      sidecarChecks.hasExpectedSidecars(kept.location, kept.expected)
+    );
   }
 
   /** Returns whether the target already holds the bytes that the item would copy there. */
   async function isCopyPresent({ action, from, to, hasCopy }) {
-    return (
-      (action === 'copy' || Boolean(hasCopy)) &&
-      (await disk.findEntry(to)) !== null &&
-      disk.hasSameContent(from, to)
-    );
+    const canReuseTarget = action === 'copy' || Boolean(hasCopy);
+    return canReuseTarget && (await disk.findEntry(to)) !== null && disk.hasSameContent(from, to);
   }
 
   async function isTargetAvailable(item) {
@@ -64,12 +82,26 @@ export function createItemChecks(disk) {
     if (isDirectory !== Boolean(item.isDirectory) || !(await isUnchanged(item))) {
       throw createItemError('FILE_CHANGED', item);
     }
-    if (item.kept && !(await isKeptFileIntact(item))) {
-      throw createItemError(item.kept.isCopy ? 'COPY_MISMATCH' : 'KEPT_FILE_CHANGED', item);
+    if (await sidecarChecks.hasUnreviewedFiles(item.from, item.expected)) {
+      throw createItemError('SIDECAR_CHANGED', item);
     }
-    if (['move', 'copy'].includes(item.action) && !(await isTargetAvailable(item))) {
+    if (item.kept && !(await failWhenMissing(isKeptFileIntact(item)))) {
+      throw createItemError(getKeptErrorCode(item.kept), item);
+    }
+    if (isTransferItem(item) && !(await isTargetAvailable(item))) {
       throw createItemError('ALREADY_EXISTS', item);
     }
+  }
+
+  /** Returns whether a checked item has nothing to write. */
+  async function isRedundant(item) {
+    if (item.action === 'makeDirectory') {
+      return Boolean((await disk.findEntry(item.to))?.isDirectory);
+    }
+    if (item.isOptional) {
+      return (await disk.getListing(item.from)).nodesByName.size > 0;
+    }
+    return item.action === 'copy' && isCopyPresent(item);
   }
 
   /**
@@ -77,16 +109,10 @@ export function createItemChecks(disk) {
    * opens a renamed file, but reports the new name.
    */
   async function canOpenKeptFile({ kept }) {
-    try {
-      const { name } = await disk.openFile(kept.location);
-      return name.normalize('NFC') === getBaseName(kept.location.path).normalize('NFC');
-    } catch (error) {
-      if (error.code === 'NOT_FOUND') {
-        return false;
-      }
-      throw error;
-    }
+    const entry = await failWhenMissing(disk.openFile(kept.location));
+    const expectedName = getBaseName(kept.location.path).normalize('NFC');
+    return entry !== false && entry.name.normalize('NFC') === expectedName;
   }
 
-  return { checkItem, isCopyPresent, canOpenKeptFile };
+  return { checkItem, isRedundant, isCopyPresent, canOpenKeptFile };
 }

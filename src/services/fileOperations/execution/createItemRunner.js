@@ -1,174 +1,87 @@
-import { toFileId } from '@/core/fileIdentity';
-import { getBaseName } from '@/core/paths';
-import { filterInSlices, forEachInSlices, indexInSlices, splitIntoBatches } from '@/core/slices';
-import { createDiskView, toVersion } from '../createDiskView';
-import { getSibling } from '../locations';
-import { isCountedItem } from '../planning/plans';
-import { createItemChecks, createItemError } from './createItemChecks';
-import { createItemSettler, describeDoneItem } from './createItemSettler';
+import { filterInSlices, mapInSlices, splitIntoBatches } from '@/core/slices';
+import { changeItemState, isDuplicateItem } from '../items';
+import { COMMIT_ITEM_COUNT, createCommitBuffer } from './createCommitBuffer';
+import { createItemChecks } from './createItemChecks';
+import { createItemSettler } from './createItemSettler';
 import { createItemSteps } from './createItemSteps';
-import { createOrphanDetacher } from './createOrphanDetacher';
+import { createSidecarChecks } from './createSidecarChecks';
 import { createSourceGuard } from './createSourceGuard';
+import { runQueuedItems } from './runQueuedItems';
 
-const COMMIT_ITEM_COUNT = 50;
-const COMMIT_INTERVAL_MS = 1000;
+const MARK_PAGE_SIZE = 1000;
 
-export const isFinishedItem = ({ state }) => state === 'done' || state === 'skipped';
+/** Returns `runItems(journal, options)`, which leaves no item of an operation queued. */
+export function createItemRunner({
+  committer,
+  files,
+  findRevokedRowIds,
+  openDisk,
+  scheduler,
+  sources,
+}) {
+  const { commitItems, storeVerifiedHash } = committer;
 
-async function splitIntoGroups(services, items) {
-  const groups = [];
-  await forEachInSlices(services.scheduler, items, (item, index) => {
-    if (item.groupIndex === undefined || item.groupIndex !== items[index - 1]?.groupIndex) {
-      groups.push([]);
-    }
-    groups.at(-1).push(item);
-  });
-  return groups;
-}
-
-/** Returns a function to call as each of `queuedItems` begins. */
-function createProgressReporter(items, queuedItems, onProgress) {
-  let passedCount = items.length - queuedItems.length;
-  let fileNumber = items.filter(isCountedItem).length - queuedItems.filter(isCountedItem).length;
-  return (item) => {
-    fileNumber += isCountedItem(item) ? 1 : 0;
-    const fraction = items.length > 1 ? passedCount / items.length : null;
-    onProgress({ fraction, fileNumber, name: getBaseName(item.from.path) });
-    passedCount += 1;
-  };
-}
-
-/**
- * Runs the `items` of one operation and changes them in place. An item is saved as `started`
- * before its first write, and as `done` after the index has followed it.
- */
-export function createItemRunner(services, context) {
-  const { operationId, items, repository, commitItems, stalledWrites } = context;
-  const { scheduler } = services;
-  const saveItems = (changedItems) => repository.saveItems(operationId, changedItems);
-  const openDisk = () => createDiskView(services, { onWriteTimeout: stalledWrites.addWrite });
-  const selectItems = (state) =>
-    filterInSlices(services.scheduler, items, (item) => item.state === state);
-
-  async function settleStartedItems() {
-    const disk = openDisk();
-    const settleItem = createItemSettler(services, { operationId, disk, stalledWrites });
-    for (const batch of splitIntoBatches(await selectItems('started'), COMMIT_ITEM_COUNT)) {
-      const changes = [];
+  async function settleStartedItems(journal, stalledWrites) {
+    const disk = openDisk({ onWriteTimeout: stalledWrites.addWrite });
+    const tryStep = createSourceGuard({ sources, stalledWrites });
+    const { operationId } = journal;
+    const settleItem = createItemSettler({ disk, operationId, sources, tryStep });
+    for (const batch of splitIntoBatches(await journal.selectItems('started'), COMMIT_ITEM_COUNT)) {
+      const settlements = [];
       for (const item of batch) {
-        changes.push(...(await settleItem(item)));
+        settlements.push(await settleItem(item));
       }
+      const changes = settlements.flatMap((settlement) => settlement.changes);
       await commitItems(disk, changes);
-      await saveItems(batch);
+      await journal.saveItems(settlements.map((settlement) => settlement.item));
     }
   }
 
-  async function performQueuedItems({ signal, onProgress }) {
-    const queuedItems = await selectItems('queued');
-    if (queuedItems.length === 0) {
-      return;
+  /** Fails the queued duplicates that the user no longer has marked. */
+  async function failRevokedItems(journal) {
+    const queuedItems = await journal.selectItems('queued');
+    const duplicateItems = await filterInSlices(scheduler, queuedItems, isDuplicateItem);
+    for (const page of splitIntoBatches(duplicateItems, MARK_PAGE_SIZE)) {
+      const pairs = page.map(({ rowId, kept }) => ({ rowId, keptRowId: kept.rowId }));
+      const revokedRowIds = new Set(await findRevokedRowIds(pairs));
+      await journal.saveItems(
+        page
+          .filter((item) => revokedRowIds.has(item.rowId))
+          .map((item) => changeItemState(item, 'failed', { errorCode: 'MARK_REVOKED' })),
+      );
     }
-    const disk = openDisk();
-    const attempt = createSourceGuard(services, stalledWrites);
-    const checks = createItemChecks(disk);
-    const detachOrphans = await createOrphanDetacher(services, disk);
-    const performItem = createItemSteps(services, { operationId, disk, checks });
-    const itemsByOrigin = await indexInSlices(services.scheduler, items, ({ from }) =>
-      toFileId(from),
-    );
-    const reportProgress = createProgressReporter(items, queuedItems, onProgress);
-    let uncommittedItems = [];
-    let commitTime = Date.now();
-
-    async function commitPendingItems() {
-      await commitItems(disk, uncommittedItems.filter(isFinishedItem));
-      await saveItems(uncommittedItems);
-      uncommittedItems = [];
-      commitTime = Date.now();
-    }
-
-    async function finishItem(item, changes) {
-      uncommittedItems.push(Object.assign(item, changes));
-      const isDue = Date.now() - commitTime >= COMMIT_INTERVAL_MS;
-      if (isDue || uncommittedItems.length >= COMMIT_ITEM_COUNT) {
-        await commitPendingItems();
-      }
-    }
-
-    /** A sidecar stays with a file that could not go, and fails for the same reason. */
-    function assertOwnersFinished(item) {
-      for (const name of item.ownerNames ?? []) {
-        const owner = itemsByOrigin.get(toFileId(getSibling(item.from, name)));
-        if (owner && !isFinishedItem(owner)) {
-          throw createItemError(owner.errorCode ?? 'CANCELLED', item);
-        }
-      }
-    }
-
-    async function prepareItem(item) {
-      assertOwnersFinished(item);
-      await checks.checkItem(item);
-      item.version = toVersion(await disk.requireEntry(item.from));
-      item.isSkipped = item.action === 'copy' && (await checks.isCopyPresent(item));
-      await detachOrphans(item);
-    }
-
-    async function runItem(item) {
-      const checkCode = await attempt(item, prepareItem);
-      if (checkCode !== null) {
-        return { state: 'failed', errorCode: checkCode };
-      }
-      if (item.isSkipped) {
-        return { state: 'skipped' };
-      }
-      await saveItems([Object.assign(item, { state: 'started' })]);
-      const errorCode = await attempt(item, performItem);
-      return errorCode === null ? describeDoneItem(disk, item) : { errorCode };
-    }
-
-    /** Returns the error code of the first item of a group that cannot run, or null. */
-    async function checkGroup(group) {
-      for (const item of group.length > 1 ? group : []) {
-        const errorCode = signal?.aborted ? null : await attempt(item, checks.checkItem);
-        if (errorCode !== null) {
-          return errorCode;
-        }
-      }
-      return null;
-    }
-
-    async function runGroups(groupedItems) {
-      for (const group of await splitIntoGroups(services, groupedItems)) {
-        await scheduler.waitUntilResumed();
-        let groupErrorCode = await checkGroup(group);
-        for (const item of group) {
-          // Cancel never separates companions, but need not wait for all duplicates of a file.
-          if (signal?.aborted && (item === group[0] || item.action === 'delete')) {
-            return;
-          }
-          reportProgress(item);
-          const failure = groupErrorCode && { state: 'failed', errorCode: groupErrorCode };
-          await finishItem(item, failure ?? (await runItem(item)));
-          // Companions stay with a file that could not move.
-          groupErrorCode ??= item.action === 'move' ? item.errorCode : null;
-        }
-      }
-    }
-
-    await runGroups(queuedItems.filter((item) => !item.isCleanup));
-    if (items.every((item) => item.isCleanup || isFinishedItem(item))) {
-      await runGroups(queuedItems.filter((item) => item.isCleanup));
-    }
-    await commitPendingItems();
   }
 
-  /** Settles what an earlier run left, runs the queued items and cancels those it did not reach. */
-  return async function runItems(options) {
-    await settleStartedItems();
-    await performQueuedItems(options);
-    await settleStartedItems();
-    const unreachedItems = await selectItems('queued');
-    await forEachInSlices(services.scheduler, unreachedItems, (item) => (item.state = 'cancelled'));
-    await saveItems(unreachedItems);
+  function performQueuedItems(journal, stalledWrites, options) {
+    const disk = openDisk({ onWriteTimeout: stalledWrites.addWrite });
+    const sidecarChecks = createSidecarChecks({ disk, files, scheduler });
+    const checks = createItemChecks({ disk, sidecarChecks, onHashMismatch: storeVerifiedHash });
+    const dependencies = {
+      checks,
+      commitBuffer: createCommitBuffer({ commitItems, disk, journal }),
+      disk,
+      journal,
+      performItem: createItemSteps({ checks, disk, operationId: journal.operationId, sources }),
+      scheduler,
+      tryStep: createSourceGuard({ sources, stalledWrites }),
+    };
+    return runQueuedItems(dependencies, options);
+  }
+
+  async function cancelQueuedItems(journal) {
+    const cancelItem = (item) => changeItemState(item, 'cancelled');
+    const queuedItems = await journal.selectItems('queued');
+    await journal.saveItems(await mapInSlices(scheduler, queuedItems, cancelItem));
+  }
+
+  /** `isContinued` is true for any run but the first, which the user has just confirmed. */
+  return async function runItems(journal, { stalledWrites, isContinued, signal, onProgress }) {
+    await settleStartedItems(journal, stalledWrites);
+    if (isContinued) {
+      await failRevokedItems(journal);
+    }
+    await performQueuedItems(journal, stalledWrites, { signal, onProgress });
+    await settleStartedItems(journal, stalledWrites);
+    await cancelQueuedItems(journal);
   };
 }

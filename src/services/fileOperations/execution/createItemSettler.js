@@ -1,105 +1,118 @@
 import { getBaseName, splitFileName } from '@/core/paths';
 import { toVersion } from '../createDiskView';
+import { changeItemState, getFailure, hasFailed, isTransferItem } from '../items';
 import { getParent, getSibling } from '../locations';
-import { findFreeLocation } from '../planning/assignTargets';
-import { createSourceGuard } from './createSourceGuard';
-import { getStagedCopyName, getStagedOriginalName } from './stagingNames';
+import { findFreeLocation } from '../planning/findFreeLocation';
+import { getStagedCopyName, listStagedOriginalNames } from './stagingNames';
 
-/** Returns the fields of an item that is done. Undo recognizes its file by `targetVersion`. */
-export async function describeDoneItem(disk, { action, to }) {
-  const targetVersion = action === 'move' ? toVersion(await disk.requireEntry(to)) : undefined;
-  return { state: 'done', errorCode: null, targetVersion };
+/** Returns `item` in state done. Undo recognizes its file by `targetVersion`. */
+export async function completeItem(disk, item) {
+  const targetVersion = isTransferItem(item)
+    ? toVersion(await disk.requireEntry(item.to))
+    : undefined;
+  return changeItemState(item, 'done', { targetVersion });
 }
 
-/** Returns `done`, `copied` (a move whose original is still there) or `rolledBack`. */
-async function getOutcome(disk, item) {
-  if (item.action === 'makeDirectory') {
-    return (await disk.findEntry(item.to))?.isDirectory ? 'done' : 'rolledBack';
+/** Returns `done`, `copied` (a move whose original is still there) or `notDone`. */
+async function readOutcome(disk, { action, from, to }) {
+  if (action === 'makeDirectory') {
+    return (await disk.findEntry(to))?.isDirectory ? 'done' : 'notDone';
   }
-  const original = await disk.findEntry(item.from);
-  if (item.action === 'delete' || item.action === 'removeDirectory') {
-    return original ? 'rolledBack' : 'done';
+  const hasOriginal = (await disk.findEntry(from)) !== null;
+  if (action === 'delete' || action === 'removeDirectory') {
+    return hasOriginal ? 'notDone' : 'done';
   }
-  if (!(await disk.findEntry(item.to))) {
-    return 'rolledBack';
+  if ((await disk.findEntry(to)) === null) {
+    return 'notDone';
   }
-  if (!original) {
+  if (!hasOriginal) {
     return 'done';
   }
   // The target name was free when the item started, but another app may have taken it.
-  if (!(await disk.hasSameContent(item.from, item.to))) {
-    return 'rolledBack';
+  if (!(await disk.hasSameContent(from, to))) {
+    return 'notDone';
   }
-  return item.action === 'copy' ? 'done' : 'copied';
+  return action === 'copy' ? 'done' : 'copied';
 }
 
 /**
  * Returns `settleItem(item)`, which brings a started item to a consistent state, judging by the
- * disk alone, and resolves with the changes that the index has to follow. It deletes nothing but a
- * staged copy, and is safe to repeat. `disk` must have been created after the item's last write.
+ * disk alone. It resolves with `{ item, changes }`: the item in its new state, and the items that
+ * the index has to follow. It deletes nothing but a staged copy, and is safe to repeat. `disk` must
+ * have been created after the item's last write.
  */
-export function createItemSettler(services, { operationId, disk, stalledWrites }) {
-  const attempt = createSourceGuard(services, stalledWrites);
-
+export function createItemSettler({ disk, operationId, sources, tryStep }) {
   /** Gives a staged original beside `location` that name, or a free one. Returns where it is. */
   async function restoreOriginal(item, location) {
-    const staged = getSibling(location, getStagedOriginalName(operationId, item));
-    if (!(await disk.findEntry(staged))) {
-      return location;
+    for (const stagedName of listStagedOriginalNames(operationId, item)) {
+      const staged = getSibling(location, stagedName);
+      if (await disk.findEntry(staged)) {
+        const nameParts = splitFileName(getBaseName(location.path));
+        const free = await findFreeLocation(disk, { directory: getParent(location), ...nameParts });
+        return disk.renameEntry(staged, getBaseName(free.location.path));
+      }
     }
-    const nameParts = splitFileName(getBaseName(location.path));
-    const free = await findFreeLocation(disk, { directory: getParent(location), ...nameParts });
-    return disk.renameEntry(staged, getBaseName(free.location.path));
-  }
-
-  async function cleanOrigin(item) {
-    item.from = await restoreOriginal(item, item.from);
+    return location;
   }
 
   async function cleanTarget(item) {
-    item.to = await restoreOriginal(item, item.to);
     const stagedCopy = getSibling(item.to, getStagedCopyName(operationId, item));
     if (await disk.findEntry(stagedCopy)) {
       await disk.deleteEntry(stagedCopy);
     }
+    return restoreOriginal(item, item.to);
   }
 
   async function applyOutcome(item, plannedFrom) {
-    const outcome = await getOutcome(disk, item);
+    const outcome = await readOutcome(disk, item);
     if (outcome === 'done') {
-      return [Object.assign(item, await describeDoneItem(disk, item))];
+      const doneItem = await completeItem(disk, item);
+      return { item: doneItem, changes: [doneItem] };
     }
-    const isPresent = !item.isDirectory && (await disk.findEntry(item.from)) !== null;
-    item.state = item.errorCode === null ? 'queued' : 'failed';
+    const state = hasFailed(item) ? 'failed' : 'queued';
     if (outcome === 'copied') {
-      item.hasCopy = true;
-      return [{ ...item, action: 'copy', kept: undefined }];
+      return {
+        item: changeItemState(item, state, { ...getFailure(item), hasCopy: true }),
+        changes: [{ ...item, action: 'copy', kept: undefined }],
+      };
     }
     // A rename and its reversal can give a file another URI.
-    const { rowId, version } = item;
-    return isPresent ? [{ action: 'move', from: plannedFrom, to: item.from, rowId, version }] : [];
+    const { from, rowId, version, ownerNames: targetOwnerNames } = item;
+    const change = {
+      action: 'move',
+      from: plannedFrom,
+      to: from,
+      rowId,
+      version,
+      targetOwnerNames,
+    };
+    const isPresent = !item.isDirectory && (await disk.findEntry(from)) !== null;
+    return {
+      item: changeItemState(item, state, getFailure(item)),
+      changes: isPresent ? [change] : [],
+    };
   }
 
-  /** An item stays `started` while a source is away, but the other source is cleaned at once. */
-  return async function settleItem(item) {
-    const { from, to } = item;
-    const originCode = await attempt({ from }, () => cleanOrigin(item));
-    const targetCode = to ? await attempt({ to }, () => cleanTarget(item)) : null;
-    let changes = [];
-    const errorCode =
-      originCode ??
-      targetCode ??
-      (await attempt({ from, to }, async () => (changes = await applyOutcome(item, from))));
-    if (errorCode !== null) {
-      item.errorCode ??= errorCode;
-      // A removed source never returns, so only the other one is worth waiting for.
-      const isRemoved = (location) => !services.sources.getSource(location.sourceId);
-      const isOriginFinal = originCode === null || isRemoved(from);
-      const isTargetFinal = targetCode === null || isRemoved(to);
-      if (isOriginFinal && isTargetFinal && [from, to ?? from].some(isRemoved)) {
-        item.state = 'failed';
-      }
+  /** A removed source never returns, so an item that only waits for such a source has failed. */
+  function postponeItem(item, failures) {
+    const isFinal = failures.every(
+      ({ errorSourceId }) => errorSourceId !== undefined && !sources.getSource(errorSourceId),
+    );
+    const failure = hasFailed(item) ? getFailure(item) : failures[0];
+    return { item: changeItemState(item, isFinal ? 'failed' : 'started', failure), changes: [] };
+  }
+
+  /** Each source is cleaned separately, so that an unreachable one does not delay the other. */
+  return async function settleItem(startedItem) {
+    const { from, to } = startedItem;
+    const origin = await tryStep({ from }, () => restoreOriginal(startedItem, from));
+    const target = to ? await tryStep({ to }, () => cleanTarget(startedItem)) : {};
+    const item = { ...startedItem, from: origin.result ?? from, to: target.result ?? to };
+    const failures = [origin.failure, target.failure].filter(Boolean);
+    if (failures.length > 0) {
+      return postponeItem(item, failures);
     }
-    return changes;
+    const { result, failure } = await tryStep({ from, to }, () => applyOutcome(item, from));
+    return result ?? postponeItem(item, [failure]);
   };
 }

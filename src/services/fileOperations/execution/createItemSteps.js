@@ -1,19 +1,28 @@
 import { getBaseName } from '@/core/paths';
 import { foldText } from '@/core/text';
 import { isSidecarName } from '@/formats/companions';
+import { createItemError } from '../items';
 import { getParent, getSibling, isSameLocation } from '../locations';
-import { createItemError } from './createItemChecks';
 import { getStagedCopyName, getStagedOriginalName } from './stagingNames';
 
 /**
  * The writes of each action. A step that fails leaves the disk as it is; settleItem then finishes
- * or reverses the item, exactly as after a kill.
+ * or reverses the item, exactly as after a kill. A move or copy resolves with its target, whose
+ * name the provider may have changed.
  */
-export function createItemSteps({ sources }, { operationId, disk, checks }) {
+export function createItemSteps({ checks, disk, operationId, sources }) {
   const immovableSourceIds = new Set();
 
   const stageOriginal = (item) =>
     disk.renameEntry(item.from, getStagedOriginalName(operationId, item));
+
+  /** If the provider chooses another name, the item fails and its error has the new `from`. */
+  async function unstageOriginal(item, staged) {
+    const from = await disk.renameEntry(staged, getBaseName(item.from.path));
+    if (!isSameLocation(from, item.from)) {
+      throw createItemError('FILE_CHANGED', item, { from });
+    }
+  }
 
   /** Android zeroes GPS in both the copy and the hash of the original, so the two would match. */
   function assertLocationAccess(item) {
@@ -26,7 +35,7 @@ export function createItemSteps({ sources }, { operationId, disk, checks }) {
   async function assertDistinctFiles(item) {
     const staged = await stageOriginal(item);
     const isDistinct = await checks.canOpenKeptFile(item);
-    item.from = await disk.renameEntry(staged, getBaseName(item.from.path));
+    await unstageOriginal(item, staged);
     if (!isDistinct) {
       throw createItemError('SAME_FILE', item);
     }
@@ -36,7 +45,7 @@ export function createItemSteps({ sources }, { operationId, disk, checks }) {
   async function copyVerified(item) {
     assertLocationAccess(item);
     if (await checks.isCopyPresent(item)) {
-      return;
+      return item.to;
     }
     await disk.ensureDirectory(getParent(item.to));
     const stagedName = getStagedCopyName(operationId, item);
@@ -45,30 +54,32 @@ export function createItemSteps({ sources }, { operationId, disk, checks }) {
       await disk.deleteEntry(staged);
       throw createItemError('COPY_MISMATCH', item);
     }
-    item.to = await disk.renameEntry(staged, getBaseName(item.to.path));
+    return disk.renameEntry(staged, getBaseName(item.to.path));
   }
 
   async function moveByCopying(item) {
-    await copyVerified(item);
+    const target = await copyVerified(item);
     // This reads neither file again unless it has changed since it was hashed.
-    if (!(await disk.hasSameContent(item.to, item.from))) {
+    if (!(await disk.hasSameContent(target, item.from))) {
       throw createItemError('COPY_MISMATCH', item);
     }
     await disk.deleteEntry(item.from);
+    return target;
   }
 
   /** A case-insensitive volume sees a change of letter case alone as a collision. */
   async function renameInPlace(item) {
     const isCaseChange = foldText(item.from.path) === foldText(item.to.path);
     const location = isCaseChange ? await stageOriginal(item) : item.from;
-    item.to = await disk.renameEntry(location, getBaseName(item.to.path));
+    return disk.renameEntry(location, getBaseName(item.to.path));
   }
 
-  /** Returns false when the provider cannot move. The old name may be taken at the target. */
+  /** A file that also changes its name moves under the staged one: the old one may be taken. */
   async function moveWithinSource(item) {
-    const [oldName, newName] = [getBaseName(item.from.path), getBaseName(item.to.path)];
+    const newName = getBaseName(item.to.path);
+    const isRenamed = newName !== getBaseName(item.from.path);
     await disk.ensureDirectory(getParent(item.to));
-    const location = oldName === newName ? item.from : await stageOriginal(item);
+    const location = isRenamed ? await stageOriginal(item) : item.from;
     let moved;
     try {
       moved = await disk.moveEntry(location, getParent(item.to));
@@ -76,25 +87,23 @@ export function createItemSteps({ sources }, { operationId, disk, checks }) {
       if (error.code !== 'MOVE_UNSUPPORTED' || item.isDirectory) {
         throw error;
       }
-      item.from = oldName === newName ? location : await disk.renameEntry(location, oldName);
       immovableSourceIds.add(item.from.sourceId);
-      return false;
+      if (isRenamed) {
+        await unstageOriginal(item, location);
+      }
+      return moveByCopying(item);
     }
-    item.to = oldName === newName ? moved : await disk.renameEntry(moved, newName);
-    return true;
+    return isRenamed ? disk.renameEntry(moved, newName) : moved;
   }
 
-  async function moveEntry(item) {
-    const { from, to, hasCopy } = item;
+  function moveEntry(item) {
+    const { from, to, hasCopy, isDirectory } = item;
     if (isSameLocation(getParent(from), getParent(to))) {
-      await renameInPlace(item);
-      return;
+      return renameInPlace(item);
     }
-    const canMove =
-      from.sourceId === to.sourceId && !hasCopy && !immovableSourceIds.has(from.sourceId);
-    if (!canMove || !(await moveWithinSource(item))) {
-      await moveByCopying(item);
-    }
+    const isImmovable = !isDirectory && immovableSourceIds.has(from.sourceId);
+    const needsCopy = from.sourceId !== to.sourceId || hasCopy || isImmovable;
+    return needsCopy ? moveByCopying(item) : moveWithinSource(item);
   }
 
   async function deleteEntry(item) {
@@ -121,11 +130,11 @@ export function createItemSteps({ sources }, { operationId, disk, checks }) {
     removeDirectory: removeEmptyDirectory,
   };
 
-  /** Sets `item.from` and `item.to` to the names that the provider chose. */
+  /** Resolves with the `to` of the item after its writes. */
   return async function performItem(item) {
     if (item.kept) {
       await assertDistinctFiles(item);
     }
-    await stepsByAction[item.action](item);
+    return (await stepsByAction[item.action](item)) ?? item.to;
   };
 }

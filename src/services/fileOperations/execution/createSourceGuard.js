@@ -1,44 +1,47 @@
+import { getSourceIds } from '../items';
+
 const ACCESS_CODES = ['SOURCE_UNREACHABLE', 'ACCESS_REVOKED'];
 
-export function getSourceIds({ from, to, kept }) {
-  return [from, to, kept?.location].filter(Boolean).map((location) => location.sourceId);
-}
-
 /**
- * Returns `attempt(item, task)`, which resolves with null when `task` succeeds and otherwise with
- * an error code. Once a source is gone or has timed out, its later items fail without a call.
+ * Returns `tryStep(item, step)`, which resolves with `{ result }` when `step` succeeds and otherwise
+ * with `{ failure, error }`. `failure` is the error fields of an item. Once a source is unreachable
+ * or has timed out, the later steps in it fail without a call.
  */
-export function createSourceGuard({ sources }, stalledWrites) {
-  const sourceErrorCodes = new Map();
+export function createSourceGuard({ sources, stalledWrites }) {
+  const errorCodesBySourceId = new Map();
 
-  async function classifyError(item, error) {
-    let code = error.code ?? 'UNKNOWN';
-    for (const sourceId of new Set(getSourceIds(item))) {
-      if (!sourceErrorCodes.has(sourceId)) {
-        const sourceCode = (await sources.classifyError(sourceId, error)).code;
-        const isGone = !sources.getSource(sourceId) || sources.getSource(sourceId).errorCode;
-        if (sourceCode === 'TIMEOUT' || (ACCESS_CODES.includes(sourceCode) && isGone)) {
-          sourceErrorCodes.set(sourceId, sourceCode);
-        }
+  function findSourceFailure(item) {
+    for (const sourceId of getSourceIds(item)) {
+      const errorCode = stalledWrites.hasWrite(sourceId)
+        ? 'TIMEOUT'
+        : errorCodesBySourceId.get(sourceId);
+      if (errorCode) {
+        return { errorCode, errorSourceId: sourceId };
       }
-      code = sourceErrorCodes.get(sourceId) ?? code;
     }
-    return code;
+    return null;
   }
 
-  const getSourceErrorCode = (sourceId) =>
-    stalledWrites.hasWrite(sourceId) ? 'TIMEOUT' : sourceErrorCodes.get(sourceId);
+  async function checkSource(sourceId, error) {
+    const { code } = await sources.classifyError(sourceId, error);
+    const isAvailable = sources.getSource(sourceId)?.errorCode === null;
+    if (code === 'TIMEOUT' || (ACCESS_CODES.includes(code) && !isAvailable)) {
+      errorCodesBySourceId.set(sourceId, code);
+    }
+  }
 
-  return async function attempt(item, task) {
-    const sourceErrorCode = getSourceIds(item).map(getSourceErrorCode).find(Boolean);
-    if (sourceErrorCode) {
-      return sourceErrorCode;
+  return async function tryStep(item, step) {
+    const sourceFailure = findSourceFailure(item);
+    if (sourceFailure) {
+      return { failure: sourceFailure };
     }
     try {
-      await task(item);
-      return null;
+      return { result: await step(item) };
     } catch (error) {
-      return classifyError(item, error);
+      for (const sourceId of new Set(getSourceIds(item))) {
+        await checkSource(sourceId, error);
+      }
+      return { failure: findSourceFailure(item) ?? { errorCode: error.code ?? 'UNKNOWN' }, error };
     }
   };
 }

@@ -1,106 +1,146 @@
 import { throwIfCancelled } from '@/core/errors';
 import { toFileId } from '@/core/fileIdentity';
-import { foldText } from '@/core/text';
-import { getSharedStem } from '@/formats/companions';
+import { getBaseName } from '@/core/paths';
 import { getCopySuffix } from '../fileNames';
-import { getChild, getSibling, isSameLocation } from '../locations';
+import { buildCopyRemoval } from '../items';
+import { getChild, getSibling, isSameLocation, toFoldedId } from '../locations';
+import { createNeighborCheck } from './createNeighborCheck';
+import { getNewNames } from './groupNames';
 
 const GROUPS_PER_SLICE = 50;
 
-const toFoldedKey = (location) => foldText(toFileId(location));
-
-/** Returns what follows the stem that a file shares with its companions: ".jpg", ".jpg.xmp". */
-export const getExtensions = (name) => name.slice(getSharedStem(name).length);
-
+/** A member of a retried directory transfer first tries its `previousTarget`. */
 function getTargets({ members, targetDirectory, targetStem }, copyNumber) {
-  return members.map(({ name }) => {
-    const stem = targetStem ?? getSharedStem(name);
-    return getChild(targetDirectory, stem + getCopySuffix(copyNumber) + getExtensions(name));
-  });
+  const getStem = (oldStem) => (targetStem ?? oldStem) + getCopySuffix(copyNumber);
+  return getNewNames(members, getStem).map(
+    (name, index) =>
+      (copyNumber === 1 && members[index].previousTarget) || getChild(targetDirectory, name),
+  );
+}
+
+function buildSidecarRemoval({ member: { from, ownerNames }, to }) {
+  return { ...buildCopyRemoval({ from, to }), ownerNames, isAuxiliary: true };
+}
+
+/** Returns the items that bring one member to its target. `placements` are those of its group. */
+function buildMemberItems(placement, placements, action) {
+  const { member, from, to, isPresent } = placement;
+  const { role, rowId, ownerNames } = member;
+  const isInPlace =
+    role === 'sharedSidecar' ? toFoldedId(from) === toFoldedId(to) : isSameLocation(from, to);
+  if (isInPlace) {
+    return [];
+  }
+  if (!ownerNames) {
+    return [{ action, from, to, rowId, isPresent }];
+  }
+  const targetOwnerNames = placements
+    .filter((other) => ownerNames.includes(other.member.name))
+    .map((owner) => getBaseName(owner.to.path));
+  const copyItem = { action: 'copy', from, to, rowId, isPresent, targetOwnerNames };
+  if (role === 'sharedSidecar') {
+    return [{ ...copyItem, isAuxiliary: isPresent }];
+  }
+  if (action === 'copy') {
+    return [copyItem];
+  }
+  return isPresent
+    ? [copyItem, buildSidecarRemoval(placement)]
+    : [{ ...copyItem, action: 'move', ownerNames }];
 }
 
 /**
  * Returns the items that move or copy `groups`, each of which has a `targetDirectory` and, to be
- * renamed, a `targetStem`. A group whose name is taken gets the first suffix that is free for all
- * its members, and its items have `isConflict`. For a copy, an identical file takes no name.
+ * renamed, a `targetStem`. A group gets the first suffix under which no member takes an existing
+ * name or is tied to another photo, and its items then have `isConflict`. A copy, or a sidecar, may
+ * have the name of an identical file; its item has `isPresent`. `freedIds` are the folded ids of
+ * the files that will have left before their names are needed.
  */
-export async function assignTargets({ scheduler }, disk, groups, { action, signal, onProgress }) {
-  const reservedKeys = new Set();
+export async function assignTargets({ disk, files, scheduler }, groups, options) {
+  const { action, freedIds = new Set(), signal, onProgress } = options;
+  const isFreed = (location) => freedIds.has(toFoldedId(location));
+  const neighborCheck = createNeighborCheck({ disk, files, isFreed, scheduler });
+  const originsByTargetId = new Map();
   const nextCopyNumbers = new Map();
 
-  async function isAvailable({ from }, target) {
-    if (reservedKeys.has(toFoldedKey(target))) {
-      return false;
+  /** Returns the placement of `member` at `to`, or null when that name is taken. */
+  async function placeMember(member, to) {
+    const { from } = member;
+    const placement = { member, from, to, isPresent: false };
+    const plannedOrigin = originsByTargetId.get(toFoldedId(to));
+    if (plannedOrigin) {
+      return isSameLocation(plannedOrigin, from) ? { ...placement, isPresent: true } : null;
     }
-    const existing = (await disk.findEquivalentNames(target)).map((name) =>
-      getSibling(target, name),
-    );
-    if (action === 'move') {
-      return existing.every((location) => isSameLocation(location, from));
+    const isOwnName = (location) => action === 'move' && isSameLocation(location, from);
+    const occupants = (await disk.findEquivalentNames(to))
+      .map((name) => getSibling(to, name))
+      .filter((location) => !isOwnName(location) && !isFreed(location));
+    if (occupants.length === 0) {
+      return placement;
     }
-    return (
-      existing.length === 0 ||
-      (!isSameLocation(from, target) &&
-        existing.some((location) => isSameLocation(location, target)) &&
-        (await disk.findEntry(from)) !== null &&
-        (await disk.hasSameContent(from, target)))
-    );
+    const isPresent =
+      (action === 'copy' || member.ownerNames !== undefined) &&
+      !isSameLocation(from, to) &&
+      occupants.some((location) => isSameLocation(location, to)) &&
+      (await disk.findEntry(from)) !== null &&
+      (await disk.hasSameContent(from, to));
+    return isPresent ? { ...placement, isPresent } : null;
   }
 
-  async function areAvailable(members, targets) {
-    for (const [index, member] of members.entries()) {
-      if (!(await isAvailable(member, targets[index]))) {
-        return false;
+  /** Returns the placements of all members under one suffix, or null. */
+  async function placeGroup(group, copyNumber) {
+    const placements = [];
+    for (const [index, to] of getTargets(group, copyNumber).entries()) {
+      const placement = await placeMember(group.members[index], to);
+      if (!placement) {
+        return null;
+      }
+      placements.push(placement);
+    }
+    // The neighbors of a previous target are the members that have already been moved.
+    const isContinued = copyNumber === 1 && group.members.some((member) => member.previousTarget);
+    return isContinued || !(await neighborCheck.hasForeignNeighbor(placements)) ? placements : null;
+  }
+
+  async function findPlacements(group) {
+    // Without the last number, many files of one name would each try all earlier suffixes.
+    const key = toFoldedId(getTargets(group, 1)[0]);
+    for (let copyNumber = nextCopyNumbers.get(key) ?? 1; ; copyNumber += 1) {
+      const placements = await placeGroup(group, copyNumber);
+      if (placements) {
+        if (copyNumber > 1) {
+          nextCopyNumbers.set(key, copyNumber + 1);
+        }
+        return { placements, isConflict: copyNumber > 1 && !placements[0].isPresent };
       }
     }
-    return true;
-  }
-
-  async function findCopyNumber(group) {
-    // Without the last number, many files of one name would each try all earlier suffixes.
-    const key = toFoldedKey(getTargets(group, 1)[0]);
-    let copyNumber = nextCopyNumbers.get(key) ?? 1;
-    while (!(await areAvailable(group.members, getTargets(group, copyNumber)))) {
-      copyNumber += 1;
-    }
-    if (copyNumber > 1) {
-      nextCopyNumbers.set(key, copyNumber + 1);
-    }
-    return copyNumber;
   }
 
   const items = [];
+  const unusedSidecarsById = new Map();
+  const keptSidecarIds = new Set();
   for (const [groupIndex, group] of groups.entries()) {
     throwIfCancelled(signal);
-    const copyNumber = await findCopyNumber(group);
-    const targets = getTargets(group, copyNumber);
-    const isRepeatedCopy = action === 'copy' && (await disk.findEntry(targets[0])) !== null;
-    const isConflict = copyNumber > 1 && !isRepeatedCopy;
-    group.members.forEach(({ from, rowId, role, ownerNames }, index) => {
-      const to = targets[index];
-      reservedKeys.add(toFoldedKey(to));
-      const isShared = role === 'sharedSidecar';
-      if (isShared ? toFoldedKey(from) !== toFoldedKey(to) : !isSameLocation(from, to)) {
-        const item = { action: isShared ? 'copy' : action, groupIndex, from, to, rowId };
-        const isFollower = role === 'sidecar' && action === 'move';
-        items.push({ ...item, isConflict, ownerNames: isFollower ? ownerNames : undefined });
+    const { placements, isConflict } = await findPlacements(group);
+    for (const placement of placements) {
+      const { member, from, to } = placement;
+      originsByTargetId.set(toFoldedId(to), from);
+      neighborCheck.addPlacement(placement);
+      const memberItems = buildMemberItems(placement, placements, action);
+      items.push(...memberItems.map((item) => ({ ...item, groupIndex, isConflict })));
+      if (action === 'move' && member.isUnused) {
+        unusedSidecarsById.set(toFileId(from), placement);
+        if (memberItems.length === 0) {
+          keptSidecarIds.add(toFileId(from));
+        }
       }
-    });
+    }
     onProgress?.((groupIndex + 1) / groups.length);
     if (groupIndex % GROUPS_PER_SLICE === GROUPS_PER_SLICE - 1) {
       await scheduler.yieldThread(signal);
     }
   }
-  return items;
-}
-
-/** Returns the first location for `stem` in `directory` whose name no entry but `from` has. */
-export async function findFreeLocation(disk, { directory, stem, extension = '', from }) {
-  for (let copyNumber = 1; ; copyNumber += 1) {
-    const location = getChild(directory, stem + getCopySuffix(copyNumber) + extension);
-    const names = await disk.findEquivalentNames(location);
-    if (names.every((name) => from && isSameLocation(getChild(directory, name), from))) {
-      return { location, isConflict: copyNumber > 1 };
-    }
-  }
+  // A sidecar that several groups share is copied for each, and removed after the last.
+  keptSidecarIds.forEach((fileId) => unusedSidecarsById.delete(fileId));
+  return items.concat([...unusedSidecarsById.values()].map(buildSidecarRemoval));
 }

@@ -1,78 +1,36 @@
 import { CodedError } from '@/core/errors';
 import { getBaseName } from '@/core/paths';
-import { forEachInSlices, mapInSlices } from '@/core/slices';
-import { createListingRepository } from '@/database/listingRepository';
-import { createDiskView } from '../createDiskView';
-import { describeTree } from '../describeTree';
-import { parseStem } from '../fileNames';
-import {
-  getChild,
-  getParent,
-  isLocationWithin,
-  isSameLocation,
-  rebaseLocation,
-} from '../locations';
-import { assignTargets, findFreeLocation } from './assignTargets';
-import { groupBranch } from './groupFiles';
-import { toCopyRemoval } from './plans';
+import { parseStem, toDirectoryName } from '../fileNames';
+import { assertNotRoot, getChild, getParent, isLocationWithin, isSameLocation } from '../locations';
+import { findFreeLocation } from './findFreeLocation';
 
-function assertNotRoot({ sourceId, path }) {
-  if (path === '') {
-    throw new CodedError('SOURCE_ROOT', `The root of source ${sourceId} cannot be changed`);
+function assertCanTransfer(kind, from, destination) {
+  if (isLocationWithin(destination, from)) {
+    throw new CodedError('INTO_ITSELF', `Path ${destination.path} is within ${from.path}`);
+  }
+  if (kind === 'move') {
+    assertNotRoot(from);
+    if (isSameLocation(getParent(from), destination)) {
+      throw new CodedError('SAME_DIRECTORY', `Path ${from.path} is already there`);
+    }
   }
 }
 
-/** Plans for a directory. They have the extra field `directory`, a `{ from, to, isConflict }`. */
-export function createDirectoryPlanner(services) {
-  const { database, files, sources } = services;
-  const listingRepository = createListingRepository(database);
-
-  /** Returns the items that make each directory of the tree and copy each of its files. */
-  async function planTreeCopy({ from, to }, options = {}) {
-    const disk = createDiskView(services);
-    const directoryItems = [];
-    const groups = [];
-    for (const branch of await disk.listTree(from, options.signal)) {
-      const { directory } = branch;
-      const targetDirectory = rebaseLocation(directory, from, to);
-      const isIndexed = (await files.findDirectory(directory.sourceId, directory.path)) !== null;
-      const item = { action: 'makeDirectory', from: directory, to: targetDirectory };
-      directoryItems.push({ ...item, isDirectory: true, isIndexed });
-      await forEachInSlices(services.scheduler, await groupBranch(services, branch), (group) =>
-        groups.push({ ...group, targetDirectory }),
-      );
-    }
-    const copyOptions = { ...options, action: 'copy' };
-    const copyItems = await assignTargets(services, disk, groups, copyOptions);
-    return { directoryItems, copyItems };
-  }
-
-  /** Moves a directory file by file: no original goes until every copy has been verified. */
-  async function planTreeMove(directory, options) {
-    const { directoryItems, copyItems } = await planTreeCopy(directory, options);
-    const deleteItems = await mapInSlices(services.scheduler, copyItems, (item) => ({
-      ...toCopyRemoval(item),
-      isCleanup: true,
-    }));
-    const removeItems = directoryItems
-      .map((item) => ({ ...item, action: 'removeDirectory', isCleanup: true }))
-      .reverse();
-    return directoryItems.concat(copyItems, deleteItems, removeItems);
-  }
-
-  /** Moves `directory.from` to exactly `directory.to`. */
+/** Plans the rename, move or copy of a directory. */
+export function createDirectoryPlanner({ openDisk, planTreeItems, sources }) {
+  /** Brings `directory.from` to exactly `directory.to`, with one call where that is possible. */
   async function planRelocation(kind, directory, options) {
-    const { from, to } = directory;
-    const items =
-      from.sourceId === to.sourceId
-        ? [{ action: 'move', from, to, isDirectory: true }]
-        : await planTreeMove(directory, options);
+    const { from, to, isMerge } = directory;
+    const isSingleCall = kind !== 'copy' && !isMerge && from.sourceId === to.sourceId;
+    const items = isSingleCall
+      ? [{ action: 'move', from, to, isDirectory: true }]
+      : await planTreeItems(openDisk(), kind, directory, options);
     return { kind, destination: kind === 'rename' ? null : getParent(to), directory, items };
   }
 
   async function planDirectoryRename(from, name) {
     assertNotRoot(from);
-    const { location: to, isConflict } = await findFreeLocation(createDiskView(services), {
+    const { location: to, isConflict } = await findFreeLocation(openDisk(), {
       directory: getParent(from),
       stem: parseStem(name),
       from,
@@ -82,53 +40,31 @@ export function createDirectoryPlanner(services) {
     return isSameLocation(from, to) ? { ...plan, items: [] } : plan;
   }
 
-  /** `kind` is move or copy. With `isMerge` a copy adds to the directory that has its name. */
-  async function planDirectoryTransfer(kind, from, destination, { isMerge, ...options } = {}) {
-    if (isLocationWithin(destination, from)) {
-      throw new CodedError('INTO_ITSELF', `Path ${destination.path} is within ${from.path}`);
-    }
-    if (kind === 'move') {
-      assertNotRoot(from);
-      if (isSameLocation(getParent(from), destination)) {
-        throw new CodedError('SAME_DIRECTORY', `Path ${from.path} is already there`);
+  /** Returns the directory in `destination` that is called `name` and can take `from`, or null. */
+  async function findMergeTarget(disk, from, destination, name) {
+    for (const existingName of await disk.findEquivalentNames(getChild(destination, name))) {
+      const location = getChild(destination, existingName);
+      if ((await disk.findEntry(location)).isDirectory && !isLocationWithin(from, location)) {
+        return location;
       }
     }
-    const disk = createDiskView(services);
+    return null;
+  }
+
+  /** `kind` is move or copy. With `isMerge` the files go into the directory that has its name. */
+  async function planDirectoryTransfer(kind, from, destination, { isMerge, ...options } = {}) {
+    assertCanTransfer(kind, from, destination);
+    const disk = openDisk();
     await disk.requireEntry(destination);
-    const stem = getBaseName(from.path) || parseStem(sources.getSource(from.sourceId).name);
-    const { location, isConflict } = await findFreeLocation(disk, { directory: destination, stem });
-    if (kind === 'move') {
-      return planRelocation(kind, { from, to: location, isConflict }, options);
+    const stem = getBaseName(from.path) || toDirectoryName(sources.getSource(from.sourceId).name);
+    const mergeTarget = await findMergeTarget(disk, from, destination, stem);
+    if (isMerge && mergeTarget) {
+      return planRelocation(kind, { from, to: mergeTarget, isMerge }, options);
     }
-    const namesake = getChild(destination, stem);
-    const canMerge =
-      Boolean((await disk.findEntry(namesake))?.isDirectory) && !isSameLocation(namesake, from);
-    const directory =
-      isMerge && canMerge ? { from, to: namesake } : { from, to: location, isConflict, canMerge };
-    const { directoryItems, copyItems } = await planTreeCopy(directory, options);
-    return { kind, destination, directory, items: directoryItems.concat(copyItems) };
+    const { location, isConflict } = await findFreeLocation(disk, { directory: destination, stem });
+    const directory = { from, to: location, isConflict, canMerge: mergeTarget !== null };
+    return planRelocation(kind, directory, options);
   }
 
-  /** The plan also has the `rowIds` that the app shows and the `contents` of the whole tree. */
-  async function planDirectoryDelete(from, { signal } = {}) {
-    assertNotRoot(from);
-    const contents = describeTree(await createDiskView(services).listTree(from, signal));
-    const isPermanent = sources.getSource(from.sourceId).trashSupport === 'unsupported';
-    return {
-      kind: 'delete',
-      destination: null,
-      directory: { from, to: null },
-      rowIds: await listingRepository.getRowIdsBelow(from.sourceId, from.path),
-      contents,
-      items: [{ action: 'delete', from, isDirectory: true, contents, isPermanent }],
-    };
-  }
-
-  return {
-    planTreeMove,
-    planRelocation,
-    planDirectoryRename,
-    planDirectoryTransfer,
-    planDirectoryDelete,
-  };
+  return { planRelocation, planDirectoryRename, planDirectoryTransfer };
 }

@@ -1,118 +1,104 @@
 import { CodedError } from '@/core/errors';
 import { getBaseName } from '@/core/paths';
 import { filterInSlices, forEachInSlices, indexInSlices, mapInSlices } from '@/core/slices';
-import { createDiskView } from '../createDiskView';
-import { createListing } from '../createListing';
-import { buildNumberedStem, parseStem } from '../fileNames';
-import { getChild, isSameLocation, toLocation } from '../locations';
-import { assignTargets, getExtensions } from './assignTargets';
-import { groupFiles } from './groupFiles';
-
-const FILE_PAGE_SIZE = 250;
-
-const getRowId = ({ rowId }) => rowId;
-const toExpected = ({ sizeBytes, mtime, hash }) => ({ sizeBytes, mtime, hash });
+import { buildNumberedStem, getExtensions, parseStem, removeTypedExtension } from '../fileNames';
+import { getChild, isSameLocation, toFoldedId } from '../locations';
+import { assignTargets } from './assignTargets';
+import { getRowId } from './createFileLoader';
+import { sortForNumbering } from './groupNames';
+import { orderMoves } from './orderMoves';
 
 /**
- * Turns a request about indexed files into a plan, `{ kind, destination, items }`. Planning reads
- * the disk and changes nothing. Each method takes `{ signal, onProgress }` last.
+ * Turns a request to rename, move or copy indexed files into a plan. Planning reads the disk and
+ * changes nothing. Each method takes `{ signal, onProgress }` last.
  */
-export function createFilePlanner(services) {
-  const { files, scheduler, sources } = services;
-
-  /** Without an mtime, only the hash shows an edit that keeps the size. */
-  function describeFile({ rowId, sourceId, path, name, sizeBytes, providerMtime, ...file }) {
-    const isHashComparable = !file.isLocationRedacted && sources.hasLocationAccess();
-    const hash = providerMtime === null && isHashComparable ? file.hash : null;
-    return { rowId, sourceId, path, name, expected: { sizeBytes, mtime: providerMtime, hash } };
+export function createFilePlanner({
+  fileLoader,
+  files,
+  groupFiles,
+  openDisk,
+  relocationRepository,
+  scheduler,
+}) {
+  function groupWithCompanions(selectedFiles, signal) {
+    const { getListing } = openDisk();
+    return groupFiles(selectedFiles, { getListing, includesCompanions: true, signal });
   }
 
-  async function loadFiles(rowIds) {
-    const loadedFiles = [];
-    for (let index = 0; index < rowIds.length; index += FILE_PAGE_SIZE) {
-      const page = await files.getFiles(rowIds.slice(index, index + FILE_PAGE_SIZE));
-      loadedFiles.push(...page.map(describeFile));
-    }
-    return loadedFiles;
-  }
-
-  async function requireFiles(rowIds) {
-    const loadedFiles = await loadFiles(rowIds);
-    if (loadedFiles.length === 0) {
-      throw new CodedError('NOT_FOUND', 'None of rowIds is indexed');
-    }
-    return loadedFiles;
-  }
-
-  /** Returns the files of `duplicates`, each with its `kept` file. */
-  async function loadDuplicates(duplicates) {
-    const keptRowIds = new Set();
-    await forEachInSlices(services.scheduler, duplicates, ({ kept }) => keptRowIds.add(kept.rowId));
-    const keptFiles = await loadFiles([...keptRowIds]);
-    const keptFilesByRowId = await indexInSlices(services.scheduler, keptFiles, getRowId);
-    const duplicatesByRowId = await indexInSlices(services.scheduler, duplicates, getRowId);
-    return mapInSlices(services.scheduler, await requireFiles(duplicates.map(getRowId)), (file) => {
-      const { kept, destinationPath = '', ...version } = duplicatesByRowId.get(file.rowId);
-      const keptFile = keptFilesByRowId.get(kept.rowId);
-      return {
-        ...file,
-        destinationPath,
-        expected: toExpected(version),
-        kept: {
-          rowId: kept.rowId,
-          location: keptFile ? toLocation(keptFile) : null,
-          expected: toExpected(kept),
-        },
-      };
-    });
-  }
-
-  /** Returns the groups that a rename of `rowIds` gives one new stem each, for planRename. */
+  /**
+   * Returns the groups that a rename of `rowIds` gives one new stem each, for planRename. `ageRank`
+   * is the index of a group by date and then by name.
+   */
   async function selectGroups(rowIds, { signal } = {}) {
-    const { getListing } = createDiskView(services);
-    const options = { getListing, includesCompanions: true, signal };
-    return groupFiles(services, await requireFiles(rowIds), options);
+    const groups = await groupWithCompanions(await fileLoader.requireFiles(rowIds), signal);
+    const firstRowIds = await mapInSlices(
+      scheduler,
+      groups,
+      ({ members }) => members[0].rowId ?? 0,
+    );
+    const ageRanks = await relocationRepository.getAgeRanks(firstRowIds);
+    return mapInSlices(scheduler, groups, (group, index) => ({
+      ...group,
+      ageRank: ageRanks[index],
+    }));
   }
 
-  /** `naming` is `{ baseName }` for one group and `{ baseName, firstNumber }` for several. */
+  /** Returns the items that give `groups` their `targetStem`, which may be that of another. */
+  async function planGroupRename(disk, groups, options) {
+    const freedIds = new Set();
+    await forEachInSlices(scheduler, groups, ({ members }) =>
+      members
+        .filter((member) => member.role !== 'sharedSidecar')
+        .forEach((member) => freedIds.add(toFoldedId(member.from))),
+    );
+    const renameOptions = { ...options, action: 'move', freedIds };
+    const items = await assignTargets({ disk, files, scheduler }, groups, renameOptions);
+    await forEachInSlices(scheduler, items, ({ to }) => to && parseStem(getBaseName(to.path)));
+    return scheduler.run(orderMoves(items), { signal: options?.signal });
+  }
+
+  /** `naming` is `{ baseName }` for one group and `{ baseName, firstNumber, order }` for several. */
   async function planRename(groups, naming, options) {
-    const baseName = parseStem(naming.baseName, getExtensions(groups[0].members[0].name));
-    const renamedGroups = await mapInSlices(services.scheduler, groups, (group, index) => ({
-      ...group,
-      targetDirectory: group.directory,
-      targetStem:
-        groups.length === 1
-          ? baseName
-          : buildNumberedStem({ ...naming, baseName }, index, groups.length),
-    }));
-    const disk = createDiskView(services);
-    const items = await assignTargets(services, disk, renamedGroups, {
-      ...options,
-      action: 'move',
-    });
-    await forEachInSlices(services.scheduler, items, ({ to }) => parseStem(getBaseName(to.path)));
+    const names = groups[0].members.map((member) => member.name);
+    const stem = removeTypedExtension(naming.baseName.trim(), names);
+    const baseName = parseStem(stem, getExtensions(names[0]));
+    const getStem = (index) =>
+      groups.length === 1
+        ? baseName
+        : buildNumberedStem({ ...naming, baseName }, index, groups.length);
+    const renamedGroups = await mapInSlices(
+      scheduler,
+      sortForNumbering(groups, naming.order),
+      (group, index) => ({
+        ...group,
+        targetDirectory: group.directory,
+        targetStem: getStem(index),
+      }),
+    );
+    const items = await planGroupRename(openDisk(), renamedGroups, options);
     return { kind: 'rename', destination: null, items };
   }
 
   async function planGroupTransfer(kind, groups, destination, options) {
-    const disk = createDiskView(services);
+    const disk = openDisk();
     await disk.requireEntry(destination);
     const movingGroups = await filterInSlices(
-      services.scheduler,
+      scheduler,
       groups,
       (group) => kind === 'copy' || !isSameLocation(group.directory, group.targetDirectory),
     );
     if (movingGroups.length === 0) {
       throw new CodedError('SAME_DIRECTORY', `The files are already in path ${destination.path}`);
     }
-    const items = await assignTargets(services, disk, movingGroups, { ...options, action: kind });
+    const transferOptions = { ...options, action: kind };
+    const items = await assignTargets({ disk, files, scheduler }, movingGroups, transferOptions);
     return { kind, destination, items };
   }
 
   /** `kind` is move or copy. */
-  async function planTransfer(kind, rowIds, destination, options) {
-    const groups = await selectGroups(rowIds, options);
-    const targetedGroups = await mapInSlices(services.scheduler, groups, (group) => ({
+  async function planTransfer(kind, rowIds, destination, options = {}) {
+    const groups = await groupWithCompanions(await fileLoader.requireFiles(rowIds), options.signal);
+    const targetedGroups = await mapInSlices(scheduler, groups, (group) => ({
       ...group,
       targetDirectory: destination,
     }));
@@ -120,83 +106,20 @@ export function createFilePlanner(services) {
   }
 
   async function planDuplicateMove(duplicates, destination, options = {}) {
-    const markedFiles = await loadDuplicates(duplicates);
-    const filesByRowId = await indexInSlices(services.scheduler, markedFiles, getRowId);
-    const { getListing } = createDiskView(services);
-    const groups = await groupFiles(services, markedFiles, { ...options, getListing });
-    const targetedGroups = await mapInSlices(services.scheduler, groups, (group) => {
+    const markedFiles = await fileLoader.loadDuplicates(duplicates, { includesSidecars: false });
+    const filesByRowId = await indexInSlices(scheduler, markedFiles, getRowId);
+    const groups = await groupFiles(markedFiles, { ...options, getListing: openDisk().getListing });
+    const targetedGroups = await mapInSlices(scheduler, groups, (group) => {
       const { destinationPath } = filesByRowId.get(group.members[0].rowId);
       return { ...group, targetDirectory: getChild(destination, destinationPath) };
     });
     const plan = await planGroupTransfer('move', targetedGroups, destination, options);
-    const items = await mapInSlices(services.scheduler, plan.items, (item) => {
-      const { expected, kept } = filesByRowId.get(item.rowId) ?? {};
-      return { ...item, expected, kept };
+    const items = await mapInSlices(scheduler, plan.items, (item) => {
+      const markedFile = filesByRowId.get(item.rowId);
+      return markedFile ? { ...item, expected: markedFile.expected, kept: markedFile.kept } : item;
     });
     return { ...plan, items };
   }
 
-  /** The files of an unreachable source become items that fail, unless no source is reachable. */
-  async function groupReachableFiles(selectedFiles, options) {
-    const sourceIds = [
-      ...(await indexInSlices(services.scheduler, selectedFiles, (file) => file.sourceId)).keys(),
-    ];
-    const outcomes = await Promise.allSettled(sourceIds.map(sources.requireReachable));
-    const reachableIds = sourceIds.filter((_, index) => outcomes[index].status === 'fulfilled');
-    if (reachableIds.length === 0) {
-      throw outcomes[0].reason;
-    }
-    const disk = createDiskView(services);
-    const getListing = (directory) =>
-      reachableIds.includes(directory.sourceId)
-        ? disk.getListing(directory)
-        : scheduler.run(createListing([]));
-    return groupFiles(services, selectedFiles, { ...options, getListing });
-  }
-
-  /** The duplicates of one kept file form a group, so that one changed file protects them all. */
-  async function planFileDelete(selectedFiles, options) {
-    const filesByRowId = await indexInSlices(services.scheduler, selectedFiles, getRowId);
-    const duplicateItemsByKeptId = new Map();
-    const otherItems = [];
-
-    function addItem({ from, rowId, role, ownerNames, ...member }) {
-      const { expected, kept } = filesByRowId.get(rowId) ?? member;
-      const isPermanent = sources.getSource(from.sourceId).trashSupport === 'unsupported';
-      const item = { action: 'delete', from, rowId, role, expected, kept, ownerNames, isPermanent };
-      if (kept) {
-        const duplicateItems = duplicateItemsByKeptId.get(kept.rowId) ?? [];
-        duplicateItems.push({ ...item, groupIndex: kept.rowId });
-        duplicateItemsByKeptId.set(kept.rowId, duplicateItems);
-      } else {
-        otherItems.push(item);
-      }
-    }
-
-    await forEachInSlices(
-      services.scheduler,
-      await groupReachableFiles(selectedFiles, options),
-      (group) => group.members.filter((member) => member.role !== 'sharedSidecar').forEach(addItem),
-    );
-    // Sidecars come after all duplicates, because each waits for its owners.
-    const items = [...duplicateItemsByKeptId.values()].flat().concat(otherItems);
-    return { kind: 'delete', destination: null, items };
-  }
-
-  async function planDelete(rowIds, { includesCompanions = false, signal } = {}) {
-    return planFileDelete(await requireFiles(rowIds), { includesCompanions, signal });
-  }
-
-  async function planDuplicateDelete(duplicates, { signal } = {}) {
-    return planFileDelete(await loadDuplicates(duplicates), { signal });
-  }
-
-  return {
-    selectGroups,
-    planRename,
-    planTransfer,
-    planDelete,
-    planDuplicateMove,
-    planDuplicateDelete,
-  };
+  return { selectGroups, planRename, planGroupRename, planTransfer, planDuplicateMove };
 }

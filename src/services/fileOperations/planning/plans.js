@@ -1,23 +1,35 @@
+import { toFileId } from '@/core/fileIdentity';
 import { isSidecarName } from '@/formats/companions';
+import { isTransferItem } from '../items';
+import { getSibling } from '../locations';
 
-/** Returns the item that deletes `from` if the file at `to` has the same bytes. */
-export function toCopyRemoval({ from, to, rowId }) {
-  const kept = { location: to, isCopy: true };
-  return { action: 'delete', from, rowId, kept, isPermanent: true };
-}
+// A plan is { kind, destination, items }. That of a directory also has `directory`, a
+// { from, to, isConflict, canMerge, isMerge }.
 
-/** Returns one item for each group whose name is taken. */
+/** Returns the directory whose name is taken, or else one item for each such group. */
 export function getConflicts({ directory, items }) {
-  if (directory) {
-    return directory.isConflict ? [directory] : [];
+  if (directory?.isConflict) {
+    return [directory];
   }
+  const isConflict = (item) => item?.isConflict && (item.state ?? 'queued') === 'queued';
   return items.filter(
-    (item, index) => item.isConflict && item.groupIndex !== items[index - 1]?.groupIndex,
+    (item, index) =>
+      isConflict(item) &&
+      !(isConflict(items[index - 1]) && items[index - 1].groupIndex === item.groupIndex),
   );
 }
 
+/** A sidecar that an omitted file shares stays with that file. */
 export function omitConflicts(plan) {
-  return { ...plan, items: plan.items.filter((item) => !item.isConflict) };
+  const omittedIds = new Set(
+    plan.items.filter((item) => item.isConflict).map((item) => toFileId(item.from)),
+  );
+  const hasOmittedOwner = ({ from, ownerNames = [] }) =>
+    ownerNames.some((name) => omittedIds.has(toFileId(getSibling(from, name))));
+  return {
+    ...plan,
+    items: plan.items.filter((item) => !item.isConflict && !hasOmittedOwner(item)),
+  };
 }
 
 export function omitSidecars(plan) {
@@ -25,12 +37,8 @@ export function omitSidecars(plan) {
 }
 
 /** Returns whether an item reads bytes from which Android may remove the location. */
-export function copiesPhoto({ action, from, to }) {
-  const isCopy = action === 'copy' || (action === 'move' && from.sourceId !== to.sourceId);
+export function copiesPhoto(item) {
+  const { action, from, to } = item;
+  const isCopy = isTransferItem(item) && (action === 'copy' || from.sourceId !== to.sourceId);
   return isCopy && !isSidecarName(from.path);
-}
-
-/** The counts that the user sees leave out the steps around the files themselves. */
-export function isCountedItem({ action, isCleanup, isAuxiliary }) {
-  return action !== 'makeDirectory' && !isCleanup && !isAuxiliary;
 }

@@ -1,0 +1,125 @@
+import { getBaseName } from '@/core/paths';
+import { forEachInSlices } from '@/core/slices';
+import { toVersion } from '../createDiskView';
+import {
+  changeItemState,
+  getFailure,
+  hasFailed,
+  isCountedItem,
+  isFinishedItem,
+  splitIntoGroups,
+} from '../items';
+import { createItemDependencies } from './createItemDependencies';
+import { completeItem } from './createItemSettler';
+
+/** Returns a function to call as each of `queuedItems` begins. */
+function createProgressReporter(items, queuedItems, onProgress) {
+  let passedCount = items.length - queuedItems.length;
+  let fileNumber = items.filter(isCountedItem).length - queuedItems.filter(isCountedItem).length;
+  return (item) => {
+    fileNumber += isCountedItem(item) ? 1 : 0;
+    const fraction = items.length > 1 ? passedCount / items.length : null;
+    onProgress({ fraction, fileNumber, name: getBaseName(item.from.path) });
+    passedCount += 1;
+  };
+}
+
+/**
+ * Runs the queued items of `journal` until `signal` is aborted. An item is saved as `started`
+ * before its first write, and as `done` after the index has followed it.
+ */
+export async function runQueuedItems(
+  { checks, commitBuffer, disk, journal, performItem, scheduler, tryStep },
+  { signal, onProgress },
+) {
+  const queuedItems = await journal.selectItems('queued');
+  const reportProgress = createProgressReporter(journal.getItems(), queuedItems, onProgress);
+  const unfinishedItems = createItemDependencies();
+
+  /** Returns the failure of an earlier item without which `item` cannot run, or undefined. */
+  function findInheritedFailure(item) {
+    const blocker = unfinishedItems.findPredecessor(item) ?? unfinishedItems.findOwner(item);
+    return blocker && { ...getFailure(blocker), errorCode: blocker.errorCode ?? 'CANCELLED' };
+  }
+
+  /** Returns `item` as skipped or started. */
+  async function prepareItem(item) {
+    await checks.checkItem(item);
+    const version = toVersion(await disk.requireEntry(item.from));
+    const state = (await checks.isRedundant(item)) ? 'skipped' : 'started';
+    return changeItemState(item, state, { version });
+  }
+
+  /** An item whose write fails stays started, and is settled at the end of the run. */
+  async function runItem(queuedItem) {
+    await commitBuffer.commitPredecessors(queuedItem);
+    const { result: item, failure: checkFailure } = await tryStep(queuedItem, prepareItem);
+    if (checkFailure) {
+      return changeItemState(queuedItem, 'failed', checkFailure);
+    }
+    if (item.state === 'skipped') {
+      return item;
+    }
+    await journal.saveItems([item]);
+    const { result: to, failure, error } = await tryStep(item, performItem);
+    return failure
+      ? changeItemState(item, 'started', { ...failure, from: error?.details?.from ?? item.from })
+      : completeItem(disk, { ...item, to });
+  }
+
+  /** Returns the failure of the first item of a group that cannot run, or undefined. */
+  async function checkGroup(group) {
+    for (const item of group) {
+      const failure = findInheritedFailure(item) ?? (await tryStep(item, checks.checkItem)).failure;
+      if (failure || signal?.aborted) {
+        return failure;
+      }
+    }
+    return undefined;
+  }
+
+  /** Companions and their sidecars are not separated, by a failure or by Cancel. */
+  async function runGroup(group) {
+    const groupFailure = group.length > 1 ? await checkGroup(group) : undefined;
+    let companionFailure;
+    for (const [index, queuedItem] of group.entries()) {
+      if (index === 0 || queuedItem.pairId !== group[index - 1].pairId) {
+        if (signal?.aborted) {
+          return;
+        }
+        companionFailure = undefined;
+      }
+      reportProgress(queuedItem);
+      const failure = groupFailure ?? companionFailure ?? findInheritedFailure(queuedItem);
+      const item = failure
+        ? changeItemState(queuedItem, 'failed', failure)
+        : await runItem(queuedItem);
+      if (hasFailed(item)) {
+        companionFailure = getFailure(item);
+        unfinishedItems.addItem(item);
+      }
+      await commitBuffer.addItem(item);
+    }
+  }
+
+  async function runGroups(items) {
+    for (const group of await scheduler.run(splitIntoGroups(items))) {
+      await scheduler.waitUntilResumed();
+      if (signal?.aborted) {
+        return;
+      }
+      await runGroup(group);
+    }
+  }
+
+  await forEachInSlices(scheduler, journal.getItems(), (item) => {
+    if (item.state !== 'queued' && !isFinishedItem(item)) {
+      unfinishedItems.addItem(item);
+    }
+  });
+  await runGroups(queuedItems.filter((item) => !item.isCleanup));
+  if (journal.getItems().every((item) => item.isCleanup || isFinishedItem(item))) {
+    await runGroups(queuedItems.filter((item) => item.isCleanup));
+  }
+  await commitBuffer.commit();
+}

@@ -1,0 +1,79 @@
+import { toFileId } from '@/core/fileIdentity';
+import { forEachBatch } from '@/core/slices';
+import { buildCopyRollback, isFinishedItem, isTransferItem } from '../items';
+import { createOriginalFinder } from './createOriginalFinder';
+import { indexRemovedOriginals } from './planTreeRetry';
+
+const ITEMS_PER_SLICE = 200;
+
+/**
+ * Returns the items that reverse a copy, a merge or an unfinished directory move, item by item.
+ * What the destination held before stays. A copy is deleted only while its original is identical,
+ * and a directory that the operation made only when it is empty again.
+ */
+export async function planRollback({ disk, files, scheduler }, { operation, items }, signal) {
+  const isMove = operation.kind === 'move';
+  const removedOriginals = await indexRemovedOriginals(scheduler, items);
+  const findMovedOriginal = createOriginalFinder(
+    { disk, files, scheduler },
+    operation.directory?.from,
+  );
+  const [directoryItems, fileItems, directoryRemovals] = [[], [], []];
+
+  /** An indexed file may have been edited since. Any other must look as the operation left it. */
+  async function buildReturn(action, { from, to, rowId, targetVersion, targetOwnerNames }) {
+    const file = await files.findFile(to.sourceId, to.path);
+    const isReplaced = file !== null && action === 'move' && file.rowId !== rowId;
+    const expected =
+      isReplaced && !removedOriginals.has(toFileId(from)) ? targetVersion : undefined;
+    return { action, from: to, to: from, rowId: file?.rowId, expected, targetOwnerNames };
+  }
+
+  /** Returns null when nothing has to be done for the file. */
+  async function reverseTransfer(item) {
+    const hasLeftOrigin = item.action === 'move' || removedOriginals.has(toFileId(item.from));
+    if (hasLeftOrigin) {
+      return buildReturn(item.state === 'skipped' ? 'copy' : 'move', item);
+    }
+    if (item.state === 'skipped' || !(await disk.hasEntry(item.to))) {
+      return null;
+    }
+    const original = (await findMovedOriginal(item)) ?? item.from;
+    return isMove && !(await disk.hasEntry(original))
+      ? buildReturn('move', item)
+      : buildCopyRollback({ copy: item.to, original });
+  }
+
+  async function reverseDirectory({ action, from, to }) {
+    if (!(await disk.hasEntry(to))) {
+      return;
+    }
+    const reversal = { from: to, to: from, isDirectory: true };
+    if (action === 'removeDirectory') {
+      const isIndexed = (await files.findDirectory(to.sourceId, to.path)) !== null;
+      directoryItems.push({ ...reversal, action: 'makeDirectory', isIndexed });
+    } else {
+      const removal = { ...reversal, action: 'removeDirectory', isOptional: true };
+      directoryRemovals.push({ ...removal, to: isMove ? from : undefined, isAuxiliary: true });
+    }
+  }
+
+  async function reverseItem(item) {
+    if (item.isDirectory) {
+      await (item.state === 'done' && reverseDirectory(item));
+    } else if (isTransferItem(item) && isFinishedItem(item)) {
+      const reversal = await reverseTransfer(item);
+      fileItems.push(...(reversal ? [{ ...reversal, groupIndex: item.groupIndex }] : []));
+    } else if (item.kept?.isOriginal && !isFinishedItem(item) && (await disk.hasEntry(item.from))) {
+      fileItems.push(buildCopyRollback({ copy: item.from, original: item.kept.location }));
+    }
+  }
+
+  await forEachBatch(items, { batchSize: ITEMS_PER_SLICE, scheduler, signal }, async (batch) => {
+    for (const item of batch) {
+      await reverseItem(item);
+    }
+  });
+  const childrenFirst = (first, second) => second.from.path.length - first.from.path.length;
+  return directoryItems.reverse().concat(fileItems, directoryRemovals.sort(childrenFirst));
+}

@@ -1,0 +1,90 @@
+import { toFileId } from '@/core/fileIdentity';
+import { getBaseName } from '@/core/paths';
+import { areCompanions, getCompanionKey, isPair, isSidecarOf } from '@/formats/companions';
+import { getParent, getSibling, toFoldedId } from '../locations';
+import { indexRelations } from './indexRelations';
+
+/** Files with equal keys are in one directory and share their stem. */
+export function toStemKey(location) {
+  return toFileId(getSibling(location, getCompanionKey(getBaseName(location.path))));
+}
+
+const isRelated = (name, otherName) =>
+  areCompanions(name, otherName) || isSidecarOf(name, otherName) || isSidecarOf(otherName, name);
+
+/**
+ * Finds the files at a destination that a new name would turn into companions or sidecars. A
+ * placement is `{ from, to, isPresent }`: a file that is, or will be, at `to`.
+ */
+export function createNeighborCheck({ disk, files, isFreed, scheduler }) {
+  const relationsByDirectoryId = new Map();
+  const placementsByStemKey = new Map();
+
+  async function getRelations(directory) {
+    const directoryId = toFileId(directory);
+    if (!relationsByDirectoryId.has(directoryId)) {
+      const computation = indexRelations(await disk.getListing(directory));
+      relationsByDirectoryId.set(directoryId, await scheduler.run(computation));
+    }
+    return relationsByDirectoryId.get(directoryId);
+  }
+
+  /** Returns the existing and the planned placements that would be related to `placement`. */
+  async function findNeighbors({ from, to }) {
+    const name = getBaseName(to.path);
+    const existing = (await getRelations(getParent(to)))
+      .findNeighborNames(name)
+      .map((neighborName) => getSibling(to, neighborName))
+      .filter((location) => !isFreed(location))
+      .map((location) => ({ from: location, to: location }));
+    return [...existing, ...(placementsByStemKey.get(toStemKey(to)) ?? [])].filter(
+      (neighbor) =>
+        isRelated(name, getBaseName(neighbor.to.path)) &&
+        // Files that already share a stem gain no new relation.
+        toStemKey(neighbor.from) !== toStemKey(from),
+    );
+  }
+
+  async function loadShot({ from, to }) {
+    const file = await files.findFile(from.sourceId, from.path);
+    return { ...file, name: getBaseName(to.path) };
+  }
+
+  /** Absent metadata is no evidence, so both files need a capture time. */
+  async function isSameShot(placement, neighbor) {
+    const shots = [await loadShot(placement), await loadShot(neighbor)];
+    return shots.every((shot) => shot.takenAt) && isPair(...shots);
+  }
+
+  /**
+   * Returns whether the `placements` of one group would be tied to a file of another photo. The
+   * group may join its own other half or its own copy, and then shares their sidecars.
+   */
+  async function hasForeignNeighbor(placements) {
+    const ownIds = new Set(placements.flatMap(({ from, to }) => [from, to].map(toFoldedId)));
+    let hasJoinedOwnShot = placements.some((placement) => placement.isPresent);
+    let hasSidecarNeighbor = false;
+    for (const placement of placements.filter(({ isPresent }) => !isPresent)) {
+      for (const neighbor of await findNeighbors(placement)) {
+        if (ownIds.has(toFoldedId(neighbor.to))) {
+          continue;
+        }
+        if (!areCompanions(getBaseName(placement.to.path), getBaseName(neighbor.to.path))) {
+          hasSidecarNeighbor = true;
+        } else if (await isSameShot(placement, neighbor)) {
+          hasJoinedOwnShot = true;
+        } else {
+          return true;
+        }
+      }
+    }
+    return hasSidecarNeighbor && !hasJoinedOwnShot;
+  }
+
+  function addPlacement(placement) {
+    const key = toStemKey(placement.to);
+    placementsByStemKey.set(key, [...(placementsByStemKey.get(key) ?? []), placement]);
+  }
+
+  return { hasForeignNeighbor, addPlacement };
+}

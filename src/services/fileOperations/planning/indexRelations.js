@@ -1,0 +1,89 @@
+import { foldText } from '@/core/text';
+import {
+  createSidecarIndex,
+  getCompanionKey,
+  getSharedStem,
+  getSidecarKind,
+} from '@/formats/companions';
+
+const isCaseVariant = (name, otherName) => foldText(name) === foldText(otherName);
+
+function hasCaseVariants(names) {
+  return names.length > 1 && new Set(names.map(foldText)).size < names.length;
+}
+
+function appendValue(listsByKey, key, value) {
+  listsByKey.set(key, [...(listsByKey.get(key) ?? []), value]);
+}
+
+/**
+ * Names that differ only in letter case need different suffixes, and so different groups. Each
+ * then takes only the companions and sidecars that spell the stem as it does.
+ */
+function separateCaseVariants(names) {
+  const nameLists = [];
+  for (const name of names) {
+    const nameList = nameLists.find(
+      (others) =>
+        getSharedStem(others[0]) === getSharedStem(name) &&
+        !others.some((otherName) => isCaseVariant(name, otherName)),
+    );
+    if (nameList) {
+      nameList.push(name);
+    } else {
+      nameLists.push([name]);
+    }
+  }
+  return nameLists;
+}
+
+/** A computation that finds which file names of `listing` belong together. */
+export function* indexRelations(listing) {
+  const namesByKey = new Map();
+  const sidecarIndex = createSidecarIndex();
+  for (const [name, { entry }] of listing.nodesByName) {
+    if (!entry.isDirectory) {
+      appendValue(namesByKey, getCompanionKey(name), name);
+      sidecarIndex.addName(name);
+    }
+    yield;
+  }
+
+  const relatedNamesByName = new Map();
+  for (const names of namesByKey.values()) {
+    for (const nameList of hasCaseVariants(names) ? separateCaseVariants(names) : [names]) {
+      nameList.forEach((name) => relatedNamesByName.set(name, nameList));
+    }
+    yield;
+  }
+
+  const ownerNamesBySidecar = new Map();
+  const sidecarNamesByOwner = new Map();
+  for (const name of relatedNamesByName.keys()) {
+    for (const sidecarName of sidecarIndex.findSidecarNames(name)) {
+      const isOwner =
+        getSidecarKind(sidecarName) === 'takeout' ||
+        relatedNamesByName.get(name).includes(sidecarName) ||
+        // a.xmp is needed by a.JPG too, although that case variant of a.jpg is in another list.
+        getSharedStem(sidecarName) === getSharedStem(name);
+      if (isOwner) {
+        appendValue(ownerNamesBySidecar, sidecarName, name);
+        appendValue(sidecarNamesByOwner, name, sidecarName);
+      }
+    }
+    yield;
+  }
+
+  return {
+    fileNames: [...relatedNamesByName.keys()],
+    /** Returns the names that share the stem of `name`, itself included. */
+    getRelatedNames: (name) => relatedNamesByName.get(name) ?? [name],
+    getSidecarNames: (name) => sidecarNamesByOwner.get(name) ?? [],
+    getOwnerNames: (sidecarName) => ownerNamesBySidecar.get(sidecarName) ?? [],
+    /** Returns the names to which a file would be related if it arrived as `newName`. */
+    findNeighborNames: (newName) => [
+      ...(namesByKey.get(getCompanionKey(newName)) ?? []),
+      ...sidecarIndex.findSidecarNames(newName),
+    ],
+  };
+}
