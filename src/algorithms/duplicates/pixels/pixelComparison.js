@@ -1,0 +1,145 @@
+import {
+  createBackgroundCounter,
+  createCoefficientCounter,
+  isBlockClipped,
+} from './blockStatistics';
+import { hasLocalDifference } from './localDifference';
+import { toColorPlanes } from './planes';
+import { BLOCK_LENGTH, BLOCK_SIZE, estimateNoise } from './quantization';
+
+/** What the pixels of two files show. The first has at least as many pixels as the second. */
+export const VERDICT = {
+  equal: 'equal',
+  different: 'different',
+  /** Alike, but a document, in which a difference below the noise can matter. */
+  document: 'document',
+  /** Alike, but neither is shown to be made from the other. */
+  alike: 'alike',
+  firstIsCopy: 'firstIsCopy',
+  secondIsCopy: 'secondIsCopy',
+  /** The second has fine detail that the first lacks in spite of its size. */
+  firstIsEnlarged: 'firstIsEnlarged',
+};
+
+/** Consecutive bands share this many rows, because the border of a band is not compared. */
+export const BAND_OVERLAP = BLOCK_SIZE;
+
+const SAMPLE_BLOCK_COUNT = 400;
+
+// A 3×3 mean may differ by `levels`, by `deviations` times the quantization noise, and by
+// `contrastShare` of the local contrast.
+const LUMA_LIMITS = { levels: 1.2, deviations: 4.5, contrastShare: 0.06 };
+const CHROMA_LIMITS = { levels: 4, deviations: 5, contrastShare: 0.3 };
+
+/** Between the at most 0.2 of a downscaled copy and the 0.3 or more of an enlarged one. */
+const MAX_MISSING_DETAIL_SHARE = 0.2;
+const MAX_MISMATCH_SHARE = 0.005;
+/** Two files whose quantization noise is closer than this factor are equally compressed. */
+const MIN_NOISE_RATIO = 1.1;
+
+/** Stands for the unknown compression of HEIC, WebP and AVIF. */
+const DEFAULT_TABLE = new Array(BLOCK_LENGTH).fill(6);
+
+function getNoise({ jpeg, isLossless }, planeIndex) {
+  return isLossless ? 0 : estimateNoise(jpeg?.tables[Math.min(planeIndex, 1)] ?? DEFAULT_TABLE);
+}
+
+/** A computation that calls `visitBlock(start)` for every `stride`-th block of a JPEG's grid. */
+function* forEachSampleBlock({ width, height }, { gridLeft = 0, gridTop = 0, stride }, visitBlock) {
+  const columnCount = Math.floor((width - gridLeft) / BLOCK_SIZE);
+  const blockCount = columnCount * Math.floor((height - gridTop) / BLOCK_SIZE);
+  for (let position = 0; position < blockCount; position += stride) {
+    const left = gridLeft + (Math.floor(position) % columnCount) * BLOCK_SIZE;
+    const top = gridTop + Math.floor(position / columnCount) * BLOCK_SIZE;
+    visitBlock(top * width + left);
+    yield;
+  }
+}
+
+/**
+ * Compares two pictures that are decoded at the size of the second, `width` × `height`. `scale` is
+ * how many times larger the first is. A picture is `{ isLossless, jpeg }`, where `jpeg` is null or
+ * `{ tables, gridLeft, gridTop }`: its luma and chroma tables, and where its first block starts.
+ */
+export function createPixelComparison(first, second, { width, height, scale }) {
+  const isResized = scale > 1;
+  const stride = Math.max(1, (width * height) / BLOCK_LENGTH / SAMPLE_BLOCK_COUNT);
+  const backgrounds = createBackgroundCounter();
+  const firstCounter = first.jpeg && !isResized && createCoefficientCounter(first.jpeg.tables[0]);
+  const secondCounter = second.jpeg && createCoefficientCounter(second.jpeg.tables[0]);
+
+  function getLimits(planeIndex) {
+    const { levels, deviations, contrastShare } = planeIndex === 0 ? LUMA_LIMITS : CHROMA_LIMITS;
+    const noise = Math.hypot(getNoise(first, planeIndex) / scale, getNoise(second, planeIndex));
+    // Chroma is resampled by every JPEG encoder that stores it at half size.
+    const isResampled = isResized || planeIndex > 0;
+    return { noiseLimit: levels + deviations * noise, contrastShare, isResampled };
+  }
+
+  function countCoefficients(counter, { jpeg }, [source, copy]) {
+    return forEachSampleBlock(copy.band, { ...jpeg, stride }, (start) => {
+      const isClipped = isResized || isBlockClipped(copy.band, start);
+      counter.addBlock(source.planes[0], copy.planes[0], { start, isClipped });
+    });
+  }
+
+  /** A computation that returns whether the two bands, which start at a multiple of 8, are alike. */
+  function* compareBands(firstBand, secondBand) {
+    const firstPart = { band: firstBand, planes: yield* toColorPlanes(firstBand) };
+    const secondPart = { band: secondBand, planes: yield* toColorPlanes(secondBand) };
+    for (const [index, plane] of firstPart.planes.entries()) {
+      if (yield* hasLocalDifference(plane, secondPart.planes[index], getLimits(index))) {
+        return false;
+      }
+    }
+    yield* forEachSampleBlock(firstBand, { stride }, (start) =>
+      backgrounds.addBlock(firstPart.planes[0], start),
+    );
+    if (firstCounter) {
+      yield* countCoefficients(firstCounter, first, [secondPart, firstPart]);
+    }
+    if (secondCounter) {
+      yield* countCoefficients(secondCounter, second, [firstPart, secondPart]);
+    }
+    return true;
+  }
+
+  const lacksOwnDetail = (counter) => counter.getMissingDetailShare() <= MAX_MISSING_DETAIL_SHARE;
+
+  function getSameSizeVerdict() {
+    const sides = [
+      { counter: firstCounter, noise: getNoise(first, 0), verdict: VERDICT.firstIsCopy },
+      { counter: secondCounter, noise: getNoise(second, 0), verdict: VERDICT.secondIsCopy },
+    ];
+    if (!firstCounter || !secondCounter) {
+      const jpegSide = sides.find(({ counter }) => counter);
+      return jpegSide && lacksOwnDetail(jpegSide.counter) ? jpegSide.verdict : VERDICT.alike;
+    }
+    const [finer, coarser] = sides.sort((left, right) => left.noise - right.noise);
+    // The frames of a time-lapse and the variants of one picture come from one encoder.
+    if (coarser.noise < MIN_NOISE_RATIO * finer.noise) {
+      return VERDICT.alike;
+    }
+    // A file that was saved again at a higher quality has gained nothing.
+    if (finer.counter.getMismatchShare() <= MAX_MISMATCH_SHARE) {
+      return finer.verdict;
+    }
+    return lacksOwnDetail(coarser.counter) ? coarser.verdict : VERDICT.alike;
+  }
+
+  /** Returns the verdict once all bands were alike. */
+  function getVerdict() {
+    if (backgrounds.isDocument()) {
+      return VERDICT.document;
+    }
+    if (!isResized) {
+      return getSameSizeVerdict();
+    }
+    if (!secondCounter) {
+      return VERDICT.alike;
+    }
+    return lacksOwnDetail(secondCounter) ? VERDICT.secondIsCopy : VERDICT.firstIsEnlarged;
+  }
+
+  return { compareBands, getVerdict };
+}
