@@ -1,30 +1,10 @@
+import { FILE_FIELDS } from '@/database/fileFields';
 import { toFloat32Array } from '@/database/sql';
 
 const FILE_FIELD_NAMES = [
-  'id',
-  'sourceId',
-  'path',
-  'name',
-  'ext',
-  'mediaType',
-  'sizeBytes',
-  'width',
-  'height',
-  'aspect',
-  'hash',
-  'isHdr',
-  'durationSec',
-  'tags',
-  'indexState',
-  'errorCode',
-  'takenAt',
-  'camera',
-  'lens',
-  'iso',
-  'lat',
-  'lon',
-  'iptcKeywords',
-  'iptcCaption',
+  ...['id', 'sourceId', 'path', 'name', 'ext', 'mediaType', 'sizeBytes', 'aspect', 'hash', 'tags'],
+  ...['indexState', 'errorCode'],
+  ...FILE_FIELDS.map(({ name }) => name),
 ];
 
 const SOURCE_FIELD_NAMES = [

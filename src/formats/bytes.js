@@ -2,6 +2,9 @@ import { createCorruptionError } from './corruption';
 
 const MAX_ARGUMENT_COUNT = 4096;
 
+/** The characters from 0x80 to 0x9F, where Latin-1 has control codes. Five are unassigned. */
+const WINDOWS_1252_CHARACTERS = '€\x81‚ƒ„…†‡ˆ‰Š‹Œ\x8dŽ\x8f\x90‘’“”•–—˜™š›œ\x9džŸ';
+
 const utf8Decoder = new TextDecoder();
 
 /** Returns the unsigned integer of `byteCount` bytes at `offset`. Exact up to 2 ** 53. */
@@ -73,14 +76,32 @@ export function concatenateBytes(parts) {
   return bytes;
 }
 
+function toWindows1252(character) {
+  return WINDOWS_1252_CHARACTERS[character.charCodeAt(0) - 0x80];
+}
+
 /**
- * Decodes as UTF-8 the bytes that `latin1Text` was made from, or keeps the text when they are not
- * UTF-8. Latin-1 text with accents is almost never valid UTF-8.
+ * Decodes the bytes that `latin1Text` was made from as UTF-8, or as Windows-1252 when they are not
+ * UTF-8. Windows-1252 text with accents is almost never valid UTF-8.
  */
-export function reinterpretAsUtf8(latin1Text) {
+export function reinterpretText(latin1Text) {
   if (!/[\x80-\xff]/.test(latin1Text)) {
     return latin1Text;
   }
   const utf8Text = decodeUtf8(encodeLatin1(latin1Text));
-  return utf8Text.includes('\uFFFD') ? latin1Text : utf8Text;
+  return utf8Text.includes('\uFFFD') ? latin1Text.replace(/[\x80-\x9f]/g, toWindows1252) : utf8Text;
+}
+
+/** Decodes UTF-8 or Windows-1252. Expo's TextDecoder is slow JavaScript, so ASCII bypasses it. */
+export function decodeText(bytes) {
+  return decodeLatin1(bytes).replace(/[\x80-\xff]+/g, reinterpretText);
+}
+
+/** Hermes has no TextDecoder for this encoding. */
+export function decodeUtf16(bytes, isLittleEndian) {
+  let text = '';
+  for (let offset = 0; offset + 2 <= bytes.length; offset += 2) {
+    text += String.fromCharCode(readUint(bytes, offset, 2, isLittleEndian));
+  }
+  return text;
 }

@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import sharp from 'sharp';
 import { runToCompletion } from '@/core/scheduler';
 import { buildImage } from '@dev/testing/buildImage';
-import { joinBytes } from '@dev/testing/formats/binary';
+import { encodeIntegers, joinBytes } from '@dev/testing/formats/binary';
 import {
   buildJpeg,
   buildMultiPictureJpeg,
@@ -25,7 +25,13 @@ import { readMediaInfo } from './readMediaInfo';
 import { decodeTiff } from './tiff/decodeTiff';
 
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 150 };
-const READ_ERROR_CODES = ['EMPTY_FILE', 'UNSUPPORTED_FORMAT', 'CORRUPT_FILE', 'TOO_MANY_PIXELS'];
+const READ_ERROR_CODES = [
+  'EMPTY_FILE',
+  'UNSUPPORTED_FORMAT',
+  'CORRUPT_FILE',
+  'INCOMPLETE_FILE',
+  'TOO_MANY_PIXELS',
+];
 const DECODE_ERROR_CODES = ['CORRUPT_FILE', 'TIFF_TOO_LARGE', 'DECODE_FAILED'];
 
 const size = { width: 8, height: 8 };
@@ -56,6 +62,16 @@ const FILE_BUILDERS = {
     }),
   webp: () => buildWebp({ ...size, exif, xmp }),
   gif: () => buildImage({ ...size, format: 'gif' }),
+  bmp: () =>
+    joinBytes('BM', encodeIntegers(4, [62, 0, 54, 40, 2, 1, 0x180001], true), Buffer.alloc(32)),
+  psd: () =>
+    joinBytes('8BPS', encodeIntegers(2, [1, 0, 0, 0, 3, 0, 2, 0, 2, 8, 3]), Buffer.alloc(12)),
+  avi: () => joinBytes('RIFF\x50\0\0\0AVI LIST\x44\0\0\0hdrlavih', Buffer.alloc(60, 1)),
+  mkv: () =>
+    Buffer.from(
+      '1a45dfa3874282847765626d185380679b1549a9668744898443c800001654ae6b8aae88e086b08140ba8130',
+      'hex',
+    ),
   tiff: () => buildTiff({ tags: buildExifTags(fields) }),
   heic: () => buildHeif({ exif, properties: [buildBox('irot', [1]), buildColorBox(16)] }),
   mp4: () =>
@@ -119,7 +135,13 @@ test.each(Object.keys(FILE_BUILDERS))(
         const info = await allowErrors(readMediaInfo(input), READ_ERROR_CODES);
 
         const values = info
-          ? [info.width, info.height, info.durationSec, ...Object.values(info.metadata).flat()]
+          ? [
+              info.width,
+              info.height,
+              info.durationSec,
+              info.bitDepth,
+              ...Object.values(info.metadata).flat(),
+            ]
           : [];
         expect(values.filter((value) => !isStorable(value))).toEqual([]);
         // The file fits the header, so any read would be for a range that it only claims to have.

@@ -71,13 +71,13 @@ describe('refusal', () => {
     ['a truncated PNG header', 'CORRUPT_FILE', async () => (await buildPng()).subarray(0, 20)],
     [
       'a truncated WebP',
-      'CORRUPT_FILE',
+      'INCOMPLETE_FILE',
       async () => (await buildImage({ format: 'webp' })).subarray(0, 99),
     ],
-    ['a video without its movie box', 'CORRUPT_FILE', () => buildVideo().subarray(0, 40)],
+    ['a video without its movie box', 'CORRUPT_FILE', () => buildVideo().subarray(0, 48)],
     ['a width of 0', 'CORRUPT_FILE', () => buildHeif({ width: 0 })],
     ['a huge size', 'TOO_MANY_PIXELS', () => buildHeif({ width: 100_000, height: 100_000 })],
-    ['a huge directory offset', 'CORRUPT_FILE', () => joinBytes('II*\0\xf0\xff\xff\xff')],
+    ['a huge directory offset', 'INCOMPLETE_FILE', () => joinBytes('II*\0\xf0\xff\xff\xff')],
     [
       'too many segments',
       'CORRUPT_FILE',
@@ -136,13 +136,13 @@ describe('broken metadata', () => {
 });
 
 describe('range reads', () => {
-  test('are not needed when the metadata fits the header', async () => {
+  test('are only for the tail when the metadata fits the header', async () => {
     const jpeg = await buildJpeg({ exif: buildExif({ iso: 100 }) });
     const input = createMemoryInput(joinBytes(jpeg, Buffer.alloc(1_000_000)));
 
     await readMediaInfo(input);
 
-    expect(input.readLengths).toEqual([]);
+    expect(input.readLengths).toEqual([4096]);
   });
 
   test('skip the media data of a video', async () => {

@@ -13,8 +13,11 @@ const ASPECT_TOLERANCE = 0.03;
 /** The mean difference of two decoders' 8-bit samples. */
 const SAMPLE_TOLERANCE = 4;
 
-/** Values that the note of a file in expected.json also accepts. */
-const ALTERNATIVE_VALUES = { 'nikon-d70.nef': { iso: null } };
+/** Values that differ from expected.json, which knows neither local video times nor partial dates. */
+const REVISED_VALUES = {
+  '20240128-120909.mp4': { takenAt: '2024-01-28T12:09:09' },
+  'bontonartstorplusiptc.jpg': { takenAt: '2007-11-19' },
+};
 
 function assertNear(name, actualValue, expectedValue, tolerance) {
   const isNear =
@@ -69,7 +72,7 @@ export async function runCheck({ corpusDirectory, verify }) {
   for (const { fileName, filePath, expected } of listFormatFiles(corpusDirectory)) {
     await verify(fileName, async () => {
       const file = await addFile(fileName, fs.readFileSync(filePath));
-      assertMediaInfo(file, { ...expected, ...ALTERNATIVE_VALUES[fileName] });
+      assertMediaInfo(file, { ...expected, ...REVISED_VALUES[fileName] });
 
       const thumbnail = await previews.renderImage(file, THUMBNAIL_SIZE);
       const aspectRatio = thumbnail.width / thumbnail.height / (expected.width / expected.height);
@@ -77,6 +80,15 @@ export async function runCheck({ corpusDirectory, verify }) {
       if (file.format === 'tiff') {
         await assertSamePicture(fileURLToPath(thumbnail.uri), filePath);
       }
+    });
+
+    await verify(`the first half of ${fileName}`, async () => {
+      const bytes = fs.readFileSync(filePath);
+      const rendering = addFile(fileName, bytes.subarray(0, bytes.length >> 1)).then((file) =>
+        previews.renderImage(file, THUMBNAIL_SIZE),
+      );
+      // A file that ends inside its metadata has no structure that says how long it should be.
+      await assert.rejects(rendering, { code: /^(INCOMPLETE|CORRUPT)_FILE$/ });
     });
   }
 }

@@ -106,8 +106,13 @@ function buildRaf({ previewWithExif: preview }) {
     encodeUint32(2),
     encodeUint16(0x100, 4, 1, 1, 0x111, 4, SENSOR_HEIGHT, SENSOR_WIDTH),
   );
-  const offsetTable = encodeUint32(100, preview.length, 100 + preview.length, records.length);
-  return joinBytes('FUJIFILMCCD-RAW '.padEnd(84, '\0'), offsetTable, preview, records);
+  const sensorData = Buffer.alloc(64);
+  const offsetTable = encodeUint32(
+    ...[108, preview.length],
+    ...[108 + preview.length, records.length],
+    ...[108 + preview.length + records.length, sensorData.length],
+  );
+  return joinBytes('FUJIFILMCCD-RAW '.padEnd(84, '\0'), offsetTable, preview, records, sensorData);
 }
 
 function buildOrf({ preview, fields }) {

@@ -1,24 +1,19 @@
-import { concatenateBytes, findSignature, readUint } from '../bytes';
+import { concatenateBytes, findSignature } from '../bytes';
 import { readOptionalPart } from '../corruption';
+import { readAppendedMedia } from '../jpeg/appendedMedia';
+import { readMultiPictureFacts } from '../jpeg/multiPicture';
+import { estimateJpegQuality } from '../jpeg/quality';
 import { MAX_BLOCK_BYTES } from '../limits';
 import { findIptcResource } from '../metadata/iptc';
-import { readExifBlock, readFirstDirectory, readTagBytes } from '../tiff/directories';
-import { findPayloads, MARKER, readJpegSegments } from './jpegSegments';
+import { parseXmpProperties } from '../metadata/xmpProperties';
+import { readExifBlock } from '../tiff/directories';
+import { findPayloads, MARKER, readJpegSegments, readJpegXmp } from './jpegSegments';
+import { readSamsungTrailer } from './samsungTrailer';
 
-const XMP_IDENTIFIER = 'http://ns.adobe.com/xap/1.0/\0';
-const ISO_GAIN_MAP_IDENTIFIER = 'urn:iso:std:iso:ts:21496:-1';
-const GAIN_MAP_NAMESPACES = ['ns.adobe.com/hdr-gain-map/', 'ns.apple.com/HDRGainMap/'];
-
-const MPF_ENTRY_TAG = 0xb002;
-const MPF_ENTRY_LENGTH = 16;
-const MAX_MPF_IMAGE_COUNT = 8;
-/** MPF image types: undefined, and gain map. The others are previews and stereo frames. */
-const GAIN_MAP_IMAGE_TYPES = [0x000000, 0x050000];
-
-async function readXmp(reader, segments) {
-  const [payload] = findPayloads(segments, MARKER.app1, XMP_IDENTIFIER);
-  return payload ? reader.read(payload.position, payload.length) : null;
-}
+/** Longer than a Samsung trailer's directory, and than the padding that most cameras write. */
+const TAIL_LENGTH = 4096;
+const END_MARKER = '\xff\xd9';
+const LOSSLESS_FRAME_MARKER = 0xc3;
 
 /** Photoshop splits its resources over as many segments as they need. */
 async function readIptc(reader, segments) {
@@ -33,60 +28,53 @@ async function readIptc(reader, segments) {
   return findIptcResource(concatenateBytes(parts));
 }
 
-/**
- * Resolves with a reader for each further image of the Multi-Picture Format that can be a gain map.
- */
-async function findGainMapCandidates(reader, segments) {
-  const [payload] = findPayloads(segments, MARKER.app2, 'MPF\0');
-  if (!payload) {
-    return [];
-  }
-  const directory = await readFirstDirectory(reader.slice(payload.position, payload.length));
-  const table = (await readTagBytes(directory, MPF_ENTRY_TAG)) ?? [];
-  const imageCount = Math.min(Math.floor(table.length / MPF_ENTRY_LENGTH), MAX_MPF_IMAGE_COUNT);
-  const candidates = [];
-  for (let index = 1; index < imageCount; index += 1) {
-    const [attributes, length, offset] = [0, 4, 8].map((fieldOffset) =>
-      readUint(table, index * MPF_ENTRY_LENGTH + fieldOffset, 4, directory.tiff.isLittleEndian),
-    );
-    if (GAIN_MAP_IMAGE_TYPES.includes(attributes & 0xffffff)) {
-      candidates.push(reader.slice(payload.position + offset, length));
-    }
-  }
-  return candidates;
+async function readMetadataBlocks(reader, segments) {
+  const [exifPayload] = findPayloads(segments, MARKER.app1, 'Exif\0\0');
+  return {
+    exif:
+      exifPayload && (await readExifBlock(reader.slice(exifPayload.position, exifPayload.length))),
+    xmp: await readJpegXmp(reader, segments),
+    iptc: await readIptc(reader, segments),
+  };
 }
 
-async function isGainMap(imageReader) {
-  const { segments } = await readJpegSegments(imageReader);
-  if (findPayloads(segments, MARKER.app2, ISO_GAIN_MAP_IDENTIFIER).length > 0) {
-    return true;
-  }
-  const xmp = await readXmp(imageReader, segments);
-  return xmp !== null && GAIN_MAP_NAMESPACES.some((name) => findSignature(xmp, name) !== -1);
+/** Resolves with the `exif`, `xmp` and `iptc` of a JPEG inside another container. */
+export async function readEmbeddedJpeg(reader) {
+  return readMetadataBlocks(reader, (await readJpegSegments(reader)).segments);
 }
 
-/** Editors drop the gain map but keep the XMP that announces it, so the map itself is checked. */
-async function hasGainMap(reader, segments) {
-  const candidates = await readOptionalPart(() => findGainMapCandidates(reader, segments));
-  for (const candidate of candidates ?? []) {
-    if (await readOptionalPart(() => isGainMap(candidate))) {
-      return true;
-    }
-  }
-  return false;
+/** Scan data never holds the bytes of the end marker, but the EXIF thumbnail before it does. */
+async function hasEndMarkerInTail(reader, scanPosition) {
+  const position = Math.max(scanPosition, reader.sizeBytes - TAIL_LENGTH);
+  const tail = await readOptionalPart(() => reader.readAtMost(position, TAIL_LENGTH));
+  return tail !== null && findSignature(tail, END_MARKER) !== -1;
 }
 
 export async function readJpeg(reader) {
-  const { width, height, segments } = await readJpegSegments(reader);
-  const [exifPayload] = findPayloads(segments, MARKER.app1, 'Exif\0\0');
+  const { width, height, bitDepth, frameMarker, segments, scanPosition } =
+    await readJpegSegments(reader);
+  const { exif, xmp, iptc } = await readMetadataBlocks(reader, segments);
+  const xmpProperties = xmp && parseXmpProperties(xmp);
+  const pictures = await readMultiPictureFacts(reader, segments);
+  // The tail is read first, so that the trailer comes from the same range read.
+  const hasEndMarker = await hasEndMarkerInTail(reader, scanPosition);
+  const trailer = await readSamsungTrailer(reader);
+  const appended = await readAppendedMedia(reader, segments, xmpProperties);
   return {
     format: 'jpeg',
     width,
     height,
-    isHdr: await hasGainMap(reader, segments),
-    exif:
-      exifPayload && (await readExifBlock(reader.slice(exifPayload.position, exifPayload.length))),
-    xmp: await readXmp(reader, segments),
-    iptc: await readIptc(reader, segments),
+    bitDepth,
+    jpegQuality: await estimateJpegQuality(reader, segments),
+    isLossless: frameMarker === LOSSLESS_FRAME_MARKER,
+    isHdr: pictures.hasGainMap,
+    isAnimated: pictures.hasFurtherFrames,
+    hasMotion: appended.hasMotion || trailer?.hasMotion,
+    hasDepth: pictures.hasDepth || appended.hasDepth || trailer?.hasDepth,
+    // A file that still has its trailer is not truncated.
+    lacksEndMarker: !hasEndMarker && !trailer && !appended.hasMotion,
+    exif,
+    xmpProperties,
+    iptc,
   };
 }

@@ -1,19 +1,19 @@
 import { hasSignature, readUint } from '../bytes';
 import { assertElementCount, createCorruptionError } from '../corruption';
 
-export const MARKER = { app1: 0xe1, app2: 0xe2, app13: 0xed };
-const START_OF_SCAN = 0xda;
-const END_OF_IMAGE = 0xd9;
+export const MARKER = { quantizationTables: 0xdb, app1: 0xe1, app2: 0xe2, app13: 0xed };
+export const START_OF_SCAN = 0xda;
+export const END_OF_IMAGE = 0xd9;
 /** The markers from 0xC0 to 0xCF that start no frame: DHT, JPG and DAC. */
 const TABLE_MARKERS = [0xc4, 0xc8, 0xcc];
-const MAX_IDENTIFIER_LENGTH = 32;
+const MAX_IDENTIFIER_LENGTH = 40;
 const SCAN_LENGTH = 256;
 
 export function isJpeg(header) {
   return hasSignature(header, '\xff\xd8\xff');
 }
 
-function isFrameMarker(marker) {
+export function isFrameMarker(marker) {
   return marker >= 0xc0 && marker <= 0xcf && !TABLE_MARKERS.includes(marker);
 }
 
@@ -26,6 +26,7 @@ function parseFrame(segments) {
   return {
     width: readUint(identifier, 3, 2),
     height: readUint(identifier, 1, 2),
+    bitDepth: identifier[0],
     frameMarker: marker,
   };
 }
@@ -43,9 +44,10 @@ function findMarker(bytes) {
 }
 
 /**
- * Reads a JPEG up to its first scan. Resolves with `width`, `height`, `frameMarker` and `segments`.
- * A segment is `{ marker, position, length, identifier }`: the range of its payload, and the
- * payload's first bytes. libultrahdr writes its MPF segment behind the frame header.
+ * Reads a JPEG up to its first scan. Resolves with `width`, `height`, `bitDepth`, `frameMarker`,
+ * `scanPosition` and `segments`. A segment is `{ marker, position, length, identifier }`: the range
+ * of its payload, and the payload's first bytes. libultrahdr writes its MPF segment behind the
+ * frame header.
  */
 export async function readJpegSegments(reader) {
   if (!isJpeg(await reader.readAtMost(0, 3))) {
@@ -60,7 +62,7 @@ export async function readJpegSegments(reader) {
     if (markerOffset !== 0) {
       position += markerOffset === -1 ? SCAN_LENGTH - 1 : markerOffset;
     } else if (bytes[1] === START_OF_SCAN || bytes[1] === END_OF_IMAGE) {
-      return { ...parseFrame(segments), segments };
+      return { ...parseFrame(segments), segments, scanPosition: position };
     } else {
       const length = Math.max(0, readUint(bytes, 2, 2) - 2);
       const identifier = bytes.subarray(4, 4 + Math.min(length, MAX_IDENTIFIER_LENGTH));
@@ -78,4 +80,10 @@ export function findPayloads(segments, marker, identifier) {
       position: position + identifier.length,
       length: length - identifier.length,
     }));
+}
+
+/** Resolves with the bytes of the XMP packet among `segments`, or null. */
+export async function readJpegXmp(reader, segments) {
+  const [payload] = findPayloads(segments, MARKER.app1, 'http://ns.adobe.com/xap/1.0/\0');
+  return payload ? reader.read(payload.position, payload.length) : null;
 }

@@ -1,7 +1,7 @@
 import { readUint } from '../bytes';
-import { assertElementCount, readOptionalPart } from '../corruption';
+import { assertElementCount, assertWithinFile, readOptionalPart } from '../corruption';
 import { describeRaw } from '../raw/describeRaw';
-import { readJpeg } from './jpeg';
+import { readEmbeddedJpeg } from './jpeg';
 
 export const RAF_SIGNATURE = 'FUJIFILMCCD-RAW';
 
@@ -24,17 +24,23 @@ async function readCroppedSize(recordReader) {
 }
 
 export async function readRaf(reader) {
-  const table = await reader.read(OFFSET_TABLE_POSITION, 16);
-  const [position, length, recordPosition, recordLength] = [0, 4, 8, 12].map((offset) =>
-    readUint(table, offset, 4),
+  const table = await reader.read(OFFSET_TABLE_POSITION, 24);
+  const [preview, records, sensorData] = [0, 8, 16].map((offset) => ({
+    position: readUint(table, offset, 4),
+    length: readUint(table, offset + 4, 4),
+  }));
+  for (const { position, length } of [preview, records, sensorData]) {
+    assertWithinFile(reader, position + length, 'RAF section');
+  }
+  const { exif, xmp, iptc } = await readEmbeddedJpeg(
+    reader.slice(preview.position, preview.length),
   );
-  const { exif, xmp, iptc } = await readJpeg(reader.slice(position, length));
   const sensorSize = await readOptionalPart(() =>
-    readCroppedSize(reader.slice(recordPosition, recordLength)),
+    readCroppedSize(reader.slice(records.position, records.length)),
   );
   return {
     format: 'raf',
-    ...(await describeRaw(reader, sensorSize, [{ position, length }])),
+    ...(await describeRaw(reader, sensorSize, [preview])),
     exif,
     xmp,
     iptc,

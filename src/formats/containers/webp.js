@@ -1,10 +1,17 @@
 import { hasSignature, readAscii, readUint } from '../bytes';
-import { assertElementCount, createCorruptionError, readOptionalPart } from '../corruption';
+import {
+  assertElementCount,
+  assertWithinFile,
+  createCorruptionError,
+  readOptionalPart,
+} from '../corruption';
 import { readExifBlock } from '../tiff/directories';
 
 const FIRST_CHUNK_POSITION = 12;
-const EXIF_FLAG = 0x08;
-const XMP_FLAG = 0x04;
+const FLAG = { alpha: 0x10, exif: 0x08, xmp: 0x04, animation: 0x02 };
+/** The header of an animation frame precedes the chunks of its image. */
+const FRAME_HEADER_LENGTH = 16;
+const LOSSLESS_ALPHA_BIT = 0x10;
 const DIMENSION_MASK = 0x3fff;
 
 const readLittleEndian = (bytes, offset, byteCount) => readUint(bytes, offset, byteCount, true);
@@ -29,37 +36,57 @@ function parseSize(chunkType, payload) {
   throw createCorruptionError(`The WebP starts with an invalid chunk of type ${chunkType}`);
 }
 
-/** The metadata chunks follow the image data. */
-async function readMetadataBlocks(reader) {
-  const blocks = {};
-  let position = FIRST_CHUNK_POSITION;
-  for (let chunkCount = 1; position + 8 <= reader.sizeBytes; chunkCount += 1) {
-    assertElementCount(chunkCount, 'WebP chunk');
+/** Resolves with the chunks from `startPosition` on, up to the first one that `isLast` accepts. */
+async function listChunks(reader, startPosition, isLast = () => false) {
+  const chunks = [];
+  let position = startPosition;
+  while (position + 8 <= reader.sizeBytes) {
+    assertElementCount(chunks.length, 'WebP chunk');
     const header = await reader.read(position, 8);
     const length = readLittleEndian(header, 4, 4);
-    if (hasSignature(header, 'EXIF')) {
-      blocks.exif ??= await readExifBlock(reader.slice(position + 8, length));
-    } else if (hasSignature(header, 'XMP')) {
-      blocks.xmp ??= await reader.readBlock(position + 8, length);
-    }
-    position += 8 + length + (length % 2);
+    const chunk = { type: readAscii(header, 0, 4), position: position + 8, length };
+    chunks.push(chunk);
+    position = isLast(chunk) ? reader.sizeBytes : chunk.position + length + (length % 2);
   }
-  return blocks;
+  return chunks;
+}
+
+/** The metadata chunks follow the image data. */
+async function readMetadataBlocks(reader) {
+  const chunks = await listChunks(reader, FIRST_CHUNK_POSITION);
+  const exif = chunks.find(({ type }) => type === 'EXIF');
+  const xmp = chunks.find(({ type }) => type.startsWith('XMP'));
+  return {
+    exif: exif && (await readExifBlock(reader.slice(exif.position, exif.length))),
+    xmp: xmp && (await reader.readBlock(xmp.position, xmp.length)),
+  };
+}
+
+/** Resolves with whether the image, or the first frame of an animation, is lossless. */
+async function isLossless(reader) {
+  const findImage = async (position) =>
+    (await listChunks(reader, position, ({ type }) => /^(VP8[ L]|ANMF)$/.test(type))).pop();
+  const chunk = await findImage(FIRST_CHUNK_POSITION);
+  const image =
+    chunk?.type === 'ANMF' ? await findImage(chunk.position + FRAME_HEADER_LENGTH) : chunk;
+  return image?.type === 'VP8L';
 }
 
 export async function readWebp(reader) {
   const header = await reader.readAtMost(0, 30);
-  const riffLength = readLittleEndian(header, 4, 4) + 8;
   // Some encoders count a final padding byte that they do not write.
-  if (riffLength > reader.sizeBytes + 1) {
-    throw createCorruptionError(`RIFF length ${riffLength} exceeds sizeBytes ${reader.sizeBytes}`);
-  }
+  assertWithinFile(reader, readLittleEndian(header, 4, 4) + 8 - 1, 'RIFF chunk');
   const chunkType = readAscii(header, FIRST_CHUNK_POSITION, 4);
   const payload = header.subarray(FIRST_CHUNK_POSITION + 8);
-  const hasMetadata = chunkType === 'VP8X' && (payload[0] & (EXIF_FLAG | XMP_FLAG)) !== 0;
+  const flags = chunkType === 'VP8X' ? payload[0] : 0;
+  const hasMetadata = (flags & (FLAG.exif | FLAG.xmp)) !== 0;
   return {
     format: 'webp',
     ...parseSize(chunkType, payload),
+    hasAlpha: (chunkType === 'VP8L' ? payload[4] & LOSSLESS_ALPHA_BIT : flags & FLAG.alpha) !== 0,
+    isAnimated: (flags & FLAG.animation) !== 0,
+    isLossless: await readOptionalPart(() => isLossless(reader)),
+    bitDepth: 8,
     ...(hasMetadata ? await readOptionalPart(() => readMetadataBlocks(reader)) : null),
   };
 }

@@ -23,8 +23,8 @@ const OFFSET_PATTERN = /^([+-](?:0\d|1[0-4])):?([0-5]\d)?$/;
 /** EXIF fills the unknown parts of a date with spaces. */
 const BLANK_REMAINDER_PATTERN = /^[\s:]*$/;
 const FULL_LENGTH = 'YYYY-MM-DDTHH:MM:SS'.length;
-/** The first photograph is from 1826. Smaller years are placeholders, such as 0000 and 0001. */
-const MIN_YEAR = 1800;
+/** Smaller years are placeholders, such as 0000 and 0001. */
+const MIN_YEAR = 1000;
 
 const MS_PER_MINUTE = 60_000;
 const ZONE_STEP_MS = 15 * MS_PER_MINUTE;
@@ -100,12 +100,39 @@ export function parseCaptureTime(text, takenAtSource, { subseconds, offset } = {
   };
 }
 
+/** Parses the DateCreated of XMP or IPTC, to which editors add midnight when no time is known. */
+export function parseDateCreated(text, takenAtSource) {
+  const captureTime = parseCaptureTime(text, takenAtSource);
+  const [date, time] = captureTime?.takenAt.split('T') ?? [];
+  return time === '00:00:00' ? parseCaptureTime(date, takenAtSource) : captureTime;
+}
+
 /** Returns the UTC offset within `toleranceMs` of `differenceMs`, in milliseconds, or null. */
-export function findZoneOffset(differenceMs, toleranceMs = ZONE_STEP_MS / 2) {
+export function findZoneOffset(differenceMs, toleranceMs) {
   const offsetMs = Math.round(differenceMs / ZONE_STEP_MS) * ZONE_STEP_MS;
   const isOffset =
     Math.abs(offsetMs) <= MAX_ZONE_OFFSET_MS && Math.abs(differenceMs - offsetMs) <= toleranceMs;
   return isOffset ? offsetMs : null;
+}
+
+/** Returns whether two wall clocks differ by more than time zones can. */
+export function areBeyondZoneOffset(takenAt, otherTakenAt) {
+  const differenceMs = Math.abs(toTimestamp(takenAt) - toTimestamp(otherTakenAt));
+  return differenceMs > MAX_ZONE_OFFSET_MS + ZONE_STEP_MS;
+}
+
+/** Returns "-03:30" for -210 minutes. */
+export function formatOffset(offsetMinutes) {
+  const hoursAndMinutes = formatTimestamp(Math.abs(offsetMinutes) * MS_PER_MINUTE).slice(11, 16);
+  return `${offsetMinutes < 0 ? '-' : '+'}${hoursAndMinutes}`;
+}
+
+/** Returns the capture time of the UTC time `takenAt` in the zone of `offset`, such as "+01:00". */
+export function convertFromUtc(takenAt, offset, takenAtSource) {
+  const offsetMs = -Date.parse(`1970-01-01T00:00:00${offset}`);
+  return parseCaptureTime(formatTimestamp(toTimestamp(takenAt) + offsetMs), takenAtSource, {
+    offset,
+  });
 }
 
 /** A sidecar's correction or a scan date can be in one file of a pair and not in the other. */

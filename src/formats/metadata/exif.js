@@ -1,8 +1,10 @@
+import { readOptionalPart } from '../corruption';
+import { readNikonIso } from '../raw/makerNotes';
 import { formatCameraName } from './cameraName';
+import { DATE_SOURCE, parseCaptureTime } from './captureTime';
 import { compactExif } from './compactExif';
 import { exifr } from './exifr';
 import {
-  parseCaptureTime,
   parseIso,
   parseLens,
   parseLensMeasure,
@@ -95,19 +97,22 @@ export async function parseExif(directories) {
   const output = await exifr.parse(await compactExif(directories, COPIED_TAGS), EXIFR_OPTIONS);
   const tags = { ...output?.ifd0, ...output?.exif };
   const orientation = tags[MAIN_TAG.orientation];
+  const camera = formatCameraName(tags[MAIN_TAG.make], tags[MAIN_TAG.model]);
   return {
     orientation: [1, 2, 3, 4, 5, 6, 7, 8].includes(orientation) ? orientation : null,
-    captureTime: parseCaptureTime(tags[EXIF_TAG.dateTimeOriginal], {
+    captureTime: parseCaptureTime(tags[EXIF_TAG.dateTimeOriginal], DATE_SOURCE.camera, {
       subseconds: tags[EXIF_TAG.subsecTimeOriginal],
       offset: tags[EXIF_TAG.offsetTimeOriginal],
     }),
-    creationTime: parseCaptureTime(tags[EXIF_TAG.dateTimeDigitized], {
+    creationTime: parseCaptureTime(tags[EXIF_TAG.dateTimeDigitized], DATE_SOURCE.fileCreation, {
       subseconds: tags[EXIF_TAG.subsecTimeDigitized],
       offset: tags[EXIF_TAG.offsetTimeDigitized],
     }),
-    camera: formatCameraName(tags[MAIN_TAG.make], tags[MAIN_TAG.model]),
+    camera,
     lens: parseLens(tags[EXIF_TAG.lensModel]),
-    iso: getIso(tags),
+    iso:
+      getIso(tags) ??
+      parseIso(await readOptionalPart(() => readNikonIso(directories.exif, camera))),
     aperture: getAperture(tags),
     exposureSec: getExposureSec(tags),
     focalLengthMm: parseLensMeasure(tags[EXIF_TAG.focalLength]),

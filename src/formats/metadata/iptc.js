@@ -1,15 +1,16 @@
-import { hasSignature, readUint, reinterpretAsUtf8 } from '../bytes';
+import { hasSignature, readUint, reinterpretText } from '../bytes';
 import { createCorruptionError } from '../corruption';
+import { DATE_SOURCE, parseDateCreated } from './captureTime';
 import { exifr } from './exifr';
-import { parseCaptureTime, parseKeywords, parseText } from './values';
+import { parseText, parseTexts } from './values';
 
-const IPTC_RESOURCE_ID = 0x0404;
+export const RESOURCE_ID = { iptc: 0x0404, exif: 0x0422, xmp: 0x0424 };
 const MIN_RESOURCE_LENGTH = 12;
 
 const roundUpToEven = (value) => value + (value % 2);
 
-/** Returns the IPTC block among Photoshop image resources, or null. */
-export function findIptcResource(resources) {
+/** Returns the block of `resourceId` among Photoshop image resources, or null. */
+export function findResource(resources, resourceId) {
   let offset = 0;
   while (
     offset + MIN_RESOURCE_LENGTH <= resources.length &&
@@ -20,7 +21,7 @@ export function findIptcResource(resources) {
       return null;
     }
     const length = readUint(resources, lengthOffset, 4);
-    if (readUint(resources, offset + 4, 2) === IPTC_RESOURCE_ID) {
+    if (readUint(resources, offset + 4, 2) === resourceId) {
       return resources.subarray(lengthOffset + 4, lengthOffset + 4 + length);
     }
     offset = lengthOffset + 4 + roundUpToEven(length);
@@ -28,9 +29,13 @@ export function findIptcResource(resources) {
   return null;
 }
 
+export function findIptcResource(resources) {
+  return findResource(resources, RESOURCE_ID.iptc);
+}
+
 /** exifr 7.1.3 decodes IPTC as Latin-1, but most writers use UTF-8, often without declaring it. */
 function getTexts(value) {
-  return [value ?? []].flat().map(reinterpretAsUtf8);
+  return [value ?? []].flat().map(reinterpretText);
 }
 
 function parseDatasets(block) {
@@ -45,11 +50,21 @@ function parseDatasets(block) {
 /** Returns the metadata record of an IPTC-IIM block. */
 export function parseIptc(block) {
   const datasets = parseDatasets(block);
-  const [date] = getTexts(datasets.DateCreated);
-  const [time = '000000'] = getTexts(datasets.TimeCreated);
+  const getText = (name) => parseText(getTexts(datasets[name])[0]);
+  const dateParts = [getText('DateCreated') ?? '', getText('TimeCreated')];
   return {
-    captureTime: parseCaptureTime(date && `${date}T${time}`),
-    keywords: parseKeywords(getTexts(datasets.Keywords)),
-    caption: parseText(getTexts(datasets.Caption)[0]),
+    captureTime: parseDateCreated(
+      dateParts.filter((part) => part !== null).join('T'),
+      DATE_SOURCE.editor,
+    ),
+    iptcKeywords: parseTexts(getTexts(datasets.Keywords)),
+    iptcCaption: getText('Caption'),
+    title: getText('ObjectName'),
+    descriptions: parseTexts(getTexts(datasets.Headline)),
+    city: getText('City'),
+    state: getText('State'),
+    country: getText('Country'),
+    creator: parseText(parseTexts(getTexts(datasets.Byline)).join('; ')),
+    copyright: getText('CopyrightNotice'),
   };
 }

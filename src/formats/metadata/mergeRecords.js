@@ -1,8 +1,5 @@
 import { decodeUtf8 } from '../bytes';
-import { parseKeywords } from './values';
-
-const NO_CAPTURE_TIME = { takenAt: null, takenAtSubseconds: null, takenAtOffset: null };
-const NO_LOCATION = { lat: null, lon: null, altitudeM: null };
+import { METADATA_FIELDS } from './metadataFields';
 
 const MAX_IPTC_KEYWORD_BYTES = 64;
 
@@ -17,29 +14,42 @@ function truncateKeyword(keyword) {
 }
 
 /** Editors write a long keyword to XMP in full and to IPTC truncated; it counts once. */
-function uniteKeywords(records) {
-  const keywords = parseKeywords(records.flatMap((record) => record.keywords ?? []));
-  const truncatedKeywords = new Set(keywords.map(truncateKeyword));
-  return keywords.filter((keyword) => !truncatedKeywords.has(keyword));
+function uniteLists(records, name, repeatedTexts) {
+  const texts = Array.from(new Set(records.flatMap((record) => record[name] ?? [])));
+  const omittedTexts = new Set([...repeatedTexts, ...texts.map(truncateKeyword)]);
+  return texts.filter((text) => !omittedTexts.has(text));
 }
 
-/**
- * Returns the metadata of `records`. A record holds what one EXIF, XMP, IPTC or QuickTime block
- * says; the first record with a value wins, and keywords are united. `creationTime` is when the
- * file was made or scanned, and counts only when no record has a `captureTime`.
- */
+function findValue(records, name) {
+  return records.map((record) => record[name] ?? null).find((value) => value !== null) ?? null;
+}
+
+/** Returns the metadata of `records`, by the rules of METADATA_FIELDS. */
 export function mergeRecords(records) {
-  const findValue = (name) => records.find((record) => record[name])?.[name] ?? null;
-  return {
-    ...(findValue('captureTime') ?? findValue('creationTime') ?? NO_CAPTURE_TIME),
-    camera: findValue('camera'),
-    lens: findValue('lens'),
-    iso: findValue('iso'),
-    aperture: findValue('aperture'),
-    exposureSec: findValue('exposureSec'),
-    focalLengthMm: findValue('focalLengthMm'),
-    ...(findValue('location') ?? NO_LOCATION),
-    iptcKeywords: uniteKeywords(records),
-    iptcCaption: findValue('caption'),
-  };
+  const metadata = {};
+  for (const { name, merge, parts, fallback, repeats = [] } of METADATA_FIELDS) {
+    if (merge === 'union') {
+      const repeatedTexts = repeats.flatMap((otherName) => metadata[otherName] ?? []);
+      metadata[name] = uniteLists(records, name, repeatedTexts);
+    } else if (parts) {
+      const value = findValue(records, name) ?? (fallback && findValue(records, fallback));
+      for (const part of parts) {
+        metadata[part] = value?.[part] ?? null;
+      }
+    } else {
+      metadata[name] = findValue(records, name);
+    }
+  }
+  return metadata;
+}
+
+/** Returns the record that merges to `metadata`. */
+export function toRecord(metadata) {
+  const pickParts = (parts) =>
+    metadata[parts[0]] === null
+      ? null
+      : Object.fromEntries(parts.map((part) => [part, metadata[part]]));
+  return Object.fromEntries(
+    METADATA_FIELDS.map(({ name, parts }) => [name, parts ? pickParts(parts) : metadata[name]]),
+  );
 }

@@ -1,95 +1,92 @@
-import { decodeXML, escapeUTF8 } from 'entities';
-import { decodeLatin1, reinterpretAsUtf8 } from '../bytes';
+// exifr 7.1.3 is not used for XMP, because it turns the keyword "007" into the number 7.
+
+import { findSignature } from '../bytes';
+import { getChildElements, parseXml } from './xml';
 
 const PREFIXES_BY_NAMESPACE = new Map([
   ['http://www.w3.org/1999/02/22-rdf-syntax-ns#', 'rdf'],
   ['http://purl.org/dc/elements/1.1/', 'dc'],
   ['http://ns.adobe.com/xap/1.0/', 'xmp'],
+  ['http://ns.adobe.com/xmp/1.0/DynamicMedia/', 'xmpDM'],
   ['http://ns.adobe.com/photoshop/1.0/', 'photoshop'],
+  ['http://ns.adobe.com/lightroom/1.0/', 'lr'],
   ['http://ns.adobe.com/tiff/1.0/', 'tiff'],
   ['http://ns.adobe.com/exif/1.0/', 'exif'],
   ['http://ns.adobe.com/exif/1.0/aux/', 'aux'],
   ['http://cipa.jp/exif/1.0/', 'exifEX'],
+  ['http://iptc.org/std/Iptc4xmpExt/2008-02-29/', 'Iptc4xmpExt'],
+  ['http://www.digikam.org/ns/1.0/', 'digiKam'],
+  ['http://ns.iview-multimedia.com/mediapro/1.0/', 'mediapro'],
+  ['http://www.metadataworkinggroup.com/schemas/regions/', 'mwg-rs'],
+  ['http://ns.microsoft.com/photo/1.0/', 'MicrosoftPhoto'],
+  ['http://ns.microsoft.com/photo/1.2/', 'MP'],
+  ['http://ns.microsoft.com/photo/1.2/t/RegionInfo#', 'MPRI'],
+  ['http://ns.microsoft.com/photo/1.2/t/Region#', 'MPReg'],
+  ['http://ns.google.com/photos/1.0/camera/', 'GCamera'],
+  ['http://ns.google.com/photos/1.0/depthmap/', 'GDepth'],
+  ['http://ns.google.com/photos/1.0/container/', 'Container'],
+  ['http://ns.google.com/photos/1.0/container/item/', 'Item'],
 ]);
+const LIST_NAMES = ['rdf:Bag', 'rdf:Seq', 'rdf:Alt'];
 
-// Captures "/" of an end tag, the name, the attributes, "/" of an empty element, and the text that
-// follows. No part matches "<", so matching stays linear in the length of the packet.
-const TAG_PATTERN =
-  /<(\/?)([\w.:-]+)((?:\s+[\w.:-]+\s*=\s*(?:"[^"<]*"|'[^'<]*'))*)\s*(\/?)>([^<]*)/g;
-const ATTRIBUTE_PATTERN = /([\w.:-]+)\s*=\s*(?:"([^"]*)"|'([^']*)')/g;
-// An unclosed section runs to the end of the packet, so that it too is matched only once.
-const COMMENT_OR_CDATA_PATTERN = /<!--[^]*?(?:-->|$)|<!\[CDATA\[([^]*?)(?:\]\]>|$)/g;
-
-/** Removes comments, and turns CDATA sections into escaped text. */
-function normalizePacket(packet) {
-  return packet.replace(COMMENT_OR_CDATA_PATTERN, (_, text = '') => escapeUTF8(text));
+/** Returns a name with its conventional prefix. Some writers misspell or omit the namespace. */
+function getName({ namespaceURI, prefix, localName }) {
+  return `${PREFIXES_BY_NAMESPACE.get(namespaceURI) ?? prefix}:${localName}`;
 }
 
-function parseAttributes(text) {
-  return Array.from(text.matchAll(ATTRIBUTE_PATTERN), ([, name, doubleQuoted, singleQuoted]) => ({
-    name,
-    value: doubleQuoted ?? singleQuoted,
-  }));
+function selectChildren(element, name) {
+  return getChildElements(element).filter((child) => getName(child) === name);
+}
+
+/** Returns the items of a list, with the default language first, or else the property itself. */
+function getItems(property) {
+  const list = getChildElements(property).find((child) => LIST_NAMES.includes(getName(child)));
+  if (!list) {
+    return [property];
+  }
+  const items = getChildElements(list);
+  const isDefault = (item) => item.getAttribute('xml:lang') === 'x-default';
+  return [...items.filter(isDefault), ...items.filter((item) => !isDefault(item))];
+}
+
+function getOwnText(node) {
+  return getChildElements(node).length === 0 ? (node.nodeValue ?? node.textContent).trim() : '';
+}
+
+/** The fields of a structure are attributes or children of `elements`. */
+function createStructure(elements) {
+  const nodesByName = new Map();
+  for (const element of elements) {
+    for (const node of [...Array.from(element.attributes ?? []), ...getChildElements(element)]) {
+      const name = getName(node);
+      nodesByName.set(name, nodesByName.get(name) ?? []);
+      nodesByName.get(name).push(node);
+    }
+  }
+  const getAllItems = (name) => (nodesByName.get(name) ?? []).flatMap(getItems);
+  const getTexts = (name) => getAllItems(name).map(getOwnText).filter(Boolean);
+  return {
+    getTexts,
+    getText: (name) => getTexts(name)[0],
+    getStructures: (name) =>
+      getAllItems(name).map((item) =>
+        createStructure([item, ...selectChildren(item, 'rdf:Description')]),
+      ),
+  };
+}
+
+/** xmldom closes open elements by itself, and would return half of a truncated keyword list. */
+function hasEndTag(bytes, element) {
+  return findSignature(bytes, `</${element.tagName}`) !== -1;
 }
 
 /**
- * Returns a function from the name of a top-level property, such as "dc:subject", to its text
- * values. Fields of structures are left out: the GPS position of a depicted place is not the
- * camera's. exifr 7.1.3 is not used here because it turns the keyword "007" into the number 7.
+ * Returns the top-level properties of an XMP packet as `{ getText, getTexts, getStructures }`, each
+ * of which takes a name such as "dc:subject". A structure has the same functions for its fields. A
+ * damaged packet has no properties.
  */
 export function parseXmpProperties(bytes) {
-  // Expo's TextDecoder is slow JavaScript and markup is ASCII, so only values are decoded as UTF-8.
-  const packet = normalizePacket(decodeLatin1(bytes));
-  const properties = new Map();
-  const conventionalPrefixes = new Map();
-  // The open elements, from rdf:RDF down: rdf:Description, the property, rdf:Bag, rdf:li.
-  const openNames = [];
-
-  function resolveName(name) {
-    const [prefix, localName] = name.split(':');
-    return `${conventionalPrefixes.get(prefix) ?? prefix}:${localName}`;
-  }
-
-  function declareNamespaces(attributes) {
-    for (const { name, value } of attributes) {
-      if (name.startsWith('xmlns:')) {
-        conventionalPrefixes.set(name.slice('xmlns:'.length), PREFIXES_BY_NAMESPACE.get(value));
-      }
-    }
-  }
-
-  function addValue(name, text, isDefaultLanguage = false) {
-    if (text.trim() !== '') {
-      const values = properties.get(name) ?? [];
-      values.splice(isDefaultLanguage ? 0 : values.length, 0, text);
-      properties.set(name, values);
-    }
-  }
-
-  function openElement(tagName, attributeText, text) {
-    const depth = openNames.length;
-    const attributes = depth <= 2 ? parseAttributes(attributeText) : [];
-    declareNamespaces(attributes);
-    const name = resolveName(tagName);
-    if (depth === 1) {
-      attributes.forEach((attribute) => addValue(resolveName(attribute.name), attribute.value));
-    } else if (depth === 2) {
-      addValue(name, text);
-    } else if (depth === 4 && name === 'rdf:li') {
-      addValue(openNames[2], text, attributeText.includes('x-default'));
-    }
-    if (depth > 0 || name === 'rdf:RDF') {
-      openNames.push(name);
-    }
-  }
-
-  for (const [, endMark, tagName, attributeText, emptyMark, text] of packet.matchAll(TAG_PATTERN)) {
-    if (!endMark) {
-      openElement(tagName, attributeText, emptyMark ? '' : text);
-    }
-    if (endMark || emptyMark) {
-      openNames.pop();
-    }
-  }
-  return (name) => (properties.get(name) ?? []).map((text) => decodeXML(reinterpretAsUtf8(text)));
+  const root = parseXml(bytes);
+  const rdf = root && (getName(root) === 'rdf:RDF' ? root : selectChildren(root, 'rdf:RDF')[0]);
+  return createStructure(rdf && hasEndTag(bytes, rdf) ? getChildElements(rdf) : []);
 }

@@ -32,7 +32,7 @@ export async function describeRaw(reader, sensorSize, previewRanges) {
   const previews = allPreviews.filter(Boolean).sort(compareAreas);
   const largest = previews[previews.length - 1];
   if (!largest) {
-    return { isRaw: true, ...sensorSize, previews };
+    return { isRaw: true, isLossless: true, ...sensorSize, previews };
   }
 
   const isFullSize =
@@ -42,6 +42,7 @@ export async function describeRaw(reader, sensorSize, previewRanges) {
   const isPreviewRotated = sensorSize !== null && isPortrait(largest) && !isPortrait(sensorSize);
   return {
     isRaw: true,
+    isLossless: true,
     ...(isPreviewRotated && !isFullSize ? { width: height, height: width } : { width, height }),
     orientation: isPreviewRotated ? 1 : null,
     previews: previews.filter((preview) => isPortrait(preview) === isPortrait(largest)),

@@ -5,6 +5,7 @@ import {
   readFirstDirectory,
   readLinkedDirectory,
   readNumber,
+  readNumbers,
   readSize,
 } from '../tiff/directories';
 import { TAG } from '../tiff/tags';
@@ -18,7 +19,8 @@ const OLYMPUS_TAG = {
   cropHeight: 0x0615,
 };
 const PENTAX_TAG = { previewLength: 0x0003, previewOffset: 0x0004 };
-const NIKON_PREVIEW_DIRECTORY_TAG = 0x0011;
+const NIKON_TAG = { iso: 0x0002, previewDirectory: 0x0011, isoInfo: 0x0025 };
+const NIKON_SIGNATURE = 'Nikon\0\x02';
 const NIKON_HEADER_LENGTH = 10;
 
 /** Resolves with the range that two tags name, whose offset counts from `basePosition`, or null. */
@@ -57,10 +59,32 @@ async function readPentaxNote(directory, basePosition) {
 /** A Nikon note holds a TIFF structure of its own. */
 async function readNikonNote(reader, basePosition) {
   const main = await readFirstDirectory(reader.slice(basePosition));
-  const directory = await readLinkedDirectory(main, NIKON_PREVIEW_DIRECTORY_TAG);
+  const directory = await readLinkedDirectory(main, NIKON_TAG.previewDirectory);
   return {
     previewRange: await readTaggedRange(directory, TAG.jpegOffset, TAG.jpegLength, basePosition),
   };
+}
+
+/** Coolpix cameras from before 2002 write a bare directory, or one with other tags, which is null. */
+async function readNikonDirectory(tiff, position) {
+  const header = await tiff.reader.readAtMost(position, NIKON_HEADER_LENGTH);
+  if (hasSignature(header, NIKON_SIGNATURE)) {
+    return readFirstDirectory(tiff.reader.slice(position + NIKON_HEADER_LENGTH));
+  }
+  return hasSignature(header, 'Nikon') ? null : readDirectory(tiff, position);
+}
+
+/** Resolves with the ISO in the maker note of a Nikon `camera`, or null. */
+export async function readNikonIso(exifDirectory, camera) {
+  const note = camera?.startsWith('Nikon') && exifDirectory?.entries.get(TAG.makerNote);
+  const directory = note && (await readNikonDirectory(exifDirectory.tiff, note.position));
+  if (!directory) {
+    return null;
+  }
+  const [, iso] = await readNumbers(directory, NIKON_TAG.iso, 2);
+  // The first byte of ISOInfo counts twelfths of a stop, with 60 for ISO 100.
+  const stepCount = await readNumber(directory, NIKON_TAG.isoInfo);
+  return iso || (stepCount && 100 * 2 ** (stepCount / 12 - 5));
 }
 
 /** `isRelative`: offsets count from the start of the note instead of the start of the file. */
@@ -80,7 +104,7 @@ export async function readMakerNote(exifDirectory) {
   }
   const { tiff } = exifDirectory;
   const header = await tiff.reader.readAtMost(position, 16);
-  if (hasSignature(header, 'Nikon\0\x02')) {
+  if (hasSignature(header, NIKON_SIGNATURE)) {
     return readNikonNote(tiff.reader, position + NIKON_HEADER_LENGTH);
   }
   const layout = NOTE_LAYOUTS.find(({ signature }) => hasSignature(header, signature));

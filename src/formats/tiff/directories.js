@@ -25,7 +25,8 @@ export async function openTiff(reader) {
 
 /**
  * Reads the image file directory at `offset`. Its `entries` map each tag to
- * `{ type, count, position, length }`; invalid entries are left out.
+ * `{ type, count, position, length }`; invalid entries are left out. `cutValueEnds` maps the tags
+ * whose value does not fit into the file to the position where it would end.
  */
 export async function readDirectory(tiff, offset) {
   const { reader, isLittleEndian, offsetSize } = tiff;
@@ -37,6 +38,7 @@ export async function readDirectory(tiff, offset) {
   const table = await reader.readAtMost(offset + countSize, tableLength + offsetSize);
 
   const entries = new Map();
+  const cutValueEnds = new Map();
   for (let entryOffset = 0; entryOffset < tableLength; entryOffset += entrySize) {
     const type = readUint(table, entryOffset + 2, 2, isLittleEndian);
     const count = readUint(table, entryOffset + 4, offsetSize, isLittleEndian);
@@ -46,18 +48,16 @@ export async function readDirectory(tiff, offset) {
       length <= offsetSize
         ? offset + countSize + valueOffset
         : readUint(table, valueOffset, offsetSize, isLittleEndian);
-    if (length > 0 && position + length <= reader.sizeBytes) {
-      entries.set(readUint(table, entryOffset, 2, isLittleEndian), {
-        type,
-        count,
-        position,
-        length,
-      });
+    const tag = readUint(table, entryOffset, 2, isLittleEndian);
+    if (position + length > reader.sizeBytes) {
+      cutValueEnds.set(tag, position + length);
+    } else if (length > 0) {
+      entries.set(tag, { type, count, position, length });
     }
   }
   const hasNextOffset = table.length === tableLength + offsetSize;
   const nextOffset = hasNextOffset ? readUint(table, tableLength, offsetSize, isLittleEndian) : 0;
-  return { tiff, entries, nextOffset };
+  return { tiff, entries, cutValueEnds, nextOffset };
 }
 
 export async function readFirstDirectory(reader) {

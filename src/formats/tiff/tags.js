@@ -15,6 +15,7 @@ export const TAG = {
   stripByteCounts: 279,
   planarConfiguration: 284,
   t4Options: 292,
+  pageNumber: 297,
   predictor: 317,
   colorMap: 320,
   tileWidth: 322,

@@ -1,10 +1,10 @@
 import pLimit from 'p-limit';
 import uuid from 'react-native-uuid';
 import { encodePng } from '@/formats/encodePng';
+import { assertJpegIsComplete } from '@/formats/jpeg/completeness';
 import { HEADER_BYTES } from '@/formats/limits';
 import { extractPreview } from '@/formats/raw/extractPreview';
 import { decodeTiff } from '@/formats/tiff/decodeTiff';
-import { assertJpegIsComplete } from '@/formats/truncation';
 import { createViewerCopyCache } from './viewerCopyCache';
 
 const JPEG_QUALITY = 85;
@@ -13,11 +13,18 @@ const VIEWER_SIZE = 2560;
 const TIFF_OVERSAMPLING = 3;
 
 /** Turns any supported file into something that the platform's decoders can show. */
-export function createPreviewService(services) {
-  const { appStorage, fileSystem, imageProcessor, scheduler, sources } = services;
-  const viewerCopies = createViewerCopyCache(services);
-  // Decoding shares one thread, so a second TIFF at once would only double the memory.
-  const limitTiffDecoding = pLimit(1);
+export function createPreviewService({
+  appStorage,
+  fileSystem,
+  hasher,
+  imageProcessor,
+  keyValueStorage,
+  scheduler,
+  sources,
+}) {
+  const viewerCopies = createViewerCopyCache({ appStorage, fileSystem, hasher, keyValueStorage });
+  // Decoding shares one thread, so a second file at once would only double the memory.
+  const limitDecoding = pLimit(1);
 
   function needsTiffDecoding(file) {
     return file.format === 'tiff' && !imageProcessor.canDecodeTiff;
@@ -85,9 +92,7 @@ export function createPreviewService(services) {
     if (file.isRaw) {
       return writeRawPreview(file, maxSize);
     }
-    return needsTiffDecoding(file)
-      ? limitTiffDecoding(() => writeDecodedTiff(file, maxSize))
-      : null;
+    return needsTiffDecoding(file) ? limitDecoding(() => writeDecodedTiff(file, maxSize)) : null;
   }
 
   /**
@@ -97,11 +102,14 @@ export function createPreviewService(services) {
    */
   async function renderImage(file, maxSize) {
     await fileSystem.prepareRead(file.uri);
-    if (file.format === 'jpeg') {
-      await assertJpegIsComplete({
-        readRange: createRangeReader(file.uri),
-        sizeBytes: file.sizeBytes,
-      });
+    if (file.lacksEndMarker) {
+      await limitDecoding(() =>
+        assertJpegIsComplete({
+          readRange: createRangeReader(file.uri),
+          sizeBytes: file.sizeBytes,
+          runComputation: scheduler.run,
+        }),
+      );
     }
     const temporaryUri = await writeIntermediateImage(file, maxSize);
     return temporaryUri ? resizeAndDelete(temporaryUri, maxSize) : resizeImage(file.uri, maxSize);

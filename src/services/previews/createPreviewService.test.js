@@ -45,7 +45,16 @@ describe('renderImage', () => {
     const jpeg = await buildImage({ width: 2000, height: 2000 });
     const file = await addFile('a.jpg', jpeg.subarray(0, -1000));
 
-    await expect(previews.renderImage(file, 48)).rejects.toMatchObject({ code: 'CORRUPT_FILE' });
+    await expect(previews.renderImage(file, 48)).rejects.toMatchObject({ code: 'INCOMPLETE_FILE' });
+  });
+
+  test('renders a JPEG that lacks only its end marker', async () => {
+    const { previews, addFile } = await launchPreviews();
+    const jpeg = await buildImage();
+
+    const { uri } = await previews.renderImage(await addFile('a.jpg', jpeg.subarray(0, -2)), 48);
+
+    expect(await measureMeanDifference(uri, sharp(jpeg))).toBeLessThan(5);
   });
 
   test('shows transparent pixels as white', async () => {
@@ -101,11 +110,11 @@ describe('renderImage', () => {
     ]);
   });
 
-  test('rejects a JPEG with truncated image data', async () => {
+  test('refuses a small truncated JPEG', async () => {
     const { previews, addFile } = await launchPreviews();
     const file = await addFile('a.jpg', (await buildImage()).subarray(0, -400));
 
-    await expect(previews.renderImage(file, 48)).rejects.toMatchObject({ code: 'DECODE_FAILED' });
+    await expect(previews.renderImage(file, 48)).rejects.toMatchObject({ code: 'INCOMPLETE_FILE' });
   });
 });
 

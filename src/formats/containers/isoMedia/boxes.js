@@ -1,4 +1,5 @@
-// A box is `{ type, position, length }`, with the range of its payload.
+// A box is `{ type, position, length }`, with the range of its payload. `declaredEnd` is where its
+// header says that it ends, which is beyond that range when its parent is too short.
 
 import { hasSignature, readAscii, readUint } from '../../bytes';
 import { assertElementCount, createCorruptionError } from '../../corruption';
@@ -30,7 +31,12 @@ export async function listBoxes(reader, parent, lastType) {
       break;
     }
     const type = readAscii(header, 4, 4);
-    boxes.push({ type, position: position + headerLength, length: size - headerLength });
+    boxes.push({
+      type,
+      position: position + headerLength,
+      length: size - headerLength,
+      declaredEnd: position + declaredSize,
+    });
     position = type === lastType ? end : position + size;
   }
   return boxes;

@@ -1,11 +1,12 @@
 import { createMemoryReader } from '../../byteReader';
-import { concatenateBytes, hasSignature, readUint } from '../../bytes';
-import { readOptionalPart } from '../../corruption';
+import { concatenateBytes, readUint } from '../../bytes';
+import { assertWithinFile, readOptionalPart } from '../../corruption';
 import { MAX_BLOCK_BYTES } from '../../limits';
 import { toOrientation } from '../../orientation';
 import { readExifBlock } from '../../tiff/directories';
-import { isHdrColorBox } from '../transferFunctions';
+import { readSamsungTrailer } from '../samsungTrailer';
 import { listBoxes, readPayload, requireBox, selectBox, skipBytes } from './boxes';
+import { getImageFacts, IMAGE_ITEM_TYPES } from './heifFacts';
 import {
   parseItemInfo,
   parseItemLocations,
@@ -13,8 +14,6 @@ import {
   parsePrimaryItemId,
   parsePropertyIndexes,
 } from './heifTables';
-
-const APPLE_GAIN_MAP_TYPE = 'urn:com:apple:photo:2020:aux:hdrgainmap';
 
 /** Resolves with the children of `parent`, each with its `payload`. */
 async function readChildren(reader, parent) {
@@ -34,15 +33,23 @@ async function readItems(reader, metaBoxes) {
   return entries.map(({ payload }) => parseItemInfo(payload));
 }
 
-/** Resolves with the ids of metadata items that describe another image, such as a depth map. */
-async function findForeignItemIds(reader, metaBoxes, primaryId) {
+/** Resolves with `{ type, fromId, toIds }` for each reference between items. */
+async function readReferences(reader, metaBoxes) {
   const referenceBox = selectBox(metaBoxes, 'iref');
   const references = referenceBox ? await readChildren(reader, skipBytes(referenceBox, 4)) : [];
-  return references
-    .filter(({ type }) => type === 'cdsc')
-    .map(({ payload }) => parseItemReference(payload, referenceBox.payload[0] === 0 ? 2 : 4))
-    .filter(({ toIds }) => !toIds.includes(primaryId))
-    .map(({ fromId }) => fromId);
+  return references.map(({ type, payload }) => ({
+    type,
+    ...parseItemReference(payload, referenceBox.payload[0] === 0 ? 2 : 4),
+  }));
+}
+
+function assertImagesAreComplete(reader, items, locations) {
+  for (const { id } of items.filter(({ type }) => IMAGE_ITEM_TYPES.includes(type))) {
+    const { isInItemData = true, extents } = locations.get(id) ?? {};
+    for (const { position, length } of isInItemData ? [] : extents) {
+      assertWithinFile(reader, position + length, `HEIF item ${id}`);
+    }
+  }
 }
 
 async function readItemBytes(reader, metaBoxes, { isInItemData, extents }) {
@@ -62,9 +69,11 @@ function readExifItem(bytes) {
   return readExifBlock(createMemoryReader(bytes.subarray(4 + readUint(bytes, 0, 4))));
 }
 
-async function readMetadataBlocks(reader, { metaBoxes, items, primaryId }) {
-  const locations = parseItemLocations(requireBox(metaBoxes, 'iloc').payload);
-  const foreignIds = await findForeignItemIds(reader, metaBoxes, primaryId);
+async function readMetadataBlocks(reader, { metaBoxes, items, locations, references, primaryId }) {
+  // These metadata items describe another image, such as a depth map.
+  const foreignIds = references
+    .filter(({ type, toIds }) => type === 'cdsc' && !toIds.includes(primaryId))
+    .map(({ fromId }) => fromId);
   function readItem(type) {
     const item = items.find(
       (candidate) => candidate.type === type && !foreignIds.includes(candidate.id),
@@ -88,13 +97,6 @@ function getStoredSize(properties) {
   return { width: readUint(payload, 4, 4), height: readUint(payload, 8, 4) };
 }
 
-function isHdrProperty({ type, payload }) {
-  return (
-    (type === 'colr' && isHdrColorBox(payload)) ||
-    (type === 'auxC' && hasSignature(payload, APPLE_GAIN_MAP_TYPE, 4))
-  );
-}
-
 export async function readHeif(reader, boxes) {
   const metaBoxes = await readChildren(reader, skipBytes(requireBox(boxes, 'meta'), 4));
   const primaryId = parsePrimaryItemId(requireBox(metaBoxes, 'pitm').payload);
@@ -105,12 +107,24 @@ export async function readHeif(reader, boxes) {
     .filter(({ type }) => type === 'ipma')
     .flatMap(({ payload }) => parsePropertyIndexes(payload, primaryId))
     .flatMap((index) => allProperties[index] ?? []);
+  const locations =
+    (await readOptionalPart(() => parseItemLocations(requireBox(metaBoxes, 'iloc').payload))) ??
+    new Map();
+  assertImagesAreComplete(reader, items, locations);
+  const references = (await readOptionalPart(() => readReferences(reader, metaBoxes))) ?? [];
+  const facts = getImageFacts({ items, references, primaryId, properties, allProperties });
+  const samsungBox = selectBox(boxes, 'sefd');
+  const trailer =
+    samsungBox && (await readSamsungTrailer(reader.slice(samsungBox.position, samsungBox.length)));
   return {
-    format: 'heic',
     ...getStoredSize(properties),
     // irot turns counterclockwise. Decoders ignore the EXIF orientation of a HEIF.
     orientation: toOrientation(-(selectBox(properties, 'irot')?.payload[0] ?? 0)),
-    isHdr: allProperties.some(isHdrProperty) || items.some(({ type }) => type === 'tmap'),
-    ...(await readOptionalPart(() => readMetadataBlocks(reader, { metaBoxes, items, primaryId }))),
+    ...facts,
+    hasMotion: selectBox(boxes, 'mpvd') !== null || trailer?.hasMotion,
+    hasDepth: facts.hasDepth || trailer?.hasDepth,
+    ...(await readOptionalPart(() =>
+      readMetadataBlocks(reader, { metaBoxes, items, locations, references, primaryId }),
+    )),
   };
 }

@@ -1,8 +1,9 @@
 import { CodedError } from '@/core/errors';
 import { hasSignature, readFixedPoint, readUint } from '../../bytes';
 import { readOptionalPart } from '../../corruption';
-import { parseCaptureTime } from '../../metadata/values';
+import { formatTimestamp } from '../../metadata/captureTime';
 import { toOrientation } from '../../orientation';
+import { readEmbeddedJpeg } from '../jpeg';
 import { isHdrColorBox } from '../transferFunctions';
 import {
   findBox,
@@ -14,6 +15,7 @@ import {
   skipBytes,
 } from './boxes';
 import { readVideoTags } from './videoTags';
+import { readVideoTimes } from './videoTimes';
 
 const SECONDS_FROM_1904_TO_1970 = 2_082_844_800;
 const MAX_UNIX_SECONDS = Date.UTC(9999, 0) / 1000;
@@ -29,7 +31,7 @@ function parseCreationTime(seconds) {
   const unixSeconds =
     seconds >= SECONDS_FROM_1904_TO_1970 ? seconds - SECONDS_FROM_1904_TO_1970 : seconds;
   const isValid = unixSeconds > 0 && unixSeconds < MAX_UNIX_SECONDS;
-  return isValid ? parseCaptureTime(new Date(unixSeconds * 1000).toISOString().slice(0, 19)) : null;
+  return isValid ? formatTimestamp(unixSeconds * 1000) : null;
 }
 
 async function readTimes(reader, movieBoxes) {
@@ -48,7 +50,7 @@ async function readTimes(reader, movieBoxes) {
   const isDurationKnown = timescale > 0 && duration > 0 && duration < 2 ** (8 * timeSize) - 1;
   return {
     durationSec: isDurationKnown ? duration / timescale : null,
-    creationTime: parseCreationTime(readUint(header, 4, timeSize)),
+    headerTime: parseCreationTime(readUint(header, 4, timeSize)),
   };
 }
 
@@ -92,16 +94,33 @@ async function readXmp(reader, boxes, movieBoxes) {
   return xmpBox && readPayload(reader, xmpBox);
 }
 
-export async function readVideo(reader, boxes) {
+/** Canon cameras store a JPEG thumbnail with the EXIF data of the movie. */
+async function readCanonExif(reader, movieBoxes) {
+  const box = await findBox(reader, selectBox(movieBoxes, 'udta'), ['CNTH', 'CNDA']);
+  return box && (await readEmbeddedJpeg(reader.slice(box.position, box.length))).exif;
+}
+
+export async function readVideo(reader, boxes, fileName) {
   const movieBoxes = await listBoxes(reader, requireBox(boxes, 'moov'));
-  const { durationSec, creationTime } = await readTimes(reader, movieBoxes);
+  const { durationSec, headerTime } = await readTimes(reader, movieBoxes);
   const track = await readTrack(reader, await findVideoTrack(reader, movieBoxes));
-  const tags = await readOptionalPart(() => readVideoTags(reader, movieBoxes));
+  const { dateText, utcOffset, ...tags } =
+    (await readOptionalPart(() => readVideoTags(reader, movieBoxes))) ?? {};
+  const times = await readVideoTimes(reader, {
+    boxes,
+    movieBoxes,
+    dateText,
+    utcOffset,
+    headerTime,
+    durationSec,
+    fileName,
+  });
   return {
     mediaType: 'video',
     ...track,
     durationSec,
-    record: { creationTime, ...tags },
+    record: { ...times, ...tags },
+    exif: await readOptionalPart(() => readCanonExif(reader, movieBoxes)),
     xmp: await readOptionalPart(() => readXmp(reader, boxes, movieBoxes)),
   };
 }

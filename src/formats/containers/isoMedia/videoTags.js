@@ -1,12 +1,7 @@
 import { decodeUtf8, encodeLatin1, hasSignature, readFixedPoint, readUint } from '../../bytes';
+import { isBoilerplate } from '../../metadata/boilerplate';
 import { formatCameraName } from '../../metadata/cameraName';
-import {
-  parseCaptureTime,
-  parseKeywords,
-  parseLens,
-  parseLocation,
-  parseText,
-} from '../../metadata/values';
+import { parseLens, parseLocation, parseText, parseTexts } from '../../metadata/values';
 import { findBox, listBoxes, readPayload, selectBox, skipBytes } from './boxes';
 
 const APPLE_PREFIX = 'com.apple.quicktime.';
@@ -64,7 +59,10 @@ function parseLocationBox(payload) {
   return parseLocation(lat, lon, altitudeM || null);
 }
 
-/** Resolves with the metadata record of a movie's QuickTime, iTunes and 3GPP tags. */
+/**
+ * Resolves with the metadata record of a movie's QuickTime, iTunes and 3GPP tags. In place of a
+ * capture time it has the tags `dateText` and `utcOffset`, for readVideoTimes.
+ */
 export async function readVideoTags(reader, movieBoxes) {
   const userData = selectBox(movieBoxes, 'udta');
   const userDataBoxes = userData ? await listBoxes(reader, userData) : [];
@@ -75,7 +73,8 @@ export async function readVideoTags(reader, movieBoxes) {
   ]);
   const getAppleTag = (name) => tags.get(APPLE_PREFIX + name);
   return {
-    captureTime: parseCaptureTime(getAppleTag('creationdate') ?? tags.get('©day')),
+    dateText: getAppleTag('creationdate') ?? tags.get('©day'),
+    utcOffset: parseText(tags.get('com.samsung.android.utc_offset')),
     camera: formatCameraName(
       getAppleTag('make') ?? tags.get('com.android.manufacturer') ?? tags.get('©mak'),
       getAppleTag('model') ?? tags.get('com.android.model') ?? tags.get('©mod'),
@@ -84,7 +83,14 @@ export async function readVideoTags(reader, movieBoxes) {
     location:
       parseIso6709(getAppleTag('location.ISO6709') ?? tags.get('©xyz')) ??
       parseLocationBox(await readPayload(reader, selectBox(userDataBoxes, 'loci'))),
-    keywords: parseKeywords(getAppleTag('keywords')?.split(',') ?? []),
-    caption: parseText(getAppleTag('description')),
+    iptcKeywords: parseTexts(getAppleTag('keywords')?.split(',') ?? []),
+    iptcCaption: parseText(getAppleTag('description')),
+    title: parseText(getAppleTag('title') ?? tags.get('©nam')),
+    descriptions: parseTexts([tags.get('desc'), tags.get('©des')]),
+    comments: parseTexts([getAppleTag('comment'), tags.get('©cmt')]).filter(
+      (text) => !isBoilerplate(text),
+    ),
+    creator: parseText(getAppleTag('author') ?? tags.get('©ART')),
+    copyright: parseText(getAppleTag('copyright') ?? tags.get('©cpy') ?? tags.get('cprt')),
   };
 }
