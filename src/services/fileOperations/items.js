@@ -87,6 +87,12 @@ export function isCountedItem({ action, isCleanup, isAuxiliary }) {
   return action !== 'makeDirectory' && !isCleanup && !isAuxiliary;
 }
 
+/** Returns how many files the user sees in `items`. A directory with `contents` counts as those. */
+export function countFiles(items) {
+  const getFileCount = (item) => (isCountedItem(item) ? (item.contents?.fileCount ?? 1) : 0);
+  return items.reduce((count, item) => count + getFileCount(item), 0);
+}
+
 export const isDuplicateItem = (item) => item.kept?.rowId !== undefined;
 
 export const isTransferItem = ({ action }) => action === 'move' || action === 'copy';

@@ -2,6 +2,7 @@ import uuid from 'react-native-uuid';
 import { toFileId } from '@/core/fileIdentity';
 import { filterInSlices, forEachInSlices, indexInSlices, mapInSlices } from '@/core/slices';
 import {
+  countFiles,
   getFailure,
   getSourceIds,
   hasChangedDisk,
@@ -46,7 +47,7 @@ export async function summarizeItems(scheduler, { directory, items }) {
       ? { from: directory.from, to: directory.to, isMerge: directory.isMerge }
       : null,
     previewRowIds: indexedItems.slice(0, PREVIEW_FILE_COUNT).map((item) => item.rowId),
-    totalCount: countedItems.length,
+    totalCount: countFiles(countedItems),
   };
 }
 
@@ -101,7 +102,7 @@ export function isReplannedOnRetry({ kind, directory, undoneId, hasDuplicates })
 export async function finishOperation(scheduler, operation, items) {
   const counts = createCounts();
   await forEachInSlices(scheduler, await listFileResults(scheduler, items), (item) => {
-    counts[hasFailed(item) ? 'failed' : item.state] += 1;
+    counts[hasFailed(item) ? 'failed' : item.state] += countFiles([item]);
   });
   const openItems = await filterInSlices(scheduler, items, (item) => !isFinishedItem(item));
   const isDone = openItems.length === 0;

@@ -13,7 +13,11 @@ const isRelocation = ({ action, to }) => action === 'move' || (action === 'remov
 
 const isRemoval = ({ action, to }) => action === 'delete' || (action === 'removeDirectory' && !to);
 
-const toPair = ({ from, to, isDirectory }) => ({ from, to, isDirectory });
+const isDirectory = (item) => Boolean(item.isDirectory);
+
+const isFile = (item) => !item.isDirectory;
+
+const toPair = (item) => ({ from: item.from, to: item.to, isDirectory: item.isDirectory });
 
 /** Makes the index and the user data follow items that are done on the disk. Safe to repeat. */
 export function createCommitter({
@@ -61,14 +65,16 @@ export function createCommitter({
       .filter((item) => item.kept)
       .map(({ from, kept }) => ({ from, to: kept.location }));
     const moves = items.filter((item) => isRelocation(item) && !isSameLocation(item.from, item.to));
+    const removals = items.filter(isRemoval);
     await userData.copyEntries(items.filter((item) => item.action === 'copy').map(toPair));
     await userData.mergeIntoKeptFiles(keptPairs);
-    await userData.moveEntries(moves.filter((item) => !item.isDirectory).map(toPair));
-    await userData.removeEntries(items.filter(isRemoval).map((item) => item.from));
-    // A directory covers everything below it, so its files are handled first.
-    for (const item of moves.filter(({ isDirectory }) => isDirectory)) {
+    // A directory covers everything below it, so what leaves it is handled first.
+    await userData.moveEntries(moves.filter(isFile).map(toPair));
+    await userData.removeEntries(removals.filter(isFile).map((item) => item.from));
+    for (const item of moves.filter(isDirectory)) {
       await userData.moveEntries([toPair(item)]);
     }
+    await userData.removeEntries(removals.filter(isDirectory).map((item) => item.from));
   }
 
   /** The trash takes its thumbnails from the rows, so it is updated before the index. */

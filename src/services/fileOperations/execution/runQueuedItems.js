@@ -3,9 +3,9 @@ import { forEachInSlices } from '@/core/slices';
 import { toVersion } from '../createDiskView';
 import {
   changeItemState,
+  countFiles,
   getFailure,
   hasFailed,
-  isCountedItem,
   isFinishedItem,
   splitIntoGroups,
 } from '../items';
@@ -15,9 +15,9 @@ import { completeItem } from './createItemSettler';
 /** Returns a function to call as each of `queuedItems` begins. */
 function createProgressReporter(items, queuedItems, onProgress) {
   let passedCount = items.length - queuedItems.length;
-  let fileNumber = items.filter(isCountedItem).length - queuedItems.filter(isCountedItem).length;
+  let fileNumber = countFiles(items) - countFiles(queuedItems);
   return (item) => {
-    fileNumber += isCountedItem(item) ? 1 : 0;
+    fileNumber += countFiles([item]);
     const fraction = items.length > 1 ? passedCount / items.length : null;
     onProgress({ fraction, fileNumber, name: getBaseName(item.from.path) });
     passedCount += 1;
