@@ -1,8 +1,7 @@
 import { throwIfCancelled } from '@/core/errors';
-import { getBaseName } from '@/core/paths';
 import { forEachBatch, forEachInSlices } from '@/core/slices';
-import { getMediaType } from '@/formats/mediaTypes';
 import { getChild } from '@/services/fileOperations/locations';
+import { getFileMediaType } from './getFileMediaType';
 
 const BATCH_SIZE = 500;
 
@@ -22,7 +21,7 @@ export function createDeletionInspector({ createDisk, repository, scheduler, sou
       ...location,
       rowId: row?.rowId ?? null,
       hash: row && (!entry || isRowCurrent(row, entry)) ? row.hash : null,
-      mediaType: entry?.isSymbolicLink ? null : getMediaType(getBaseName(location.path)),
+      mediaType: entry?.isSymbolicLink ? null : getFileMediaType(location.path),
       sizeBytes: entry?.sizeBytes ?? row?.sizeBytes ?? item.expected?.sizeBytes ?? 0,
       isSidecar: item.role === 'sidecar',
       hasKeptFile: Boolean(item.kept),

@@ -2,9 +2,9 @@ import { EVENTS } from '@/core/events';
 import { forEachBatch } from '@/core/slices';
 import { isTrashPath } from '@/core/trashPaths';
 import { createTrashRepository } from '@/database/trashRepository';
-import { getMediaType } from '@/formats/mediaTypes';
 import { rebaseLocation } from '@/services/fileOperations/locations';
 import { createTrashThumbnailStore } from './createTrashThumbnailStore';
+import { getFileMediaType } from './getFileMediaType';
 import { toTrashKey } from './trashLocations';
 
 const BATCH_SIZE = 200;
@@ -67,7 +67,7 @@ export function createTrashCatalog({
     const file = await files.findFile(from.sourceId, from.path);
     return {
       ...toTrashKey(to),
-      mediaType: getMediaType(to.path),
+      mediaType: getFileMediaType(to.path),
       sizeBytes: version?.sizeBytes ?? file?.sizeBytes,
       thumbnailName: file?.thumbnailName,
     };

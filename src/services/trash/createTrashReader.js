@@ -1,8 +1,8 @@
 import { toFileId } from '@/core/fileIdentity';
 import { filterInSlices, forEachInSlices, indexInSlices } from '@/core/slices';
 import { TRASH_DIRECTORY_NAME } from '@/core/trashPaths';
-import { getMediaType } from '@/formats/mediaTypes';
 import { getChild } from '@/services/fileOperations/locations';
+import { getFileMediaType } from './getFileMediaType';
 import { toTrashKey, toTrashLocation } from './trashLocations';
 
 const getTrashFileId = (trashFile) => toFileId(toTrashLocation(trashFile));
@@ -35,7 +35,7 @@ export function createTrashReader({
           if (!entry.isDirectory) {
             trashFiles.push({
               ...toTrashKey(getChild(directory, name)),
-              mediaType: getMediaType(name),
+              mediaType: getFileMediaType(name),
               sizeBytes: entry.sizeBytes,
             });
           }
