@@ -47,10 +47,13 @@ export function createMediaReader({
     return minSize;
   }
 
-  /** A read allocates its whole length natively, and nearly every sidecar is a few kilobytes. */
+  /**
+   * Reads one byte past the limit, by which resolveMetadata knows a sidecar that exceeds it. The
+   * first read is short, because a read allocates its whole length and most sidecars are small.
+   */
   async function readSidecar(uri) {
     const bytes = await readRange(uri, 0, HEADER_BYTES);
-    return bytes.length < HEADER_BYTES ? bytes : readRange(uri, 0, MAX_BLOCK_BYTES);
+    return bytes.length < HEADER_BYTES ? bytes : readRange(uri, 0, MAX_BLOCK_BYTES + 1);
   }
 
   async function readHeaderHash(uri) {

@@ -13,6 +13,9 @@ const buildCountStatements = (row, sign) => `
 const ENSURE_COUNT_ROW = `
   INSERT INTO source_counts (source_id) VALUES (NEW.source_id) ON CONFLICT DO NOTHING;`;
 
+// Matches every name that parseFileNameDate finds a date in, and some others.
+const DATED_NAME_GLOB = `'*[12][09][0-9][0-9]*[01][0-9]*[0-3][0-9]*'`;
+
 export const addIndexingState = [
   // The METADATA_VERSION of the reader that last read the file, or that last listed the source.
   'ALTER TABLE files ADD COLUMN metadata_version INTEGER NOT NULL DEFAULT 0',
@@ -57,6 +60,15 @@ export const addIndexingState = [
   AFTER UPDATE OF source_id, index_state, thumbnail_name, is_undecodable, is_thumbnail_stale
   ON files BEGIN
     ${ENSURE_COUNT_ROW} ${buildCountStatements('OLD', '-')} ${buildCountStatements('NEW', '+')}
+  END`,
+
+  // A date that can depend on the file's name is read again after a rename, whoever made it.
+  `CREATE TRIGGER queue_renamed_file AFTER UPDATE OF name ON files
+  WHEN OLD.name <> NEW.name AND NEW.index_state <> 'failed'
+    AND (OLD.name GLOB ${DATED_NAME_GLOB} OR NEW.name GLOB ${DATED_NAME_GLOB})
+    AND (NEW.media_type = 'video' OR NEW.taken_at_source IS NOT 'camera')
+  BEGIN
+    UPDATE files SET index_state = 'pending' WHERE row_id = NEW.row_id;
   END`,
 
   'ALTER TABLE directories ADD COLUMN is_unreadable INTEGER NOT NULL DEFAULT 0',
