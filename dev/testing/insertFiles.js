@@ -3,6 +3,7 @@ import { foldText } from '@/core/text';
 import { buildLocationColumns, METADATA_VERSION, toDisplayDate } from '@/database/fileRows';
 import { buildDirectoryUpsert } from '@/database/listingRepository';
 import { buildInsert } from '@/database/sql';
+import { buildTagInsert } from '@/database/tagRepository';
 
 const DEFAULT_FIELDS = {
   sizeBytes: 1000,
@@ -56,9 +57,7 @@ function buildFileStatements(sourceId, rowId, file) {
     ...keywords.map((keyword) =>
       buildInsert('file_keywords', { row_id: rowId, folded_keyword: foldText(keyword), keyword }),
     ),
-    ...tags.map((tag) =>
-      buildInsert('file_tags', { source_id: sourceId, path, folded_tag: foldText(tag), tag }),
-    ),
+    ...tags.flatMap((tag) => buildTagInsert([rowId], tag)),
     ...(features ? [buildInsert('file_features', { row_id: rowId, ...features })] : []),
   ];
 }
