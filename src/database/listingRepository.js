@@ -149,6 +149,25 @@ export function createListingRepository(database) {
     return new Map(rows.map((row) => [row.path, row.relative_uri]));
   }
 
+  /** Returns, by parent path, a Map of path to relativeUri. The parent path of the root is null. */
+  async function getDirectoriesByParent(sourceId) {
+    const directoriesByParent = new Map();
+    let page = [];
+    do {
+      // A page starts with the last row of the one before, so that the first includes path ''.
+      page = await database.query(
+        `SELECT path, parent_path, relative_uri FROM directories
+         WHERE source_id = ? AND path >= ? ORDER BY path LIMIT ?`,
+        [sourceId, page.at(-1)?.path ?? '', PAGE_SIZE],
+      );
+      for (const row of page) {
+        const siblings = directoriesByParent.get(row.parent_path) ?? new Map();
+        directoriesByParent.set(row.parent_path, siblings.set(row.path, row.relative_uri));
+      }
+    } while (page.length === PAGE_SIZE);
+    return directoriesByParent;
+  }
+
   async function getRowIdsBelow(sourceId, directoryPath) {
     const { sql, parameters } = buildDescendantCondition('path', directoryPath);
     const [{ rowIds }] = await database.query(
@@ -175,37 +194,18 @@ export function createListingRepository(database) {
     return new Map(rows.map((row) => [row.row_id, row.hash]));
   }
 
-  /** Returns the unread files that have the size and mtime of one of `missingRowIds`. */
-  function getMoveCandidates(sourceId, missingRowIds) {
-    const { sql, parameters } = buildInCondition('row_id', missingRowIds);
-    return database.query(
-      `SELECT ${KNOWN_FILE_COLUMNS}, source_id AS sourceId, path FROM files
-       WHERE source_id = ? AND index_state = 'pending' AND header_hash IS NULL
-         AND (size_bytes, mtime) IN
-           (SELECT size_bytes, mtime FROM files WHERE ${sql} AND header_hash IS NOT NULL)
-       ORDER BY row_id`,
-      [sourceId, ...parameters],
-    );
-  }
-
-  /** Returns what identifies the content of those of `rowIds` that have been read. */
-  function getFingerprints(rowIds) {
-    const { sql, parameters } = buildInCondition('row_id', rowIds);
-    return database.query(
-      `SELECT row_id AS rowId, source_id AS sourceId, path, name, size_bytes AS sizeBytes, mtime,
-         lower(hex(header_hash)) AS headerHash
-       FROM files WHERE ${sql} AND header_hash IS NOT NULL`,
-      parameters,
-    );
+  async function getLastRowId() {
+    const [{ rowId }] = await database.query('SELECT coalesce(max(row_id), 0) AS rowId FROM files');
+    return rowId;
   }
 
   return {
     getKnownFiles,
     getKnownDirectories,
+    getDirectoriesByParent,
     getRowIdsBelow,
     getThumbnailNames,
     getHeaderHashes,
-    getMoveCandidates,
-    getFingerprints,
+    getLastRowId,
   };
 }

@@ -193,19 +193,6 @@ export function createPipelineRepository(database) {
     return rows.length > 0;
   }
 
-  /** Returns, for each source with a finished scan, the greatest row id at that time. */
-  async function getFinishedScans() {
-    const rows = await database.query('SELECT source_id, last_row_id FROM finished_scans');
-    return new Map(rows.map((row) => [row.source_id, row.last_row_id]));
-  }
-
-  function findFilesByHash(hash, afterRowId) {
-    return database.query(
-      'SELECT source_id AS sourceId, path FROM files WHERE hash = unhex(?) AND row_id > ?',
-      [hash, afterRowId],
-    );
-  }
-
   /** Returns the bytes that the rows of the index occupy; free pages are reused, not counted. */
   async function getDatabaseSize() {
     const [{ page_count: pageCount }] = await database.query('PRAGMA main.page_count');
@@ -219,8 +206,6 @@ export function createPipelineRepository(database) {
     countOutdatedFiles,
     getFailedRowIds,
     hasRedactedFiles,
-    getFinishedScans,
-    findFilesByHash,
     getDatabaseSize,
   };
 }

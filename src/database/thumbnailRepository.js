@@ -1,5 +1,16 @@
 import { buildInCondition } from './sql';
 
+/** Queues the thumbnail step of the rows that have one. They keep their hash and embedding. */
+export function buildThumbnailRenewal(rowIds) {
+  const { sql, parameters } = buildInCondition('row_id', rowIds);
+  return [
+    `UPDATE files SET is_thumbnail_stale = 1,
+       index_state = iif(index_state IN ('hashed', 'embedded'), 'metadata', index_state)
+     WHERE ${sql} AND thumbnail_name IS NOT NULL`,
+    parameters,
+  ];
+}
+
 export function createThumbnailRepository(database) {
   /** Returns the thumbnail names of all rows, from one snapshot. */
   async function getAllNames() {
@@ -20,18 +31,5 @@ export function createThumbnailRepository(database) {
     );
   }
 
-  /** Queues the thumbnail step. The rows keep their hash, features and embedding. */
-  function queueRenewal(rowIds) {
-    const { sql, parameters } = buildInCondition('row_id', rowIds);
-    return database.executeBatch([
-      [
-        `UPDATE files SET is_thumbnail_stale = 1,
-           index_state = iif(index_state IN ('hashed', 'embedded'), 'metadata', index_state)
-         WHERE ${sql} AND thumbnail_name IS NOT NULL`,
-        parameters,
-      ],
-    ]);
-  }
-
-  return { getAllNames, findUnqueuedFiles, queueRenewal };
+  return { getAllNames, findUnqueuedFiles };
 }

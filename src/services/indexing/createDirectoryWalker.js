@@ -66,6 +66,7 @@ export function createDirectoryWalker({
   scheduler,
   sources,
   thumbnails,
+  userData,
   detectShifts,
   processVisibleFiles,
   writeBatch,
@@ -124,17 +125,23 @@ export function createDirectoryWalker({
       ...differences.flatMap(buildDifferenceStatements),
       ...buildContentReset(modifiedRowIds),
     ];
-    await writeBatch(session, statements, { rowIds, isStructural: true });
+    const changedFiles = differences
+      .filter(({ knownFile, isModified }) => knownFile === null || isModified)
+      .map(({ listedFile }) => listedFile);
+    await writeBatch(session, statements, {
+      rowIds,
+      isStructural: true,
+      beforeWrite: () => userData.suspendChangedFiles(changedFiles),
+    });
     await thumbnails.deleteThumbnails(staleThumbnailNames);
   }
 
   /** Adds the findings in `directory` to `report` and returns its subdirectories. */
-  async function visitDirectory(session, directory, report) {
+  async function visitDirectory(session, directory, { directoriesByParent, report }) {
     const { sourceId, signal } = session;
-    const [entries, knownFiles, knownDirectories] = await Promise.all([
+    const [entries, knownFiles] = await Promise.all([
       listEntries(directory),
       repository.getKnownFiles(sourceId, directory.path),
-      repository.getKnownDirectories(sourceId, directory.path),
     ]);
     if (entries === null) {
       report.unreadablePaths.push(directory.path);
@@ -147,6 +154,7 @@ export function createDirectoryWalker({
     );
     const differences = await scheduler.run(compareFiles(files, knownFiles), { signal });
 
+    const knownDirectories = directoriesByParent.get(directory.path) ?? new Map();
     await storeDirectories(session, directories, knownDirectories);
     for (const batch of splitIntoBatches(differences, WRITE_BATCH_SIZE)) {
       await storeDifferences(session, await detectShifts(session, batch));
@@ -162,6 +170,7 @@ export function createDirectoryWalker({
   async function walkSource(session) {
     const { sourceId, signal } = session;
     const report = {
+      lastKnownRowId: await repository.getLastRowId(),
       listedFileCount: 0,
       missingRowIds: [],
       missingDirectoryPaths: [],
@@ -169,7 +178,8 @@ export function createDirectoryWalker({
     };
     const relativeUri = sources.toRelativeUri(sourceId, sources.getSource(sourceId).uri);
     const queue = [{ sourceId, path: '', relativeUri }];
-    await storeDirectories(session, queue, await repository.getKnownDirectories(sourceId, null));
+    const directoriesByParent = await repository.getDirectoriesByParent(sourceId);
+    await storeDirectories(session, queue, directoriesByParent.get(null) ?? new Map());
 
     while (queue.length > 0) {
       await scheduler.waitUntilResumed();
@@ -177,7 +187,7 @@ export function createDirectoryWalker({
       const subdirectories = await Promise.all(
         queue
           .splice(-LISTING_CONCURRENCY)
-          .map((directory) => visitDirectory(session, directory, report)),
+          .map((directory) => visitDirectory(session, directory, { directoriesByParent, report })),
       );
       subdirectories.flat().forEach((directory) => queue.push(directory));
       // In a later scan, a new file stays unread until it is known not to be a moved one.

@@ -12,6 +12,7 @@ export function createFileHasher({
   files,
   scheduler,
   sources,
+  userData,
   computeHashUpdate,
   limitReads,
 }) {
@@ -29,6 +30,7 @@ export function createFileHasher({
     const hashedFiles = unhashedFiles.filter((_, index) => outcomes[index].value);
     const failedFiles = unhashedFiles.filter((_, index) => !outcomes[index].value);
     await database.executeBatch(outcomes.map((outcome) => outcome.value).filter(Boolean));
+    await userData.verifyFiles(hashedFiles.map((file) => file.rowId));
     for (const sourceId of new Set(hashedFiles.map((file) => file.sourceId))) {
       events.emit(EVENTS.filesChanged, { sourceId, rowIds, isStructural: false });
     }

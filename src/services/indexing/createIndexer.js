@@ -1,25 +1,25 @@
 import pLimit from 'p-limit';
+import { throwIfCancelled } from '@/core/errors';
 import { createBatchWriter } from './batches';
 import { createDecodeGuard } from './createDecodeGuard';
 import { createDirectoryWalker } from './createDirectoryWalker';
 import { createFileHasher } from './createFileHasher';
 import { createLister } from './createLister';
-import { createMoveTracker } from './createMoveTracker';
 import { createPipeline, READ_CONCURRENCY } from './createPipeline';
 import { createShiftDetector } from './createShiftDetector';
 import { createSteps } from './createSteps';
+import { createMoveTracker } from './moves/createMoveTracker';
 
 /** Builds the parts that read sources. They share one limit on the reads that run at once. */
 export function createIndexer({
   appStorage,
   database,
   events,
-  favorites,
   files,
   scheduler,
   sources,
-  tags,
   thumbnails,
+  userData,
   mediaReader,
 }) {
   // One more than a single source uses, so that a stalled source does not stop the others.
@@ -32,12 +32,21 @@ export function createIndexer({
     decodeGuard,
     mediaReader,
   });
+
+  function readHeaderHash(file, signal) {
+    return limitReads(() => {
+      throwIfCancelled(signal);
+      return mediaReader.readHeaderHash(sources.getEntryUri(file));
+    });
+  }
+
   const pipeline = createPipeline({
     appStorage,
     database,
     scheduler,
     sources,
     thumbnails,
+    userData,
     decodeGuard,
     limitReads,
     stepsByName,
@@ -49,23 +58,29 @@ export function createIndexer({
     scheduler,
     sources,
     thumbnails,
-    detectShifts: createShiftDetector({ database, sources, mediaReader, limitReads }),
+    userData,
+    detectShifts: createShiftDetector({ database, sources, readHeaderHash }),
     processVisibleFiles: pipeline.processVisibleFiles,
     writeBatch,
   });
-  const moveTracker = createMoveTracker(
-    { database, events, favorites, sources, tags },
-    { mediaReader, limitReads },
-  );
-  const lister = createLister({ database, sources, thumbnails, moveTracker, walker, writeBatch });
+  const { followMoves } = createMoveTracker({
+    database,
+    events,
+    scheduler,
+    userData,
+    readHeaderHash,
+    writeBatch,
+  });
+  const lister = createLister({ database, sources, thumbnails, followMoves, walker, writeBatch });
   const hashFiles = createFileHasher({
     database,
     events,
     files,
     scheduler,
     sources,
+    userData,
     computeHashUpdate,
     limitReads,
   });
-  return { decodeGuard, hashFiles, lister, moveTracker, pipeline };
+  return { decodeGuard, hashFiles, lister, pipeline };
 }

@@ -20,7 +20,6 @@ export function createIndexingService({
   database,
   display,
   events,
-  favorites,
   files,
   fileSystem,
   hasher,
@@ -28,8 +27,8 @@ export function createIndexingService({
   previews,
   scheduler,
   sources,
-  tags,
   thumbnails,
+  userData,
 }) {
   const pipelineRepository = createPipelineRepository(database);
   const scanRepository = createScanRepository(database);
@@ -41,27 +40,18 @@ export function createIndexingService({
     previews,
     scheduler,
   });
-  const { decodeGuard, hashFiles, lister, moveTracker, pipeline } = createIndexer({
+  const { decodeGuard, hashFiles, lister, pipeline } = createIndexer({
     appStorage,
     database,
     events,
-    favorites,
     files,
     scheduler,
     sources,
-    tags,
     thumbnails,
+    userData,
     mediaReader,
   });
-  const jobs = createScanJobs({
-    database,
-    display,
-    events,
-    sources,
-    lister,
-    moveTracker,
-    pipeline,
-  });
+  const jobs = createScanJobs({ database, display, events, sources, userData, lister, pipeline });
   const audit = createThumbnailAudit({
     database,
     scheduler,

@@ -23,7 +23,7 @@ function createEmptyListingError(sourceId) {
 }
 
 /** The first part of a scan: makes the rows of a source match its directories. */
-export function createLister({ database, sources, thumbnails, moveTracker, walker, writeBatch }) {
+export function createLister({ database, sources, thumbnails, followMoves, walker, writeBatch }) {
   const repository = createListingRepository(database);
   const scanRepository = createScanRepository(database);
 
@@ -40,23 +40,27 @@ export function createLister({ database, sources, thumbnails, moveTracker, walke
   }
 
   async function removeFiles(session, missingRowIds) {
-    await moveTracker.refreshUserHashes();
-    for (const batch of splitIntoBatches(missingRowIds, REMOVAL_BATCH_SIZE)) {
-      const rowIds = await moveTracker.relinkRows(session, batch);
+    for (const rowIds of splitIntoBatches(missingRowIds, REMOVAL_BATCH_SIZE)) {
       const thumbnailNames = await repository.getThumbnailNames(rowIds);
       await writeBatch(session, [buildFileDelete(rowIds)], { rowIds, isStructural: true });
       await thumbnails.deleteThumbnails(thumbnailNames);
     }
   }
 
-  async function removeMissingEntries(session, { missingRowIds, missingDirectoryPaths }) {
+  async function removeMissingEntries(session, report) {
+    const { missingRowIds, missingDirectoryPaths, lastKnownRowId } = report;
     const { sourceId } = session;
     const rowIdGroups = [missingRowIds];
     for (const path of missingDirectoryPaths) {
       rowIdGroups.push(await repository.getRowIdsBelow(sourceId, path));
     }
-    // Files go first: after a kill, the directory rows lead the next scan to the remaining ones.
-    await removeFiles(session, rowIdGroups.flat());
+    const deletedRowIds = await followMoves(session, {
+      missingRowIds: rowIdGroups.flat(),
+      missingDirectoryPaths,
+      lastKnownRowId,
+    });
+    // Files go first: after a kill, the next scan finds the remaining ones by their directory rows.
+    await removeFiles(session, deletedRowIds);
     await writeBatch(
       session,
       missingDirectoryPaths.map((path) => buildDirectoryDelete(sourceId, path)),
@@ -66,7 +70,6 @@ export function createLister({ database, sources, thumbnails, moveTracker, walke
 
   async function applyReindexRequest(session) {
     if (await scanRepository.isReindexRequested(session.sourceId)) {
-      await moveTracker.refreshUserHashes();
       await writeBatch(session, buildReindex(session.sourceId), {
         rowIds: null,
         isStructural: true,

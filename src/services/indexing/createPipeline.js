@@ -36,6 +36,7 @@ export function createPipeline({
   scheduler,
   sources,
   thumbnails,
+  userData,
   decodeGuard,
   limitReads,
   stepsByName,
@@ -93,20 +94,26 @@ export function createPipeline({
   }
 
   async function storeResults(session, stepName, results) {
+    const rowIds = results.map((result) => result.rowId);
+    let isStored = false;
     try {
       await writeBatch(
         session,
         results.flatMap((result) => result.statements),
         {
-          rowIds: results.map((result) => result.rowId),
+          rowIds,
           isStructural: METADATA_STEP_NAMES.includes(stepName),
+          afterWrite() {
+            isStored = true;
+            return userData.verifyFiles(rowIds);
+          },
         },
       );
-    } catch (error) {
-      await thumbnails.deleteThumbnails(results.map((result) => result.thumbnailName));
-      throw error;
+    } finally {
+      await thumbnails.deleteThumbnails(
+        results.map((result) => (isStored ? result.replacedThumbnailName : result.thumbnailName)),
+      );
     }
-    await thumbnails.deleteThumbnails(results.map((result) => result.replacedThumbnailName));
   }
 
   /** Applies the source's limit and the app's. A cancelled session starts no further read. */

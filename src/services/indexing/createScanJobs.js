@@ -14,15 +14,7 @@ function waitForAbort(signal) {
  * Runs at most one job for each source, for as long as its `indexStatus` is `indexing`. A job
  * whose session is cancelled opens another and continues from what the index holds.
  */
-export function createScanJobs({
-  database,
-  display,
-  events,
-  sources,
-  lister,
-  moveTracker,
-  pipeline,
-}) {
+export function createScanJobs({ database, display, events, sources, userData, lister, pipeline }) {
   const pipelineRepository = createPipelineRepository(database);
   const scanRepository = createScanRepository(database);
   const jobs = new Map();
@@ -30,9 +22,7 @@ export function createScanJobs({
   const isIndexing = (sourceId) => sources.getSource(sourceId)?.indexStatus === 'indexing';
 
   async function finishJob({ sourceId, signal }, job) {
-    await moveTracker.refreshUserHashes();
     if (job.hasListed) {
-      await moveTracker.reattachOrphans(sourceId);
       await scanRepository.recordFinishedScan(sourceId);
     }
     throwIfCancelled(signal);
@@ -63,6 +53,9 @@ export function createScanJobs({
       sources.updateSource(sourceId, { progress: job.estimateProgress(counts, Date.now()) });
     };
     await pipeline.processSource(session, { onProgress: publishProgress });
+    throwIfCancelled(signal);
+    const { unreadablePaths } = sources.getSource(sourceId);
+    await userData.reconcileSource(session, { unreadablePaths });
     await session.runWrite(() => finishJob(session, job));
   }
 

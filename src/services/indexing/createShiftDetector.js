@@ -17,18 +17,12 @@ function hasShiftedMtime({ knownFile, listedFile, isModified }) {
  * FAT stores local times, so its mtimes shift with daylight saving time and with the phone's time
  * zone. Such a file is unchanged if it has its previous size and header hash.
  */
-export function createShiftDetector({ database, sources, mediaReader, limitReads }) {
+export function createShiftDetector({ database, sources, readHeaderHash }) {
   const repository = createListingRepository(database);
 
   /** Returns null for a file that cannot be read now: its row stays as it is until the next scan. */
   async function confirmShift({ sourceId, signal }, difference, storedHeaderHash) {
-    const uri = sources.getEntryUri(difference.listedFile);
-    const [outcome] = await Promise.allSettled([
-      limitReads(() => {
-        throwIfCancelled(signal);
-        return mediaReader.readHeaderHash(uri);
-      }),
-    ]);
+    const [outcome] = await Promise.allSettled([readHeaderHash(difference.listedFile, signal)]);
     throwIfCancelled(signal);
     if (outcome.status === 'rejected') {
       await sources.requireReachable(sourceId);

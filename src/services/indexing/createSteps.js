@@ -6,6 +6,7 @@ import {
   buildThumbnailUpdate,
   buildUnreadSidecarUpdate,
 } from '@/database/pipelineRepository';
+import { buildThumbnailRenewal } from '@/database/thumbnailRepository';
 import { isDecodeFailureExpected } from '@/formats/mediaTypes';
 import { resolveMetadata } from '@/formats/resolveMetadata';
 
@@ -48,8 +49,15 @@ export function createSteps({ sources, thumbnails, decodeGuard, mediaReader }) {
       takeoutBytes: takeout.bytes,
     });
     const result = { info: { ...info, metadata }, headerHash, isLocationRedacted };
+    // Only rendering tells a truncated JPEG from a whole one that lacks its end marker.
+    const isCompletenessUnknown = info.lacksEndMarker && !file.lacksEndMarker;
     return {
-      statements: [...buildMetadataUpdate(file, result), ...xmp.statements, ...takeout.statements],
+      statements: [
+        ...buildMetadataUpdate(file, result),
+        ...xmp.statements,
+        ...takeout.statements,
+        ...(isCompletenessUnknown ? [buildThumbnailRenewal([file.rowId])] : []),
+      ],
     };
   }
 

@@ -1,5 +1,5 @@
 import { forEachBatch, forEachInSlices } from '@/core/slices';
-import { createThumbnailRepository } from '@/database/thumbnailRepository';
+import { buildThumbnailRenewal, createThumbnailRepository } from '@/database/thumbnailRepository';
 
 const BATCH_SIZE = 1000;
 
@@ -14,7 +14,7 @@ export function createThumbnailAudit({ database, scheduler, sources, thumbnails,
 
   async function queueFiles(files) {
     await forEachBatch(files, { batchSize: BATCH_SIZE, scheduler }, (batch) =>
-      repository.queueRenewal(batch.map((file) => file.rowId)),
+      database.executeBatch([buildThumbnailRenewal(batch.map((file) => file.rowId))]),
     );
     for (const sourceId of new Set(files.map((file) => file.sourceId))) {
       await sources.refreshCounts(sourceId);

@@ -226,7 +226,7 @@ describe('unreadable files', () => {
       'EMPTY_FILE',
       null,
       'UNSUPPORTED_FORMAT',
-      'DECODE_FAILED',
+      'INCOMPLETE_FILE',
     ]);
   });
 

@@ -8,7 +8,7 @@ const DIRECTORY_COUNT = 30;
 const CHANGED_COUNT = 6;
 /** A step that visits every row of a table, or every row of one source. */
 const UNBOUNDED_STEP_PATTERN =
-  /^SCAN (files|directories|file_\w+|embeddings)\b|^SEARCH (files|directories) .*\(source_id=\?\)$/;
+  /^SCAN (files|directories|file_features|file_keywords|embeddings)\b|^SEARCH (files|directories) .*\(source_id=\?\)$/;
 
 /** Returns the statements that `calls` ran at least CHANGED_COUNT times, with their parameters. */
 function getRepeatedStatements(calls) {
