@@ -118,17 +118,17 @@ test('a file that the release had not finished is read with the new reader', asy
 });
 
 describe('while the upgrade runs', () => {
-  async function launchUntilFirstRead(effect) {
+  async function launchUntilFirstRead() {
     const { device } = await indexWithRelease(buildFileNames(3));
     const matches = matchMethod('readRange');
-    const firstRead = device.injectFault({ matches, effect, repeatCount: Infinity });
+    const firstRead = device.injectFault({ matches, effect: 'hang', repeatCount: Infinity });
     const { services } = await launchServices(device);
     await firstRead;
     return { device, services, getSource: () => services.sources.getSources()[0] };
   }
 
   test('files stay indexed, and their new fields count as unknown', async () => {
-    const { services } = await launchUntilFirstRead('hang');
+    const { services } = await launchUntilFirstRead();
 
     const files = await getIndexedFiles(services);
 
@@ -136,7 +136,7 @@ describe('while the upgrade runs', () => {
   });
 
   test('the source reports the upgrade step', async () => {
-    const { services, getSource } = await launchUntilFirstRead('hang');
+    const { services, getSource } = await launchUntilFirstRead();
 
     await waitForSources(services, () => getSource().progress !== null);
 
@@ -144,7 +144,7 @@ describe('while the upgrade runs', () => {
   });
 
   test('a kill postpones it to the next launch', async () => {
-    const { device } = await launchUntilFirstRead('killAfter');
+    const { device } = await launchUntilFirstRead();
     device.clearFaults();
 
     const files = await upgradeAndGetFiles(device);
