@@ -4,7 +4,7 @@ import { getIndexedFiles } from './indexInspection';
 import { launchServices } from './launchServices';
 import { listFiles } from './temporaryDirectory';
 
-const DEFAULT_MTIME = new Date('2024-05-17T12:00:00Z');
+export const DEFAULT_MTIME = new Date('2024-05-17T12:00:00Z');
 
 /** Gives all files of `volume` one mtime, except those in the record `mtimes`. */
 export function setMtimes(volume, mtimes = {}) {
@@ -54,6 +54,16 @@ export async function launchDuplicates(files, { device: givenDevice, ...volumeOp
     return (await getIndexedFiles(services)).find((file) => file.path === filePath).rowId;
   }
 
+  /** Returns `[groupId, rowId]`, the first parameters of an override. */
+  async function findMember(filePath) {
+    const rowId = await getRowId(filePath);
+    const groups = await duplicates.getGroups(await duplicates.getGroupIds());
+    const { groupId } = groups.find(({ members }) =>
+      members.some((other) => other.rowId === rowId),
+    );
+    return [groupId, rowId];
+  }
+
   /** Deletes the marked files and returns the error codes of those that were refused. */
   async function deleteMarked() {
     const plan = await duplicates.planDeletion();
@@ -72,6 +82,7 @@ export async function launchDuplicates(files, { device: givenDevice, ...volumeOp
     indexVolume,
     findGroups,
     getRowId,
+    findMember,
     deleteMarked,
   };
 }

@@ -15,14 +15,28 @@ async function arrangeLibrary(device) {
   const edit = await sharp(path.join(SAMPLE_PHOTOS_DIRECTORY, 'Coast/boats-on-the-beach.jpg'))
     .modulate({ saturation: 0 })
     .toBuffer();
+  const strippedCopy = await sharp(path.join(SAMPLE_PHOTOS_DIRECTORY, 'Wildlife/puffin.jpg'))
+    .jpeg({ quality: 60 })
+    .toBuffer();
   const volume = device.createVolume({
     name: 'Travel',
     copyOf: SAMPLE_PHOTOS_DIRECTORY,
-    files: { 'Edits/boats-mono.jpg': edit, 'broken.jpg': 'not a picture' },
+    files: {
+      'Edits/boats-mono.jpg': edit,
+      'Exports/For the family/2026/puffin-web.jpg': strippedCopy,
+      'broken.jpg': 'not a picture',
+    },
   });
-  setMtimes(volume, { 'Edits/boats-mono.jpg': new Date('2026-09-01') });
+  setMtimes(volume, {
+    'Edits/boats-mono.jpg': new Date('2026-09-01'),
+    'Exports/For the family/2026/puffin-web.jpg': new Date('2001-01-01'),
+  });
   const source = await indexVolume(volume);
-  await addSource({ name: 'Studio SSD', kind: 'external', copyOf: SAMPLE_BACKUP_DIRECTORY });
+  const drive = await addSource({
+    name: 'Studio SSD',
+    kind: 'external',
+    copyOf: SAMPLE_BACKUP_DIRECTORY,
+  });
   const archive = await addSource({ name: 'Family archive', kind: 'network' });
   archive.volume.isConnected = false;
   await services.duplicates.addDirectoryRule({
@@ -30,7 +44,7 @@ async function arrangeLibrary(device) {
     path: 'Night',
     kind: 'protected',
   });
-  return { services, source, volume };
+  return { services, source, volume, drive };
 }
 
 test('without sources', async ({ page, launchApp, capture }) => {
@@ -46,12 +60,17 @@ test('setup, progress and failure', async ({ page, device, launchApp, capture })
   await page.getByText('Travel/Night').waitFor();
   await capture('duplicates-setup', { isMain: true });
 
+  await clickButton(page, /^Protected folders/);
+  await page.getByRole('button', { name: /^Stop protecting/ }).waitFor();
+  await capture('duplicates-protected');
+  await clickButton(page, 'Back');
+
   await findDuplicates(page, { level: 'Exact' });
   await waitForHeading(page, 'No duplicates found');
   await capture('duplicates-none-found');
   await clickButton(page, 'Done');
 
-  const isComparison = ({ parameters: [sql] }) => String(sql).includes('siblingNames');
+  const isComparison = ({ parameters: [sql] }) => String(sql).includes('AS siblings');
   device.injectFault({ matches: isComparison, effect: 'fail', code: 'DATABASE_ERROR' });
   await findDuplicates(page, { level: 'Near', sourceNames: ['Studio SSD'] });
   await page.getByText('The index could not be updated').waitFor();
@@ -67,10 +86,15 @@ test('review, compare and delete', async ({ page, device, launchApp, capture }) 
   await arrangeLibrary(device);
   await launchApp();
   await findDuplicates(page, { level: 'Near', sourceNames: ['Studio SSD'] });
-  await getMember(page, 'boats-mono.jpg', 'Stays').waitFor();
+  await page
+    .getByText(/^Identical/)
+    .first()
+    .waitFor();
   await capture('duplicates-review', { isMain: true });
+  await page.getByRole('button', { name: 'Keep the better file' }).first().scrollIntoViewIfNeeded();
+  await capture('duplicates-better', { isMain: true });
 
-  await getMember(page, 'boats-mono.jpg', 'Stays').click();
+  await getMember(page, 'boats-mono.jpg', 'Keep too').click();
   await page.getByRole('button', { name: 'Show in folder' }).waitFor();
   await capture('duplicates-member-menu');
   await page.getByRole('button', { name: 'Compare' }).last().click();
@@ -103,8 +127,24 @@ test('stale and skipped groups', async ({ page, device, launchApp, capture }) =>
   await page.getByRole('button', { name: /^Review/ }).waitFor();
   await capture('duplicates-last-search');
   await clickButton(page, /^Review/);
-  await waitForHeading(page, 'skipped');
+  await page
+    .getByText(/^Skipped/)
+    .first()
+    .waitFor();
   await capture('duplicates-skipped');
-  await page.getByRole('heading', { name: 'out of date' }).scrollIntoViewIfNeeded();
+  await page.getByText(/^Out of date/).scrollIntoViewIfNeeded();
   await capture('duplicates-stale');
+});
+
+test('an unplugged drive', async ({ page, device, launchApp, capture }) => {
+  const { services, drive } = await arrangeLibrary(device);
+  const sourceIds = services.sources.getSources().map(({ id }) => id);
+  await services.duplicates.findDuplicates({ sourceIds, level: 'exact' });
+  drive.volume.isConnected = false;
+  await launchApp();
+
+  await page.getByRole('tab', { name: 'Duplicates' }).click();
+  await clickButton(page, /^Review/);
+  await page.getByText('Offline').first().waitFor();
+  await capture('duplicates-offline');
 });

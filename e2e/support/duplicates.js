@@ -8,7 +8,7 @@ export async function findDuplicates(page, { level, sourceNames = [] }) {
   await page.getByRole('button', { name: 'Find duplicates' }).click();
 }
 
-/** Returns the tile of a group's member. `status` is Keep, Marked, Stays or Changed. */
+/** Returns the row of a group's member. `status` is Keep, Marked, Keep too, Offline or Changed. */
 export function getMember(page, name, status) {
   return page.getByRole('button', { name: `${name}, ${status}, ` });
 }

@@ -68,12 +68,37 @@ export function createDirectoryRuleRepository(database) {
     return rule ?? null;
   }
 
+  /** Excludes `location` for as long as the Move marked with `operationId`, or a later one, stands. */
+  function addMoveExclusion({ sourceId, path }, operationId) {
+    return database.executeBatch([
+      [
+        `INSERT INTO directory_rules (source_id, kind, path, operation_ids)
+         SELECT id, 'excluded', ?, json_array(?) FROM sources WHERE id = ?
+         ON CONFLICT DO UPDATE SET operation_ids = json_insert(operation_ids, '$[#]', ?)`,
+        [path, operationId, sourceId, operationId],
+      ],
+    ]);
+  }
+
+  function removeMoveExclusion(operationId) {
+    return database.executeBatch([
+      [
+        `UPDATE directory_rules SET operation_ids =
+           (SELECT json_group_array(value) FROM json_each(operation_ids) WHERE value <> ?)
+         WHERE operation_ids IS NOT NULL`,
+        [operationId],
+      ],
+      [`DELETE FROM directory_rules WHERE operation_ids = '[]'`, []],
+    ]);
+  }
+
   return {
     getRules,
     addRule: (rule) => database.executeBatch([buildRuleInsert(rule)]),
     removeRule: (rule) => database.executeBatch([buildRuleDelete(rule)]),
     countIncludedFiles,
     findOrphanedProtection,
-    moveDirectory: (move) => database.executeBatch(buildRuleMoveStatements(move)),
+    addMoveExclusion,
+    removeMoveExclusion,
   };
 }

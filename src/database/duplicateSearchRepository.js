@@ -1,14 +1,19 @@
-import { IS_EXCLUDED } from './directoryRuleRepository';
-import { buildInCondition, joinConditions, toFloat32Array } from './sql';
+import { SIBLINGS } from './assessmentRepository';
+import { IS_EXCLUDED, IS_PROTECTED } from './directoryRuleRepository';
+import { buildInCondition, joinConditions } from './sql';
 
 const HASH = `nullif(lower(hex(files.hash)), '')`;
 export const MTIME = 'coalesce(files.original_mtime, files.mtime)';
-export const SIDECAR_VERSIONS = 'json_array(files.sidecar_version, files.edit_sidecar_version)';
-const FOLDED_STEM =
-  'substr(files.folded_name, 1, length(files.folded_name) - length(files.ext) - 1)';
+export const SIDECAR_VERSIONS =
+  'json_array(files.sidecar_version, files.edit_sidecar_version, files.takeout_version)';
+export const IS_DAMAGED = `(files.index_state = 'failed')`;
 
-/** The auto-keep rule. The terms after the path length only make the order total. */
-const KEEP_ORDER = `files.width * files.height DESC NULLS LAST, ${MTIME} NULLS LAST,
+/**
+ * Intact files, then unprotected files, then the auto-keep rule: most pixels, oldest, shortest path.
+ * The terms after the path length only make the order total.
+ */
+const KEEP_ORDER = `${IS_DAMAGED}, ${IS_PROTECTED},
+  files.width * files.height DESC NULLS LAST, ${MTIME} NULLS LAST,
   length(files.path), files.path, sources.name, sources.location_key`;
 
 const HAS_PICTURE = `(files.media_type = 'image'
@@ -21,6 +26,28 @@ function buildScope(sourceIds) {
   ]);
 }
 
+/** `choice` is null unless the user has decided about a group with this file, as it is now. */
+function toMemberFile(row) {
+  const { rowId, name, takenAt, takenAtSource, camera, hash, sizeBytes, mtime } = row;
+  const choice = {
+    isSkipped: row.isSkipped === 1,
+    isUnmarked: row.isUnmarked === 1,
+    keeperChoice: row.keeperChoice,
+  };
+  return {
+    rowId,
+    name,
+    takenAt,
+    takenAtSource,
+    camera,
+    siblings: JSON.parse(row.siblings),
+    version: { hash, sizeBytes, mtime, sidecarVersions: row.sidecarVersions },
+    isProtected: row.isProtected === 1,
+    isDamaged: row.isDamaged === 1,
+    choice: row.isSkipped === null ? null : choice,
+  };
+}
+
 /** The reads of a duplicate search. */
 export function createDuplicateSearchRepository(database) {
   /** Runs a query whose one value is a JSON array, which costs far less than a row for each id. */
@@ -29,19 +56,25 @@ export function createDuplicateSearchRepository(database) {
     return JSON.parse(items);
   }
 
-  /** Returns `{ fileCount, comparableCount }`; a comparable file is indexed far enough for `level`. */
-  async function countFiles(sourceIds, level) {
+  /**
+   * Returns how many files are indexed far enough for `level`, and the others as `uncomparedFiles`,
+   * each `{ rowId, isPending }`.
+   */
+  async function getCoverage(sourceIds, level) {
     const scope = buildScope(sourceIds);
     const isComparable =
       level === 'exact'
         ? 'files.header_hash IS NOT NULL'
         : `${HAS_PICTURE} OR (files.media_type = 'video' AND files.header_hash IS NOT NULL)`;
-    const [counts] = await database.query(
-      `SELECT count(*) AS fileCount, count(*) FILTER (WHERE ${isComparable}) AS comparableCount
+    const [{ comparableCount, uncomparedFiles }] = await database.query(
+      `SELECT count(*) FILTER (WHERE ${isComparable}) AS comparableCount,
+         json_group_array(
+           json_object('rowId', row_id, 'isPending', index_state IN ('pending', 'metadata'))
+         ) FILTER (WHERE NOT (${isComparable})) AS uncomparedFiles
        FROM files WHERE ${scope.sql}`,
       scope.parameters,
     );
-    return counts;
+    return { comparableCount, uncomparedFiles: JSON.parse(uncomparedFiles) };
   }
 
   /** Returns the files without SHA-256 that share their size and headerHash with another. */
@@ -94,44 +127,29 @@ export function createDuplicateSearchRepository(database) {
     );
   }
 
-  /**
-   * Returns what marking needs of each file, read at one instant. `siblingNames` are the other names
-   * in its directory with the same folded text up to the extension: "/" is the character after ".".
-   */
-  async function getComparedFiles(rowIds, level) {
+  /** Returns the stored facts that decide about each member of a group. */
+  async function getMemberFiles(rowIds) {
     const selection = buildInCondition('files.row_id', rowIds);
     const rows = await database.query(
-      `SELECT files.row_id AS rowId, source_id AS sourceId, directory_path AS directoryPath, name,
-         ${HASH} AS hash, size_bytes AS sizeBytes, ${MTIME} AS mtime, width, height, format,
-         is_raw AS isRaw, taken_at AS takenAt, taken_at_subseconds AS takenAtSubseconds,
-         lat IS NOT NULL AS hasLocation, iptc_caption AS caption, sidecar_name AS xmpName,
-         sidecar_version AS xmpVersion, edit_sidecar_version AS editSidecarVersion,
-         ${SIDECAR_VERSIONS} AS sidecarVersions, thumbnail_name AS thumbnailName,
-         oriented_hashes AS orientedHashes, luma, color_vector AS colorVector,
-         (SELECT json_group_array(siblings.name) FROM files AS siblings
-           WHERE siblings.source_id = files.source_id
-             AND siblings.directory_path = files.directory_path
-             AND siblings.folded_name > ${FOLDED_STEM} || '.'
-             AND siblings.folded_name < ${FOLDED_STEM} || '/'
-             AND siblings.row_id <> files.row_id) AS siblingNames
-       FROM files LEFT JOIN file_features
-         ON file_features.row_id = files.row_id AND files.media_type = 'image' AND ?
-       WHERE ${selection.sql}`,
-      [Number(level !== 'exact'), ...selection.parameters],
+      `SELECT files.row_id AS rowId, ${HASH} AS hash, size_bytes AS sizeBytes, ${MTIME} AS mtime,
+         ${SIDECAR_VERSIONS} AS sidecarVersions, ${IS_PROTECTED} AS isProtected,
+         ${IS_DAMAGED} AS isDamaged, name, taken_at AS takenAt, taken_at_source AS takenAtSource,
+         camera, is_skipped AS isSkipped, is_unmarked AS isUnmarked, keeper_choice AS keeperChoice,
+         ${SIBLINGS} AS siblings
+       FROM files LEFT JOIN duplicate_choices AS choices
+         ON (choices.source_id, choices.path, choices.hash) = (files.source_id, files.path, files.hash)
+       WHERE ${selection.sql} AND files.hash IS NOT NULL`,
+      selection.parameters,
     );
-    return rows.map((row) => ({
-      ...row,
-      colorVector: row.colorVector && toFloat32Array(row.colorVector),
-      siblingNames: JSON.parse(row.siblingNames),
-    }));
+    return rows.map(toMemberFile);
   }
 
   return {
-    countFiles,
+    getCoverage,
     getUnhashedCollisions,
     getCandidateRowIds,
     getCandidates,
     selectSimilarPairs,
-    getComparedFiles,
+    getMemberFiles,
   };
 }

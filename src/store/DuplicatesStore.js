@@ -1,4 +1,4 @@
-import { action, computed, makeObservable, observable, observableRef } from 'mobx';
+import { action, computed, makeObservable, observableRef } from 'mobx';
 import { isCancellation } from '@/core/errors';
 
 const PREPARING = { phase: 'preparing', progress: null, fileCount: 0, groupCount: null };
@@ -6,7 +6,8 @@ const PREPARING = { phase: 'preparing', progress: null, fileCount: 0, groupCount
 /** The setup of a duplicate search and its progress, which outlive the screen. */
 export class DuplicatesStore {
   chosenLevel = null;
-  choicesBySourceId = new Map();
+  /** Whether each source is ticked, by id, once the user has changed the stored choices. */
+  sourceChoices = null;
   /** `{ phase, progress, fileCount, groupCount }` while a search runs. */
   searchStatus = null;
   searchError = null;
@@ -16,7 +17,7 @@ export class DuplicatesStore {
     this.stores = stores;
     makeObservable(this, {
       chosenLevel: observableRef,
-      choicesBySourceId: observable,
+      sourceChoices: observableRef,
       searchStatus: observableRef,
       searchError: observableRef,
       isSearching: computed,
@@ -38,9 +39,10 @@ export class DuplicatesStore {
   /** Only local sources are selected at first: a drive or a share is often the backup. */
   get selectedSourceIds() {
     const { sources } = this.stores;
+    const choices = this.getSourceChoices();
     return sources.sources
       .filter(({ id }) => sources.isAvailable(id))
-      .filter(({ id, kind }) => this.choicesBySourceId.get(id) ?? kind === 'local')
+      .filter(({ id, kind }) => choices[id] ?? kind === 'local')
       .map(({ id }) => id);
   }
 
@@ -48,8 +50,15 @@ export class DuplicatesStore {
     this.chosenLevel = level;
   }
 
+  getSourceChoices() {
+    return this.sourceChoices ?? this.stores.settings.values.duplicateSourceChoices;
+  }
+
+  /** Applies at once, and resolves when the choice is stored for later launches. */
   toggleSource(sourceId) {
-    this.choicesBySourceId.set(sourceId, !this.selectedSourceIds.includes(sourceId));
+    const isSelected = this.selectedSourceIds.includes(sourceId);
+    this.sourceChoices = { ...this.getSourceChoices(), [sourceId]: !isSelected };
+    return this.stores.settings.updateSettings({ duplicateSourceChoices: this.sourceChoices });
   }
 
   setSearchState(searchStatus, searchError = null) {

@@ -5,7 +5,8 @@ import { View } from 'react-native';
 import { AppText, StatusLabel } from '@/components/atoms';
 import { useViewableUri } from '@/components/molecules/ZoomableImage/useViewableUri';
 import { ZoomableImage } from '@/components/molecules/ZoomableImage/ZoomableImage';
-import { useDescribeMember } from '@/screens/DuplicateReview/useDescribeMember';
+import { joinTexts } from '@/screens/DuplicateReview/texts';
+import { useMemberTexts } from '@/screens/DuplicateReview/useMemberTexts';
 import { useFile } from '@/store/useFile';
 import { useFormatters } from '@/translations/useFormatters';
 import { useStyles } from './styles';
@@ -13,16 +14,15 @@ import { useStyles } from './styles';
 // Both captions have the same height, so that the pictures above them have the same scale.
 const CAPTION_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.4 };
 
-const joinTexts = (texts) => texts.filter(Boolean).join(' · ');
-
 function PaneContentView({ member, file, groupState, zoom }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatError } = useFormatters();
   const [size, setSize] = useState(null);
   const { error } = useViewableUri(file, { isEnabled: file.mediaType === 'image' });
-  const texts = useDescribeMember()({ member, file, groupState });
+  const texts = useMemberTexts({ member, file, groupState });
   const note = joinTexts([
+    texts.advantages,
     texts.reason,
     error && t('duplicates:compare.previewOnly', { reason: formatError(error) }),
   ]);
@@ -57,7 +57,7 @@ function PaneContentView({ member, file, groupState, zoom }) {
           {`${texts.directory}/${file.name}`}
         </AppText>
         <AppText variant="caption" color="secondaryText" {...CAPTION_PROPS}>
-          {joinTexts([texts.dimensions, texts.sizeAndFormat, texts.date])}
+          {joinTexts([texts.dimensions, texts.size, texts.format, texts.date])}
         </AppText>
       </View>
     </>

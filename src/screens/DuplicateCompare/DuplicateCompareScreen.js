@@ -12,7 +12,7 @@ import {
 import { useZoom } from '@/components/molecules/ZoomableImage/useZoom';
 import { ScreenLayout } from '@/components/templates';
 import { useMemberActions } from '@/screens/DuplicateReview/useMemberActions';
-import { useDuplicateGroup } from '@/screens/Duplicates/queries';
+import { useDuplicateGroup } from '@/store/queries/duplicateQueries';
 import { ComparePane } from './ComparePane';
 import { useStyles } from './styles';
 

@@ -36,6 +36,11 @@ export function DeletionDetails({ plan }) {
           {t('duplicates:deletion.stale', { count: plan.staleCount })}
         </AppText>
       )}
+      {plan.offlineCount > 0 && (
+        <AppText color="secondaryText">
+          {`${t('duplicates:review.offline', { count: plan.offlineCount })}. ${t('duplicates:review.offlineHint')}`}
+        </AppText>
+      )}
     </>
   );
 }

@@ -1,21 +1,17 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Button, IconButton } from '@/components/atoms';
-import {
-  ButtonRow,
-  EmptyState,
-  ErrorState,
-  LoadingState,
-  ScreenHeader,
-} from '@/components/molecules';
+import { useToast } from '@/components/hooks';
+import { ButtonRow, ErrorState, LoadingState, ScreenHeader } from '@/components/molecules';
 import { ScreenLayout } from '@/components/templates';
-import { EVENTS } from '@/core/events';
-import { useDuplicateSummary } from '@/screens/Duplicates/queries';
-import { useDescribeSearch } from '@/screens/Duplicates/useDescribeSearch';
-import { useAppServices, useAppStores } from '@/store/AppContext';
-import { useServiceQuery } from '@/store/useServiceQuery';
+import { useFormatSummary } from '@/screens/Duplicates/useFormatSummary';
+import { useAppServices } from '@/store/AppContext';
+import { useDuplicateGroupIds, useDuplicateSummary } from '@/store/queries/duplicateQueries';
 import { GroupCard } from './GroupCard';
+import { NoGroupsState } from './NoGroupsState';
 import { ReviewNotices } from './ReviewNotices';
 import { useStyles } from './styles';
 import { useReviewActions } from './useReviewActions';
@@ -25,51 +21,26 @@ const MIN_REGULAR_WIDTH = 370;
 
 const renderGroup = ({ item }) => <GroupCard groupId={item} />;
 
-function NoGroupsState({ summary, onBack }) {
-  const { t } = useTranslation();
-  const { duplicates, sources } = useAppStores();
-  const hasOmittedSources = duplicates.selectedSourceIds.length < sources.sources.length;
-  const isCleared = summary === null || summary.resolvedCount > 0;
-  const sentences = isCleared
-    ? [t('duplicates:cleared.message')]
-    : [
-        t('duplicates:noGroups.compared', { count: summary.comparedCount }),
-        summary.uncomparedCount > 0 &&
-          t('duplicates:review.uncompared', { count: summary.uncomparedCount }),
-        hasOmittedSources && t('duplicates:noGroups.sourcesLeftOut'),
-        summary.level !== 'loose' && t('duplicates:noGroups.tryLooser'),
-      ];
-
-  return (
-    <EmptyState
-      icon="check-bold"
-      title={isCleared ? t('duplicates:cleared.title') : t('duplicates:noGroups.title')}
-      message={sentences.filter(Boolean).join(' ')}
-    >
-      <Button variant="primary" title={t('common:done')} onPress={onBack} />
-    </EmptyState>
-  );
-}
-
 export function DuplicateReviewScreen({ navigation }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < MIN_REGULAR_WIDTH;
-  const describeSearch = useDescribeSearch();
+  const formatSummary = useFormatSummary();
   const { duplicates } = useAppServices();
-  const summaryQuery = useDuplicateSummary();
-  // A single override does not load the order again, so no card moves away under the finger.
-  const orderQuery = useServiceQuery({
-    queryKey: ['duplicateGroupIds'],
-    queryFn: duplicates.getGroupIds,
-    refetchOn: [EVENTS.operationFinished],
-  });
-  const actions = useReviewActions({ onGroupsReordered: orderQuery.refetch });
+  const { showError } = useToast();
+  const summaryQuery = useDuplicateSummary({ isEnabled: useIsFocused() });
+  const orderQuery = useDuplicateGroupIds();
   const summary = summaryQuery.data;
+  const actions = useReviewActions({ summary, onGroupsReordered: orderQuery.refetch });
   const error = summaryQuery.error ?? orderQuery.error;
   const isLoaded = !error && summaryQuery.isSuccess && orderQuery.isSuccess;
   const hasGroups = isLoaded && summary?.groupCount > 0;
+
+  // A drive may have been unplugged since the search.
+  useEffect(() => {
+    duplicates.checkSources().catch(showError);
+  }, [duplicates, showError]);
 
   function renderBody() {
     if (error) {
@@ -88,7 +59,7 @@ export function DuplicateReviewScreen({ navigation }) {
         keyExtractor={String}
         renderItem={renderGroup}
         maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={<ReviewNotices summary={summary} onPrefer={actions.preferDirectory} />}
+        ListHeaderComponent={<ReviewNotices summary={summary} actions={actions} />}
       />
     );
   }
@@ -96,7 +67,7 @@ export function DuplicateReviewScreen({ navigation }) {
   const header = hasGroups ? (
     <ScreenHeader
       title={t('duplicates:review.title', { count: summary.groupCount })}
-      subtitle={describeSearch(summary)}
+      subtitle={formatSummary(summary)}
       onBack={navigation.goBack}
     >
       {isNarrow ? (
@@ -106,8 +77,19 @@ export function DuplicateReviewScreen({ navigation }) {
           onPress={actions.exportReport}
         />
       ) : (
-        <Button size="small" title={t('duplicates:review.export')} onPress={actions.exportReport} />
+        <Button
+          size="small"
+          icon="export-variant"
+          title="CSV"
+          label={t('duplicates:review.export')}
+          onPress={actions.exportReport}
+        />
       )}
+      <IconButton
+        icon="dots-vertical"
+        label={t('duplicates:review.menu')}
+        onPress={actions.openMenu}
+      />
     </ScreenHeader>
   ) : (
     <ScreenHeader title={t('common:tabs.Duplicates')} onBack={navigation.goBack} />

@@ -28,7 +28,7 @@ test('describes each member and says why one is not marked', async () => {
 
   expect(
     await findButton(
-      /^b\.jpg, Stays, Has its own sidecar file, 96 × 64, \d+ KB · JPEG, May 1\d, 2024, Photos\/copy$/,
+      /^b\.jpg, Keep too, Better: sidecar file, 96 × 64, \d+ KB · JPEG, May 1\d, 2024, Photos\/copy$/,
     ),
   ).toBeOnTheScreen();
 });
@@ -54,6 +54,7 @@ test('offers no way to mark the kept file', async () => {
 test('disables Delete marked when the only group is skipped', async () => {
   await openReview(await launchWithGroup());
 
+  await pressControl('button', 'More for this group');
   await pressControl('button', 'Skip group');
 
   expect(
@@ -105,10 +106,72 @@ test('shows a group as out of date after a rescan found a change', async () => {
 
   await openReview(app);
 
-  expect(await screen.findByRole('heading', { name: '2 files · out of date' })).toBeOnTheScreen();
+  expect(await screen.findByText('1 group is out of date')).toBeOnTheScreen();
 });
 
-test('asks before it moves files to a folder that holds photos', async () => {
+test('searches again from a group that is out of date', async () => {
+  const app = await launchWithGroup(['copy/b.jpg', 'copy/c.jpg']);
+  fs.appendFileSync(path.join(app.volume.directory, 'copy/b.jpg'), 'edit');
+  await app.services.indexing.scanSource(app.source.id);
+  await openReview(app);
+
+  await pressControl('button', 'Search again');
+
+  expect(await findButton(/^c\.jpg, Marked/)).toBeOnTheScreen();
+});
+
+test.each(['Keep the better file', 'Keep all better files'])(
+  'marks the copy without a sidecar after "%s"',
+  async (buttonName) => {
+    await openReview(await launchWithGroup(['copy/b.jpg'], { 'copy/b.xmp': '<x:xmpmeta/>' }));
+
+    await pressControl('button', buttonName);
+
+    expect(await findButton(/^a\.jpg, Marked/)).toBeOnTheScreen();
+  },
+);
+
+test('shows a file on an unplugged drive as offline', async () => {
+  const app = await launchWithGroup([]);
+  const files = { 'm/b.jpg': await buildImage() };
+  const { volume } = await app.addSource({ name: 'Mirror', kind: 'external', files });
+  await app.findGroups('exact');
+  await renderApp(app.device);
+  await pressControl('tab', 'Duplicates');
+  await findButton(/^Review 1 group, Exact · 1 marked/);
+  volume.isConnected = false;
+
+  await pressControl('button', /^Review 1 group/);
+
+  expect(await findButton(/^b\.jpg, Offline/)).toBeOnTheScreen();
+});
+
+test('tells two sources with one directory name apart', async () => {
+  const app = await launchWithGroup([]);
+  const { source } = await app.addSource({ files: { 'a.jpg': await buildImage() } });
+  await app.findGroups('exact');
+
+  await openReview(app);
+
+  expect(await screen.findByText(source.name)).toBeOnTheScreen();
+  expect(source.name).not.toBe(app.source.name);
+});
+
+test('asks before it moves files to a folder that holds other photos', async () => {
+  await openReview(
+    await launchWithGroup(undefined, { 'Trip/c.jpg': await buildImage({ seed: 2 }) }),
+  );
+
+  await pressControl('button', 'Move marked');
+  await pressControl('button', 'Photos, 3 files');
+  await pressControl('button', 'Trip');
+  await screen.findByText('Photos/Trip');
+  await pressControl('button', 'Move here');
+
+  expect(await screen.findByText(/leave out Photos\/Trip, with the 1 file/)).toBeOnTheScreen();
+});
+
+test('refuses to move files to a folder that holds files of the groups', async () => {
   await openReview(await launchWithGroup());
 
   await pressControl('button', 'Move marked');
@@ -116,7 +179,7 @@ test('asks before it moves files to a folder that holds photos', async () => {
   await findButton('copy');
   await pressControl('button', 'Move here');
 
-  expect(await screen.findByText(/leave out Photos, with the 2 files that are/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^That folder already holds files/)).toBeOnTheScreen();
 });
 
 test('pages to another copy in Compare and keeps it', async () => {

@@ -1,21 +1,22 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Button, Icon, Touchable } from '@/components/atoms';
+import { AppText, Button, Icon, IconButton, Thumbnail, Touchable } from '@/components/atoms';
 import { Notice } from '@/components/molecules';
-import { useDuplicateGroup } from '@/screens/Duplicates/queries';
+import { findBetterMember } from '@/services/duplicates/keptFiles';
+import { useDuplicateGroup } from '@/store/queries/duplicateQueries';
 import { useFormatters } from '@/translations/useFormatters';
-import { MemberTile } from './MemberTile';
+import { MemberRow } from './MemberRow';
 import { useStyles } from './styles';
+import { joinTexts, shortenPaths } from './texts';
 import { useMemberActions } from './useMemberActions';
 
 /** Compare pages through the rest. */
 const MAX_SHOWN_MEMBER_COUNT = 6;
 
-function TextButton({ icon, title, onPress }) {
+function CardAction({ icon, title, onPress }) {
   const styles = useStyles();
   return (
-    <Touchable label={title} style={styles.textButton} onPress={onPress}>
+    <Touchable label={title} style={styles.cardAction} onPress={onPress}>
       <Icon name={icon} size={20} />
       <AppText variant="chip" style={styles.shrinking}>
         {title}
@@ -24,78 +25,114 @@ function TextButton({ icon, title, onPress }) {
   );
 }
 
-function GroupContent({ group }) {
+/** Shows once what identical files have in common. */
+function GroupHeader({ group, isIdentical, actions }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatBytes } = useFormatters();
-  const navigation = useNavigation();
-  const { openMemberMenu, setSkipped } = useMemberActions(group);
-  const { groupId, state, members, files } = group;
-  const markedBytes = members.reduce(
-    (sum, { isMarked, sizeBytes }) => sum + isMarked * sizeBytes,
-    0,
-  );
+  const { state, members, files } = group;
+  const [file] = files;
+  const markedMembers = members.filter((member) => member.isMarked);
+  const markedBytes = markedMembers.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
   const outcome =
-    markedBytes > 0
-      ? t('duplicates:group.frees', { size: formatBytes(markedBytes) })
+    markedMembers.length > 0
+      ? t('duplicates:group.marked', {
+          count: markedMembers.length,
+          size: formatBytes(markedBytes),
+        })
       : t(`duplicates:group.states.${state}`);
+  const details = isIdentical
+    ? joinTexts([
+        state === 'open' ? t('duplicates:group.identical') : outcome,
+        // No-break spaces keep the dimensions on one line.
+        file.width && `${file.width}\u00a0×\u00a0${file.height}`,
+        formatBytes(file.sizeBytes).replace(' ', '\u00a0'),
+      ])
+    : outcome;
+
+  return (
+    <View style={styles.cardHeader}>
+      {isIdentical && <Thumbnail file={file} style={styles.thumbnail} />}
+      <View style={styles.cardTitles}>
+        <AppText role="heading" variant="bodyStrong" numberOfLines={2}>
+          {isIdentical ? file.name : t('duplicates:group.versions', { count: members.length })}
+        </AppText>
+        <AppText variant="caption" color="secondaryText">
+          {details}
+        </AppText>
+      </View>
+      {members.length > 1 && (
+        <View style={styles.cardButtons}>
+          <IconButton
+            icon="compare"
+            label={t('duplicates:compare.title')}
+            onPress={() => actions.openCompare(members[1])}
+          />
+          <IconButton
+            icon="dots-vertical"
+            label={t('duplicates:group.menu')}
+            onPress={actions.openGroupMenu}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+function GroupContent({ group }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const actions = useMemberActions(group);
+  const { state, members, files } = group;
+  const isIdentical = members.every(({ hash }) => hash === members[0].hash);
+  const hasOneName = isIdentical && files.every(({ name }) => name === files[0].name);
+  const pathTexts = shortenPaths(
+    files.map((file) => (hasOneName ? file.directoryPath : file.path)),
+  );
+  const betterMember = findBetterMember(group);
   const hiddenMember = members[MAX_SHOWN_MEMBER_COUNT];
-  const openCompare = (rowId) => navigation.navigate('DuplicateCompare', { groupId, rowId });
 
   return (
     <View style={[styles.card, state !== 'open' && styles.inactiveCard]}>
-      <View style={styles.cardRow}>
-        <AppText role="heading" variant="label" style={styles.cardTitle}>
-          {`${t('common:fileCount', { count: members.length })} · ${outcome}`}
-        </AppText>
-        {members.length > 1 && (
-          <TextButton
-            icon="compare"
-            title={t('duplicates:compare.title')}
-            onPress={() => openCompare(members[1].rowId)}
-          />
-        )}
-      </View>
+      <GroupHeader group={group} isIdentical={isIdentical} actions={actions} />
       {state === 'stale' && (
         <Notice title={t('duplicates:group.stale')} hasOutline={false} style={styles.cardNotice} />
       )}
-      <View style={styles.members}>
-        {files.map((file) => {
-          const member = members.find(({ rowId }) => rowId === file.rowId);
-          return (
-            <MemberTile
-              key={file.rowId}
-              file={file}
-              member={member}
-              groupState={state}
-              onPress={() => openMemberMenu(member, file)}
-            />
-          );
-        })}
-      </View>
-      <View style={styles.cardRow}>
-        {state === 'open' && (
-          <TextButton
-            icon="debug-step-over"
-            title={t('duplicates:group.skip')}
-            onPress={() => setSkipped(true)}
+      {files.map((file, index) => {
+        const member = members.find(({ rowId }) => rowId === file.rowId);
+        return (
+          <MemberRow
+            key={file.rowId}
+            file={file}
+            member={member}
+            groupState={state}
+            pathText={pathTexts[index]}
+            isIdentical={isIdentical}
+            onPress={(directoryText) => actions.openMemberMenu(member, directoryText)}
           />
-        )}
-        {state === 'skipped' && (
-          <TextButton
-            icon="undo"
-            title={t('duplicates:group.include')}
-            onPress={() => setSkipped(false)}
-          />
-        )}
-        {hiddenMember && (
-          <TextButton
-            icon="image-multiple-outline"
-            title={t('duplicates:group.more', { count: members.length - MAX_SHOWN_MEMBER_COUNT })}
-            onPress={() => openCompare(hiddenMember.rowId)}
-          />
-        )}
-      </View>
+        );
+      })}
+      {hiddenMember && (
+        <CardAction
+          icon="image-multiple-outline"
+          title={t('duplicates:group.more', { count: members.length - MAX_SHOWN_MEMBER_COUNT })}
+          onPress={() => actions.openCompare(hiddenMember)}
+        />
+      )}
+      {betterMember && (
+        <CardAction
+          icon="star-outline"
+          title={t('duplicates:better.keep')}
+          onPress={() => actions.keepFile(betterMember)}
+        />
+      )}
+      {state === 'skipped' && (
+        <CardAction
+          icon="undo"
+          title={t('duplicates:group.include')}
+          onPress={() => actions.setSkipped(false)}
+        />
+      )}
     </View>
   );
 }
@@ -106,6 +143,7 @@ export function GroupCard({ groupId }) {
   const { t } = useTranslation();
   const { formatError } = useFormatters();
   const { data: group, error, refetch } = useDuplicateGroup(groupId, MAX_SHOWN_MEMBER_COUNT);
+  const isShown = !error && group?.files.length > 0 && group.state !== 'resolved';
 
   return (
     <View style={styles.column}>
@@ -115,7 +153,7 @@ export function GroupCard({ groupId }) {
         </Notice>
       )}
       {!error && group === undefined && <View style={styles.placeholder} />}
-      {!error && group && group.state !== 'resolved' && <GroupContent group={group} />}
+      {isShown && <GroupContent group={group} />}
     </View>
   );
 }

@@ -1,36 +1,59 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Chip, Icon } from '@/components/atoms';
+import { Button } from '@/components/atoms';
 import { Notice } from '@/components/molecules';
 import { useStyles } from './styles';
+import { UncomparedFiles } from './UncomparedFiles';
 
-export function ReviewNotices({ summary, onPrefer }) {
+export function ReviewNotices({ summary, actions }) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const { isOutdated, staleCount, offlineCount, betterCount } = summary;
+  const searchButton = (
+    <Button size="small" title={t('duplicates:review.searchAgain')} onPress={actions.searchAgain} />
+  );
 
   return (
     <View style={[styles.column, styles.notices]}>
-      {summary.staleCount > 0 && (
+      {isOutdated && (
         <Notice
-          title={t('duplicates:review.stale', { count: summary.staleCount })}
+          title={t('duplicates:review.outdated')}
+          message={t('duplicates:review.outdatedHint')}
+        >
+          {searchButton}
+        </Notice>
+      )}
+      {!isOutdated && staleCount > 0 && (
+        <Notice
+          title={t('duplicates:review.stale', { count: staleCount })}
           message={t('duplicates:review.staleHint')}
-        />
+        >
+          {searchButton}
+        </Notice>
       )}
-      {summary.uncomparedCount > 0 && (
-        <View style={styles.uncompared}>
-          <Icon name="timer-sand" size={18} />
-          <AppText variant="caption" style={styles.shrinking}>
-            {t('duplicates:review.uncompared', { count: summary.uncomparedCount })}{' '}
-            {t('duplicates:review.uncomparedHint')}
-          </AppText>
-        </View>
+      {offlineCount > 0 && (
+        <Notice
+          icon="power-plug-off-outline"
+          title={t('duplicates:review.offline', { count: offlineCount })}
+          message={t('duplicates:review.offlineHint')}
+        >
+          <Button size="small" title={t('common:retry')} onPress={actions.checkSources} />
+        </Notice>
       )}
-      <View style={styles.toolbar}>
-        <AppText variant="caption" color="secondaryText">
-          {t('duplicates:review.hint')}
-        </AppText>
-        <Chip icon="folder-star-outline" title={t('duplicates:prefer.title')} onPress={onPrefer} />
-      </View>
+      {betterCount > 0 && (
+        <Notice
+          icon="star-outline"
+          iconColor="foreground"
+          title={t('duplicates:better.count', { count: betterCount })}
+        >
+          <Button
+            size="small"
+            title={t('duplicates:better.keepAll')}
+            onPress={actions.keepBetterFiles}
+          />
+        </Notice>
+      )}
+      <UncomparedFiles summary={summary} />
     </View>
   );
 }

@@ -1,7 +1,11 @@
 import { BORDER, createStylesHook, MAX_CONTENT_WIDTH, SPACING, TOUCH_TARGET_SIZE } from '@/theme';
 
-// The height of a card with one row of members on a phone.
-const TYPICAL_CARD_HEIGHT = 310;
+// The height of a card with two identical files on a phone.
+const TYPICAL_CARD_HEIGHT = 190;
+const THUMBNAIL_SIZE = 56;
+// Below this width of a row's texts, its status moves under them.
+const MIN_MEMBER_TEXT_WIDTH = 140;
+const MIN_STATUS_WIDTH = 84;
 
 export const useStyles = createStylesHook((colors) => ({
   column: {
@@ -11,20 +15,16 @@ export const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: SPACING.lg,
   },
   shrinking: { flexShrink: 1 },
-  notices: { gap: SPACING.sm, paddingVertical: SPACING.sm },
-  uncompared: {
+  notices: { gap: SPACING.sm, paddingTop: SPACING.md, paddingBottom: SPACING.sm },
+  note: {
     flexDirection: 'row',
+    alignItems: 'center',
     gap: SPACING.sm,
+    minHeight: TOUCH_TARGET_SIZE,
     padding: SPACING.sm,
     backgroundColor: colors.surface,
   },
-  toolbar: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.md,
-  },
+  noteText: { flex: 1 },
   placeholder: {
     height: TYPICAL_CARD_HEIGHT,
     marginBottom: SPACING.md,
@@ -32,45 +32,48 @@ export const useStyles = createStylesHook((colors) => ({
   },
   card: {
     marginBottom: SPACING.md,
-    paddingHorizontal: SPACING.sm,
     borderWidth: BORDER.thin,
     borderColor: colors.foreground,
   },
   inactiveCard: { borderStyle: 'dashed', backgroundColor: colors.surface },
-  cardRow: {
+  cardHeader: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: SPACING.sm,
+    paddingLeft: SPACING.sm,
+  },
+  cardTitles: { flex: 1, paddingLeft: SPACING.xs },
+  cardButtons: { flexDirection: 'row' },
+  cardNotice: { marginBottom: SPACING.sm, marginHorizontal: SPACING.sm },
+  cardAction: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: TOUCH_TARGET_SIZE,
+    paddingHorizontal: SPACING.sm,
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+  },
+  member: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: TOUCH_TARGET_SIZE + SPACING.sm,
+    padding: SPACING.sm,
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+  },
+  memberBody: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.md,
-    minHeight: SPACING.sm,
-    paddingHorizontal: SPACING.xs,
-  },
-  cardTitle: { flex: 1, minWidth: 120, paddingVertical: SPACING.md },
-  cardNotice: { marginBottom: SPACING.md, marginHorizontal: SPACING.xs },
-  textButton: {
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: SPACING.xs,
-    maxWidth: '100%',
-    minHeight: TOUCH_TARGET_SIZE,
-  },
-  members: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
-  member: { paddingHorizontal: SPACING.xs, paddingBottom: SPACING.xs },
-  thumbnail: {
-    width: '100%',
-    aspectRatio: 1,
-    marginBottom: SPACING.xs,
-    borderWidth: BORDER.thin,
-    borderColor: colors.foreground,
-  },
-  status: { position: 'absolute', top: SPACING.xs, left: SPACING.xs, maxWidth: '94%' },
-  reason: {
-    marginTop: SPACING.xs,
     paddingLeft: SPACING.xs,
-    borderLeftWidth: BORDER.thick,
-    borderColor: colors.danger,
   },
+  memberTexts: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_MEMBER_TEXT_WIDTH },
+  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, marginRight: SPACING.sm },
+  sourceIcon: { marginRight: SPACING.sm },
+  status: { alignItems: 'center', minWidth: MIN_STATUS_WIDTH },
   footer: { borderTopWidth: BORDER.thick, borderColor: colors.foreground },
   footerButtons: {
     alignSelf: 'center',

@@ -2,8 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useOverlays, useProgressDialog, useToast } from '@/components/hooks';
 import { MenuSheet } from '@/components/molecules';
+import { getBaseName } from '@/core/paths';
 import { isMarkable } from '@/services/duplicates/createOverrides';
+import { isKeepable } from '@/services/duplicates/keptFiles';
 import { useAppServices } from '@/store/AppContext';
+import { useRevealFile } from './useRevealFile';
 
 /** The overrides of one group. None rejects. */
 export function useMemberActions({ groupId, state, members }) {
@@ -13,9 +16,11 @@ export function useMemberActions({ groupId, state, members }) {
   const { showOverlay } = useOverlays();
   const { showError } = useToast();
   const runWithProgress = useProgressDialog();
+  const revealFile = useRevealFile();
 
-  const canKeep = (member) => state === 'open' && !member.isKept;
+  const canKeep = (member) => state === 'open' && !member.isKept && isKeepable(member, members);
   const canToggleMark = (member) => state === 'open' && isMarkable(member);
+  const openCompare = ({ rowId }) => navigation.navigate('DuplicateCompare', { groupId, rowId });
 
   function keepFile({ rowId }) {
     return runWithProgress(t('duplicates:member.comparing'), (options) =>
@@ -31,9 +36,37 @@ export function useMemberActions({ groupId, state, members }) {
     return duplicates.setSkipped(groupId, isSkipped).catch(showError);
   }
 
-  async function openMemberMenu(member, { rowId, name, sourceId, directoryPath }) {
-    const scope = { type: 'directory', sourceId, path: directoryPath, isRecursive: false };
-    const items = [
+  /** The `value` of an item is its action. Items that are false are left out. */
+  async function openMenu({ path }, items) {
+    const runAction = await showOverlay(MenuSheet, {
+      title: getBaseName(path),
+      titleVariant: 'fileHeading',
+      items: items.filter(Boolean),
+    });
+    await runAction?.();
+  }
+
+  const buildCompareItem = (member) =>
+    members.length > 1 && {
+      icon: 'compare',
+      title: t('duplicates:compare.title'),
+      value: () => openCompare(member),
+    };
+
+  function openGroupMenu() {
+    const isSkipped = state === 'skipped';
+    return openMenu(members[0], [
+      state !== 'stale' && {
+        icon: isSkipped ? 'undo' : 'debug-step-over',
+        title: isSkipped ? t('duplicates:group.include') : t('duplicates:group.skip'),
+        value: () => setSkipped(!isSkipped),
+      },
+      buildCompareItem(members[1]),
+    ]);
+  }
+
+  function openMemberMenu(member, directoryText) {
+    return openMenu(member, [
       canKeep(member) && {
         icon: 'check-bold',
         title: t('duplicates:member.keep'),
@@ -44,24 +77,24 @@ export function useMemberActions({ groupId, state, members }) {
         title: member.isMarked ? t('duplicates:member.unmark') : t('duplicates:member.mark'),
         value: () => toggleMark(member),
       },
-      members.length > 1 && {
-        icon: 'compare',
-        title: t('duplicates:compare.title'),
-        value: () => navigation.navigate('DuplicateCompare', { groupId, rowId }),
-      },
+      buildCompareItem(member),
       {
         icon: 'folder-outline',
         title: t('duplicates:member.showInFolder'),
-        value: () => navigation.push('Browser', { scope, revealRowId: rowId }),
+        subtitle: directoryText,
+        value: () => revealFile(member),
       },
-    ];
-    const runAction = await showOverlay(MenuSheet, {
-      title: name,
-      titleVariant: 'fileHeading',
-      items: items.filter(Boolean),
-    });
-    await runAction?.();
+    ]);
   }
 
-  return { canKeep, canToggleMark, keepFile, toggleMark, setSkipped, openMemberMenu };
+  return {
+    canKeep,
+    canToggleMark,
+    keepFile,
+    toggleMark,
+    setSkipped,
+    openCompare,
+    openGroupMenu,
+    openMemberMenu,
+  };
 }

@@ -1,18 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { useOverlays, useProgressDialog, useToast } from '@/components/hooks';
-import { ConfirmDialog } from '@/components/molecules';
+import { ConfirmDialog, MenuSheet } from '@/components/molecules';
+import { CodedError } from '@/core/errors';
 import { useFormatLocation } from '@/screens/Duplicates/useFormatLocation';
 import { useFileActions } from '@/screens/FileActions/useFileActions';
 import { useLocationAccess } from '@/screens/Sources/useLocationAccess';
-import { useAppServices } from '@/store/AppContext';
-import { useFormatters } from '@/translations/useFormatters';
+import { useAppServices, useAppStores } from '@/store/AppContext';
 import { DeletionDetails } from './DeletionDetails';
 
 /** The actions on all groups at once. None rejects. */
-export function useReviewActions({ onGroupsReordered }) {
+export function useReviewActions({ summary, onGroupsReordered }) {
   const { t } = useTranslation();
-  const { formatBytes } = useFormatters();
-  const { duplicates, fileOperations } = useAppServices();
+  const { duplicates } = useAppServices();
+  const { sources } = useAppStores();
   const { showOverlay } = useOverlays();
   const { showError, showToast } = useToast();
   const { chooseDestination, deleteDuplicates, moveDuplicates } = useFileActions();
@@ -45,38 +45,73 @@ export function useReviewActions({ onGroupsReordered }) {
     );
   }
 
-  async function showFreedSpace(plan, { id, counts, isPermanent }) {
-    const deletedRowIds = new Set(await fileOperations.getDoneRowIds(id));
-    const freedBytes = plan.duplicates
-      .filter(({ rowId }) => deletedRowIds.has(rowId))
-      .reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
-    const values = { count: counts.done, size: formatBytes(freedBytes) };
-    showToast(
-      isPermanent
-        ? t('duplicates:deletion.deleted', values)
-        : t('duplicates:deletion.trashed', values),
+  async function keepBetterFiles() {
+    const count = await runWithProgress(
+      t('duplicates:member.comparing'),
+      duplicates.keepBetterFiles,
     );
+    await onGroupsReordered();
+    showToast(t('duplicates:better.done', { count }));
+  }
+
+  /** Repeats the search in those of its sources that are connected. */
+  async function searchAgain() {
+    const sourceIds = summary.sourceIds.filter(
+      (sourceId) => sources.getSource(sourceId) && sources.isAvailable(sourceId),
+    );
+    if (sourceIds.length === 0) {
+      throw new CodedError('SOURCE_UNREACHABLE', 'No source of the last search is reachable');
+    }
+    await runWithProgress(t('duplicates:member.comparing'), ({ signal, onProgress }) =>
+      duplicates.findDuplicates({
+        sourceIds,
+        level: summary.level,
+        signal,
+        onProgress: ({ progress }) => onProgress(progress),
+      }),
+    );
+    await onGroupsReordered();
+  }
+
+  async function openMenu() {
+    const runAction = await showOverlay(MenuSheet, {
+      title: t('duplicates:review.menu'),
+      items: [
+        {
+          icon: 'folder-star-outline',
+          title: t('duplicates:prefer.title'),
+          value: preferDirectory,
+        },
+        {
+          icon: 'star-outline',
+          title: t('duplicates:better.keepAll'),
+          isDisabled: summary.betterCount === 0,
+          value: keepBetterFiles,
+        },
+        { icon: 'refresh', title: t('duplicates:review.searchAgain'), value: searchAgain },
+      ],
+    });
+    await runAction?.();
+  }
+
+  /** Resolves with the plan of `planCleanup(options)`, or with null when nothing is marked. */
+  async function preparePlan(planCleanup) {
+    const plan = await runWithProgress(t('duplicates:review.planning'), planCleanup);
+    if (plan.duplicates.length === 0) {
+      showToast(t('duplicates:review.nothingMarked'));
+      return null;
+    }
+    return plan;
   }
 
   async function deleteMarked() {
-    if (!(await ensureLocationAccess())) {
-      return;
-    }
-    const plan = await runWithProgress(t('duplicates:review.planning'), duplicates.planDeletion);
-    if (plan.duplicates.length === 0) {
-      showToast(t('duplicates:review.nothingMarked'));
-      return;
-    }
-    const operation = await deleteDuplicates({
-      duplicates: plan.duplicates,
-      message: t('duplicates:deletion.message', {
-        count: plan.groupCount,
-        size: formatBytes(plan.freedBytes),
-      }),
-      children: <DeletionDetails plan={plan} />,
-    });
-    if (operation?.counts.done > 0) {
-      await showFreedSpace(plan, operation);
+    const plan = (await ensureLocationAccess()) && (await preparePlan(duplicates.planDeletion));
+    if (plan) {
+      await deleteDuplicates({
+        duplicates: plan.duplicates,
+        message: t('duplicates:deletion.message', { count: plan.groupCount }),
+        children: <DeletionDetails plan={plan} />,
+      });
     }
   }
 
@@ -98,21 +133,19 @@ export function useReviewActions({ onGroupsReordered }) {
       title: t('duplicates:review.move'),
       confirmTitle: t('duplicates:review.moveHere'),
     });
-    if (!destination || !(await confirmExclusion(destination))) {
-      return;
+    const plan =
+      destination && (await preparePlan((options) => duplicates.planMove(destination, options)));
+    if (plan && (await confirmExclusion(destination))) {
+      await moveDuplicates({ duplicates: plan.duplicates, destination });
     }
-    await duplicates.moveToExcludedDirectory(destination, async () => {
-      const plan = await runWithProgress(t('duplicates:review.planning'), duplicates.planMove);
-      return plan.duplicates.length === 0
-        ? showToast(t('duplicates:review.nothingToMove'))
-        : moveDuplicates({ duplicates: plan.duplicates, destination });
-    });
-    await onGroupsReordered();
   }
 
   return {
     exportReport: () => exportReport().catch(showError),
-    preferDirectory: () => preferDirectory().catch(showError),
+    openMenu: () => openMenu().catch(showError),
+    keepBetterFiles: () => keepBetterFiles().catch(showError),
+    searchAgain: () => searchAgain().catch(showError),
+    checkSources: () => duplicates.checkSources().catch(showError),
     deleteMarked: () => deleteMarked().catch(showError),
     moveMarked: () => moveMarked().catch(showError),
   };

@@ -5,11 +5,11 @@ import { EmptyState, ScreenHeader, Section } from '@/components/molecules';
 import { ScrollBody, TabScreenLayout, useSwitchTab } from '@/components/templates';
 import { LEVELS } from '@/services/duplicates/createDuplicateService';
 import { useAppStores } from '@/store/AppContext';
-import { DirectoryRules } from './DirectoryRules';
 import { LastSearchCard } from './LastSearchCard';
 import { SearchPanel } from './SearchPanel';
 import { SourceChoices } from './SourceChoices';
 import { useStyles } from './styles';
+import { ToolRows } from './ToolRows';
 
 function NoSourcesState() {
   const { t } = useTranslation();
@@ -39,29 +39,27 @@ function DuplicatesScreenView() {
       {sources.sources.length === 0 ? (
         <NoSourcesState />
       ) : (
-        <>
-          <ScrollBody>
-            {!duplicates.isSearching && <LastSearchCard />}
-            <SourceChoices />
-            <Section title={t('duplicates:setup.level')} style={styles.section}>
-              <SegmentedControl
-                label={t('duplicates:setup.level')}
-                options={LEVELS.map((level) => ({
-                  value: level,
-                  title: t(`duplicates:levels.${level}`),
-                }))}
-                value={duplicates.level}
-                isDisabled={duplicates.isSearching}
-                onChange={(level) => duplicates.setLevel(level)}
-              />
-              <AppText color="secondaryText">
-                {t(`duplicates:levelDescriptions.${duplicates.level}`)}
-              </AppText>
-            </Section>
-            <DirectoryRules />
-          </ScrollBody>
+        <ScrollBody>
+          {!duplicates.isSearching && <LastSearchCard />}
+          <SourceChoices />
+          <Section title={t('duplicates:setup.level')} style={styles.section}>
+            <SegmentedControl
+              label={t('duplicates:setup.level')}
+              options={LEVELS.map((level) => ({
+                value: level,
+                title: t(`duplicates:levels.${level}`),
+              }))}
+              value={duplicates.level}
+              isDisabled={duplicates.isSearching}
+              onChange={(level) => duplicates.setLevel(level)}
+            />
+            <AppText variant="caption" color="secondaryText">
+              {t(`duplicates:levelDescriptions.${duplicates.level}`)}
+            </AppText>
+          </Section>
           <SearchPanel />
-        </>
+          <ToolRows />
+        </ScrollBody>
       )}
     </TabScreenLayout>
   );

@@ -41,19 +41,38 @@ test('cannot search a source that is not connected', async () => {
 
   await openDuplicates(device);
 
-  expect(await screen.findByRole('checkbox', { name: 'Photos, Not connected' })).toBeDisabled();
+  expect(await screen.findByRole('checkbox', { name: 'Photos, Not connected, 2' })).toBeDisabled();
   expect(screen.getByRole('button', { name: 'Select a source' })).toBeDisabled();
 });
 
+test('remembers a ticked source after a restart', async () => {
+  const { addSource, device } = await launchDuplicates({});
+  await addSource({ name: 'Drive', kind: 'external' });
+  await openDuplicates(device);
+  await pressControl('checkbox', /^Drive/);
+  await screen.findByRole('checkbox', { name: /^Drive/, checked: true });
+  await screen.unmount();
+
+  await openDuplicates(device);
+
+  expect(await screen.findByRole('checkbox', { name: /^Drive/ })).toBeChecked();
+});
+
 test('says how many files were compared when there is no duplicate', async () => {
-  const files = { ...(await buildImages(['a.jpg', 'b.jpg'])), 'broken.jpg': 'text' };
-  await openDuplicates((await launchDuplicates(files)).device);
+  await openDuplicates((await launchDuplicates(await buildImages(['a.jpg', 'b.jpg']))).device);
 
   await pressControl('button', 'Find duplicates');
 
-  expect(
-    await screen.findByText(/^2 files were compared\. 1 file could not be compared yet\./),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText(/^2 files were compared\./)).toBeOnTheScreen();
+});
+
+test('names a broken file and does not promise to compare it later', async () => {
+  await openDuplicates((await launchDuplicates({ 'broken.jpg': 'text' })).device);
+
+  await pressControl('button', 'Find duplicates');
+
+  expect(await screen.findByText(/^1 file could not be read.*: broken\.jpg$/)).toBeOnTheScreen();
+  expect(screen.queryByText(/compared yet/)).toBeNull();
 });
 
 test('shows a failed search and finds the group on the next attempt', async () => {
@@ -82,10 +101,15 @@ test('returns to the setup when the search is cancelled', async () => {
 test('protects a source', async () => {
   await openDuplicates((await launchWithCopy()).device);
 
+  await pressControl('button', /^Protected folders/);
   await pressControl('button', 'Protect a folder');
   await pressControl('button', 'Photos, 2 files');
   await screen.findByRole('button', { name: 'copy' });
   await pressControl('button', 'Protect');
+  await screen.findByRole('button', { name: 'Stop protecting Photos' });
+  await pressControl('button', 'Back');
 
-  expect(await screen.findByRole('checkbox', { name: 'Photos, Protected · 2' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('checkbox', { name: 'Photos, This device · Protected, 2' }),
+  ).toBeOnTheScreen();
 });

@@ -1,22 +1,22 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Icon, Touchable } from '@/components/atoms';
 import { Notice } from '@/components/molecules';
 import { toWallClock } from '@/core/wallClock';
+import { useDuplicateSummary } from '@/store/queries/duplicateQueries';
 import { useFormatters } from '@/translations/useFormatters';
-import { useDuplicateSummary } from './queries';
 import { useStyles } from './styles';
-import { useDescribeSearch } from './useDescribeSearch';
+import { useFormatSummary } from './useFormatSummary';
 
 /** Leads back to the groups of the last search while any are left. */
 export function LastSearchCard() {
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatDate, formatError } = useFormatters();
-  const describeSearch = useDescribeSearch();
+  const formatSummary = useFormatSummary();
   const navigation = useNavigation();
-  const { data: summary, error } = useDuplicateSummary();
+  const { data: summary, error } = useDuplicateSummary({ isEnabled: useIsFocused() });
 
   if (error) {
     return <Notice title={t('common:loadFailed')} message={formatError(error)} />;
@@ -25,7 +25,7 @@ export function LastSearchCard() {
     return null;
   }
   const title = t('duplicates:setup.review', { count: summary.groupCount });
-  const details = `${describeSearch(summary)} · ${formatDate(toWallClock(summary.finishedAt), 'day')}`;
+  const details = `${formatSummary(summary)} · ${formatDate(toWallClock(summary.finishedAt), 'day')}`;
 
   return (
     <Touchable

@@ -31,7 +31,7 @@ function SearchProgress({ status, onCancel }) {
   );
 }
 
-/** Starts the search, or shows its progress. It stays in view below the settings. */
+/** Starts the search, or shows its progress. */
 function SearchPanelView() {
   const styles = useStyles();
   const { t } = useTranslation();

@@ -1,24 +1,25 @@
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { Checkbox } from '@/components/atoms';
+import { useToast } from '@/components/hooks';
 import { ListRow, Section } from '@/components/molecules';
 import { useAppStores } from '@/store/AppContext';
+import { useDirectoryRules } from '@/store/queries/duplicateQueries';
 import { useFormatters } from '@/translations/useFormatters';
-import { useDirectoryRules } from './queries';
 
 function SourceChoicesView() {
   const { t } = useTranslation();
+  const { showError } = useToast();
   const { formatNumber } = useFormatters();
   const { duplicates, sources } = useAppStores();
   const { data: rules = [] } = useDirectoryRules();
 
-  function describeSource({ id, fileCount }) {
-    if (!sources.isAvailable(id)) {
-      return t('duplicates:setup.notConnected');
-    }
+  function formatState({ id, kind }) {
     const rootRule = rules.find((rule) => rule.sourceId === id && rule.path === '');
-    const count = formatNumber(fileCount);
-    return rootRule ? `${t(`duplicates:ruleKinds.${rootRule.kind}`)} · ${count}` : count;
+    const state = sources.isAvailable(id)
+      ? t(`duplicates:sourceKinds.${kind}`)
+      : t('duplicates:setup.notConnected');
+    return rootRule ? `${state} · ${t(`duplicates:ruleKinds.${rootRule.kind}`)}` : state;
   }
 
   return (
@@ -31,10 +32,11 @@ function SourceChoicesView() {
             role="checkbox"
             aria-checked={isSelected}
             title={source.name}
-            value={describeSource(source)}
+            subtitle={formatState(source)}
+            value={formatNumber(source.fileCount)}
             leading={<Checkbox checked={isSelected} />}
             isDisabled={duplicates.isSearching || !sources.isAvailable(source.id)}
-            onPress={() => duplicates.toggleSource(source.id)}
+            onPress={() => duplicates.toggleSource(source.id).catch(showError)}
           />
         );
       })}

@@ -1,4 +1,4 @@
-import { BORDER, createStylesHook, MAX_CONTENT_WIDTH, SPACING } from '@/theme';
+import { BORDER, createStylesHook, SPACING } from '@/theme';
 
 export const useStyles = createStylesHook((colors) => ({
   section: { gap: SPACING.sm },
@@ -12,16 +12,7 @@ export const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.accentTint,
   },
   lastSearchTexts: { flex: 1 },
-  panel: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-    borderTopWidth: 1,
-    borderColor: colors.divider,
-  },
+  panel: { gap: SPACING.md },
   progress: {
     gap: SPACING.sm,
     padding: SPACING.md,

@@ -12,11 +12,11 @@ export function createCleanupPlan() {
     // As the file operation service takes them; it verifies both files just before it acts.
     duplicates: [],
     groupCount: 0,
-    freedBytes: 0,
     fileCountsBySourceId: {},
     // Groups that are in several sources now and will be in one only.
     singleSourceCount: 0,
     staleCount: 0,
+    offlineCount: 0,
     hasRedactedHashes: false,
   };
 }
@@ -24,15 +24,22 @@ export function createCleanupPlan() {
 export function addGroupToPlan(plan, { state, members }) {
   const markedMembers = members.filter((member) => member.isMarked);
   plan.staleCount += Number(state === 'stale');
+  plan.offlineCount += Number(
+    ['open', 'offline'].includes(state) && members.some((member) => member.isOffline),
+  );
   if (markedMembers.length === 0) {
     return;
   }
   const keptMember = members.find((member) => member.isKept);
   const kept = toExpectedFile(keptMember);
   for (const member of markedMembers) {
-    const { sourceId, path, sizeBytes, isLocationRedacted } = member;
-    plan.duplicates.push({ ...toExpectedFile(member), kept, destinationPath: getParentPath(path) });
-    plan.freedBytes += sizeBytes;
+    const { sourceId, path, companionRowIds, isLocationRedacted } = member;
+    plan.duplicates.push({
+      ...toExpectedFile(member),
+      kept,
+      companionRowIds,
+      destinationPath: getParentPath(path),
+    });
     plan.fileCountsBySourceId[sourceId] = (plan.fileCountsBySourceId[sourceId] ?? 0) + 1;
     plan.hasRedactedHashes ||= isLocationRedacted || keptMember.isLocationRedacted;
   }

@@ -1,39 +1,92 @@
 import { Mutex } from 'async-mutex';
-import { CodedError } from '@/core/errors';
 import { EVENTS } from '@/core/events';
-import { toFileId } from '@/core/fileIdentity';
-import { forEachBatch } from '@/core/slices';
 import { toWallClock } from '@/core/wallClock';
-import { createDirectoryRuleRepository } from '@/database/directoryRuleRepository';
+import { createDuplicateChoiceRepository } from '@/database/duplicateChoiceRepository';
 import { createDuplicateGroupRepository } from '@/database/duplicateGroupRepository';
+import { createDuplicateRunRepository } from '@/database/duplicateRunRepository';
 import { createDuplicateSearchRepository } from '@/database/duplicateSearchRepository';
-import { addGroupToPlan, createCleanupPlan } from './cleanupPlan';
-import { createAssessor } from './createAssessor';
+import { createAssessor } from './assessment/createAssessor';
+import { createCandidateFinder } from './createCandidateFinder';
+import { createDirectoryRules } from './createDirectoryRules';
+import { createGroupReader } from './createGroupReader';
+import { createMemberAssessor } from './createMemberAssessor';
 import { createOverrides } from './createOverrides';
 import { createSearch } from './createSearch';
-import { formatReportLines, REPORT_HEADER } from './report';
 
 export const LEVELS = ['exact', 'near', 'loose'];
 
-const GROUP_BATCH_SIZE = 200;
+/** Returns `getOfflineSourceIds()`, and emits `duplicatesChanged` when its result changes. */
+function watchOfflineSources({ events, sources }) {
+  const getOfflineSourceIds = () =>
+    sources
+      .getSources()
+      .filter((source) => source.status === 'unavailable' || source.accessErrorCode !== null)
+      .map((source) => source.id);
+  let knownIdList = '';
+  events.on(EVENTS.sourcesChanged, () => {
+    const idList = getOfflineSourceIds().join();
+    if (idList !== knownIdList) {
+      knownIdList = idList;
+      events.emit(EVENTS.duplicatesChanged);
+    }
+  });
+  return getOfflineSourceIds;
+}
 
 /**
  * Finds duplicates and keeps the result with the user's overrides; docs/duplicate-detection.md
  * describes the parts. It emits `duplicatesChanged` after each change that it stores.
  */
-export function createDuplicateService(services) {
-  const { database, events, fileOperations, scheduler, sharing, sources } = services;
-  const ruleRepository = createDirectoryRuleRepository(database);
-  const groupRepository = createDuplicateGroupRepository(database);
+export function createDuplicateService({
+  appStorage,
+  database,
+  embeddings,
+  events,
+  fileSystem,
+  imageProcessor,
+  indexing,
+  scheduler,
+  sharing,
+  sources,
+}) {
+  const getOfflineSourceIds = watchOfflineSources({ events, sources });
+  const groupRepository = createDuplicateGroupRepository(database, getOfflineSourceIds);
+  const choiceRepository = createDuplicateChoiceRepository(database);
+  const runRepository = createDuplicateRunRepository(database);
   const searchRepository = createDuplicateSearchRepository(database);
-  const assessPairs = createAssessor(services, { searchRepository });
-  const runSearch = createSearch(services, { searchRepository, groupRepository, assessPairs });
-  const overrides = createOverrides(services, { groupRepository, assessPairs });
+  const rules = createDirectoryRules({ database, events, sources });
+  const assessPairs = createAssessor({
+    appStorage,
+    database,
+    fileSystem,
+    imageProcessor,
+    scheduler,
+    sources,
+  });
+  const assessMembers = createMemberAssessor({ assessPairs, scheduler });
+  const findCandidateGroups = createCandidateFinder(
+    { embeddings, scheduler },
+    { searchRepository },
+  );
+  const runSearch = createSearch({
+    assessMembers,
+    findCandidateGroups,
+    indexing,
+    runRepository,
+    scheduler,
+    searchRepository,
+  });
+  const overrides = createOverrides({
+    assessMembers,
+    choiceRepository,
+    groupRepository,
+    runRepository,
+    scheduler,
+  });
+  const reader = createGroupReader({ groupRepository, rules, runRepository, scheduler, sources });
   const searchMutex = new Mutex();
   // Two quick taps must not both act on the marks as they were before either.
   const changeMutex = new Mutex();
-
-  fileOperations.addDirectoryMoveListener(ruleRepository.moveDirectory);
 
   /** A cancelled or failed change may have stored a part, so the event follows it too. */
   function serializeChange(change, mutex = changeMutex) {
@@ -43,61 +96,39 @@ export function createDuplicateService(services) {
         .finally(() => events.emit(EVENTS.duplicatesChanged));
   }
 
-  const addDirectoryRule = serializeChange(ruleRepository.addRule);
-  const removeDirectoryRule = serializeChange(ruleRepository.removeRule);
+  /** Keeps changes out while `read` pages through all groups. */
+  function serializeRead(read) {
+    return (...parameters) =>
+      changeMutex.runExclusive(() => rules.waitUntilIdle().then(() => read(...parameters)));
+  }
 
   /** `options` are `{ sourceIds, level, signal, onProgress }`. */
-  function findDuplicates(options) {
+  async function findDuplicates(options) {
     if (!LEVELS.includes(options.level)) {
       throw new RangeError(`level must be one of ${LEVELS.join(', ')}, received ${options.level}`);
     }
-    return runSearch(options);
+    await rules.copyProtection();
+    await choiceRepository.refreshChoices();
+    await runSearch(options);
   }
 
   /** Returns the last search with the totals of its groups as they are now, or null. */
   async function getSummary() {
-    const run = await groupRepository.findRun();
-    return run && { ...run, ...(await groupRepository.getTotals()) };
-  }
-
-  /** Calls `handleGroups(groups, level)` with all unresolved groups in pages, largest first. */
-  function forEachGroupPage(options, handleGroups) {
-    return changeMutex.runExclusive(async () => {
-      const run = await groupRepository.findRun();
-      const batchOptions = { ...options, batchSize: GROUP_BATCH_SIZE, scheduler };
-      await forEachBatch(await groupRepository.getGroupIds(), batchOptions, async (groupIds) =>
-        handleGroups(await groupRepository.getGroups(groupIds), run.level),
-      );
-    });
-  }
-
-  /** Returns every group as `{ id, level, memberIds, keepId, markedIds, state }`, with file ids. */
-  async function getAllGroups() {
-    const allGroups = [];
-    await forEachGroupPage({}, (groups, level) => {
-      for (const { uuid, state, members } of groups) {
-        const [keepId = null] = members.filter((member) => member.isKept).map(toFileId);
-        const markedIds = members.filter((member) => member.isMarked).map(toFileId);
-        allGroups.push({
-          id: uuid,
-          level,
-          memberIds: members.map(toFileId),
-          keepId,
-          markedIds,
-          state,
-        });
+    await rules.waitUntilIdle();
+    const run = await runRepository.findRun();
+    return (
+      run && {
+        ...run,
+        ...(await runRepository.getUncomparedFiles()),
+        ...(await groupRepository.getTotals()),
       }
-    });
-    return allGroups;
+    );
   }
 
-  async function buildReport(options = {}) {
-    const getSourceName = (sourceId) => sources.getSource(sourceId).name;
-    const parts = [REPORT_HEADER];
-    await forEachGroupPage(options, (groups, level) => {
-      parts.push(formatReportLines(groups, { level, getSourceName }));
-    });
-    return parts.join('');
+  /** The rule holds at once. `options` apply to the groups that need another kept file. */
+  async function addDirectoryRule(rule, options) {
+    await rules.addRule(rule);
+    await overrides.replaceProtectedKeptFiles(options);
   }
 
   function shareReport(text) {
@@ -105,71 +136,25 @@ export function createDuplicateService(services) {
     return sharing.shareText({ fileName, text, mimeType: 'text/csv' });
   }
 
-  /** Returns the plan (cleanupPlan.js) for the marked files of all open groups. */
-  async function planCleanup(options = {}) {
-    const plan = createCleanupPlan();
-    await forEachGroupPage(options, (groups) => {
-      groups.forEach((group) => addGroupToPlan(plan, group));
-    });
-    // Another app may have renamed the directory, which leaves its files without protection.
-    const rule = await ruleRepository.findOrphanedProtection(
-      Object.keys(plan.fileCountsBySourceId),
-    );
-    if (rule) {
-      throw new CodedError('PROTECTED_DIRECTORY_MISSING', `Path ${rule.path} is not indexed`);
-    }
-    return plan;
-  }
-
-  /** Files that differ only in GPS look identical to a hash that Android redacted. */
-  async function planDeletion(options) {
-    const plan = await planCleanup(options);
-    if (plan.hasRedactedHashes) {
-      throw new CodedError('HASHES_REDACTED', 'A member was hashed without ACCESS_MEDIA_LOCATION');
-    }
-    return plan;
-  }
-
-  /**
-   * Runs `moveFiles()`, which resolves with its operation or undefined, and leaves `destination` out
-   * of later searches if it moved a file. The rule comes first, so that it survives a kill.
-   */
-  async function moveToExcludedDirectory({ sourceId, path }, moveFiles) {
-    const rule = { sourceId, path, kind: 'excluded' };
-    const isNewRule = !(await ruleRepository.getRules()).some(
-      (other) => other.sourceId === sourceId && other.path === path && other.kind === rule.kind,
-    );
-    await addDirectoryRule(rule);
-    let operation;
-    try {
-      operation = await moveFiles();
-      return operation;
-    } finally {
-      if (isNewRule && !operation?.counts.done) {
-        await removeDirectoryRule(rule);
-      }
-    }
-  }
-
   return {
     findDuplicates: serializeChange(findDuplicates, searchMutex),
     getSummary,
-    getGroupIds: groupRepository.getGroupIds,
+    getGroupIds: () => rules.waitUntilIdle().then(groupRepository.getGroupIds),
     getGroups: groupRepository.getGroups,
-    getAllGroups,
+    getAllGroups: serializeRead(reader.getAllGroups),
+    checkSources: reader.checkSources,
     keepFile: serializeChange(overrides.keepFile),
-    setMarked: serializeChange(overrides.setMarked),
-    setSkipped: serializeChange(groupRepository.setSkipped),
+    keepBetterFiles: serializeChange(overrides.keepBetterFiles),
     preferDirectory: serializeChange(overrides.preferDirectory),
-    getDirectoryRules: ruleRepository.getRules,
-    addDirectoryRule,
-    removeDirectoryRule,
-    countIncludedFiles: ruleRepository.countIncludedFiles,
-    buildReport,
+    setMarked: serializeChange(overrides.setMarked),
+    setSkipped: serializeChange(choiceRepository.setSkipped),
+    getDirectoryRules: rules.getRules,
+    addDirectoryRule: serializeChange(addDirectoryRule),
+    removeDirectoryRule: serializeChange(rules.removeRule),
+    countIncludedFiles: rules.countIncludedFiles,
+    buildReport: serializeRead(reader.buildReport),
     shareReport,
-    planMove: planCleanup,
-    planDeletion,
-    findRevokedRowIds: groupRepository.findRevokedRowIds,
-    moveToExcludedDirectory,
+    planMove: serializeRead(reader.planMove),
+    planDeletion: serializeRead(reader.planDeletion),
   };
 }

@@ -1,111 +1,142 @@
 import uuid from 'react-native-uuid';
-import { forEachBatch, forEachIndex } from '@/core/slices';
-import { createCandidateFinder } from './createCandidateFinder';
-import { CONTENT_REASONS, LOCKING_REASONS } from './reasons';
+import { filterInSlices, forEachBatch, forEachInSlices, mapInSlices } from '@/core/slices';
+import { CONTENT_REASONS, LOCKING_REASONS } from './assessment/codes';
+import { alignKeptPairs, findCompanionRowIds, restoreKeeperChoice } from './keptFiles';
 
+const READ_BATCH_SIZE = 500;
 const WRITE_BATCH_SIZE = 200;
 
-const getKeptFile = (group) => group[0][0];
+const KEPT_FILE_ASSESSMENT = { reason: null, advantages: [], isBetter: false };
 
-function* listOtherFiles(groups) {
-  const files = [];
-  const pairs = [];
-  const unhashedRowIds = [];
-  yield* forEachIndex(groups.length, (index) => {
-    const keptFile = getKeptFile(groups[index]);
-    for (const file of groups[index].flat()) {
-      if (!file.hasHash) {
-        unhashedRowIds.push(file.rowId);
-      }
-      if (file !== keptFile) {
-        files.push(file);
-        pairs.push([keptFile.rowId, file.rowId]);
-      }
-    }
-  });
-  return { files, pairs, unhashedRowIds };
-}
+const createGroup = (members) => ({ members, keptMember: members[0], keeperChoice: null });
 
 /**
  * Identical copies of a file that stays, such as a burst frame, are still duplicates of each other.
  * They leave their group for one of their own, so that Near and Loose mark all that Exact does.
+ * `contents` are arrays of identical members. Returns the groups that have two members or more.
  */
-function* splitGroups(groups, assessments) {
-  const isOtherPhoto = (file) => {
-    const { reason } = assessments.get(file);
-    return CONTENT_REASONS.includes(reason) || LOCKING_REASONS.includes(reason);
-  };
-  const remainingGroups = [];
-  const newGroups = [];
-  yield* forEachIndex(groups.length, (index) => {
-    const [keptContent, ...otherContents] = groups[index];
-    const remainingGroup = [keptContent];
-    for (const content of otherContents) {
-      if (content.length > 1 && content.some(isOtherPhoto)) {
-        newGroups.push([content]);
-      } else {
-        remainingGroup.push(content);
-      }
-    }
-    remainingGroups.push(remainingGroup);
-  });
-  return { remainingGroups, newGroups };
+function splitGroup([keptContent, ...otherContents], assessments) {
+  const getReason = (member) => assessments.get(member.rowId)?.reason ?? null;
+  const isLocked = (member) => LOCKING_REASONS.includes(getReason(member));
+  const isOtherPhoto = (member) => isLocked(member) || CONTENT_REASONS.includes(getReason(member));
+  const needsOwnGroup = (content) =>
+    content.length > 1 && (content.some(isOtherPhoto) || content.every(getReason));
+  const remainingMembers = [keptContent, ...otherContents.filter((other) => !needsOwnGroup(other))]
+    .flat()
+    .filter((member) => !isLocked(member));
+  return [remainingMembers, ...otherContents.filter(needsOwnGroup)]
+    .filter((members) => members.length > 1)
+    .map(createGroup);
 }
 
-/** Returns the rows of insertGroups for one group, or null when no file matches the kept one. */
-function buildRows(group, assessments) {
-  const [keptFile, ...otherFiles] = group.flat();
-  const files = otherFiles.filter(
-    (file) => !LOCKING_REASONS.includes(assessments.get(file).reason),
-  );
-  if (files.length === 0) {
-    return null;
-  }
-  const groupUuid = uuid.v4();
-  const { keptVersion } = assessments.get(files[0]);
-  const members = files.map((file) => {
-    const { reason, version } = assessments.get(file);
-    return [groupUuid, file.rowId, file.keepRank, reason === null, reason, ...version];
-  });
-  members.push([groupUuid, keptFile.rowId, keptFile.keepRank, false, null, ...keptVersion]);
-  return { group: [groupUuid, keptFile.rowId], members };
+function buildStoredGroup({ members, keptMember, keeperChoice }, getAssessment) {
+  return {
+    uuid: uuid.v4(),
+    keptRowId: keptMember.rowId,
+    keeperChoice,
+    isSkipped: members.every(({ choice }) => choice?.isSkipped),
+    members: members.map((member) => {
+      const { rowId, keepRank, companionRowIds, version, choice } = member;
+      const isKept = member === keptMember;
+      const assessment = isKept ? KEPT_FILE_ASSESSMENT : getAssessment(rowId);
+      const isUnmarkedByUser = choice?.isUnmarked ?? false;
+      const isMarked = !isKept && assessment.reason === null && !isUnmarkedByUser;
+      return {
+        rowId,
+        keepRank,
+        companionRowIds,
+        version,
+        isMarked,
+        isUnmarkedByUser,
+        ...assessment,
+      };
+    }),
+  };
 }
 
 /** Returns `runSearch`, which replaces the stored groups only when it has finished. */
-export function createSearch(services, { searchRepository, groupRepository, assessPairs }) {
-  const { indexing, scheduler } = services;
-  const findCandidateGroups = createCandidateFinder(services, { searchRepository });
-
-  /** Adds an entry to `assessments` for each file of `groups` but the kept ones. */
-  async function assessGroups(groups, assessments, { level, signal, onProgress }) {
-    const { files, pairs, unhashedRowIds } = await scheduler.run(listOtherFiles(groups), {
-      signal,
-    });
-    // A member's SHA-256 is what a later deletion verifies.
-    await indexing.hashFiles(unhashedRowIds, { signal });
-    const results = await assessPairs(pairs, { level, signal, onProgress });
-    const storing = forEachIndex(files.length, (index) =>
-      assessments.set(files[index], results[index]),
+export function createSearch({
+  assessMembers,
+  findCandidateGroups,
+  indexing,
+  runRepository,
+  scheduler,
+  searchRepository,
+}) {
+  /**
+   * Replaces each candidate with its member. The versions are read before the files are compared, so
+   * a file that changes in between makes its group stale. A file without SHA-256 is left out.
+   */
+  async function loadMembers(candidateGroups, { signal }) {
+    const candidates = [];
+    await forEachInSlices(scheduler, candidateGroups, (contents) =>
+      contents.flat().forEach((candidate) => candidates.push(candidate)),
     );
-    await scheduler.run(storing, { signal });
+    const unhashedRowIds = candidates.filter((file) => !file.hasHash).map((file) => file.rowId);
+    const { failedRowIds } = await indexing.hashFiles(unhashedRowIds, { signal });
+
+    const membersByRowId = new Map();
+    const batchOptions = { batchSize: READ_BATCH_SIZE, scheduler, signal };
+    await forEachBatch(candidates, batchOptions, async (batch) => {
+      const keepRanks = new Map(batch.map(({ rowId, keepRank }) => [rowId, keepRank]));
+      for (const file of await searchRepository.getMemberFiles([...keepRanks.keys()])) {
+        const { rowId, version, isProtected, isDamaged, choice } = file;
+        membersByRowId.set(rowId, {
+          rowId,
+          version,
+          isProtected,
+          isDamaged,
+          choice,
+          keepRank: keepRanks.get(rowId),
+          companionRowIds: findCompanionRowIds(file),
+        });
+      }
+    });
+    const toMembers = (content) => content.flatMap(({ rowId }) => membersByRowId.get(rowId) ?? []);
+    const contentGroups = await mapInSlices(scheduler, candidateGroups, (contents) =>
+      contents.map(toMembers).filter((content) => content.length > 0),
+    );
+    return { contentGroups: contentGroups.filter((contents) => contents.length > 0), failedRowIds };
   }
 
-  async function storeRun(run, { groups, assessments }, { signal, onProgress }) {
-    await groupRepository.startRun(run);
+  /** Returns the final groups, and `getAssessment(rowId)` against the kept file of each. */
+  async function assessGroups(contentGroups, startPhase) {
+    const firstGroups = await mapInSlices(scheduler, contentGroups, (contents) =>
+      createGroup(contents.flat()),
+    );
+    const firstAssessments = await assessMembers(firstGroups, startPhase('checking', 0.5, 0.85));
+    const splitGroups = await mapInSlices(scheduler, contentGroups, (contents) =>
+      splitGroup(contents, firstAssessments).map(restoreKeeperChoice),
+    );
+    const groups = await scheduler.run(alignKeptPairs(splitGroups.flat()));
+
+    // A kept file that was assessed in the first pass was not the kept file then.
+    const changedGroups = await filterInSlices(scheduler, groups, ({ keptMember }) =>
+      firstAssessments.has(keptMember.rowId),
+    );
+    const assessments = await assessMembers(changedGroups, startPhase('checking', 0.85, 0.9));
+    const getAssessment = (rowId) => assessments.get(rowId) ?? firstAssessments.get(rowId);
+    return { groups, getAssessment };
+  }
+
+  async function storeRun(run, { groups, getAssessment }, { signal, onProgress }) {
+    await runRepository.startRun(run);
     const batchOptions = { batchSize: WRITE_BATCH_SIZE, scheduler, signal, onProgress };
-    await forEachBatch(groups, batchOptions, (batch) => {
-      const rows = batch.map((group) => buildRows(group, assessments)).filter(Boolean);
-      return groupRepository.insertGroups(run.runId, {
-        groups: rows.map((row) => row.group),
-        members: rows.flatMap((row) => row.members),
-      });
-    });
-    await groupRepository.finishRun(run.runId, Date.now());
+    await forEachBatch(groups, batchOptions, (batch) =>
+      runRepository.insertGroups(
+        run.runId,
+        batch.map((group) => buildStoredGroup(group, getAssessment)),
+      ),
+    );
+    await runRepository.finishRun(run.runId, Date.now());
   }
 
   /** `onProgress` receives `{ phase, progress, fileCount, groupCount }`. */
   return async function runSearch({ sourceIds, level, signal, onProgress }) {
-    const { fileCount, comparableCount } = await searchRepository.countFiles(sourceIds, level);
+    const { comparableCount, uncomparedFiles } = await searchRepository.getCoverage(
+      sourceIds,
+      level,
+    );
     let groupCount = null;
 
     function startPhase(phase, start, end) {
@@ -119,26 +150,23 @@ export function createSearch(services, { searchRepository, groupRepository, asse
 
     const collisions = await searchRepository.getUnhashedCollisions(sourceIds);
     const hashingShare = collisions.length > 0 ? 0.3 : 0;
-    const hashing = startPhase('hashing', 0, hashingShare);
-    const { failedRowIds } = await indexing.hashFiles(collisions, hashing);
+    const hashing = await indexing.hashFiles(collisions, startPhase('hashing', 0, hashingShare));
 
-    const candidateGroups = await findCandidateGroups(startPhase('comparing', hashingShare, 0.6));
+    const candidateGroups = await findCandidateGroups(startPhase('comparing', hashingShare, 0.5));
     groupCount = candidateGroups.length;
+    const { contentGroups, failedRowIds } = await loadMembers(candidateGroups, { signal });
+    const result = await assessGroups(contentGroups, startPhase);
 
-    const assessments = new Map();
-    await assessGroups(candidateGroups, assessments, startPhase('checking', 0.6, 0.85));
-    const splitting = splitGroups(candidateGroups, assessments);
-    const { remainingGroups, newGroups } = await scheduler.run(splitting, { signal });
-    await assessGroups(newGroups, assessments, startPhase('checking', 0.85, 0.9));
-
-    const comparedCount = comparableCount - failedRowIds.length;
+    const unreadRowIds = [...new Set([...hashing.failedRowIds, ...failedRowIds])];
     const run = {
       runId: uuid.v4(),
       level,
-      comparedCount,
-      uncomparedCount: fileCount - comparedCount,
+      sourceIds,
+      comparedCount: Math.max(0, comparableCount - unreadRowIds.length),
+      uncomparedFiles: uncomparedFiles.concat(
+        unreadRowIds.map((rowId) => ({ rowId, isPending: false })),
+      ),
     };
-    const groups = remainingGroups.concat(newGroups);
-    await storeRun(run, { groups, assessments }, startPhase('checking', 0.9, 1));
+    await storeRun(run, result, startPhase('checking', 0.9, 1));
   };
 }

@@ -1,33 +1,34 @@
-import { useIsFocused } from '@react-navigation/native';
 import { EVENTS } from '@/core/events';
-import { useAppServices } from '@/store/AppContext';
-import { useServiceQuery } from '@/store/useServiceQuery';
+import { useAppServices } from '../AppContext';
+import { useServiceQuery } from '../useServiceQuery';
 
 // The totals read every member, so they wait for a scan or an operation to end.
-const SUMMARY_EVENT_NAMES = [
+const REFETCH_EVENTS = [
   EVENTS.duplicatesChanged,
+  EVENTS.indexCleared,
   EVENTS.operationFinished,
   EVENTS.sourceIndexed,
   EVENTS.sourceRemoved,
 ];
 
 /** The last search with its current totals; `data` is null before the first one. */
-export function useDuplicateSummary() {
+export function useDuplicateSummary({ isEnabled }) {
   const { duplicates } = useAppServices();
   return useServiceQuery({
-    queryKey: ['duplicateSummary'],
+    queryKey: ['duplicates', 'summary'],
     queryFn: duplicates.getSummary,
-    enabled: useIsFocused(),
-    refetchOn: SUMMARY_EVENT_NAMES,
+    enabled: isEnabled,
+    refetchOn: REFETCH_EVENTS,
   });
 }
 
-export function useDirectoryRules() {
+/** An override does not load the order again, so that no card moves while the user taps it. */
+export function useDuplicateGroupIds() {
   const { duplicates } = useAppServices();
   return useServiceQuery({
-    queryKey: ['directoryRules'],
-    queryFn: duplicates.getDirectoryRules,
-    refetchOn: [EVENTS.duplicatesChanged, EVENTS.operationFinished, EVENTS.sourceRemoved],
+    queryKey: ['duplicates', 'groupIds'],
+    queryFn: duplicates.getGroupIds,
+    refetchOn: [EVENTS.operationFinished],
   });
 }
 
@@ -35,12 +36,21 @@ export function useDirectoryRules() {
 export function useDuplicateGroup(groupId, fileCount = 0) {
   const { duplicates, files } = useAppServices();
   return useServiceQuery({
-    queryKey: ['duplicateGroup', groupId, fileCount],
+    queryKey: ['duplicates', 'group', groupId, fileCount],
     queryFn: async () => {
       const [group] = await duplicates.getGroups([groupId]);
       const rowIds = group?.members.slice(0, fileCount).map((member) => member.rowId);
       return group ? { ...group, files: await files.getFiles(rowIds) } : null;
     },
     refetchOn: [EVENTS.duplicatesChanged, EVENTS.filesChanged],
+  });
+}
+
+export function useDirectoryRules() {
+  const { duplicates } = useAppServices();
+  return useServiceQuery({
+    queryKey: ['duplicates', 'directoryRules'],
+    queryFn: duplicates.getDirectoryRules,
+    refetchOn: [...REFETCH_EVENTS, EVENTS.sourceAvailable],
   });
 }

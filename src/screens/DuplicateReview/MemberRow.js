@@ -1,0 +1,68 @@
+import { observer } from 'mobx-react-lite';
+import { View } from 'react-native';
+import { AppText, Icon, StatusLabel, Thumbnail, Touchable } from '@/components/atoms';
+import { useAppStores } from '@/store/AppContext';
+import { useStyles } from './styles';
+import { joinTexts } from './texts';
+import { useMemberTexts } from './useMemberTexts';
+
+const SOURCE_ICONS = { local: 'cellphone', external: 'usb-flash-drive', network: 'nas' };
+
+/**
+ * One file of a group. Identical files differ only in their location, so their rows show no picture
+ * and no size. `pathText` is empty for such a file in the root of its source.
+ */
+function MemberRowView({ member, file, groupState, pathText, isIdentical, onPress }) {
+  const styles = useStyles();
+  const source = useAppStores().sources.getSource(file.sourceId);
+  const texts = useMemberTexts({ member, file, groupState });
+  const captions = [
+    !isIdentical && joinTexts([texts.dimensions, texts.size]),
+    joinTexts([pathText && source?.name, texts.pair]),
+  ].filter(Boolean);
+  const label = joinTexts(
+    [
+      file.name,
+      texts.status,
+      texts.advantages,
+      texts.reason,
+      texts.dimensions,
+      joinTexts([texts.size, texts.format]),
+      texts.date,
+      texts.directory,
+      texts.pair,
+    ],
+    ', ',
+  );
+
+  return (
+    <Touchable label={label} style={styles.member} onPress={() => onPress(texts.directory)}>
+      {isIdentical ? (
+        <View style={styles.sourceIcon}>
+          <Icon name={SOURCE_ICONS[source?.kind ?? 'local']} />
+        </View>
+      ) : (
+        <Thumbnail file={file} style={styles.thumbnail} />
+      )}
+      <View style={styles.memberBody}>
+        <View style={styles.memberTexts}>
+          <AppText variant="chip">{pathText || source?.name}</AppText>
+          {captions.map((caption) => (
+            <AppText key={caption} variant="caption" color="secondaryText">
+              {caption}
+            </AppText>
+          ))}
+          {texts.advantages && (
+            <AppText variant="captionStrong" color="dangerText">
+              {texts.advantages}
+            </AppText>
+          )}
+          {texts.reason && <AppText variant="captionStrong">{texts.reason}</AppText>}
+        </View>
+        <StatusLabel title={texts.status} variant={texts.statusVariant} style={styles.status} />
+      </View>
+    </Touchable>
+  );
+}
+
+export const MemberRow = observer(MemberRowView);

@@ -1,0 +1,21 @@
+const MIN_SEGMENT_COUNT = 2;
+
+export const joinTexts = (texts, separator = ' · ') => texts.filter(Boolean).join(separator);
+
+/**
+ * Shortens each of `paths` to its last segments, as "… / Pictures / Import", and keeps as many as
+ * it takes to tell it from the other paths.
+ */
+export function shortenPaths(paths) {
+  const getSuffix = (path, segmentCount) => path.split('/').slice(-segmentCount).join(' / ');
+  return paths.map((path) => {
+    const isAmbiguous = (count) =>
+      paths.some((other) => other !== path && getSuffix(other, count) === getSuffix(path, count));
+    let segmentCount = MIN_SEGMENT_COUNT;
+    while (isAmbiguous(segmentCount)) {
+      segmentCount += 1;
+    }
+    const isShortened = segmentCount < path.split('/').length;
+    return `${isShortened ? '… / ' : ''}${getSuffix(path, segmentCount)}`;
+  });
+}

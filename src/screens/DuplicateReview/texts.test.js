@@ -1,0 +1,15 @@
+import { shortenPaths } from './texts';
+
+test('shortens a path at a separator', () => {
+  expect(shortenPaths(['Users/me/Pictures/Import', 'Japan'])).toEqual([
+    '… / Pictures / Import',
+    'Japan',
+  ]);
+});
+
+test('keeps the segment in which two paths differ', () => {
+  expect(shortenPaths(['a/old/2019/Japan', 'a/new/2019/Japan'])).toEqual([
+    '… / old / 2019 / Japan',
+    '… / new / 2019 / Japan',
+  ]);
+});

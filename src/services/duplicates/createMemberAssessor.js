@@ -1,0 +1,36 @@
+import { filterInSlices, forEachInSlices, mapInSlices } from '@/core/slices';
+
+/**
+ * Returns `assessMembers(groups, options)`. For groups of `{ keptMember, members }`, it resolves
+ * with a Map of each other member's row id to `{ reason, advantages, isBetter }`. A member is better
+ * when it has an advantage over the kept file, and that file has none over it.
+ */
+export function createMemberAssessor({ assessPairs, scheduler }) {
+  return async function assessMembers(groups, { level, signal, onProgress }) {
+    const pairs = [];
+    await forEachInSlices(scheduler, groups, ({ keptMember, members }) => {
+      for (const { rowId } of members.filter((member) => member !== keptMember)) {
+        pairs.push([keptMember.rowId, rowId]);
+      }
+    });
+    const results = await assessPairs(pairs, { level, signal, onProgress });
+    const assessments = new Map();
+    await forEachInSlices(scheduler, results, ({ reason, advantages }, index) => {
+      const [, rowId] = pairs[index];
+      assessments.set(rowId, { reason, advantages, isBetter: false });
+    });
+
+    const hasAdvantages = ([, rowId]) => assessments.get(rowId).advantages.length > 0;
+    const reversedPairs = await mapInSlices(
+      scheduler,
+      await filterInSlices(scheduler, pairs, hasAdvantages),
+      ([keptRowId, rowId]) => [rowId, keptRowId],
+    );
+    const reversedResults = await assessPairs(reversedPairs, { level, signal });
+    await forEachInSlices(scheduler, reversedResults, ({ advantages }, index) => {
+      const [rowId] = reversedPairs[index];
+      assessments.get(rowId).isBetter = advantages.length === 0;
+    });
+    return assessments;
+  };
+}
