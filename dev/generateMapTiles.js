@@ -115,7 +115,7 @@ fs.mkdirSync(OUTPUT_DIRECTORY);
 const tileNames = [];
 for (let column = 0; column < TILE_COLUMN_COUNT; column += 1) {
   for (let row = 0; row < TILE_ROW_COUNT; row += 1) {
-    const tile = mapTiles.describeTile(column, row);
+    const tile = mapTiles.getTileBounds(column, row);
     const land = clipShapes(landShapes, tile);
     const towns = encodeTowns(tile);
     if (land.length > 0 || towns.length > 0) {

@@ -99,11 +99,7 @@ test('a pinch changes the column count and keeps the pinched tile in place', asy
   await expect.poll(async () => Math.abs((await getCenter(tile)).y - center.y)).toBeLessThan(20);
 });
 
-test('the fast scroller reaches the last month with few tiles mounted', async ({
-  page,
-  device,
-  launchApp,
-}) => {
+async function dragScrollerToEnd({ page, device, launchApp }) {
   await openLongList({ page, device, launchApp });
   await page.getByTestId('thumbnail-grid').evaluate((grid) => grid.scrollBy(0, 50));
   const handle = page.getByRole('slider', { name: 'Fast scroller' });
@@ -111,9 +107,25 @@ test('the fast scroller reaches the last month with few tiles mounted', async ({
 
   const fingers = await pressFingers(page, [await getCenter(handle)]);
   await fingers.moveTo([{ x: 380, y: 830 }]);
+  await page.getByTestId('scroller-label').getByText('Nov 2021').waitFor();
+  return fingers;
+}
+
+test('the fast scroller names the month that it reaches', async ({ page, device, launchApp }) => {
+  await dragScrollerToEnd({ page, device, launchApp });
 
   await expect(page.getByTestId('scroller-label')).toHaveText('Nov 2021');
+});
+
+test('the fast scroller reaches the end with few tiles mounted', async ({
+  page,
+  device,
+  launchApp,
+}) => {
+  const fingers = await dragScrollerToEnd({ page, device, launchApp });
+
   await fingers.release();
+
   await expect(getTile(page, '1999.jpg')).toBeInViewport();
   expect(await getTiles(page).count()).toBeLessThanOrEqual(300);
 });
@@ -182,7 +194,7 @@ test('a long press on a directory chip opens its menu', async ({ page, device, l
 test('the breadcrumb returns to the source', async ({ page, device, launchApp }) => {
   await openSubdirectory({ page, device, launchApp });
   await page.getByRole('button', { name: 'Day 2' }).click();
-  await expect(getHeading(page, 'Day 2')).toBeVisible();
+  await getHeading(page, 'Day 2').waitFor();
 
   await page.getByRole('button', { name: 'Folders' }).click();
   await page.getByRole('button', { name: 'Travel' }).click();

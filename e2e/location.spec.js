@@ -8,19 +8,33 @@ import { browseVolume } from './support/viewer';
 
 const COAST = { copyOf: path.join(SAMPLE_PHOTOS_DIRECTORY, 'Coast') };
 
-test('acceptance 8: a photo taken 2 km away is listed at 5 km and not at 1 km', async ({
+async function findNearby({ page, device, launchApp }) {
+  await browseVolume({ page, device, launchApp }, COAST);
+  await openInfoSheet(page, 'harbor-village-dusk.jpg');
+  await page.getByRole('button', { name: 'Find nearby' }).click();
+}
+
+test('acceptance 8: a photo taken 2 km away is listed at 5 km', async ({
   page,
   device,
   launchApp,
 }) => {
-  await browseVolume({ page, device, launchApp }, COAST);
-  await openInfoSheet(page, 'harbor-village-dusk.jpg');
-  await page.getByRole('button', { name: 'Find nearby' }).click();
+  await findNearby({ page, device, launchApp });
 
   await setRadius(page, '5 km');
+
   await expect(getTile(page, 'beach-from-above.jpg')).toHaveText('2 km');
+});
+
+test('acceptance 8: a photo taken 2 km away is not listed at 1 km', async ({
+  page,
+  device,
+  launchApp,
+}) => {
+  await findNearby({ page, device, launchApp });
 
   await setRadius(page, '1 km');
+
   await expect(page.getByRole('button', { name: 'Show 1 result' })).toBeVisible();
   await expect(getTile(page, 'beach-from-above.jpg')).toBeHidden();
 });

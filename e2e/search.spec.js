@@ -39,29 +39,34 @@ test('acceptance 6: an AI text search ranks the beach photos first', async ({
   await expect(getTile(page, 'beach-boardwalk.jpg')).toHaveText(/^0\.\d\d$/);
 });
 
+async function searchOffline({ page, device, launchApp }) {
+  await addSamplePhotos(device, { aiEnabled: true });
+  device.state.embeddingMode = 'networkError';
+  await launchApp();
+  await openTab(page, 'Search');
+  await searchText(page, 'dog on a beach');
+  await page.getByText('AI search needs a connection').waitFor();
+}
+
 test('acceptance 7: an offline text search offers colors instead', async ({
   page,
   device,
   launchApp,
 }) => {
-  await addSamplePhotos(device, { aiEnabled: true });
-  device.state.embeddingMode = 'networkError';
-  await launchApp();
-  await openTab(page, 'Search');
+  await searchOffline({ page, device, launchApp });
 
-  await searchText(page, 'dog on a beach');
-
-  await expect(page.getByText('AI search needs a connection')).toBeVisible();
   await expect(page.getByText('Search by color instead. It works offline.')).toBeVisible();
+});
+
+test('the colors of the offline message find photos', async ({ page, device, launchApp }) => {
+  await searchOffline({ page, device, launchApp });
+
   await getButton(page, 'Green').click();
+
   await expect.poll(() => getFirstTileNames(page, 3)).toContain('wet-grass.jpg');
 });
 
-test('a filter narrows a text search until its chip is removed', async ({
-  page,
-  device,
-  launchApp,
-}) => {
+async function searchWithFilter({ page, device, launchApp }) {
   await addSamplePhotos(device);
   await launchApp();
   await openTab(page, 'Search');
@@ -70,7 +75,16 @@ test('a filter narrows a text search until its chip is removed', async ({
   await page.getByRole('textbox', { name: 'Name' }).fill('YOUNG');
   await openTab(page, 'Text');
   await searchText(page, 'deer');
+}
+
+test('a filter narrows a text search', async ({ page, device, launchApp }) => {
+  await searchWithFilter({ page, device, launchApp });
+
   await expect.poll(() => getTileNames(page)).toEqual(['young-deer.jpg']);
+});
+
+test("removing a filter's chip widens the results", async ({ page, device, launchApp }) => {
+  await searchWithFilter({ page, device, launchApp });
 
   await getButton(page, 'Remove filter: Name: YOUNG').click();
 

@@ -20,21 +20,34 @@ test('acceptance 2: a folder with 50 images reaches ready', async ({ page, devic
   expect(services.sources.getSources()).toMatchObject([{ status: 'ready', indexedCount: 50 }]);
 });
 
-test('acceptance 12: a disconnected share is unavailable and still shows its thumbnails', async ({
-  page,
-  device,
-  launchApp,
-}) => {
+async function openDisconnectedShare({ page, device, launchApp }) {
   await launchApp();
   const files = await buildImages(['a.jpg', 'b.jpg']);
   const share = await addSource(page, device, { name: 'Archive', kind: 'network', files });
   share.isConnected = false;
-
   await openSource(page, 'Archive');
+  await page.getByText('This source is unavailable').waitFor();
+}
 
-  await expect(page.getByText('This source is unavailable')).toBeVisible();
+test('acceptance 12: a disconnected share still shows its thumbnails', async ({
+  page,
+  device,
+  launchApp,
+}) => {
+  await openDisconnectedShare({ page, device, launchApp });
+
   const thumbnail = page.getByRole('button', { name: 'a.jpg' }).locator('img');
   await expect(thumbnail).toHaveJSProperty('naturalWidth', 96);
+});
+
+test('acceptance 12: a disconnected share is marked unavailable', async ({
+  page,
+  device,
+  launchApp,
+}) => {
+  await openDisconnectedShare({ page, device, launchApp });
+
   await page.getByRole('button', { name: 'Back' }).click();
+
   await expect(getSourceButton(page, 'Archive')).toContainText('Unavailable');
 });

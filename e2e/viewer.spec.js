@@ -87,14 +87,22 @@ test('a zoomed photo pans to its edge before it pages', async ({ page, device, l
   await pollPhoto(page, 'c.jpg', 'x').toBe(0);
 });
 
-test('a tap hides the controls and another shows them', async ({ page, device, launchApp }) => {
+test('a tap hides the controls', async ({ page, device, launchApp }) => {
+  await openLargePhoto({ page, device, launchApp });
+
+  await page.touchscreen.tap(CENTER.x, CENTER.y);
+
+  await expect(page.getByRole('button', { name: 'Share' })).toBeHidden();
+});
+
+test('a tap shows the hidden controls', async ({ page, device, launchApp }) => {
   await openLargePhoto({ page, device, launchApp });
   const shareButton = page.getByRole('button', { name: 'Share' });
+  await page.touchscreen.tap(CENTER.x, CENTER.y);
+  await shareButton.waitFor({ state: 'hidden' });
 
   await page.touchscreen.tap(CENTER.x, CENTER.y);
-  await expect(shareButton).toBeHidden();
 
-  await page.touchscreen.tap(CENTER.x, CENTER.y);
   await expect(shareButton).toBeVisible();
 });
 
@@ -118,7 +126,7 @@ test('the slideshow advances until a touch pauses it', async ({ page, device, la
   await openViewer(page, 'c10.jpg');
 
   await page.getByRole('button', { name: 'Slideshow' }).click();
-  await expect(getViewerPhoto(page, 'c11.jpg')).toBeVisible();
+  await getViewerPhoto(page, 'c11.jpg').waitFor();
   await page.touchscreen.tap(CENTER.x, CENTER.y);
 
   await expect(page.getByRole('button', { name: 'Resume' })).toBeVisible();

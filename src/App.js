@@ -53,7 +53,7 @@ function useLanguageSetting(i18n, { settings }) {
   );
 }
 
-/** Holds jobs while the app is in the background, and checks the sources when it returns. */
+/** Pauses jobs while the app is in the background, and checks the sources when it returns. */
 function useAppLifecycle({ scheduler, indexing }) {
   useEffect(() => {
     scheduler.resume();

@@ -74,7 +74,7 @@ function resetClippedViews() {
 async function captureWhenStable(page) {
   await page.evaluate(resetClippedViews);
   let previousImage = await page.screenshot();
-  for (let attempt = 0; attempt < 8; attempt += 1) {
+  for (let captureCount = 0; captureCount < 8; captureCount += 1) {
     const image = await page.screenshot();
     if (image.equals(previousImage)) {
       break;

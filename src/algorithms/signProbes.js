@@ -18,7 +18,8 @@ function packSigns(values) {
  * is large, so those dimensions weigh three times as much as the weak ones.
  */
 export function buildSignProbes(vector, mean) {
-  // All embeddings have almost the same coordinate along their mean, so it ranks nothing.
+  // All embeddings have almost the same coordinate along their mean, so that component of
+  // `vector` does not affect the ranking.
   const meanFactor = computeDotProduct(vector, mean) / (computeDotProduct(mean, mean) || 1);
   const direction = vector.map((value, index) => value - meanFactor * mean[index]);
   const threshold = direction.map(Math.abs).sort()[Math.floor(WEAK_SHARE * vector.length)];

@@ -15,7 +15,7 @@ export function runToCompletion(computation) {
   return step.value;
 }
 
-/** Shares the JavaScript thread between long jobs and the UI, and holds jobs in the background. */
+/** Runs long jobs in time slices, and pauses them while the app is in the background. */
 export function createScheduler() {
   let isPaused = false;
   const timeouts = new Set();

@@ -26,7 +26,7 @@ function buildStraightenedSql(columnName) {
 /** Matches a folded column that equals or contains `text`. Unlike LIKE, instr has no wildcards. */
 export function buildTextComparison(columnName, { text, isExact }) {
   const searchedText = straightenQuotes(foldText(text));
-  // The replacements rule out an index, so only a text with quotes pays for them.
+  // replace() prevents the use of an index, so it is applied only when the text has quotes.
   const valueSql = /['"]/.test(searchedText) ? buildStraightenedSql(columnName) : columnName;
   return {
     sql: isExact ? `${valueSql} = ?` : `instr(${valueSql}, ?) > 0`,

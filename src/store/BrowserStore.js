@@ -84,7 +84,7 @@ export class BrowserStore {
     return this.listing !== null && this.listing.rowIds.length >= this.listing.fileCount;
   }
 
-  /** A layout is never rearranged unasked, so it can lack files or the colors of some. */
+  /** A layout is recomputed only on request, so it can lack files or the colors of some. */
   get isLayoutOutdated() {
     if (!this.layout || !this.listing) {
       return false;
@@ -195,7 +195,8 @@ export class BrowserStore {
       if (this.isComplete) {
         return;
       }
-      // The first tiles query their files before the whole list occupies the database.
+      // The read connection is serial, so the first tiles' queries are sent before that of the
+      // whole list.
       await scheduler.yieldThread(signal);
     } else if (isLayoutSort(sort)) {
       const onProgress = action((progress) => Object.assign(this, { progress }));

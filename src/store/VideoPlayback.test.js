@@ -207,14 +207,22 @@ test('ignores progress from before a seek', () => {
   expect(playback.positionSec).toBe(5);
 });
 
-test("changes the player's rate only once it plays forward", () => {
+test("keeps the player's rate while paused", () => {
   const { playback } = startPlayback();
   playback.pause();
 
   playback.setSpeed(4);
+
   expect(playback.playerRate).toBe(1);
+});
+
+test("changes the player's rate once it plays forward", () => {
+  const { playback } = startPlayback();
+  playback.pause();
+  playback.setSpeed(4);
 
   playback.play();
+
   expect(playback.playerRate).toBe(4);
 });
 

@@ -41,14 +41,22 @@ test('keeps its pages after a single swipe in 100,000 files', () => {
   expect(session.pageRowIds).toBe(pageRowIds);
 });
 
-test('moves its window only after the pager has stopped', () => {
+test('keeps its window while the pager moves', () => {
   const { session } = startSession(buildRowIds(100), 50);
 
   session.update({ isPaging: true });
   session.selectFile(59);
+
   expect(session.pageRowIds.at(-1)).toBe(60);
+});
+
+test('moves its window after the pager has stopped', () => {
+  const { session } = startSession(buildRowIds(100), 50);
+  session.update({ isPaging: true });
+  session.selectFile(59);
 
   session.update({ isPaging: false });
+
   expect(session.pageRowIds.at(-1)).toBe(69);
 });
 

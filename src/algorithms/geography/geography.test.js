@@ -2,7 +2,7 @@ import { geoDistance } from 'd3-geo';
 import * as fc from 'fast-check';
 import { runToCompletion } from '@/core/scheduler';
 import { EARTH_RADIUS_KM, getBoundingBox, getDistanceKm } from './distance';
-import { decodeLine, describeTile, encodeLine, getTilesInBox } from './mapTiles';
+import { decodeLine, getTileBounds, encodeLine, getTilesInBox } from './mapTiles';
 import { clusterMatches } from './nearbyFiles';
 
 const arbitraryPoint = fc.record({
@@ -33,7 +33,7 @@ test('takes each tile around a pole once', () => {
 });
 
 test('decodes the line that it encoded', () => {
-  const tile = describeTile(38, 26);
+  const tile = getTileBounds(38, 26);
   const line = [
     [14.5, 40.625],
     [14.25, 40.75],

@@ -8,7 +8,7 @@ export const TILE_ROW_COUNT = 180 / TILE_DEGREES;
 
 const UNITS_PER_DEGREE = 1000;
 
-export function describeTile(column, row) {
+export function getTileBounds(column, row) {
   return {
     name: `${column}-${row}`,
     west: column * TILE_DEGREES - 180,
@@ -25,7 +25,7 @@ export function getTilesInBox({ south, north, west, east }) {
   for (let row = toRow(south); row <= toRow(north); row += 1) {
     for (let offset = 0; offset < columnCount; offset += 1) {
       tiles.push(
-        describeTile((toColumn(west) + offset + TILE_COLUMN_COUNT) % TILE_COLUMN_COUNT, row),
+        getTileBounds((toColumn(west) + offset + TILE_COLUMN_COUNT) % TILE_COLUMN_COUNT, row),
       );
     }
   }

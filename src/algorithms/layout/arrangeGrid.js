@@ -6,21 +6,24 @@ import { snapToGrid } from './snapToGrid';
 const MAX_PASS_COUNT = 110;
 const MIN_PASS_COUNT = 20;
 /** Grids up to this size get MAX_PASS_COUNT passes. */
-const FULL_EFFORT_CELL_COUNT = 1000;
+const MAX_PASS_CELL_COUNT = 1000;
 /** Above that, ten times the cells get about a fifth of the passes. */
-const EFFORT_EXPONENT = 0.67;
+const PASS_COUNT_EXPONENT = 0.67;
 const SWEEPS_PER_PASS = 8;
 /** The first filter radius, as a fraction of the column count. */
 const INITIAL_RADIUS_RATIO = 0.4;
 /** The largest row or column distance of a swap, as a fraction of the filter radius. */
 const SWAP_DISTANCE_RATIO = 0.8;
-/** A vector is part of its own target, which holds it in place; this share of it is discounted. */
+/**
+ * The box filter includes a cell's own vector in that cell's target, which biases the cost against
+ * a swap. This fraction of that contribution is subtracted.
+ */
 const SELF_DISCOUNT = 0.5;
 const SNAP_PROGRESS = 0.05;
 
 function getPassCount(cellCount) {
-  const effort = (FULL_EFFORT_CELL_COUNT / cellCount) ** EFFORT_EXPONENT;
-  const passCount = Math.round(MAX_PASS_COUNT * effort);
+  const passFraction = (MAX_PASS_CELL_COUNT / cellCount) ** PASS_COUNT_EXPONENT;
+  const passCount = Math.round(MAX_PASS_COUNT * passFraction);
   return Math.max(MIN_PASS_COUNT, Math.min(MAX_PASS_COUNT, passCount));
 }
 

@@ -47,7 +47,7 @@ function BrowserMapView({ browser, cells, ...mapProps }) {
 
 const BrowserMap = observer(BrowserMapView);
 
-/** The grid or the map, or the state that stands in for it. */
+/** The grid or the map, or the loading, error or empty state. */
 function BrowserBodyView({ browser, revealRowId }) {
   const styles = useStyles();
   const { t } = useTranslation();

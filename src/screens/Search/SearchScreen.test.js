@@ -85,17 +85,26 @@ describe('Text', () => {
     expect(await findButton('Search')).toBeDisabled();
   });
 
+  const countRequests = (calls) =>
+    calls.filter((call) => call.portName === 'embeddingService').length;
+
   test('sends nothing until the user has agreed to the host', async () => {
     const device = await openSearch();
     const calls = device.recordCalls();
-    const countRequests = () => calls.filter((call) => call.portName === 'embeddingService').length;
 
     await pressControl('button', 'Turn on AI search');
     await screen.findByText(/224-pixel thumbnail .* to embeddings\.example/);
-    expect(countRequests()).toBe(0);
+
+    expect(countRequests(calls)).toBe(0);
+  });
+
+  test('sends the thumbnails once the user has agreed', async () => {
+    const calls = (await openSearch()).recordCalls();
+
+    await pressControl('button', 'Turn on AI search');
     await pressControl('button', 'Turn on');
 
-    await waitFor(() => expect(countRequests()).toBe(2));
+    await waitFor(() => expect(countRequests(calls)).toBe(2));
   });
 
   test('says that a build without an endpoint has no AI search', async () => {

@@ -14,7 +14,7 @@ function SlideshowIntervalSliderView({ label, textProps }) {
   const { t } = useTranslation();
   const { showError } = useToast();
   const { settings } = useAppStores();
-  // The stored value follows only after its write, too late for the thumb.
+  // The setting changes only after it is written, so local state holds the slider's position.
   const [shownSec, setShownSec] = useState(settings.values.slideshowSec);
   const valueText = t('settings:seconds', { seconds: shownSec });
 

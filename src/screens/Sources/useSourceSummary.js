@@ -14,7 +14,7 @@ function formatRemainingTime(t, remainingMs) {
     : t('sources:summary.hoursLeft', { hourCount: Math.round(minuteCount / 60) });
 }
 
-function describeProgress(t, { progress, fileCount }) {
+function formatProgressParts(t, { progress, fileCount }) {
   if (progress === null || progress.stepName === 'listing') {
     return [t('common:fileCount', { count: fileCount })];
   }
@@ -24,7 +24,7 @@ function describeProgress(t, { progress, fileCount }) {
   ];
 }
 
-function describeLastScan(t, formatDate, lastScan) {
+function formatLastScan(t, formatDate, lastScan) {
   return toDay(lastScan) === toDay(Date.now())
     ? t('sources:summary.scannedToday')
     : t('sources:summary.scannedOn', { date: formatDate(toDay(lastScan), 'day') });
@@ -38,9 +38,9 @@ export function useSourceSummary(source) {
 
   switch (getSourceState(source).name) {
     case 'ready':
-      return `${fileCountText} · ${describeLastScan(t, formatDate, source.lastScan)}`;
+      return `${fileCountText} · ${formatLastScan(t, formatDate, source.lastScan)}`;
     case 'indexing':
-      return describeProgress(t, source).join(' · ');
+      return formatProgressParts(t, source).join(' · ');
     case 'unindexed':
       return t('sources:summary.unindexed');
     case 'emptied':

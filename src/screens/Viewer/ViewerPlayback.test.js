@@ -105,11 +105,18 @@ describe('a video', () => {
 });
 
 describe('the slideshow', () => {
-  test('keeps the screen awake until it is stopped', async () => {
+  test('keeps the screen awake', async () => {
     const { device } = await launchViewer();
 
-    const slideshow = await startSlideshow();
+    await startSlideshow();
+
     await waitFor(() => expect(device.state.keepAwakeTags.size).toBe(1));
+  });
+
+  test('releases the wake lock when it is stopped', async () => {
+    const { device } = await launchViewer();
+    const slideshow = await startSlideshow();
+
     fireEvent(slideshow, 'responderGrant');
     await pressControl('button', 'Stop');
 

@@ -22,7 +22,7 @@ function useSession(sessionId) {
   return session;
 }
 
-/** Returns the current file. While that loads it returns the one before, so that no bar blinks. */
+/** Returns the current file. While that loads it returns the one before, so that the bars stay mounted. */
 function useCurrentFile(session) {
   const { indexing } = useAppServices();
   const { currentRowId } = session;

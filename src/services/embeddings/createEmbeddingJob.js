@@ -24,7 +24,7 @@ export function createEmbeddingJob({
   let progress = { status: 'idle', embeddedCount: 0, totalCount: 0 };
   let runningTask = null;
   let isPassRequested = false;
-  // It outlives an interrupted pass, so that one image the server refuses cannot block the rest.
+  // It is kept after an interrupted pass, so that one image the server refuses cannot block the rest.
   let lastRowId = 0;
 
   function publishProgress(changes) {

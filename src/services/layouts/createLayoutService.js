@@ -10,7 +10,7 @@ const LOADING_PROGRESS = 0.1;
 export function createLayoutService({ database, embeddings, scheduler }) {
   const repository = createLayoutRepository(database);
 
-  /** The key names the files and not the scope, so scopes with the same files share a layout. */
+  /** The key is derived from the files and not from the scope, so scopes with the same files share a layout. */
   async function getCacheKey({ scope, sortKey, includesEmbeddings }) {
     const fingerprint = await repository.getFingerprint(scope, { includesEmbeddings });
     const modelName = includesEmbeddings ? embeddings.getModelName() : null;
@@ -50,7 +50,7 @@ export function createLayoutService({ database, embeddings, scheduler }) {
     }
 
     const files = await loadFiles(request);
-    // Indexing can change files between two pages; the result then belongs to no key.
+    // Indexing can change files between two pages; the result then matches no cache key.
     const isCacheable = files.length > 0 && cacheKey === (await getCacheKey(request));
     const layout = await scheduler.run(computeLayout(files, sortKey), {
       signal,

@@ -8,7 +8,7 @@ export const RESULT_LIMIT = 100;
 /** Above twice this many embeddings, only this many are scored exactly. */
 const CANDIDATE_COUNT = 4250;
 
-/** A photo with less of a hue than this does not show it. */
+/** A photo whose bin of a hue is below this value is no result for that hue. */
 const MIN_HUE_SCORE = 0.02;
 
 function toResult(method, matches, coveredCount, totalCount) {

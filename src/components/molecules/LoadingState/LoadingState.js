@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { AppText, Button, ProgressBar } from '@/components/atoms';
 import { styles } from './styles';
 
-/** Fills the space of content that is on its way. */
+/** Fills the space of content that is loading. */
 export function LoadingState({ title, progress = null, onCancel }) {
   const { t } = useTranslation();
   const shownTitle = title ?? t('common:loading');

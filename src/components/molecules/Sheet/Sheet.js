@@ -46,7 +46,8 @@ export function Sheet({
     }
     return peekHeightShare && [height * peekHeightShare];
   }, [isFullHeight, peekHeightShare, height]);
-  // A peeking sheet is part of its screen, which answers Back only while it is in front.
+  // A sheet with peekHeightShare belongs to its screen, so it handles Back only while that screen
+  // is focused.
   useBackHandler(onDismiss, !peekHeightShare);
 
   const insetStyle = {

@@ -5,6 +5,6 @@ export const styles = StyleSheet.create({
   content: { pointerEvents: 'none' },
   layer: { position: 'absolute', inset: 0 },
   detailLayer: { position: 'absolute', top: 0, left: 0, transformOrigin: 'top left' },
-  // Less dim than in the grid, since here the thumbnail is all that can be seen of the photo.
+  // The opacity is higher than in the grid, because the original cannot be shown.
   unavailable: { opacity: 0.7 },
 });

@@ -23,7 +23,7 @@ function MosaicImageView({ uri }) {
 
 export const MosaicImage = memo(MosaicImageView);
 
-/** The color of every file, under the tiles. It shows where a pan or a zoom outruns them. */
+/** Every file's color, under the tiles. It is visible where tiles have not been mounted yet. */
 export function MosaicBackdrop({ uri, geometry, controls }) {
   const styles = useStyles();
   const { cellSize, x, y } = controls;

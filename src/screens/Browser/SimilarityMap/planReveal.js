@@ -2,7 +2,7 @@ import { centerCamera, MAX_CELL_SIZE } from './camera';
 import { findRepresentative, getSpan, getTileBounds } from './tileWindow';
 
 const ZOOM_STEP = 1.25;
-/** Absorbs rounding in the position of a tile at the viewport's edge. */
+/** The tolerance for rounding errors in the position of a tile at the viewport's edge. */
 const EDGE_TOLERANCE = 0.5;
 
 function getTile(cell, span, { columnCount }) {

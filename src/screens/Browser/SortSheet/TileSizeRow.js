@@ -6,7 +6,7 @@ import { ListRow } from '@/components/molecules';
 import { useAppStores } from '@/store/AppContext';
 import { COLUMN_COUNT_RANGE } from '../ThumbnailGrid/columnCounts';
 
-/** Does what a pinch does, for those who cannot pinch. */
+/** Changes the column count with buttons, as an accessible alternative to the pinch. */
 function TileSizeRowView() {
   const { t } = useTranslation();
   const { settings } = useAppStores();

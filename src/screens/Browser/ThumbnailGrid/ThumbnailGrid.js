@@ -45,7 +45,7 @@ function useViewport({ listing, size, topInset, bottomInset }) {
   return viewport;
 }
 
-/** Has the files on screen indexed before the others. */
+/** Asks the indexing service to process the visible files first. */
 function useIndexingPriority(viewport) {
   const { indexing } = useAppServices();
   const isFocused = useIsFocused();

@@ -77,7 +77,7 @@ export function useDragSelection({ viewport, selection }) {
   );
   useEffect(() => handlers.endDrag, [handlers]);
 
-  // Every step changes the selection, which lives on the JavaScript thread.
+  // The callbacks run on the JavaScript thread, because each one changes the selection store.
   const dragGesture = useMemo(
     () =>
       Gesture.Pan()

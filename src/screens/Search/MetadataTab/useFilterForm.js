@@ -37,7 +37,7 @@ export function useFilterForm() {
 
   function removeRow(index) {
     const rows = getValues('rows');
-    // The next row takes over the OR, or it would join the group above.
+    // The next row inherits the OR operator; otherwise it would join the preceding group.
     if (rows[index].operator === 'or' && index + 1 < rows.length) {
       changeRow(index + 1, { operator: 'or' });
     }

@@ -9,7 +9,7 @@ export const useStyles = createStylesHook((colors) => ({
   // Leaves each swatch a 44-point target on a 320-point screen.
   offlineNotice: { paddingHorizontal: SPACING.md },
   hueGrid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SWATCH_MARGIN },
-  // Six in a row, whatever the rounding.
+  // The width leaves a margin for rounding, so that six swatches always fit in a row.
   hueCell: { flexBasis: '16%', flexGrow: 1, padding: SWATCH_MARGIN },
   swatch: { height: 44, borderWidth: BORDER.thin, borderColor: colors.foreground },
 }));

@@ -58,7 +58,7 @@ function BottomBarView({ session, file, actions, screenSize }) {
   }
 
   const isSingleRow = screenSize.height < MAX_SINGLE_ROW_HEIGHT;
-  // The strip stays under the finger that scrubs past a video.
+  // The strip stays mounted during a scrub, also while the current file is a video.
   const hasVideoControls = file.mediaType === 'video' && !session.isScrubbing;
   return (
     <View style={isSingleRow ? styles.wideBottomBar : styles.bottomBar}>

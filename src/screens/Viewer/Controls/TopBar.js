@@ -22,7 +22,7 @@ function TopBarView({ session, file, hdr, actions, onBack }) {
     position: session.index + 1,
     total: session.rowIds.length,
   });
-  // The toggle takes the room of the date.
+  // The date is hidden while the HDR toggle is shown, because both do not fit.
   const date = file.displayDate && !hdr.isOffered && formatDate(file.displayDate, 'day');
   const subtitle = [file.isRaw && 'RAW', date, position].filter(Boolean).join(' · ');
 

@@ -17,7 +17,7 @@ const TIMING = { duration: 280, easing: Easing.out(Easing.cubic) };
 const TILE_TIMEOUT_MS = 100;
 const SWIPE_SLOP = 10;
 const SWIPE_DISTANCE = 90;
-/** A swipe counts as far as its speed would carry it in this time. */
+/** A swipe's distance is extended by its velocity times this duration. */
 const SWIPE_PROJECTION_SEC = 0.15;
 const UPWARD_DRAG_RATIO = 0.4;
 
@@ -90,7 +90,7 @@ function useVerticalSwipe(session, { revealTile, closeViewer }) {
       .failOffsetX([-SWIPE_SLOP, SWIPE_SLOP])
       .onStart(() => {
         'worklet';
-        // The grid scrolls to the tile before the backdrop lets it show.
+        // The grid scrolls to the tile while the backdrop is still opaque.
         scheduleOnRN(revealTile);
       })
       .onUpdate(({ translationX, translationY }) => {
