@@ -162,3 +162,15 @@ test('does not call a source empty after Clear index', async () => {
 
   expect(await screen.findByText(/^Your photos are still in their folders/)).toBeOnTheScreen();
 });
+
+test('names the favorite slots that removing a source empties', async () => {
+  const { device, services, source } = await indexSource();
+  const target = { targetType: 'directory', sourceId: source.id, path: 'trip' };
+  await services.favorites.assignSlot(4, target);
+  await renderApp(device);
+
+  await pressButton('Options for Travel');
+  await pressButton('Remove source');
+
+  expect(await screen.findByText(/Favorite slot 4 is emptied/)).toBeVisible();
+});

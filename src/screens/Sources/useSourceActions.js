@@ -6,6 +6,7 @@ import { useFavoriteActions } from '@/screens/Favorites/useFavoriteActions';
 import { useAppServices, useAppStores } from '@/store/AppContext';
 import { RenameSourceDialog } from './RenameSourceDialog';
 import { getMenuActionNames } from './sourceStates';
+import { useRemoveSource } from './useRemoveSource';
 
 const ACTION_ICONS = {
   rescan: 'refresh',
@@ -26,12 +27,13 @@ const ACTION_ICONS = {
 export function useSourceActions(source) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { fileSystem, indexing, maintenance, sources } = useAppServices();
+  const { fileSystem, indexing, sources } = useAppServices();
   const stores = useAppStores();
   const { showOverlay } = useOverlays();
   const { showError } = useToast();
   const runWithProgress = useProgressDialog();
   const { assignFavorite } = useFavoriteActions();
+  const removeSource = useRemoveSource(source);
   const { id: sourceId, name } = source;
 
   async function rescanSource() {
@@ -59,19 +61,6 @@ export function useSourceActions(source) {
     });
     if (isConfirmed) {
       indexing.confirmEmptySource(sourceId);
-    }
-  }
-
-  async function removeSource() {
-    const isConfirmed = await showOverlay(ConfirmDialog, {
-      title: t('sources:remove.title'),
-      message: t('sources:remove.message', { name }),
-      warning: t('sources:remove.warning'),
-      confirmTitle: t('sources:remove.confirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await maintenance.removeSource(sourceId);
     }
   }
 

@@ -1,19 +1,33 @@
-import { CodedError } from '@/core/errors';
 import { EVENTS } from '@/core/events';
 import { createMaintenanceRepository } from '@/database/maintenanceRepository';
 import { migrateDatabase } from '@/database/migrateDatabase';
+import { requireIntactUserData } from './openDatabase';
 
-const isDamage = (error) => error.code === 'DATABASE_DAMAGED';
+async function retryOnDamage(task, repairIndex) {
+  try {
+    return await task();
+  } catch (error) {
+    if (error.code !== 'DATABASE_DAMAGED') {
+      throw error;
+    }
+    await repairIndex();
+    return task();
+  }
+}
 
 /** Clear index, Remove source and the rebuild of a damaged index: jobs that span all services. */
 export function createMaintenanceService({
   database,
   events,
+  favorites,
+  fileOperations,
   previews,
   search,
   sharing,
   sources,
   thumbnails,
+  trash,
+  userData,
 }) {
   const repository = createMaintenanceRepository(database);
   let rebuild = null;
@@ -48,9 +62,13 @@ export function createMaintenanceService({
     await rebuild;
     await sharing.deleteStagedFiles();
     await thumbnails.deleteAllThumbnails();
-    // A source that was indexed only in part, or by an earlier release, has no stored sample.
+    // The samples identify directories after the index is gone. They are optional, because a
+    // damaged index or a full phone must not prevent clearing.
     const indexedSources = sources.getSources().filter((source) => source.fileCount > 0);
-    await Promise.allSettled(indexedSources.map(({ id }) => sources.saveSampleFiles(id)));
+    await Promise.allSettled([
+      ...indexedSources.map(({ id }) => sources.saveSampleFiles(id)),
+      userData.sampleDirectories(),
+    ]);
     await rebuild;
     await resetIndex(() => 'idle');
     await search.deleteHistory();
@@ -58,9 +76,7 @@ export function createMaintenanceService({
   }
 
   async function rebuildIndex() {
-    if (!(await database.isUserDataIntact())) {
-      throw new CodedError('USER_DATA_DAMAGED', 'The user database failed PRAGMA quick_check');
-    }
+    await requireIntactUserData(database);
     await resetIndex((source) => (source.indexStatus === 'idle' ? 'idle' : 'indexing'));
     hasUnreportedRebuild = true;
     events.emit(EVENTS.indexRebuilt);
@@ -72,38 +88,42 @@ export function createMaintenanceService({
       .finally(() => (rebuild = null));
   }
 
+  /** Runs `task`, and once more after the rebuild that it starts by finding the index damaged. */
+  function retryAfterRebuild(task) {
+    return retryOnDamage(task, () => rebuild);
+  }
+
   /** Runs a step of the launch, and once more with a new index if it finds the index damaged. */
-  async function runLaunchStep(runStep) {
-    try {
-      await runStep();
-    } catch (error) {
-      if (!isDamage(error)) {
-        throw error;
-      }
+  function runLaunchStep(runStep) {
+    return retryOnDamage(runStep, async () => {
       await sources.runExclusive(getSourceIds(), replaceIndex);
       hasUnreportedRebuild = true;
-      await runStep();
-    }
+    });
+  }
+
+  /**
+   * Settles the source's interrupted operations. Resolves with the favorite `slots` that removing
+   * it empties, its `trashedFileCount`, and the `stagedFiles` that an absent drive still has.
+   */
+  async function prepareSourceRemoval(sourceId) {
+    const stagedFiles = await retryAfterRebuild(() =>
+      fileOperations.prepareSourceRemoval(sourceId),
+    );
+    const trashedFileCount = (await retryAfterRebuild(trash.getDeletions))
+      .filter((deletion) => deletion.sourceId === sourceId)
+      .reduce((total, deletion) => total + deletion.fileCount, 0);
+    return { slots: await favorites.getSourceSlots(sourceId), trashedFileCount, stagedFiles };
   }
 
   /** Removes a source with its index and tags. No file in its directory is changed. */
   async function removeSource(sourceId) {
-    await sources.deleteSource(sourceId).catch(async (error) => {
-      if (!isDamage(error)) {
-        throw error;
-      }
-      await rebuild;
-      await sources.deleteSource(sourceId);
-    });
+    await retryAfterRebuild(() => fileOperations.prepareSourceRemoval(sourceId));
+    await retryAfterRebuild(() => sources.deleteSource(sourceId));
+    await fileOperations.forgetSource(sourceId);
     await previews.deleteViewerCopies();
     await sharing.deleteStagedFiles();
     // SQLite keeps copies of deleted rows in its logs and in pages that it has rebalanced.
-    await database.compact().catch((error) => {
-      if (!isDamage(error)) {
-        throw error;
-      }
-      handleDamage();
-    });
+    await retryAfterRebuild(database.compact);
   }
 
   /** Returns true once after each rebuild, so that the user is told once. */
@@ -117,6 +137,7 @@ export function createMaintenanceService({
     start: () => events.on(EVENTS.databaseDamaged, handleDamage),
     runLaunchStep,
     clearIndex,
+    prepareSourceRemoval,
     removeSource,
     takeRebuildNotice,
     waitUntilIdle: async () => rebuild,

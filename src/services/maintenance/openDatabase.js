@@ -2,11 +2,15 @@ import { CodedError } from '@/core/errors';
 import { createMaintenanceRepository } from '@/database/maintenanceRepository';
 import { migrateDatabase, migrateUserData } from '@/database/migrateDatabase';
 
-/** Opens and migrates both schemas. Rejects with DATABASE_DAMAGED only for the index. */
-export async function openDatabase(database) {
+export async function requireIntactUserData(database) {
   if (!(await database.isUserDataIntact())) {
     throw new CodedError('USER_DATA_DAMAGED', 'The user database failed PRAGMA quick_check');
   }
+}
+
+/** Opens and migrates both schemas. Rejects with DATABASE_DAMAGED only for the index. */
+export async function openDatabase(database) {
+  await requireIntactUserData(database);
   await database.open();
   // An index that is left from an earlier user database refers to sources that do not exist.
   if ((await createMaintenanceRepository(database).queryUserVersion()) === 0) {

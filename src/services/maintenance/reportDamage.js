@@ -13,5 +13,6 @@ export function reportDamage({ database, events }) {
     ...database,
     query: (sql, parameters) => database.query(sql, parameters).catch(emitAndRethrow),
     executeBatch: (statements) => database.executeBatch(statements).catch(emitAndRethrow),
+    compact: () => database.compact().catch(emitAndRethrow),
   };
 }
