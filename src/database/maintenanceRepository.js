@@ -74,8 +74,10 @@ export function createMaintenanceRepository(database) {
       );
     }
     const foreignKeys = await database.query(
-      `SELECT name AS child, "table" AS parent, "from" AS childKey, coalesce("to", 'id') AS parentKey
-       FROM user.sqlite_schema, pragma_foreign_key_list(name, 'user')`,
+      `SELECT tables.name AS child, "table" AS parent, "from" AS childKey,
+         coalesce("to", (SELECT name FROM pragma_table_info("table", 'user') WHERE pk = seq + 1))
+           AS parentKey
+       FROM user.sqlite_schema AS tables, pragma_foreign_key_list(tables.name, 'user')`,
     );
     for (const { child, parent, childKey, parentKey } of foreignKeys) {
       const parentSql = `SELECT ${parentKey} FROM user.${parent}`;
