@@ -1,6 +1,7 @@
+import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import { buildImage } from '@dev/testing/buildImage';
-import { launchWithLibraries, toDuplicate } from '@dev/testing/fileOperations';
+import { buildFiles, launchWithLibraries, toDuplicate, waitUntilSettled } from '@dev/testing/fileOperations';
 import { listFiles } from '@dev/testing/temporaryDirectory';
 
 async function launchWithLibrary(files, volumeOptions) {
@@ -129,6 +130,48 @@ describe('duplicates', () => {
 
     expect(operation.error).toBe(code);
     expect(library.listFiles()).toEqual(expect.arrayContaining(['b.jpg', 'c.jpg']));
+  });
+
+  test.each(['c.xmp', 'c.jpg.json', 'c.aae', 'c.nef'])(
+    'keeps a marked file beside which %s was written after the search',
+    async (path) => {
+      const { library, deleteMarked } = await launchWithDuplicates();
+      fs.writeFileSync(library.getHostPath(path), 'new');
+
+      const operation = await deleteMarked();
+
+      expect(operation.error).toBe('SIDECAR_CHANGED');
+      expect(library.listFiles()).toEqual(expect.arrayContaining(['c.jpg', path]));
+    },
+  );
+
+  test('stores the hash that verification found', async () => {
+    const { services, library, deleteMarked } = await launchWithDuplicates();
+    flipLastByte(library.getHostPath('c.jpg'));
+
+    await deleteMarked();
+    await waitUntilSettled(services);
+
+    const expectedHash = createHash('sha256').update(library.readFile('c.jpg')).digest('hex');
+    expect((await library.findFile('c.jpg')).hash).toBe(expectedHash);
+  });
+
+  test('keeps both halves of a pair when one kept file has changed', async () => {
+    const { 'a.jpg': jpeg, 'a.nef': raw } = await buildFiles(['a.jpg', 'a.nef']);
+    const files = { 'a.jpg': jpeg, 'a.nef': raw, 'b.jpg': jpeg, 'b.nef': raw };
+    const { operations, library, runPlan } = await launchWithLibrary(files);
+    const [keptJpeg, keptRaw, markedJpeg, markedRaw] = await Promise.all(
+      Object.keys(files).map(library.findFile),
+    );
+    const duplicates = [
+      { ...toDuplicate(markedJpeg, keptJpeg), companionRowIds: [markedRaw.rowId] },
+      { ...toDuplicate(markedRaw, keptRaw), companionRowIds: [markedJpeg.rowId] },
+    ];
+    flipLastByte(library.getHostPath('a.nef'));
+
+    await runPlan(operations.planDuplicateDelete(duplicates));
+
+    expect(library.listFiles()).toEqual(Object.keys(files));
   });
 
   test('does not delete on Retry a file that is no longer marked', async () => {

@@ -137,3 +137,69 @@ test('indexes a moved photo that no scan had seen yet', async () => {
 
   expect(await target.getIndexedPaths()).toContain('Trip/new.jpg');
 });
+
+test('moves symbolic links to another source as links', async () => {
+  const { origin, target, planTransfer, runPlan } = await launchWithTrip();
+  const linkTargets = { 'Trip/best.jpg': 'a.jpg', 'Trip/Latest': 'Day 1', 'Trip/broken': 'none' };
+  const linkPaths = Object.keys(linkTargets);
+  linkPaths.forEach((path) => fs.symlinkSync(linkTargets[path], origin.getHostPath(path)));
+
+  const operation = await runPlan(planTransfer('move', target.locate()));
+
+  const movedTargets = linkPaths.map((path) => fs.readlinkSync(target.getHostPath(path)));
+  expect(operation.state).toBe('done');
+  expect(movedTargets).toEqual(Object.values(linkTargets));
+});
+
+test('copies the root of a source without its trash', async () => {
+  const { operations, origin, target, runPlan } = await launchWithTrip({ name: 'Card: 1' });
+  writeFiles(origin.volume.directory, { '.proofsheet-trash/1/d.jpg': 'deleted' });
+
+  await runPlan(operations.planDirectoryTransfer('copy', origin.locate(), target.locate()));
+
+  const expectedPaths = ['Archive/c.jpg', ...TRIP_PATHS].map((path) => `Card_ 1/${path}`);
+  expect(target.listFiles()).toEqual(expectedPaths);
+});
+
+describe.each(['the same', 'another'])('a move that merges in %s source', (sourceChoice) => {
+  /** The destination has an identical a.jpg, another notes.txt and "Day 1" in another case. */
+  async function mergeTrip() {
+    const context = await launchWithTrip();
+    const { services, origin, target } = context;
+    const library = sourceChoice === 'another' ? target : origin;
+    writeFiles(library.volume.directory, {
+      'All/Trip/a.jpg': origin.contents['Trip/a.jpg'],
+      'All/Trip/day 1/map.txt': 'map',
+      'All/Trip/notes.txt': 'other notes',
+    });
+    await services.indexing.scanSource(library.id);
+    await services.tags.addTag(await origin.getRowIds('Trip/a.jpg'), 'Family');
+    const filesBefore = [origin.listFiles(), target.listFiles()];
+    const plan = context.planTransfer('move', library.locate('All'), { isMerge: true });
+    return { ...context, library, filesBefore, operation: await context.runPlan(plan) };
+  }
+
+  test('keeps different files and drops identical ones', async () => {
+    const { origin, library } = await mergeTrip();
+
+    const names = ['.hidden', 'a.jpg', 'day 1/b.jpg', 'day 1/map.txt', 'notes (2).txt', 'notes.txt'];
+    expect(library.listFiles().filter((path) => path.startsWith('All/'))).toEqual(
+      names.map((name) => `All/Trip/${name}`),
+    );
+    expect(fs.existsSync(origin.getHostPath('Trip'))).toBe(false);
+  });
+
+  test('passes tags to the identical file', async () => {
+    const { library } = await mergeTrip();
+
+    expect((await library.findFile('All/Trip/a.jpg')).tags).toEqual(['Family']);
+  });
+
+  test('is undone without taking what was there before', async () => {
+    const { operations, origin, target, filesBefore, operation } = await mergeTrip();
+
+    await operations.undoOperation(operation.id);
+
+    expect([origin.listFiles(), target.listFiles()]).toEqual(filesBefore);
+  });
+});

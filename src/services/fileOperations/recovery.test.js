@@ -179,3 +179,42 @@ test('removes a partial copy when its drive returns during another operation', a
 
   expect(drive.listFiles()).toEqual([]);
 });
+
+describe('a source that is removed while a photo has its staged name', () => {
+  async function killCaseChange() {
+    const context = await launchWithLibraries();
+    const library = await context.addLibrary(['a.jpg'], { kind: 'external' });
+    const plan = await context.planRename(await library.getRowIds('a.jpg'), 'A');
+    await killRun({ ...context, plan }, 'renameEntry', 'killAfter');
+    library.volume.isConnected = false;
+    return { library, services: await restartApp(context.device) };
+  }
+
+  test('gives the name back first if it is connected again', async () => {
+    const { library, services } = await killCaseChange();
+    library.volume.isConnected = true;
+
+    const stagedFiles = await services.fileOperations.prepareSourceRemoval(library.id);
+
+    expect([stagedFiles, library.listFiles()]).toEqual([[], ['a.jpg']]);
+  });
+
+  test('reports the visible name that the photo keeps if it is not', async () => {
+    const { library, services } = await killCaseChange();
+
+    const stagedFiles = await services.fileOperations.prepareSourceRemoval(library.id);
+
+    expect(stagedFiles).toEqual([{ path: 'a.jpg', stagedPath: library.listFiles()[0] }]);
+    expect(library.listFiles()).toEqual([expect.stringMatching(/^a \(proofsheet-.*\)\.jpg$/)]);
+  });
+});
+
+test('deletes the history of a removed source', async () => {
+  const { services, operations, drive, plan } = await planMoveToDrive();
+  const { id } = await operations.runOperation(plan);
+  await services.maintenance.removeSource(drive.id);
+
+  await operations.forgetSource(drive.id);
+
+  expect([await operations.getRecentOperations(), await operations.getItems(id)]).toEqual([[], []]);
+});

@@ -109,3 +109,13 @@ test('does not undo onto a name that has been taken', async () => {
   expect(undo.error).toBe('ALREADY_EXISTS');
   expect(library.readFile('a.jpg')).toEqual(library.contents['c.jpg']);
 });
+
+test.each([
+  ['rose.jpg', 'rose.jpg'],
+  ['rose.JPEG', 'rose.jpg'],
+  ['rose.v2', 'rose.v2.jpg'],
+])('renames a.jpg to the typed name %s as %s', async (typedName, expectedName) => {
+  const { library } = await renameFiles(['a.jpg'], ['a.jpg'], typedName);
+
+  expect(library.listFiles()).toEqual([expectedName]);
+});

@@ -103,3 +103,89 @@ test('leaves a different directory that has taken the new name', async () => {
     code: 'FILE_CHANGED',
   });
 });
+
+describe('after a directory was renamed', () => {
+  const RENAMERS = {
+    'this app': ({ renameDirectory }, path, name) => renameDirectory(path, name),
+    'another app': ({ library }, path, name) =>
+      fs.renameSync(library.getHostPath(path), library.getHostPath(name)),
+  };
+
+  async function moveToWork() {
+    const context = await launchWithLibrary(['Trip/a.jpg', 'Trip/b.jpg', 'Work/c.jpg']);
+    const { library, operations, runPlan } = context;
+    const rowIds = await library.getRowIds('Trip/a.jpg');
+    const operation = await runPlan(operations.planTransfer('move', rowIds, library.locate('Work')));
+    return { ...context, operation };
+  }
+
+  test.each(Object.keys(RENAMERS))('returns a file to the origin that %s renamed', async (app) => {
+    const context = await moveToWork();
+    await RENAMERS[app](context, 'Trip', 'Italy');
+
+    await context.operations.undoOperation(context.operation.id);
+
+    expect(context.library.listFiles()).toEqual(['Italy/a.jpg', 'Italy/b.jpg', 'Work/c.jpg']);
+  });
+
+  test.each(Object.keys(RENAMERS))('finds a file in the destination that %s renamed', async (app) => {
+    const context = await moveToWork();
+    await RENAMERS[app](context, 'Work', 'Jobs');
+
+    await context.operations.undoOperation(context.operation.id);
+
+    expect(context.library.listFiles()).toEqual(['Jobs/c.jpg', 'Trip/a.jpg', 'Trip/b.jpg']);
+  });
+
+  test('gives its subdirectory the old name', async () => {
+    const { library, operations, renameDirectory } = await launchWithLibrary(['Trip/1/a.jpg']);
+    const operation = await renameDirectory('Trip/1', 'Rome');
+    await renameDirectory('Trip', 'Italy');
+
+    await operations.undoOperation(operation.id);
+
+    expect(library.listFiles()).toEqual(['Italy/1/a.jpg']);
+  });
+});
+
+describe('of a copy', () => {
+  async function copyToBest() {
+    const context = await launchWithLibrary(['a.jpg', 'b.jpg']);
+    const { library, operations, runPlan } = context;
+    const destination = await operations.createDirectory(library.locate(), 'Best');
+    const copyFiles = async (...paths) =>
+      runPlan(operations.planTransfer('copy', await library.getRowIds(...paths), destination));
+    await copyFiles('b.jpg');
+    return { ...context, operation: await copyFiles('a.jpg', 'b.jpg') };
+  }
+
+  test('deletes only the files that it made', async () => {
+    const { library, operations, operation } = await copyToBest();
+
+    await operations.undoOperation(operation.id);
+
+    expect(library.listFiles()).toEqual(['Best/b.jpg', 'a.jpg', 'b.jpg']);
+  });
+
+  test('finds an original that was renamed', async () => {
+    const { library, operations, operation, renameFile } = await copyToBest();
+    await renameFile('a.jpg', 'c');
+
+    await operations.undoOperation(operation.id);
+
+    expect(library.listFiles()).toEqual(['Best/b.jpg', 'b.jpg', 'c.jpg']);
+  });
+
+  test.each([
+    ['was edited', (library) => fs.appendFileSync(library.getHostPath('Best/a.jpg'), 'edit')],
+    ['has lost its original', (library) => fs.rmSync(library.getHostPath('a.jpg'))],
+  ])('keeps a copy that %s', async (_, changeFile) => {
+    const { library, operations, operation } = await copyToBest();
+    changeFile(library);
+
+    const undo = await operations.undoOperation(operation.id);
+
+    expect(undo.error).toBe('ORIGINAL_CHANGED');
+    expect(library.listFiles()).toContain('Best/a.jpg');
+  });
+});

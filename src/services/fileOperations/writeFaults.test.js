@@ -1,0 +1,70 @@
+import fs from 'node:fs';
+import {
+  arrangeLibraries,
+  isWriteCall,
+  SWEEP_TIMEOUT_MS,
+  sweepFaults,
+} from '@dev/testing/faultSweep';
+import { matchMethod } from '@dev/testing/indexInspection';
+
+// These operations are made of the items whose reads faultInjection.test.js already fails in turn,
+// so only their writes are failed and killed.
+
+const runPlan = (plan) => (operations) => operations.runOperation(plan);
+
+/** Both files are on the drive, and only the original of the sidecar is left on the phone. */
+async function arrangeRollback({ device, operations, phone, drive }) {
+  const plan = await operations.planDirectoryTransfer('move', phone.locate('Trip'), drive.locate());
+  device.injectFault({ matches: matchMethod('deleteEntry'), skipCount: 1, effect: 'fail' });
+  const { id } = await operations.runOperation(plan);
+  return (restartedOperations) => restartedOperations.undoOperation(id);
+}
+
+/** Other/Trip already has an identical photo, but not its sidecar. */
+async function arrangeMerge({ services, operations, phone }) {
+  fs.renameSync(phone.getHostPath('Backup'), phone.getHostPath('Other/Trip'));
+  await services.indexing.scanSource(phone.id);
+  const [from, destination] = [phone.locate('Trip'), phone.locate('Other')];
+  return runPlan(
+    await operations.planDirectoryTransfer('move', from, destination, { isMerge: true }),
+  );
+}
+
+/** The two photos exchange their names. */
+async function arrangeRenumbering({ services, operations, phone }) {
+  fs.rmSync(phone.getHostPath('Trip/a.xmp'));
+  fs.renameSync(phone.getHostPath('Trip/a.jpg'), phone.getHostPath('Trip/Set 01.jpg'));
+  fs.renameSync(phone.getHostPath('Other/a.jpg'), phone.getHostPath('Trip/Set 02.jpg'));
+  await services.indexing.scanSource(phone.id);
+  const rowIds = await phone.getRowIds('Trip/Set 02.jpg', 'Trip/Set 01.jpg');
+  const naming = { baseName: 'Set', firstNumber: 1, order: 'asSelected' };
+  return runPlan(await operations.planRename(await operations.selectGroups(rowIds), naming));
+}
+
+async function arrangeTrashing({ services, operations, photo }) {
+  return runPlan(await services.trash.planTrashing(await operations.planDelete([photo.rowId])));
+}
+
+async function arrangeRestore(libraries) {
+  const { trash } = libraries.services;
+  const trashPhoto = await arrangeTrashing(libraries);
+  await trashPhoto(libraries.operations);
+  return runPlan(await trash.planRestore(await trash.getDeletions()));
+}
+
+test.each([
+  ['the rollback of a directory move', arrangeRollback],
+  ['a merge', arrangeMerge],
+  ['a renumbering', arrangeRenumbering],
+  ['a move to the trash', arrangeTrashing],
+  ['a restore', arrangeRestore],
+])(
+  'loses nothing when any write of %s fails or is killed',
+  async (_, arrangeOperation) => {
+    const libraries = await arrangeLibraries();
+    const startOperation = await arrangeOperation(libraries);
+
+    await sweepFaults(libraries, startOperation, { isStep: isWriteCall });
+  },
+  SWEEP_TIMEOUT_MS,
+);
