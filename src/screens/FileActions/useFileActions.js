@@ -1,4 +1,5 @@
 import { useOverlays, useToast } from '@/components/hooks';
+import { useDeletionPrompts } from './deletion/useDeletionPrompts';
 import { DestinationSheet } from './dialogs/DestinationSheet';
 import { useOperationRunner } from './useOperationRunner';
 import { usePlanning } from './usePlanning';
@@ -13,6 +14,7 @@ export function useFileActions() {
   const { showError } = useToast();
   const { runPlan } = useOperationRunner();
   const planning = usePlanning();
+  const deletion = useDeletionPrompts();
 
   const runFlow = (planPromise) => planPromise.then(runPlan).catch(showError);
 
@@ -31,14 +33,14 @@ export function useFileActions() {
     renameFiles: (rowIds) => runFileFlow(planning.promptFileRename(rowIds)),
     moveFiles: (rowIds) => runFileFlow(planning.promptFileTransfer('move', rowIds)),
     copyFiles: (rowIds) => runFileFlow(planning.promptFileTransfer('copy', rowIds)),
-    deleteFiles: (rowIds) => runFileFlow(planning.promptFileDelete(rowIds)),
+    deleteFiles: (rowIds) => runFileFlow(deletion.promptFileDelete(rowIds)),
     renameDirectory: (location) => runDirectoryFlow(planning.promptDirectoryRename(location)),
     moveDirectory: (location) =>
       runDirectoryFlow(planning.promptDirectoryTransfer('move', location)),
     copyDirectory: (location) =>
       runDirectoryFlow(planning.promptDirectoryTransfer('copy', location)),
-    deleteDirectory: (location) => runDirectoryFlow(planning.promptDirectoryDelete(location)),
-    deleteDuplicates: (request) => runFlow(planning.promptDuplicateDelete(request)),
+    deleteDirectory: (location) => runDirectoryFlow(deletion.promptDirectoryDelete(location)),
+    deleteDuplicates: (request) => runFlow(deletion.promptDuplicateDelete(request)),
     moveDuplicates: (request) => runFlow(planning.promptDuplicateMove(request)),
     chooseDestination: (props) => showOverlay(DestinationSheet, props),
   };

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useOverlays, useProgressDialog, useToast } from '@/components/hooks';
-import { ConfirmDialog } from '@/components/molecules';
 import { useLocationAccess } from '@/screens/Sources/useLocationAccess';
 import { canUndoOperation } from '@/services/fileOperations/operationRecords';
 import { copiesPhoto } from '@/services/fileOperations/planning/plans';
 import { useAppServices } from '@/store/AppContext';
+import { useDeletionPrompts } from './deletion/useDeletionPrompts';
+import { DELETION_KINDS, useDeletionToast } from './deletion/useDeletionToast';
 import { ActivityDetails } from './dialogs/ActivityDetails';
 import { SummaryDialog } from './dialogs/SummaryDialog';
 import { useOperationTexts } from './useOperationTexts';
@@ -15,12 +16,14 @@ import { useOperationTexts } from './useOperationTexts';
  */
 export function useOperationRunner() {
   const { t } = useTranslation();
-  const { fileOperations } = useAppServices();
+  const { fileOperations, trash } = useAppServices();
   const { showOverlay } = useOverlays();
   const { showToast, showError } = useToast();
   const { describeResult, describeCounts } = useOperationTexts();
   const runWithProgress = useProgressDialog();
   const ensureLocationAccess = useLocationAccess();
+  const { promptFallbackMethod } = useDeletionPrompts();
+  const showDeletionToast = useDeletionToast(runPlan);
 
   async function runTask(progressName, task) {
     const title = t(`operations:progress.${progressName}`);
@@ -31,23 +34,18 @@ export function useOperationRunner() {
     return runTask('undo', (options) => fileOperations.undoOperation(id, options));
   }
 
-  function showResultToast(operation, message) {
+  async function showResultToast(operation) {
+    if (DELETION_KINDS.includes(operation.kind)) {
+      await showDeletionToast(operation);
+      return;
+    }
+    const message =
+      operation.state === 'done'
+        ? describeResult(operation)
+        : `${t('operations:stopped')} ${describeCounts(operation)}`;
     const onPress = () => undoOperation(operation).catch(showError);
     const undoAction = { title: t('operations:undo'), onPress };
     showToast(message, canUndoOperation(operation) ? undoAction : undefined);
-  }
-
-  function confirmPermanentDelete({ directory }, failures) {
-    return showOverlay(ConfirmDialog, {
-      title: t('operations:permanent.title'),
-      rowIds: failures.map((failure) => failure.rowId).filter(Boolean),
-      totalCount: failures.length,
-      warning: directory
-        ? t('operations:permanent.directory')
-        : t('operations:permanent.files', { count: failures.length }),
-      confirmTitle: t('operations:delete.confirm.permanent'),
-      isDestructive: true,
-    });
   }
 
   /** Names what failed and why, and offers what can be done about it. */
@@ -57,10 +55,12 @@ export function useOperationRunner() {
     const selectFailures = (code) => failures.filter((failure) => failure.errorCode === code);
 
     const trashFailures = selectFailures('TRASH_UNSUPPORTED');
-    if (trashFailures.length > 0 && (await confirmPermanentDelete(operation, trashFailures))) {
-      return runTask(kind, (options) => fileOperations.deletePermanently(id, options));
+    const method = trashFailures.length > 0 && (await promptFallbackMethod(operation));
+    if (method) {
+      return runTask(kind, (options) => trash.resumeDeletion(id, method, options));
     }
     if (trashFailures.length > 0 && trashFailures.length === failures.length) {
+      await showResultToast(operation);
       return operation;
     }
 
@@ -72,18 +72,17 @@ export function useOperationRunner() {
       if (!needsLocation || (await ensureLocationAccess())) {
         return runTask(kind, (options) => fileOperations.retryOperation(id, options));
       }
+    } else if (DELETION_KINDS.includes(kind) && operation.counts.done > 0) {
+      await showDeletionToast(operation);
     }
     return operation;
   }
 
   async function reportOperation(operation) {
-    if (operation.state === 'done') {
-      showResultToast(operation, describeResult(operation));
-    } else if (operation.error === 'CANCELLED') {
-      showResultToast(operation, `${t('operations:stopped')} ${describeCounts(operation)}`);
-    } else {
+    if (operation.state !== 'done' && operation.error !== 'CANCELLED') {
       return showSummary(operation);
     }
+    await showResultToast(operation);
     return operation;
   }
 

@@ -6,8 +6,6 @@ import { getConflicts, omitConflicts } from '@/services/fileOperations/planning/
 import { useAppServices } from '@/store/AppContext';
 import { BatchRenameDialog } from './dialogs/BatchRenameDialog';
 import { ConflictDialog } from './dialogs/ConflictDialog';
-import { DeleteDirectoryDialog } from './dialogs/DeleteDirectoryDialog';
-import { DeleteFilesDialog } from './dialogs/DeleteFilesDialog';
 import { DestinationSheet } from './dialogs/DestinationSheet';
 import { NameDialog } from './dialogs/NameDialog';
 import { RenameFileDialog } from './dialogs/RenameFileDialog';
@@ -115,36 +113,11 @@ export function usePlanning() {
     );
   }
 
-  async function promptFileDelete(rowIds) {
-    const plans = await prepare(async ({ signal }) => {
-      const plan = await fileOperations.planDelete(rowIds, { signal, includesCompanions: true });
-      return plan.items.some((item) => item.role === 'companion')
-        ? { plan: await fileOperations.planDelete(rowIds, { signal }), planWithCompanions: plan }
-        : { plan };
-    });
-    return showOverlay(DeleteFilesDialog, plans);
-  }
-
-  async function promptDuplicateDelete({ duplicates, message, children }) {
-    const plan = await prepare((options) =>
-      fileOperations.planDuplicateDelete(duplicates, options),
-    );
-    return showOverlay(DeleteFilesDialog, { plan, message, children });
-  }
-
-  async function promptDirectoryDelete(location) {
-    const plan = await prepare((options) => fileOperations.planDirectoryDelete(location, options));
-    return (await showOverlay(DeleteDirectoryDialog, { plan })) ? plan : undefined;
-  }
-
   return {
     promptFileRename,
     promptFileTransfer,
-    promptFileDelete,
     promptDirectoryRename,
     promptDirectoryTransfer,
-    promptDirectoryDelete,
     promptDuplicateMove,
-    promptDuplicateDelete,
   };
 }

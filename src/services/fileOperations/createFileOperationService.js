@@ -130,10 +130,6 @@ export function createFileOperationService({
     getFailures: (operationId) => selectItems(operationId, hasFailed),
     getFileResults: async (operationId) =>
       listFileResults(scheduler, await repository.getItems(operationId)),
-    // Kept until the duplicate service and its review screen no longer call them.
-    addDirectoryMoveListener: () => {},
-    getDoneRowIds: async (operationId) =>
-      (await selectItems(operationId, (item) => item.state === 'done')).map((item) => item.rowId),
     getRecentOperations: () => repository.getRecentOperations(RECENT_OPERATION_COUNT),
     takeRecoveredOperations: queue.takeRecoveredOperations,
     getActivity: queue.getActivity,

@@ -92,7 +92,7 @@ export function createOperationCommands({
       }
       return storeNewItems(operation, plan);
     }
-    return enqueueOperation(prepareRetry, { ...options, isContinued: true });
+    return enqueueOperation(prepareRetry, { ...options, checksMarks: true });
   }
 
   /** Runs the items that failed with `errorCode` again, each as `changeItem(item)` returns it. */
@@ -100,7 +100,7 @@ export function createOperationCommands({
     const isSelected = (item) => item.errorCode === errorCode;
     return enqueueOperation(
       async () => requeueItems(await requireOperation(operationId), { isSelected, changeItem }),
-      { ...options, isContinued: true },
+      { ...options, checksMarks: true },
     );
   }
 

@@ -112,7 +112,7 @@ export function createOperationQueue({
   }
 
   /** `cancelRecovery` is set for an operation that no screen has started. */
-  async function executeOperation(operation, { signal, onProgress, isContinued, cancelRecovery }) {
+  async function executeOperation(operation, { signal, onProgress, checksMarks, cancelRecovery }) {
     function publishProgress(progress) {
       publishActivity({ operation, progress, cancelRecovery });
       onProgress?.(progress?.fraction ?? null);
@@ -121,7 +121,7 @@ export function createOperationQueue({
     setKeepAwake(true);
     try {
       const finishedOperation = await sources.runExclusive(operation.sourceIds, () =>
-        runLockedOperation(operation, { signal, isContinued, onProgress: publishProgress }),
+        runLockedOperation(operation, { signal, checksMarks, onProgress: publishProgress }),
       );
       events.emit(EVENTS.operationFinished, finishedOperation);
       return finishedOperation;
@@ -134,12 +134,12 @@ export function createOperationQueue({
   /** An operation that has already failed only has items to settle, which needs no report. */
   async function recoverOperation(operation) {
     if (!isInProgress(operation)) {
-      await executeOperation(operation, { isContinued: true });
+      await executeOperation(operation, { checksMarks: true });
       return;
     }
     const controller = new AbortController();
     const cancelRecovery = () => controller.abort();
-    const options = { signal: controller.signal, isContinued: true, cancelRecovery };
+    const options = { signal: controller.signal, checksMarks: true, cancelRecovery };
     recoveredOperations.push(await executeOperation(operation, options));
     events.emit(EVENTS.operationRecovered);
   }

@@ -65,7 +65,7 @@ export function changeItemState(item, state, fields) {
 
 /** Returns an item of a plan as the journal stores it. A retried plan includes finished items. */
 export function toJournalItem(item, position) {
-  return { rowId: null, state: 'queued', errorCode: null, ...item, position };
+  return { state: 'queued', errorCode: null, ...item, rowId: item.rowId ?? null, position };
 }
 
 /** Returns an unfinished item for another run. A started item is settled at the start of it. */

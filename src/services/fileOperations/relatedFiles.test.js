@@ -19,11 +19,11 @@ async function launchWithLibrary(files) {
 
 describe('a file of the same stem at the destination', () => {
   test.each([
-    ['another camera', ['Other camera']],
-    ['another time', ['Camera', '2019:01:01 08:00:00']],
+    ['another camera', ['EOS R6']],
+    ['another time', ['X100V', '2019:01:01 08:00:00']],
   ])('is a conflict when it is a RAW of %s', async (_, shot) => {
     const { library, planMove, runPlan } = await launchWithLibrary({
-      'IMG_1.JPG': await buildShot(1, 'Camera'),
+      'IMG_1.JPG': await buildShot(1, 'X100V'),
       'To/IMG_1.CR2': await buildShot(2, ...shot),
     });
     const plan = await planMove('IMG_1.JPG');
@@ -36,8 +36,8 @@ describe('a file of the same stem at the destination', () => {
 
   test('is no conflict when it is the RAW of the same shot', async () => {
     const { planMove } = await launchWithLibrary({
-      'IMG_1.JPG': await buildShot(1, 'Camera'),
-      'To/IMG_1.CR2': await buildShot(1, 'Camera'),
+      'IMG_1.JPG': await buildShot(1, 'X100V'),
+      'To/IMG_1.CR2': await buildShot(1, 'X100V'),
       'To/IMG_1.xmp': 'edits',
     });
 
@@ -76,8 +76,8 @@ describe('a file of the same stem at the destination', () => {
 
 test('leaves behind the RAW of another camera and its sidecar', async () => {
   const { library, moveFiles } = await launchWithLibrary({
-    'IMG_1.JPG': await buildShot(1, 'Camera'),
-    'IMG_1.CR2': await buildShot(2, 'Other camera'),
+    'IMG_1.JPG': await buildShot(1, 'X100V'),
+    'IMG_1.CR2': await buildShot(2, 'EOS R6'),
     'IMG_1.CR2.xmp': 'edits',
     'To/notes.txt': 'notes',
   });

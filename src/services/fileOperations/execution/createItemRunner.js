@@ -74,10 +74,10 @@ export function createItemRunner({
     await journal.saveItems(await mapInSlices(scheduler, queuedItems, cancelItem));
   }
 
-  /** `isContinued` is true for any run but the first, which the user has just confirmed. */
-  return async function runItems(journal, { stalledWrites, isContinued, signal, onProgress }) {
+  /** `checksMarks` is for a run that can start some time after its duplicates were marked. */
+  return async function runItems(journal, { stalledWrites, checksMarks, signal, onProgress }) {
     await settleStartedItems(journal, stalledWrites);
-    if (isContinued) {
+    if (checksMarks) {
       await failRevokedItems(journal);
     }
     await performQueuedItems(journal, stalledWrites, { signal, onProgress });
