@@ -12,8 +12,10 @@ export const MAX_PIXEL_COUNT = 1_000_000_000;
 export const MAX_PREVIEW_BYTES = 48 * MIB;
 /** One EXIF, XMP or IPTC block, after decompression. */
 export const MAX_BLOCK_BYTES = 2 * MIB;
-/** The start and end tags of one XMP packet, which is parsed in one step that holds the thread. */
+/** One XMP packet is parsed in one step that holds the thread. Namespaces count as tags. */
 export const MAX_XML_TAG_COUNT = 20_000;
+export const MAX_XML_NAME_COUNT = 1000;
+export const MAX_XML_FAULT_COUNT = 16;
 export const MAX_TAKEOUT_BYTES = 256 * KIB;
 /** A JPEG without an end marker is checked in memory. */
 export const MAX_UNTERMINATED_JPEG_BYTES = 128 * MIB;

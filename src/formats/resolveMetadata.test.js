@@ -74,6 +74,7 @@ test.each([
     'of too many tags',
     () => buildXmp({ keywords: ['new'], elements: '<a/>'.repeat(MAX_XML_TAG_COUNT) }),
   ],
+  ['full of faults', () => buildXmp({ keywords: ['new'], elements: '&a;'.repeat(100) })],
 ])('changes nothing when the sidecar is %s', (_, buildSidecar) => {
   expect(applySidecar(embedded, buildSidecar())).toEqual(embedded);
 });

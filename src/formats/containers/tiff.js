@@ -140,7 +140,7 @@ async function readImageFields(format, directories, exifDirectory) {
   const subfileTypes = await readSubfileTypes(directories);
   return {
     ...(await readTiffRaw(reader, directories, exifDirectory)),
-    hasDepth: subfileTypes.some((type) => (type & SUBFILE_TYPE.depthMap) !== 0),
+    hasDepth: format === 'dng' && subfileTypes.some((type) => (type & SUBFILE_TYPE.depthMap) !== 0),
   };
 }
 

@@ -63,5 +63,5 @@ export function createBitReader(bytes, start, end) {
     return entry & 0xff;
   }
 
-  return { readBits, readSymbol };
+  return { readBits, readSymbol, getPosition: () => position };
 }

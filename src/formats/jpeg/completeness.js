@@ -11,8 +11,7 @@ const SEQUENTIAL_FRAMES = [0xc0, 0xc1];
 const PROGRESSIVE_FRAME = 0xc2;
 const UNITS_PER_STEP = 32;
 const MARKER_BYTES_PER_STEP = 2048;
-/** The coded data can end with zero bytes of its own. */
-const MAX_FINAL_ZERO_COUNT = 8;
+const ZERO_RUN_LENGTH = 16;
 
 const isRestartMarker = (marker) => marker >= 0xd0 && marker <= 0xd7;
 
@@ -122,13 +121,16 @@ function parseScan(payload, frame, tables) {
   };
 }
 
+/** A computation that returns the position up to which the scan was read. */
 function* skipScan(bytes, start, scan, restartInterval) {
   let position = start;
-  let skipBlock;
+  let bits = null;
+  let skipBlock = null;
   for (let unitIndex = 0; unitIndex < scan.unitCount; unitIndex += 1) {
     if (unitIndex % (restartInterval || scan.unitCount) === 0) {
       const end = yield* findMarker(bytes, position);
-      skipBlock = createBlockSkipper(createBitReader(bytes, position, end), scan);
+      bits = createBitReader(bytes, position, end);
+      skipBlock = createBlockSkipper(bits, scan);
       position = isRestartMarker(bytes[end + 1]) ? end + 2 : end;
     }
     for (const component of scan.unitBlocks) {
@@ -138,18 +140,18 @@ function* skipScan(bytes, start, scan, restartInterval) {
       yield;
     }
   }
+  return bits?.getPosition() ?? start;
 }
 
-/** A copy that was interrupted can have its full size, with zeros that are valid codes. */
-function* removeZeroPadding(bytes) {
-  let end = bytes.length;
-  while (end > 0 && bytes[end - 1] === 0) {
-    end -= 1;
-    if (end % 65_536 === 0) {
-      yield;
-    }
+/**
+ * A copy that was interrupted can have its full size, filled with zeros that are valid codes. The
+ * codes of a flat area can be zeros too, but they end where the file ends.
+ */
+function assertScanIsNotPadding(bytes, scanEnd) {
+  const lastBytes = bytes.subarray(scanEnd - ZERO_RUN_LENGTH, scanEnd);
+  if (scanEnd < bytes.length && lastBytes.every((byte) => byte === 0)) {
+    throw createIncompleteError(`The JPEG has only zeros before position ${scanEnd}`);
   }
-  return bytes.subarray(0, end + MAX_FINAL_ZERO_COUNT);
 }
 
 /** A computation that throws unless the scans code every coefficient of every block. */
@@ -158,7 +160,6 @@ function* assertScansAreComplete(bytes) {
   if (segments.some(({ marker }) => marker === END_OF_IMAGE)) {
     return;
   }
-  const codedBytes = yield* removeZeroPadding(bytes);
   const tables = new Map();
   let frame = null;
   let restartInterval = 0;
@@ -171,11 +172,12 @@ function* assertScansAreComplete(bytes) {
       restartInterval = readUint(payload, 0, 2);
     } else if (marker === START_OF_SCAN && frame) {
       const scan = parseScan(payload, frame, tables);
-      yield* skipScan(codedBytes, end, scan, restartInterval);
+      const scanEnd = yield* skipScan(bytes, end, scan, restartInterval);
       for (const { finishedCoefficients } of scan.components) {
         finishedCoefficients.fill(scan.isFinal, scan.firstIndex, scan.lastIndex + 1);
       }
       if (frame.components.every((component) => component.finishedCoefficients.every(Boolean))) {
+        assertScanIsNotPadding(bytes, scanEnd);
         return;
       }
     }

@@ -1,3 +1,4 @@
+import * as fc from 'fast-check';
 import { runToCompletion } from '@/core/scheduler';
 import { joinBytes } from '@dev/testing/formats/binary';
 import { buildJpeg, buildMultiPictureJpeg } from '@dev/testing/formats/buildImageFiles';
@@ -56,6 +57,14 @@ test('refuses a JPEG whose second half is zeros', async () => {
   expect(await checkJpeg(jpeg.fill(0, jpeg.length >> 1))).toBe('INCOMPLETE_FILE');
 });
 
+test('accepts a JPEG without its end marker whose last codes are zeros', async () => {
+  const image = buildNoiseImage().extend({ bottom: 2000, background: 'white' });
+  const jpeg = (await image.jpeg().toBuffer()).subarray(0, -2);
+
+  expect(jpeg.subarray(-33, -1)).toEqual(Buffer.alloc(32));
+  expect(await checkJpeg(jpeg)).toBe('complete');
+});
+
 test('refuses a JPEG that ends inside its gain map', async () => {
   const jpeg = buildMultiPictureJpeg(await buildJpeg(), await buildJpeg());
 
@@ -79,3 +88,23 @@ test.each([
 
   expect(await checkJpeg(joinBytes(jpeg, buildTrailer(jpeg)))).toBe('complete');
 });
+
+test.each([false, true])(
+  'a mutated JPEG with progressive %s ends in a coded result',
+  async (progressive) => {
+    const jpeg = await buildNoiseImage({ width: 24, height: 24 }).jpeg({ progressive }).toBuffer();
+    const edits = fc.array(fc.tuple(fc.noBias(fc.nat(jpeg.length - 3)), fc.nat(255)), {
+      maxLength: 4,
+    });
+
+    await fc.assert(
+      fc.asyncProperty(edits, async (valuesByOffset) => {
+        const bytes = Buffer.from(jpeg.subarray(0, -2));
+        valuesByOffset.forEach(([offset, value]) => bytes.writeUInt8(value, offset));
+
+        expect(await checkJpeg(bytes)).toMatch(/^(complete|[A-Z_]+)$/);
+      }),
+      { seed: 1, numRuns: 200 },
+    );
+  },
+);
