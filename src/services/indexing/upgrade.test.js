@@ -92,7 +92,7 @@ test('a file that the released reader refused twice is read again', async () => 
 });
 
 test.each([
-  ['a.nef', () => buildRaw('nef')],
+  ['a.raf', () => buildRaw('raf')],
   ['a.jpg', () => buildImage({ width: 400, height: 400 })],
 ])('a truncated %s that the release held as healthy is incomplete', async (name, buildFile) => {
   const bytes = await buildFile();
