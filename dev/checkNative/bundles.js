@@ -47,9 +47,9 @@ async function checkBundle({ outputDirectory, platform, expectedSources, forbidd
 async function checkProject({ projectDirectory, outputDirectory, ...expectations }) {
   await runNodeScript('expo/bin/cli', [
     'export',
-    projectDirectory,
     ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
     ...['--output-dir', outputDirectory, '--source-maps', '--no-bytecode', '--no-minify'],
+    projectDirectory,
   ]);
   const checks = PLATFORMS.map((platform) =>
     checkBundle({ outputDirectory, platform, ...expectations }),
