@@ -45,12 +45,12 @@ async function checkBundle({ outputDirectory, platform, expectedSources, forbidd
 
 /** Bundles the Expo project in `projectDirectory`, compiles it for Hermes and checks its files. */
 async function checkProject({ projectDirectory, outputDirectory, ...expectations }) {
-  await runNodeScript('expo/bin/cli', [
+  const parameters = [
     'export',
     ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
     ...['--output-dir', outputDirectory, '--source-maps', '--no-bytecode', '--no-minify'],
-    projectDirectory,
-  ]);
+  ];
+  await runNodeScript('expo/bin/cli', parameters, projectDirectory);
   const checks = PLATFORMS.map((platform) =>
     checkBundle({ outputDirectory, platform, ...expectations }),
   );

@@ -3,6 +3,7 @@ import { DATABASE_CASES } from './database';
 import { FILE_SYSTEM_CASES } from './fileSystem';
 import { IMAGE_PROCESSOR_CASES } from './imageProcessor';
 import { SYSTEM_CASES } from './system';
+import { WORKFLOW_CASES } from './workflow';
 
 const CASES_BY_GROUP = {
   'File system': FILE_SYSTEM_CASES,
@@ -10,6 +11,7 @@ const CASES_BY_GROUP = {
   'Image processor': IMAGE_PROCESSOR_CASES,
   Database: DATABASE_CASES,
   System: SYSTEM_CASES,
+  Workflow: WORKFLOW_CASES,
 };
 
 /**

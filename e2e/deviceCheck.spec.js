@@ -1,0 +1,18 @@
+import fs from 'node:fs';
+import { expect, test } from './support/fixtures';
+
+test('the device check passes in the preview and shares its report', async ({
+  page,
+  device,
+  launchApp,
+}) => {
+  device.queuePick(device.createVolume({ hasTrash: true }));
+  await launchApp('deviceCheck');
+
+  await page.getByRole('button', { name: 'Choose a folder' }).click();
+  await page.getByRole('button', { name: 'Share report' }).click();
+
+  await expect.poll(() => device.state.sharedItems).toHaveLength(1);
+  const [reportPath] = device.state.sharedItems[0].hostPaths;
+  expect(fs.readFileSync(reportPath, 'utf8')).toMatch(/^\d{2,} passed, 0 failed/m);
+});
