@@ -10,6 +10,7 @@ describe.each(IMPLEMENTATIONS)('%s', (_, createDevice) => {
     async (group, name, run) => {
       const device = createDevice();
       const { ports } = device;
+      device.state.mediaLocationStatus = 'granted';
       const { access } = await pickVolume(device, { hasTrash: true });
       const appParentUri = ports.appStorage.cacheDirectoryUri;
 
