@@ -44,7 +44,7 @@ describe.each(IMPLEMENTATIONS)('imageProcessor on %s', (_, createDevice) => {
     });
     const { device, resizeImage } = await pickFile(createDevice(), await pixel.png().toBuffer());
 
-    const { uri } = await resizeImage({ format: 'rgba' });
+    const { uri } = await resizeImage({ width: 1, height: 1, mode: 'stretch', format: 'rgba' });
 
     expect(await device.ports.appStorage.readFile(uri)).toEqual(Uint8Array.of(40, 20, 0, 51));
   });

@@ -9,7 +9,7 @@ describe.each(IMPLEMENTATIONS)('%s', (_, createDevice) => {
     '%s: %s',
     async (group, name, run) => {
       const device = createDevice();
-      const { ports } = device;
+      const ports = { ...device.ports, embeddingService: { endpoint: null } };
       device.state.mediaLocationStatus = 'granted';
       const { access } = await pickVolume(device, { hasTrash: true });
       const appParentUri = ports.appStorage.cacheDirectoryUri;

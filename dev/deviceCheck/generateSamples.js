@@ -25,6 +25,13 @@ function createTwoColorImage() {
   return sharp(pixels, { raw: { ...SIZE, channels: 3 } });
 }
 
+/** Level 64 on the left and level 192 on the right. */
+function createGrayEdgeImage() {
+  const getLevel = (_, index) => (index % SIZE.width < SIZE.width / 2 ? 64 : 192);
+  const pixels = Uint8Array.from({ length: SIZE.width * SIZE.height }, getLevel);
+  return sharp(pixels, { raw: { ...SIZE, channels: 1 } });
+}
+
 /** Returns a green picture or clip. The MP4 muxer needs a file that it can seek in. */
 function runFfmpeg(fileName, inputOptions, outputOptions) {
   const directory = fs.mkdtempSync(path.join(os.tmpdir(), 'proofsheet-'));
@@ -58,6 +65,7 @@ async function generateSamples() {
       .jpeg({ quality: 95 })
       .toBuffer(),
     transparentPng: createFlatImage({ r: 0, g: 0, b: 0, alpha: 0 }, 4).png().toBuffer(),
+    grayEdgePng: createGrayEdgeImage().png().toBuffer(),
     webp: createTwoColorImage().webp().toBuffer(),
     gif: createTwoColorImage().gif().toBuffer(),
     avif: createTwoColorImage().avif().toBuffer(),

@@ -35,7 +35,9 @@ export function createImageProcessorStandIn({
         image.rotate(rotation);
       }
       const fitOptions =
-        mode === 'stretch' ? { fit: 'fill' } : { fit: 'inside', withoutEnlargement: true };
+        mode === 'stretch' || format === 'rgba'
+          ? { fit: 'fill' }
+          : { fit: 'inside', withoutEnlargement: true };
       return image.resize(width, height, fitOptions);
     });
   }

@@ -3,7 +3,6 @@ import fs from 'node:fs';
 import path from 'node:path';
 import base64 from 'base64-js';
 import { createPhonePorts } from '@/adapters/createPhonePorts';
-import { createEmbeddingService } from '@/adapters/embeddingService';
 import { createSystemState } from '../../standIns/systemServices';
 import { addCleanup } from '../../testing/cleanup';
 import { createTemporaryDirectory, writeFiles } from '../../testing/temporaryDirectory';
@@ -50,7 +49,7 @@ export function createPhoneDouble(platform) {
     ...createImageLibraries({ platform, cacheDirectory, resolveHostPath, state }),
     ...createSystemLibraries({ platform, state, cacheDirectory }),
   };
-  const ports = { ...createPhonePorts(libraries), embeddingService: createEmbeddingService({}) };
+  const ports = createPhonePorts(libraries);
   addCleanup(ports.database.close);
 
   function createVolume({ name = 'Photos', files = {}, ...switches } = {}) {

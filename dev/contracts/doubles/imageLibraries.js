@@ -52,8 +52,11 @@ export function createImageLibraries({ platform, cacheDirectory, resolveHostPath
       canDecodeTiff: isIos,
       ignoresColorProfile: !isIos && !NATIVE_FIXES.decodesToSrgb,
     });
-    const fit = mode === 'stretch' ? 'fill' : 'inside';
-    image.rotate(rotation).resize(width, height, { fit, withoutEnlargement: onlyScaleDown });
+    const fit = mode === 'stretch' || format === 'RGBA' ? 'fill' : 'inside';
+    const kernel = format === 'RGBA' && NATIVE_FIXES.scalesWithLanczos ? 'lanczos3' : 'linear';
+    image
+      .rotate(rotation)
+      .resize(width, height, { fit, kernel, withoutEnlargement: onlyScaleDown });
     if (keepMeta) {
       image.keepExif();
     }

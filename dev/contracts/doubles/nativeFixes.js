@@ -20,6 +20,10 @@ export const NATIVE_FIXES = {
   unlocksCopies: containsCode(WRITES_PATH, /try unlockFile\(writeUrl\)/),
   decodesFromUrl: containsCode(RESIZER_PATCH_PATH, /^\+.*CGImageSourceCreateWithURL/m),
   decodesToSrgb: containsCode(RESIZER_PATCH_PATH, /^\+.*inPreferredColorSpace.*SRGB/m),
+  scalesWithLanczos: containsCode(
+    RESIZER_PATCH_PATH,
+    /LanczosScaler\.writeScaledPixels.*vImageScale_ARGB8888/s,
+  ),
   pastesOriginalBytes: containsCode(CLIPBOARD_PATCH_PATH, /^\+.*openInputStream\(pasteUri\)/m),
   dropsTextAsString: containsCode(DRAG_PATCH_PATH, /^\+.*\.text\?\.toString\(\)/m),
 };

@@ -2,7 +2,9 @@ import { assertClose, assertEqual, assertOneOf, assertRejects, getErrorCode } fr
 import { SAMPLES } from '../samples';
 
 const THUMBNAIL = { width: 48, height: 48, mode: 'contain', format: 'jpeg', quality: 90 };
+const RGBA = { mode: 'stretch', format: 'rgba' };
 const COLOR_TOLERANCE = 8;
+const LIGHT_GRAY_LEVEL = 192;
 const RED = [255, 0, 0, 255];
 const BLUE = [0, 0, 255, 255];
 
@@ -86,7 +88,7 @@ export const IMAGE_PROCESSOR_CASES = {
     ...RED,
     ...BLUE,
   ]),
-  // The 96 rows are more than one band of the native rgba writers.
+  // The 96 rows are more than one band of Android's rgba writer.
   'the EXIF orientation turns the pixels': createColorCase(
     'a.jpg',
     SAMPLES.sidewaysJpeg,
@@ -101,9 +103,18 @@ export const IMAGE_PROCESSOR_CASES = {
   ),
 
   'converts Display P3 to sRGB': async (context) => {
-    const { uri } = await resizeSample(context, 'a.jpg', SAMPLES.displayP3Jpeg, { format: 'rgba' });
+    const { uri } = await resizeSample(context, 'a.jpg', SAMPLES.displayP3Jpeg, RGBA);
 
     assertClose(await context.fileSystem.readRange(uri, 0, 3), [230, 40, 40], COLOR_TOLERANCE);
+  },
+
+  // A Lanczos filter overshoots beside an edge; a bilinear or box filter never does.
+  'scales rgba pixels with a Lanczos filter': async (context) => {
+    const { uri } = await resizeSample(context, 'a.png', SAMPLES.grayEdgePng, RGBA);
+
+    const row = await context.fileSystem.readRange(uri, 0, THUMBNAIL.width * 4);
+    const maxLevel = Math.max(...row.filter((_, offset) => offset % 4 === 0));
+    assertClose([maxLevel], [LIGHT_GRAY_LEVEL + 8], 7);
   },
 
   'writes a JPEG': createSignatureCase('jpeg', [0xff, 0xd8]),
