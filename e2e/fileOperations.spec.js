@@ -22,7 +22,7 @@ test('acceptance 10: an invalid character is named and the file is unchanged', a
   expect(library.readFile('photo.jpg')).toEqual(library.contents['photo.jpg']);
 });
 
-test('moves files to another source and undoes it', async ({ page, device, launchApp }) => {
+async function moveToDrive({ page, device, launchApp }) {
   const { addLibrary } = await launchWithLibraries(device);
   const phone = await addLibrary(['a.jpg', 'a.xmp', 'b.jpg']);
   const drive = await addLibrary(['c.jpg'], { name: 'Drive', kind: 'external' });
@@ -33,8 +33,18 @@ test('moves files to another source and undoes it', async ({ page, device, launc
   await pressDialogButton(page, 'Drive, 1 file');
   await pressDialogButton(page, 'Move here');
   await expect(page.getByText('Moved 2 files to “Drive”.')).toBeVisible();
+  return { phone, drive };
+}
+
+test('moves a photo with its sidecar to another source', async ({ page, device, launchApp }) => {
+  const { drive } = await moveToDrive({ page, device, launchApp });
+
   await expect(getTile(page, 'a.jpg')).toBeHidden();
   expect(drive.listFiles()).toEqual(['a.jpg', 'a.xmp', 'c.jpg']);
+});
+
+test('undoes a move from its toast', async ({ page, device, launchApp }) => {
+  const { phone, drive } = await moveToDrive({ page, device, launchApp });
 
   await page.getByRole('button', { name: 'Undo' }).click();
 

@@ -128,67 +128,67 @@ export async function sweepFaults(libraries, startOperation, { isStep = isPortCa
   await waitUntilSettled(libraries.services);
   const earlierOperations = await libraries.operations.getRecentOperations();
   const restoreSnapshot = await takeSnapshot(libraries);
-    const originalHashes = new Set(Object.values(readDisk(libraries)));
+  const originalHashes = new Set(Object.values(readDisk(libraries)));
 
-    const referenceServices = await restartApp(device);
-    const calls = device.recordCalls();
-    const reference = await startOperation(referenceServices.fileOperations);
-    const steps = calls.filter(isStep);
-    await waitUntilSettled(referenceServices);
-    const expectedDisk = readDisk(libraries);
-    const expectedIndex = await readIndex(referenceServices);
-    expect(reference.state).toBe('done');
+  const referenceServices = await restartApp(device);
+  const calls = device.recordCalls();
+  const reference = await startOperation(referenceServices.fileOperations);
+  const steps = calls.filter(isStep);
+  await waitUntilSettled(referenceServices);
+  const expectedDisk = readDisk(libraries);
+  const expectedIndex = await readIndex(referenceServices);
+  expect(reference.state).toBe('done');
 
-    function expectCompleteCopies(step, disk) {
-      const hashes = Object.values(disk);
-      const lostHashes = Object.values(expectedDisk).filter((hash) => !hashes.includes(hash));
-      expect({ step, lostHashes }).toEqual({ step, lostHashes: [] });
+  function expectCompleteCopies(step, disk) {
+    const hashes = Object.values(disk);
+    const lostHashes = Object.values(expectedDisk).filter((hash) => !hashes.includes(hash));
+    expect({ step, lostHashes }).toEqual({ step, lostHashes: [] });
+  }
+
+  async function expectIndexMatchesDisk(step, services) {
+    const disk = readDisk(libraries);
+    expectCompleteCopies(step, disk);
+    const strayIds = Object.keys(disk).filter(
+      (id) => STAGED_NAME_PATTERN.test(id) || !originalHashes.has(disk[id]),
+    );
+    const { hashes } = await readIndex(services);
+    expect({ step, strayIds, hashes }).toEqual({ step, strayIds: [], hashes: selectMedia(disk) });
+  }
+
+  async function expectRetryFinishes(step, services) {
+    const { fileOperations } = services;
+    const operations = await fileOperations.getRecentOperations();
+    if (operations.length === earlierOperations.length) {
+      await startOperation(fileOperations);
+    } else if (operations[0].state !== 'done') {
+      await fileOperations.retryOperation(operations[0].id);
     }
+    await waitUntilSettled(services);
+    const result = { step, disk: readDisk(libraries), index: await readIndex(services) };
+    expect(result).toEqual({ step, disk: expectedDisk, index: expectedIndex });
+  }
 
-    async function expectIndexMatchesDisk(step, services) {
+  // Many faults leave the same state, such as all failed reads before the first write.
+  const recoveredStateKeys = new Set();
+  for (const [skipCount, call] of steps.entries()) {
+    for (const effect of getEffects(call)) {
+      const step = `${effect} at step ${skipCount}, ${call.portName}.${call.methodName}`;
+      await restoreSnapshot();
+      const { fileOperations } = await restartApp(device);
+      const fault = device.injectFault({ matches: isStep, skipCount, effect });
+      const run = Promise.allSettled([startOperation(fileOperations)]);
+      await (effect.startsWith('kill') ? Promise.race([fault, run]) : run);
+      device.killApp();
       const disk = readDisk(libraries);
       expectCompleteCopies(step, disk);
-      const strayIds = Object.keys(disk).filter(
-        (id) => STAGED_NAME_PATTERN.test(id) || !originalHashes.has(disk[id]),
-      );
-      const { hashes } = await readIndex(services);
-      expect({ step, strayIds, hashes }).toEqual({ step, strayIds: [], hashes: selectMedia(disk) });
-    }
 
-    async function expectRetryFinishes(step, services) {
-      const { fileOperations } = services;
-      const operations = await fileOperations.getRecentOperations();
-      if (operations.length === earlierOperations.length) {
-        await startOperation(fileOperations);
-      } else if (operations[0].state !== 'done') {
-        await fileOperations.retryOperation(operations[0].id);
-      }
-      await waitUntilSettled(services);
-      const result = { step, disk: readDisk(libraries), index: await readIndex(services) };
-      expect(result).toEqual({ step, disk: expectedDisk, index: expectedIndex });
-    }
-
-    // Many faults leave the same state, such as all failed reads before the first write.
-    const recoveredStateKeys = new Set();
-    for (const [skipCount, call] of steps.entries()) {
-      for (const effect of getEffects(call)) {
-        const step = `${effect} at step ${skipCount}, ${call.portName}.${call.methodName}`;
-        await restoreSnapshot();
-        const { fileOperations } = await restartApp(device);
-        const fault = device.injectFault({ matches: isStep, skipCount, effect });
-        const run = Promise.allSettled([startOperation(fileOperations)]);
-        await (effect.startsWith('kill') ? Promise.race([fault, run]) : run);
-        device.killApp();
-        const disk = readDisk(libraries);
-        expectCompleteCopies(step, disk);
-
-        const stateKey = await readStateKey(libraries, disk);
-        if (!recoveredStateKeys.has(stateKey)) {
-          recoveredStateKeys.add(stateKey);
-          const services = await restartApp(device);
-          await expectIndexMatchesDisk(step, services);
-          await expectRetryFinishes(step, services);
-        }
+      const stateKey = await readStateKey(libraries, disk);
+      if (!recoveredStateKeys.has(stateKey)) {
+        recoveredStateKeys.add(stateKey);
+        const services = await restartApp(device);
+        await expectIndexMatchesDisk(step, services);
+        await expectRetryFinishes(step, services);
       }
     }
+  }
 }

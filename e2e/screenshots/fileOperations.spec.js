@@ -128,4 +128,10 @@ test('recent operations', async ({ page, device, launchApp, capture }) => {
   await openRecentOperations(page);
   await page.getByText('Not finished').waitFor();
   await capture('operations-recent', { isMain: true });
+  await page
+    .getByRole('button', { name: /^Details/ })
+    .first()
+    .click();
+  await page.getByText('The copy did not match').waitFor();
+  await capture('operations-details', { isMain: true });
 });

@@ -2,6 +2,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { launchWithLibraries } from '@dev/testing/fileOperations';
 import { matchMethod } from '@dev/testing/indexInspection';
 import { renderApp } from '@dev/testing/renderApp';
+import { writeFiles } from '@dev/testing/temporaryDirectory';
 
 async function pressButton(name) {
   fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
@@ -13,6 +14,12 @@ async function openLibrary(paths, volumeOptions) {
   await renderApp(device);
   await pressButton(/^Photos, /);
   return { device, library };
+}
+
+async function openRecentOperations(device) {
+  await renderApp(device);
+  fireEvent.press(screen.getByRole('tab', { name: 'Settings' }));
+  await pressButton('Recent file changes');
 }
 
 async function selectFiles(firstName, ...otherNames) {
@@ -115,6 +122,86 @@ test('names a file that failed and moves it on Retry', async () => {
   expect(library.listFiles()).toEqual(['Trip/a.jpg', 'Trip/b.jpg']);
 });
 
+async function failMoveToDrive() {
+  const context = await launchWithLibraries();
+  const phone = await context.addLibrary(['Trip/a.jpg', 'Trip/b.jpg']);
+  const drive = await context.addLibrary(['c.jpg'], { name: 'Drive' });
+  context.device.injectFault({ matches: matchMethod('copyFile'), skipCount: 1, effect: 'fail' });
+  await context.runPlan(
+    context.operations.planDirectoryTransfer('move', phone.locate('Trip'), drive.locate()),
+  );
+  await openRecentOperations(context.device);
+  return { phone, drive };
+}
+
+test('lists each file of a recent change with its result', async () => {
+  await failMoveToDrive();
+
+  await pressButton('Details: Trip');
+
+  expect(await screen.findByLabelText('a.jpg, Photos/Trip, Done')).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^b.jpg, Photos\/Trip, The file could not/)).toBeOnTheScreen();
+});
+
+test('rolls back an unfinished move from the recent changes', async () => {
+  const { drive } = await failMoveToDrive();
+
+  await pressButton('Roll back: Trip');
+
+  await screen.findByText('The change was undone.');
+  expect(drive.listFiles()).toEqual(['c.jpg']);
+});
+
+test('names the drive that a rollback needs', async () => {
+  const { drive } = await failMoveToDrive();
+  drive.volume.isConnected = false;
+
+  await pressButton('Roll back: Trip');
+
+  expect(await screen.findByText(/^Source not reachable: “Drive”/)).toBeOnTheScreen();
+});
+
+test('asks on Retry about a name that has been taken since', async () => {
+  const { drive } = await failMoveToDrive();
+  writeFiles(drive.volume.directory, { 'Trip/b.jpg': 'another file' });
+  await pressButton('Details: Trip');
+  await pressButton('Retry');
+
+  await pressButton('Keep both');
+
+  await screen.findByText('Moved “Trip” to “Drive”.');
+  expect(drive.listFiles()).toEqual(['Trip/a.jpg', 'Trip/b (2).jpg', 'Trip/b.jpg', 'c.jpg']);
+});
+
+test('counts only the files that a copy made', async () => {
+  const { device, operations, addLibrary, runPlan } = await launchWithLibraries();
+  const phone = await addLibrary(['a.jpg', 'b.jpg', 'c.jpg']);
+  const drive = await addLibrary({ 'a.jpg': phone.contents['a.jpg'] }, { name: 'Drive' });
+  const rowIds = await phone.getRowIds('a.jpg', 'b.jpg', 'c.jpg');
+  await runPlan(operations.planTransfer('copy', rowIds, drive.locate()));
+
+  await openRecentOperations(device);
+
+  expect(await screen.findByRole('button', { name: 'Undo: 2 files' })).toBeOnTheScreen();
+  expect(screen.getByText('1 file was already there.')).toBeOnTheScreen();
+});
+
+test('copies the top directory of a source', async () => {
+  const { device, addLibrary } = await launchWithLibraries();
+  await addLibrary(['a.jpg']);
+  const drive = await addLibrary(['b.jpg'], { name: 'Drive' });
+  await renderApp(device);
+  await pressButton(/^Photos, /);
+  await pressButton(/Photos/);
+  await pressButton('Copy');
+  await chooseDirectory('Copy to', 'Drive');
+
+  await pressButton('Copy here');
+
+  await screen.findByText('Copied “Photos” to “Drive”.');
+  expect(drive.listFiles()).toEqual(['Photos/a.jpg', 'b.jpg']);
+});
+
 test('reports an operation that was finished at launch', async () => {
   const { device, addLibrary, planRename, runPlan } = await launchWithLibraries();
   const library = await addLibrary(['a.jpg']);
@@ -151,9 +238,7 @@ test('undoes a rename later from the recent changes', async () => {
   const { device, addLibrary, planRename, runPlan } = await launchWithLibraries();
   const library = await addLibrary(['a.jpg']);
   await runPlan(planRename(await library.getRowIds('a.jpg'), 'b'));
-  await renderApp(device);
-  fireEvent.press(screen.getByRole('tab', { name: 'Settings' }));
-  await pressButton('Recent file changes');
+  await openRecentOperations(device);
 
   await pressButton('Undo: a.jpg → b.jpg');
 

@@ -1,4 +1,4 @@
-import { useOverlays, useToast } from '@/components/hooks';
+import { useOverlays } from '@/components/hooks';
 import { useDeletionPrompts } from './deletion/useDeletionPrompts';
 import { DestinationSheet } from './dialogs/DestinationSheet';
 import { useOperationRunner } from './useOperationRunner';
@@ -11,12 +11,11 @@ import { usePlanning } from './usePlanning';
  */
 export function useFileActions() {
   const { showOverlay } = useOverlays();
-  const { showError } = useToast();
-  const { runPlan } = useOperationRunner();
+  const { runPlan, showOperationError } = useOperationRunner();
   const planning = usePlanning();
   const deletion = useDeletionPrompts();
 
-  const runFlow = (planPromise) => planPromise.then(runPlan).catch(showError);
+  const runFlow = (planPromise) => planPromise.then(runPlan).catch(showOperationError);
 
   async function runFileFlow(planPromise) {
     const counts = (await runFlow(planPromise))?.counts;

@@ -7,6 +7,7 @@ import { useAppServices } from '@/store/AppContext';
 import { useDeletionPrompts } from './deletion/useDeletionPrompts';
 import { DELETION_KINDS, useDeletionToast } from './deletion/useDeletionToast';
 import { ActivityDetails } from './dialogs/ActivityDetails';
+import { ConflictDialog } from './dialogs/ConflictDialog';
 import { SummaryDialog } from './dialogs/SummaryDialog';
 import { useOperationTexts } from './useOperationTexts';
 
@@ -19,11 +20,13 @@ export function useOperationRunner() {
   const { fileOperations, trash } = useAppServices();
   const { showOverlay } = useOverlays();
   const { showToast, showError } = useToast();
-  const { describeResult, describeCounts } = useOperationTexts();
+  const { addSourceName, formatCounts, formatResult, formatUndoTitle } = useOperationTexts();
   const runWithProgress = useProgressDialog();
   const ensureLocationAccess = useLocationAccess();
   const { promptFallbackMethod } = useDeletionPrompts();
   const showDeletionToast = useDeletionToast(runPlan);
+
+  const showOperationError = (error) => showError(addSourceName(error));
 
   async function runTask(progressName, task) {
     const title = t(`operations:progress.${progressName}`);
@@ -34,6 +37,25 @@ export function useOperationRunner() {
     return runTask('undo', (options) => fileOperations.undoOperation(id, options));
   }
 
+  /** Asks before it keeps both files of a name that has been taken since the first run. */
+  async function retryOperation(operation, { rejectsConflicts = true } = {}) {
+    if (operation.error === 'LOCATION_ACCESS_REQUIRED' && !(await ensureLocationAccess())) {
+      return operation;
+    }
+    try {
+      return await runTask(operation.kind, (options) =>
+        fileOperations.retryOperation(operation.id, { ...options, rejectsConflicts }),
+      );
+    } catch (error) {
+      if (error.code !== 'NAME_CONFLICT') {
+        showOperationError(error);
+        return operation;
+      }
+      const choice = await showOverlay(ConflictDialog, { ...error.details, choices: [] });
+      return choice ? retryOperation(operation, { rejectsConflicts: false }) : operation;
+    }
+  }
+
   async function showResultToast(operation) {
     if (DELETION_KINDS.includes(operation.kind)) {
       await showDeletionToast(operation);
@@ -41,10 +63,10 @@ export function useOperationRunner() {
     }
     const message =
       operation.state === 'done'
-        ? describeResult(operation)
-        : `${t('operations:stopped')} ${describeCounts(operation)}`;
-    const onPress = () => undoOperation(operation).catch(showError);
-    const undoAction = { title: t('operations:undo'), onPress };
+        ? formatResult(operation)
+        : `${t('operations:stopped')} ${formatCounts(operation)}`;
+    const onPress = () => undoOperation(operation).catch(showOperationError);
+    const undoAction = { title: formatUndoTitle(operation), onPress };
     showToast(message, canUndoOperation(operation) ? undoAction : undefined);
   }
 
@@ -52,9 +74,7 @@ export function useOperationRunner() {
   async function showSummary(operation) {
     const { id, kind } = operation;
     const failures = await fileOperations.getFailures(id);
-    const selectFailures = (code) => failures.filter((failure) => failure.errorCode === code);
-
-    const trashFailures = selectFailures('TRASH_UNSUPPORTED');
+    const trashFailures = failures.filter((item) => item.errorCode === 'TRASH_UNSUPPORTED');
     const method = trashFailures.length > 0 && (await promptFallbackMethod(operation));
     if (method) {
       return runTask(kind, (options) => trash.resumeDeletion(id, method, options));
@@ -65,13 +85,11 @@ export function useOperationRunner() {
     }
 
     const choice = await showOverlay(SummaryDialog, { operation, failures });
+    if (choice === 'retry') {
+      return retryOperation(operation);
+    }
     if (choice === 'undo') {
       await undoOperation(operation);
-    } else if (choice === 'retry') {
-      const needsLocation = selectFailures('LOCATION_ACCESS_REQUIRED').length > 0;
-      if (!needsLocation || (await ensureLocationAccess())) {
-        return runTask(kind, (options) => fileOperations.retryOperation(id, options));
-      }
     } else if (DELETION_KINDS.includes(kind) && operation.counts.done > 0) {
       await showDeletionToast(operation);
     }
@@ -93,8 +111,10 @@ export function useOperationRunner() {
     if (plan.items.some(copiesPhoto) && !(await ensureLocationAccess())) {
       return undefined;
     }
-    return runTask(plan.kind, (options) => fileOperations.runOperation(plan, options));
+    return runTask(plan.kind, (options) =>
+      fileOperations.runOperation(plan, { ...options, checksMarks: true }),
+    );
   }
 
-  return { runPlan, undoOperation, reportOperation, showSummary };
+  return { runPlan, retryOperation, undoOperation, reportOperation, showOperationError };
 }

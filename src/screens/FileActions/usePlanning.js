@@ -87,7 +87,8 @@ export function usePlanning() {
 
   async function promptDirectoryTransfer(kind, location) {
     const destination = await promptDestination(kind, {
-      initialLocation: getParent(location),
+      // The root of a source can only be copied to another source.
+      initialLocation: location.path === '' ? null : getParent(location),
       excludedDirectory: location,
     });
     if (!destination) {
@@ -102,7 +103,11 @@ export function usePlanning() {
       );
     const plan = await planTransfer({ isMerge: false });
     const choice = await askAboutConflicts(plan, plan.directory.canMerge ? ['merge'] : []);
-    return choice === 'merge' ? planTransfer({ isMerge: true }) : choice && plan;
+    if (choice !== 'merge') {
+      return choice && plan;
+    }
+    const mergePlan = await planTransfer({ isMerge: true });
+    return (await askAboutConflicts(mergePlan, [])) && mergePlan;
   }
 
   async function promptDuplicateMove({ duplicates, destination }) {

@@ -1,27 +1,56 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import { useToast } from '@/components/hooks';
-import { EmptyState, ErrorState, LoadingState, ScreenHeader } from '@/components/molecules';
+import { Button } from '@/components/atoms';
+import {
+  ButtonRow,
+  EmptyState,
+  ErrorState,
+  LoadingState,
+  ScreenHeader,
+} from '@/components/molecules';
 import { ScreenLayout, useListContentStyle } from '@/components/templates';
-import { EVENTS } from '@/core/events';
 import { useOperationRunner } from '@/screens/FileActions/useOperationRunner';
-import { useAppServices } from '@/store/AppContext';
-import { useServiceQuery } from '@/store/useServiceQuery';
+import { useOperationTexts } from '@/screens/FileActions/useOperationTexts';
+import { canUndoOperation } from '@/services/fileOperations/operationRecords';
+import { useRecentOperationsQuery } from '@/store/queries/operationQueries';
 import { OperationCard } from './OperationCard';
 import { useStyles } from './styles';
+import { useOperationSummary } from './useOperationSummary';
 
-function OperationList() {
+function OperationEntry({ operation, onOpen, onUndo }) {
+  const { t } = useTranslation();
+  const { subject } = useOperationSummary(operation);
+  const undoTitle = useOperationTexts().formatUndoTitle(operation);
+
+  return (
+    <OperationCard operation={operation}>
+      <ButtonRow>
+        <Button
+          size="small"
+          title={t('operations:recent.details')}
+          label={`${t('operations:recent.details')}: ${subject}`}
+          onPress={onOpen}
+        />
+        {canUndoOperation(operation) && (
+          <Button
+            size="small"
+            icon="undo"
+            title={undoTitle}
+            label={`${undoTitle}: ${subject}`}
+            onPress={onUndo}
+          />
+        )}
+      </ButtonRow>
+    </OperationCard>
+  );
+}
+
+function OperationList({ onOpen }) {
   const styles = useStyles();
   const contentStyle = useListContentStyle();
   const { t } = useTranslation();
-  const { fileOperations } = useAppServices();
-  const { showError } = useToast();
-  const { undoOperation, showSummary } = useOperationRunner();
-  const query = useServiceQuery({
-    queryKey: ['recentOperations'],
-    queryFn: fileOperations.getRecentOperations,
-    refetchOn: [EVENTS.operationsChanged],
-  });
+  const { undoOperation, showOperationError } = useOperationRunner();
+  const query = useRecentOperationsQuery();
 
   if (query.isError) {
     return <ErrorState error={query.error} onRetry={query.refetch} />;
@@ -39,10 +68,10 @@ function OperationList() {
     );
   }
   const renderOperation = ({ item: operation }) => (
-    <OperationCard
+    <OperationEntry
       operation={operation}
-      onUndo={() => undoOperation(operation).catch(showError)}
-      onShowDetails={() => showSummary(operation).catch(showError)}
+      onOpen={() => onOpen(operation.id)}
+      onUndo={() => undoOperation(operation).catch(showOperationError)}
     />
   );
 
@@ -62,7 +91,9 @@ export function RecentOperationsScreen({ navigation }) {
     <ScreenLayout
       header={<ScreenHeader title={t('operations:recent.title')} onBack={navigation.goBack} />}
     >
-      <OperationList />
+      <OperationList
+        onOpen={(operationId) => navigation.push('OperationDetails', { operationId })}
+      />
     </ScreenLayout>
   );
 }

@@ -11,4 +11,13 @@ export const useStyles = createStylesHook((colors) => ({
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
   kind: { flexGrow: 1, flexShrink: 1 },
   thumbnails: { maxWidth: 360 },
+  detailsHeader: { paddingTop: SPACING.lg, paddingBottom: SPACING.sm },
+  fileRow: {
+    flexDirection: 'row',
+    gap: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
+  },
+  fileTexts: { flex: 1 },
 }));

@@ -1,7 +1,12 @@
 import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import { buildImage } from '@dev/testing/buildImage';
-import { buildFiles, launchWithLibraries, toDuplicate, waitUntilSettled } from '@dev/testing/fileOperations';
+import {
+  buildFiles,
+  launchWithLibraries,
+  toDuplicate,
+  waitUntilSettled,
+} from '@dev/testing/fileOperations';
 import { listFiles } from '@dev/testing/temporaryDirectory';
 
 async function launchWithLibrary(files, volumeOptions) {

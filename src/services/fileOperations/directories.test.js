@@ -182,7 +182,14 @@ describe.each(['the same', 'another'])('a move that merges in %s source', (sourc
   test('keeps different files and drops identical ones', async () => {
     const { origin, library } = await mergeTrip();
 
-    const names = ['.hidden', 'a.jpg', 'day 1/b.jpg', 'day 1/map.txt', 'notes (2).txt', 'notes.txt'];
+    const names = [
+      '.hidden',
+      'a.jpg',
+      'day 1/b.jpg',
+      'day 1/map.txt',
+      'notes (2).txt',
+      'notes.txt',
+    ];
     expect(library.listFiles().filter((path) => path.startsWith('All/'))).toEqual(
       names.map((name) => `All/Trip/${name}`),
     );

@@ -24,6 +24,7 @@ import { toFileId } from '@/core/fileIdentity';
  * @property {string[]} [targetOwnerNames] The files whose sidecar `to` is.
  * @property {Location} [plannedFrom] Where the file was before it took a temporary name.
  * @property {boolean} [isConflict] The target has a suffix because its name was taken.
+ * @property {boolean} [isStemConflict] The name was taken only by a file of another type.
  * @property {boolean} [isPresent] The plan found an identical file at the target.
  * @property {boolean} [isPermanent] A delete that does not use the system trash.
  * @property {boolean} [isIndexed] A makeDirectory whose directory gets an index row.

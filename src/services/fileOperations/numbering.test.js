@@ -1,5 +1,5 @@
 import fs from 'node:fs';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { launchWithLibraries } from '@dev/testing/fileOperations';
 import { getConflicts } from './planning/plans';
 

@@ -84,7 +84,12 @@ test('leaves behind the RAW of another camera and its sidecar', async () => {
 
   await moveFiles('IMG_1.JPG');
 
-  expect(library.listFiles()).toEqual(['IMG_1.CR2', 'IMG_1.CR2.xmp', 'To/IMG_1.JPG', 'To/notes.txt']);
+  expect(library.listFiles()).toEqual([
+    'IMG_1.CR2',
+    'IMG_1.CR2.xmp',
+    'To/IMG_1.JPG',
+    'To/notes.txt',
+  ]);
 });
 
 describe('a Takeout sidecar', () => {

@@ -39,7 +39,8 @@ const CHANGES = {
   'a photo was added': async ({ phone }) =>
     writeFiles(phone.volume.directory, await buildFiles(['Trip/d.jpg'])),
   'a copy was deleted': ({ drive }) => removeFile(drive, 'Trip/a.jpg'),
-  'a copied photo was edited': ({ phone }) => fs.appendFileSync(phone.getHostPath('Trip/a.jpg'), '1'),
+  'a copied photo was edited': ({ phone }) =>
+    fs.appendFileSync(phone.getHostPath('Trip/a.jpg'), '1'),
 };
 
 describe('an interrupted directory move', () => {

@@ -115,7 +115,9 @@ describe('after a directory was renamed', () => {
     const context = await launchWithLibrary(['Trip/a.jpg', 'Trip/b.jpg', 'Work/c.jpg']);
     const { library, operations, runPlan } = context;
     const rowIds = await library.getRowIds('Trip/a.jpg');
-    const operation = await runPlan(operations.planTransfer('move', rowIds, library.locate('Work')));
+    const operation = await runPlan(
+      operations.planTransfer('move', rowIds, library.locate('Work')),
+    );
     return { ...context, operation };
   }
 
@@ -128,14 +130,17 @@ describe('after a directory was renamed', () => {
     expect(context.library.listFiles()).toEqual(['Italy/a.jpg', 'Italy/b.jpg', 'Work/c.jpg']);
   });
 
-  test.each(Object.keys(RENAMERS))('finds a file in the destination that %s renamed', async (app) => {
-    const context = await moveToWork();
-    await RENAMERS[app](context, 'Work', 'Jobs');
+  test.each(Object.keys(RENAMERS))(
+    'finds a file in the destination that %s renamed',
+    async (app) => {
+      const context = await moveToWork();
+      await RENAMERS[app](context, 'Work', 'Jobs');
 
-    await context.operations.undoOperation(context.operation.id);
+      await context.operations.undoOperation(context.operation.id);
 
-    expect(context.library.listFiles()).toEqual(['Jobs/c.jpg', 'Trip/a.jpg', 'Trip/b.jpg']);
-  });
+      expect(context.library.listFiles()).toEqual(['Jobs/c.jpg', 'Trip/a.jpg', 'Trip/b.jpg']);
+    },
+  );
 
   test('gives its subdirectory the old name', async () => {
     const { library, operations, renameDirectory } = await launchWithLibrary(['Trip/1/a.jpg']);

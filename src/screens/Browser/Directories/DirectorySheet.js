@@ -3,10 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, IconButton, Toggle } from '@/components/atoms';
 import { ErrorState, ListRow, LoadingState, Sheet, TextField } from '@/components/molecules';
-import { EVENTS } from '@/core/events';
 import { foldText } from '@/core/text';
-import { useAppServices, useAppStores } from '@/store/AppContext';
-import { useServiceQuery } from '@/store/useServiceQuery';
+import { useAppStores } from '@/store/AppContext';
+import { useSubdirectoriesQuery } from '@/store/queries/operationQueries';
 import { Breadcrumb } from './Breadcrumb';
 import { styles } from './styles';
 
@@ -18,15 +17,10 @@ const INITIAL_ROW_COUNT = 14;
  */
 export function DirectorySheet({ location, isRecursive, onClose }) {
   const { t } = useTranslation();
-  const { browsing } = useAppServices();
   const { sources } = useAppStores();
   const { sourceId } = location;
   const [searchText, setSearchText] = useState('');
-  const query = useServiceQuery({
-    queryKey: ['subdirectories', sourceId, location.path],
-    queryFn: () => browsing.getSubdirectories(sourceId, location.path),
-    refetchOn: [EVENTS.sourceIndexed],
-  });
+  const query = useSubdirectoriesQuery(location);
   const foldedText = foldText(searchText.trim());
   const matches = query.data?.filter(({ name }) => foldText(name).includes(foldedText)) ?? [];
 

@@ -55,6 +55,14 @@ export function useDirectoryActions(browser) {
     }
   }
 
+  function buildCopyItem(location) {
+    return {
+      icon: 'content-copy',
+      title: t('browser:actions.copy'),
+      value: () => fileActions.copyDirectory(location),
+    };
+  }
+
   function buildSubdirectoryItems(location) {
     return [
       {
@@ -67,11 +75,7 @@ export function useDirectoryActions(browser) {
         title: t('browser:actions.move'),
         value: () => fileActions.moveDirectory(location),
       },
-      {
-        icon: 'content-copy',
-        title: t('browser:actions.copy'),
-        value: () => fileActions.copyDirectory(location),
-      },
+      buildCopyItem(location),
       {
         icon: 'trash-can-outline',
         title: t('browser:actions.delete'),
@@ -106,7 +110,9 @@ export function useDirectoryActions(browser) {
       items: [
         ...(hasListItem ? [listItem] : []),
         favoriteItem,
-        ...(path === '' ? [rescanItem] : buildSubdirectoryItems({ sourceId, path })),
+        ...(path === ''
+          ? [buildCopyItem({ sourceId, path }), rescanItem]
+          : buildSubdirectoryItems({ sourceId, path })),
       ],
     });
     await runAction?.();

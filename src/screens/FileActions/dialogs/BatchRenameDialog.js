@@ -1,15 +1,20 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm, useWatch } from 'react-hook-form';
+import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
-import { Button } from '@/components/atoms';
+import { Button, SegmentedControl } from '@/components/atoms';
 import { ButtonRow, Dialog } from '@/components/molecules';
 import {
   buildNumberedStem,
   createStemSchema,
-  getExtensions,
+  removeTypedExtension,
 } from '@/services/fileOperations/fileNames';
+import {
+  getNewNames,
+  NUMBERING_ORDERS,
+  sortForNumbering,
+} from '@/services/fileOperations/planning/groupNames';
 import { useFormatters } from '@/translations/useFormatters';
 import { useOperationTexts } from '../useOperationTexts';
 import { FormField } from './FormField';
@@ -20,20 +25,28 @@ const PREVIEW_COUNT = 4;
 const MAX_DIGIT_COUNT = 6;
 const LONGEST_TAIL = ` ${'0'.repeat(MAX_DIGIT_COUNT + 1)}.jpeg.xmp`;
 
+const getNames = ({ members }) => members.map((member) => member.name);
+
 function previewChanges(groups, naming) {
-  return groups
+  const baseName = removeTypedExtension(naming.baseName, getNames(groups[0]));
+  return sortForNumbering(groups, naming.order)
     .slice(0, PREVIEW_COUNT)
-    .flatMap(({ members }, index) =>
-      members.map(({ name }) => ({
-        oldName: name,
-        newName: buildNumberedStem(naming, index, groups.length) + getExtensions(name),
-      })),
-    )
+    .flatMap((group, groupIndex) => {
+      const stem = buildNumberedStem({ ...naming, baseName }, groupIndex, groups.length);
+      const newNames = getNewNames(group.members, () => stem);
+      return getNames(group).map((oldName, index) => ({ oldName, newName: newNames[index] }));
+    })
     .slice(0, PREVIEW_COUNT);
 }
 
-/** Asks for a base name and a first number, and closes with `{ baseName, firstNumber }`. */
-export function BatchRenameDialog({ groups, baseName, firstNumber = 1, onClose }) {
+/** Asks for the naming of several groups, and closes with `{ baseName, firstNumber, order }`. */
+export function BatchRenameDialog({
+  groups,
+  baseName,
+  firstNumber = 1,
+  order = NUMBERING_ORDERS[0],
+  onClose,
+}) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatError } = useFormatters();
@@ -41,15 +54,18 @@ export function BatchRenameDialog({ groups, baseName, firstNumber = 1, onClose }
   const schema = z.object({
     baseName: createStemSchema(LONGEST_TAIL, formatError),
     firstNumber: z.string().regex(/^\d+$/, t('operations:rename.invalidNumber')).transform(Number),
+    order: z.enum(NUMBERING_ORDERS),
   });
   const { control, handleSubmit } = useForm({
     defaultValues: {
       baseName: baseName ?? formatName(groups[0].directory),
       firstNumber: String(firstNumber),
+      order,
     },
     mode: 'onChange',
     resolver: zodResolver(schema),
   });
+  const { field: orderField } = useController({ control, name: 'order' });
   const { data: naming } = schema.safeParse(useWatch({ control }));
   const fileCount = groups.reduce((count, group) => count + group.members.length, 0);
   const submitNaming = handleSubmit((values) => onClose(values));
@@ -76,6 +92,16 @@ export function BatchRenameDialog({ groups, baseName, firstNumber = 1, onClose }
           style={styles.numberField}
         />
       </View>
+      <SegmentedControl
+        label={t('operations:rename.order')}
+        options={NUMBERING_ORDERS.map((value) => ({
+          value,
+          title: t(`operations:rename.orders.${value}.title`),
+          label: t(`operations:rename.orders.${value}.label`),
+        }))}
+        value={orderField.value}
+        onChange={orderField.onChange}
+      />
       {naming && (
         <NameChanges
           title={t('operations:rename.preview')}

@@ -17,6 +17,9 @@ export function ConflictDialog({ conflicts, choices, onClose }) {
   return (
     <Dialog title={t('operations:conflict.title', { count: conflicts.length })} onDismiss={onClose}>
       <AppText>{t('operations:conflict.message')}</AppText>
+      {conflicts.some((conflict) => conflict.isStemConflict) && (
+        <AppText>{t('operations:conflict.stemNote')}</AppText>
+      )}
       <NameChanges
         title={t('operations:rename.preview')}
         changes={changes}

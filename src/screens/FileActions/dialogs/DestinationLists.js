@@ -9,7 +9,11 @@ import { useStyles } from './styles';
 
 const SOURCE_ICONS = { local: 'cellphone', external: 'harddisk', network: 'nas' };
 
-function SourceChoicesView({ onOpen }) {
+function isExcluded(location, excludedDirectory) {
+  return excludedDirectory !== undefined && isLocationWithin(location, excludedDirectory);
+}
+
+function SourceChoicesView({ excludedDirectory, onOpen }) {
   const { t } = useTranslation();
   const { sources } = useAppStores();
   const rows = sources.sources.map((source) => ({
@@ -28,6 +32,7 @@ function SourceChoicesView({ onOpen }) {
       }
       color={isAvailable ? 'foreground' : 'secondaryText'}
       hasChevron
+      isDisabled={isExcluded({ sourceId: id, path: '' }, excludedDirectory)}
       onPress={() => onOpen({ sourceId: id, path: '' })}
     />
   );
@@ -55,7 +60,7 @@ export function DirectoryChoices({ query, excludedDirectory, onOpen }) {
       icon="folder-outline"
       title={name}
       hasChevron
-      isDisabled={excludedDirectory !== undefined && isLocationWithin(location, excludedDirectory)}
+      isDisabled={isExcluded(location, excludedDirectory)}
       onPress={() => onOpen(location)}
     />
   );

@@ -6,7 +6,7 @@ import { useOverlays } from '@/components/hooks';
 import { Sheet } from '@/components/molecules';
 import { getParent } from '@/services/fileOperations/locations';
 import { useAppServices } from '@/store/AppContext';
-import { useServiceQuery } from '@/store/useServiceQuery';
+import { useDestinationsQuery } from '@/store/queries/operationQueries';
 import { useOperationTexts } from '../useOperationTexts';
 import { DirectoryChoices, SourceChoices } from './DestinationLists';
 import { NameDialog } from './NameDialog';
@@ -27,11 +27,7 @@ export function DestinationSheet({
   const { formatLocation } = useOperationTexts();
   // null is the list of sources.
   const [location, setLocation] = useState(initialLocation);
-  const query = useServiceQuery({
-    queryKey: ['destinations', location],
-    queryFn: () => fileOperations.listSubdirectories(location),
-    enabled: location !== null,
-  });
+  const query = useDestinationsQuery(location);
 
   async function createDirectory() {
     const directory = await showOverlay(NameDialog, {
@@ -80,7 +76,7 @@ export function DestinationSheet({
             onOpen={setLocation}
           />
         ) : (
-          <SourceChoices onOpen={setLocation} />
+          <SourceChoices excludedDirectory={excludedDirectory} onOpen={setLocation} />
         )}
       </View>
       <Button

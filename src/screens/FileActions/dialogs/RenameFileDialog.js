@@ -1,23 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { getSharedStem } from '@/formats/companions';
-import { getExtensions } from '@/services/fileOperations/fileNames';
+import { getExtensions, removeTypedExtension } from '@/services/fileOperations/fileNames';
+import { getNewNames } from '@/services/fileOperations/planning/groupNames';
 import { NameChanges } from './NameChanges';
 import { NameDialog } from './NameDialog';
 
-/** Asks for the name of the one group in `groups`, and shows the files that follow. */
+/** Asks for the name of the one group in `groups`, and shows the files that are renamed with it. */
 export function RenameFileDialog({ groups, baseName, onClose }) {
   const { t } = useTranslation();
-  const [{ name }, ...followers] = groups[0].members;
+  const [{ members }] = groups;
+  const names = members.map((member) => member.name);
+  const [name] = names;
 
-  const renderPreview = (stem) => (
-    <NameChanges
-      title={t('operations:rename.followers')}
-      changes={followers.map((member) => ({
-        oldName: member.name,
-        newName: stem + getExtensions(member.name),
-      }))}
-    />
-  );
+  function renderPreview(text) {
+    const newNames = getNewNames(members, () => removeTypedExtension(text, names));
+    const changes = names.map((oldName, index) => ({ oldName, newName: newNames[index] }));
+    return <NameChanges title={t('operations:rename.relatedFiles')} changes={changes.slice(1)} />;
+  }
 
   return (
     <NameDialog
@@ -25,7 +24,7 @@ export function RenameFileDialog({ groups, baseName, onClose }) {
       confirmTitle={t('operations:kinds.rename')}
       baseName={baseName ?? getSharedStem(name)}
       extension={getExtensions(name)}
-      renderPreview={followers.length > 0 ? renderPreview : undefined}
+      renderPreview={members.length > 1 ? renderPreview : undefined}
       onClose={onClose}
     />
   );

@@ -4,27 +4,27 @@ import { View } from 'react-native';
 import { AppText, Button } from '@/components/atoms';
 import { Dialog, Notice } from '@/components/molecules';
 import { canRetryOperation, canUndoOperation } from '@/services/fileOperations/operationRecords';
-import { useFormatters } from '@/translations/useFormatters';
 import { useOperationTexts } from '../useOperationTexts';
 import { useStyles } from './styles';
 
 const INITIAL_PATH_COUNT = 3;
 const PATH_PAGE_SIZE = 50;
 
-function FailureReason({ code, failures }) {
+const getReason = ({ errorCode, errorSourceId }) => [errorCode, errorSourceId].join();
+
+function FailureReason({ failures }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { formatError } = useFormatters();
-  const { formatLocation } = useOperationTexts();
+  const { formatFailure, formatLocation } = useOperationTexts();
   const [shownCount, setShownCount] = useState(INITIAL_PATH_COUNT);
 
   return (
     <View style={styles.panel}>
-      <Notice title={formatError({ code })} hasOutline={false} />
+      <Notice title={formatFailure(failures[0])} hasOutline={false} />
       <View style={styles.reason}>
         {failures.slice(0, shownCount).map((failure, index) => (
           <AppText key={index} variant="caption">
-            {formatLocation(failure.from)}
+            {formatLocation(failure.plannedFrom ?? failure.from)}
           </AppText>
         ))}
       </View>
@@ -43,26 +43,29 @@ function FailureReason({ code, failures }) {
 /** Lists the `failures` of an operation by reason. Closes with retry, undo or undefined. */
 export function SummaryDialog({ operation, failures, onClose }) {
   const { t } = useTranslation();
-  const { describeCounts } = useOperationTexts();
-  const codes = [...new Set(failures.map((failure) => failure.errorCode))];
-  const isDirectoryMove = operation.directory !== null && operation.kind === 'move';
+  const { formatCounts, formatUndoTitle } = useOperationTexts();
+  const { kind, directory, undoneId } = operation;
+  const reasons = [...new Set(failures.map(getReason))];
+  const keepsOriginals = kind === 'move' && directory?.from.sourceId !== directory?.to.sourceId;
 
   return (
-    <Dialog title={t(`operations:summary.title.${operation.kind}`)} onDismiss={onClose}>
-      {operation.totalCount > 1 && <AppText>{describeCounts(operation)}</AppText>}
-      {codes.map((code) => (
+    <Dialog
+      title={t(`operations:summary.title.${undoneId === null ? kind : 'undo'}`)}
+      onDismiss={onClose}
+    >
+      {operation.totalCount > 1 && <AppText>{formatCounts(operation)}</AppText>}
+      {reasons.map((reason) => (
         <FailureReason
-          key={code}
-          code={code}
-          failures={failures.filter((failure) => failure.errorCode === code)}
+          key={reason}
+          failures={failures.filter((item) => getReason(item) === reason)}
         />
       ))}
-      {isDirectoryMove && <AppText>{t('operations:summary.originalKept')}</AppText>}
+      {keepsOriginals && <AppText>{t('operations:summary.originalKept')}</AppText>}
       {canRetryOperation(operation) && (
         <Button variant="primary" title={t('operations:retry')} onPress={() => onClose('retry')} />
       )}
       {canUndoOperation(operation) && (
-        <Button title={t('operations:undo')} onPress={() => onClose('undo')} />
+        <Button title={formatUndoTitle(operation)} onPress={() => onClose('undo')} />
       )}
       <Button title={t('common:close')} onPress={() => onClose()} />
     </Dialog>

@@ -8,7 +8,6 @@ export const useStyles = createStylesHook((colors) => ({
   fieldRow: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
   nameField: { flexGrow: 3, flexShrink: 1, flexBasis: 170 },
   numberField: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
-  option: { borderBottomWidth: 0, marginVertical: -SPACING.sm },
   activity: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.md },
   reason: { gap: SPACING.xs },
   pathBar: {

@@ -102,6 +102,12 @@ export async function assignTargets({ disk, files, scheduler }, groups, options)
     return isContinued || !(await neighborCheck.hasForeignNeighbor(placements)) ? placements : null;
   }
 
+  async function hasTakenName(group) {
+    const [target] = getTargets(group, 1);
+    const isPlanned = originsByTargetId.has(toFoldedId(target));
+    return isPlanned || (await disk.findEquivalentNames(target)).length > 0;
+  }
+
   async function findPlacements(group) {
     // Without the last number, many files of one name would each try all earlier suffixes.
     const key = toFoldedId(getTargets(group, 1)[0]);
@@ -122,12 +128,15 @@ export async function assignTargets({ disk, files, scheduler }, groups, options)
   for (const [groupIndex, group] of groups.entries()) {
     throwIfCancelled(signal);
     const { placements, isConflict } = await findPlacements(group);
+    const isStemConflict = isConflict && !(await hasTakenName(group));
     for (const placement of placements) {
       const { member, from, to } = placement;
       originsByTargetId.set(toFoldedId(to), from);
       neighborCheck.addPlacement(placement);
       const memberItems = buildMemberItems(placement, placements, action);
-      items.push(...memberItems.map((item) => ({ ...item, groupIndex, isConflict })));
+      items.push(
+        ...memberItems.map((item) => ({ ...item, groupIndex, isConflict, isStemConflict })),
+      );
       if (action === 'move' && member.isUnused) {
         unusedSidecarsById.set(toFileId(from), placement);
         if (memberItems.length === 0) {

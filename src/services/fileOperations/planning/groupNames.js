@@ -2,6 +2,8 @@ import { getRenamedSidecarName, getSharedStem } from '@/formats/companions';
 import { getMediaType } from '@/formats/mediaTypes';
 import { getExtensions } from '../fileNames';
 
+export const NUMBERING_ORDERS = ['oldestFirst', 'asSelected'];
+
 /** Returns the new name of each of `members` when `getStem(oldStem)` is their new stem. */
 export function getNewNames(members, getStem) {
   const renameFile = (name) => getStem(getSharedStem(name)) + getExtensions(name);
@@ -16,8 +18,8 @@ export function getNewNames(members, getStem) {
   });
 }
 
-/** Returns `groups` in the order in which they are numbered: `oldestFirst` or `asSelected`. */
-export function sortForNumbering(groups, order = 'oldestFirst') {
+/** Returns `groups` in the order in which they are numbered, one of NUMBERING_ORDERS. */
+export function sortForNumbering(groups, order = NUMBERING_ORDERS[0]) {
   if (order === 'asSelected') {
     return groups;
   }
