@@ -44,6 +44,23 @@ test('keeps the list and the thumbnails while the drive is away', async () => {
   expect(await hasThumbnail()).toBe(true);
 });
 
+test('lists what was trashed before the drive was unplugged midway', async () => {
+  const { addLibrary, device, getListedPaths, trashFiles } = await launchTrash();
+  const library = await addLibrary(['a.jpg', 'b.jpg']);
+  let releaseMove;
+  const result = new Promise((resolve) => (releaseMove = resolve));
+  const matches = matchMethod('moveEntry');
+  const secondMove = device.injectFault({ matches, skipCount: 1, effect: 'delay', result });
+  const trashing = trashFiles(library, 'a.jpg', 'b.jpg');
+  await secondMove;
+
+  library.volume.isConnected = false;
+  releaseMove();
+  await trashing;
+
+  expect(await getListedPaths()).toEqual(['a.jpg']);
+});
+
 test('keeps the list and the thumbnails through Clear index', async () => {
   const { getListedPaths, hasThumbnail, library, services } = await launchWithTrashedFile();
   library.volume.isConnected = false;

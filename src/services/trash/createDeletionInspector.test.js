@@ -58,6 +58,18 @@ test('reports a copy on a drive that is away as unverified', async () => {
   expect(await getCopyStates('a.jpg')).toEqual(['unverified']);
 });
 
+test('reports the same file on a share that was added twice as unverified', async () => {
+  const { addLibrary, device, operations, services, trash } = await launchTrash();
+  const share = await addLibrary(['a.jpg'], { kind: 'network' });
+  const sameShare = device.addVolume({ ...share.volume, id: 'by-address' });
+  await services.sources.addSource(device.grantAccess(sameShare));
+  await services.indexing.waitUntilIdle();
+
+  const plan = await operations.planDelete(await share.getRowIds('a.jpg'));
+
+  expect(await trash.inspectDeletion(plan)).toMatchObject([{ copyState: 'unverified' }]);
+});
+
 test('does not count the copies inside a deleted directory', async () => {
   const { inspectDirectory } = await launchWithCopies(['Trip/a.jpg', 'Trip/Best/a.jpg']);
 
