@@ -3,6 +3,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useReducedMotion } from 'react-native-reanimated';
 import { OverlayHost, ToastHost } from '@/components/templates';
 import { BrowserScreen } from '@/screens/Browser/BrowserScreen';
+import { DirectoryRulesScreen } from '@/screens/DirectoryRules/DirectoryRulesScreen';
 import { DuplicateCompareScreen } from '@/screens/DuplicateCompare/DuplicateCompareScreen';
 import { DuplicateReviewScreen } from '@/screens/DuplicateReview/DuplicateReviewScreen';
 import { DuplicatesScreen } from '@/screens/Duplicates/DuplicatesScreen';
@@ -13,6 +14,7 @@ import { OperationMonitor } from '@/screens/FileActions/OperationMonitor';
 import { LicensesScreen } from '@/screens/Licenses/LicensesScreen';
 import { NetworkSharesScreen } from '@/screens/NetworkShares/NetworkSharesScreen';
 import { PrivacyScreen } from '@/screens/Privacy/PrivacyScreen';
+import { OperationDetailsScreen } from '@/screens/RecentOperations/OperationDetailsScreen';
 import { RecentOperationsScreen } from '@/screens/RecentOperations/RecentOperationsScreen';
 import { SearchScreen } from '@/screens/Search/SearchScreen';
 import { SettingsScreen } from '@/screens/Settings/SettingsScreen';
@@ -69,7 +71,9 @@ export function AppNavigator() {
           <Stack.Screen name="UnreadableFiles" component={UnreadableFilesScreen} />
           <Stack.Screen name="DuplicateReview" component={DuplicateReviewScreen} />
           <Stack.Screen name="DuplicateCompare" component={DuplicateCompareScreen} />
+          <Stack.Screen name="DirectoryRules" component={DirectoryRulesScreen} />
           <Stack.Screen name="RecentOperations" component={RecentOperationsScreen} />
+          <Stack.Screen name="OperationDetails" component={OperationDetailsScreen} />
           <Stack.Screen name="Trash" component={TrashScreen} />
           <Stack.Screen name="TrashDeletion" component={TrashDeletionScreen} />
           <Stack.Screen name="Tags" component={TagsScreen} />
