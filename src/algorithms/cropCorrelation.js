@@ -22,41 +22,56 @@ function sumAreas(luma) {
   return sums;
 }
 
-/** Returns the sum of the luma above and left of a point that may lie inside a cell. */
-function interpolateSum(sums, x, y) {
-  const column = Math.min(Math.floor(x), LUMA_SIZE - 1);
-  const row = Math.min(Math.floor(y), LUMA_SIZE - 1);
-  const interpolateRow = (index) => sums[index] + (x - column) * (sums[index + 1] - sums[index]);
-  const upper = interpolateRow(row * SUM_WIDTH + column);
-  return upper + (y - row) * (interpolateRow((row + 1) * SUM_WIDTH + column) - upper);
+/** Returns the summed-area table at the corners of a region's grid, which lie inside cells. */
+function sampleSums(sums, { left, top, width, height }) {
+  const samples = [];
+  for (let row = 0; row <= GRID_SIZE; row += 1) {
+    const y = top + (row * height) / GRID_SIZE;
+    const cellY = y < LUMA_SIZE ? y | 0 : LUMA_SIZE - 1;
+    for (let column = 0; column <= GRID_SIZE; column += 1) {
+      const x = left + (column * width) / GRID_SIZE;
+      const cellX = x < LUMA_SIZE ? x | 0 : LUMA_SIZE - 1;
+      const upper = cellY * SUM_WIDTH + cellX;
+      const lower = upper + SUM_WIDTH;
+      const upperSum = sums[upper] + (x - cellX) * (sums[upper + 1] - sums[upper]);
+      const lowerSum = sums[lower] + (x - cellX) * (sums[lower + 1] - sums[lower]);
+      samples.push(upperSum + (y - cellY) * (lowerSum - upperSum));
+    }
+  }
+  return samples;
+}
+
+/** Returns the `size`×`size` mixed differences of a square grid that is one value wider. */
+function computeDifferences(values, size) {
+  const differences = [];
+  for (let row = 0; row < size; row += 1) {
+    for (let column = 0; column < size; column += 1) {
+      const upper = row * (size + 1) + column;
+      const lower = upper + size + 1;
+      differences.push(values[upper] - values[upper + 1] - values[lower] + values[lower + 1]);
+    }
+  }
+  return differences;
+}
+
+function computeDotProduct(left, right) {
+  let sum = 0;
+  for (let index = 0; index < left.length; index += 1) {
+    sum += left[index] * right[index];
+  }
+  return sum;
 }
 
 /**
- * Returns the mixed second differences of a region's cell means, at unit length, or null for a
- * flat region. They are free of horizons and gradients, which unrelated pictures share.
+ * Returns the mixed differences of a region's grid cells with their length, or null for a flat
+ * region. They are free of horizons and gradients, which unrelated pictures share.
  */
-function describeRegion(sums, { left, top, width, height }) {
-  const cellWidth = width / GRID_SIZE;
-  const cellHeight = height / GRID_SIZE;
-  let values = Array.from({ length: (GRID_SIZE + 1) ** 2 }, (_, index) =>
-    interpolateSum(
-      sums,
-      left + (index % (GRID_SIZE + 1)) * cellWidth,
-      top + Math.floor(index / (GRID_SIZE + 1)) * cellHeight,
-    ),
-  );
-  // The first pass turns the sums into cells, and the second the cells into their differences.
-  for (const size of [GRID_SIZE, GRID_SIZE - 1]) {
-    const previous = values;
-    values = Array.from({ length: size ** 2 }, (_, index) => {
-      const upper = index + Math.floor(index / size);
-      const lower = upper + size + 1;
-      return previous[upper] - previous[upper + 1] - previous[lower] + previous[lower + 1];
-    });
-  }
-  const length = Math.hypot(...values);
-  const isFlat = length < MIN_DEVIATION * (GRID_SIZE - 1) * cellWidth * cellHeight;
-  return isFlat ? null : values.map((value) => value / length);
+function extractRegionDetail(sums, region) {
+  const cells = computeDifferences(sampleSums(sums, region), GRID_SIZE);
+  const values = computeDifferences(cells, GRID_SIZE - 1);
+  const length = computeDotProduct(values, values) ** 0.5;
+  const cellArea = (region.width * region.height) / GRID_SIZE ** 2;
+  return length < MIN_DEVIATION * (GRID_SIZE - 1) * cellArea ? null : { values, length };
 }
 
 function listOffsets(freeCells) {
@@ -70,7 +85,7 @@ function listOffsets(freeCells) {
  */
 export function* correlateCrop(original, crop) {
   const frame = { left: 0, top: 0, width: LUMA_SIZE, height: LUMA_SIZE };
-  const expected = describeRegion(sumAreas(crop.luma), frame);
+  const expected = extractRegionDetail(sumAreas(crop.luma), frame);
   const relativeAspect = crop.width / crop.height / (original.width / original.height);
   if (expected === null || !Number.isFinite(relativeAspect)) {
     return 0;
@@ -85,9 +100,11 @@ export function* correlateCrop(original, crop) {
     }
     for (const top of listOffsets(LUMA_SIZE - height)) {
       for (const left of listOffsets(LUMA_SIZE - width)) {
-        const values = describeRegion(sums, { left, top, width, height }) ?? [];
-        const correlation = values.reduce((sum, value, index) => sum + value * expected[index], 0);
-        bestCorrelation = Math.max(bestCorrelation, correlation);
+        const detail = extractRegionDetail(sums, { left, top, width, height });
+        if (detail !== null) {
+          const product = computeDotProduct(detail.values, expected.values);
+          bestCorrelation = Math.max(bestCorrelation, product / (detail.length * expected.length));
+        }
       }
       yield;
     }

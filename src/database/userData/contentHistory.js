@@ -1,6 +1,6 @@
 // Tables known_copies and displaced_contents, which tell a file that returns from another one.
 
-import { buildIdCondition, buildLocationJoin } from './recordConditions';
+import { buildLocationJoin } from './recordConditions';
 
 /** Remembers the content of the index rows at `locations`, before a scan resets or deletes them. */
 export function buildDisplacementInsert(locations, time) {
@@ -13,12 +13,13 @@ export function buildDisplacementInsert(locations, time) {
   ];
 }
 
-/** Keeps other records with the same content from the files that `recordIds` are now attached to. */
-export function buildClaimInsert(recordIds) {
-  const { sql, parameters } = buildIdCondition(recordIds);
+/** Makes the files at `locations` known copies, so that no record takes them a second time. */
+export function buildClaimInsert(locations) {
+  const { sql, parameters } = buildLocationJoin('files', locations);
   return [
     `INSERT OR IGNORE INTO known_copies (source_id, path, hash)
-     SELECT source_id, path, hash FROM file_records AS records WHERE ${sql} AND hash IS NOT NULL`,
+     SELECT entries.source_id, entries.path, entries.hash FROM ${sql}
+     WHERE entries.hash IS NOT NULL`,
     parameters,
   ];
 }

@@ -3,6 +3,9 @@
 export const IS_AT_RECORD_PATH =
   'files.source_id = records.source_id AND files.path = records.path';
 
+export const RECORDS_WITH_FILES = `file_records AS records
+  CROSS JOIN files ON ${IS_AT_RECORD_PATH}`;
+
 // A date from a sidecar or from the name belongs to the path, and a newcomer there has it too.
 const HAS_EMBEDDED_TIME = `length(files.taken_at) = 19
   AND coalesce(files.taken_at_source, 'camera') IN ('camera', 'editor', 'videoHeader')`;

@@ -1,4 +1,3 @@
-import { toDisplayDate } from '../fileRows';
 import { buildInCondition } from '../sql';
 import {
   buildOlderFileTest,
@@ -10,7 +9,6 @@ import {
   buildFileCondition,
   buildIdCondition,
   buildLocationCondition,
-  buildLocationJoin,
   narrowCondition,
 } from './recordConditions';
 
@@ -18,7 +16,10 @@ import {
  * The columns of file_records that hold one value of user data each. All pass to a copy of the
  * file. `isInheritedByKeptFile` says whether one also passes from a duplicate to the kept file.
  */
-const VALUE_COLUMNS = [{ name: 'original_mtime', isInheritedByKeptFile: false }];
+const VALUE_COLUMNS = [
+  { name: 'original_mtime', isInheritedByKeptFile: false },
+  { name: 'name_date', isInheritedByKeptFile: true },
+];
 
 const IS_ATTACHED = `records.state = 'attached'`;
 
@@ -195,27 +196,6 @@ export function buildTargetRelease(locations, arrivingRecordIds) {
       },
       'detached',
     ),
-  ];
-}
-
-/** Stores the dates that the index holds for files at or below `locations` whose mtime was reset. */
-export function buildOriginalMtimeInsert(locations) {
-  const { sql, parameters } = buildLocationJoin('files', locations);
-  return [
-    `INSERT INTO file_records (source_id, path, original_mtime)
-     SELECT entries.source_id, entries.path, entries.original_mtime FROM ${sql}
-     WHERE entries.original_mtime IS NOT NULL
-     ON CONFLICT (source_id, path) WHERE state = 'attached'
-     DO UPDATE SET original_mtime = excluded.original_mtime WHERE original_mtime IS NULL`,
-    parameters,
-  ];
-}
-
-/** Writes the original date of a record to its index row, where sorts and filters read it. */
-export function buildIndexDateUpdate({ rowId, takenAt, originalMtime }) {
-  return [
-    'UPDATE files SET original_mtime = ?, display_date = ? WHERE row_id = ?',
-    [originalMtime, toDisplayDate({ takenAt, mtime: originalMtime }), rowId],
   ];
 }
 

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildImages } from '@dev/testing/buildImage';
 import { launchServices } from '@dev/testing/launchServices';
+import { launchTrash } from '@dev/testing/launchTrash';
 import { pressControl, renderApp } from '@dev/testing/renderApp';
 
 /** Launches the app with `target` in slot 1. */
@@ -63,4 +64,17 @@ test('asks before it replaces a filled slot', async () => {
   await pressControl('button', 'Slot 1: Italy');
 
   expect(await screen.findByText('Replace slot 1?')).toBeOnTheScreen();
+});
+
+test('opens the trash from the slot of a trashed photo', async () => {
+  const { device, services, addLibrary, trashFiles } = await launchTrash();
+  const library = await addLibrary(['a.jpg', 'b.jpg']);
+  await services.favorites.assignSlot(1, { targetType: 'file', ...library.locate('a.jpg') });
+  await trashFiles(library, 'a.jpg');
+  await renderApp(device);
+  await pressControl('tab', 'Favorites');
+
+  await pressControl('button', 'Slot 1: a.jpg, In the trash');
+
+  expect(await screen.findByRole('header', { name: 'Trash' })).toBeOnTheScreen();
 });

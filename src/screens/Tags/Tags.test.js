@@ -103,3 +103,29 @@ test('deletes a tag after a confirmation', async () => {
 
   expect(await screen.findByText('No tags yet')).toBeOnTheScreen();
 });
+
+test('lowers the count of a tag when one of its files is deleted', async () => {
+  const { device, services, addSource } = await launchServices();
+  const { source } = await addSource({
+    files: await buildImages(['a.jpg', 'b.jpg']),
+    hasTrash: true,
+  });
+  const files = await Promise.all(
+    ['a.jpg', 'b.jpg'].map((path) => services.files.findFile(source.id, path)),
+  );
+  await services.tags.addTag(
+    files.map((file) => file.rowId),
+    'sea',
+  );
+  await renderApp(device);
+  await pressControl('tab', 'Favorites');
+  await pressControl('button', 'Tags');
+  await pressControl('button', 'sea, 2 files');
+  fireEvent(await screen.findByRole('button', { name: 'a.jpg' }), 'longPress');
+
+  await pressControl('button', 'Delete');
+  await pressControl('button', 'Move to trash');
+
+  const options = { includeHiddenElements: true };
+  expect(await screen.findByLabelText('sea, 1 file', options)).toBeOnTheScreen();
+});

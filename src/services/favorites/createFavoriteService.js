@@ -36,9 +36,5 @@ export function createFavoriteService({ files, sources, userData }) {
     /** `assignSlot(slot, { targetType, sourceId, path })` also takes the target out of other slots. */
     assignSlot: userData.assignSlot,
     clearSlot: userData.clearSlot,
-    start: userData.start,
-    moveTargets: async () => {},
-    refreshHashes: async () => {},
-    getOrphans: async () => [],
   };
 }

@@ -24,7 +24,7 @@ function parseTag(text) {
 }
 
 /** Tags that differ only in letter case are one tag. The userData service decides whose they are. */
-export function createTagService({ database, events, settings, userData }) {
+export function createTagService({ database, events, settings }) {
   const repository = createTagRepository(database);
 
   async function publishChange(write) {
@@ -65,11 +65,5 @@ export function createTagService({ database, events, settings, userData }) {
     removeTag: (rowIds, tag) => publishChange(repository.removeTag(rowIds, tag)),
     renameTag,
     deleteTag,
-    copyFileTags: userData.copyEntries,
-    moveFileTags: userData.moveEntries,
-    moveDirectoryTags: (from, to) => userData.moveEntries([{ from, to, isDirectory: true }]),
-    removeFileTags: userData.removeEntries,
-    refreshHashes: async () => {},
-    getOrphans: async () => [],
   };
 }

@@ -24,8 +24,8 @@ export function createDirectoryFollower({ database, events, slots, mover }) {
     return [...locationsById.values()].filter(({ path }) => path !== '');
   }
 
-  async function findHolders(files) {
-    return findDirectoryTargets(await repository.findSampledFiles(files), files.length);
+  async function findHolders({ path, files }) {
+    return findDirectoryTargets(path, await repository.findSampledFiles(files), files.length);
   }
 
   /** Samples the tracked directories that have no sample, and all those of `scannedSourceId`. */
@@ -39,7 +39,7 @@ export function createDirectoryFollower({ database, events, slots, mover }) {
       const isDue = !hasSample || location.sourceId === scannedSourceId;
       const files = isDue ? await repository.sampleFiles(location) : [];
       if (files.length > 0) {
-        const copyIds = (await findHolders(files)).map(toFileId);
+        const copyIds = (await findHolders({ ...location, files })).map(toFileId);
         statements.push(buildSampleUpsert({ ...location, files, copyIds }));
       }
     }
@@ -52,7 +52,7 @@ export function createDirectoryFollower({ database, events, slots, mover }) {
   /** Moves the slots and rules of each vanished directory to a new one that holds its sample. */
   async function followDirectories(scannedSourceId) {
     for (const sample of await repository.getSamples(scannedSourceId)) {
-      const holders = sample.hasVanished ? await findHolders(sample.files) : [];
+      const holders = sample.hasVanished ? await findHolders(sample) : [];
       const to = holders.find((holder) => !sample.copyIds.includes(toFileId(holder)));
       if (to) {
         const from = toLocation(sample);

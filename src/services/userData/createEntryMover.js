@@ -3,6 +3,11 @@ import { isTrashPath } from '@/core/trashPaths';
 import { buildRuleMoveStatements } from '@/database/directoryRuleRepository';
 import { buildKnownCopyMove } from '@/database/userData/contentHistory';
 import {
+  buildIndexedMtimeInsert,
+  buildOriginalDateInserts,
+  createOriginalDateRepository,
+} from '@/database/userData/originalDates';
+import {
   buildIdCondition,
   buildLocationCondition,
   narrowCondition,
@@ -10,7 +15,6 @@ import {
 import {
   buildAttachment,
   buildMtimeUpdate,
-  buildOriginalMtimeInsert,
   buildRecordCopy,
   buildRecordMerge,
   buildRelocation,
@@ -36,6 +40,7 @@ function buildMoveStatements(pairs, transfers) {
     buildMtimeUpdate(buildTransferCondition(verifiedArrivals)),
     ...buildTargetRelease(getTargets(pairs), getRecordIds(arrivals)),
     ...buildAttachment(narrowCondition(buildTransferCondition(arrivals), `NOT ${IS_CONTRADICTED}`)),
+    ...buildOriginalDateInserts(pairs),
     buildKnownCopyMove(pairs),
   ];
 }
@@ -45,16 +50,19 @@ function buildMoveStatements(pairs, transfers) {
  * is `{ from, to, isDirectory }`, and the location of a directory covers everything below it.
  */
 export function createEntryMover({ database, repository, slots, verifier }) {
-  /** Commits `statements` for files that have arrived at `targets`, with their original dates. */
-  async function commitArrivals(targets, statements) {
-    await verifier.commitChange([...statements, buildOriginalMtimeInsert(targets)]);
-    await verifier.verifyRecords(buildLocationCondition(targets));
+  const dateRepository = createOriginalDateRepository(database);
+
+  /** Commits `statements`, then gives the records at the targets of `pairs` their fingerprints. */
+  async function commitArrivals(pairs, statements) {
+    await verifier.commitChange(statements);
+    await verifier.verifyRecords(buildLocationCondition(getTargets(pairs)));
   }
 
   async function involvesUserData(pairs) {
     return (
       pairs.length > 0 &&
-      ((await repository.hasRecords()) || (await repository.hasOriginalMtimes(getTargets(pairs))))
+      ((await repository.hasRecords()) ||
+        (await dateRepository.hasOriginalDates(getTargets(pairs))))
     );
   }
 
@@ -62,7 +70,7 @@ export function createEntryMover({ database, repository, slots, verifier }) {
     // After a repeated chain of renames, a record's own file is at its path.
     const transfers = (await repository.getTransfers(pairs)).filter((move) => !move.isOccupied);
     await slots.returnSlots(getRecordIds(transfers.filter(({ state }) => state === 'trashed')));
-    await commitArrivals(getTargets(pairs), buildMoveStatements(pairs, transfers));
+    await commitArrivals(pairs, buildMoveStatements(pairs, transfers));
   }
 
   /** Moves the slots and rules of directories, and nothing of the files in them. */
@@ -84,9 +92,10 @@ export function createEntryMover({ database, repository, slots, verifier }) {
   async function copyEntries(pairs) {
     if (await involvesUserData(pairs)) {
       const copies = (await repository.getTransfers(pairs)).filter(isAttached);
-      await commitArrivals(getTargets(pairs), [
+      await commitArrivals(pairs, [
         ...buildTargetRelease(getTargets(pairs), []),
         ...buildRecordCopy(copies),
+        ...buildOriginalDateInserts(pairs),
       ]);
     }
   }
@@ -95,7 +104,7 @@ export function createEntryMover({ database, repository, slots, verifier }) {
     const transfers = pairs.length > 0 ? await repository.getTransfers(pairs) : [];
     const merges = transfers.filter(isAttached);
     if (merges.length > 0) {
-      await commitArrivals(getTargets(merges), buildRecordMerge(merges));
+      await commitArrivals(merges, buildRecordMerge(merges));
       await slots.passSlots(merges);
     }
   }
@@ -113,5 +122,20 @@ export function createEntryMover({ database, repository, slots, verifier }) {
     }
   }
 
-  return { moveEntries, moveDirectoryReferences, copyEntries, mergeIntoKeptFiles, removeEntries };
+  /** For files that lose their mtime and get no new row. Call it before their rows are removed. */
+  async function storeMtimes(locations) {
+    if (locations.length > 0) {
+      await database.executeBatch([buildIndexedMtimeInsert(locations)]);
+      await verifier.verifyRecords(buildLocationCondition(locations));
+    }
+  }
+
+  return {
+    storeMtimes,
+    moveEntries,
+    moveDirectoryReferences,
+    copyEntries,
+    mergeIntoKeptFiles,
+    removeEntries,
+  };
 }

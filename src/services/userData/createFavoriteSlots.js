@@ -17,7 +17,7 @@ export const FAVORITE_SLOTS = [1, 2, 3, 4, 5, 6, 7, 8, 9];
 
 /**
  * `targetId` is where the target was last seen. A file's slot belongs to its `recordId`, and
- * `previousRecordId` is the duplicate that it was taken from. Version 1.0 stored `hash` instead.
+ * `previousRecordId` is the identical file that it was passed from. Version 1.0 stored `hash` instead.
  */
 const STORED_FAVORITE_SCHEMA = z.object({
   slot: z.literal(FAVORITE_SLOTS),

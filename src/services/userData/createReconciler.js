@@ -1,33 +1,26 @@
 import { isPathWithin } from '@/core/paths';
 import { forEachBatch } from '@/core/slices';
 import { buildClaimInsert, buildHistoryCleanup } from '@/database/userData/contentHistory';
-import { buildIdCondition, buildSourceCondition } from '@/database/userData/recordConditions';
+import { createMatchRepository } from '@/database/userData/matchRepository';
+import {
+  buildIdCondition,
+  buildLocationCondition,
+  buildSourceCondition,
+} from '@/database/userData/recordConditions';
 import {
   buildAttachment,
   buildEmptyRecordDelete,
   buildFingerprintUpdate,
+  buildRecordCopy,
   buildRelocation,
   buildStateUpdate,
   buildSuspension,
 } from '@/database/userData/recordStatements';
 import { isSamePicture } from './isSamePicture';
-import { matchByPath } from './matchByPath';
+import { matchArrivals } from './matchArrivals';
 
 const HASH_BATCH_SIZE = 500;
 const EDIT_BATCH_SIZE = 50;
-
-/** A computation. A move keeps the mtime more often than a copy does, so equal mtimes pair first. */
-function* matchArrivals({ records, files }) {
-  const movePairs = yield* matchByPath(records, files, ({ hash, mtime }) => `${hash}:${mtime}`);
-  const pairedItems = new Set(movePairs.flatMap(({ from, to }) => [from, to]));
-  const isUnpaired = (item) => !pairedItems.has(item);
-  const otherPairs = yield* matchByPath(
-    records.filter(isUnpaired),
-    files.filter(isUnpaired),
-    ({ hash }) => hash,
-  );
-  return [...movePairs, ...otherPairs].map(({ from, to }) => ({ recordId: from.recordId, to }));
-}
 
 /** A computation that returns the record ids of those `possibleEdits` that are edits. */
 function* selectEdits(possibleEdits) {
@@ -51,34 +44,44 @@ export function createReconciler({
   directoryFollower,
   runExclusive,
 }) {
-  async function attachMoves(moves) {
-    if (moves.length > 0) {
-      const recordIds = moves.map(({ recordId }) => recordId);
-      await verifier.commitChange([
-        buildRelocation(moves),
-        ...buildAttachment(buildIdCondition(recordIds)),
-        buildClaimInsert(recordIds),
-      ]);
-      await verifier.verifyRecords(buildIdCondition(recordIds));
+  const matchRepository = createMatchRepository(database);
+
+  /** `moves` and `copies` are lists of `{ recordId, to }`, as matchArrivals returns them. */
+  async function attachRecords({ moves, copies }) {
+    const targets = [...moves, ...copies].map(({ to }) => to);
+    if (targets.length === 0) {
+      return;
     }
+    const movedIds = moves.map(({ recordId }) => recordId);
+    await slots.returnSlots(movedIds);
+    await verifier.commitChange([
+      buildRelocation(moves),
+      ...buildAttachment(buildIdCondition(movedIds)),
+      ...buildRecordCopy(copies),
+      buildClaimInsert(targets),
+    ]);
+    await slots.passSlots(copies);
+    await verifier.verifyRecords(buildLocationCondition(targets));
   }
 
   async function followContent({ sourceId, signal }, runStep) {
-    const hashes = await repository.getArrivedHashes(sourceId);
+    const hashes = await matchRepository.getArrivedHashes(sourceId);
     await forEachBatch(hashes, { batchSize: HASH_BATCH_SIZE, scheduler, signal }, (batch) =>
       runStep(async () => {
-        const arrivals = await repository.getArrivals(sourceId, batch);
-        await attachMoves(await scheduler.run(matchArrivals(arrivals), { signal }));
+        const arrivals = await matchRepository.getArrivals(sourceId, batch);
+        await attachRecords(await scheduler.run(matchArrivals(arrivals), { signal }));
       }),
     );
-    await runStep(async () => attachMoves(await repository.getPartialMatches(sourceId)));
+    await runStep(async () =>
+      attachRecords({ moves: await matchRepository.getPartialMatches(sourceId), copies: [] }),
+    );
   }
 
   async function resolveEdits({ sourceId, signal }, runStep) {
-    const recordIds = await repository.getReplacedRecordIds(sourceId);
+    const recordIds = await matchRepository.getReplacedRecordIds(sourceId);
     await forEachBatch(recordIds, { batchSize: EDIT_BATCH_SIZE, scheduler, signal }, (batch) =>
       runStep(async () => {
-        const possibleEdits = await repository.getPossibleEdits(batch);
+        const possibleEdits = await matchRepository.getPossibleEdits(batch);
         const edits = buildIdCondition(await scheduler.run(selectEdits(possibleEdits), { signal }));
         await verifier.commitChange([
           buildStateUpdate(buildIdCondition(batch), 'detached'),

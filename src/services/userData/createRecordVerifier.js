@@ -2,6 +2,10 @@ import { EVENTS } from '@/core/events';
 import { forEachBatch } from '@/core/slices';
 import { buildDisplacementInsert } from '@/database/userData/contentHistory';
 import {
+  buildIndexDateUpdate,
+  createOriginalDateRepository,
+} from '@/database/userData/originalDates';
+import {
   buildFileCondition,
   buildIdCondition,
   buildLocationCondition,
@@ -10,7 +14,6 @@ import {
 import {
   buildAttachment,
   buildFingerprintUpdate,
-  buildIndexDateUpdate,
   buildSuspension,
 } from '@/database/userData/recordStatements';
 
@@ -18,6 +21,8 @@ const DATE_BATCH_SIZE = 500;
 
 /** Keeps a record attached only for as long as the index agrees with it. */
 export function createRecordVerifier({ database, events, scheduler, repository, slots }) {
+  const dateRepository = createOriginalDateRepository(database);
+
   /** Runs statements that attach, detach or move records, and announces the change. */
   async function commitChange(statements) {
     await database.executeBatch(statements);
@@ -26,7 +31,7 @@ export function createRecordVerifier({ database, events, scheduler, repository, 
   }
 
   async function applyDates(condition) {
-    const rows = await repository.getUnappliedDates(condition);
+    const rows = await dateRepository.getUnappliedDates(condition);
     await forEachBatch(rows, { batchSize: DATE_BATCH_SIZE, scheduler }, (batch) =>
       database.executeBatch(batch.map(buildIndexDateUpdate)),
     );

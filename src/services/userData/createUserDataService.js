@@ -61,6 +61,7 @@ export function createUserDataService({ database, events, keyValueStorage, sched
     assignSlot: serializeCalls(assignSlot),
     clearSlot: serializeCalls(slots.clearSlot),
 
+    storeMtimes: serializeCalls(mover.storeMtimes),
     moveEntries: serializeCalls(mover.moveEntries),
     copyEntries: serializeCalls(mover.copyEntries),
     mergeIntoKeptFiles: serializeCalls(mover.mergeIntoKeptFiles),

@@ -8,6 +8,7 @@ export const createUserData = [
     path TEXT NOT NULL,
     state TEXT NOT NULL DEFAULT 'attached',
     original_mtime INTEGER,
+    name_date TEXT,
     size_bytes INTEGER,
     is_size_shared INTEGER,
     mtime INTEGER,

@@ -44,7 +44,7 @@ export function* matchDirectories(directories, missingFiles, moves) {
         relativePath: rebasePath(file.path, from.path, ''),
         to: targetsByFile.get(file),
       }));
-    const [to] = findDirectoryTargets(sightings, files.length);
+    const [to] = findDirectoryTargets(from.path, sightings, files.length);
     pairs.push(...(to ? [{ from, to }] : []));
     yield;
   }

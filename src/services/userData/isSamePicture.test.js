@@ -1,0 +1,72 @@
+import sharp from 'sharp';
+import { computeImageFeatures } from '@/algorithms/imageFeatures';
+import { SAMPLE_SIZE } from '@/algorithms/perceptualHash';
+import { runToCompletion } from '@/core/scheduler';
+import { buildImage } from '@dev/testing/buildImage';
+import { isSamePicture } from './isSamePicture';
+
+const NOON = { capturedAt: '2021-03-05T12:00:00' };
+
+/** Returns the picture of buildImage's `options` after `edit`, with `fields` replaced. */
+async function buildPicture({ edit = (image) => image, fields, ...options } = {}) {
+  const original = await buildImage({ width: 300, height: 200, ...options });
+  const { data, info } = await edit(sharp(original)).toBuffer({ resolveWithObject: true });
+  const sample = sharp(data).resize(SAMPLE_SIZE, SAMPLE_SIZE, { fit: 'fill' });
+  const { luma, placeholderColor } = computeImageFeatures(
+    await sample.ensureAlpha().raw().toBuffer(),
+  );
+  return {
+    ...{ luma, meanColor: placeholderColor, width: info.width, height: info.height },
+    ...{ capturedAt: null, capturedAtSubseconds: null, durationSec: null, ...fields },
+  };
+}
+
+async function comparePictures(previous, current) {
+  return runToCompletion(isSamePicture(await buildPicture(previous), await buildPicture(current)));
+}
+
+const recompress = (image) => image.jpeg({ quality: 30 });
+
+test.each([
+  ['recompressed', recompress],
+  ['downscaled', (image) => image.resize(120)],
+  ['brightened', (image) => image.modulate({ brightness: 1.2 })],
+  ['rotated', (image) => image.rotate(90)],
+  ['cropped', (image) => image.extract({ left: 40, top: 10, width: 220, height: 170 })],
+])('a %s picture is the same', async (_, edit) => {
+  expect(await comparePictures({}, { edit })).toBe(true);
+});
+
+test('a picture whose capture time was corrected is the same', async () => {
+  const fields = { capturedAt: '1999-01-01T08:00:00' };
+
+  expect(await comparePictures({ fields: NOON }, { fields })).toBe(true);
+});
+
+test('a trimmed video with its capture time is the same', async () => {
+  const previous = { fields: { ...NOON, durationSec: 20 } };
+
+  expect(await comparePictures(previous, { seed: 2, fields: { ...NOON, durationSec: 5 } })).toBe(
+    true,
+  );
+});
+
+test.each([
+  ['another picture', {}, { seed: 2 }],
+  ['another picture of another size', {}, { seed: 2, width: 200 }],
+  ['another picture with the same capture time', { fields: NOON }, { seed: 2, fields: NOON }],
+  [
+    'the next frame of a burst',
+    { fields: { ...NOON, capturedAtSubseconds: '10' } },
+    { edit: recompress, fields: { ...NOON, capturedAtSubseconds: '25' } },
+  ],
+  ['another flat color', { color: 'red' }, { color: 'green' }],
+  [
+    'a video of another length with the same first frame',
+    { fields: { durationSec: 20 } },
+    { fields: { durationSec: 5 } },
+  ],
+  ['a picture that cannot be decoded', {}, { fields: { luma: null } }],
+])('%s is different', async (_, previous, current) => {
+  expect(await comparePictures(previous, current)).toBe(false);
+});
