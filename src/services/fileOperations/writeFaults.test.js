@@ -35,6 +35,8 @@ async function arrangeRenumbering({ services, operations, phone }) {
   fs.rmSync(phone.getHostPath('Trip/a.xmp'));
   fs.renameSync(phone.getHostPath('Trip/a.jpg'), phone.getHostPath('Trip/Set 01.jpg'));
   fs.renameSync(phone.getHostPath('Other/a.jpg'), phone.getHostPath('Trip/Set 02.jpg'));
+  // The snapshot tells the two files apart by their mtime.
+  fs.utimesSync(phone.getHostPath('Trip/Set 02.jpg'), 2e8, 2e8);
   await services.indexing.scanSource(phone.id);
   const rowIds = await phone.getRowIds('Trip/Set 02.jpg', 'Trip/Set 01.jpg');
   const naming = { baseName: 'Set', firstNumber: 1, order: 'asSelected' };
