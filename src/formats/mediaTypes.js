@@ -1,6 +1,6 @@
 import { splitFileName } from '@/core/paths';
 
-/** RAW formats whose embedded JPEG is found. Their extension is also their `format`, but for nrw. */
+/** RAW formats with a reader that finds their embedded JPEG. */
 const COMMON_RAW_EXTENSIONS = 'cr2 cr3 nef nrw arw dng raf orf rw2 pef'.split(' ');
 const OTHER_RAW_EXTENSIONS = [
   ...'3fr crw dcr erf fff gpr iiq k25 kdc mef'.split(' '),

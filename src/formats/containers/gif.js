@@ -31,7 +31,9 @@ function getColorTableLength(flags) {
   return flags & 0x80 ? 3 * 2 ** ((flags & 7) + 1) : 0;
 }
 
-/** Resolves with the position behind a chain of sub-blocks, each of which starts with its length. */
+/**
+ * Resolves with the position behind a chain of sub-blocks, each of which starts with its length.
+ */
 async function skipSubBlocks(reader, startPosition) {
   let position = startPosition;
   while (true) {

@@ -65,7 +65,9 @@ async function listTrailingChunks(reader, tail) {
     : [];
 }
 
-/** The chunks are followed only when the tail lacks the end chunk, as it does before a long trailer. */
+/**
+ * The chunks are followed only when the tail lacks the end chunk, as it does before a long trailer.
+ */
 async function assertIsComplete(reader, tail) {
   const isComplete =
     findSignature(tail, END_CHUNK) !== -1 ||

@@ -1,6 +1,6 @@
 import { readUint } from '../bytes';
 import { assertElementCount, assertWithinFile, readOptionalPart } from '../corruption';
-import { describeRaw } from '../raw/describeRaw';
+import { readRawPicture } from '../raw/rawPicture';
 import { readEmbeddedJpeg } from './jpeg';
 
 export const RAF_SIGNATURE = 'FUJIFILMCCD-RAW';
@@ -40,7 +40,7 @@ export async function readRaf(reader) {
   );
   return {
     format: 'raf',
-    ...(await describeRaw(reader, sensorSize, [preview])),
+    ...(await readRawPicture(reader, sensorSize, [preview])),
     exif,
     xmp,
     iptc,

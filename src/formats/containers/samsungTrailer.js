@@ -20,7 +20,9 @@ async function readEntryTypes(reader, directoryLength) {
   );
 }
 
-/** Resolves with `{ hasMotion, hasDepth }` of the trailer that ends `reader`, or null without one. */
+/**
+ * Resolves with `{ hasMotion, hasDepth }` of the trailer that ends `reader`, or null without one.
+ */
 export async function readSamsungTrailer(reader) {
   const footer = await readOptionalPart(() =>
     reader.read(reader.sizeBytes - FOOTER_LENGTH, FOOTER_LENGTH),

@@ -3,7 +3,7 @@
  * sidecar says, and how the records of a file are merged.
  *
  * - `merge`: with 'first', the first record that has a value wins. With 'union', lists are united.
- * - `parts`: the value is an object whose properties become the metadata fields, all from one record.
+ * - `parts`: the value is an object, whose properties become the metadata fields.
  * - `fallback` names the record field that counts when no record has this one.
  * - `isReplacedBySidecar`: a list in an XMP sidecar replaces the embedded one, because an item that
  *   was removed in the sidecar is still embedded in the RAW file.

@@ -2,7 +2,7 @@ import { createMemoryReader } from '../byteReader';
 import { concatenateBytes, encodeLatin1 } from '../bytes';
 import { findPayloads, MARKER, readJpegSegments } from '../containers/jpegSegments';
 import { readContainer } from '../readContainer';
-import { getLongSide } from './describeRaw';
+import { getLongSide } from './rawPicture';
 
 const EXIF_IDENTIFIER = 'Exif\0\0';
 

@@ -65,7 +65,7 @@ async function readNikonNote(reader, basePosition) {
   };
 }
 
-/** Coolpix cameras from before 2002 write a bare directory, or one with other tags, which is null. */
+/** Early cameras write a bare directory. Resolves with null for version 1, which has other tags. */
 async function readNikonDirectory(tiff, position) {
   const header = await tiff.reader.readAtMost(position, NIKON_HEADER_LENGTH);
   if (hasSignature(header, NIKON_SIGNATURE)) {

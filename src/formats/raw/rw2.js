@@ -2,7 +2,7 @@ import { readEmbeddedJpeg } from '../containers/jpeg';
 import { assertWithinFile, readOptionalPart } from '../corruption';
 import { readNumber, readSize } from '../tiff/directories';
 import { TAG } from '../tiff/tags';
-import { describeRaw } from './describeRaw';
+import { readRawPicture } from './rawPicture';
 
 const PANASONIC_TAG = {
   width: 0x0002,
@@ -26,7 +26,9 @@ async function readRectangleSize(directory, tags) {
   return right > left && bottom > top ? { width: right - left, height: bottom - top } : null;
 }
 
-/** The stated length of the sensor data is 0 or too large in most models, so the pixels bound it. */
+/**
+ * The stated length of the sensor data is 0 or too large in most models, so the pixels bound it.
+ */
 async function assertSensorDataIsComplete(reader, main) {
   assertWithinFile(reader, main.cutValueEnds.get(PANASONIC_TAG.jpeg) ?? 0, 'RW2 preview');
   const position =
@@ -53,7 +55,7 @@ export async function readRw2(reader, main) {
     () => range && readEmbeddedJpeg(reader.slice(range.position, range.length)),
   );
   return {
-    ...(await describeRaw(reader, sensorSize, [range])),
+    ...(await readRawPicture(reader, sensorSize, [range])),
     ...(preview?.exif ? { exif: preview.exif } : null),
   };
 }

@@ -1,7 +1,12 @@
 import { readOptionalPart } from '../corruption';
 import { readNumber, readNumbers, readSize } from '../tiff/directories';
 import { COMPRESSION, PHOTOMETRIC, TAG } from '../tiff/tags';
-import { compareAreas, describeRaw, getLongSide, MIN_PICTURE_TO_SENSOR_RATIO } from './describeRaw';
+import {
+  compareAreas,
+  readRawPicture,
+  getLongSide,
+  MIN_PICTURE_TO_SENSOR_RATIO,
+} from './rawPicture';
 import { readMakerNote, readTaggedRange } from './makerNotes';
 
 const JPEG_COMPRESSIONS = [COMPRESSION.oldJpeg, COMPRESSION.jpeg];
@@ -38,10 +43,13 @@ async function findSensorSize(directories, exifDirectory) {
   return exifSize && getLongSide(exifSize) >= minLongSide ? exifSize : largest;
 }
 
-/** Describes a CR2, NEF, ARW, DNG, ORF or PEF, given all its image `directories`. */
+/**
+ * Resolves with the container fields of a CR2, NEF, ARW, DNG, ORF or PEF, given all its image
+ * `directories`.
+ */
 export async function readTiffRaw(reader, directories, exifDirectory) {
   const makerNote = await readOptionalPart(() => readMakerNote(exifDirectory));
   const sensorSize = makerNote?.cropSize ?? (await findSensorSize(directories, exifDirectory));
   const previewRanges = await Promise.all(directories.map(findPreviewRange));
-  return describeRaw(reader, sensorSize, [...previewRanges, makerNote?.previewRange]);
+  return readRawPicture(reader, sensorSize, [...previewRanges, makerNote?.previewRange]);
 }

@@ -31,7 +31,9 @@ async function canHaveSuccessor(directory) {
   return (subfileType & PAGE_SUBFILE_BIT) !== 0 || pageCount > 1;
 }
 
-/** Rejects with INCOMPLETE_FILE when image `directories` point to data beyond the end of the file. */
+/**
+ * Rejects with INCOMPLETE_FILE when image `directories` point to data beyond the end of the file.
+ */
 export async function assertImageDataIsComplete(directories, { isRaw }) {
   for (const directory of directories) {
     // A RAW file can end with its preview. The same tags in a plain TIFF are often stale.

@@ -1,12 +1,16 @@
 import { Mutex } from 'async-mutex';
+import { z } from 'zod';
+import { parseStoredJson } from '@/core/storedJson';
 
 const MANIFEST_KEY = 'viewerCopies';
 const MAX_CACHE_BYTES = 256 * 1024 * 1024;
 const MAX_COPY_COUNT = 200;
 
+const manifestSchema = z.array(z.object({ name: z.string(), sizeBytes: z.number() }));
+
 /**
- * Keeps the most recently viewed JPEG copies in the cache directory. appStorage cannot list a
- * directory, so a manifest holds their names and sizes, oldest first.
+ * Keeps the most recently viewed JPEG copies in the cache directory. A manifest holds their names
+ * and sizes, in the order of their last use.
  */
 export function createViewerCopyCache(
   { appStorage, fileSystem, hasher, keyValueStorage },
@@ -17,10 +21,16 @@ export function createViewerCopyCache(
   const pendingUris = new Map();
   const getCopyUri = (name) => `${directoryUri}/${name}`;
 
+  /** A damaged manifest counts as empty. The system purges the copies that it named. */
+  async function readManifest() {
+    const manifest = parseStoredJson(await keyValueStorage.getItem(MANIFEST_KEY));
+    return manifestSchema.safeParse(manifest).data ?? [];
+  }
+
   /** Makes `name` the newest entry, and deletes the oldest copies beyond the limits. */
   function recordUse(name, sizeBytes) {
     return manifestMutex.runExclusive(async () => {
-      const storedEntries = JSON.parse((await keyValueStorage.getItem(MANIFEST_KEY)) ?? '[]');
+      const storedEntries = await readManifest();
       const entries = [
         ...storedEntries.filter((entry) => entry.name !== name),
         { name, sizeBytes },

@@ -5,7 +5,7 @@ const COPY_BYTES = 10;
 
 function createCacheOfTwoCopies() {
   const adapters = createTestDevice().createAdapters();
-  const { appStorage } = adapters;
+  const { appStorage, keyValueStorage } = adapters;
   const cache = createViewerCopyCache(adapters, { maxBytes: 2 * COPY_BYTES });
   const createdKeys = [];
 
@@ -18,7 +18,7 @@ function createCacheOfTwoCopies() {
     });
   }
 
-  return { appStorage, cache, getCopy, createdKeys };
+  return { appStorage, keyValueStorage, cache, getCopy, createdKeys };
 }
 
 test('deletes the least recently used copy beyond maxBytes', async () => {
@@ -57,4 +57,11 @@ test('tries again after a failure', async () => {
   await getCopy('first');
 
   expect(createdKeys).toEqual(['first']);
+});
+
+test.each(['[{"na', '{}'])('creates a copy although its manifest is %s', async (manifest) => {
+  const { appStorage, keyValueStorage, getCopy } = createCacheOfTwoCopies();
+  await keyValueStorage.setItem('viewerCopies', manifest);
+
+  expect(await appStorage.hasEntry(await getCopy('first'))).toBe(true);
 });

@@ -1,6 +1,6 @@
 import { readUint } from '../../bytes';
 import { createCorruptionError, readOptionalPart } from '../../corruption';
-import { describeRaw } from '../../raw/describeRaw';
+import { readRawPicture } from '../../raw/rawPicture';
 import { readFirstDirectory, readSize } from '../../tiff/directories';
 import {
   findBox,
@@ -54,7 +54,7 @@ export async function readCr3(reader, boxes) {
   ];
   return {
     format: 'cr3',
-    ...(await describeRaw(reader, await readSize(main), previewRanges)),
+    ...(await readRawPicture(reader, await readSize(main), previewRanges)),
     exif: {
       main,
       exif: await readTagBox(reader, canonBoxes, 'CMT2'),

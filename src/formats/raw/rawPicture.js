@@ -24,7 +24,7 @@ async function inspectPreview(reader, { position, length }) {
  * Resolves with the container fields that all RAW formats share. `previewRanges` are the
  * `{ position, length }` that may hold a JPEG; null ones are ignored. `sensorSize` can be null.
  */
-export async function describeRaw(reader, sensorSize, previewRanges) {
+export async function readRawPicture(reader, sensorSize, previewRanges) {
   const allPreviews = [];
   for (const range of previewRanges.filter(Boolean)) {
     allPreviews.push(await readOptionalPart(() => inspectPreview(reader, range)));
