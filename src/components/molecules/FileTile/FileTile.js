@@ -12,6 +12,10 @@ function FormatBadge({ file }) {
   if (file.isUndecodable) {
     return null;
   }
+  // The thumbnail of an earlier read would otherwise hide the failure.
+  if (file.indexState === 'failed' && file.thumbnailName) {
+    return <Badge icon="image-broken-variant" />;
+  }
   if (file.mediaType === 'video') {
     const duration = file.durationSec === null ? null : formatDuration(file.durationSec);
     return <Badge icon="play" title={duration} />;
