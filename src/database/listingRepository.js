@@ -100,6 +100,16 @@ export function buildMtimeShift(rowId, mtime) {
   ];
 }
 
+/** Keeps the duplicate groups of a row current when only the mtime of a sidecar has shifted. */
+export function buildSidecarShift(rowId, { previousVersion, version }) {
+  return [
+    `UPDATE duplicate_members
+     SET sidecar_versions = replace(sidecar_versions, json_quote(?), json_quote(?))
+     WHERE row_id = ?`,
+    [previousVersion, version, rowId],
+  ];
+}
+
 export function buildFileDelete(rowIds) {
   const { sql, parameters } = buildInCondition('row_id', rowIds);
   return [`DELETE FROM files WHERE ${sql}`, parameters];

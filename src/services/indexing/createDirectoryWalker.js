@@ -5,12 +5,12 @@ import {
   buildDirectoryUpsert,
   buildFileInsert,
   buildFileUpdate,
-  buildMtimeShift,
   buildVersionUpdate,
   createListingRepository,
   SIDECAR_FIELD_NAMES,
 } from '@/database/listingRepository';
 import { classifyEntries } from './classifyEntries';
+import { buildShiftStatements } from './createShiftDetector';
 import { requireFreeSpace } from './indexSpace';
 
 export const LISTING_CONCURRENCY = 4;
@@ -53,7 +53,7 @@ function buildDifferenceStatements({ listedFile, knownFile, isModified, isShifte
   return [
     ...buildFileUpdate(knownFile.rowId, listedFile),
     ...(isModified ? [buildVersionUpdate(knownFile.rowId, listedFile)] : []),
-    ...(isShifted ? [buildMtimeShift(knownFile.rowId, listedFile.mtime)] : []),
+    ...(isShifted ? buildShiftStatements({ knownFile, listedFile }) : []),
   ];
 }
 

@@ -1,9 +1,14 @@
 import { throwIfCancelled } from '@/core/errors';
-import { createListingRepository } from '@/database/listingRepository';
+import {
+  buildMtimeShift,
+  buildSidecarShift,
+  createListingRepository,
+} from '@/database/listingRepository';
 
 const TIME_ZONE_STEP_MS = 15 * 60_000;
 /** Time zones range from UTC-12 to UTC+14. */
 const MAX_SHIFT_MS = 26 * 60 * 60_000;
+const VERSION_FIELD_NAMES = ['sidecarVersion', 'editSidecarVersion', 'takeoutVersion'];
 
 function hasShiftedMtime({ knownFile, listedFile, isModified }) {
   if (!isModified || listedFile.sizeBytes !== knownFile.sizeBytes) {
@@ -11,6 +16,23 @@ function hasShiftedMtime({ knownFile, listedFile, isModified }) {
   }
   const shiftMs = listedFile.mtime - knownFile.mtime;
   return Math.abs(shiftMs) <= MAX_SHIFT_MS && shiftMs % TIME_ZONE_STEP_MS === 0;
+}
+
+/** `versions` holds one or more results of toSidecarVersion. */
+function shiftVersions(versions, shiftMs) {
+  return versions.replace(/:(\d+)/g, (_, mtime) => `:${Number(mtime) + shiftMs}`);
+}
+
+/** Returns the statements for a shifted file, and for the sidecars that shifted with it. */
+export function buildShiftStatements({ knownFile, listedFile }) {
+  const shiftMs = listedFile.mtime - knownFile.mtime;
+  const sidecarShifts = VERSION_FIELD_NAMES.filter((name) => knownFile[name] !== null)
+    .map((name) => ({ previousVersion: knownFile[name], version: listedFile[name] }))
+    .filter(({ previousVersion, version }) => shiftVersions(previousVersion, shiftMs) === version);
+  return [
+    buildMtimeShift(knownFile.rowId, listedFile.mtime),
+    ...sidecarShifts.map((sidecarShift) => buildSidecarShift(knownFile.rowId, sidecarShift)),
+  ];
 }
 
 /**

@@ -1,7 +1,10 @@
 import fs from 'node:fs';
 import { buildImage } from '@dev/testing/buildImage';
+import { buildXmp } from '@dev/testing/formats/buildMetadata';
 import { getOpenedNames, matchMethod } from '@dev/testing/indexInspection';
 import { indexSource } from '@dev/testing/indexSource';
+import { DEFAULT_MTIME, launchDuplicates, setMtimes } from '@dev/testing/launchDuplicates';
+import { writeFiles } from '@dev/testing/temporaryDirectory';
 
 const MINUTE_MS = 60_000;
 const MTIME = new Date(2019, 6, 14, 12).getTime();
@@ -71,4 +74,27 @@ test('a failed confirmation leaves the row as it is', async () => {
   await rescan();
 
   expect(await findFile('a.jpg')).toEqual(file);
+});
+
+describe('a duplicate group whose files have sidecars', () => {
+  async function getStateAfterShift(changedFiles) {
+    const [image, xmp] = [await buildImage(), buildXmp()];
+    const files = { 'a.jpg': image, 'a.xmp': xmp, 'b.jpg': image, 'b.xmp': xmp };
+    const { services, source, volume, findGroups } = await launchDuplicates(files);
+    await findGroups('exact');
+    writeFiles(volume.directory, changedFiles);
+    const mtime = new Date(DEFAULT_MTIME.getTime() + 60 * MINUTE_MS);
+    setMtimes(volume, Object.fromEntries(Object.keys(files).map((name) => [name, mtime])));
+    await services.indexing.scanSource(source.id);
+    const [group] = await services.duplicates.getGroups(await services.duplicates.getGroupIds());
+    return group.state;
+  }
+
+  test('stays open when all mtimes shift', async () => {
+    expect(await getStateAfterShift({})).toBe('open');
+  });
+
+  test('is stale when a sidecar was also edited', async () => {
+    expect(await getStateAfterShift({ 'b.xmp': buildXmp({ keywords: ['new'] }) })).toBe('stale');
+  });
 });
