@@ -46,7 +46,7 @@ function buildSidecarColumns(listedFile) {
   );
 }
 
-// A listed file is what a directory listing says about a file, with its sourceId and path.
+// A listed file has the fields of a directory entry, its sidecar fields, sourceId and path.
 
 export function buildFileInsert(listedFile) {
   return buildInsert('files', {
@@ -59,7 +59,7 @@ export function buildFileInsert(listedFile) {
   });
 }
 
-/** Stores what the listing says about a row. Another sidecar queues its metadata step. */
+/** Stores the location and sidecars of a row. A changed XMP or Takeout sidecar queues its metadata. */
 export function buildFileUpdate(rowId, listedFile) {
   const condition = buildRowCondition(rowId);
   return [

@@ -230,16 +230,23 @@ describe('unreadable files', () => {
     ]);
   });
 
-  test('are read again in the next scan and in no later one', async () => {
+  test('are read again in the next scan', async () => {
     const { services, device, source } = await indexFiles({ 'text.jpg': 'Not a picture.' });
+    const calls = device.recordCalls();
 
-    const secondScanCalls = device.recordCalls();
-    await services.indexing.scanSource(source.id);
-    const thirdScanCalls = device.recordCalls();
     await services.indexing.scanSource(source.id);
 
-    expect(getOpenedNames(device, secondScanCalls)).toEqual(['text.jpg']);
-    expect(getOpenedNames(device, thirdScanCalls)).toEqual([]);
+    expect(getOpenedNames(device, calls)).toEqual(['text.jpg']);
+  });
+
+  test('are not read again after that retry', async () => {
+    const { services, device, source } = await indexFiles({ 'text.jpg': 'Not a picture.' });
+    await services.indexing.scanSource(source.id);
+    const calls = device.recordCalls();
+
+    await services.indexing.scanSource(source.id);
+
+    expect(getOpenedNames(device, calls)).toEqual([]);
   });
 
   test('are read again after they change', async () => {

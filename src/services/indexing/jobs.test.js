@@ -50,6 +50,12 @@ describe('after a kill', () => {
   });
 });
 
+test('indexing keeps the screen awake', async () => {
+  const { device } = await indexUntilFault(1, HANGING_HASH);
+
+  expect(device.state.keepAwakeTags.size).toBe(1);
+});
+
 describe('pausing', () => {
   test('lasts through a restart', async () => {
     const { services, device, sourceId } = await indexUntilFault(2, HANGING_HASH);
@@ -73,7 +79,6 @@ describe('pausing', () => {
 
   test('lets the screen sleep again', async () => {
     const { services, device, sourceId } = await indexUntilFault(1, HANGING_HASH);
-    expect(device.state.keepAwakeTags.size).toBe(1);
 
     await services.indexing.pauseSource(sourceId);
     await services.indexing.waitUntilIdle();
