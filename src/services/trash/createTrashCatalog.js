@@ -9,6 +9,10 @@ import { toTrashKey } from './trashLocations';
 
 const BATCH_SIZE = 200;
 
+/** A provider that cannot move gets a copy, which can have a new mtime. */
+const hasLostMtime = ({ action, version, targetVersion }) =>
+  action === 'move' && version?.mtime !== targetVersion?.mtime;
+
 /**
  * The stored list of trashed files and their thumbnails, which the Trash screen shows also while
  * a drive is away. It is a cache of the disk: no restore or purge is planned from it.
@@ -21,6 +25,7 @@ export function createTrashCatalog({
   hasher,
   scheduler,
   thumbnails,
+  userData,
 }) {
   const repository = createTrashRepository(database);
   const thumbnailStore = createTrashThumbnailStore({ appStorage, hasher });
@@ -90,6 +95,8 @@ export function createTrashCatalog({
     for (const { from } of [...departures, ...arrivals]) {
       revisions.set(from.sourceId, getRevision(from.sourceId) + 1);
     }
+    const redatedItems = arrivals.filter((item) => !item.isDirectory && hasLostMtime(item));
+    await userData.storeMtimes(redatedItems.map((item) => item.from));
     await removeFiles((await Promise.all(departures.map(getDepartedFiles))).flat());
     await addFiles((await Promise.all(arrivals.map(getArrivedFiles))).flat());
     events.emit(EVENTS.trashChanged);

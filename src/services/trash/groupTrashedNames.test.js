@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { runToCompletion } from '@/core/scheduler';
 import { foldText } from '@/core/text';
 import { getNumberedNames, groupTrashedNames } from './groupTrashedNames';

@@ -1,4 +1,5 @@
 import fs from 'node:fs';
+import { toDuplicate } from '@dev/testing/fileOperations';
 import { launchTrash, listTrashedFiles, listVisibleFiles } from '@dev/testing/launchTrash';
 import { writeFiles } from '@dev/testing/temporaryDirectory';
 
@@ -54,6 +55,18 @@ test.each([true, false])('restores a directory whole with canMove %s', async (ca
 
   expect(library.listFiles()).toEqual(paths);
   expect(fs.existsSync(library.getHostPath('Trip/Empty'))).toBe(true);
+});
+
+test('keeps the date of a file whose provider can only copy it', async () => {
+  const { library, restoreLatest, trashFiles } = await launchWithLibrary(['a.jpg'], {
+    canMove: false,
+  });
+  const { mtime } = await library.findFile('a.jpg');
+  await trashFiles(library, 'a.jpg');
+
+  await restoreLatest();
+
+  expect(await library.findFile('a.jpg')).toMatchObject({ mtime });
 });
 
 describe('a name that is taken', () => {
@@ -174,6 +187,19 @@ describe('tags and favorite slots', () => {
     expect(await getUserData('Trip/a.jpg')).toEqual(EXPECTED_DATA);
   });
 
+  test('return from the kept file with a duplicate', async () => {
+    const context = await launchWithUserData();
+    const { getUserData, library, operations, restoreLatest, services, trashPlan } = context;
+    fs.copyFileSync(library.getHostPath('Trip/a.jpg'), library.getHostPath('kept.jpg'));
+    await services.indexing.scanSource(library.id);
+    const [file, keptFile] = await Promise.all(['Trip/a.jpg', 'kept.jpg'].map(library.findFile));
+    await trashPlan(operations.planDuplicateDelete([toDuplicate(file, keptFile)]));
+
+    await restoreLatest();
+
+    expect(await getUserData('Trip/a.jpg')).toEqual(EXPECTED_DATA);
+  });
+
   test('return after Clear index', async () => {
     const context = await launchWithUserData();
     const { getUserData, library, restoreLatest, services, trashFiles } = context;
@@ -181,6 +207,7 @@ describe('tags and favorite slots', () => {
     await services.maintenance.clearIndex();
 
     await restoreLatest();
+    await services.indexing.scanSource(library.id);
 
     expect(await getUserData('Trip/a.jpg')).toEqual(EXPECTED_DATA);
   });
