@@ -23,12 +23,12 @@ const SOURCE_FIELD_NAMES = [
 const pickFields = (record, names) => Object.fromEntries(names.map((name) => [name, record[name]]));
 const toDateTime = (timestamp) => (timestamp === null ? null : new Date(timestamp).toISOString());
 
-export function describeSource(source) {
+export function buildSourceRecord(source) {
   return { ...pickFields(source, SOURCE_FIELD_NAMES), lastScan: toDateTime(source.lastScan) };
 }
 
 /** Returns the printed form of each file of the sources by row id, in source and path order. */
-export async function describeFiles({ database, files }, sourceIds) {
+export async function loadFileRecords({ database, files }, sourceIds) {
   const filesByRowId = new Map();
   for (const sourceId of sourceIds) {
     const rows = await database.query(

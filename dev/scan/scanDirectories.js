@@ -5,7 +5,7 @@ import { EVENTS } from '@/core/events';
 import { createServices, startServices } from '@/services/createServices';
 import { createDevice } from '../standIns/createDevice';
 import { LAYOUT_SORTS } from './parseOptions';
-import { describeFiles, describeSource } from './report';
+import { buildSourceRecord, loadFileRecords } from './report';
 
 /** Adds a directory, or scans it again when an earlier run added it. Returns the source's id. */
 async function startScan({ sources, indexing }, accessToken) {
@@ -53,9 +53,9 @@ async function scanOnDevice(device, options) {
     throw backgroundErrors[0];
   }
 
-  const filesByRowId = await describeFiles(services, sourceIds);
+  const filesByRowId = await loadFileRecords(services, sourceIds);
   return {
-    sources: sourceIds.map(services.sources.getSource).map(describeSource),
+    sources: sourceIds.map(services.sources.getSource).map(buildSourceRecord),
     files: [...filesByRowId.values()],
     groups: options.level ? await findGroups(services, sourceIds, options) : [],
     layout: options.sortKey ? await computeLayout(services, filesByRowId, options.sortKey) : null,

@@ -10,6 +10,11 @@ import { addIndexingState } from './migrations/index/008-indexingState';
 import { addDuplicateDecisions } from './migrations/index/009-duplicateDecisions';
 import { createPixelVerdicts } from './migrations/index/010-pixelVerdicts';
 import { copyFingerprintsToUserData } from './migrations/index/011-userData';
+import { addPairs } from './migrations/index/012-pairs';
+import { addUserValues } from './migrations/index/013-ratings';
+import { addSearchIndexes } from './migrations/index/014-search';
+import { addStorageCounts } from './migrations/index/015-storage';
+import { addDirectoryPairs } from './migrations/index/016-directoryPairs';
 import { createSources } from './migrations/user/001-sources';
 import { createTags } from './migrations/user/002-tags';
 import { createOperations } from './migrations/user/003-operations';
@@ -20,6 +25,8 @@ import { updateDirectoryRules } from './migrations/user/007-directoryRules';
 import { updateOperations } from './migrations/user/008-operations';
 import { createTrash } from './migrations/user/009-trash';
 import { addSourceLabels } from './migrations/user/010-sourceLabels';
+import { addRatingsAndDates } from './migrations/user/011-ratings';
+import { createSidecarRecords } from './migrations/user/012-sidecars';
 
 /** A released migration never changes: append a new one. */
 const MIGRATIONS_BY_SCHEMA = {
@@ -34,6 +41,8 @@ const MIGRATIONS_BY_SCHEMA = {
     updateOperations,
     createTrash,
     addSourceLabels,
+    addRatingsAndDates,
+    createSidecarRecords,
   ],
   main: [
     createFiles,

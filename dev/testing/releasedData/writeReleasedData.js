@@ -2,6 +2,7 @@
 // to this path in a checkout of 8d50481: node dev/testing/releasedData/writeReleasedData.js
 require('../../registerBabel');
 
+const { execFileSync } = require('node:child_process');
 const fs = require('node:fs');
 const path = require('node:path');
 const { createServices, startServices } = require('../../../src/services/createServices');
@@ -11,6 +12,7 @@ const { listFiles, writeFiles } = require('../temporaryDirectory');
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '8d50481');
 const TAKEOUT_JSON = JSON.stringify({ photoTakenTime: { timestamp: '1563105600' } });
+const AVI_ARGUMENTS = '-v error -f lavfi -i color=red:s=16x16:d=0.1 -c:v mjpeg -f avi -'.split(' ');
 
 async function buildPhoneFiles() {
   const exif = { IFD0: { Make: 'Nikon' }, IFD2: { DateTimeOriginal: '2021:03:05 18:22:41' } };
@@ -23,7 +25,7 @@ async function buildPhoneFiles() {
     'Archive/IMG_20190509_154733.jpg': await buildImage({ seed: 4 }),
     'Archive/takeout.jpg': await buildImage({ seed: 5 }),
     'Archive/takeout.jpg.json': TAKEOUT_JSON,
-    'Archive/clip.avi': 'RIFF\x04\0\0\0AVI ',
+    'Archive/clip.avi': execFileSync('ffmpeg', AVI_ARGUMENTS),
     'Outbox/scan.jpg': await buildImage({ seed: 6 }),
     'Outbox/first.jpg': await buildImage({ seed: 7 }),
     'Outbox/second.jpg': await buildImage({ seed: 8 }),
