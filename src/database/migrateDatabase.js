@@ -56,6 +56,11 @@ const MIGRATIONS_BY_SCHEMA = {
     addDuplicateDecisions,
     createPixelVerdicts,
     copyFingerprintsToUserData,
+    addPairs,
+    addUserValues,
+    addSearchIndexes,
+    addStorageCounts,
+    addDirectoryPairs,
   ],
 };
 
