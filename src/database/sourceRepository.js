@@ -60,6 +60,17 @@ export function createSourceRepository(database) {
     return counts ?? EMPTY_COUNTS;
   }
 
+  /** Returns `{ sizeBytes, firstYear, lastYear }`. The years are text, or null without dates. */
+  async function getExtent(sourceId) {
+    const [extent] = await database.query(
+      `SELECT total(size_bytes) AS sizeBytes, substr(min(nullif(display_date, '')), 1, 4) AS firstYear,
+         substr(max(nullif(display_date, '')), 1, 4) AS lastYear
+       FROM files WHERE source_id = ?`,
+      [sourceId],
+    );
+    return extent;
+  }
+
   /** Returns `{ path, sizeBytes }` of a few files, spread over the whole source. */
   function queryIndexedSample(sourceId) {
     return database.query(
@@ -110,6 +121,7 @@ export function createSourceRepository(database) {
     saveSource,
     deleteSource,
     getCounts,
+    getExtent,
     saveSampleFiles,
     getSampleFiles,
     getFilePage,

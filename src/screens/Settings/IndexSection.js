@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/atoms';
 import { useOverlays, useToast } from '@/components/hooks';
 import { ButtonRow, ConfirmDialog, ListRow, Section } from '@/components/molecules';
-import { EVENTS } from '@/core/events';
 import { useAppServices, useAppStores } from '@/store/AppContext';
+import { useIndexSize } from '@/store/queries/sourceQueries';
 import { useTrashSummaryText } from '@/store/queries/trashQueries';
-import { useServiceQuery } from '@/store/useServiceQuery';
 import { useFormatters } from '@/translations/useFormatters';
 import { useStyles } from './styles';
 
@@ -38,11 +37,7 @@ function IndexSectionView() {
   const navigation = useNavigation();
   const { indexing, maintenance } = useAppServices();
   const { sources } = useAppStores();
-  const { data: sizeBytes } = useServiceQuery({
-    queryKey: ['indexSize'],
-    queryFn: () => indexing.getIndexSize(),
-    refetchOn: [EVENTS.sourceIndexed, EVENTS.indexCleared],
-  });
+  const { data: sizeBytes } = useIndexSize();
 
   const reindexing = useConfirmedTask(
     indexing.reindex,

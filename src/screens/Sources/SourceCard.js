@@ -24,7 +24,7 @@ import { SourceCover } from './SourceCover';
 import { getSourceState } from './sourceStates';
 import { useStyles } from './styles';
 import { useSourceActions } from './useSourceActions';
-import { useSourceSummary } from './useSourceSummary';
+import { useExtentText, useSourceSummary } from './useSourceSummary';
 
 // The status label moves under the texts when they would be narrower than this.
 const MIN_TEXT_WIDTH = 136;
@@ -82,6 +82,7 @@ function SourceCardView({ source }) {
   const { fontScale } = useWindowDimensions();
   const { runAction, openMenu } = useSourceActions(source);
   const summary = useSourceSummary(source);
+  const extentText = useExtentText(source);
   const state = getSourceState(source);
   const statusTitle = t(`sources:status.${state.labelName}`);
   const [mainActionName] = state.actionNames;
@@ -97,6 +98,7 @@ function SourceCardView({ source }) {
       <View style={styles.cardRow}>
         <Touchable
           label={[source.name, summary, statusTitle].join(', ')}
+          accessibilityHint={extentText}
           onPress={openSource}
           onLongPress={openMenu}
           style={styles.cardButton}
@@ -108,10 +110,15 @@ function SourceCardView({ source }) {
                 {source.name}
               </AppText>
               <AppText variant="caption" color="secondaryText">
-                {summary}
+                {state.isRoutine ? `${statusTitle} · ${summary}` : summary}
               </AppText>
+              {extentText && (
+                <AppText variant="caption" color="secondaryText">
+                  {extentText}
+                </AppText>
+              )}
             </View>
-            <StatusLabel title={statusTitle} variant={state.labelVariant} />
+            {!state.isRoutine && <StatusLabel title={statusTitle} variant={state.labelVariant} />}
           </View>
         </Touchable>
         <IconButton

@@ -1,6 +1,6 @@
 import { Thumbnail, Touchable } from '@/components/atoms';
 import { COVER_FILE_COUNT } from '@/services/indexing/progress';
-import { useSourceCoverFiles } from '@/store/queries/browsingQueries';
+import { useSourceCoverFiles } from '@/store/queries/sourceQueries';
 import { useStyles } from './styles';
 
 /** The newest thumbnails of a source. Screen readers skip it: the row below opens the same screen. */

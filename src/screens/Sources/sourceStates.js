@@ -1,9 +1,12 @@
 import { countUnreadableItems } from '@/services/indexing/progress';
 
-/** How each state of a source is shown. The first of `actionNames` is the one to try first. */
+/**
+ * How each state of a source is shown. A state that `isRoutine` has no stamp. The first of
+ * `actionNames` is the one to try first.
+ */
 const STATES = {
-  ready: { labelName: 'ready', labelVariant: 'accent', actionNames: ['rescan'] },
-  indexing: { labelName: 'indexing', labelVariant: 'hatched', actionNames: ['pause'] },
+  ready: { labelName: 'ready', isRoutine: true, actionNames: ['rescan'] },
+  indexing: { labelName: 'indexing', isRoutine: true, actionNames: ['pause'] },
   paused: { labelName: 'paused', actionNames: ['resume'], hasCardAction: true },
   unindexed: { labelName: 'idle', actionNames: ['index'], hasCardAction: true },
   unreachable: { labelName: 'unavailable', actionNames: ['retry', 'locate'], hasCardAction: true },

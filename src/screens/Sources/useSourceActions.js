@@ -19,7 +19,7 @@ const ACTION_ICONS = {
   confirmEmpty: 'folder-question-outline',
   showUnreadable: 'file-alert-outline',
   rename: 'pencil-outline',
-  favorite: 'star-outline',
+  favorite: 'bookmark-outline',
   remove: 'folder-remove-outline',
 };
 

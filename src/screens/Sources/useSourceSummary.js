@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { toWallClock } from '@/core/wallClock';
+import { useSourceExtent } from '@/store/queries/sourceQueries';
 import { useFormatters } from '@/translations/useFormatters';
 import { getSourceState } from './sourceStates';
 
@@ -52,4 +53,15 @@ export function useSourceSummary(source) {
     default:
       return fileCountText;
   }
+}
+
+/** Returns "96 GB · 2009–2026", or undefined while the source has no files. */
+export function useExtentText(source) {
+  const { formatBytes } = useFormatters();
+  const { data: extent } = useSourceExtent(source);
+  if (!extent || source.fileCount === 0) {
+    return undefined;
+  }
+  const years = [...new Set([extent.firstYear, extent.lastYear])].join('–');
+  return [formatBytes(extent.sizeBytes), years].filter(Boolean).join(' · ');
 }

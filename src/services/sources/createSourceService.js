@@ -61,6 +61,7 @@ export function createSourceService({
     getSources,
     getSource,
     checkSource,
+    getExtent: repository.getExtent,
     renameSource: registry.renameSource,
     ...createDirectoryPicks({ access, events, registry, repository, runExclusive }),
     ...createSourceIndexes({ access, events, locks, registry, repository, thumbnails }),

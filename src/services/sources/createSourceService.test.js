@@ -1,5 +1,6 @@
 import { buildImages } from '@dev/testing/buildImage';
 import { getIndexedFiles, getOpenedNames, listThumbnailNames } from '@dev/testing/indexInspection';
+import { insertFiles } from '@dev/testing/insertFiles';
 import { launchServices } from '@dev/testing/launchServices';
 import { listFiles } from '@dev/testing/temporaryDirectory';
 
@@ -181,4 +182,17 @@ describe('removing', () => {
 
     expect(await getIndexedFiles(services)).toEqual([]);
   });
+});
+
+test('reports the bytes and the span of years of a source, ignoring undated files', async () => {
+  const { services } = await launchServices();
+  await insertFiles(services.database, 'source', [
+    { path: 'a.jpg', sizeBytes: 1, takenAt: '1965-07' },
+    { path: 'b.jpg', sizeBytes: 2, takenAt: '2021-03-05T18:22:41' },
+    { path: 'c.jpg', sizeBytes: 4 },
+  ]);
+
+  const extent = await services.sources.getExtent('source');
+
+  expect(extent).toEqual({ sizeBytes: 7, firstYear: '1965', lastYear: '2021' });
 });

@@ -1,7 +1,6 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useId } from 'react';
 import { EVENTS } from '@/core/events';
-import { COVER_FILE_COUNT, countRenderedFiles } from '@/services/indexing/progress';
 import { useAppServices } from '../AppContext';
 import { useServiceQuery } from '../useServiceQuery';
 
@@ -13,20 +12,6 @@ export function useSelectionSize(selection) {
     queryFn: ({ signal }) => browsing.getTotalSize(selection.getSelectedRowIds(), { signal }),
     placeholderData: keepPreviousData,
     enabled: selection.count > 0,
-  });
-}
-
-export function useSourceCoverFiles(source) {
-  const { files } = useAppServices();
-  // While indexing, the cover is read only until it is full, not after every batch.
-  const version =
-    source.indexStatus === 'indexing'
-      ? Math.min(countRenderedFiles(source), COVER_FILE_COUNT)
-      : [source.fileCount, source.lastScan];
-  return useServiceQuery({
-    queryKey: ['sourceCover', source.id, version],
-    queryFn: () => files.getCoverFiles({ type: 'source', sourceId: source.id }, COVER_FILE_COUNT),
-    placeholderData: keepPreviousData,
   });
 }
 

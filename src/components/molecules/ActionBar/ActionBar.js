@@ -17,7 +17,13 @@ export function ActionBar({ items, role = 'toolbar', hasBorder = true }) {
             <View style={[styles.iconFrame, isActive && styles.activeIconFrame]}>
               <Icon name={icon} color={isActive ? 'onAccent' : color} />
             </View>
-            <AppText variant="badge" color={color} numberOfLines={1} adjustsFontSizeToFit>
+            <AppText
+              variant="badge"
+              color={color}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              style={styles.title}
+            >
               {title}
             </AppText>
           </Touchable>

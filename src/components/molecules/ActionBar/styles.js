@@ -7,14 +7,17 @@ export const useStyles = createStylesHook((colors) => ({
     borderColor: colors.foreground,
     backgroundColor: colors.background,
   },
+  // An item grows from the width of its title, so that long titles keep a gap on a narrow screen.
   item: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     maxWidth: 144,
     alignItems: 'center',
     gap: 2,
     paddingTop: SPACING.sm,
     paddingBottom: 6,
   },
+  title: { paddingHorizontal: 3 },
   iconFrame: { width: 52, height: 32, alignItems: 'center', justifyContent: 'center' },
   activeIconFrame: {
     borderWidth: BORDER.thin,

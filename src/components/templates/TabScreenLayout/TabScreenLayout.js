@@ -7,7 +7,7 @@ const TAB_ICONS = {
   Sources: 'folder-multiple-image',
   Search: 'magnify',
   Duplicates: 'content-duplicate',
-  Favorites: 'star-outline',
+  Favorites: 'bookmark-outline',
   Settings: 'cog-outline',
 };
 
