@@ -25,6 +25,7 @@ export function useDeletionTexts(deletion) {
       : formatDate(deletedAt, 'day');
   }
 
+  const sourceName = formatLocation({ sourceId, path: '' });
   const count = deletion.fileCount;
   const countText = hasDuplicates
     ? t('trash:duplicateCount', { count })
@@ -32,8 +33,9 @@ export function useDeletionTexts(deletion) {
 
   return {
     title: deletedAt === null ? deletionName : formatDay(),
-    sourceName: formatLocation({ sourceId, path: '' }),
-    location: formatLocation({ sourceId, path: directoryPath }),
+    sourceName,
+    // The spaces let a long path wrap at a separator.
+    location: [sourceName, ...directoryPath.split('/').filter(Boolean)].join(' / '),
     totals: `${countText} · ${formatBytes(deletion.sizeBytes)}`,
   };
 }
