@@ -85,9 +85,9 @@ function GroupContent({ group }) {
   const actions = useMemberActions(group);
   const { state, members, files } = group;
   const isIdentical = members.every(({ hash }) => hash === members[0].hash);
-  const hasOneName = isIdentical && files.every(({ name }) => name === files[0].name);
+  const isNamedInHeader = (file) => isIdentical && file.name === files[0].name;
   const pathTexts = shortenPaths(
-    files.map((file) => (hasOneName ? file.directoryPath : file.path)),
+    files.map((file) => (isNamedInHeader(file) ? file.directoryPath : file.path)),
   );
   const betterMember = findBetterMember(group);
   const hiddenMember = members[MAX_SHOWN_MEMBER_COUNT];

@@ -1,12 +1,29 @@
 import { observer } from 'mobx-react-lite';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText, Icon, StatusLabel, Thumbnail, Touchable } from '@/components/atoms';
 import { useAppStores } from '@/store/AppContext';
 import { useStyles } from './styles';
-import { joinTexts } from './texts';
+import { joinTexts, PATH_SEPARATOR } from './texts';
 import { useMemberTexts } from './useMemberTexts';
 
 const SOURCE_ICONS = { local: 'cellphone', external: 'usb-flash-drive', network: 'nas' };
+// Below this width of a row's texts, its status moves under them.
+const MIN_TEXT_WIDTH = 140;
+
+/** Each segment is a text of its own, so that a line breaks at a separator and not at a hyphen. */
+function PathText({ text }) {
+  const styles = useStyles();
+  const segments = text.split(PATH_SEPARATOR);
+  return (
+    <View style={styles.path}>
+      {segments.map((segment, index) => (
+        <AppText key={index} variant="chip" style={styles.shrinking}>
+          {index < segments.length - 1 ? `${segment}\u00a0/` : segment}
+        </AppText>
+      ))}
+    </View>
+  );
+}
 
 /**
  * One file of a group. Identical files differ only in their location, so their rows show no picture
@@ -14,6 +31,7 @@ const SOURCE_ICONS = { local: 'cellphone', external: 'usb-flash-drive', network:
  */
 function MemberRowView({ member, file, groupState, pathText, isIdentical, onPress }) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const source = useAppStores().sources.getSource(file.sourceId);
   const texts = useMemberTexts({ member, file, groupState });
   const captions = [
@@ -45,8 +63,8 @@ function MemberRowView({ member, file, groupState, pathText, isIdentical, onPres
         <Thumbnail file={file} style={styles.thumbnail} />
       )}
       <View style={styles.memberBody}>
-        <View style={styles.memberTexts}>
-          <AppText variant="chip">{pathText || source?.name}</AppText>
+        <View style={[styles.memberTexts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+          <PathText text={pathText || (source?.name ?? '')} />
           {captions.map((caption) => (
             <AppText key={caption} variant="caption" color="secondaryText">
               {caption}

@@ -3,8 +3,6 @@ import { BORDER, createStylesHook, MAX_CONTENT_WIDTH, SPACING, TOUCH_TARGET_SIZE
 // The height of a card with two identical files on a phone.
 const TYPICAL_CARD_HEIGHT = 190;
 const THUMBNAIL_SIZE = 56;
-// Below this width of a row's texts, its status moves under them.
-const MIN_MEMBER_TEXT_WIDTH = 140;
 const MIN_STATUS_WIDTH = 84;
 
 export const useStyles = createStylesHook((colors) => ({
@@ -70,7 +68,8 @@ export const useStyles = createStylesHook((colors) => ({
     gap: SPACING.xs,
     paddingLeft: SPACING.xs,
   },
-  memberTexts: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_MEMBER_TEXT_WIDTH },
+  memberTexts: { flexGrow: 1, flexShrink: 1 },
+  path: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
   thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, marginRight: SPACING.sm },
   sourceIcon: { marginRight: SPACING.sm },
   status: { alignItems: 'center', minWidth: MIN_STATUS_WIDTH },

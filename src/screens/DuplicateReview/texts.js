@@ -1,5 +1,7 @@
 const MIN_SEGMENT_COUNT = 2;
 
+export const PATH_SEPARATOR = ' / ';
+
 export const joinTexts = (texts, separator = ' · ') => texts.filter(Boolean).join(separator);
 
 /**
@@ -7,7 +9,8 @@ export const joinTexts = (texts, separator = ' · ') => texts.filter(Boolean).jo
  * it takes to tell it from the other paths.
  */
 export function shortenPaths(paths) {
-  const getSuffix = (path, segmentCount) => path.split('/').slice(-segmentCount).join(' / ');
+  const getSuffix = (path, segmentCount) =>
+    path.split('/').slice(-segmentCount).join(PATH_SEPARATOR);
   return paths.map((path) => {
     const isAmbiguous = (count) =>
       paths.some((other) => other !== path && getSuffix(other, count) === getSuffix(path, count));
@@ -16,6 +19,6 @@ export function shortenPaths(paths) {
       segmentCount += 1;
     }
     const isShortened = segmentCount < path.split('/').length;
-    return `${isShortened ? '… / ' : ''}${getSuffix(path, segmentCount)}`;
+    return `${isShortened ? `…${PATH_SEPARATOR}` : ''}${getSuffix(path, segmentCount)}`;
   });
 }

@@ -81,7 +81,7 @@ test('shows a failed search and finds the group on the next attempt', async () =
   device.injectFault({ matches: isSearchQuery, effect: 'fail', code: 'DATABASE_ERROR' });
 
   await pressControl('button', 'Find duplicates');
-  await screen.findByText(/^The index could not be updated/);
+  await screen.findByText(/^The index could not be read or updated/);
   await pressControl('button', 'Find duplicates');
 
   expect(await screen.findByRole('heading', { name: '1 group' })).toBeOnTheScreen();

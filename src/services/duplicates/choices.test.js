@@ -131,6 +131,17 @@ describe('with originals beside older, recompressed copies', () => {
     expect(await getMarkedPaths()).toEqual(['2.jpg']);
   });
 
+  test('offers a better file that also has a protected backup', async () => {
+    const { addSource, duplicates, findGroups, volume } = await launchWithOriginals();
+    const copyOf = path.join(volume.directory, 'camera');
+    const { source } = await addSource({ name: 'Backup', copyOf });
+    await duplicates.addDirectoryRule({ sourceId: source.id, path: '', kind: 'protected' });
+
+    await findGroups('near');
+
+    expect(await duplicates.getSummary()).toMatchObject({ betterCount: 2 });
+  });
+
   test('does not keep a protected better file', async () => {
     const { duplicates, getMarkedPaths, source } = await launchWithOriginals();
     await duplicates.addDirectoryRule({ sourceId: source.id, path: 'camera', kind: 'protected' });

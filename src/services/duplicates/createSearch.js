@@ -19,8 +19,10 @@ function splitGroup([keptContent, ...otherContents], assessments) {
   const getReason = (member) => assessments.get(member.rowId)?.reason ?? null;
   const isLocked = (member) => LOCKING_REASONS.includes(getReason(member));
   const isOtherPhoto = (member) => isLocked(member) || CONTENT_REASONS.includes(getReason(member));
+  const hasMarkableCopy = (content) => content.filter((member) => !member.isProtected).length > 1;
   const needsOwnGroup = (content) =>
-    content.length > 1 && (content.some(isOtherPhoto) || content.every(getReason));
+    (content.length > 1 && content.some(isOtherPhoto)) ||
+    (hasMarkableCopy(content) && content.every(getReason));
   const remainingMembers = [keptContent, ...otherContents.filter((other) => !needsOwnGroup(other))]
     .flat()
     .filter((member) => !isLocked(member));
