@@ -69,7 +69,7 @@ export function createSearch({
    * Replaces each candidate with its member. The versions are read before the files are compared, so
    * a file that changes in between makes its group stale. A file without SHA-256 is left out.
    */
-  async function loadMembers(candidateGroups, { signal }) {
+  async function loadMembers(candidateGroups, { signal, onProgress }) {
     const candidates = [];
     await forEachInSlices(scheduler, candidateGroups, (contents) =>
       contents.flat().forEach((candidate) => candidates.push(candidate)),
@@ -78,7 +78,7 @@ export function createSearch({
     const { failedRowIds } = await indexing.hashFiles(unhashedRowIds, { signal });
 
     const membersByRowId = new Map();
-    const batchOptions = { batchSize: READ_BATCH_SIZE, scheduler, signal };
+    const batchOptions = { batchSize: READ_BATCH_SIZE, scheduler, signal, onProgress };
     await forEachBatch(candidates, batchOptions, async (batch) => {
       const keepRanks = new Map(batch.map(({ rowId, keepRank }) => [rowId, keepRank]));
       for (const file of await searchRepository.getMemberFiles([...keepRanks.keys()])) {
@@ -106,7 +106,7 @@ export function createSearch({
     const firstGroups = await mapInSlices(scheduler, contentGroups, (contents) =>
       createGroup(contents.flat()),
     );
-    const firstAssessments = await assessMembers(firstGroups, startPhase('checking', 0.5, 0.85));
+    const firstAssessments = await assessMembers(firstGroups, startPhase('checking', 0.55, 0.85));
     const splitGroups = await mapInSlices(scheduler, contentGroups, (contents) =>
       splitGroup(contents, firstAssessments).map(restoreKeeperChoice),
     );
@@ -156,7 +156,10 @@ export function createSearch({
 
     const candidateGroups = await findCandidateGroups(startPhase('comparing', hashingShare, 0.5));
     groupCount = candidateGroups.length;
-    const { contentGroups, failedRowIds } = await loadMembers(candidateGroups, { signal });
+    const { contentGroups, failedRowIds } = await loadMembers(
+      candidateGroups,
+      startPhase('checking', 0.5, 0.55),
+    );
     const result = await assessGroups(contentGroups, startPhase);
 
     const unreadRowIds = [...new Set([...hashing.failedRowIds, ...failedRowIds])];
