@@ -42,7 +42,7 @@ function sampleSums(sums, { left, top, width, height }) {
 }
 
 /** Returns the `size`×`size` mixed differences of a square grid that is one value wider. */
-function computeDifferences(values, size) {
+export function computeDifferences(values, size) {
   const differences = [];
   for (let row = 0; row < size; row += 1) {
     for (let column = 0; column < size; column += 1) {

@@ -1,11 +1,18 @@
 import { correlateDetails, extractDetail } from '@/algorithms/duplicates/lumaComparison';
-import { correlateCrop } from '@/algorithms/cropCorrelation';
+import { computeDifferences, correlateCrop } from '@/algorithms/cropCorrelation';
+import { LUMA_SIZE } from '@/algorithms/imageFeatures';
 import { ORIENTATION_COUNT, orientLuma } from '@/algorithms/perceptualHash';
 
 // The lowest correlation of the whole frame, and of the best crop. An equal capture time is
 // evidence of its own, so a stronger edit passes with it.
-const LIMITS_WITH_TIME = { frame: 0.5, crop: 0.7 };
-const LIMITS_WITHOUT_TIME = { frame: 0.85, crop: 0.93 };
+const LIMITS_WITH_TIME = { frame: 0.5, crop: 0.78 };
+const LIMITS_WITHOUT_TIME = { frame: 0.85, crop: 0.86 };
+
+// For a retouch or a watermark. A cell is textured where its mixed difference reaches this level.
+const MIN_TEXTURE_LEVEL = 6;
+const MAX_NOISE_LEVEL = 2;
+const MIN_TEXTURED_CELL_COUNT = 20;
+const MIN_UNCHANGED_SHARE = 0.7;
 
 const DURATION_TOLERANCE_SEC = 0.1;
 
@@ -42,6 +49,20 @@ function correlateFrame(previous, current) {
   return Math.max(...correlations);
 }
 
+/** Returns whether most of the texture is as it was, whatever was painted over the rest. */
+function isMostlyUnchanged(previous, current) {
+  const previousValues = computeDifferences(previous.luma, LUMA_SIZE - 1);
+  const currentValues = computeDifferences(current.luma, LUMA_SIZE - 1);
+  const changes = previousValues.flatMap((value, index) =>
+    Math.abs(value) >= MIN_TEXTURE_LEVEL ? [Math.abs(value - currentValues[index])] : [],
+  );
+  const unchangedCount = changes.filter((change) => change <= MAX_NOISE_LEVEL).length;
+  return (
+    changes.length >= MIN_TEXTURED_CELL_COUNT &&
+    unchangedCount >= MIN_UNCHANGED_SHARE * changes.length
+  );
+}
+
 /**
  * A computation that returns whether `current` is `previous`, edited. Each has `capturedAt`,
  * `capturedAtSubseconds`, `width`, `height`, `durationSec`, `meanColor` and `luma`, or null.
@@ -64,7 +85,7 @@ export function* isSamePicture(previous, current) {
     return false;
   }
   const limits = hasEqualTime ? LIMITS_WITH_TIME : LIMITS_WITHOUT_TIME;
-  if (correlateFrame(previous, current) >= limits.frame) {
+  if (correlateFrame(previous, current) >= limits.frame || isMostlyUnchanged(previous, current)) {
     return true;
   }
   const canBeCropped = hasEqualTime || !haveEqualSize(previous, current);

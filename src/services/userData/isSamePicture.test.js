@@ -5,6 +5,7 @@ import { runToCompletion } from '@/core/scheduler';
 import { buildImage } from '@dev/testing/buildImage';
 import { isSamePicture } from './isSamePicture';
 
+const WATERMARK = { width: 100, height: 50, channels: 3, background: 'white' };
 const NOON = { capturedAt: '2021-03-05T12:00:00' };
 
 /** Returns the picture of buildImage's `options` after `edit`, with `fields` replaced. */
@@ -31,6 +32,10 @@ test.each([
   ['recompressed', recompress],
   ['downscaled', (image) => image.resize(120)],
   ['brightened', (image) => image.modulate({ brightness: 1.2 })],
+  [
+    'watermarked',
+    (image) => image.composite([{ input: { create: WATERMARK }, gravity: 'southeast' }]),
+  ],
   ['rotated', (image) => image.rotate(90)],
   ['cropped', (image) => image.extract({ left: 40, top: 10, width: 220, height: 170 })],
 ])('a %s picture is the same', async (_, edit) => {

@@ -52,6 +52,7 @@ test('the date that a move reset survives Clear index', async () => {
 
   expect(await services.files.findFile(drive.id, 'scan.jpg')).toMatchObject({
     mtime: new Date('2009-06-15').getTime(),
+    displayDate: expect.stringMatching(/^2009-06/),
   });
 });
 
