@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import fs from 'node:fs';
 import path from 'node:path';
 import { getParentPath } from '@/core/paths';
+import { isPixelDecode } from '../../testing/assessMember';
 import { launchDuplicates } from '../../testing/launchDuplicates';
 import { buildEditedCopies, LOOSE_EDITS, NEAR_EDITS } from '../editedCopies';
 
@@ -34,24 +35,16 @@ function countCopies(groups, editName) {
   const originalGroups = groups.filter((group) =>
     listPaths(group).some((filePath) => filePath.endsWith(`/${ORIGINAL_NAME}`)),
   );
-  return {
-    foundCount: originalGroups.flatMap(listPaths).filter(isEdit).length,
-    markedCount: originalGroups.flatMap((group) => group.marked).filter(isEdit).length,
-  };
+  return originalGroups.flatMap(listPaths).filter(isEdit).length;
 }
 
 function assertRecall(groups, { editNames, minRecall, photoCount }) {
   const counts = editNames.map((editName) => countCopies(groups, editName));
-  const sumCounts = (fieldName) => counts.reduce((sum, count) => sum + count[fieldName], 0);
-  const foundCount = sumCounts('foundCount');
+  const foundCount = counts.reduce((sum, count) => sum + count);
   const copyCount = photoCount * editNames.length;
   const summary = [
-    `${((100 * foundCount) / copyCount).toFixed(1)}%, ${foundCount} of ${copyCount};` +
-      ` ${foundCount - sumCounts('markedCount')} of them left unmarked`,
-    ...counts.map(
-      (count, index) =>
-        `  ${editNames[index]}: ${count.foundCount} found, ${count.markedCount} marked`,
-    ),
+    `${((100 * foundCount) / copyCount).toFixed(1)}%, ${foundCount} of ${copyCount}`,
+    ...counts.map((count, index) => `  ${editNames[index]}: ${count} found`),
   ].join('\n');
   assert.ok(foundCount >= minRecall * copyCount, summary);
   return summary;
@@ -64,7 +57,9 @@ export async function runCheck({ corpusDirectory, verify }) {
     photoNames.map((photoName) => [`${photoName}/${ORIGINAL_NAME}`, ORIGINAL_MTIME]),
   );
   const files = await buildFiles(photoDirectory, photoNames);
-  const { findGroups } = await launchDuplicates(files, { mtimes });
+  const { device, findGroups } = await launchDuplicates(files, { mtimes });
+  // Groups do not depend on the pixel comparison, which duplicateMarks.js checks. This saves minutes.
+  device.injectFault({ matches: isPixelDecode, effect: 'fail', repeatCount: Infinity });
 
   for (const { level, ...target } of TARGETS) {
     const groups = await findGroups(level);

@@ -1,14 +1,14 @@
 // What a sample of a picture's 8×8 blocks says about the whole.
 
 import { BYTES_PER_PIXEL } from './planes';
-import { BLOCK_LENGTH, BLOCK_SIZE, transformBlock } from './quantization';
+import { BLOCK_LENGTH, BLOCK_SIZE } from './quantization';
 
 /** Decoded pixels are rounded to whole levels, which moves a coefficient by up to this much. */
 const ROUNDING_ERROR = 1;
 /** Smaller coefficients cannot be told from rounding. */
 const MIN_COEFFICIENT = 3;
-/** Resizing weakens the frequencies from this one up. */
-const MIN_FINE_FREQUENCY = 5;
+/** Enlarging weakens the frequencies from this one up to the highest, 7. */
+const MIN_FINE_FREQUENCY = 6;
 
 /**
  * A document has one background level on this share of its blocks: paper with scanner noise, or
@@ -65,14 +65,13 @@ export function isBlockClipped({ pixels, width }, start) {
 /**
  * Counts the coefficients of a JPEG `copy`, quantized with `table`, that did not come from
  * `source`: an encoder moves each by at most half a step. A share is of the nonzero coefficients.
+ * `sourceTable` allows for a source that was itself quantized on the same grid.
  */
-export function createCoefficientCounter(table) {
+export function createCoefficientCounter(table, sourceTable) {
   const unclipped = { count: 0, mismatchCount: 0 };
   const fine = { count: 0, missingCount: 0 };
 
-  function addBlock(source, copy, { start, isClipped }) {
-    const sourceCoefficients = transformBlock(source, start);
-    const copyCoefficients = transformBlock(copy, start);
+  function addBlock(sourceCoefficients, copyCoefficients, { isClipped }) {
     for (let index = 1; index < BLOCK_LENGTH; index += 1) {
       const coefficient = copyCoefficients[index];
       if (Math.abs(coefficient) >= Math.max(table[index] / 2, MIN_COEFFICIENT)) {
@@ -82,9 +81,10 @@ export function createCoefficientCounter(table) {
           unclipped.count += 1;
           unclipped.mismatchCount += Number(Math.abs(excess) > limit);
         }
-        if (Math.max(index % BLOCK_SIZE, Math.floor(index / BLOCK_SIZE)) >= MIN_FINE_FREQUENCY) {
+        const frequency = Math.max(index % BLOCK_SIZE, Math.floor(index / BLOCK_SIZE));
+        if (frequency >= MIN_FINE_FREQUENCY) {
           fine.count += 1;
-          fine.missingCount += Number(excess > limit);
+          fine.missingCount += Number(excess > limit + (sourceTable?.[index] ?? 0) / 2);
         }
       }
     }

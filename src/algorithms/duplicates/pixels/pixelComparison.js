@@ -5,7 +5,8 @@ import {
 } from './blockStatistics';
 import { hasLocalDifference } from './localDifference';
 import { toColorPlanes } from './planes';
-import { BLOCK_LENGTH, BLOCK_SIZE, estimateNoise } from './quantization';
+import { BLOCK_LENGTH, BLOCK_SIZE, estimateNoise, transformBlock } from './quantization';
+import { alignBlock, fitResamplingWeights } from './resamplingModel';
 
 /** What the pixels of two files show. The first has at least as many pixels as the second. */
 export const VERDICT = {
@@ -31,8 +32,11 @@ const SAMPLE_BLOCK_COUNT = 400;
 const LUMA_LIMITS = { levels: 1.2, deviations: 4.5, contrastShare: 0.06 };
 const CHROMA_LIMITS = { levels: 4, deviations: 5, contrastShare: 0.3 };
 
-/** Between the at most 0.2 of a downscaled copy and the 0.3 or more of an enlarged one. */
-const MAX_MISSING_DETAIL_SHARE = 0.2;
+/** An enlargement is recognized within wider limits, which never lead to a mark. */
+const ENLARGEMENT_LIMIT_FACTOR = 3;
+
+/** Between the at most 0.12 of a downscaled copy and the 0.2 or more of an enlarged one. */
+const MAX_MISSING_DETAIL_SHARE = 0.16;
 const MAX_MISMATCH_SHARE = 0.005;
 /** Two files whose quantization noise is closer than this factor are equally compressed. */
 const MIN_NOISE_RATIO = 1.1;
@@ -65,46 +69,65 @@ export function createPixelComparison(first, second, { width, height, scale }) {
   const isResized = scale > 1;
   const stride = Math.max(1, (width * height) / BLOCK_LENGTH / SAMPLE_BLOCK_COUNT);
   const backgrounds = createBackgroundCounter();
-  const firstCounter = first.jpeg && !isResized && createCoefficientCounter(first.jpeg.tables[0]);
-  const secondCounter = second.jpeg && createCoefficientCounter(second.jpeg.tables[0]);
+  const [firstTable, secondTable] = [first, second].map(({ jpeg }) => jpeg?.tables[0]);
+  const firstCounter =
+    firstTable && !isResized && createCoefficientCounter(firstTable, secondTable);
+  const secondCounter =
+    secondTable && createCoefficientCounter(secondTable, isResized ? null : firstTable);
+  let isEnlarged = false;
+
+  const lacksOwnDetail = (counter) => counter.getMissingDetailShare() <= MAX_MISSING_DETAIL_SHARE;
 
   function getLimits(planeIndex) {
     const { levels, deviations, contrastShare } = planeIndex === 0 ? LUMA_LIMITS : CHROMA_LIMITS;
     const noise = Math.hypot(getNoise(first, planeIndex) / scale, getNoise(second, planeIndex));
-    // Chroma is resampled by every JPEG encoder that stores it at half size.
-    const isResampled = isResized || planeIndex > 0;
-    return { noiseLimit: levels + deviations * noise, contrastShare, isResampled };
+    const factor = isEnlarged ? ENLARGEMENT_LIMIT_FACTOR : 1;
+    return {
+      noiseLimit: factor * (levels + deviations * noise),
+      contrastShare: factor * contrastShare,
+    };
   }
 
-  function countCoefficients(counter, { jpeg }, [source, copy]) {
-    return forEachSampleBlock(copy.band, { ...jpeg, stride }, (start) => {
-      const isClipped = isResized || isBlockClipped(copy.band, start);
-      counter.addBlock(source.planes[0], copy.planes[0], { start, isClipped });
+  function countCoefficients(counter, { source, copy, weights }) {
+    const [sourceLuma, copyLuma] = [source.planes[0], copy.planes[0]];
+    return forEachSampleBlock(copy.band, { ...copy.jpeg, stride }, (start) => {
+      const block = weights && alignBlock(sourceLuma, start, weights);
+      if (!weights || block) {
+        counter.addBlock(
+          block ? transformBlock(block, 0) : transformBlock(sourceLuma, start),
+          transformBlock(copyLuma, start),
+          { isClipped: isResized || isBlockClipped(copy.band, start) },
+        );
+      }
     });
   }
 
   /** A computation that returns whether the two bands, which start at a multiple of 8, are alike. */
   function* compareBands(firstBand, secondBand) {
-    const firstPart = { band: firstBand, planes: yield* toColorPlanes(firstBand) };
-    const secondPart = { band: secondBand, planes: yield* toColorPlanes(secondBand) };
-    for (const [index, plane] of firstPart.planes.entries()) {
-      if (yield* hasLocalDifference(plane, secondPart.planes[index], getLimits(index))) {
+    const source = { ...first, band: firstBand, planes: yield* toColorPlanes(firstBand) };
+    const copy = { ...second, band: secondBand, planes: yield* toColorPlanes(secondBand) };
+    const fitPlane = (index) => fitResamplingWeights(source.planes[index], copy.planes[index]);
+    const lumaWeights = isResized ? yield* fitPlane(0) : null;
+
+    yield* forEachSampleBlock(firstBand, { stride }, (start) =>
+      backgrounds.addBlock(source.planes[0], start),
+    );
+    if (firstCounter) {
+      yield* countCoefficients(firstCounter, { source: copy, copy: source, weights: null });
+    }
+    if (secondCounter) {
+      yield* countCoefficients(secondCounter, { source, copy, weights: lumaWeights });
+      isEnlarged ||= isResized && !lacksOwnDetail(secondCounter);
+    }
+    for (const [index, plane] of source.planes.entries()) {
+      // Chroma is resampled by every JPEG encoder that stores it at half size.
+      const weights = index === 0 ? lumaWeights : yield* fitPlane(index);
+      if (yield* hasLocalDifference(plane, copy.planes[index], { ...getLimits(index), weights })) {
         return false;
       }
     }
-    yield* forEachSampleBlock(firstBand, { stride }, (start) =>
-      backgrounds.addBlock(firstPart.planes[0], start),
-    );
-    if (firstCounter) {
-      yield* countCoefficients(firstCounter, first, [secondPart, firstPart]);
-    }
-    if (secondCounter) {
-      yield* countCoefficients(secondCounter, second, [firstPart, secondPart]);
-    }
     return true;
   }
-
-  const lacksOwnDetail = (counter) => counter.getMissingDetailShare() <= MAX_MISSING_DETAIL_SHARE;
 
   function getSameSizeVerdict() {
     const sides = [
@@ -138,7 +161,7 @@ export function createPixelComparison(first, second, { width, height, scale }) {
     if (!secondCounter) {
       return VERDICT.alike;
     }
-    return lacksOwnDetail(secondCounter) ? VERDICT.secondIsCopy : VERDICT.firstIsEnlarged;
+    return isEnlarged ? VERDICT.firstIsEnlarged : VERDICT.secondIsCopy;
   }
 
   return { compareBands, getVerdict };

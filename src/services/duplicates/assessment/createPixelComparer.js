@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import {
   BAND_OVERLAP,
   createPixelComparison,
@@ -12,7 +13,7 @@ import { computeScale, toUprightLayout } from './pictureGeometry';
 import { readQuantizationTables } from './quantizationTables';
 
 const BAND_PIXEL_COUNT = 1_000_000;
-/** The decoder holds the whole picture, at 4 bytes a pixel. */
+/** The native decoder holds the whole picture in memory. */
 const MAX_PIXEL_COUNT = 50_000_000;
 
 /**
@@ -27,6 +28,9 @@ export function createPixelComparer({
   scheduler,
   sources,
 }) {
+  // A native decode can hold 8 bytes a pixel, so only one runs at a time.
+  const limitDecodes = pLimit(1);
+
   function withTimeout(file, promise) {
     return scheduler.withTimeout(promise, getTransferTimeout(file.sizeBytes));
   }
@@ -36,7 +40,7 @@ export function createPixelComparer({
     const uri = sources.getEntryUri(file);
     await withTimeout(file, fileSystem.prepareRead(uri));
     const options = { uri, width, height, rotation, mode: 'stretch', format: 'rgba' };
-    const image = await withTimeout(file, imageProcessor.resizeImage(options));
+    const image = await limitDecodes(() => withTimeout(file, imageProcessor.resizeImage(options)));
     try {
       return await handleUri(image.uri);
     } finally {

@@ -1,0 +1,229 @@
+import sharp from 'sharp';
+import {
+  addNoise,
+  buildPage,
+  buildPhoto,
+  drawDigits,
+  encodeJpeg,
+} from '@dev/testing/buildImageVariants';
+import { assessMember } from '@dev/testing/assessMember';
+
+const MARKED = { reason: null, advantages: [] };
+const buildUnmarked = (reason) => ({ reason, advantages: [] });
+
+let photo;
+let original;
+
+beforeAll(async () => {
+  photo = await buildPhoto();
+  original = await encodeJpeg(photo);
+});
+
+describe('a copy of a photo', () => {
+  test.each([30, 60, 85])('is marked when it is recompressed at quality %i', async (quality) => {
+    const copy = await encodeJpeg(original, { quality });
+
+    expect(await assessMember({ kept: original, member: copy })).toEqual(MARKED);
+  });
+
+  test.each([
+    [432, 92],
+    [333, 60],
+    [240, 80],
+    [120, 85],
+  ])('is marked when it is %i pixels wide at quality %i', async (width, quality) => {
+    const copy = await encodeJpeg(original, { width, quality });
+
+    expect(await assessMember({ kept: original, member: copy })).toEqual(MARKED);
+  });
+
+  test.each(['linear', 'cubic'])('is marked when a %s filter resized it', async (kernel) => {
+    const copy = await sharp(original).resize({ width: 300, kernel }).jpeg().toBuffer();
+
+    expect(await assessMember({ kept: original, member: copy })).toEqual(MARKED);
+  });
+
+  test('is marked when it was saved again at a higher quality', async () => {
+    const kept = await encodeJpeg(photo, { quality: 75 });
+
+    expect(await assessMember({ kept, member: await encodeJpeg(kept) })).toEqual(MARKED);
+  });
+
+  test('is marked when it is a JPEG of the kept PNG', async () => {
+    expect(await assessMember({ kept: photo, member: original })).toEqual(MARKED);
+  });
+
+  test.each([1, 2, 3, 4, 5, 6, 7, 8])(
+    'is marked at Loose when its pixels are turned as by orientation %i',
+    async (orientation) => {
+      const tagged = await sharp(photo).withMetadata({ orientation }).jpeg().toBuffer();
+      const copy = await sharp(tagged).autoOrient().resize(250).jpeg({ quality: 60 }).toBuffer();
+      const kept = await encodeJpeg(photo, { quality: 80 });
+
+      expect(await assessMember({ kept, member: copy, level: 'loose' })).toEqual(MARKED);
+    },
+  );
+
+  test('is not marked when it is a smaller WebP, whose compression is unknown', async () => {
+    const copy = await sharp(original).resize(240).webp({ quality: 90 }).toBuffer();
+
+    expect(await assessMember({ kept: original, member: copy })).toEqual(buildUnmarked('unproven'));
+  });
+});
+
+describe('an original', () => {
+  test.each([35, 85])('is better than a kept copy of quality %i', async (quality) => {
+    const kept = await encodeJpeg(original, { quality });
+
+    expect(await assessMember({ kept, member: original })).toEqual({
+      reason: 'better',
+      advantages: ['quality'],
+    });
+  });
+
+  test('is better than a kept copy that was saved again at a higher quality', async () => {
+    const member = await encodeJpeg(photo, { quality: 75 });
+
+    expect(await assessMember({ kept: await encodeJpeg(member), member })).toEqual({
+      reason: 'better',
+      advantages: ['quality'],
+    });
+  });
+
+  test('is not marked against a kept copy of the same quality', async () => {
+    const kept = await encodeJpeg(original);
+
+    expect(await assessMember({ kept, member: original })).toEqual(buildUnmarked('unproven'));
+  });
+
+  test('is better than a smaller kept copy', async () => {
+    const kept = await encodeJpeg(original, { width: 240 });
+
+    expect(await assessMember({ kept, member: original })).toEqual({
+      reason: 'better',
+      advantages: ['resolution'],
+    });
+  });
+
+  test.each([
+    [560, 95],
+    [720, 70],
+    [960, 80],
+  ])('is better than a kept copy enlarged to %i pixels at quality %i', async (width, quality) => {
+    const kept = await encodeJpeg(original, { width, quality });
+
+    expect(await assessMember({ kept, member: original })).toEqual({
+      reason: 'better',
+      advantages: ['original'],
+    });
+  });
+
+  test.each([1, 2, 3, 4, 5, 6, 7, 8])(
+    'of orientation %i is better than an upright enlargement',
+    async (orientation) => {
+      const image = sharp(photo).extract({ left: 0, top: 0, width: 477, height: 315 });
+      const member = await image.withMetadata({ orientation }).jpeg().toBuffer();
+      const kept = await sharp(member).autoOrient().resize(700).jpeg().toBuffer();
+
+      expect(await assessMember({ kept, member })).toMatchObject({ advantages: ['original'] });
+    },
+  );
+
+  test('that is kept leaves its enlargement unmarked and without an advantage', async () => {
+    const member = await encodeJpeg(original, { width: 960 });
+
+    expect(await assessMember({ kept: original, member })).toEqual(buildUnmarked('unproven'));
+  });
+});
+
+describe('a picture that differs in one digit', () => {
+  const encodings = {
+    'a PNG': (image) => image,
+    'an equally compressed JPEG': (image) => encodeJpeg(image),
+    'a more compressed JPEG': (image) => encodeJpeg(image, { quality: 50 }),
+    'a smaller JPEG': (image) => encodeJpeg(image, { width: 300, quality: 75 }),
+  };
+
+  async function assessDigits(background, encodeMember, style) {
+    const kept = await encodeJpeg(await drawDigits(background, '4371', style));
+    const member = await encodeMember(await drawDigits(background, '4971', style));
+    return assessMember({ kept, member });
+  }
+
+  test.each(Object.entries(encodings))(
+    'is not marked when it is a photo in %s',
+    async (_, encode) => {
+      expect(await assessDigits(photo, encode, { color: '#fff' })).toEqual(
+        buildUnmarked('difference'),
+      );
+    },
+  );
+
+  test.each(Object.entries(encodings).slice(1))(
+    'is not marked when it is a document in %s, however faint the digit is',
+    async (_, encode) => {
+      const style = { size: 5, color: '#e8e8e8' };
+
+      expect(await assessDigits(await buildPage(), encode, style)).toEqual(
+        buildUnmarked('document'),
+      );
+    },
+  );
+
+  test('is not marked when both are PNG files that differ by one level', async () => {
+    const [kept, member] = await Promise.all(
+      ['3', '9'].map(async (digit) => drawDigits(await buildPage(), digit, { color: '#f3f3f3' })),
+    );
+
+    expect(await assessMember({ kept, member })).toEqual(buildUnmarked('difference'));
+  });
+
+  test('is not marked when the digit lies across two bands of a large photo', async () => {
+    const background = await sharp(photo).resize(2000).png({ compressionLevel: 0 }).toBuffer();
+    const encode = (image) => encodeJpeg(image, { quality: 70 });
+
+    expect(await assessDigits(background, encode, { top: 497 })).toEqual(
+      buildUnmarked('difference'),
+    );
+  });
+});
+
+test('marks a screenshot with equal pixels in other bytes', async () => {
+  const kept = await drawDigits(await buildPage(), '4371');
+  const member = await sharp(kept).ensureAlpha().png({ compressionLevel: 9 }).toBuffer();
+
+  expect(await assessMember({ kept, member })).toEqual(MARKED);
+});
+
+test('does not mark a time-lapse frame that differs only in sensor noise', async () => {
+  const [kept, member] = await Promise.all(
+    [1, 2].map(async (seed) => encodeJpeg(await addNoise(photo, { seed, amplitude: 2 }))),
+  );
+
+  expect(await assessMember({ kept, member })).toEqual(buildUnmarked('unproven'));
+});
+
+test('does not mark a smaller time-lapse frame that is slightly brighter', async () => {
+  const member = await sharp(photo).linear(1, 12).resize(300).jpeg({ quality: 85 }).toBuffer();
+
+  expect(await assessMember({ kept: original, member })).toEqual(buildUnmarked('difference'));
+});
+
+test('does not mark a copy in which a small area has another color of equal brightness', async () => {
+  const paint = (background) =>
+    sharp(photo)
+      .composite([
+        { input: { create: { width: 8, height: 8, channels: 3, background } }, left: 99, top: 99 },
+      ])
+      .toBuffer();
+  const kept = await encodeJpeg(await paint('#e04040'));
+  const member = await encodeJpeg(await paint('#409240'), { quality: 70 });
+
+  expect(await assessMember({ kept, member })).toEqual(buildUnmarked('difference'));
+});
+
+test('does not mark a stretched copy', async () => {
+  const member = await sharp(original).resize(300, 300, { fit: 'fill' }).toBuffer();
+
+  expect(await assessMember({ kept: original, member })).toEqual(buildUnmarked('difference'));
+});
