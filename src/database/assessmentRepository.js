@@ -52,18 +52,6 @@ export function createAssessmentRepository(database) {
     return rows.map(toComparedFile);
   }
 
-  /** Returns the indexes of the `[rowId, rowId]` pairs whose embeddings are within `minCosine`. */
-  async function selectSimilarPairs(rowIdPairs, minCosine) {
-    const [{ indexes }] = await database.query(
-      `SELECT json_group_array(pairs.key) AS indexes FROM json_each(?) AS pairs
-       CROSS JOIN embeddings AS first ON first.row_id = pairs.value ->> 0
-       CROSS JOIN embeddings AS second ON second.row_id = pairs.value ->> 1
-       WHERE 1 - vec_distance_cosine(first.vector, second.vector) >= ?`,
-      [JSON.stringify(rowIdPairs), minCosine],
-    );
-    return JSON.parse(indexes);
-  }
-
   /** Returns the stored verdict, or null, of each `[firstHash, secondHash]`. */
   async function getVerdicts(hashPairs) {
     const rows = await database.query(
@@ -95,5 +83,5 @@ export function createAssessmentRepository(database) {
     ]);
   }
 
-  return { getComparedFiles, selectSimilarPairs, getVerdicts, saveVerdict, deleteUnusedVerdicts };
+  return { getComparedFiles, getVerdicts, saveVerdict, deleteUnusedVerdicts };
 }

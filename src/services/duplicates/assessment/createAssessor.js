@@ -4,6 +4,7 @@ import { VERDICT } from '@/algorithms/duplicates/pixels/pixelComparison';
 import { throwIfCancelled } from '@/core/errors';
 import { forEachBatch, mapInSlices } from '@/core/slices';
 import { createAssessmentRepository } from '@/database/assessmentRepository';
+import { createDuplicateSearchRepository } from '@/database/duplicateSearchRepository';
 import { createPixelComparer } from './createPixelComparer';
 import { createSidecarComparer } from './createSidecarComparer';
 import { createVerdictCache } from './createVerdictCache';
@@ -47,6 +48,7 @@ export function createAssessor({
   sources,
 }) {
   const repository = createAssessmentRepository(database);
+  const { selectSimilarPairs } = createDuplicateSearchRepository(database);
   const comparePixels = createPixelComparer({
     appStorage,
     fileSystem,
@@ -61,7 +63,7 @@ export function createAssessor({
     const files = await repository.getComparedFiles(pairs.flat(), level);
     const filesByRowId = new Map(files.map((file) => [file.rowId, file]));
     const similarPairIndexes = new Set(
-      level === 'loose' ? await repository.selectSimilarPairs(pairs, MIN_COSINE) : [],
+      level === 'loose' ? await selectSimilarPairs(pairs, MIN_COSINE) : [],
     );
     return mapInSlices(scheduler, pairs, (rowIds, index) => {
       const [keptFile, file] = rowIds.map((rowId) => filesByRowId.get(rowId));
