@@ -29,6 +29,16 @@ export const FIELD_PRESENTATION = {
   copyright: { icon: 'copyright', fileField: 'copyright' },
 };
 
+/** The icon of each of FILE_KINDS. Their names are under `search:kinds` in the translations. */
+export const KIND_ICONS = {
+  video: 'play-box-outline',
+  raw: 'raw',
+  screenshot: 'cellphone-screenshot',
+  panorama: 'panorama-horizontal-outline',
+  hdr: 'hdr',
+  photo: 'image-outline',
+};
+
 /** Returns `{ key, ...presentation }` of the fields in `keys`, in the order of the menus. */
 export function listPresentedFields(keys = Object.keys(FIELD_PRESENTATION)) {
   return Object.entries(FIELD_PRESENTATION)
