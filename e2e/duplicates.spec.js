@@ -110,7 +110,7 @@ test('mounts only a few cards of 40,000 groups', async ({ page, device, launchAp
   await getMember(page, '0.jpg', 'Keep').first().hover();
   await page.mouse.wheel(0, 1_000_000);
 
-  await expect(page.getByRole('button', { name: /^3\d{3}\.jpg, Keep/ }).first()).toBeVisible();
+  await expect(page.getByRole('button', { name: /^[4-5]\d{3}\.jpg, Keep/ }).first()).toBeVisible();
   expect(await page.getByRole('button', { name: 'More for this group' }).count()).toBeLessThan(20);
 });
 

@@ -166,6 +166,7 @@ test('asks before it moves files to a folder that holds other photos', async () 
   await pressControl('button', 'Photos, 3 files');
   await pressControl('button', 'Trip');
   await screen.findByText('Photos/Trip');
+  await screen.findByRole('button', { name: 'Move here', disabled: false });
   await pressControl('button', 'Move here');
 
   expect(await screen.findByText(/leave out Photos\/Trip, with the 1 file/)).toBeOnTheScreen();
