@@ -12,7 +12,7 @@ import { pressControl } from '@dev/testing/renderApp';
 async function deleteCurrentFile() {
   await pressControl('button', 'Delete');
   await screen.findByText('Delete 1 file?');
-  await pressControl('button', /^(Delete|Move to trash)/);
+  await pressControl('button', 'Delete permanently');
 }
 
 test('Delete continues with the next file', async () => {
