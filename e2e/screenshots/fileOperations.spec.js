@@ -132,6 +132,6 @@ test('recent operations', async ({ page, device, launchApp, capture }) => {
     .getByRole('button', { name: /^Details/ })
     .first()
     .click();
-  await page.getByText('The copy did not match').waitFor();
+  await page.getByText('The copy did not match').first().waitFor();
   await capture('operations-details', { isMain: true });
 });

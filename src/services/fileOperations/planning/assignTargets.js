@@ -7,7 +7,7 @@ import { getChild, getSibling, isSameLocation, toFoldedId } from '../locations';
 import { createNeighborCheck } from './createNeighborCheck';
 import { getNewNames } from './groupNames';
 
-const GROUPS_PER_SLICE = 50;
+const GROUPS_PER_SLICE = 25;
 
 /** A member of a retried directory transfer first tries its `previousTarget`. */
 function getTargets({ members, targetDirectory, targetStem }, copyNumber) {

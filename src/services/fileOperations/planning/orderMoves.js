@@ -46,7 +46,15 @@ function* indexByOrigin(groups) {
  * temporary names. Items without a groupIndex run last.
  */
 export function* orderMoves(items) {
-  const groups = yield* splitIntoGroups(items.filter((item) => item.groupIndex !== undefined));
+  const [groups, ungroupedItems] = [[], []];
+  for (const group of yield* splitIntoGroups(items)) {
+    if (group[0].groupIndex === undefined) {
+      ungroupedItems.push(...group);
+    } else {
+      groups.push(group);
+    }
+    yield;
+  }
   const groupsByOrigin = yield* indexByOrigin(groups);
   const prefix = `proofsheet-${uuid.v4().slice(0, 8)} `;
   const visitedGroups = new Set();
@@ -62,6 +70,7 @@ export function* orderMoves(items) {
 
   // A depth-first search with its own stack, because a chain can be as long as the selection.
   for (const firstGroup of groups) {
+    yield;
     const stack = visitedGroups.has(firstGroup) ? [] : [firstGroup];
     while (stack.length > 0) {
       const group = stack.at(-1);
@@ -81,5 +90,5 @@ export function* orderMoves(items) {
       yield;
     }
   }
-  return orderedItems.concat(items.filter((item) => item.groupIndex === undefined));
+  return orderedItems.concat(ungroupedItems);
 }
