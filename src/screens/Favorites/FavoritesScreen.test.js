@@ -76,5 +76,5 @@ test('opens the trash from the slot of a trashed photo', async () => {
 
   await pressControl('button', 'Slot 1: a.jpg, In the trash');
 
-  expect(await screen.findByRole('header', { name: 'Trash' })).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'Trash' })).toBeOnTheScreen();
 });
