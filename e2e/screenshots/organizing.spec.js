@@ -32,6 +32,9 @@ async function arrangeLibrary(device) {
   for (const [slot, target] of Object.entries(targets)) {
     await services.favorites.assignSlot(Number(slot), target);
   }
+  await services.favorites.assignSlot(5, { targetType: 'file', ...files[40] });
+  const plan = await services.fileOperations.planDelete([files[40].rowId], {});
+  await services.fileOperations.runOperation(await services.trash.planTrashing(plan));
   backup.volume.isConnected = false;
   return files;
 }
