@@ -1,4 +1,5 @@
 import { FILE_COLUMNS, toFile } from './fileRows';
+import { createPairRepository } from './pairs';
 import { buildScopeCondition } from './scopeCondition';
 
 export function createFileRepository(database) {
@@ -39,5 +40,5 @@ export function createFileRepository(database) {
     return directory ?? null;
   }
 
-  return { getFiles, findFile, getCoverFiles, findDirectory };
+  return { getFiles, findFile, getCoverFiles, findDirectory, ...createPairRepository(database) };
 }

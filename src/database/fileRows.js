@@ -2,7 +2,9 @@ import { toFileId } from '@/core/fileIdentity';
 import { getBaseName, getParentPath, splitFileName } from '@/core/paths';
 import { createSortKey, foldText } from '@/core/text';
 import { toWallClock } from '@/core/wallClock';
+import { hasRawExtension } from '@/formats/mediaTypes';
 import { FIELD_COLUMNS, parseFieldValues } from './fileFields';
+import { TILE_FILE_ROW_IDS, TILE_ROW_ID } from './pairs';
 
 /** Increase it when the readers learn a field or a format: every source is then read again. */
 export const METADATA_VERSION = 1;
@@ -27,8 +29,14 @@ export const FILE_COLUMNS = `
   files.placeholder_color AS placeholderColor, files.takeout_name AS takeoutName,
   files.other_sidecar_suffixes AS otherSidecarSuffixes,
   files.is_undecodable AS isUndecodable, ${HAS_CURRENT_METADATA} AS hasCurrentMetadata,
-  (SELECT json_group_array(tag) FROM file_tags
-    WHERE file_tags.source_id = files.source_id AND file_tags.path = files.path) AS tags`;
+  ${TILE_ROW_ID} AS tileRowId,
+  (SELECT json_group_array(json_object('rowId', partner.row_id, 'name', partner.name,
+      'ext', partner.ext, 'mediaType', partner.media_type, 'sizeBytes', partner.size_bytes))
+    FROM pair_partners CROSS JOIN files AS partner ON partner.row_id = partner_row_id
+    WHERE pair_partners.row_id = files.row_id) AS pairedFiles,
+  (SELECT json_group_array(DISTINCT tag) FROM files AS tagged CROSS JOIN file_tags
+    ON file_tags.source_id = tagged.source_id AND file_tags.path = tagged.path
+    WHERE tagged.row_id IN ${TILE_FILE_ROW_IDS}) AS tags`;
 
 function listSidecarNames({ name, sidecarName, otherSidecarSuffixes, takeoutName }) {
   const otherNames = otherSidecarSuffixes
@@ -37,8 +45,20 @@ function listSidecarNames({ name, sidecarName, otherSidecarSuffixes, takeoutName
   return [sidecarName, ...(otherNames ?? []), takeoutName].filter(Boolean);
 }
 
-/** Converts a row of FILE_COLUMNS to a file object: an ImageFile with its Metadata fields. */
+/** Returns 'raw' for a pair with a RAW file, 'live' for another pair, or null for a single file. */
+function getPairKind(file, pairedFiles) {
+  if (pairedFiles.length === 0) {
+    return null;
+  }
+  return [file, ...pairedFiles].some(({ name }) => hasRawExtension(name)) ? 'raw' : 'live';
+}
+
+/**
+ * Converts a row of FILE_COLUMNS to a file object: an ImageFile with its Metadata fields.
+ * `pairedFiles` are the other files of its tile, and `tags` are those of all of them.
+ */
 export function toFile(row) {
+  const pairedFiles = JSON.parse(row.pairedFiles);
   return {
     ...row,
     id: toFileId(row),
@@ -47,6 +67,8 @@ export function toFile(row) {
     isUndecodable: row.isUndecodable === 1,
     hasCurrentMetadata: row.hasCurrentMetadata === 1,
     sidecarNames: listSidecarNames(row),
+    pairedFiles,
+    pairKind: getPairKind(row, pairedFiles),
     tags: JSON.parse(row.tags),
   };
 }

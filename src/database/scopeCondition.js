@@ -1,4 +1,5 @@
 import { foldText } from '@/core/text';
+import { buildTileCondition, IS_TILE } from './pairs';
 import { buildDescendantCondition, buildInCondition, joinConditions } from './sql';
 
 function buildSourceCondition(sourceId) {
@@ -38,4 +39,19 @@ export function buildScopeCondition(scope) {
     default:
       throw new RangeError(`scope.type is unknown, received ${scope.type}`);
   }
+}
+
+/**
+ * Returns the condition for the tiles of a scope. A scope with `showsEachFile` has a tile for each
+ * file, also for those of a pair.
+ */
+export function buildTileScopeCondition(scope) {
+  const condition = buildScopeCondition(scope);
+  if (scope.showsEachFile) {
+    return condition;
+  }
+  // The files of a pair are in one directory, so only these scopes can hold a part of one.
+  return scope.type === 'tag' || scope.type === 'rows'
+    ? buildTileCondition(condition)
+    : joinConditions('AND', [condition, { sql: IS_TILE, parameters: [] }]);
 }

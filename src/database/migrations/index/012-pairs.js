@@ -1,1 +1,108 @@
-export const addPairs = [];
+// These conditions are isPair of formats/companions.js in SQL, so that every statement which changes
+// table files updates the pairs in its own transaction. pairs.test.js compares the two.
+
+const toSqlList = (text) => `('${text.split(' ').join(`', '`)}')`;
+
+const RAW_EXTENSIONS = toSqlList(
+  'cr2 cr3 nef nrw arw dng raf orf rw2 pef 3fr crw dcr erf fff gpr iiq k25 kdc mef ' +
+    'mos mrw ori raw rwl sr2 srf srw x3f',
+);
+const RENDERING_EXTENSIONS = toSqlList(
+  'jpg jpeg jpe jfif png heic heif hif webp tif tiff gif avif bmp jxl psd psb',
+);
+const LIVE_STILL_EXTENSIONS = toSqlList('heic heif jpg jpeg');
+const LIVE_VIDEO_EXTENSIONS = toSqlList('mov mp4');
+
+const ARE_COMPANIONS = `iif(part.ext IN ${LIVE_VIDEO_EXTENSIONS},
+  still.ext IN ${LIVE_STILL_EXTENSIONS}, still.ext IN ${RENDERING_EXTENSIONS})`;
+
+const endsWith = (text, suffix) => `substr(${text}, -length(${suffix})) = ${suffix}`;
+const DO_CAMERAS_AGREE = `coalesce(${endsWith('part.folded_camera', 'still.folded_camera')}
+  OR ${endsWith('still.folded_camera', 'part.folded_camera')}, TRUE)`;
+
+const getDateSource = (row) => `coalesce(${row}.taken_at_source, 'videoHeader')`;
+const lacksRecordedTime = (row) =>
+  `(${row}.taken_at IS NULL OR ${getDateSource(row)} NOT IN ('camera', 'editor', 'videoHeader'))`;
+const DIFFERENCE_SEC = 'abs(unixepoch(part.taken_at) - unixepoch(still.taken_at))';
+
+// Within 10 seconds. A movie header can also be off by a zone: n × 900 seconds, up to 14 hours.
+const DO_CAPTURE_TIMES_AGREE = `CASE
+  WHEN ${lacksRecordedTime('part')} OR ${lacksRecordedTime('still')} THEN TRUE
+  WHEN min(length(part.taken_at), length(still.taken_at)) < length('YYYY-MM-DDTHH:MM:SS')
+    THEN instr(part.taken_at, still.taken_at) = 1 OR instr(still.taken_at, part.taken_at) = 1
+  WHEN 'videoHeader' IN (${getDateSource('part')}, ${getDateSource('still')})
+    THEN ${DIFFERENCE_SEC} <= 14 * 3600 + 10 AND (${DIFFERENCE_SEC} + 10) % 900 <= 20
+  ELSE ${DIFFERENCE_SEC} <= 10 END`;
+
+const STEM_COLUMNS = ['source_id', 'directory_path', 'folded_stem'];
+const COMPARED_COLUMNS = [...STEM_COLUMNS, 'name', 'taken_at', 'taken_at_source', 'folded_camera'];
+
+const hasStemOf = (row) => STEM_COLUMNS.map((name) => `${name} = ${row}.${name}`).join(' AND ');
+const listColumns = (row) => `(${COMPARED_COLUMNS.map((name) => `${row}.${name}`).join(', ')})`;
+const hasSibling = (row) =>
+  `EXISTS (SELECT 1 FROM files WHERE ${hasStemOf(row)} AND row_id <> ${row}.row_id)`;
+
+const buildMemberInsert = (condition) => `
+  INSERT INTO pair_members (row_id, tile_row_id, source_id)
+  SELECT DISTINCT iif(is_still, still_row_id, row_id), still_row_id, source_id
+  FROM pair_matches, (SELECT FALSE AS is_still UNION ALL SELECT TRUE)
+  WHERE ${condition} AND still_row_id IS NOT NULL`;
+
+const buildRegrouping = (row) => `
+  DELETE FROM pair_members WHERE row_id IN (SELECT row_id FROM files WHERE ${hasStemOf(row)});
+  ${buildMemberInsert(hasStemOf(row))};`;
+
+const buildCountTrigger = (name, event, row, sign) => `
+  CREATE TRIGGER ${name} AFTER ${event} ON pair_members WHEN ${row}.row_id <> ${row}.tile_row_id
+  BEGIN
+    UPDATE source_counts SET companion_count = companion_count ${sign} 1
+    WHERE source_id = ${row}.source_id;
+  END`;
+
+export const addPairs = [
+  `ALTER TABLE files ADD COLUMN folded_stem TEXT GENERATED ALWAYS AS
+    (substr(folded_name, 1, length(folded_name) - length(ext) - 1)) VIRTUAL`,
+  `CREATE INDEX files_by_stem ON files (${STEM_COLUMNS.join(', ')}, ext)`,
+
+  // A row for each file of a pair. tile_row_id is the still, which stands for the pair in lists.
+  `CREATE TABLE pair_members (
+    row_id INTEGER PRIMARY KEY,
+    tile_row_id INTEGER NOT NULL,
+    source_id TEXT NOT NULL
+  )`,
+  'CREATE INDEX pair_members_by_tile ON pair_members (tile_row_id)',
+  `CREATE VIEW pair_partners AS
+   SELECT own.row_id, other.row_id AS partner_row_id
+   FROM pair_members AS own CROSS JOIN pair_members AS other
+   ON other.tile_row_id = own.tile_row_id AND other.row_id <> own.row_id`,
+
+  // Each RAW file and short-video format with the still that it belongs to, a JPEG if there is one.
+  `CREATE VIEW pair_matches AS
+   SELECT row_id, ${STEM_COLUMNS.join(', ')}, (
+     SELECT still.row_id FROM files AS still
+     WHERE ${hasStemOf('part')} AND ${ARE_COMPANIONS} AND ${DO_CAMERAS_AGREE}
+       AND ${DO_CAPTURE_TIMES_AGREE}
+     ORDER BY still.ext NOT IN ('jpg', 'jpeg'), still.ext NOT IN ${LIVE_STILL_EXTENSIONS}, still.name
+   ) AS still_row_id
+   FROM files AS part WHERE +part.ext IN ${RAW_EXTENSIONS} OR +part.ext IN ${LIVE_VIDEO_EXTENSIONS}`,
+
+  // The part of file_count that has no tile of its own.
+  'ALTER TABLE source_counts ADD COLUMN companion_count INTEGER NOT NULL DEFAULT 0',
+  buildCountTrigger('count_inserted_companion', 'INSERT', 'NEW', '+'),
+  buildCountTrigger('count_deleted_companion', 'DELETE', 'OLD', '-'),
+  buildMemberInsert('TRUE'),
+
+  `CREATE TRIGGER pair_inserted_file AFTER INSERT ON files WHEN ${hasSibling('NEW')} BEGIN
+    ${buildRegrouping('NEW')}
+  END`,
+  `CREATE TRIGGER pair_deleted_file AFTER DELETE ON files
+  WHEN OLD.row_id IN (SELECT row_id FROM pair_members) BEGIN
+    DELETE FROM pair_members WHERE row_id = OLD.row_id; ${buildRegrouping('OLD')}
+  END`,
+  `CREATE TRIGGER pair_updated_file
+  AFTER UPDATE OF source_id, directory_path, name, taken_at, taken_at_source, folded_camera ON files
+  WHEN ${listColumns('OLD')} IS NOT ${listColumns('NEW')}
+    AND (${hasSibling('OLD')} OR ${hasSibling('NEW')}) BEGIN
+    ${buildRegrouping('OLD')} ${buildRegrouping('NEW')}
+  END`,
+];
