@@ -222,6 +222,20 @@ test('does not mark a copy in which a small area has another color of equal brig
   expect(await assessMember({ kept, member })).toEqual(buildUnmarked('difference'));
 });
 
+test('does not mark a smaller copy with a warmer tint', async () => {
+  const tinted = sharp(photo).linear([1, 1, 1], [6, 0, -8]);
+  const member = await tinted.resize(300).jpeg({ quality: 85 }).toBuffer();
+
+  expect(await assessMember({ kept: original, member })).toEqual(buildUnmarked('difference'));
+});
+
+test('does not mark a soft original against its enlargement', async () => {
+  const member = await sharp(photo).blur(1.5).jpeg().toBuffer();
+  const kept = await encodeJpeg(member, { width: 960 });
+
+  expect(await assessMember({ kept, member })).toMatchObject({ advantages: ['original'] });
+});
+
 test('does not mark a stretched copy', async () => {
   const member = await sharp(original).resize(300, 300, { fit: 'fill' }).toBuffer();
 

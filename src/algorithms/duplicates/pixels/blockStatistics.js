@@ -9,6 +9,18 @@ const ROUNDING_ERROR = 1;
 const MIN_COEFFICIENT = 3;
 /** Enlarging weakens the frequencies from this one up to the highest, 7. */
 const MIN_FINE_FREQUENCY = 6;
+/** Enlarging preserves the frequencies up to this one. */
+const MAX_COARSE_FREQUENCY = 4;
+/** A quarter of a smaller step cannot be told from rounding. */
+const MIN_STEP = 6;
+
+/** Between the at most 0.12 of a downscaled copy and the 0.2 or more of most enlarged ones. */
+const MAX_MISSING_SHARE = 0.16;
+/** Rounding moves at most half of the coefficients by under a quarter step. */
+const MAX_UNMOVED_SHARE = 0.5;
+/** In a soft picture, which has fewer fine coefficients than this, far fewer stay unmoved. */
+const SOFT_PICTURE = { fineCount: 30, maxUnmovedShare: 0.44 };
+const MAX_MISMATCH_SHARE = 0.005;
 
 /**
  * A document has one background level on this share of its blocks: paper with scanner noise, or
@@ -63,26 +75,34 @@ export function isBlockClipped({ pixels, width }, start) {
 }
 
 /**
- * Counts the coefficients of a JPEG `copy`, quantized with `table`, that did not come from
- * `source`: an encoder moves each by at most half a step. A share is of the nonzero coefficients.
- * `sourceTable` allows for a source that was itself quantized on the same grid.
+ * Compares the coefficients of a JPEG copy, quantized with `table`, with those of its supposed
+ * source: an encoder moves each by at most half a step. `sourceTable` allows for a source that was
+ * itself quantized on the same grid. The constants added to the counts discount small samples.
  */
 export function createCoefficientCounter(table, sourceTable) {
   const unclipped = { count: 0, mismatchCount: 0 };
   const fine = { count: 0, missingCount: 0 };
+  const coarse = { count: 0, unmovedCount: 0 };
 
   function addBlock(sourceCoefficients, copyCoefficients, { isClipped }) {
     for (let index = 1; index < BLOCK_LENGTH; index += 1) {
+      const step = table[index];
       const coefficient = copyCoefficients[index];
-      if (Math.abs(coefficient) >= Math.max(table[index] / 2, MIN_COEFFICIENT)) {
-        const excess = Math.sign(coefficient) * (coefficient - sourceCoefficients[index]);
-        const limit = table[index] / 2 + ROUNDING_ERROR;
+      const difference = coefficient - sourceCoefficients[index];
+      const frequency = Math.max(index % BLOCK_SIZE, Math.floor(index / BLOCK_SIZE));
+      const isCoarse = frequency <= MAX_COARSE_FREQUENCY && step >= MIN_STEP;
+      if (isCoarse && Math.abs(sourceCoefficients[index]) > step / 4) {
+        coarse.count += 1;
+        coarse.unmovedCount += Number(Math.abs(difference) <= step / 4);
+      }
+      if (Math.abs(coefficient) >= Math.max(step / 2, MIN_COEFFICIENT)) {
+        const limit = step / 2 + ROUNDING_ERROR;
         if (!isClipped) {
           unclipped.count += 1;
-          unclipped.mismatchCount += Number(Math.abs(excess) > limit);
+          unclipped.mismatchCount += Number(Math.abs(difference) > limit);
         }
-        const frequency = Math.max(index % BLOCK_SIZE, Math.floor(index / BLOCK_SIZE));
         if (frequency >= MIN_FINE_FREQUENCY) {
+          const excess = Math.sign(coefficient) * difference;
           fine.count += 1;
           fine.missingCount += Number(excess > limit + (sourceTable?.[index] ?? 0) / 2);
         }
@@ -90,11 +110,20 @@ export function createCoefficientCounter(table, sourceTable) {
     }
   }
 
+  /** Returns whether the source already has the copy's quantization, so it was made from it. */
+  function isQuantizationInherited() {
+    const isSoft = fine.count < SOFT_PICTURE.fineCount;
+    const maxShare = isSoft ? SOFT_PICTURE.maxUnmovedShare : MAX_UNMOVED_SHARE;
+    return coarse.unmovedCount / (coarse.count + 50) > maxShare;
+  }
+
   return {
     addBlock,
-    /** The share that is not the source's. The added 1 keeps a small sample from giving 0. */
-    getMismatchShare: () => (unclipped.mismatchCount + 1) / (unclipped.count + 1),
-    /** The share of the fine detail that the source lacks. */
-    getMissingDetailShare: () => fine.missingCount / (fine.count + 1),
+    isQuantizationInherited,
+    /** Whether the copy has fine detail that the source lacks. */
+    hasOwnDetail: () => fine.missingCount / (fine.count + 5) > MAX_MISSING_SHARE,
+    /** Whether encoding the source with `table` gives the copy's coefficients. */
+    isExactEncoding: () =>
+      (unclipped.mismatchCount + 1) / (unclipped.count + 1) <= MAX_MISMATCH_SHARE,
   };
 }

@@ -2,6 +2,8 @@ import { MODEL_MARGIN, predictDifference } from './resamplingModel';
 
 /** The sum of the weights of the 3×3 binomial filter. */
 const FILTER_GAIN = 16;
+/** A prime, so that the sampled pixels follow neither the rows nor the JPEG blocks. */
+const MEAN_STRIDE = 17;
 
 /** Writes row `y` of `copy` minus `source`, filtered with the weights 1, 2, 1, to `row`. */
 function filterDifferenceRow(source, copy, y, row) {
@@ -55,4 +57,13 @@ export function* hasLocalDifference(source, copy, { noiseLimit, contrastShare, w
     yield;
   }
   return false;
+}
+
+/** Returns whether the planes' means differ by over `meanLimit`: another exposure or tint. */
+export function hasMeanDifference(source, copy, { meanLimit }) {
+  let sum = 0;
+  for (let index = 0; index < source.values.length; index += MEAN_STRIDE) {
+    sum += copy.values[index] - source.values[index];
+  }
+  return Math.abs(sum) > meanLimit * Math.ceil(source.values.length / MEAN_STRIDE);
 }

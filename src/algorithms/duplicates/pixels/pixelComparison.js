@@ -3,7 +3,7 @@ import {
   createCoefficientCounter,
   isBlockClipped,
 } from './blockStatistics';
-import { hasLocalDifference } from './localDifference';
+import { hasLocalDifference, hasMeanDifference } from './localDifference';
 import { toColorPlanes } from './planes';
 import { BLOCK_LENGTH, BLOCK_SIZE, estimateNoise, transformBlock } from './quantization';
 import { alignBlock, fitResamplingWeights } from './resamplingModel';
@@ -35,9 +35,8 @@ const CHROMA_LIMITS = { levels: 4, deviations: 5, contrastShare: 0.3 };
 /** An enlargement is recognized within wider limits, which never lead to a mark. */
 const ENLARGEMENT_LIMIT_FACTOR = 3;
 
-/** Between the at most 0.12 of a downscaled copy and the 0.2 or more of an enlarged one. */
-const MAX_MISSING_DETAIL_SHARE = 0.16;
-const MAX_MISMATCH_SHARE = 0.005;
+/** A step that is a multiple of the source's step rounds more often by a whole half step. */
+const REQUANTIZATION_FACTOR = 1.25;
 /** Two files whose quantization noise is closer than this factor are equally compressed. */
 const MIN_NOISE_RATIO = 1.1;
 
@@ -76,14 +75,13 @@ export function createPixelComparison(first, second, { width, height, scale }) {
     secondTable && createCoefficientCounter(secondTable, isResized ? null : firstTable);
   let isEnlarged = false;
 
-  const lacksOwnDetail = (counter) => counter.getMissingDetailShare() <= MAX_MISSING_DETAIL_SHARE;
-
   function getLimits(planeIndex) {
     const { levels, deviations, contrastShare } = planeIndex === 0 ? LUMA_LIMITS : CHROMA_LIMITS;
     const noise = Math.hypot(getNoise(first, planeIndex) / scale, getNoise(second, planeIndex));
     const factor = isEnlarged ? ENLARGEMENT_LIMIT_FACTOR : 1;
     return {
-      noiseLimit: factor * (levels + deviations * noise),
+      meanLimit: 1 + noise / 2,
+      noiseLimit: factor * (levels + deviations * noise * (isResized ? 1 : REQUANTIZATION_FACTOR)),
       contrastShare: factor * contrastShare,
     };
   }
@@ -117,12 +115,17 @@ export function createPixelComparison(first, second, { width, height, scale }) {
     }
     if (secondCounter) {
       yield* countCoefficients(secondCounter, { source, copy, weights: lumaWeights });
-      isEnlarged ||= isResized && !lacksOwnDetail(secondCounter);
+      isEnlarged ||=
+        isResized && (secondCounter.hasOwnDetail() || secondCounter.isQuantizationInherited());
     }
     for (const [index, plane] of source.planes.entries()) {
       // Chroma is resampled by every JPEG encoder that stores it at half size.
       const weights = index === 0 ? lumaWeights : yield* fitPlane(index);
-      if (yield* hasLocalDifference(plane, copy.planes[index], { ...getLimits(index), weights })) {
+      const limits = { ...getLimits(index), weights };
+      if (
+        hasMeanDifference(plane, copy.planes[index], limits) ||
+        (yield* hasLocalDifference(plane, copy.planes[index], limits))
+      ) {
         return false;
       }
     }
@@ -136,7 +139,7 @@ export function createPixelComparison(first, second, { width, height, scale }) {
     ];
     if (!firstCounter || !secondCounter) {
       const jpegSide = sides.find(({ counter }) => counter);
-      return jpegSide && lacksOwnDetail(jpegSide.counter) ? jpegSide.verdict : VERDICT.alike;
+      return jpegSide && !jpegSide.counter.hasOwnDetail() ? jpegSide.verdict : VERDICT.alike;
     }
     const [finer, coarser] = sides.sort((left, right) => left.noise - right.noise);
     // The frames of a time-lapse and the variants of one picture come from one encoder.
@@ -144,10 +147,10 @@ export function createPixelComparison(first, second, { width, height, scale }) {
       return VERDICT.alike;
     }
     // A file that was saved again at a higher quality has gained nothing.
-    if (finer.counter.getMismatchShare() <= MAX_MISMATCH_SHARE) {
+    if (finer.counter.isExactEncoding()) {
       return finer.verdict;
     }
-    return lacksOwnDetail(coarser.counter) ? coarser.verdict : VERDICT.alike;
+    return coarser.counter.hasOwnDetail() ? VERDICT.alike : coarser.verdict;
   }
 
   /** Returns the verdict once all bands were alike. */
