@@ -31,11 +31,19 @@ const BACKGROUNDS = [
   { maxRange: 2, levelCount: 3, minShare: 0.3 },
 ];
 
-function listBlockIndexes(start, width) {
-  return Array.from(
-    { length: BLOCK_LENGTH },
-    (_, index) => start + Math.floor(index / BLOCK_SIZE) * width + (index % BLOCK_SIZE),
-  );
+/** Returns the range and the mean of the levels in the block of a plane at index `start`. */
+function measureBlock({ values, width }, start) {
+  let min = 255;
+  let max = 0;
+  let sum = 0;
+  for (let rowStart = start; rowStart < start + BLOCK_SIZE * width; rowStart += width) {
+    for (let index = rowStart; index < rowStart + BLOCK_SIZE; index += 1) {
+      min = Math.min(min, values[index]);
+      max = Math.max(max, values[index]);
+      sum += values[index];
+    }
+  }
+  return { range: max - min, mean: Math.round(sum / BLOCK_LENGTH) };
 }
 
 /** Counts the flat blocks of each level, to recognize screenshots, receipts and forms. */
@@ -43,10 +51,8 @@ export function createBackgroundCounter() {
   const histograms = BACKGROUNDS.map(() => new Int32Array(256));
   let blockCount = 0;
 
-  function addBlock({ values, width }, start) {
-    const levels = listBlockIndexes(start, width).map((index) => values[index]);
-    const range = Math.max(...levels) - Math.min(...levels);
-    const mean = Math.round(levels.reduce((sum, level) => sum + level) / BLOCK_LENGTH);
+  function addBlock(plane, start) {
+    const { range, mean } = measureBlock(plane, start);
     blockCount += 1;
     BACKGROUNDS.forEach(({ maxRange }, index) => {
       histograms[index][mean] += Number(range <= maxRange);
@@ -68,10 +74,15 @@ export function createBackgroundCounter() {
 /** Returns whether a channel is at its limit in the block, where the decoder has cut values off. */
 export function isBlockClipped({ pixels, width }, start) {
   const isAtLimit = (offset) => pixels[offset] === 0 || pixels[offset] === 255;
-  return listBlockIndexes(start, width).some((index) => {
-    const offset = index * BYTES_PER_PIXEL;
-    return isAtLimit(offset) || isAtLimit(offset + 1) || isAtLimit(offset + 2);
-  });
+  for (let rowStart = start; rowStart < start + BLOCK_SIZE * width; rowStart += width) {
+    for (let index = rowStart; index < rowStart + BLOCK_SIZE; index += 1) {
+      const offset = index * BYTES_PER_PIXEL;
+      if (isAtLimit(offset) || isAtLimit(offset + 1) || isAtLimit(offset + 2)) {
+        return true;
+      }
+    }
+  }
+  return false;
 }
 
 /**
