@@ -22,6 +22,7 @@ const NATIVE_IO_LIBRARIES = [
   '@react-native-clipboard/clipboard',
   '@react-native-documents/picker',
   'expo-drag-drop-content-view',
+  'expo-haptics',
   'expo-keep-awake',
   'expo-video-thumbnails',
   'react-native-modal-datetime-picker',
