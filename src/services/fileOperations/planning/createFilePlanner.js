@@ -121,5 +121,12 @@ export function createFilePlanner({
     return { ...plan, items };
   }
 
-  return { selectGroups, planRename, planGroupRename, planTransfer, planDuplicateMove };
+  return {
+    selectGroups,
+    planRename,
+    planGroupRename,
+    planTransfer,
+    planGroupTransfer,
+    planDuplicateMove,
+  };
 }
