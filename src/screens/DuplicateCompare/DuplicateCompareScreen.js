@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
 import { Button, IconButton } from '@/components/atoms';
 import {
   ButtonRow,
@@ -9,19 +8,19 @@ import {
   LoadingState,
   ScreenHeader,
 } from '@/components/molecules';
-import { useZoom } from '@/components/molecules/ZoomableImage/useZoom';
+import { ComparePanes } from '@/components/molecules/ComparePanes/ComparePanes';
 import { ScreenLayout } from '@/components/templates';
+import { joinTexts } from '@/screens/DuplicateReview/texts';
+import { useFormatMember } from '@/screens/DuplicateReview/useFormatMember';
 import { useMemberActions } from '@/screens/DuplicateReview/useMemberActions';
 import { useDuplicateGroup } from '@/store/queries/duplicateQueries';
-import { ComparePane } from './ComparePane';
 import { useStyles } from './styles';
 
 /** Shows the kept file of `group` with one of its other members, and pages through those. */
 function Comparison({ group, initialRowId, onBack }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { width, height } = useWindowDimensions();
-  const zoom = useZoom();
+  const formatMember = useFormatMember();
   const { canKeep, canToggleMark, keepFile, toggleMark } = useMemberActions(group);
   const [rowId, setRowId] = useState(initialRowId);
   const [firstMember, ...otherMembers] = group.members;
@@ -32,6 +31,21 @@ function Comparison({ group, initialRowId, onBack }) {
   const member = otherMembers[index];
   const hasPages = otherMembers.length > 1;
   const position = { position: index + 1, total: otherMembers.length };
+
+  function describeFile(file) {
+    const texts = formatMember({
+      member: file.rowId === member.rowId ? member : firstMember,
+      file,
+      groupState: group.state,
+    });
+    return {
+      title: `${texts.directory}/${file.name}`,
+      details: joinTexts([texts.dimensions, texts.size, texts.format, texts.date]),
+      status: texts.status,
+      statusVariant: texts.statusVariant,
+      notes: [texts.advantages, texts.reason],
+    };
+  }
 
   const renderPageButton = (step, icon, label) => (
     <IconButton
@@ -75,10 +89,7 @@ function Comparison({ group, initialRowId, onBack }) {
 
   return (
     <ScreenLayout header={header} footer={footer}>
-      <View style={[styles.panes, width > height && styles.panesSideBySide]}>
-        <ComparePane member={firstMember} groupState={group.state} zoom={zoom} />
-        <ComparePane member={member} groupState={group.state} zoom={zoom} />
-      </View>
+      <ComparePanes rowIds={[firstMember.rowId, member.rowId]} describeFile={describeFile} />
     </ScreenLayout>
   );
 }

@@ -1,12 +1,12 @@
 import { observer } from 'mobx-react-lite';
 import { useWindowDimensions, View } from 'react-native';
 import { AppText, Icon, StatusLabel, Thumbnail, Touchable } from '@/components/atoms';
+import { SOURCE_KIND_ICONS } from '@/screens/sourceKindIcons';
 import { useAppStores } from '@/store/AppContext';
 import { useStyles } from './styles';
 import { joinTexts, PATH_SEPARATOR } from './texts';
-import { useMemberTexts } from './useMemberTexts';
+import { useFormatMember } from './useFormatMember';
 
-const SOURCE_ICONS = { local: 'cellphone', external: 'usb-flash-drive', network: 'nas' };
 // Below this width of a row's texts, its status moves under them.
 const MIN_TEXT_WIDTH = 140;
 
@@ -33,7 +33,8 @@ function MemberRowView({ member, file, groupState, pathText, isIdentical, onPres
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const source = useAppStores().sources.getSource(file.sourceId);
-  const texts = useMemberTexts({ member, file, groupState });
+  const formatMember = useFormatMember();
+  const texts = formatMember({ member, file, groupState });
   const captions = [
     !isIdentical && joinTexts([texts.dimensions, texts.size]),
     joinTexts([pathText && source?.name, texts.pair]),
@@ -57,7 +58,7 @@ function MemberRowView({ member, file, groupState, pathText, isIdentical, onPres
     <Touchable label={label} style={styles.member} onPress={() => onPress(texts.directory)}>
       {isIdentical ? (
         <View style={styles.sourceIcon}>
-          <Icon name={SOURCE_ICONS[source?.kind ?? 'local']} />
+          <Icon name={SOURCE_KIND_ICONS[source?.kind ?? 'local']} />
         </View>
       ) : (
         <Thumbnail file={file} style={styles.thumbnail} />

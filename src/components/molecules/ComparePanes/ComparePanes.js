@@ -1,31 +1,27 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText, StatusLabel } from '@/components/atoms';
-import { useViewableUri } from '@/components/molecules/ZoomableImage/useViewableUri';
-import { ZoomableImage } from '@/components/molecules/ZoomableImage/ZoomableImage';
-import { joinTexts } from '@/screens/DuplicateReview/texts';
-import { useMemberTexts } from '@/screens/DuplicateReview/useMemberTexts';
 import { useFile } from '@/store/useFile';
 import { useFormatters } from '@/translations/useFormatters';
+import { useViewableUri } from '../ZoomableImage/useViewableUri';
+import { useZoom } from '../ZoomableImage/useZoom';
+import { ZoomableImage } from '../ZoomableImage/ZoomableImage';
 import { useStyles } from './styles';
 
 // Both captions have the same height, so that the pictures above them have the same scale.
 const CAPTION_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.4 };
 
-function PaneContentView({ member, file, groupState, zoom }) {
+function PaneContentView({ file, describeFile, zoom }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatError } = useFormatters();
   const [size, setSize] = useState(null);
   const { error } = useViewableUri(file, { isEnabled: file.mediaType === 'image' });
-  const texts = useMemberTexts({ member, file, groupState });
-  const note = joinTexts([
-    texts.advantages,
-    texts.reason,
-    error && t('duplicates:compare.previewOnly', { reason: formatError(error) }),
-  ]);
+  const { title, details, status, statusVariant, notes = [], footer } = describeFile(file);
+  const errorNote = error && t('duplicates:compare.previewOnly', { reason: formatError(error) });
+  const note = [...notes, errorNote].filter(Boolean).join(' · ');
 
   return (
     <>
@@ -33,14 +29,14 @@ function PaneContentView({ member, file, groupState, zoom }) {
         <View
           accessible
           role="img"
-          aria-label={`${file.name}, ${texts.status}`}
+          aria-label={status ? `${file.name}, ${status}` : file.name}
           style={styles.frame}
         >
           {size?.height > 0 && (
             <ZoomableImage key={file.rowId} file={file} size={size} zoom={zoom} />
           )}
         </View>
-        <StatusLabel title={texts.status} variant={texts.statusVariant} style={styles.status} />
+        {status && <StatusLabel title={status} variant={statusVariant} style={styles.status} />}
         {note !== '' && (
           <AppText
             variant="captionStrong"
@@ -54,24 +50,43 @@ function PaneContentView({ member, file, groupState, zoom }) {
       </View>
       <View accessible style={styles.caption}>
         <AppText variant="captionStrong" ellipsizeMode="head" {...CAPTION_PROPS}>
-          {`${texts.directory}/${file.name}`}
+          {title}
         </AppText>
         <AppText variant="caption" color="secondaryText" {...CAPTION_PROPS}>
-          {joinTexts([texts.dimensions, texts.size, texts.format, texts.date])}
+          {details}
         </AppText>
       </View>
+      {footer}
     </>
   );
 }
 
 const PaneContent = observer(PaneContentView);
 
-export function ComparePane(props) {
+function Pane({ rowId, ...contentProps }) {
   const styles = useStyles();
-  const file = useFile(props.member.rowId);
+  const file = useFile(rowId);
   return (
     <View style={styles.pane}>
-      {file ? <PaneContent file={file} {...props} /> : <View style={styles.picture} />}
+      {file ? <PaneContent file={file} {...contentProps} /> : <View style={styles.picture} />}
+    </View>
+  );
+}
+
+/**
+ * Shows the two files of `rowIds` with one zoom. `describeFile(file)` returns the `title` and
+ * `details` of a caption, and optionally a `status` with its `statusVariant`, `notes` that lie on the
+ * picture, and a `footer` element.
+ */
+export function ComparePanes({ rowIds, describeFile }) {
+  const styles = useStyles();
+  const { width, height } = useWindowDimensions();
+  const zoom = useZoom();
+  return (
+    <View style={[styles.panes, width > height && styles.panesSideBySide]}>
+      {rowIds.map((rowId, index) => (
+        <Pane key={index} rowId={rowId} describeFile={describeFile} zoom={zoom} />
+      ))}
     </View>
   );
 }

@@ -1,0 +1,5 @@
+export const SOURCE_KIND_ICONS = {
+  local: 'cellphone',
+  external: 'usb-flash-drive',
+  network: 'nas',
+};
