@@ -29,8 +29,6 @@ import { useExtentText, useSourceSummary } from './useSourceSummary';
 // The status label moves under the texts when they would be narrower than this.
 const MIN_TEXT_WIDTH = 136;
 
-const KIND_ICONS = { local: 'cellphone', external: 'usb-flash-drive', network: 'nas' };
-
 function IndexProgress({ progress }) {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -103,7 +101,7 @@ function SourceCardView({ source }) {
           onLongPress={openMenu}
           style={styles.cardButton}
         >
-          <Icon name={isRevoked ? 'folder-lock' : KIND_ICONS[source.kind]} />
+          <Icon name={isRevoked ? 'folder-lock' : SOURCE_KIND_ICONS[source.kind]} />
           <View style={styles.cardDetails}>
             <View style={[styles.cardTexts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
               <AppText variant="bodyStrong" numberOfLines={2}>
