@@ -4,7 +4,8 @@ import { MAX_BLOCK_BYTES, MAX_READ_BYTES, MAX_READ_COUNT } from './limits';
 /** A range read costs a round trip on a network share, so each one fetches at least this much. */
 const MIN_READ_BYTES = 64 * 1024;
 
-function createReader(sizeBytes, loadRange) {
+/** Returns a reader of `sizeBytes` bytes, which come from `loadRange(position, length)`. */
+export function createReader(sizeBytes, loadRange) {
   /** Resolves with exactly `length` bytes, or rejects with CORRUPT_FILE. */
   function read(position, length) {
     if (!(position >= 0 && length >= 0 && position + length <= sizeBytes)) {
@@ -67,5 +68,25 @@ export function createFileReader({ readRange, sizeBytes, header }) {
       }
     }
     return fetchRange(position, length);
+  });
+}
+
+/** Returns a reader for a pass over a file of any size. It caches only its last range read. */
+export function createSequentialReader({ readRange, sizeBytes }) {
+  let cachedRange = { start: 0, bytes: new Uint8Array(0) };
+
+  return createReader(sizeBytes, async (position, length) => {
+    if (
+      position < cachedRange.start ||
+      position + length > cachedRange.start + cachedRange.bytes.length
+    ) {
+      const readLength = Math.min(Math.max(length, MIN_READ_BYTES), sizeBytes - position);
+      cachedRange = { start: position, bytes: await readRange(position, readLength) };
+    }
+    const offset = position - cachedRange.start;
+    if (offset + length > cachedRange.bytes.length) {
+      throw createCorruptionError(`The file ends within length ${length} of position ${position}`);
+    }
+    return cachedRange.bytes.subarray(offset, offset + length);
   });
 }

@@ -27,6 +27,9 @@ export const MAX_READ_BYTES = 32 * MIB;
 export const MAX_ELEMENT_COUNT = 4096;
 export const MAX_TIFF_DIRECTORY_COUNT = 32;
 
+/** One block or sample table that location removal reads whole. */
+export const MAX_INSPECTED_BLOCK_BYTES = 32 * MIB;
+
 /** TIFF decoding in JavaScript. */
 export const MAX_TIFF_PIXEL_COUNT = 64_000_000;
 export const MAX_TIFF_BLOCK_COUNT = 65_536;

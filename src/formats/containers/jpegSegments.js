@@ -2,6 +2,13 @@ import { hasSignature, readUint } from '../bytes';
 import { assertElementCount, createCorruptionError } from '../corruption';
 
 export const MARKER = { quantizationTables: 0xdb, app1: 0xe1, app2: 0xe2, app13: 0xed };
+/** The first bytes of the segments that hold metadata. */
+export const IDENTIFIER = {
+  exif: 'Exif\0',
+  xmp: 'http://ns.adobe.com/xap/1.0/\0',
+  extendedXmp: 'http://ns.adobe.com/xmp/extension/\0',
+  photoshop: 'Photoshop 3.0\0',
+};
 export const START_OF_SCAN = 0xda;
 export const END_OF_IMAGE = 0xd9;
 /** The markers from 0xC0 to 0xCF that start no frame: DHT, JPG and DAC. */
@@ -84,6 +91,6 @@ export function findPayloads(segments, marker, identifier) {
 
 /** Resolves with the bytes of the XMP packet among `segments`, or null. */
 export async function readJpegXmp(reader, segments) {
-  const [payload] = findPayloads(segments, MARKER.app1, 'http://ns.adobe.com/xap/1.0/\0');
+  const [payload] = findPayloads(segments, MARKER.app1, IDENTIFIER.xmp);
   return payload ? reader.read(payload.position, payload.length) : null;
 }

@@ -24,7 +24,7 @@ import { isHdrTransferFunction } from './transferFunctions';
 
 export const PNG_SIGNATURE = '\x89PNG\r\n\x1a\n';
 
-const TEXT_CHUNK_TYPES = ['tEXt', 'zTXt', 'iTXt'];
+export const TEXT_CHUNK_TYPES = ['tEXt', 'zTXt', 'iTXt'];
 const MAX_KEYWORD_LENGTH = 79;
 const TAIL_LENGTH = 128 * 1024;
 const END_CHUNK = '\0\0\0\0IEND';
@@ -77,7 +77,7 @@ async function assertIsComplete(reader, tail) {
   }
 }
 
-function inflateText(bytes) {
+export function inflateText(bytes) {
   const inflater = new pako.Inflate();
   const parts = [];
   let totalLength = 0;

@@ -17,11 +17,16 @@ async function readSection(reader, position, lengthSize) {
   return { position: position + lengthSize, length, end };
 }
 
+/** Resolves with the range of the image resources, which hold the metadata. */
+export async function findResourceSection(reader) {
+  const colorSection = await readSection(reader, HEADER_LENGTH, 4);
+  return readSection(reader, colorSection.end, 4);
+}
+
 /** Reads a PSD, or a PSB, which has version 2. */
 export async function readPsd(reader) {
   const header = await reader.read(0, HEADER_LENGTH);
-  const colorSection = await readSection(reader, HEADER_LENGTH, 4);
-  const resourceSection = await readSection(reader, colorSection.end, 4);
+  const resourceSection = await findResourceSection(reader);
   const layerSection = await readSection(reader, resourceSection.end, header[5] === 2 ? 8 : 4);
   const resources = await reader.readBlock(resourceSection.position, resourceSection.length);
   const findBlock = (resourceId) => resources && findResource(resources, resourceId);

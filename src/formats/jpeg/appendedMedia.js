@@ -2,10 +2,9 @@
 // keep the XMP, so their bytes are checked.
 
 import { findSignature, hasSignature } from '../bytes';
-import { findPayloads, isJpeg, MARKER } from '../containers/jpegSegments';
+import { findPayloads, IDENTIFIER, isJpeg, MARKER } from '../containers/jpegSegments';
 import { readOptionalPart } from '../corruption';
 
-const EXTENDED_XMP_IDENTIFIER = 'http://ns.adobe.com/xmp/extension/\0';
 /** The namespaces are declared at the start of a packet. */
 const EXTENDED_XMP_PREFIX_LENGTH = 4096;
 const DEPTH_NAMESPACES = ['google.com/photos/1.0/depthmap', 'google.com/photos/dd/1.0/depthmap'];
@@ -47,7 +46,7 @@ async function hasDepthMap(reader, segments, xmpProperties, items) {
   if (hasDepthItem || xmpProperties.getText('GDepth:Data')) {
     return true;
   }
-  const [extension] = findPayloads(segments, MARKER.app1, EXTENDED_XMP_IDENTIFIER);
+  const [extension] = findPayloads(segments, MARKER.app1, IDENTIFIER.extendedXmp);
   if (!extension) {
     return false;
   }

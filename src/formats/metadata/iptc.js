@@ -9,24 +9,26 @@ const MIN_RESOURCE_LENGTH = 12;
 
 const roundUpToEven = (value) => value + (value % 2);
 
-/** Returns the block of `resourceId` among Photoshop image resources, or null. */
-export function findResource(resources, resourceId) {
+/** Returns `{ id, offset, length }` of each Photoshop image resource, up to an invalid one. */
+export function listResources(bytes) {
+  const resources = [];
   let offset = 0;
-  while (
-    offset + MIN_RESOURCE_LENGTH <= resources.length &&
-    hasSignature(resources, '8BIM', offset)
-  ) {
-    const lengthOffset = offset + 6 + roundUpToEven(1 + resources[offset + 6]);
-    if (lengthOffset + 4 > resources.length) {
-      return null;
+  while (offset + MIN_RESOURCE_LENGTH <= bytes.length && hasSignature(bytes, '8BIM', offset)) {
+    const lengthOffset = offset + 6 + roundUpToEven(1 + bytes[offset + 6]);
+    if (lengthOffset + 4 > bytes.length) {
+      break;
     }
-    const length = readUint(resources, lengthOffset, 4);
-    if (readUint(resources, offset + 4, 2) === resourceId) {
-      return resources.subarray(lengthOffset + 4, lengthOffset + 4 + length);
-    }
+    const length = readUint(bytes, lengthOffset, 4);
+    resources.push({ id: readUint(bytes, offset + 4, 2), offset: lengthOffset + 4, length });
     offset = lengthOffset + 4 + roundUpToEven(length);
   }
-  return null;
+  return resources;
+}
+
+/** Returns the block of `resourceId` among Photoshop image resources, or null. */
+export function findResource(bytes, resourceId) {
+  const resource = listResources(bytes).find(({ id }) => id === resourceId);
+  return resource ? bytes.subarray(resource.offset, resource.offset + resource.length) : null;
 }
 
 export function findIptcResource(resources) {

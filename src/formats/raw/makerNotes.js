@@ -66,7 +66,7 @@ async function readNikonNote(reader, basePosition) {
 }
 
 /** Early cameras write a bare directory. Resolves with null for version 1, which has other tags. */
-async function readNikonDirectory(tiff, position) {
+export async function readNikonDirectory(tiff, position) {
   const header = await tiff.reader.readAtMost(position, NIKON_HEADER_LENGTH);
   if (hasSignature(header, NIKON_SIGNATURE)) {
     return readFirstDirectory(tiff.reader.slice(position + NIKON_HEADER_LENGTH));

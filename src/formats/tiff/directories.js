@@ -26,7 +26,8 @@ export async function openTiff(reader) {
 /**
  * Reads the image file directory at `offset`. Its `entries` map each tag to
  * `{ type, count, position, length }`; invalid entries are left out. `cutValueEnds` maps the tags
- * whose value does not fit into the file to the position where it would end.
+ * whose value does not fit into the file to the position where it would end. `range` covers
+ * the count and the entries.
  */
 export async function readDirectory(tiff, offset) {
   const { reader, isLittleEndian, offsetSize } = tiff;
@@ -57,7 +58,8 @@ export async function readDirectory(tiff, offset) {
   }
   const hasNextOffset = table.length === tableLength + offsetSize;
   const nextOffset = hasNextOffset ? readUint(table, tableLength, offsetSize, isLittleEndian) : 0;
-  return { tiff, entries, cutValueEnds, nextOffset };
+  const range = { position: offset, length: countSize + tableLength };
+  return { tiff, entries, cutValueEnds, nextOffset, range };
 }
 
 export async function readFirstDirectory(reader) {

@@ -5,7 +5,7 @@ import { hasSignature, readAscii, readUint } from '../../bytes';
 import { assertElementCount, createCorruptionError } from '../../corruption';
 
 export const UUID_LENGTH = 16;
-const XMP_UUID = '\xbe\x7a\xcf\xcb\x97\xa9\x42\xe8\x9c\x71\x99\x94\x91\xe3\xaf\xac';
+export const XMP_UUID = '\xbe\x7a\xcf\xcb\x97\xa9\x42\xe8\x9c\x71\x99\x94\x91\xe3\xaf\xac';
 
 /** Returns `box` without the first `byteCount` bytes of its payload. */
 export function skipBytes(box, byteCount) {

@@ -15,11 +15,11 @@ import { findLocalTimeInName } from '../../metadata/fileNameDate';
 import { parseXml } from '../../metadata/xml';
 import { findBox, findUuidBox, readPayload, selectBox, skipBytes } from './boxes';
 
-const SONY_METADATA_UUID = 'USMT\x21\xd2\x4f\xce\xbb\x88\x69\x5c\xfa\xc9\xc7\x40';
+export const SONY_METADATA_UUID = 'USMT\x21\xd2\x4f\xce\xbb\x88\x69\x5c\xfa\xc9\xc7\x40';
 const SONY_TIME_ZONE_TAG = 0x0b;
 const SONY_ENTRY_HEADER_LENGTH = 10;
 /** A GPMF key, then its type "s" (int16), its size 2 and its count 1. */
-const GOPRO_TIME_ZONE_HEADER = 'TZONs\x02\0\x01';
+export const GOPRO_TIME_ZONE_HEADER = 'TZONs\x02\0\x01';
 
 function readOffsetMinutes(bytes, offset) {
   const minutes = (readUint(bytes, offset, 2) << 16) >> 16;
