@@ -127,6 +127,14 @@ describe.each(IMPLEMENTATIONS)('display on %s', (_, createDevice) => {
     expect(state.isHdrEnabled).toBe(true);
   });
 
+  test('plays one haptic', async () => {
+    const { ports, state } = createDevice();
+
+    await ports.display.playHaptic();
+
+    expect(state.hapticCount).toBe(1);
+  });
+
   test('releases only the given keep-awake tag', async () => {
     const { ports, state } = createDevice();
     await ports.display.setKeepAwake('indexing', true);

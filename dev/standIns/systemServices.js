@@ -20,6 +20,7 @@ export function createSystemState() {
     settingsOpenCount: 0,
     isHdrSupported: true,
     isHdrEnabled: false,
+    hapticCount: 0,
     keepAwakeTags: new Set(),
     embeddingMode: 'succeed',
   };
@@ -74,6 +75,9 @@ export function createSystemStandIns({ state, keyValueFile, resolveHostPath }) {
       isHdrSupported: async () => state.isHdrSupported,
       async setHdrEnabled(isEnabled) {
         state.isHdrEnabled = isEnabled;
+      },
+      async playHaptic() {
+        state.hapticCount += 1;
       },
       async setKeepAwake(tag, isEnabled) {
         if (isEnabled) {

@@ -5,6 +5,7 @@ import asyncStorage from '@react-native-async-storage/async-storage';
 import clipboard from '@react-native-clipboard/clipboard';
 import * as picker from '@react-native-documents/picker';
 import { requireNativeModule } from 'expo';
+import * as haptics from 'expo-haptics';
 import * as keepAwake from 'expo-keep-awake';
 import * as videoThumbnails from 'expo-video-thumbnails';
 import { AppState, Linking, PermissionsAndroid, Platform } from 'react-native';
@@ -26,6 +27,7 @@ export const nativeLibraries = {
   clipboard,
   crypto,
   imageResizer,
+  haptics,
   keepAwake,
   nativeFs,
   picker,

@@ -104,6 +104,17 @@ export function createSystemLibraries({ platform, state, cacheDirectory }) {
         state.isHdrEnabled = isEnabled;
       },
     },
+    haptics: {
+      async performAndroidHapticsAsync() {
+        state.hapticCount += platform.OS === 'android' ? 1 : 0;
+      },
+      async selectionAsync() {
+        if (platform.OS === 'android') {
+          throw new Error('The app lacks the permission VIBRATE');
+        }
+        state.hapticCount += 1;
+      },
+    },
     keepAwake: {
       async activateKeepAwakeAsync(tag) {
         state.keepAwakeTags.add(tag);

@@ -8,6 +8,7 @@
   <!-- Libraries merge these in. Picked directories need neither. -->
   <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove" />
   <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
+  <uses-permission android:name="android.permission.VIBRATE" tools:node="remove" />
 
   <!-- ACCESS_WIFI_STATE, which share discovery merges in, would otherwise require Wi-Fi hardware. -->
   <uses-feature android:name="android.hardware.wifi" android:required="false" />
