@@ -1,10 +1,11 @@
 import { toFileId } from '@/core/fileIdentity';
 import { getBaseName, getParentPath, splitFileName } from '@/core/paths';
-import { createSortKey, foldText } from '@/core/text';
+import { createNameSortKey } from '@/core/sortKeys';
+import { foldText } from '@/core/text';
 import { toWallClock } from '@/core/wallClock';
 import { hasRawExtension } from '@/formats/mediaTypes';
 import { FIELD_COLUMNS, parseFieldValues } from './fileFields';
-import { TILE_FILE_ROW_IDS, TILE_ROW_ID } from './pairs';
+import { TILE_FILE_ROW_IDS, TILE_RATING, TILE_ROW_ID } from './pairs';
 
 /** Increase it when the readers learn a field or a format: every source is then read again. */
 export const METADATA_VERSION = 1;
@@ -29,7 +30,7 @@ export const FILE_COLUMNS = `
   files.placeholder_color AS placeholderColor, files.takeout_name AS takeoutName,
   files.other_sidecar_suffixes AS otherSidecarSuffixes,
   files.is_undecodable AS isUndecodable, ${HAS_CURRENT_METADATA} AS hasCurrentMetadata,
-  ${TILE_ROW_ID} AS tileRowId,
+  ${TILE_ROW_ID} AS tileRowId, ${TILE_RATING} AS tileRating, files.user_rating AS userRating,
   (SELECT json_group_array(json_object('rowId', partner.row_id, 'name', partner.name,
       'ext', partner.ext, 'mediaType', partner.media_type, 'sizeBytes', partner.size_bytes))
     FROM pair_partners CROSS JOIN files AS partner ON partner.row_id = partner_row_id
@@ -86,7 +87,7 @@ export function buildLocationColumns({ sourceId, path, relativeUri }) {
     relative_uri: relativeUri,
     folded_name: foldText(name),
     folded_directory_path: foldText(directoryPath),
-    name_sort_key: createSortKey(name),
+    name_sort_key: createNameSortKey(name),
   };
 }
 

@@ -15,6 +15,12 @@ export const IS_TILE = `NOT EXISTS (SELECT 1 FROM pair_members
 export const TILE_FILE_ROW_IDS = `(SELECT files.row_id UNION ALL
   SELECT partner_row_id FROM pair_partners WHERE pair_partners.row_id = files.row_id)`;
 
+/** The highest rating other than 0 of the tile's files, so that no pick counts as unrated; or 0. */
+export const TILE_RATING = `coalesce((SELECT max(nullif(member.effective_rating, 0))
+  FROM pair_members AS own CROSS JOIN pair_members AS other USING (tile_row_id)
+  CROSS JOIN files AS member ON member.row_id = other.row_id
+  WHERE own.row_id = files.row_id), files.effective_rating)`;
+
 /** Matches each tile of which any file meets `condition`, a condition on table `files`. */
 export function buildTileCondition({ sql, parameters }) {
   return { sql: `files.row_id IN (SELECT ${TILE_ROW_ID} FROM files WHERE ${sql})`, parameters };

@@ -17,3 +17,12 @@ export function Badge({ title, icon, style }) {
     </View>
   );
 }
+
+/** The stars of a photo, or a cross for a rejected one, in its top right corner. */
+export function RatingBadge({ rating }) {
+  const styles = useStyles();
+  if (rating < 0) {
+    return <Badge icon="close-thick" style={[styles.topCorner, styles.rejected]} />;
+  }
+  return rating > 0 ? <Badge icon="star" title={String(rating)} style={styles.topCorner} /> : null;
+}

@@ -12,5 +12,7 @@ export const useStyles = createStylesHook((colors) => ({
     paddingVertical: 2,
     backgroundColor: colors.badge,
   },
+  topCorner: { top: 0, bottom: 'auto', paddingHorizontal: 3 },
+  rejected: { backgroundColor: colors.danger },
   title: { flexShrink: 1 },
 }));

@@ -35,7 +35,14 @@ const DO_CAPTURE_TIMES_AGREE = `CASE
   ELSE ${DIFFERENCE_SEC} <= 10 END`;
 
 const STEM_COLUMNS = ['source_id', 'directory_path', 'folded_stem'];
-const COMPARED_COLUMNS = [...STEM_COLUMNS, 'name', 'taken_at', 'taken_at_source', 'folded_camera'];
+const COMPARED_COLUMNS = [
+  ...STEM_COLUMNS,
+  'name',
+  'size_bytes',
+  'taken_at',
+  'taken_at_source',
+  'folded_camera',
+];
 
 const hasStemOf = (row) => STEM_COLUMNS.map((name) => `${name} = ${row}.${name}`).join(' AND ');
 const listColumns = (row) => `(${COMPARED_COLUMNS.map((name) => `${row}.${name}`).join(', ')})`;
@@ -48,9 +55,17 @@ const buildMemberInsert = (condition) => `
   FROM pair_matches, (SELECT FALSE AS is_still UNION ALL SELECT TRUE)
   WHERE ${condition} AND still_row_id IS NOT NULL`;
 
-const buildRegrouping = (row) => `
-  DELETE FROM pair_members WHERE row_id IN (SELECT row_id FROM files WHERE ${hasStemOf(row)});
-  ${buildMemberInsert(hasStemOf(row))};`;
+const buildSizeUpdate = (condition) => `
+  UPDATE pair_members SET tile_size_bytes = (
+    SELECT sum(size_bytes) FROM pair_members AS member CROSS JOIN files USING (row_id)
+    WHERE member.tile_row_id = pair_members.row_id)
+  WHERE row_id = tile_row_id AND ${condition}`;
+
+function buildRegrouping(row) {
+  const isAffected = `row_id IN (SELECT row_id FROM files WHERE ${hasStemOf(row)})`;
+  return `DELETE FROM pair_members WHERE ${isAffected};
+    ${buildMemberInsert(hasStemOf(row))}; ${buildSizeUpdate(isAffected)};`;
+}
 
 const buildCountTrigger = (name, event, row, sign) => `
   CREATE TRIGGER ${name} AFTER ${event} ON pair_members WHEN ${row}.row_id <> ${row}.tile_row_id
@@ -59,24 +74,28 @@ const buildCountTrigger = (name, event, row, sign) => `
     WHERE source_id = ${row}.source_id;
   END`;
 
-export const addPairs = [
+const createPairs = [
   `ALTER TABLE files ADD COLUMN folded_stem TEXT GENERATED ALWAYS AS
     (substr(folded_name, 1, length(folded_name) - length(ext) - 1)) VIRTUAL`,
   `CREATE INDEX files_by_stem ON files (${STEM_COLUMNS.join(', ')}, ext)`,
 
   // A row for each file of a pair. tile_row_id is the still, which stands for the pair in lists.
+  // Only the still has tile_size_bytes, the size of all files of the pair.
   `CREATE TABLE pair_members (
     row_id INTEGER PRIMARY KEY,
     tile_row_id INTEGER NOT NULL,
-    source_id TEXT NOT NULL
+    source_id TEXT NOT NULL,
+    tile_size_bytes INTEGER
   )`,
+  `CREATE INDEX pair_members_by_size ON pair_members (tile_size_bytes, source_id)
+   WHERE tile_size_bytes IS NOT NULL`,
   'CREATE INDEX pair_members_by_tile ON pair_members (tile_row_id)',
   `CREATE VIEW pair_partners AS
    SELECT own.row_id, other.row_id AS partner_row_id
    FROM pair_members AS own CROSS JOIN pair_members AS other
    ON other.tile_row_id = own.tile_row_id AND other.row_id <> own.row_id`,
 
-  // Each RAW file and short-video format with the still that it belongs to, a JPEG if there is one.
+  // Each RAW file and MOV or MP4 video with the still that it belongs to, a JPEG if there is one.
   `CREATE VIEW pair_matches AS
    SELECT row_id, ${STEM_COLUMNS.join(', ')}, (
      SELECT still.row_id FROM files AS still
@@ -91,6 +110,7 @@ export const addPairs = [
   buildCountTrigger('count_inserted_companion', 'INSERT', 'NEW', '+'),
   buildCountTrigger('count_deleted_companion', 'DELETE', 'OLD', '-'),
   buildMemberInsert('TRUE'),
+  buildSizeUpdate('TRUE'),
 
   `CREATE TRIGGER pair_inserted_file AFTER INSERT ON files WHEN ${hasSibling('NEW')} BEGIN
     ${buildRegrouping('NEW')}
@@ -100,9 +120,25 @@ export const addPairs = [
     DELETE FROM pair_members WHERE row_id = OLD.row_id; ${buildRegrouping('OLD')}
   END`,
   `CREATE TRIGGER pair_updated_file
-  AFTER UPDATE OF source_id, directory_path, name, taken_at, taken_at_source, folded_camera ON files
+  AFTER UPDATE OF source_id, directory_path, name, size_bytes, taken_at, taken_at_source,
+    folded_camera ON files
   WHEN ${listColumns('OLD')} IS NOT ${listColumns('NEW')}
     AND (${hasSibling('OLD')} OR ${hasSibling('NEW')}) BEGIN
     ${buildRegrouping('OLD')} ${buildRegrouping('NEW')}
   END`,
 ];
+
+const addSortColumns = [
+  // user_rating is a copy of the user's rating, or NULL. A rating is -1 for rejected, or 0 to 5.
+  'ALTER TABLE files ADD COLUMN user_rating INTEGER',
+  `ALTER TABLE files ADD COLUMN effective_rating INTEGER GENERATED ALWAYS AS
+    (coalesce(user_rating, rating, 0)) VIRTUAL`,
+  `CREATE INDEX files_by_rating ON files (effective_rating, display_date)
+   WHERE effective_rating <> 0`,
+
+  // The rows up to last_row_id have the name_sort_key of an earlier version of the app.
+  `CREATE TABLE outdated_sort_keys AS
+   SELECT row_id AS last_row_id FROM files ORDER BY row_id DESC LIMIT 1`,
+];
+
+export const addPairs = [...createPairs, ...addSortColumns];
