@@ -11,6 +11,7 @@ import {
   StatusLabel,
   Touchable,
 } from '@/components/atoms';
+import { SOURCE_KIND_ICONS } from '@/screens/sourceKindIcons';
 import { estimateIndexBytes } from '@/services/indexing/indexSpace';
 import {
   countRenderedFiles,

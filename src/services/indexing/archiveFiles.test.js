@@ -102,7 +102,7 @@ describe('after a rename by another app', () => {
   test.each([
     ['scan.jpg', '1987-06-21 Lake.jpg', '1987-06-21'],
     ['IMG-20171218-WA0028.jpg', 'IMG-20171224-WA0028.jpg', '2017-12-24'],
-    ['IMG-20171218-WA0028.jpg', 'Lake.jpg', null],
+    ['IMG-20171218-WA0028.jpg', 'Lake.jpg', '2017-12-18'],
   ])('from %s to %s, the date is %s', async (name, newName, takenAt) => {
     const { file } = await renameAndRescan(name, newName);
 
