@@ -12,14 +12,23 @@ import {
   narrowCondition,
 } from './recordConditions';
 
+// A rejected duplicate must not make the kept file a reject, and no rating may be lowered.
+const RAISES_RATING = `givers.rating > max(0, coalesce(receivers.rating,
+  (SELECT effective_rating FROM files
+    WHERE files.source_id = receivers.source_id AND files.path = receivers.path), 0))`;
+
 /**
  * The columns of file_records that hold one value of user data each. All pass to a copy of the
- * file. `isInheritedByKeptFile` says whether one also passes from a duplicate to the kept file.
+ * file that has no such value. `mergeTest` says when one passes from a duplicate to the kept file.
  */
 const VALUE_COLUMNS = [
-  { name: 'original_mtime', isInheritedByKeptFile: false },
-  { name: 'name_date', isInheritedByKeptFile: true },
+  { name: 'original_mtime', mergeTest: 'FALSE' },
+  { name: 'name_date', mergeTest: 'receivers.name_date IS NULL' },
+  { name: 'rating', mergeTest: RAISES_RATING },
+  { name: 'corrected_date', mergeTest: 'receivers.corrected_date IS NULL' },
 ];
+
+const getCopyTest = ({ name }) => `receivers.${name} IS NULL`;
 
 const IS_ATTACHED = `records.state = 'attached'`;
 
@@ -109,8 +118,8 @@ export function buildMtimeUpdate({ sql, parameters }) {
   ];
 }
 
-/** `links` selects `giver_id` and `receiver_id`. A value that the receiver has is kept. */
-function buildDataTransfer(links, valueColumns) {
+/** `links` selects `giver_id` and `receiver_id`. A value passes where `getTest(column)` holds. */
+function buildDataTransfer(links, getTest) {
   return [
     [
       `INSERT OR IGNORE INTO record_tags (record_id, folded_tag, tag)
@@ -118,10 +127,11 @@ function buildDataTransfer(links, valueColumns) {
        FROM (${links.sql}) CROSS JOIN record_tags ON record_id = giver_id`,
       links.parameters,
     ],
-    ...valueColumns.map(({ name }) => [
-      `UPDATE file_records AS receivers SET ${name} = givers.${name}
+    ...VALUE_COLUMNS.map((column) => [
+      `UPDATE file_records AS receivers SET ${column.name} = givers.${column.name}
        FROM (${links.sql}) CROSS JOIN file_records AS givers ON givers.record_id = giver_id
-       WHERE receivers.record_id = receiver_id AND receivers.${name} IS NULL`,
+       WHERE receivers.record_id = receiver_id AND givers.${column.name} IS NOT NULL
+         AND ${getTest(column)}`,
       links.parameters,
     ]),
   ];
@@ -136,7 +146,7 @@ export function buildAttachment(condition) {
     parameters: condition.parameters,
   };
   return [
-    ...buildDataTransfer(links, VALUE_COLUMNS),
+    ...buildDataTransfer(links, getCopyTest),
     [
       `DELETE FROM file_records WHERE record_id IN (SELECT giver_id FROM (${links.sql}))`,
       links.parameters,
@@ -149,7 +159,7 @@ export function buildAttachment(condition) {
   ];
 }
 
-function buildDataCopy(copies, valueColumns) {
+function buildDataCopy(copies, getTest) {
   const links = {
     sql: `SELECT copies.value ->> 0 AS giver_id, records.record_id AS receiver_id
       FROM json_each(?) AS copies CROSS JOIN file_records AS records
@@ -163,21 +173,18 @@ function buildDataCopy(copies, valueColumns) {
        SELECT value ->> 1, value ->> 2 FROM json_each(?)`,
       links.parameters,
     ],
-    ...buildDataTransfer(links, valueColumns),
+    ...buildDataTransfer(links, getTest),
   ];
 }
 
 /** Gives the data of each `{ recordId, to }` to the copy of its file at `to`. */
 export function buildRecordCopy(copies) {
-  return buildDataCopy(copies, VALUE_COLUMNS);
+  return buildDataCopy(copies, getCopyTest);
 }
 
 /** Gives the data of each `{ recordId, to }` to the file at `to`, which is kept in its place. */
 export function buildRecordMerge(merges) {
-  return buildDataCopy(
-    merges,
-    VALUE_COLUMNS.filter((column) => column.isInheritedByKeptFile),
-  );
+  return buildDataCopy(merges, ({ mergeTest }) => mergeTest);
 }
 
 export const IS_CONTRADICTED = `EXISTS (SELECT 1 FROM files

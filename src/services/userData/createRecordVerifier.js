@@ -1,10 +1,5 @@
 import { EVENTS } from '@/core/events';
-import { forEachBatch } from '@/core/slices';
 import { buildDisplacementInsert } from '@/database/userData/contentHistory';
-import {
-  buildIndexDateUpdate,
-  createOriginalDateRepository,
-} from '@/database/userData/originalDates';
 import {
   buildFileCondition,
   buildIdCondition,
@@ -17,28 +12,14 @@ import {
   buildSuspension,
 } from '@/database/userData/recordStatements';
 
-const DATE_BATCH_SIZE = 500;
-
 /** Keeps a record attached only for as long as the index agrees with it. */
-export function createRecordVerifier({ database, events, scheduler, repository, slots }) {
-  const dateRepository = createOriginalDateRepository(database);
-
+export function createRecordVerifier({ database, events, repository, slots, indexWriter }) {
   /** Runs statements that attach, detach or move records, and announces the change. */
   async function commitChange(statements) {
     await database.executeBatch(statements);
     events.emit(EVENTS.tagsChanged);
+    await indexWriter.applyRecordChanges();
     await slots.refreshSlots();
-  }
-
-  async function applyDates(condition) {
-    const rows = await dateRepository.getUnappliedDates(condition);
-    await forEachBatch(rows, { batchSize: DATE_BATCH_SIZE, scheduler }, (batch) =>
-      database.executeBatch(batch.map(buildIndexDateUpdate)),
-    );
-    for (const sourceId of new Set(rows.map((row) => row.sourceId))) {
-      const rowIds = rows.map((row) => row.rowId);
-      events.emit(EVENTS.filesChanged, { sourceId, rowIds, isStructural: true });
-    }
   }
 
   /** Compares the records that match `condition` with the files at their paths. */
@@ -54,7 +35,7 @@ export function createRecordVerifier({ database, events, scheduler, repository, 
     if (outdatedIds.length > 0) {
       await database.executeBatch([buildFingerprintUpdate(buildIdCondition(outdatedIds))]);
     }
-    await applyDates(condition);
+    await indexWriter.applyRecords(condition);
   }
 
   async function verifyFiles(rowIds) {

@@ -5,19 +5,23 @@ import { createRecordRepository } from '@/database/userData/recordRepository';
 import { createDirectoryFollower } from './createDirectoryFollower';
 import { createEntryMover } from './createEntryMover';
 import { createFavoriteSlots } from './createFavoriteSlots';
+import { createIndexWriter } from './createIndexWriter';
 import { createReconciler } from './createReconciler';
 import { createRecordVerifier } from './createRecordVerifier';
+import { createValueEditor } from './createValueEditor';
 
 /**
- * Decides which file the tags, favorite slots and original dates belong to, and moves the slots
+ * Decides which file the tags, ratings, dates and favorite slots belong to, and moves the slots
  * and rules of directories. docs/user-data.md describes the rule and when each method is called.
  */
-export function createUserDataService({ database, events, keyValueStorage, scheduler }) {
+export function createUserDataService({ database, events, files, keyValueStorage, scheduler }) {
   const mutex = new Mutex();
   const runExclusive = (task) => mutex.runExclusive(task);
   const repository = createRecordRepository(database);
   const slots = createFavoriteSlots({ database, events, keyValueStorage, repository });
-  const verifier = createRecordVerifier({ database, events, scheduler, repository, slots });
+  const indexWriter = createIndexWriter({ database, events, files, scheduler });
+  const editor = createValueEditor({ database, files, scheduler, indexWriter, runExclusive });
+  const verifier = createRecordVerifier({ database, events, repository, slots, indexWriter });
   const mover = createEntryMover({ database, repository, slots, verifier });
   const directoryFollower = createDirectoryFollower({ database, events, slots, mover });
   const reconcileSource = createReconciler({
@@ -45,6 +49,7 @@ export function createUserDataService({ database, events, keyValueStorage, sched
     events.on(EVENTS.sourceRemoved, () =>
       runExclusive(slots.refreshSlots).catch((error) => events.emit(EVENTS.backgroundError, error)),
     );
+    await indexWriter.applyRecordChanges();
     await slots.loadSlots();
     await verifySlots();
   }
@@ -60,6 +65,8 @@ export function createUserDataService({ database, events, keyValueStorage, sched
     getFavorites: slots.getFavorites,
     assignSlot: serializeCalls(assignSlot),
     clearSlot: serializeCalls(slots.clearSlot),
+    changeValues: editor.changeValues,
+    undoChange: editor.undoChange,
 
     storeMtimes: serializeCalls(mover.storeMtimes),
     moveEntries: serializeCalls(mover.moveEntries),
