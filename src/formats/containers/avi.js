@@ -4,6 +4,8 @@ import { HEADER_BYTES } from '../limits';
 import { DATE_SOURCE, parseCaptureTime } from '../metadata/captureTime';
 
 const MAIN_HEADER_POSITION = 32;
+/** A recorder that writes a stream cannot go back and fill in the length. */
+const OPEN_LENGTHS = [0, 0xffffffff];
 const MONTH_NAMES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 /** Most cameras write the form of C's asctime: "Mon Mar 03 09:44:56 2008". */
 const ASCTIME_PATTERN = /^\w{3} (\w{3}) +(\d\d?) (\d\d:\d\d:\d\d) (\d{4})/;
@@ -29,12 +31,14 @@ function findCaptureTime(header) {
 
 export async function readAvi(reader) {
   const header = await reader.readAtMost(0, HEADER_BYTES);
-  const riffEnd = readUint(header, 4, 4, true) + 8;
+  const riffLength = readUint(header, 4, 4, true);
+  const riffEnd = OPEN_LENGTHS.includes(riffLength) ? reader.sizeBytes : riffLength + 8;
   // Some encoders count a final padding byte that they do not write.
   assertWithinFile(reader, riffEnd - 1, 'RIFF chunk');
   const readField = (offset) => readUint(header, MAIN_HEADER_POSITION + offset, 4, true);
   // A long file continues in further RIFF chunks, whose frames the main header does not count.
-  const hasAllFrames = reader.sizeBytes - riffEnd < HEADER_BYTES;
+  const hasAllFrames =
+    !OPEN_LENGTHS.includes(riffLength) && reader.sizeBytes - riffEnd < HEADER_BYTES;
   const durationSec = (readField(0) * readField(16)) / 1e6;
   return {
     format: 'avi',
