@@ -2,6 +2,7 @@ import { createEventBus } from '@/core/events';
 import { createScheduler } from '@/core/scheduler';
 import { createFileRepository } from '@/database/fileRepository';
 import { createBrowsingService } from './browsing/createBrowsingService';
+import { createDateService } from './dates/createDateService';
 import { createDuplicateService } from './duplicates/createDuplicateService';
 import { createEmbeddingIndexService } from './embeddings/createEmbeddingIndexService';
 import { createErrorLog } from './errorLog/createErrorLog';
@@ -14,6 +15,7 @@ import { createMaintenanceService } from './maintenance/createMaintenanceService
 import { openDatabase } from './maintenance/openDatabase';
 import { reportDamage } from './maintenance/reportDamage';
 import { createPreviewService } from './previews/createPreviewService';
+import { createRatingService } from './ratings/createRatingService';
 import { createSearchService } from './search/createSearchService';
 import { createSettingsService } from './settings/createSettingsService';
 import { createSharingService } from './sharing/createSharingService';
@@ -39,6 +41,8 @@ export function createServices(adapters) {
   services.previews = createPreviewService(services);
   services.userData = createUserDataService(services);
   services.tags = createTagService(services);
+  services.ratings = createRatingService(services);
+  services.dates = createDateService(services);
   services.favorites = createFavoriteService(services);
   services.sharing = createSharingService(services);
   services.indexing = createIndexingService(services);
