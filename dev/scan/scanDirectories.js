@@ -27,7 +27,7 @@ async function findGroups({ duplicates }, sourceIds, { level, csvPath }) {
 
 /** A field sort or a strip is one column. Dates run newest first, the other fields ascending. */
 async function computeLayout({ browsing, layouts }, filesByRowId, sortKey) {
-  const scope = { type: 'rows', rowIds: [...filesByRowId.keys()] };
+  const scope = { type: 'rows', rowIds: [...filesByRowId.keys()], showsEachFile: true };
   const direction = sortKey === 'date' ? 'descending' : 'ascending';
   const { rowIds, columnCount } = LAYOUT_SORTS.includes(sortKey)
     ? await layouts.getLayout({ scope, sortKey })

@@ -6,6 +6,8 @@ const DATE_STYLES = {
   month: { year: 'numeric', month: 'long' },
   shortMonth: { year: 'numeric', month: 'short' },
   day: { year: 'numeric', month: 'short', day: 'numeric' },
+  weekday: { weekday: 'short', year: 'numeric', month: 'short', day: 'numeric' },
+  dayOfYear: { month: 'short', day: 'numeric' },
   fullDay: { weekday: 'long', year: 'numeric', month: 'long', day: 'numeric' },
   time: { hour: 'numeric', minute: '2-digit' },
   exactTime: { hour: 'numeric', minute: '2-digit', second: '2-digit' },

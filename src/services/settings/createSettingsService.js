@@ -25,6 +25,8 @@ const SETTINGS_SCHEMA = z.object({
     .refine(isStorableSort)
     .catch(DATE_SORT),
   portraitColumnCount: z.number().int().positive().catch(4),
+  gridView: z.enum(['squares', 'proofSheet']).catch('squares'),
+  proofSheetColumnCount: z.number().int().positive().catch(3),
   // By source id, whether the source is ticked for a duplicate search.
   duplicateSourceChoices: z.record(z.string(), z.boolean()).catch({}),
   lastUsedTag: z.string().nullable().catch(null),
