@@ -1,0 +1,63 @@
+import { observer } from 'mobx-react-lite';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/atoms';
+import { useToast } from '@/components/hooks';
+import { Notice } from '@/components/molecules';
+import { toWallClock } from '@/core/wallClock';
+import { useLocationAccess } from '@/screens/Sources/useLocationAccess';
+import { useAppStores } from '@/store/AppContext';
+import { useFormatters } from '@/translations/useFormatters';
+import { useLocationNames } from './useLocationNames';
+
+function OutdatedScanNotice({ sourceId, lastScan, errorCode }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const name = useLocationNames().formatName({ sourceId, path: '' });
+  const wallClock = toWallClock(lastScan);
+  const values = { name, day: formatDate(wallClock, 'day'), time: formatDate(wallClock, 'time') };
+
+  return errorCode === 'SOURCE_UNREACHABLE' ? (
+    <Notice
+      icon="power-plug-off-outline"
+      title={t('backup:outdated.disconnected', values)}
+      message={`${t('backup:outdated.lastScan', values)} ${t('backup:outdated.connect')}`}
+    />
+  ) : (
+    <Notice
+      icon="history"
+      title={t('backup:outdated.notScanned', values)}
+      message={`${t('backup:outdated.lastScan', values)} ${t('backup:outdated.checkAgain')}`}
+    />
+  );
+}
+
+/** What limits `result`: an old scan, a directory that was not listed, or a missing permission. */
+function CheckNoticesView({ result }) {
+  const { t } = useTranslation();
+  const { sources } = useAppStores();
+  const { showError } = useToast();
+  const ensureLocationAccess = useLocationAccess();
+  const { outdatedScans, unchecked, unreadableDirectoryCount } = result;
+
+  return (
+    <>
+      {outdatedScans.map((scan) => (
+        <OutdatedScanNotice key={scan.sourceId} {...scan} />
+      ))}
+      {unreadableDirectoryCount > 0 && (
+        <Notice title={t('backup:unreadableDirectories', { number: unreadableDirectoryCount })} />
+      )}
+      {!sources.hasLocationAccess && unchecked.rowIds.length > 0 && (
+        <Notice title={t('backup:location.title')} message={t('backup:location.message')}>
+          <Button
+            size="small"
+            title={t('sources:location.continue')}
+            onPress={() => ensureLocationAccess().catch(showError)}
+          />
+        </Notice>
+      )}
+    </>
+  );
+}
+
+export const CheckNotices = observer(CheckNoticesView);

@@ -1,0 +1,44 @@
+import { BORDER, createStylesHook, SPACING, TOUCH_TARGET_SIZE } from '@/theme';
+
+const SWATCH_SIZE = 18;
+
+export const useStyles = createStylesHook((colors) => ({
+  flexible: { flex: 1 },
+  pair: { borderWidth: BORDER.thin, borderColor: colors.foreground },
+  side: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: 58,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
+  secondSide: { borderTopWidth: BORDER.thin, borderColor: colors.foreground },
+  sideLabel: { width: '28%', maxWidth: 120 },
+  pathBar: { flexDirection: 'row', alignItems: 'center', minHeight: TOUCH_TARGET_SIZE },
+  summary: { gap: SPACING.md },
+  headline: { flexDirection: 'row', alignItems: 'center' },
+  bar: {
+    flexDirection: 'row',
+    gap: BORDER.thin,
+    height: 22,
+    padding: BORDER.thin,
+    backgroundColor: colors.foreground,
+  },
+  barPart: { flexBasis: 0, minWidth: SPACING.xs },
+  swatch: {
+    width: SWATCH_SIZE,
+    height: SWATCH_SIZE,
+    marginHorizontal: 3,
+    borderWidth: BORDER.thin,
+    borderColor: colors.foreground,
+  },
+  missing: { backgroundColor: colors.danger },
+  backedUp: { backgroundColor: colors.accent },
+  unchecked: { backgroundColor: colors.secondaryText },
+  backupUnchecked: { backgroundColor: colors.divider },
+  progress: { gap: SPACING.md, paddingVertical: SPACING.lg },
+  footer: { padding: SPACING.md, borderTopWidth: BORDER.thick, borderColor: colors.foreground },
+  copies: { flexDirection: 'row', gap: SPACING.md },
+  copyLink: { minHeight: TOUCH_TARGET_SIZE, flexDirection: 'row', alignItems: 'center' },
+}));

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { useOverlays, useProgressDialog } from '@/components/hooks';
+import { ConfirmDialog } from '@/components/molecules';
+import { useDeletionPrompts } from '@/screens/FileActions/deletion/useDeletionPrompts';
+import { useFileActions } from '@/screens/FileActions/useFileActions';
+import { useOperationRunner } from '@/screens/FileActions/useOperationRunner';
+import { useAppServices } from '@/store/AppContext';
+import { CopyMissingDialog } from './CopyMissingDialog';
+import { useLocationNames } from './useLocationNames';
+
+/** The flows that act on the result for `pair`. Neither rejects. */
+export function useBackupActions(pair, { onOutdated }) {
+  const { t } = useTranslation();
+  const { backups } = useAppServices();
+  const { showOverlay } = useOverlays();
+  const { copyFiles } = useFileActions();
+  const { runPlan, showOperationError } = useOperationRunner();
+  const { promptBackedUpDelete } = useDeletionPrompts();
+  const { formatPair } = useLocationNames();
+  const runWithProgress = useProgressDialog();
+
+  const prepare = (task) => runWithProgress(t('operations:progress.preparing'), task);
+
+  async function copyMissing() {
+    const copy = await prepare((options) => backups.planCopy(pair, options));
+    if (copy === null) {
+      onOutdated();
+      return;
+    }
+    const choice = await showOverlay(CopyMissingDialog, { copy, ...formatPair(pair) });
+    if (choice === 'keepPaths') {
+      await runPlan(copy.plan);
+    } else if (choice === 'fileByDate') {
+      await copyFiles(copy.newRowIds, { destination: pair.backup });
+    }
+  }
+
+  async function deleteBackedUp() {
+    const removal = await prepare((options) => backups.planRemoval(pair, options));
+    const { plan, directoryRemovals, protectedCount, pairedCount } = removal;
+    const message = [
+      plan && t('backup:removal.message', formatPair(pair)),
+      protectedCount > 0 && t('backup:removal.protected', { number: protectedCount }),
+      pairedCount > 0 && t('backup:removal.paired', { number: pairedCount }),
+    ]
+      .filter(Boolean)
+      .join(' ');
+    if (plan === null) {
+      await showOverlay(ConfirmDialog, { title: t('backup:removal.nothing'), message });
+      return;
+    }
+    await runPlan(await promptBackedUpDelete({ plan, directoryRemovals, message }));
+  }
+
+  return {
+    copyMissing: () => copyMissing().catch(showOperationError),
+    deleteBackedUp: () => deleteBackedUp().catch(showOperationError),
+  };
+}

@@ -1,0 +1,81 @@
+import { isPathWithin } from '@/core/paths';
+import { filterInSlices, forEachInSlices } from '@/core/slices';
+import { PAGE_SIZE } from '@/database/backupRepository';
+import { createContentIndex } from './createContentIndex';
+
+const isComparable = (file) => file.hash !== null;
+const hasSidecars = (file) => isComparable(file) && file.sidecarVersions !== null;
+
+/** Returns `compareFiles(pair, signal)`, which compares two directories as the index has them. */
+export function createComparer({ createHasher, repository, scheduler, sources }) {
+  /** The rows of a directory that the last scan could not list may be out of date. */
+  async function loadFiles(directory, signal) {
+    const { unreadablePaths } = sources.getSource(directory.sourceId);
+    const isUnlisted = (file) => unreadablePaths.some((path) => isPathWithin(file.path, path));
+    const files = [];
+    let page = [];
+    do {
+      await scheduler.yieldThread(signal);
+      page = await repository.getFilePage(directory, page.at(-1)?.path);
+      page.forEach((file) => files.push(isUnlisted(file) ? { ...file, hash: null } : file));
+    } while (page.length === PAGE_SIZE);
+    return files;
+  }
+
+  async function collectHashes(files, isSelected) {
+    const hashes = new Set();
+    await forEachInSlices(scheduler, files, (file) => isSelected(file) && hashes.add(file.hash));
+    return hashes;
+  }
+
+  /**
+   * Hashes the sidecars of the contents that have some on both sides. Resolves with the hashes of
+   * the contents for which that failed.
+   */
+  async function hashComparedSidecars(files, backupFiles, signal) {
+    const ownerHashes = await collectHashes(files, hasSidecars);
+    const backupOwnerHashes = await collectHashes(backupFiles, hasSidecars);
+    const owners = await filterInSlices(
+      scheduler,
+      files.concat(backupFiles),
+      (file) => hasSidecars(file) && ownerHashes.has(file.hash) && backupOwnerHashes.has(file.hash),
+    );
+    await createHasher()(owners, signal);
+    return collectHashes(owners, (file) => !file.sidecarHashes);
+  }
+
+  /**
+   * Resolves with five lists of files and `backupFileCount`. A file in `backedUp` has its
+   * `backupFile`, and so has a file in `missing` of which only a sidecar is missing.
+   */
+  return async function compareFiles({ directory, backup }, signal) {
+    const files = await loadFiles(directory, signal);
+    const backupFiles = await loadFiles(backup, signal);
+    const undecidedHashes = await hashComparedSidecars(files, backupFiles, signal);
+    const hashes = await collectHashes(files, isComparable);
+    const backupIndex = createContentIndex();
+    const lists = { missing: [], backedUp: [], unchecked: [], backupOnly: [], backupUnchecked: [] };
+
+    await forEachInSlices(scheduler, backupFiles, (file) => {
+      if (!isComparable(file)) {
+        lists.backupUnchecked.push(file);
+      } else if (hashes.has(file.hash)) {
+        backupIndex.addFile(file);
+      } else {
+        lists.backupOnly.push(file);
+      }
+    });
+    await forEachInSlices(scheduler, files, (file) => {
+      const copy = backupIndex.findCopy(file);
+      file.backupFile = copy ?? backupIndex.findContent(file);
+      if (copy) {
+        lists.backedUp.push(file);
+      } else if (!isComparable(file) || undecidedHashes.has(file.hash)) {
+        lists.unchecked.push(file);
+      } else {
+        lists.missing.push(file);
+      }
+    });
+    return { ...lists, backupFileCount: backupFiles.length };
+  };
+}

@@ -1,0 +1,87 @@
+import { getBaseName } from '@/core/paths';
+import { filterInSlices, forEachInSlices, indexInSlices } from '@/core/slices';
+import { getSharedStem } from '@/formats/companions';
+import { getParent, rebaseLocation } from '@/services/fileOperations/locations';
+import { isCountedItem } from '@/services/fileOperations/items';
+import { createContentIndex } from './createContentIndex';
+
+const getRowId = ({ rowId }) => rowId;
+const getDepth = ({ directory }) => directory.path.split('/').length;
+
+/** Of groups with equal content, the one with the most companions and sidecars is copied. */
+const compareGroups = (first, second) =>
+  second.members.length - first.members.length || getDepth(first) - getDepth(second);
+
+/** Sidecars go beside the backup's own copy of their photo, which is then not copied again. */
+function getTarget(group, missingFiles, { directory, backup }) {
+  if (missingFiles.every((file) => file.backupFile)) {
+    const [{ backupFile }] = missingFiles;
+    const targetStem = getSharedStem(getBaseName(backupFile.path));
+    return { targetDirectory: getParent(backupFile), targetStem };
+  }
+  return { targetDirectory: rebaseLocation(group.directory, directory, backup) };
+}
+
+/** Returns `planCopy(pair, options)`, which plans one copy of each content that the backup lacks. */
+export function createCopyPlanner({ compareFiles, createHasher, fileOperations, scheduler }) {
+  /** Files with equal bytes are one content only if their sidecars are equal too. */
+  async function hashRepeatedSidecars(files, signal) {
+    const countsByHash = new Map();
+    await forEachInSlices(scheduler, files, ({ hash }) =>
+      countsByHash.set(hash, (countsByHash.get(hash) ?? 0) + 1),
+    );
+    const needsHashes = (file) =>
+      countsByHash.get(file.hash) > 1 && file.sidecarVersions !== null && !file.sidecarHashes;
+    await createHasher()(await filterInSlices(scheduler, files, needsHashes), signal);
+  }
+
+  async function selectGroups(pair, missing, options) {
+    const filesByRowId = await indexInSlices(scheduler, missing, getRowId);
+    const groups = await fileOperations.selectGroups(missing.map(getRowId), options);
+    const plannedIndex = createContentIndex();
+    const selection = { groups: [], newRowIds: [], repeatedCount: 0 };
+    await forEachInSlices(scheduler, groups.sort(compareGroups), (group) => {
+      const files = group.members.flatMap((member) => filesByRowId.get(member.rowId) ?? []);
+      if (files.every(plannedIndex.findCopy)) {
+        selection.repeatedCount += files.length;
+        return;
+      }
+      files.forEach(plannedIndex.addFile);
+      selection.groups.push({ ...group, ...getTarget(group, files, pair) });
+      selection.newRowIds.push(...files.filter((file) => !file.backupFile).map(getRowId));
+    });
+    return selection;
+  }
+
+  async function summarizeCopies(plan, groups) {
+    const sizesByPath = new Map();
+    await forEachInSlices(scheduler, groups, ({ members }) =>
+      members.forEach(({ from, expected }) => sizesByPath.set(from.path, expected?.sizeBytes)),
+    );
+    const summary = { fileCount: 0, sizeBytes: 0, rowIds: [] };
+    await forEachInSlices(scheduler, plan.items, (item) => {
+      if (isCountedItem(item) && !item.isPresent) {
+        summary.fileCount += 1;
+        summary.sizeBytes += sizesByPath.get(item.from.path) ?? 0;
+        summary.rowIds.push(...(item.rowId ? [item.rowId] : []));
+      }
+    });
+    return summary;
+  }
+
+  /**
+   * Resolves with null when nothing is missing. Otherwise the result has the `plan`, the
+   * `fileCount`, `sizeBytes` and `rowIds` that it copies, the `repeatedCount` of the files that it
+   * leaves out as copies of those, and the `newRowIds` whose own bytes the backup lacks.
+   */
+  return async function planCopy(pair, options = {}) {
+    const { missing } = await compareFiles(pair, options.signal);
+    if (missing.length === 0) {
+      return null;
+    }
+    await hashRepeatedSidecars(missing, options.signal);
+    const { groups, ...selection } = await selectGroups(pair, missing, options);
+    const plan = await fileOperations.planGroupTransfer('copy', groups, pair.backup, options);
+    return { plan, ...selection, ...(await summarizeCopies(plan, groups)) };
+  };
+}
