@@ -43,7 +43,9 @@ export function createDeletionInspector({ createDisk, repository, scheduler, sou
       const rows = await repository.getIndexedFiles(batch.map((item) => item.rowId ?? null));
       const rowsById = new Map(rows.map((row) => [row.rowId, row]));
       for (const item of batch) {
-        deletedFiles.push(toDeletedFile(item.from, { item, row: rowsById.get(item.rowId) }));
+        // A companion is planned as the disk has it, which may differ from its row.
+        const row = rowsById.get(item.rowId);
+        deletedFiles.push(toDeletedFile(item.from, { item, row, entry: item.expected }));
       }
     });
     return deletedFiles;

@@ -102,3 +102,14 @@ test('classifies the files of a directory by name, indexed or not', async () => 
     'Trip/._a.jpg': null,
   });
 });
+
+test('does not count the copy of a companion that was edited since the scan', async () => {
+  const { library, operations, trash } = await launchWithCopies(['a.jpg', 'a.nef', 'copy.nef']);
+  fs.appendFileSync(library.getHostPath('a.nef'), 'edit');
+  const rowIds = await library.getRowIds('a.jpg');
+  const plan = await operations.planDelete(rowIds, { includesCompanions: true });
+
+  const deletedFiles = await trash.inspectDeletion(plan);
+
+  expect(deletedFiles.find((file) => file.path === 'a.nef').copyState).toBe('none');
+});
