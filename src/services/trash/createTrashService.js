@@ -5,6 +5,7 @@ import { createTrashRepository } from '@/database/trashRepository';
 import { createDiskView } from '@/services/fileOperations/createDiskView';
 import { createMediaReader } from '@/services/indexing/createMediaReader';
 import { createDeletionInspector } from './createDeletionInspector';
+import { createPairSplitter } from './createPairSplitter';
 import { createTrashItemMapper } from './createTrashItemMapper';
 import { createTrashPlanner } from './createTrashPlanner';
 import { createTrashReader, listDeletions } from './createTrashReader';
@@ -29,6 +30,7 @@ export function createTrashService({
   database,
   events,
   fileOperations,
+  files,
   fileSystem,
   hasher,
   imageProcessor,
@@ -162,6 +164,7 @@ export function createTrashService({
 
   return {
     inspectDeletion: createDeletionInspector({ createDisk, repository, scheduler, sources }),
+    ...createPairSplitter({ files, scheduler, userData }),
     planTrashing,
     resumeDeletion,
     planRestore,

@@ -33,14 +33,16 @@ function NoCopyWarning({ files }) {
 }
 
 /** Says which of the files in `summary`, a result of summarizeDeletedFiles, have a copy. */
-export function CopyNotes({ summary }) {
+export function CopyNotes({ summary, hasSidecarCopies = false }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { countsByKind, filesWithoutCopy, unverifiedCount } = summary;
   const mediaCount = countsByKind.image + countsByKind.video;
   const hasAllCopies = mediaCount > 0 && filesWithoutCopy.length + unverifiedCount === 0;
+  const uncheckedSidecarCount = hasSidecarCopies ? 0 : countsByKind.sidecar;
   const caveats = [
     unverifiedCount > 0 && t('trash:copies.unverified', { count: unverifiedCount }),
+    uncheckedSidecarCount > 0 && t('trash:copies.uncheckedSidecars'),
     countsByKind.other > 0 && t('trash:copies.unchecked', { count: countsByKind.other }),
   ].filter(Boolean);
 

@@ -6,11 +6,14 @@ import { getBaseName } from '@/core/paths';
 import { omitSidecars } from '@/services/fileOperations/planning/plans';
 import { CopyNotes } from './CopyNotes';
 import { MethodButtons } from './MethodButtons';
+import { PairPartChoice } from './PairPartChoice';
 import { useStyles } from './styles';
 import { summarizeDeletedFiles } from './summarizeDeletedFiles';
 import { useConfirmationTexts } from './useConfirmationTexts';
 
 const EXAMPLE_COUNT = 2;
+
+const NO_PARTS = {};
 
 const selectItems = (selection, role) =>
   selection?.plan.items.filter((item) => item.role === role) ?? [];
@@ -32,17 +35,30 @@ function OptionRow({ title, items, isChecked, onChange }) {
 }
 
 /**
- * Confirms the delete of files, duplicates or a directory. `selection` and the optional
- * `selectionWithCompanions` are `{ plan, deletedFiles }`. Closes with `{ plan, method }`.
+ * Confirms the delete of files, duplicates or a directory. `selection`, the optional
+ * `selectionWithCompanions` and each of `selectionsByPart` are `{ plan, deletedFiles }`.
+ * `directoryRemovals` are offered as further items. Closes with `{ plan, method }`.
  */
-export function DeleteDialog({ selection, selectionWithCompanions, message, children, onClose }) {
+export function DeleteDialog({
+  selection,
+  selectionWithCompanions,
+  selectionsByPart = NO_PARTS,
+  directoryRemovals = [],
+  hasSidecarCopies = false,
+  message,
+  children,
+  onClose,
+}) {
   const { t } = useTranslation();
+  const [partName, setPartName] = useState('all');
   const [includesCompanions, setIncludesCompanions] = useState(false);
+  const [includesDirectories, setIncludesDirectories] = useState(false);
   // The sidecar of a duplicate may hold edits that the kept file lacks.
   const [includesSidecars, setIncludesSidecars] = useState(
-    () => !selection.plan.items.some((item) => item.kept),
+    () => hasSidecarCopies || !selection.plan.items.some((item) => item.kept),
   );
-  const chosenSelection = includesCompanions ? selectionWithCompanions : selection;
+  const chosenSelection =
+    selectionsByPart[partName] ?? (includesCompanions ? selectionWithCompanions : selection);
   const { plan, summary } = useMemo(() => {
     const isIncluded = (file) => includesSidecars || !file.isSidecar;
     return {
@@ -51,14 +67,23 @@ export function DeleteDialog({ selection, selectionWithCompanions, message, chil
     };
   }, [chosenSelection, includesSidecars]);
   const { title, contents, explanation, permanentTitle } = useConfirmationTexts(plan, summary);
-  const companions = selectItems(selectionWithCompanions, 'companion');
-  const sidecars = selectItems(chosenSelection, 'sidecar');
+  const partNames = Object.keys(selectionsByPart);
+  const companions = partName === 'all' ? selectItems(selectionWithCompanions, 'companion') : [];
+  const sidecars = hasSidecarCopies ? [] : selectItems(chosenSelection, 'sidecar');
+
+  function chooseMethod(method) {
+    const items = includesDirectories ? plan.items.concat(directoryRemovals) : plan.items;
+    onClose(method && { plan: { ...plan, items }, method });
+  }
 
   return (
     <Dialog title={title} onDismiss={() => onClose()}>
       {summary.rowIds.length > 0 && <ThumbnailRow rowIds={summary.rowIds} />}
       <AppText>{message ? `${contents} ${message}` : contents}</AppText>
       {children}
+      {partNames.length > 0 && (
+        <PairPartChoice partNames={partNames} value={partName} onChange={setPartName} />
+      )}
       {companions.length > 0 && (
         <OptionRow
           title={t('trash:delete.companions', { count: companions.length })}
@@ -75,14 +100,19 @@ export function DeleteDialog({ selection, selectionWithCompanions, message, chil
           onChange={setIncludesSidecars}
         />
       )}
-      {summary.fileCount > 0 && <CopyNotes summary={summary} />}
+      {directoryRemovals.length > 0 && (
+        <OptionRow
+          title={t('trash:delete.emptiedDirectories', { count: directoryRemovals.length })}
+          items={directoryRemovals}
+          isChecked={includesDirectories}
+          onChange={setIncludesDirectories}
+        />
+      )}
+      {summary.fileCount > 0 && <CopyNotes summary={summary} hasSidecarCopies={hasSidecarCopies} />}
       <AppText variant="caption" color="secondaryText">
         {explanation}
       </AppText>
-      <MethodButtons
-        permanentTitle={permanentTitle}
-        onChoose={(method) => onClose(method && { plan, method })}
-      />
+      <MethodButtons permanentTitle={permanentTitle} onChoose={chooseMethod} />
     </Dialog>
   );
 }

@@ -26,18 +26,33 @@ export function useDeletionPrompts() {
       : choice?.plan;
   }
 
+  async function planSelections(rowIds, { signal }) {
+    const planSelection = async (selectedRowIds, includesCompanions) =>
+      inspectPlan(await fileOperations.planDelete(selectedRowIds, { signal, includesCompanions }), {
+        signal,
+      });
+    const selectionWithCompanions = await planSelection(rowIds, true);
+    const selectionsByPart = {};
+    for (const part of await trash.findPairParts(rowIds, { signal })) {
+      selectionsByPart[part.name] = await planSelection(part.rowIds, false);
+    }
+    return selectionWithCompanions.plan.items.some((item) => item.role === 'companion')
+      ? { selection: await planSelection(rowIds, false), selectionWithCompanions, selectionsByPart }
+      : { selection: selectionWithCompanions, selectionsByPart };
+  }
+
   async function promptFileDelete(rowIds) {
-    const selections = await prepare(async ({ signal }) => {
-      const planSelection = async (includesCompanions) =>
-        inspectPlan(await fileOperations.planDelete(rowIds, { signal, includesCompanions }), {
-          signal,
-        });
-      const selectionWithCompanions = await planSelection(true);
-      return selectionWithCompanions.plan.items.some((item) => item.role === 'companion')
-        ? { selection: await planSelection(false), selectionWithCompanions }
-        : { selection: selectionWithCompanions };
-    });
-    return confirmDeletion(selections);
+    const plan = await confirmDeletion(await prepare((options) => planSelections(rowIds, options)));
+    if (plan) {
+      await prepare(() => trash.preservePairData(plan));
+    }
+    return plan;
+  }
+
+  /** `plan` and `directoryRemovals` are those of backups.planRemoval. */
+  async function promptBackedUpDelete({ plan, directoryRemovals, message }) {
+    const selection = await prepare((options) => inspectPlan(plan, options));
+    return confirmDeletion({ selection, directoryRemovals, message, hasSidecarCopies: true });
   }
 
   async function promptDuplicateDelete({ duplicates, message, children }) {
@@ -65,5 +80,11 @@ export function useDeletionPrompts() {
     return showOverlay(NoSystemTrashDialog, { summary, isDirectory: directory !== null });
   }
 
-  return { promptFileDelete, promptDuplicateDelete, promptDirectoryDelete, promptFallbackMethod };
+  return {
+    promptFileDelete,
+    promptBackedUpDelete,
+    promptDuplicateDelete,
+    promptDirectoryDelete,
+    promptFallbackMethod,
+  };
 }
