@@ -15,6 +15,7 @@ Indexes each directory with the app's services and prints JSON. No file in them 
   --csv <file>                  Write the duplicate report; needs --duplicates
   --sort <key>                  ${FIELD_SORTS.join(', ')},
                                 ${LAYOUT_SORTS.join(', ')}
+  --compare                     With two directories: the files of the first that the second lacks
   --help                        Print this text`;
 
 const OPTIONS = {
@@ -22,6 +23,7 @@ const OPTIONS = {
   duplicates: { type: 'string' },
   csv: { type: 'string' },
   sort: { type: 'string' },
+  compare: { type: 'boolean' },
   help: { type: 'boolean' },
 };
 
@@ -101,6 +103,11 @@ export function parseOptions(args) {
   }
 
   const directories = [...new Set(positionals.map(resolvePath).map(resolveDirectory))];
+  if (values.compare && directories.length !== 2) {
+    throw new RangeError(
+      `--compare needs two different directories, received ${directories.length}`,
+    );
+  }
   for (const directory of directories) {
     const otherDirectories = directories.filter((other) => other !== directory);
     assertOutside(directory, otherDirectories, 'Directory');
@@ -112,5 +119,6 @@ export function parseOptions(args) {
     csvPath: parseOptional(values.csv, parseCsvPath),
     level: values.duplicates,
     sortKey: values.sort,
+    comparesDirectories: values.compare,
   };
 }

@@ -113,3 +113,16 @@ test.each([
     stderr: expect.stringContaining(expectedMessage),
   });
 });
+
+test('--compare lists the files of the first directory whose content the second lacks', async () => {
+  const files = await buildImages(['a.jpg', 'b.jpg']);
+  const backupDirectory = createDirectory({ 'old/renamed.jpg': files['a.jpg'] });
+
+  const report = await getReport(createDirectory(files), backupDirectory, '--compare');
+
+  expect(report.missingFileIds).toEqual([`${report.sources[0].id}/b.jpg`]);
+});
+
+test('--compare refuses a single directory', async () => {
+  expect((await runCommand(createDirectory({}), '--compare')).exitCode).toBe(2);
+});

@@ -38,6 +38,20 @@ async function computeLayout({ browsing, layouts }, filesByRowId, sortKey) {
   };
 }
 
+/** A file that could not be compared is never reported as backed up, so it is in both lists. */
+async function compareSources({ backups }, sourceIds, filesByRowId) {
+  const [directory, backup] = sourceIds.map((sourceId) => ({ sourceId, path: '' }));
+  const { missing, unchecked } = await backups.checkBackup(
+    { directory, backup },
+    { rescans: false },
+  );
+  const toFileIds = (rowIds) => rowIds.map((rowId) => filesByRowId.get(rowId).id).sort();
+  return {
+    missingFileIds: toFileIds(missing.rowIds.concat(unchecked.rowIds)),
+    uncheckedFileIds: toFileIds(unchecked.rowIds),
+  };
+}
+
 async function scanOnDevice(device, options) {
   const accessTokens = options.directories.map((directory) =>
     device.grantAccess(device.addVolume({ directory })),
@@ -59,6 +73,7 @@ async function scanOnDevice(device, options) {
     files: [...filesByRowId.values()],
     groups: options.level ? await findGroups(services, sourceIds, options) : [],
     layout: options.sortKey ? await computeLayout(services, filesByRowId, options.sortKey) : null,
+    ...(options.comparesDirectories && (await compareSources(services, sourceIds, filesByRowId))),
   };
 }
 

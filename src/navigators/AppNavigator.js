@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createStackNavigator } from '@react-navigation/stack';
 import { useReducedMotion } from 'react-native-reanimated';
 import { OverlayHost, ToastHost } from '@/components/templates';
+import { BackupCheckScreen } from '@/screens/BackupCheck/BackupCheckScreen';
 import { BrowserScreen } from '@/screens/Browser/BrowserScreen';
 import { DirectoryRulesScreen } from '@/screens/DirectoryRules/DirectoryRulesScreen';
 import { DuplicateCompareScreen } from '@/screens/DuplicateCompare/DuplicateCompareScreen';
@@ -19,6 +20,8 @@ import { RecentOperationsScreen } from '@/screens/RecentOperations/RecentOperati
 import { SearchScreen } from '@/screens/Search/SearchScreen';
 import { SettingsScreen } from '@/screens/Settings/SettingsScreen';
 import { SourcesScreen } from '@/screens/Sources/SourcesScreen';
+import { StorageScreen } from '@/screens/Storage/StorageScreen';
+import { UnindexedFilesScreen } from '@/screens/Storage/UnindexedFilesScreen';
 import { TagsScreen } from '@/screens/Tags/TagsScreen';
 import { TrashDeletionScreen } from '@/screens/Trash/TrashDeletionScreen';
 import { TrashScreen } from '@/screens/Trash/TrashScreen';
@@ -74,6 +77,9 @@ export function AppNavigator() {
           <Stack.Screen name="DirectoryRules" component={DirectoryRulesScreen} />
           <Stack.Screen name="RecentOperations" component={RecentOperationsScreen} />
           <Stack.Screen name="OperationDetails" component={OperationDetailsScreen} />
+          <Stack.Screen name="BackupCheck" component={BackupCheckScreen} />
+          <Stack.Screen name="Storage" component={StorageScreen} />
+          <Stack.Screen name="UnindexedFiles" component={UnindexedFilesScreen} />
           <Stack.Screen name="Trash" component={TrashScreen} />
           <Stack.Screen name="TrashDeletion" component={TrashDeletionScreen} />
           <Stack.Screen name="Tags" component={TagsScreen} />

@@ -1,6 +1,7 @@
 import { createEventBus } from '@/core/events';
 import { createScheduler } from '@/core/scheduler';
 import { createFileRepository } from '@/database/fileRepository';
+import { createBackupService } from './backups/createBackupService';
 import { createBrowsingService } from './browsing/createBrowsingService';
 import { createDateService } from './dates/createDateService';
 import { createDuplicateService } from './duplicates/createDuplicateService';
@@ -20,6 +21,7 @@ import { createSearchService } from './search/createSearchService';
 import { createSettingsService } from './settings/createSettingsService';
 import { createSharingService } from './sharing/createSharingService';
 import { createSourceService } from './sources/createSourceService';
+import { createStorageService } from './storage/createStorageService';
 import { createTagService } from './tags/createTagService';
 import { createThumbnailService } from './thumbnails/createThumbnailService';
 import { createTrashCatalog } from './trash/createTrashCatalog';
@@ -53,6 +55,8 @@ export function createServices(adapters) {
   services.fileOperations = createFileOperationService(services);
   services.trash = createTrashService(services);
   services.duplicates = createDuplicateService(services);
+  services.storage = createStorageService(services);
+  services.backups = createBackupService(services);
   services.location = createLocationService(services);
   services.search = createSearchService(services);
   services.maintenance = createMaintenanceService(services);

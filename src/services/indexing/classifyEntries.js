@@ -1,5 +1,5 @@
 import { toSidecarVersion } from '@/core/fileIdentity';
-import { joinPath } from '@/core/paths';
+import { joinPath, splitFileName } from '@/core/paths';
 import { forEachIndex } from '@/core/slices';
 import { createSidecarIndex, getSharedStem, getSidecarKind } from '@/formats/companions';
 import { getMediaType } from '@/formats/mediaTypes';
@@ -67,7 +67,10 @@ function buildSidecarFields(sidecars, toRelativeUri) {
 
 const NO_SIDECAR_FIELDS = buildSidecarFields([]);
 
-/** A computation that sorts the `entries` of one directory into `{ directories, files }`. */
+/**
+ * A computation that sorts the `entries` of one directory into `{ directories, files }`. Its
+ * `unindexedTotals` have `[fileCount, sizeBytes]` of the other visible files, by extension.
+ */
 export function* classifyEntries({ sourceId, directoryPath, entries, toRelativeUri }) {
   // Some cloud providers allow several entries with one name; a path can identify only the first.
   const entriesByName = new Map();
@@ -75,6 +78,7 @@ export function* classifyEntries({ sourceId, directoryPath, entries, toRelativeU
   const directories = [];
   const files = [];
   const usedNames = new Set();
+  const unindexedTotals = new Map();
 
   function registerName(entry) {
     if (isIgnoredEntry(entry) || entriesByName.has(entry.name)) {
@@ -86,10 +90,20 @@ export function* classifyEntries({ sourceId, directoryPath, entries, toRelativeU
     }
   }
 
+  function countUnindexedFile({ name, sizeBytes }) {
+    const extension = splitFileName(name).extension.slice(1).toLowerCase();
+    const [fileCount, totalBytes] = unindexedTotals.get(extension) ?? [0, 0];
+    unindexedTotals.set(extension, [fileCount + 1, totalBytes + (sizeBytes ?? 0)]);
+  }
+
   function addEntry(entry) {
     const name = normalizeName(entry.name, entriesByName);
     const mediaType = entry.isDirectory ? null : getMediaType(name);
-    if (usedNames.has(name) || (!entry.isDirectory && !mediaType)) {
+    if (!entry.isDirectory && !mediaType) {
+      countUnindexedFile(entry);
+      return;
+    }
+    if (usedNames.has(name)) {
       return;
     }
     usedNames.add(name);
@@ -117,5 +131,5 @@ export function* classifyEntries({ sourceId, directoryPath, entries, toRelativeU
   yield* forEachIndex(entries.length, (index) => registerName(entries[index]));
   const visibleEntries = [...entriesByName.values()];
   yield* forEachIndex(visibleEntries.length, (index) => addEntry(visibleEntries[index]));
-  return { directories, files };
+  return { directories, files, unindexedTotals };
 }

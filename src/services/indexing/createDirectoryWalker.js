@@ -148,7 +148,7 @@ export function createDirectoryWalker({
       return [];
     }
     const toRelativeUri = (uri) => sources.toRelativeUri(sourceId, uri);
-    const { directories, files } = await scheduler.run(
+    const { directories, files, unindexedTotals } = await scheduler.run(
       classifyEntries({ sourceId, directoryPath: directory.path, entries, toRelativeUri }),
       { signal },
     );
@@ -160,6 +160,9 @@ export function createDirectoryWalker({
       await storeDifferences(session, await detectShifts(session, batch));
     }
 
+    if (unindexedTotals.size > 0 || directory.path === '') {
+      report.unindexedTotalsByPath.set(directory.path, Object.fromEntries(unindexedTotals));
+    }
     report.listedFileCount += files.length;
     knownFiles.forEach(({ rowId }) => report.missingRowIds.push(rowId));
     directories.forEach(({ path }) => knownDirectories.delete(path));
@@ -175,6 +178,7 @@ export function createDirectoryWalker({
       missingRowIds: [],
       missingDirectoryPaths: [],
       unreadablePaths: [],
+      unindexedTotalsByPath: new Map(),
     };
     const relativeUri = sources.toRelativeUri(sourceId, sources.getSource(sourceId).uri);
     const queue = [{ sourceId, path: '', relativeUri }];

@@ -15,6 +15,7 @@ import {
   buildUnreadablePathsUpdate,
   createScanRepository,
 } from '@/database/scanRepository';
+import { buildUnindexedFilesUpdate } from '@/database/storageRepository';
 
 const REMOVAL_BATCH_SIZE = 250;
 
@@ -83,11 +84,12 @@ export function createLister({ database, sources, thumbnails, followMoves, walke
     sources.updateSource(sourceId, { unreadablePaths });
   }
 
-  /** Stores the unreadable directories, and queues the unchanged files that must be read again. */
-  function finishListing({ sourceId, runWrite }, { unreadablePaths }) {
+  /** Stores what the walk found about directories, and queues the files that must be read again. */
+  function finishListing({ sourceId, runWrite }, { unreadablePaths, unindexedTotalsByPath }) {
     return runWrite(async () => {
       await database.executeBatch([
         ...buildUnreadablePathsUpdate(sourceId, unreadablePaths),
+        ...buildUnindexedFilesUpdate(sourceId, unindexedTotalsByPath),
         buildRetryUpdate(sourceId),
         buildOutdatedMetadataReset(sourceId),
         ...(sources.hasLocationAccess() ? [buildRedactionReset(sourceId)] : []),

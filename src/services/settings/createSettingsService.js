@@ -9,6 +9,8 @@ const STORAGE_KEY = 'settings';
 
 export const SLIDESHOW_SEC_RANGE = { minimum: 1, maximum: 30 };
 
+const LOCATION_SCHEMA = z.object({ sourceId: z.string(), path: z.string() });
+
 /** A stored value that is missing or invalid becomes its default, and the others stay. */
 const SETTINGS_SCHEMA = z.object({
   aiEnabled: z.boolean().catch(false),
@@ -29,6 +31,7 @@ const SETTINGS_SCHEMA = z.object({
   proofSheetColumnCount: z.number().int().positive().catch(3),
   // By source id, whether the source is ticked for a duplicate search.
   duplicateSourceChoices: z.record(z.string(), z.boolean()).catch({}),
+  backupPairs: z.array(z.object({ directory: LOCATION_SCHEMA, backup: LOCATION_SCHEMA })).catch([]),
   lastUsedTag: z.string().nullable().catch(null),
 });
 
