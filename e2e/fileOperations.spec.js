@@ -31,7 +31,8 @@ async function moveToDrive({ page, device, launchApp }) {
   await startFileAction(page, 'Move', ['a.jpg']);
   await pressDialogButton(page, 'All sources');
   await pressDialogButton(page, 'Drive, 1 file');
-  await pressDialogButton(page, 'Move here');
+  await pressDialogButton(page, 'Choose this folder');
+  await pressDialogButton(page, 'Move');
   await expect(page.getByText('Moved 2 files to “Drive”.')).toBeVisible();
   return { phone, drive };
 }
@@ -51,4 +52,20 @@ test('undoes a move from its toast', async ({ page, device, launchApp }) => {
   await expect(page.getByText('The change was undone.')).toBeVisible();
   await expect(getTile(page, 'a.jpg')).toBeVisible();
   expect([phone.listFiles(), drive.listFiles()]).toEqual([['a.jpg', 'a.xmp', 'b.jpg'], ['c.jpg']]);
+});
+
+test('files photos by month under their dates', async ({ page, device, launchApp }) => {
+  const names = ['IMG_20190714_182241.jpg', 'scan.jpg'];
+  const library = await (await launchWithLibraries(device)).addLibrary(names);
+  await launchApp();
+  await openSource(page, 'Photos');
+  await startFileAction(page, 'Move', names);
+  await pressDialogButton(page, 'Choose this folder');
+  await page.getByRole('radio', { name: 'By month' }).click();
+  await pressDialogButton(page, 'Add Date');
+
+  await pressDialogButton(page, 'Move');
+
+  await expect(page.getByText('Moved 2 files to “Photos”.')).toBeVisible();
+  expect(library.listFiles()).toEqual(['2019/07/2019-07-14.jpg', 'Undated/scan.jpg']);
 });

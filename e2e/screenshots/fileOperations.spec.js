@@ -61,7 +61,9 @@ test('rename', async ({ page, device, launchApp, capture }) => {
 test('batch rename', async ({ page, device, launchApp, capture }) => {
   await openTravel({ page, device, launchApp });
   await startFileAction(page, 'Rename', NAMES);
-  await getNameField(page).fill('Coast 2026');
+  await getNameField(page).fill('Coast ');
+  await pressDialogButton(page, 'Add Date');
+  await pressDialogButton(page, 'Add Counter');
   await capture('operations-batch-rename', { isMain: true });
 });
 
@@ -84,12 +86,44 @@ test('destination, conflict and Undo', async ({ page, device, launchApp, capture
   await pressDialogButton(page, 'Greece');
   await page.getByText('No folders in here').waitFor();
   await capture('operations-destination-empty');
-  await pressDialogButton(page, 'Move here');
+  await pressDialogButton(page, 'Choose this folder');
+  await page.getByText('2 names are taken').waitFor();
+  await capture('operations-filing-conflict');
+  await pressDialogButton(page, 'Move');
   await waitForHeading(page, '2 names already taken');
   await capture('operations-conflict', { isMain: true });
   await pressDialogButton(page, 'Keep both');
   await page.getByRole('button', { name: 'Undo' }).waitFor();
   await capture('operations-undo');
+});
+
+test('filing by date', async ({ page, device, launchApp, capture }) => {
+  const { operations, travel, drive, runPlan } = await arrangeLibraries(device);
+  const rowIds = await travel.getRowIds('DJI_0412.jpg');
+  await runPlan(operations.planTransfer('copy', rowIds, travel.locate('Italy')));
+  const destination = await operations.createDirectory(drive.locate(), 'Photos');
+  await runPlan(operations.planTransfer('copy', rowIds, destination));
+  await launchApp();
+  await openSource(page, 'Travel');
+  await startFileAction(page, 'Move', NAMES);
+  await page.getByRole('radio', { name: 'By month' }).click();
+  await pressDialogButton(page, 'Add Date');
+  await pressDialogButton(page, 'Add Name');
+  await page
+    .getByText(/ \/ \d{4}-\d\d-\d\d_/)
+    .first()
+    .waitFor();
+  await capture('operations-filing', { isMain: true });
+  await getNameField(page).fill('?');
+  await capture('operations-filing-invalid');
+  drive.volume.isConnected = false;
+  await getNameField(page).fill(' trip');
+  await page.getByText('Source not reachable').waitFor();
+  await capture('operations-filing-unreachable');
+  drive.volume.isConnected = true;
+  await page.getByRole('button', { name: /^Destination/ }).click();
+  await page.getByRole('button', { name: 'Recent: Travel/Italy' }).waitFor();
+  await capture('operations-destination-recent');
 });
 
 test('progress and summary', async ({ page, device, launchApp, capture }) => {
@@ -101,7 +135,8 @@ test('progress and summary', async ({ page, device, launchApp, capture }) => {
   device.injectFault({ matches, skipCount: 3, effect: 'delay', result: release });
   await startFileAction(page, 'Move', NAMES);
   await pressDialogButton(page, 'Italy');
-  await pressDialogButton(page, 'Move here');
+  await pressDialogButton(page, 'Choose this folder');
+  await pressDialogButton(page, 'Move');
   await page.getByText('4 of 6').waitFor();
   await capture('operations-progress', { isMain: true });
   travel.volume.isFull = true;

@@ -14,4 +14,4 @@ export async function startFileAction(page, actionName, names) {
   await page.getByRole('button', { name: actionName, exact: true }).click();
 }
 
-export const getNameField = (page) => page.getByRole('textbox', { name: 'Name' });
+export const getNameField = (page) => page.getByRole('textbox', { name: 'Name', exact: true });

@@ -43,6 +43,12 @@ async function chooseDirectory(sheetTitle, name) {
   fireEvent.press(await within(await screen.findByLabelText(sheetTitle)).findByText(name));
 }
 
+async function confirmTransfer(buttonName) {
+  await pressButton('Choose this folder');
+  const sheet = within(await screen.findByLabelText(/^(Move|Copy) \d+ files?$/));
+  fireEvent.press(sheet.getByRole('button', { name: buttonName }));
+}
+
 test('offers Keep both for a name that is taken', async () => {
   const { library } = await openLibrary(['a.jpg', 'b.jpg']);
   await startRename('a.jpg');
@@ -75,10 +81,39 @@ test('copies into a directory created in the chooser', async () => {
   await pressButton('Create');
   await screen.findByText('Photos/Best');
 
-  await pressButton('Copy here');
+  await confirmTransfer('Copy');
 
   expect(await screen.findByText('Copied 1 file to “Best”.')).toBeOnTheScreen();
   expect(library.listFiles()).toEqual(['Best/a.jpg', 'a.jpg']);
+});
+
+test('names the files of a batch rename by a token', async () => {
+  const { library } = await openLibrary(['a.jpg', 'b.jpg']);
+  await startRename('a.jpg', 'b.jpg');
+  await typeName('Trip ');
+  await pressButton('Add Name');
+
+  await pressButton('Rename');
+
+  await screen.findByText('Renamed 2 files.');
+  expect(library.listFiles()).toEqual(['Trip a.jpg', 'Trip b.jpg']);
+});
+
+test('previews a filing at the last destination', async () => {
+  const { device, operations, addLibrary, runPlan } = await launchWithLibraries();
+  const library = await addLibrary(['IMG_20190714_182241.jpg', 'b.jpg', 'Trip/c.jpg']);
+  const rowIds = await library.getRowIds('b.jpg');
+  await runPlan(operations.planTransfer('copy', rowIds, library.locate('Trip')));
+  await renderApp(device);
+  await pressButton(/^Photos, /);
+  await selectFiles('IMG_20190714_182241.jpg');
+  await pressButton('Move');
+
+  fireEvent.press(await screen.findByRole('radio', { name: 'By month' }));
+  await pressButton('Add Date');
+
+  expect(await screen.findByText('2019 / 07 / 2019-07-14.jpg')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Destination: Photos/Trip' })).toBeOnTheScreen();
 });
 
 test('moves only the files without a conflict on Skip', async () => {
@@ -86,7 +121,7 @@ test('moves only the files without a conflict on Skip', async () => {
   await selectFiles('a.jpg', 'b.jpg');
   await pressButton('Move');
   await chooseDirectory('Move to', 'Trip');
-  await pressButton('Move here');
+  await confirmTransfer('Move');
 
   await pressButton('Skip these');
 
@@ -113,7 +148,7 @@ test('names a file that failed and moves it on Retry', async () => {
   await selectFiles('a.jpg');
   await pressButton('Move');
   await chooseDirectory('Move to', 'Trip');
-  await pressButton('Move here');
+  await confirmTransfer('Move');
   await screen.findByText('Photos/a.jpg');
 
   await pressButton('Retry');

@@ -9,11 +9,12 @@ import { ConflictDialog } from './dialogs/ConflictDialog';
 import { DestinationSheet } from './dialogs/DestinationSheet';
 import { NameDialog } from './dialogs/NameDialog';
 import { RenameFileDialog } from './dialogs/RenameFileDialog';
+import { FilingSheet } from './filing/FilingSheet';
 
 /** The questions before each operation. Each function resolves with a plan, or with undefined. */
 export function usePlanning() {
   const { t } = useTranslation();
-  const { fileOperations, files } = useAppServices();
+  const { fileOperations } = useAppServices();
   const { showOverlay } = useOverlays();
   const runWithProgress = useProgressDialog();
 
@@ -73,16 +74,30 @@ export function usePlanning() {
     return choice === 'skip' ? otherPlan : choice && plan;
   }
 
-  async function promptFileTransfer(kind, rowIds) {
-    const [firstFile] = await files.getFiles([rowIds[0]]);
-    const initialLocation = firstFile && { sourceId: firstFile.sourceId, path: '' };
-    const destination = await promptDestination(kind, { initialLocation });
-    if (!destination) {
+  /** The sheet opens on `destination`, else on the last one. The very first is asked for. */
+  async function promptFileTransfer(kind, rowIds, { destination } = {}) {
+    const groups = await prepare((options) => fileOperations.selectGroups(rowIds, options));
+    const chooseDestination = (initialLocation) =>
+      promptDestination(kind, {
+        initialLocation,
+        confirmTitle: t('operations:destination.choose'),
+      });
+    const initialDestination =
+      destination ??
+      (await fileOperations.getRecentDestinations())[0] ??
+      (await chooseDestination({ sourceId: groups[0].directory.sourceId, path: '' }));
+    const request =
+      initialDestination &&
+      (await showOverlay(FilingSheet, { kind, groups, initialDestination, chooseDestination }));
+    if (!request) {
       return undefined;
     }
-    return resolveFileConflicts(
-      await prepare((options) => fileOperations.planTransfer(kind, rowIds, destination, options)),
-    );
+    const planFiling = (options) =>
+      fileOperations.planFiling(kind, groups, request.destination, {
+        ...options,
+        filing: request.filing,
+      });
+    return resolveFileConflicts(request.plan ?? (await prepare(planFiling)));
   }
 
   async function promptDirectoryTransfer(kind, location) {

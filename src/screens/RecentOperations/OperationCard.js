@@ -13,6 +13,7 @@ const KIND_ICONS = {
   delete: 'trash-can-outline',
   restore: 'delete-restore',
   purge: 'delete-forever-outline',
+  sidecars: 'content-save-outline',
 };
 
 const STATUS_VARIANTS = { unfinished: 'danger', running: 'hatched' };

@@ -1,12 +1,22 @@
 import { CodedError } from '@/core/errors';
+import { toFileId } from '@/core/fileIdentity';
 import { getBaseName } from '@/core/paths';
 import { createSortKey } from '@/core/text';
 import { classifyEntries } from '@/services/indexing/classifyEntries';
 import { parseStem } from './fileNames';
 import { getChild } from './locations';
 
+const RECENT_DESTINATION_COUNT = 4;
+
 /** Lists and creates the directories that files can be moved or copied to. */
-export function createDestinationBrowser({ indexDirectory, openDisk, scheduler, sources }) {
+export function createDestinationBrowser({
+  files,
+  getRecentOperations,
+  indexDirectory,
+  openDisk,
+  scheduler,
+  sources,
+}) {
   /** Returns `{ sourceId, path, name }` of each subdirectory that a scan would index, by name. */
   async function listSubdirectories(directory) {
     const { sourceId, path: directoryPath } = directory;
@@ -36,5 +46,24 @@ export function createDestinationBrowser({ indexDirectory, openDisk, scheduler, 
     });
   }
 
-  return { listSubdirectories, createDirectory };
+  async function isIndexed({ sourceId, path }) {
+    return (
+      Boolean(sources.getSource(sourceId)) &&
+      (path === '' || (await files.findDirectory(sourceId, path)) !== null)
+    );
+  }
+
+  /** Returns the directories that the last moves and copies went to and that still exist. */
+  async function getRecentDestinations() {
+    const destinationsById = new Map();
+    for (const { kind, destination, undoneId } of await getRecentOperations()) {
+      const isChosen = (kind === 'move' || kind === 'copy') && destination && undoneId === null;
+      if (isChosen && (await isIndexed(destination))) {
+        destinationsById.set(toFileId(destination), destination);
+      }
+    }
+    return [...destinationsById.values()].slice(0, RECENT_DESTINATION_COUNT);
+  }
+
+  return { listSubdirectories, createDirectory, getRecentDestinations };
 }

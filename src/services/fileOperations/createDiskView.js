@@ -6,6 +6,7 @@ import { createListing } from './createListing';
 import { getChild, getParent } from './locations';
 
 const UNKNOWN_SIZE_BYTES = 1e9;
+const TEXT_CACHE_NAME = 'sidecar.xmp';
 
 const getEntryTimeout = (entry) => getTransferTimeout(entry.sizeBytes ?? UNKNOWN_SIZE_BYTES);
 
@@ -30,7 +31,10 @@ function isHashCurrent(hashed, entry) {
  * applies its own writes to the listings. A write returns the location that the provider chose.
  * `onWriteTimeout(sourceId, call)` receives a write that timed out and may still take effect.
  */
-export function createDiskView({ fileSystem, scheduler, sources }, { onWriteTimeout } = {}) {
+export function createDiskView(
+  { appStorage, fileSystem, scheduler, sources },
+  { onWriteTimeout } = {},
+) {
   const rootNodes = new Map();
   const createdDirectoryKeys = new Set();
 
@@ -197,6 +201,30 @@ export function createDiskView({ fileSystem, scheduler, sources }, { onWriteTime
     });
   }
 
+  /** A provider can only copy a file in, so `text` passes through the app's cache. */
+  async function writeText(location, text) {
+    const cacheUri = `${appStorage.cacheDirectoryUri}/${TEXT_CACHE_NAME}`;
+    await appStorage.writeText(cacheUri, text);
+    const name = getBaseName(location.path);
+    try {
+      return await writeEntry(getParent(location), (uri) =>
+        fileSystem.copyFile(cacheUri, uri, name),
+      );
+    } finally {
+      await appStorage.deleteEntry(cacheUri);
+    }
+  }
+
+  async function hasText(location, text) {
+    const expectedBytes = new TextEncoder().encode(text);
+    const call = fileSystem.readRange(await getUri(location), 0, expectedBytes.length + 1);
+    const bytes = await callWithTimeout(call);
+    return (
+      bytes.length === expectedBytes.length &&
+      bytes.every((byte, index) => byte === expectedBytes[index])
+    );
+  }
+
   /** Creates `directory` and its missing ancestors. */
   async function ensureDirectory(directory) {
     if ((await findEntry(directory))?.isDirectory) {
@@ -238,6 +266,8 @@ export function createDiskView({ fileSystem, scheduler, sources }, { onWriteTime
     renameEntry,
     moveEntry,
     copyFile,
+    writeText,
+    hasText,
     ensureDirectory,
     trashEntry: (location) => removeEntry(location, fileSystem.trashEntry),
     deleteEntry: (location) => removeEntry(location, fileSystem.deleteEntry),

@@ -15,6 +15,7 @@ import { hasFailed } from './items';
 import { getSibling } from './locations';
 import { listFileResults } from './operationRecords';
 import { createPlanners } from './planning/createPlanners';
+import { describeTransfer } from './planning/describeTransfer';
 
 const RECENT_OPERATION_COUNT = 50;
 
@@ -23,6 +24,7 @@ const RECENT_OPERATION_COUNT = 50;
  * runOperation resolves with the finished operation. docs/file-operations.md has the steps.
  */
 export function createFileOperationService({
+  appStorage,
   database,
   display,
   events,
@@ -37,7 +39,8 @@ export function createFileOperationService({
 }) {
   const repository = createOperationRepository(database);
   const { findRevokedRowIds } = createDuplicateGroupRepository(database);
-  const openDisk = (options) => createDiskView({ fileSystem, scheduler, sources }, options);
+  const openDisk = (options) =>
+    createDiskView({ appStorage, fileSystem, scheduler, sources }, options);
   const { indexDirectory, ...committer } = createCommitter({
     database,
     events,
@@ -77,6 +80,8 @@ export function createFileOperationService({
     openDisk,
     scheduler,
   });
+
+  const getRecentOperations = () => repository.getRecentOperations(RECENT_OPERATION_COUNT);
 
   async function start() {
     const reportError = (error) => events.emit(EVENTS.backgroundError, error);
@@ -121,7 +126,15 @@ export function createFileOperationService({
   return {
     start,
     ...requestPlanners,
-    ...createDestinationBrowser({ indexDirectory, openDisk, scheduler, sources }),
+    describeTransfer: (plan) => describeTransfer(scheduler, plan),
+    ...createDestinationBrowser({
+      files,
+      getRecentOperations,
+      indexDirectory,
+      openDisk,
+      scheduler,
+      sources,
+    }),
     ...createOperationCommands({ historyPlanner, openDisk, queue, repository, scheduler }),
     prepareSourceRemoval,
     forgetSource,
@@ -130,7 +143,7 @@ export function createFileOperationService({
     getFailures: (operationId) => selectItems(operationId, hasFailed),
     getFileResults: async (operationId) =>
       listFileResults(scheduler, await repository.getItems(operationId)),
-    getRecentOperations: () => repository.getRecentOperations(RECENT_OPERATION_COUNT),
+    getRecentOperations,
     takeRecoveredOperations: queue.takeRecoveredOperations,
     getActivity: queue.getActivity,
     waitUntilIdle: queue.waitUntilIdle,

@@ -18,7 +18,7 @@ const STALE_INDEX_CODES = [
 ];
 
 /** Returns where `item` showed a difference between the index and the disk that needs a scan. */
-function findStaleLocations({ from, to, kept, rowId, contents, state, errorCode }) {
+function findStaleLocations({ action, from, to, kept, rowId, contents, state, errorCode }) {
   const isPartlyDeleted = contents !== undefined && errorCode !== null;
   if (STALE_INDEX_CODES.includes(errorCode) || isPartlyDeleted) {
     return [from, kept?.location ?? from];
@@ -27,7 +27,7 @@ function findStaleLocations({ from, to, kept, rowId, contents, state, errorCode 
     return [];
   }
   const isUnindexedPhoto = rowId === null && getMediaType(to.path) !== null;
-  return isUnindexedPhoto || isTrashPath(from.path) ? [to] : [];
+  return isUnindexedPhoto || action === 'write' || isTrashPath(from.path) ? [to] : [];
 }
 
 /** Runs stored operations one at a time, and recovers those that were interrupted. */

@@ -2,9 +2,11 @@ import { z } from 'zod';
 import { CodedError } from '@/core/errors';
 import { splitFileName } from '@/core/paths';
 import { getSharedStem } from '@/formats/companions';
+import { toSampleStem } from './namePattern';
 
 const MAX_NAME_BYTES = 255;
-const MIN_COUNTER_DIGIT_COUNT = 2;
+/** Room for a counter and the extensions of a sidecar. */
+const LONGEST_TAIL = ' 0000000.jpeg.xmp';
 const INVALID_CHARACTER_PATTERN = /[/\\:*?"<>|]/;
 const CONTROL_CHARACTER_PATTERN = /[\u0000-\u001f\u007f-\u009f]/;
 
@@ -46,24 +48,29 @@ export function parseStem(text, extension = '') {
   return stem;
 }
 
-/** The form schema of a stem. `formatError` turns the result of findNameError into a message. */
-export function createStemSchema(extension, formatError) {
+/** Returns the result of findNameError for the text of a name pattern. */
+export function findPatternError(pattern) {
+  return findNameError(toSampleStem(normalizeName(pattern)), LONGEST_TAIL);
+}
+
+function createNameSchema(findError, formatError) {
   return z
     .string()
     .transform(normalizeName)
-    .superRefine((stem, context) => {
-      const nameError = findNameError(stem, extension);
+    .superRefine((text, context) => {
+      const nameError = findError(text);
       if (nameError) {
         context.addIssue({ code: 'custom', message: formatError(nameError) });
       }
     });
 }
 
-/** Returns "Trip 07". All counters of a batch have the width of the last one, so they sort. */
-export function buildNumberedStem({ baseName, firstNumber }, index, groupCount) {
-  const digitCount = Math.max(MIN_COUNTER_DIGIT_COUNT, `${firstNumber + groupCount - 1}`.length);
-  return `${baseName} ${`${firstNumber + index}`.padStart(digitCount, '0')}`;
+/** The form schema of a stem. `formatError` turns the result of findNameError into a message. */
+export function createStemSchema(extension, formatError) {
+  return createNameSchema((stem) => findNameError(stem, extension), formatError);
 }
+
+export const createPatternSchema = (formatError) => createNameSchema(findPatternError, formatError);
 
 /** Returns the suffix of "Keep both": none for `copyNumber` 1, then " (2)", " (3)". */
 export function getCopySuffix(copyNumber) {

@@ -8,8 +8,10 @@ import { toFileId } from '@/core/fileIdentity';
  * Set by the plan:
  *
  * @typedef {object} Item
- * @property {'move'|'copy'|'delete'|'makeDirectory'|'removeDirectory'} action A rename is a move.
- * @property {Location} from The entry to act on. For makeDirectory, the directory being copied.
+ * @property {'move'|'copy'|'delete'|'write'|'makeDirectory'|'removeDirectory'} action A rename is
+ *   a move. A write gives the sidecar `to` of the photo `from` new content.
+ * @property {Location} from The entry to act on. For makeDirectory, the directory being copied,
+ *   or the destination of a transfer of files.
  * @property {Location} [to] The target. For removeDirectory, where the files have gone.
  * @property {boolean} [isDirectory]
  * @property {number|null} [rowId] The index row of `from`.
@@ -23,6 +25,8 @@ import { toFileId } from '@/core/fileIdentity';
  * @property {string[]} [ownerNames] A sidecar stays at `from` unless these files have left.
  * @property {string[]} [targetOwnerNames] The files whose sidecar `to` is.
  * @property {Location} [plannedFrom] Where the file was before it took a temporary name.
+ * @property {string} [content] The text of a write, until it is done.
+ * @property {string|null} [replacedHash] The SHA-256 of the sidecar that a write replaces.
  * @property {boolean} [isConflict] The target has a suffix because its name was taken.
  * @property {boolean} [isStemConflict] The name was taken only by a file of another type.
  * @property {boolean} [isPresent] The plan found an identical file at the target.

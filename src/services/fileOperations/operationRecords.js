@@ -65,6 +65,7 @@ export async function createOperation(scheduler, plan) {
     sourceIds,
     ...(await summarizeItems(scheduler, plan)),
     counts: createCounts(),
+    joinsPresentPhotos: Boolean(plan.joinsPresentPhotos),
     hasDuplicates: items.some(isDuplicateItem),
     hasChanges: false,
     hasStartedItems: false,

@@ -43,6 +43,13 @@ async function arrangeRenumbering({ services, operations, phone }) {
   return runPlan(await operations.planRename(await operations.selectGroups(rowIds), naming));
 }
 
+/** Trip/a.jpg and its sidecar get a directory and a name, and its copy in Backup joins them. */
+async function arrangeFiling({ operations, phone }) {
+  const groups = await operations.selectGroups(await phone.getRowIds('Trip/a.jpg', 'Backup/a.jpg'));
+  const filing = { scheme: 'year', undatedName: 'Undated', baseName: 'Old <name>' };
+  return runPlan(await operations.planFiling('move', groups, phone.locate(), { filing }));
+}
+
 async function arrangeTrashing({ services, operations, photo }) {
   return runPlan(await services.trash.planTrashing(await operations.planDelete([photo.rowId])));
 }
@@ -58,6 +65,7 @@ test.each([
   ['the rollback of a directory move', arrangeRollback],
   ['a merge', arrangeMerge],
   ['a renumbering', arrangeRenumbering],
+  ['a filing by date', arrangeFiling],
   ['a move to the trash', arrangeTrashing],
   ['a restore', arrangeRestore],
 ])(

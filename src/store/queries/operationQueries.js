@@ -1,3 +1,4 @@
+import { useId } from 'react';
 import { EVENTS } from '@/core/events';
 import { useAppServices } from '../AppContext';
 import { useServiceQuery } from '../useServiceQuery';
@@ -35,6 +36,26 @@ export function useDestinationsQuery(location) {
     queryKey: ['operations', 'destinations', location],
     queryFn: () => fileOperations.listSubdirectories(location),
     enabled: location !== null,
+  });
+}
+
+export function useRecentDestinationsQuery() {
+  const { fileOperations } = useAppServices();
+  return useServiceQuery({
+    queryKey: ['operations', 'recentDestinations'],
+    queryFn: fileOperations.getRecentDestinations,
+  });
+}
+
+/** `data` is `{ plan, summary }`. `groups` must stay the same: they are too many for a key. */
+export function useFilingPlanQuery({ kind, groups, destination, filing }) {
+  const { fileOperations } = useAppServices();
+  return useServiceQuery({
+    queryKey: ['operations', 'filingPlan', useId(), kind, destination, filing],
+    queryFn: async ({ signal }) => {
+      const plan = await fileOperations.planFiling(kind, groups, destination, { filing, signal });
+      return { plan, summary: await fileOperations.describeTransfer(plan) };
+    },
   });
 }
 

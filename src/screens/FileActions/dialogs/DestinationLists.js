@@ -3,11 +3,10 @@ import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/atoms';
 import { ErrorState, ListRow, LoadingState } from '@/components/molecules';
+import { SOURCE_KIND_ICONS } from '@/screens/sourceKindIcons';
 import { isLocationWithin } from '@/services/fileOperations/locations';
 import { useAppStores } from '@/store/AppContext';
 import { useStyles } from './styles';
-
-const SOURCE_ICONS = { local: 'cellphone', external: 'harddisk', network: 'nas' };
 
 function isExcluded(location, excludedDirectory) {
   return excludedDirectory !== undefined && isLocationWithin(location, excludedDirectory);
@@ -23,7 +22,7 @@ function SourceChoicesView({ excludedDirectory, onOpen }) {
 
   const renderSource = ({ item: { id, name, kind, isAvailable, fileCount } }) => (
     <ListRow
-      icon={SOURCE_ICONS[kind]}
+      icon={SOURCE_KIND_ICONS[kind]}
       title={name}
       value={
         isAvailable

@@ -10,6 +10,7 @@ import { useDestinationsQuery } from '@/store/queries/operationQueries';
 import { useOperationTexts } from '../useOperationTexts';
 import { DirectoryChoices, SourceChoices } from './DestinationLists';
 import { NameDialog } from './NameDialog';
+import { RecentDestinations } from './RecentDestinations';
 import { useStyles } from './styles';
 
 /** Browses the sources and closes with the location of the chosen directory, or undefined. */
@@ -40,6 +41,7 @@ export function DestinationSheet({
 
   return (
     <Sheet isFullHeight title={title} onDismiss={onClose}>
+      <RecentDestinations excludedDirectory={excludedDirectory} onOpen={setLocation} />
       <View style={styles.pathBar}>
         {location && (
           <IconButton

@@ -5,9 +5,7 @@ export const useStyles = createStylesHook((colors) => ({
   nameChange: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   name: { flexShrink: 1 },
   field: { gap: SPACING.xs },
-  fieldRow: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-  nameField: { flexGrow: 3, flexShrink: 1, flexBasis: 170 },
-  numberField: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
+  recentDestinations: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   activity: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.md },
   reason: { gap: SPACING.xs },
   pathBar: {

@@ -77,8 +77,12 @@ export function createCommitter({
     await userData.removeEntries(removals.filter(isDirectory).map((item) => item.from));
   }
 
-  /** The trash takes its thumbnails from the rows, so it is updated before the index. */
-  async function commitItems(disk, items) {
+  /**
+   * The trash takes its thumbnails from the rows, so it is updated before the index. A written
+   * sidecar is read by the scan after the operation.
+   */
+  async function commitItems(disk, doneItems) {
+    const items = doneItems.filter((item) => item.action !== 'write');
     if (items.length > 0) {
       await trashCatalog.recordItems(items);
       await updateIndex(disk, items);

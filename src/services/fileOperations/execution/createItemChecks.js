@@ -3,6 +3,7 @@ import { isSameVersion } from '../createDiskView';
 import { describeTree } from '../describeTree';
 import { createItemError, isTransferItem } from '../items';
 import { getSibling, isSameLocation } from '../locations';
+import { isSidecarAsPlanned } from './sidecarWrites';
 
 function getKeptErrorCode({ isCopy, isOriginal }) {
   if (!isCopy) {
@@ -90,6 +91,9 @@ export function createItemChecks({ disk, sidecarChecks, onHashMismatch }) {
     }
     if (isTransferItem(item) && !(await isTargetAvailable(item))) {
       throw createItemError('ALREADY_EXISTS', item);
+    }
+    if (item.action === 'write' && !(await isSidecarAsPlanned(disk, item))) {
+      throw createItemError('FILE_CHANGED', item);
     }
   }
 

@@ -1,10 +1,11 @@
 import { toFileId } from '@/core/fileIdentity';
+import { isTransferItem } from '../items';
 import { getSibling, toFoldedId } from '../locations';
 
 /**
  * A set of items, in which a later item finds the one that it depends on. An item depends on the
- * item that frees its target name, on the item that puts its file at `from`, and, for a sidecar, on
- * the items of its owners.
+ * item that frees its target name, on the item that puts its file at `from` or the identical photo
+ * at `to`, and, for a sidecar, on the items of its owners.
  */
 export function createItemDependencies() {
   const itemsByFreedId = new Map();
@@ -14,7 +15,7 @@ export function createItemDependencies() {
     if (item.action === 'move' || item.action === 'delete') {
       itemsByFreedId.set(toFoldedId(item.from), item);
     }
-    if (item.action === 'move') {
+    if (isTransferItem(item) && !item.isPresent) {
       itemsByTargetId.set(toFileId(item.to), item);
     }
   }
@@ -24,8 +25,9 @@ export function createItemDependencies() {
   }
 
   /** Returns the item that frees the target of `item` or supplies its file, or undefined. */
-  function findPredecessor({ from, to }) {
-    return (to && findFreeingItem(to)) ?? itemsByTargetId.get(toFileId(from));
+  function findPredecessor({ from, to, isPresent, targetOwnerNames }) {
+    const suppliedLocation = isPresent && !targetOwnerNames ? to : from;
+    return (to && findFreeingItem(to)) ?? itemsByTargetId.get(toFileId(suppliedLocation));
   }
 
   function findOwner({ from, ownerNames = [] }) {

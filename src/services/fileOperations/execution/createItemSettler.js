@@ -3,6 +3,7 @@ import { toVersion } from '../createDiskView';
 import { changeItemState, getFailure, hasFailed, isTransferItem } from '../items';
 import { getParent, getSibling } from '../locations';
 import { findFreeLocation } from '../planning/findFreeLocation';
+import { isSidecarWritten, removeReplacedSidecar } from './sidecarWrites';
 import { getStagedCopyName, listStagedOriginalNames } from './stagingNames';
 
 /** Returns `item` in state done. Undo recognizes its file by `targetVersion`. */
@@ -10,11 +11,15 @@ export async function completeItem(disk, item) {
   const targetVersion = isTransferItem(item)
     ? toVersion(await disk.requireEntry(item.to))
     : undefined;
-  return changeItemState(item, 'done', { targetVersion });
+  return changeItemState(item, 'done', { targetVersion, content: undefined });
 }
 
 /** Returns `done`, `copied` (a move whose original is still there) or `notDone`. */
-async function readOutcome(disk, { action, from, to }) {
+async function readOutcome(disk, item) {
+  const { action, from, to } = item;
+  if (action === 'write') {
+    return (await isSidecarWritten(disk, item)) ? 'done' : 'notDone';
+  }
   if (action === 'makeDirectory') {
     return (await disk.findEntry(to))?.isDirectory ? 'done' : 'notDone';
   }
@@ -38,7 +43,7 @@ async function readOutcome(disk, { action, from, to }) {
 /**
  * Returns `settleItem(item)`, which brings a started item to a consistent state, judging by the
  * disk alone. It resolves with `{ item, changes }`: the item in its new state, and the items that
- * the index has to follow. It deletes nothing but a staged copy, and is safe to repeat. `disk` must
+ * the index has to follow. It deletes nothing but a staged copy or a replaced sidecar, and is safe to repeat. `disk` must
  * have been created after the item's last write.
  */
 export function createItemSettler({ disk, operationId, sources, tryStep }) {
@@ -60,8 +65,17 @@ export function createItemSettler({ disk, operationId, sources, tryStep }) {
     if (await disk.findEntry(stagedCopy)) {
       await disk.deleteEntry(stagedCopy);
     }
-    return restoreOriginal(item, item.to);
+    if (item.action !== 'write') {
+      return restoreOriginal(item, item.to);
+    }
+    await removeReplacedSidecar({ disk, operationId }, item);
+    await restoreOriginal(item, item.to);
+    return item.to;
   }
+
+  /** A write never renames the photo at its `from`. */
+  const cleanOrigin = async (item) =>
+    item.action === 'write' ? item.from : restoreOriginal(item, item.from);
 
   async function applyOutcome(item, plannedFrom) {
     const outcome = await readOutcome(disk, item);
@@ -105,7 +119,7 @@ export function createItemSettler({ disk, operationId, sources, tryStep }) {
   /** Each source is cleaned separately, so that an unreachable one does not delay the other. */
   return async function settleItem(startedItem) {
     const { from, to } = startedItem;
-    const origin = await tryStep({ from }, () => restoreOriginal(startedItem, from));
+    const origin = await tryStep({ from }, () => cleanOrigin(startedItem));
     const target = to ? await tryStep({ to }, () => cleanTarget(startedItem)) : {};
     const item = { ...startedItem, from: origin.result ?? from, to: target.result ?? to };
     const failures = [origin.failure, target.failure].filter(Boolean);

@@ -3,6 +3,7 @@ import { foldText } from '@/core/text';
 import { isSidecarName } from '@/formats/companions';
 import { createItemError } from '../items';
 import { getParent, getSibling, isSameLocation } from '../locations';
+import { writeSidecar } from './sidecarWrites';
 import { getStagedCopyName, getStagedOriginalName } from './stagingNames';
 
 /**
@@ -126,6 +127,7 @@ export function createItemSteps({ checks, disk, operationId, sources }) {
     move: moveEntry,
     copy: copyVerified,
     delete: deleteEntry,
+    write: (item) => writeSidecar({ disk, operationId }, item),
     makeDirectory: (item) => disk.ensureDirectory(item.to),
     removeDirectory: removeEmptyDirectory,
   };

@@ -8,8 +8,8 @@ const MAX_STEM_CODE_POINT_COUNT = 48;
 
 const buildTag = (operationId, item) => `proofsheet-${operationId.slice(0, 8)}-${item.position}`;
 
-function splitItemName({ from, isDirectory }) {
-  const name = getBaseName(from.path);
+function splitItemName({ action, from, to, isDirectory }) {
+  const name = getBaseName((action === 'write' ? to : from).path);
   return isDirectory ? { stem: name, extension: '' } : splitFileName(name);
 }
 

@@ -4,7 +4,7 @@ import { buildCopyRollback, isFinishedItem, requeueItem } from '../items';
 import { getParent, isSameLocation } from '../locations';
 import { findFreeLocation } from '../planning/findFreeLocation';
 import { planFileRetry } from './planFileRetry';
-import { planMoveUndo } from './planMoveUndo';
+import { planFileUndo } from './planFileUndo';
 import { planRollback } from './planRollback';
 import { planTreeRetry } from './planTreeRetry';
 
@@ -110,9 +110,9 @@ export function createHistoryPlanner({
       return planDirectoryUndo(storedOperation, { disk, mapping }, options);
     }
     const history = { operation, items };
-    const reversals = await (directory || kind === 'copy'
+    const reversals = await (directory
       ? planRollback({ disk, files, scheduler }, history, options.signal)
-      : planMoveUndo({ disk, groupFiles, scheduler }, history, options.signal));
+      : planFileUndo({ disk, files, groupFiles, scheduler }, history, options.signal));
     const undoItems = (await planCopyRemovals(disk, items)).concat(reversals);
     return { kind, destination: null, firstItem, sourceIds, items: undoItems };
   }

@@ -2,7 +2,13 @@ import { toFileId } from '@/core/fileIdentity';
 import { getBaseName } from '@/core/paths';
 import { forEachBatch, indexInSlices, mapInSlices } from '@/core/slices';
 import { getSharedStem, isSidecarName } from '@/formats/companions';
-import { hasChangedDisk, isFinishedItem, requeueItem, splitIntoGroups } from '../items';
+import {
+  hasChangedDisk,
+  isFinishedItem,
+  isTransferItem,
+  requeueItem,
+  splitIntoGroups,
+} from '../items';
 import { getParent, getSibling, isSameLocation, toLocation } from '../locations';
 import { isReplannedOnRetry } from '../operationRecords';
 import { assignTargets } from '../planning/assignTargets';
@@ -23,6 +29,7 @@ const isDeparture = (group) => group.every((item) => item.isAuxiliary && item.ac
 export async function planFileRetry(dependencies, { operation, items }, options) {
   const { disk, files, groupFiles, planGroupRename, scheduler } = dependencies;
   const action = operation.kind === 'copy' ? 'copy' : 'move';
+  const { joinsPresentPhotos } = operation;
   const followsDisk = isReplannedOnRetry(operation);
   const itemGroups = await scheduler.run(splitIntoGroups(items));
   const hasPartialDeparture = itemGroups.some(
@@ -70,7 +77,7 @@ export async function planFileRetry(dependencies, { operation, items }, options)
   }
 
   async function reviewGroup(group) {
-    const isPhoto = (item) => item.action === action && !isSidecarName(item.from.path);
+    const isPhoto = (item) => isTransferItem(item) && !isSidecarName(item.from.path);
     const isNameTaken = group.some((item) => item.errorCode === 'ALREADY_EXISTS');
     const isReplanned =
       (followsDisk || isNameTaken) &&
@@ -100,7 +107,11 @@ export async function planFileRetry(dependencies, { operation, items }, options)
   });
   const plannedItems = await (operation.kind === 'rename'
     ? planGroupRename(disk, groups, options)
-    : assignTargets({ disk, files, scheduler }, groups, { ...options, action }));
+    : assignTargets({ disk, files, scheduler }, groups, {
+        ...options,
+        action,
+        joinsPresentPhotos,
+      }));
   const newItems = await mapInSlices(scheduler, plannedItems, (item) => {
     const { expected, kept = item.kept } = photosById.get(toFileId(item.from))?.item ?? {};
     return { ...item, expected, kept };

@@ -6,6 +6,27 @@ import { indexRemovedOriginals } from './planTreeRetry';
 
 const ITEMS_PER_SLICE = 200;
 
+const childrenFirst = (first, second) => second.from.path.length - first.from.path.length;
+
+function buildDirectoryRemoval(directory) {
+  const flags = { isDirectory: true, isOptional: true, isAuxiliary: true };
+  return { action: 'removeDirectory', from: directory, ...flags };
+}
+
+/**
+ * Returns the items that remove, where they are empty, the directories of `makeDirectoryItems`. An
+ * item that failed is included, because the transfer of a file then makes its directory.
+ */
+export async function buildDirectoryRemovals(disk, makeDirectoryItems) {
+  const removals = [];
+  for (const { to } of makeDirectoryItems) {
+    if (await disk.hasEntry(to)) {
+      removals.push(buildDirectoryRemoval(to));
+    }
+  }
+  return removals.sort(childrenFirst);
+}
+
 /**
  * Returns the items that reverse a copy, a merge or an unfinished directory move, item by item.
  * What the destination held before stays. A copy is deleted only while its original is identical,
@@ -48,13 +69,17 @@ export async function planRollback({ disk, files, scheduler }, { operation, item
     if (!(await disk.hasEntry(to))) {
       return;
     }
-    const reversal = { from: to, to: from, isDirectory: true };
     if (action === 'removeDirectory') {
       const isIndexed = (await files.findDirectory(to.sourceId, to.path)) !== null;
-      directoryItems.push({ ...reversal, action: 'makeDirectory', isIndexed });
+      directoryItems.push({
+        action: 'makeDirectory',
+        from: to,
+        to: from,
+        isDirectory: true,
+        isIndexed,
+      });
     } else {
-      const removal = { ...reversal, action: 'removeDirectory', isOptional: true };
-      directoryRemovals.push({ ...removal, to: isMove ? from : undefined, isAuxiliary: true });
+      directoryRemovals.push({ ...buildDirectoryRemoval(to), to: isMove ? from : undefined });
     }
   }
 
@@ -74,6 +99,5 @@ export async function planRollback({ disk, files, scheduler }, { operation, item
       await reverseItem(item);
     }
   });
-  const childrenFirst = (first, second) => second.from.path.length - first.from.path.length;
   return directoryItems.reverse().concat(fileItems, directoryRemovals.sort(childrenFirst));
 }

@@ -10,7 +10,8 @@ const getOriginId = (item) => toFileId(item.from);
 
 /** Returns, by the id of its `from`, each item that removed an original after its copy. */
 export async function indexRemovedOriginals(scheduler, items) {
-  const isRemoval = (item) => item.isCleanup && item.action === 'delete' && item.state === 'done';
+  const isRemoval = ({ action, kept, state }) =>
+    action === 'delete' && state === 'done' && !kept?.isOriginal;
   return indexInSlices(scheduler, await filterInSlices(scheduler, items, isRemoval), getOriginId);
 }
 

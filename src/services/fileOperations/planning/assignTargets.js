@@ -1,9 +1,11 @@
 import { throwIfCancelled } from '@/core/errors';
 import { toFileId } from '@/core/fileIdentity';
 import { getBaseName } from '@/core/paths';
+import { forEachInSlices } from '@/core/slices';
 import { getCopySuffix } from '../fileNames';
 import { buildCopyRemoval } from '../items';
 import { getChild, getSibling, isSameLocation, toFoldedId } from '../locations';
+import { createContentFinder } from './createContentFinder';
 import { createNeighborCheck } from './createNeighborCheck';
 import { getNewNames } from './groupNames';
 
@@ -32,7 +34,13 @@ function buildMemberItems(placement, placements, action) {
     return [];
   }
   if (!ownerNames) {
-    return [{ action, from, to, rowId, isPresent }];
+    const item = { action, from, to, rowId, isPresent };
+    return isPresent && action === 'move'
+      ? [
+          { ...item, action: 'copy' },
+          { ...buildCopyRemoval(item), isAuxiliary: true },
+        ]
+      : [item];
   }
   const targetOwnerNames = placements
     .filter((other) => ownerNames.includes(other.member.name))
@@ -49,15 +57,32 @@ function buildMemberItems(placement, placements, action) {
     : [{ ...copyItem, action: 'move', ownerNames }];
 }
 
+async function collectOriginIds(scheduler, groups) {
+  const originIds = new Set();
+  await forEachInSlices(scheduler, groups, ({ members }) =>
+    members.forEach(({ from }) => originIds.add(toFileId(from))),
+  );
+  return originIds;
+}
+
 /**
  * Returns the items that move or copy `groups`, each of which has a `targetDirectory` and, to be
  * renamed, a `targetStem`. A group gets the first suffix under which no member takes an existing
  * name or is tied to another photo, and its items then have `isConflict`. A copy, or a sidecar, may
  * have the name of an identical file; its item has `isPresent`. `freedIds` are the folded ids of
  * the files that will have left before their names are needed.
+ *
+ * With `joinsPresentPhotos`, a photo whose content is in its target directory under any name is not
+ * doubled: the rest of its group joins that file, and a move only removes the original.
  */
 export async function assignTargets({ disk, files, scheduler }, groups, options) {
-  const { action, freedIds = new Set(), signal, onProgress } = options;
+  const { action, freedIds = new Set(), joinsPresentPhotos, usesIndexedHashes } = options;
+  const { signal, onProgress } = options;
+  const leavingGroups = joinsPresentPhotos && action === 'move' ? groups : [];
+  const leavingIds = await collectOriginIds(scheduler, leavingGroups);
+  const contentFinder =
+    joinsPresentPhotos &&
+    createContentFinder({ disk, files, scheduler }, { leavingIds, usesIndexedHashes });
   const isFreed = (location) => freedIds.has(toFoldedId(location));
   const neighborCheck = createNeighborCheck({ disk, files, isFreed, scheduler });
   const originsByTargetId = new Map();
@@ -67,9 +92,15 @@ export async function assignTargets({ disk, files, scheduler }, groups, options)
   async function placeMember(member, to) {
     const { from } = member;
     const placement = { member, from, to, isPresent: false };
+    if (member.presentName) {
+      return { ...placement, isPresent: true };
+    }
     const plannedOrigin = originsByTargetId.get(toFoldedId(to));
     if (plannedOrigin) {
-      return isSameLocation(plannedOrigin, from) ? { ...placement, isPresent: true } : null;
+      const isSameSidecar =
+        joinsPresentPhotos && member.ownerNames && (await disk.hasSameContent(plannedOrigin, from));
+      const isPresent = isSameLocation(plannedOrigin, from) || Boolean(isSameSidecar);
+      return isPresent ? { ...placement, isPresent } : null;
     }
     const isOwnName = (location) => action === 'move' && isSameLocation(location, from);
     const occupants = (await disk.findEquivalentNames(to))
@@ -109,6 +140,11 @@ export async function assignTargets({ disk, files, scheduler }, groups, options)
   }
 
   async function findPlacements(group) {
+    const joinedGroup = contentFinder && (await contentFinder.joinPresentPhoto(group));
+    const joinedPlacements = joinedGroup && (await placeGroup(joinedGroup, 1));
+    if (joinedPlacements) {
+      return { placements: joinedPlacements, isConflict: joinedGroup.isConflict };
+    }
     // Without the last number, many files of one name would each try all earlier suffixes.
     const key = toFoldedId(getTargets(group, 1)[0]);
     for (let copyNumber = nextCopyNumbers.get(key) ?? 1; ; copyNumber += 1) {
@@ -133,6 +169,9 @@ export async function assignTargets({ disk, files, scheduler }, groups, options)
       const { member, from, to } = placement;
       originsByTargetId.set(toFoldedId(to), from);
       neighborCheck.addPlacement(placement);
+      if (contentFinder) {
+        await contentFinder.addPlacement(placement, isConflict);
+      }
       const memberItems = buildMemberItems(placement, placements, action);
       items.push(
         ...memberItems.map((item) => ({ ...item, groupIndex, isConflict, isStemConflict })),

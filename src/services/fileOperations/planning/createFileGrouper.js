@@ -1,7 +1,7 @@
 import { throwIfCancelled } from '@/core/errors';
 import { toFileId } from '@/core/fileIdentity';
 import { forEachInSlices, indexInSlices, mapInSlices, splitIntoBatches } from '@/core/slices';
-import { areCompanions, isPair } from '@/formats/companions';
+import { areCompanions, isPair, isSidecarName } from '@/formats/companions';
 import { toVersion } from '../createDiskView';
 import { getChild, getParent } from '../locations';
 import { indexRelations } from './indexRelations';
@@ -11,7 +11,8 @@ const FILE_PAGE_SIZE = 250;
 // A group is { directory, members }: the files of one directory that get one new stem and one
 // suffix. A member is { name, role, from, rowId, expected }. Its role is selected, companion,
 // sidecar, or sharedSidecar when a file outside the group needs it too. Sidecars come last and also
-// have `ownerNames`. A sharedSidecar has `isUnused` when all its owners are in some group.
+// have `ownerNames`. A sharedSidecar has `isUnused` when all its owners are in some group. A photo
+// has its best known `date`, and `isUnread` until the index has read it.
 
 function toMember({ directory, listing, knownFiles }, fields) {
   const entry = listing.nodesByName.get(fields.name)?.entry;
@@ -24,7 +25,7 @@ function toMember({ directory, listing, knownFiles }, fields) {
 }
 
 /** Returns the group of `names`. `isGrouped(name)` tells whether a file is in any group. */
-function buildGroup(contents, names, { getRole, isGrouped }) {
+function buildGroup(contents, names, { describePhoto, isGrouped }) {
   const { directory, relations } = contents;
   const sidecars = [...new Set(names.flatMap(relations.getSidecarNames))].map((name) => {
     const ownerNames = relations.getOwnerNames(name);
@@ -32,18 +33,25 @@ function buildGroup(contents, names, { getRole, isGrouped }) {
       ? { name, ownerNames, role: 'sidecar' }
       : { name, ownerNames, role: 'sharedSidecar', isUnused: ownerNames.every(isGrouped) };
   });
-  const members = [...names.map((name) => ({ name, role: getRole(name) })), ...sidecars];
+  const members = [...names.map(describePhoto), ...sidecars];
   return { directory, members: members.map((fields) => toMember(contents, fields)) };
 }
 
-/** Returns `name` with the other selected files of its stem and, on request, their companions. */
-function collectNames(name, { relatedNames, isSelected, isSameShot, includesCompanions }) {
+/** Returns `name` with the selected files of its stem and date and, on request, their companions. */
+function collectNames(name, { relatedNames, isSelected, getShot, includesCompanions }) {
   const names = [name];
-  const isOtherShot = (first, second) => areCompanions(first, second) && !isSameShot(first, second);
-  const belongsToGroup = (candidate) =>
-    !names.some((member) => isOtherShot(member, candidate)) &&
-    (isSelected(candidate) ||
-      (includesCompanions && names.some((member) => areCompanions(member, candidate))));
+  const isOtherShot = (first, second) =>
+    areCompanions(first, second) && !isPair(getShot(first), getShot(second));
+
+  function belongsToGroup(candidate) {
+    if (names.some((member) => isOtherShot(member, candidate))) {
+      return false;
+    }
+    return names.some((member) => areCompanions(member, candidate))
+      ? includesCompanions || isSelected(candidate)
+      : isSelected(candidate) && getShot(candidate).date === getShot(name).date;
+  }
+
   // Each added name can add another: a RAW file brings its JPEG, and the JPEG its video.
   let nextName;
   while (
@@ -63,20 +71,27 @@ export function createFileGrouper({ files, listingRepository, scheduler }) {
     return { directory, listing, relations, knownFiles };
   }
 
-  /** Returns, by file id, what isPair compares for `selectedFiles` and their possible companions. */
+  /** Returns, by file id, the date, and what isPair compares, for `selectedFiles` that share their stem. */
   async function loadShots(selectedFiles, getContents) {
     const rowIds = new Set();
     await forEachInSlices(scheduler, selectedFiles, (file) => {
       const { relations, knownFiles } = getContents(file);
       const names = relations.getRelatedNames(file.name);
-      if (names.some((name) => areCompanions(file.name, name))) {
+      if (names.some((name) => name !== file.name && !isSidecarName(name))) {
         names.forEach((name) => knownFiles.has(name) && rowIds.add(knownFiles.get(name).rowId));
       }
     });
     const shotsByFileId = new Map();
     for (const page of splitIntoBatches([...rowIds], FILE_PAGE_SIZE)) {
-      for (const { id, name, takenAt, takenAtSource, camera } of await files.getFiles(page)) {
-        shotsByFileId.set(id, { name, takenAt, takenAtSource, camera });
+      for (const file of await files.getFiles(page)) {
+        const { id, name, takenAt, takenAtSource, camera, correctedDate } = file;
+        shotsByFileId.set(id, {
+          name,
+          takenAt,
+          takenAtSource,
+          camera,
+          date: correctedDate ?? takenAt,
+        });
       }
     }
     return shotsByFileId;
@@ -94,6 +109,12 @@ export function createFileGrouper({ files, listingRepository, scheduler }) {
     const getContents = (file) => contentsById.get(toFileId(getParent(file)));
     const shotsByFileId = await loadShots(selectedFiles, getContents);
 
+    function describePhoto(name, fileId) {
+      const selectedFile = filesById.get(fileId);
+      const { date, isUnread } = selectedFile ?? shotsByFileId.get(fileId) ?? {};
+      return { name, role: selectedFile ? 'selected' : 'companion', date, isUnread };
+    }
+
     const groupedIds = new Set();
     const nameLists = [];
     await forEachInSlices(scheduler, selectedFiles, (file) => {
@@ -102,13 +123,12 @@ export function createFileGrouper({ files, listingRepository, scheduler }) {
       }
       const contents = getContents(file);
       const toId = (name) => toFileId(getChild(contents.directory, name));
-      const getShot = (name) => shotsByFileId.get(toId(name)) ?? { name };
       const names = collectNames(file.name, {
         relatedNames: contents.relations
           .getRelatedNames(file.name)
           .filter((name) => !groupedIds.has(toId(name))),
         isSelected: (name) => filesById.has(toId(name)),
-        isSameShot: (name, otherName) => isPair(getShot(name), getShot(otherName)),
+        getShot: (name) => shotsByFileId.get(toId(name)) ?? { name, date: null },
         includesCompanions,
       });
       names.forEach((name) => groupedIds.add(toId(name)));
@@ -117,7 +137,7 @@ export function createFileGrouper({ files, listingRepository, scheduler }) {
     throwIfCancelled(signal);
     return mapInSlices(scheduler, nameLists, ({ contents, names, toId }) =>
       buildGroup(contents, names, {
-        getRole: (name) => (filesById.has(toId(name)) ? 'selected' : 'companion'),
+        describePhoto: (name) => describePhoto(name, toId(name)),
         isGrouped: (name) => groupedIds.has(toId(name)),
       }),
     );

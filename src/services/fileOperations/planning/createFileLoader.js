@@ -7,13 +7,25 @@ const FILE_PAGE_SIZE = 250;
 
 export const getRowId = ({ rowId }) => rowId;
 
-/** Loads what planning needs of indexed files: the location, `name` and `expected`. */
+const isUnread = (file) => !file.hasCurrentMetadata && file.indexState !== 'failed';
+
+/** Loads what planning needs of indexed files: the location, `name`, `expected` and the date. */
 export function createFileLoader({ files, relocationRepository, scheduler, sources }) {
   /** Without an mtime, only the hash shows an edit that keeps the size. */
-  function toPlannedFile({ rowId, sourceId, path, name, sizeBytes, providerMtime, ...file }) {
+  function toPlannedFile(file) {
+    const { rowId, sourceId, path, name, sizeBytes, providerMtime } = file;
     const isHashComparable = !file.isLocationRedacted && sources.hasLocationAccess();
     const hash = providerMtime === null && isHashComparable ? file.hash : null;
-    return { rowId, sourceId, path, name, expected: { sizeBytes, mtime: providerMtime, hash } };
+    const expected = { sizeBytes, mtime: providerMtime, hash };
+    return {
+      rowId,
+      sourceId,
+      path,
+      name,
+      expected,
+      date: file.correctedDate ?? file.takenAt,
+      isUnread: isUnread(file),
+    };
   }
 
   async function loadPages(rowIds, loadPage) {

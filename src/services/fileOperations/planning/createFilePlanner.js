@@ -1,12 +1,17 @@
 import { CodedError } from '@/core/errors';
 import { getBaseName } from '@/core/paths';
 import { filterInSlices, forEachInSlices, indexInSlices, mapInSlices } from '@/core/slices';
-import { buildNumberedStem, getExtensions, parseStem, removeTypedExtension } from '../fileNames';
+import { parseStem } from '../fileNames';
 import { getChild, isSameLocation, toFoldedId } from '../locations';
+import { usesCaptureTime } from '../namePattern';
 import { assignTargets } from './assignTargets';
 import { getRowId } from './createFileLoader';
+import { assertDatesAreRead, createGroupNamer, getCaptureTime, getFilingPath } from './filingRules';
 import { sortForNumbering } from './groupNames';
 import { orderMoves } from './orderMoves';
+import { addDirectoryItems, resolveTargetDirectories } from './targetDirectories';
+
+const NO_FILING = { scheme: 'none', baseName: '' };
 
 /**
  * Turns a request to rename, move or copy indexed files into a plan. Planning reads the disk and
@@ -26,7 +31,7 @@ export function createFilePlanner({
   }
 
   /**
-   * Returns the groups that a rename of `rowIds` gives one new stem each, for planRename. `ageRank`
+   * Returns the groups of `rowIds`, for planRename and planFiling. `ageRank`
    * is the index of a group by date and then by name.
    */
   async function selectGroups(rowIds, { signal } = {}) {
@@ -43,6 +48,10 @@ export function createFilePlanner({
     }));
   }
 
+  function assertValidNames(items) {
+    return forEachInSlices(scheduler, items, ({ to }) => to && parseStem(getBaseName(to.path)));
+  }
+
   /** Returns the items that give `groups` their `targetStem`, which may be that of another. */
   async function planGroupRename(disk, groups, options) {
     const freedIds = new Set();
@@ -53,56 +62,85 @@ export function createFilePlanner({
     );
     const renameOptions = { ...options, action: 'move', freedIds };
     const items = await assignTargets({ disk, files, scheduler }, groups, renameOptions);
-    await forEachInSlices(scheduler, items, ({ to }) => to && parseStem(getBaseName(to.path)));
+    await assertValidNames(items);
     return scheduler.run(orderMoves(items), { signal: options?.signal });
   }
 
-  /** `naming` is `{ baseName }` for one group and `{ baseName, firstNumber, order }` for several. */
+  /** `naming` is `{ baseName, firstNumber, order }`, and `baseName` is a name pattern. */
   async function planRename(groups, naming, options) {
-    const names = groups[0].members.map((member) => member.name);
-    const stem = removeTypedExtension(naming.baseName.trim(), names);
-    const baseName = parseStem(stem, getExtensions(names[0]));
-    const getStem = (index) =>
-      groups.length === 1
-        ? baseName
-        : buildNumberedStem({ ...naming, baseName }, index, groups.length);
+    if (usesCaptureTime(naming.baseName)) {
+      assertDatesAreRead(groups);
+    }
+    const getStem = createGroupNamer(groups, naming);
     const renamedGroups = await mapInSlices(
       scheduler,
       sortForNumbering(groups, naming.order),
       (group, index) => ({
         ...group,
         targetDirectory: group.directory,
-        targetStem: getStem(index),
+        targetStem: getStem(group, index),
       }),
     );
     const items = await planGroupRename(openDisk(), renamedGroups, options);
     return { kind: 'rename', destination: null, items };
   }
 
+  /** Each of `groups` has a `targetDirectory` in `destination`, which need not exist yet. */
   async function planGroupTransfer(kind, groups, destination, options) {
     const disk = openDisk();
     await disk.requireEntry(destination);
+    const isInPlace = ({ directory, targetDirectory, targetStem }) =>
+      kind === 'move' && targetStem === undefined && isSameLocation(directory, targetDirectory);
     const movingGroups = await filterInSlices(
       scheduler,
-      groups,
-      (group) => kind === 'copy' || !isSameLocation(group.directory, group.targetDirectory),
+      await resolveTargetDirectories({ disk, scheduler }, groups, destination),
+      (group) => !isInPlace(group),
     );
-    if (movingGroups.length === 0) {
+    const transferOptions = { ...options, action: kind, usesIndexedHashes: true };
+    const fileItems = await assignTargets(
+      { disk, files, scheduler },
+      movingGroups,
+      transferOptions,
+    );
+    if (fileItems.length === 0) {
       throw new CodedError('SAME_DIRECTORY', `The files are already in path ${destination.path}`);
     }
-    const transferOptions = { ...options, action: kind };
-    const items = await assignTargets({ disk, files, scheduler }, movingGroups, transferOptions);
-    return { kind, destination, items };
+    const items = await addDirectoryItems({ disk, scheduler }, fileItems, {
+      groups: movingGroups,
+      destination,
+    });
+    return { kind, destination, joinsPresentPhotos: options?.joinsPresentPhotos, items };
   }
 
-  /** `kind` is move or copy. */
-  async function planTransfer(kind, rowIds, destination, options = {}) {
-    const groups = await groupWithCompanions(await fileLoader.requireFiles(rowIds), options.signal);
-    const targetedGroups = await mapInSlices(scheduler, groups, (group) => ({
-      ...group,
-      targetDirectory: destination,
-    }));
-    return planGroupTransfer(kind, targetedGroups, destination, options);
+  /** Moves or copies `groups` of selectGroups into the directories, and under the names, of `filing`. */
+  async function planFiling(kind, groups, destination, { filing, ...options }) {
+    const { scheme, undatedName, baseName } = filing;
+    const [hasDirectories, hasNames] = [scheme !== 'none', baseName.trim() !== ''];
+    if (hasDirectories || usesCaptureTime(baseName)) {
+      assertDatesAreRead(groups);
+    }
+    const getStem = hasNames ? createGroupNamer(groups, { baseName }) : () => undefined;
+    const targetedGroups = await mapInSlices(
+      scheduler,
+      hasNames ? sortForNumbering(groups) : groups,
+      (group, index) => ({
+        ...group,
+        targetDirectory: getChild(destination, getFilingPath(filing, getCaptureTime(group))),
+        targetStem: getStem(group, index),
+      }),
+    );
+    const transferOptions = { ...options, joinsPresentPhotos: hasDirectories || hasNames };
+    const plan = await planGroupTransfer(kind, targetedGroups, destination, transferOptions);
+    if (hasNames) {
+      await assertValidNames(plan.items);
+    }
+    return { ...plan, undatedPath: hasDirectories ? undatedName : undefined };
+  }
+
+  /** Moves or copies files into `destination` itself, under their names. */
+  async function planTransfer(kind, rowIds, destination, options) {
+    const groups = await selectGroups(rowIds, options);
+    return planFiling(kind, groups, destination, { ...options, filing: NO_FILING });
   }
 
   async function planDuplicateMove(duplicates, destination, options = {}) {
@@ -126,6 +164,7 @@ export function createFilePlanner({
     planRename,
     planGroupRename,
     planTransfer,
+    planFiling,
     planGroupTransfer,
     planDuplicateMove,
   };

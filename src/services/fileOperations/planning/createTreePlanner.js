@@ -4,21 +4,9 @@ import { filterInSlices, forEachInSlices, mapInSlices } from '@/core/slices';
 import { isTrashPath } from '@/core/trashPaths';
 import { getSharedStem } from '@/formats/companions';
 import { buildCopyRemoval } from '../items';
-import { getChild, getParent, getSibling, isSameLocation } from '../locations';
+import { getParent, isSameLocation } from '../locations';
 import { assignTargets } from './assignTargets';
-import { findFreeLocation } from './findFreeLocation';
-
-/** A subdirectory merges into the directory that has its name in any letter case. */
-async function findTargetDirectory(disk, parent, name) {
-  const location = getChild(parent, name);
-  const equivalentNames = await disk.findEquivalentNames(location);
-  for (const candidate of [name, ...equivalentNames].map((other) => getSibling(location, other))) {
-    if ((await disk.findEntry(candidate))?.isDirectory) {
-      return candidate;
-    }
-  }
-  return (await findFreeLocation(disk, { directory: parent, stem: name })).location;
-}
+import { findTargetDirectory } from './targetDirectories';
 
 /** A group of which a part has already arrived keeps the names that it had in that run. */
 function applyPreviousTargets(group, previousTargetsById) {

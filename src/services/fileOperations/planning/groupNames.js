@@ -6,15 +6,21 @@ export const NUMBERING_ORDERS = ['oldestFirst', 'asSelected'];
 
 /** Returns the new name of each of `members` when `getStem(oldStem)` is their new stem. */
 export function getNewNames(members, getStem) {
-  const renameFile = (name) => getStem(getSharedStem(name)) + getExtensions(name);
-  return members.map(({ name, ownerNames }) => {
+  const renameFile = ({ name, presentName }) =>
+    presentName ?? getStem(getSharedStem(name)) + getExtensions(name);
+  return members.map((member) => {
+    const { name, ownerNames } = member;
     if (!ownerNames) {
-      return renameFile(name);
+      return renameFile(member);
     }
-    const owners = members.filter((member) => ownerNames.includes(member.name));
+    const owners = members.filter((other) => ownerNames.includes(other.name));
     // The sidecar of a Live Photo is named after its still.
-    const owner = owners.find((member) => getMediaType(member.name) === 'image') ?? owners[0];
-    return getRenamedSidecarName(name, owner.name, renameFile(owner.name));
+    const owner = owners.find((other) => getMediaType(other.name) === 'image') ?? owners[0];
+    // An identical file can spell its extension differently: a.jpg.xmp joins it as b.jpeg.xmp.
+    if (owner.presentName && name.startsWith(`${owner.name}.`)) {
+      return owner.presentName + name.slice(owner.name.length);
+    }
+    return getRenamedSidecarName(name, owner.name, renameFile(owner));
   });
 }
 

@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText, Button } from '@/components/atoms';
+import { useFormatters } from '@/translations/useFormatters';
+import { useOperationTexts } from '../useOperationTexts';
+import { useStyles } from './styles';
+
+/** Trying again changes nothing about these. */
+const FINAL_ERROR_CODES = ['SAME_DIRECTORY', 'DATES_NOT_READ', 'NAME_TOO_LONG'];
+
+const formatPath = (path) => path.split('/').join(' / ');
+
+function Summary({ kind, filing, summary }) {
+  const { t } = useTranslation();
+  const { examplePaths, conflictPath, conflictCount } = summary;
+  const { directoryCount, presentCount, undatedCount } = summary;
+  const sentences = [
+    filing.scheme !== 'none' &&
+      directoryCount > 0 &&
+      t('operations:filing.directories', { count: directoryCount }),
+    undatedCount > 0 &&
+      t('operations:filing.undated', { count: undatedCount, name: filing.undatedName }),
+    presentCount > 0 && t('operations:filing.present', { count: presentCount }),
+    presentCount > 0 && kind === 'move' && t('operations:filing.presentRemoved'),
+  ].filter(Boolean);
+
+  return (
+    <>
+      {examplePaths.map((path) => (
+        <AppText key={path} variant="caption" numberOfLines={1} ellipsizeMode="middle">
+          {formatPath(path)}
+        </AppText>
+      ))}
+      {sentences.length > 0 && (
+        <AppText variant="caption" color="secondaryText">
+          {sentences.join(' ')}
+        </AppText>
+      )}
+      {conflictCount > 0 && (
+        <AppText variant="captionStrong" color="dangerText">
+          {t('operations:filing.conflicts', {
+            count: conflictCount,
+            path: formatPath(conflictPath),
+          })}
+        </AppText>
+      )}
+    </>
+  );
+}
+
+/** Shows the result of `query`, which plans a move or copy with `filing`. */
+export function FilingPreview({ kind, filing, query }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { formatError } = useFormatters();
+  const { addSourceName } = useOperationTexts();
+  const { data, error } = query;
+
+  return (
+    <View aria-live="polite" aria-busy={query.isFetching} style={styles.preview}>
+      {query.isPending && (
+        <AppText variant="caption" color="secondaryText">
+          {t('operations:filing.checking')}
+        </AppText>
+      )}
+      {query.isSuccess && <Summary kind={kind} filing={filing} summary={data.summary} />}
+      {error && (
+        <AppText variant="captionStrong" color="dangerText">
+          {formatError(addSourceName(error))}
+        </AppText>
+      )}
+      {error && !FINAL_ERROR_CODES.includes(error.code) && (
+        <Button size="small" title={t('operations:retry')} onPress={() => query.refetch()} />
+      )}
+    </View>
+  );
+}

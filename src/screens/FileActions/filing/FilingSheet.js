@@ -1,0 +1,98 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, SegmentedControl } from '@/components/atoms';
+import { ListRow, Section, Sheet } from '@/components/molecules';
+import { getParentPath } from '@/core/paths';
+import { useDebouncedValue } from '@/screens/Search/MetadataTab/useDebouncedValue';
+import { SOURCE_KIND_ICONS } from '@/screens/sourceKindIcons';
+import { findPatternError } from '@/services/fileOperations/fileNames';
+import { DIRECTORY_SCHEMES } from '@/services/fileOperations/planning/filingRules';
+import { useAppServices } from '@/store/AppContext';
+import { useFilingPlanQuery } from '@/store/queries/operationQueries';
+import { useFormatters } from '@/translations/useFormatters';
+import { useOperationTexts } from '../useOperationTexts';
+import { FilingPreview } from './FilingPreview';
+import { PatternField } from './PatternField';
+import { useStyles } from './styles';
+
+function DestinationRow({ destination, onPress }) {
+  const { t } = useTranslation();
+  const { sources } = useAppServices();
+  const { formatLocation, formatName } = useOperationTexts();
+  const { sourceId, path } = destination;
+  return (
+    <ListRow
+      icon={SOURCE_KIND_ICONS[sources.getSource(sourceId)?.kind]}
+      title={formatName(destination)}
+      subtitle={path === '' ? undefined : formatLocation({ sourceId, path: getParentPath(path) })}
+      label={t('operations:filing.destination', { path: formatLocation(destination) })}
+      hasChevron
+      onPress={onPress}
+    />
+  );
+}
+
+/**
+ * Asks where and under which names `groups` are moved or copied. Closes with
+ * `{ destination, filing, plan }`; `plan` is that of the preview, unless it is still being made.
+ * `chooseDestination(current)` resolves with another destination, or with undefined.
+ */
+export function FilingSheet({ kind, groups, initialDestination, chooseDestination, onClose }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { formatError } = useFormatters();
+  const [destination, setDestination] = useState(initialDestination);
+  const [scheme, setScheme] = useState(DIRECTORY_SCHEMES[0]);
+  const [baseName, setBaseName] = useState('');
+  const filing = { scheme, baseName, undatedName: t('operations:filing.undatedName') };
+  const patternError = baseName.trim() === '' ? null : findPatternError(baseName);
+  const previewName = useDebouncedValue(patternError ? '' : baseName);
+  const previewFiling = { ...filing, baseName: previewName };
+  const query = useFilingPlanQuery({ kind, groups, destination, filing: previewFiling });
+  const isPreviewCurrent = previewName === baseName && !query.isFetching;
+  const fileCount = groups.reduce((count, group) => count + group.members.length, 0);
+
+  async function changeDestination() {
+    setDestination((await chooseDestination(destination)) ?? destination);
+  }
+
+  function submitFiling() {
+    onClose({ destination, filing, plan: isPreviewCurrent ? query.data.plan : undefined });
+  }
+
+  return (
+    <Sheet title={t(`operations:filing.title.${kind}`, { count: fileCount })} onDismiss={onClose}>
+      <View style={styles.form}>
+        <DestinationRow destination={destination} onPress={changeDestination} />
+        <Section title={t('operations:filing.schemeTitle')}>
+          <SegmentedControl
+            label={t('operations:filing.schemeTitle')}
+            options={DIRECTORY_SCHEMES.map((value) => ({
+              value,
+              title: t(`operations:filing.schemes.${value}`),
+            }))}
+            value={scheme}
+            onChange={setScheme}
+          />
+        </Section>
+        <Section title={t('operations:filing.namesTitle')}>
+          <PatternField
+            label={t('operations:rename.name')}
+            placeholder={t('operations:filing.keepNames')}
+            value={baseName}
+            errorText={patternError ? formatError(patternError) : undefined}
+            onChange={setBaseName}
+          />
+        </Section>
+        {!patternError && <FilingPreview kind={kind} filing={previewFiling} query={query} />}
+        <Button
+          variant="primary"
+          title={t(`operations:kinds.${kind}`)}
+          isDisabled={patternError !== null || (isPreviewCurrent && query.isError)}
+          onPress={submitFiling}
+        />
+      </View>
+    </Sheet>
+  );
+}
