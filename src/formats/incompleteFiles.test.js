@@ -1,4 +1,4 @@
-import { encodeUint32, joinBytes } from '@dev/testing/formats/binary';
+import { encodeIntegers, encodeUint32, joinBytes } from '@dev/testing/formats/binary';
 import { buildTiff } from '@dev/testing/formats/buildImageFiles';
 import { buildBox, buildHeif, buildVideo } from '@dev/testing/formats/buildIsoMedia';
 import { buildNoise, buildNoiseImage } from '@dev/testing/formats/buildNoise';
@@ -90,4 +90,29 @@ test('a TIFF of one page is whole with garbage for the next directory', async ()
   const info = await readFromMemory(buildTiff({ tags: { next: 0x7fffffff } }));
 
   expect(info).toMatchObject({ format: 'tiff', isAnimated: false });
+});
+
+describe('a variable-rate RW2', () => {
+  const buildStripeTable = (value) =>
+    tiffValue.bytes(joinBytes([1, 0], encodeIntegers(4, [value], true)));
+  const rw2 = appendData((position) =>
+    buildTiffStructure(
+      {
+        ...{ 4: 0, 5: 0, 6: 35, 7: 40, 0x2d: 8 },
+        0x44: buildStripeTable(position),
+        0x46: buildStripeTable(DATA.length * 8),
+      },
+      { magicNumber: 0x55 },
+    ),
+  );
+
+  test('is read when it is whole', async () => {
+    expect((await readFromMemory(rw2)).format).toBe('rw2');
+  });
+
+  test('is incomplete without the end of its last stripe', async () => {
+    await expect(readFromMemory(rw2.subarray(0, -1))).rejects.toMatchObject({
+      code: 'INCOMPLETE_FILE',
+    });
+  });
 });

@@ -13,6 +13,7 @@ export const MAX_PREVIEW_BYTES = 48 * MIB;
 /** One EXIF, XMP or IPTC block, after decompression. */
 export const MAX_BLOCK_BYTES = 2 * MIB;
 /** One XMP packet is parsed in one step that holds the thread. Namespaces count as tags. */
+export const MAX_XMP_BYTES = 256 * KIB;
 export const MAX_XML_TAG_COUNT = 20_000;
 export const MAX_XML_NAME_COUNT = 1000;
 export const MAX_XML_FAULT_COUNT = 16;

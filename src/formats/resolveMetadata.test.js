@@ -1,7 +1,7 @@
 import { buildJpeg } from '@dev/testing/formats/buildImageFiles';
 import { buildExif, buildXmp } from '@dev/testing/formats/buildMetadata';
 import { readFromMemory } from '@dev/testing/formats/readFromMemory';
-import { MAX_BLOCK_BYTES, MAX_TAKEOUT_BYTES, MAX_XML_TAG_COUNT } from './limits';
+import { MAX_BLOCK_BYTES, MAX_TAKEOUT_BYTES, MAX_XML_TAG_COUNT, MAX_XMP_BYTES } from './limits';
 import { mergeRecords } from './metadata/mergeRecords';
 import { resolveMetadata } from './resolveMetadata';
 
@@ -69,6 +69,7 @@ test('takes rating 0 from the sidecar', () => {
 
 test.each([
   ['truncated', () => buildXmp({ keywords: ['new', 'newer'] }).subarray(0, -90)],
+  ['too long to parse', () => buildXmp({ keywords: ['new'], caption: 'x'.repeat(MAX_XMP_BYTES) })],
   ['too long', () => buildXmp({ keywords: ['new'], elements: ' '.repeat(MAX_BLOCK_BYTES) })],
   [
     'of too many tags',
@@ -184,4 +185,12 @@ describe('a date in the file name', () => {
 
     expect(resolveMetadata(input)).toEqual(SCAN_METADATA);
   });
+});
+
+test('reads a sidecar that only its edit history makes too long to parse', () => {
+  const elements = `<xmpMM:History>${'x'.repeat(MAX_XMP_BYTES)}</xmpMM:History>`;
+
+  const { iptcKeywords } = applySidecar(embedded, buildXmp({ keywords: ['new'], elements }));
+
+  expect(iptcKeywords).toEqual(['new']);
 });

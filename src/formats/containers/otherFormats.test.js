@@ -56,6 +56,13 @@ test('refuses a video that ends with its movie box', async () => {
   });
 });
 
+test.each([0, 0xffffffff])('reads an AVI that was streamed with RIFF length %d', async (length) => {
+  const avi = encodeWithFfmpeg('avi');
+  avi.writeUInt32LE(length, 4);
+
+  expect(await readFromMemory(avi)).toMatchObject({ format: 'avi', durationSec: null });
+});
+
 test('reads the date that a camera wrote into an AVI', async () => {
   const dateChunk = joinBytes('IDIT\x1a\0\0\0Mon Mar  3 09:44:56 2008\n\0');
   const avi = encodeWithFfmpeg('avi');

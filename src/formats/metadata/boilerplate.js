@@ -15,7 +15,8 @@ const BOILERPLATE_PATTERNS = [
   /^(bmd|bsh|bst|bt[frmy]\w*|cof|dav|dig|edf|fbt|hdr(pl)?|mde|nfd|nor|oz\w{3}|ptr|qrf|rbt|rhdr|sdr\w*|smart)$/,
   /^(created with (the )?gimp|lead technologies inc|processed with vsco|creator: gd-jpeg|jpeg encoder)/i,
   // Tuning values, such as "filter: 0; fileterIntensity: 0.0; filterMask: 0;".
-  /^([\w-]+ ?[:=] ?[^\s;,]*[;,\s]+){3}/,
+  /^([\w-]+ ?[:=] ?(-?[\d.]*|null|true|false)[;,\s]+){3}/,
+  /^([\w-]+[:=][^\s;,]*;\s*){3}/,
   // Binary data, or no letter or digit.
   /[\x01-\x08\x0e-\x1f]|^[\s!-/:-@[-`{-~]*$|^0+$/,
 ];

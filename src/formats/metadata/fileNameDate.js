@@ -10,6 +10,8 @@ import {
 
 // 20190714 or 2019-07-14, with no digit before it. Captures what precedes it and the separator.
 const DATE_PATTERN = /(^|\D)((?:19|20)\d\d)([-_. ]?)(\d\d)\3(\d\d)/g;
+/** 24.12.1998. With dots the day comes first; with other separators it depends on the country. */
+const DAY_FIRST_PATTERN = /(^|[^\d.])(\d\d)\.(\d\d)\.((?:19|20)\d\d)(?!\.?\d)/g;
 // _154733, _220651983, -21-58-10-982, " at 4.38.44 PM", " um 10.45.52".
 const SEPARATED_TIME_PATTERN =
   /^(?:[-_ T]|,? \S{1,5} | a las | à | - )(\d\d?)([-_.: h])(\d\d)(?:\2|m)(\d\d)(?!\d)(?:\s?([ap])\.?\s?m\b)?/i;
@@ -59,7 +61,9 @@ function parseMatch([, , year, separator, month, day], remainder, offset) {
 
 /** Returns the capture time that `fileName` states, or null. A name in UTC has offset +00:00. */
 export function parseFileNameDate(fileName) {
-  const stem = splitFileName(fileName).stem.replace(HEXADECIMAL_ID_PATTERN, '#');
+  const stem = splitFileName(fileName)
+    .stem.replace(HEXADECIMAL_ID_PATTERN, '#')
+    .replace(DAY_FIRST_PATTERN, '$1$4-$3-$2');
   const offset = UTC_NAME_PATTERN.test(stem) ? 'Z' : undefined;
   for (const match of stem.matchAll(DATE_PATTERN)) {
     const captureTime = parseMatch(match, stem.slice(match.index + match[0].length), offset);

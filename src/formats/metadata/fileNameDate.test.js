@@ -1,6 +1,7 @@
 import { parseFileNameDate } from './fileNameDate';
 
 test.each([
+  ['24.12.1998 Weihnachten.jpg', '1998-12-24'],
   ['IMG-20171218-WA0028.jpg', '2017-12-18'],
   ['WhatsApp Image 2021-10-23 at 4.38.44 PM.jpeg', '2021-10-23T16:38:44'],
   ['WhatsApp Image 2021-10-23 at 12.08.44 AM (2).jpeg', '2021-10-23T00:08:44'],

@@ -69,12 +69,15 @@ describe('EXIF', () => {
     expect(metadata.descriptions).toEqual([]);
   });
 
-  test.each(['My first digital camera', '祖母', '1978', 'Left: Anna, right: Ben'])(
-    'keeps the description "%s"',
-    async (text) => {
-      expect((await readExifMetadata({ 0x010e: text })).descriptions).toEqual([text]);
-    },
-  );
+  test.each([
+    'My first digital camera',
+    '祖母',
+    '1978',
+    'Left: Anna, right: Ben',
+    'Who: Anna, Where: Rome, When: 1978, in May',
+  ])('keeps the description "%s"', async (text) => {
+    expect((await readExifMetadata({ 0x010e: text })).descriptions).toEqual([text]);
+  });
 
   test('does not repeat the caption as a description', async () => {
     const exif = buildMainTags({ 0x010e: 'Sea' });

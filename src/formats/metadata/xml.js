@@ -10,7 +10,7 @@ const CONTROL_CHARACTER_PATTERN = /[\0-\x08\x0b\x0c\x0e-\x1f]/g;
 const NAME_PATTERN = /<[^\s<>/]*|xmlns:?[^\s=]*/g;
 
 /** xmldom 0.8 searches the whole text once for each distinct tag name. */
-function isWithinLimits(text) {
+export function isWithinXmlLimits(text) {
   const names = text.match(NAME_PATTERN) ?? [];
   return names.length <= MAX_XML_TAG_COUNT && new Set(names).size <= MAX_XML_NAME_COUNT;
 }
@@ -34,7 +34,7 @@ function createParser() {
 export function parseXml(bytes) {
   const text = decodeText(bytes).replace(CONTROL_CHARACTER_PATTERN, '');
   const start = text.indexOf('<');
-  if (start === -1 || !isWithinLimits(text)) {
+  if (start === -1 || !isWithinXmlLimits(text)) {
     return null;
   }
   try {

@@ -1,6 +1,7 @@
 // exifr 7.1.3 is not used for XMP, because it turns the keyword "007" into the number 7.
 
-import { findSignature } from '../bytes';
+import { concatenateBytes, findSignature } from '../bytes';
+import { MAX_XMP_BYTES } from '../limits';
 import { getChildElements, parseXml } from './xml';
 
 const PREFIXES_BY_NAMESPACE = new Map([
@@ -27,6 +28,12 @@ const PREFIXES_BY_NAMESPACE = new Map([
   ['http://ns.google.com/photos/1.0/container/', 'Container'],
   ['http://ns.google.com/photos/1.0/container/item/', 'Item'],
 ]);
+/** Edit histories, masks and pictures, which make a packet large and are never read. */
+const BULKY_ELEMENT_NAMES = [
+  ...['photoshop:DocumentAncestors', 'xmpMM:History', 'xmpMM:Pantry', 'xmp:Thumbnails'],
+  ...['crs:MaskGroupBasedCorrections', 'crs:PaintBasedCorrections', 'crs:RetouchAreas'],
+  ...['darktable:history', 'darktable:masks_history'],
+];
 const LIST_NAMES = ['rdf:Bag', 'rdf:Seq', 'rdf:Alt'];
 
 /** Returns a name with its conventional prefix. Some writers misspell or omit the namespace. */
@@ -80,13 +87,35 @@ function hasEndTag(bytes, element) {
   return findSignature(bytes, `</${element.tagName}`) !== -1;
 }
 
+function omitElement(bytes, name) {
+  const endTag = `</${name}>`;
+  const start = findSignature(bytes, `<${name}>`);
+  const end = start === -1 ? -1 : findSignature(bytes, endTag, start);
+  return end === -1
+    ? bytes
+    : concatenateBytes([bytes.subarray(0, start), bytes.subarray(end + endTag.length)]);
+}
+
+/** Returns `bytes` within MAX_XMP_BYTES, without padding and bulky elements if need be, or null. */
+function fitPacket(bytes) {
+  if (bytes.length <= MAX_XMP_BYTES) {
+    return bytes;
+  }
+  const endTag = '</x:xmpmeta>';
+  const end = findSignature(bytes, endTag);
+  const unpadded = end === -1 ? bytes : bytes.subarray(0, end + endTag.length);
+  const packet = BULKY_ELEMENT_NAMES.reduce(omitElement, unpadded);
+  return packet.length <= MAX_XMP_BYTES ? packet : null;
+}
+
 /**
  * Returns the top-level properties of an XMP packet as `{ getText, getTexts, getStructures }`, each
  * of which takes a name such as "dc:subject". A structure has the same functions for its fields. A
- * damaged packet has no properties.
+ * damaged or huge packet has no properties.
  */
 export function parseXmpProperties(bytes) {
-  const root = parseXml(bytes);
+  const packet = fitPacket(bytes);
+  const root = packet && parseXml(packet);
   const rdf = root && (getName(root) === 'rdf:RDF' ? root : selectChildren(root, 'rdf:RDF')[0]);
-  return createStructure(rdf && hasEndTag(bytes, rdf) ? getChildElements(rdf) : []);
+  return createStructure(rdf && hasEndTag(packet, rdf) ? getChildElements(rdf) : []);
 }

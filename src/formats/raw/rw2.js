@@ -1,6 +1,7 @@
+import { readUint } from '../bytes';
 import { readEmbeddedJpeg } from '../containers/jpeg';
 import { assertWithinFile, readOptionalPart } from '../corruption';
-import { readNumber, readSize } from '../tiff/directories';
+import { readNumber, readSize, readTagBytes } from '../tiff/directories';
 import { TAG } from '../tiff/tags';
 import { readRawPicture } from './rawPicture';
 
@@ -9,6 +10,8 @@ const PANASONIC_TAG = {
   height: 0x0003,
   rawFormat: 0x002d,
   jpeg: 0x002e,
+  stripeOffsets: 0x0044,
+  stripeBitCounts: 0x0046,
   dataOffset: 0x0118,
 };
 const NO_OFFSET = 0xffffffff;
@@ -26,11 +29,33 @@ async function readRectangleSize(directory, tags) {
   return right > left && bottom > top ? { width: right - left, height: bottom - top } : null;
 }
 
+/** A stripe table is a count of two bytes, then values of four. */
+async function readStripeTable(main, tag) {
+  const table = (await readTagBytes(main, tag)) ?? [];
+  const count = table.length < 2 ? 0 : readUint(table, 0, 2, main.tiff.isLittleEndian);
+  return Array.from({ length: Math.min(count, Math.floor((table.length - 2) / 4)) }, (_, index) =>
+    readUint(table, 2 + index * 4, 4, main.tiff.isLittleEndian),
+  );
+}
+
+/** The variable-rate format lists its stripes, as panasonicC8_load_raw in LibRaw reads them. */
+async function assertStripesAreComplete(reader, main) {
+  const offsets = await readStripeTable(main, PANASONIC_TAG.stripeOffsets);
+  const bitCounts = await readStripeTable(main, PANASONIC_TAG.stripeBitCounts);
+  offsets.forEach((offset, index) =>
+    assertWithinFile(reader, offset + Math.ceil((bitCounts[index] ?? 0) / 8), 'RW2 stripe'),
+  );
+}
+
 /**
  * The stated length of the sensor data is 0 or too large in most models, so the pixels bound it.
  */
 async function assertSensorDataIsComplete(reader, main) {
   assertWithinFile(reader, main.cutValueEnds.get(PANASONIC_TAG.jpeg) ?? 0, 'RW2 preview');
+  const hasFixedRate = (await readNumber(main, PANASONIC_TAG.rawFormat)) <= MAX_FIXED_RATE_FORMAT;
+  if (!hasFixedRate) {
+    await assertStripesAreComplete(reader, main);
+  }
   const position =
     (await readNumber(main, PANASONIC_TAG.dataOffset)) ??
     (await readNumber(main, TAG.stripOffsets));
@@ -38,7 +63,6 @@ async function assertSensorDataIsComplete(reader, main) {
     return;
   }
   const size = await readSize(main, PANASONIC_TAG.width, PANASONIC_TAG.height);
-  const hasFixedRate = (await readNumber(main, PANASONIC_TAG.rawFormat)) <= MAX_FIXED_RATE_FORMAT;
   const minLength = size && hasFixedRate ? size.width * size.height * MIN_BYTES_PER_PIXEL : 1;
   const statedLength = (await readNumber(main, TAG.stripByteCounts)) || Infinity;
   assertWithinFile(reader, position + Math.floor(Math.min(minLength, statedLength)), 'RW2 data');
