@@ -6,6 +6,7 @@ import { CodedError } from '@/core/errors';
 import { assertFreeSpace, withCodedErrors } from './hostErrors';
 
 const ASSET_DIRECTORY = path.resolve(__dirname, '../../assets');
+const WRITABLE_FILE_MODE = 0o644;
 
 async function measureDirectory(directory) {
   const names = await fs.readdir(directory, { recursive: true });
@@ -34,6 +35,16 @@ export function createAppStorageStandIn({
   async function importFile(uri, destinationUri) {
     assertFreeSpace(state, (await fs.stat(resolveHostPath(uri))).size);
     await fs.copyFile(resolveHostPath(uri), resolveHostPath(destinationUri));
+    await fs.chmod(resolveHostPath(destinationUri), WRITABLE_FILE_MODE);
+  }
+
+  async function writeRange(uri, position, bytes) {
+    const handle = await fs.open(resolveHostPath(uri), 'r+');
+    try {
+      await handle.write(bytes, 0, bytes.length, position);
+    } finally {
+      await handle.close();
+    }
   }
 
   return {
@@ -45,6 +56,7 @@ export function createAppStorageStandIn({
       },
       writeFile,
       writeText: writeFile,
+      writeRange,
       readFile: async (uri) => new Uint8Array(await fs.readFile(resolveHostPath(uri))),
       hasEntry: (uri) => existsSync(resolveHostPath(uri)),
       moveFile: (uri, destinationUri) =>

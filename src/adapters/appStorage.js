@@ -82,6 +82,11 @@ export function createAppStorage({ platform, nativeFs, scopedStorage, base64 }) 
       writeFile: (uri, bytes) =>
         replaceFile(uri, (path) => nativeFs.writeFile(path, base64.fromByteArray(bytes), 'base64')),
       writeText: (uri, text) => replaceFile(uri, (path) => nativeFs.writeFile(path, text, 'utf8')),
+      // On iOS, react-native-fs 2.40 creates a missing file, and ignores the write to a read-only one.
+      async writeRange(uri, position, bytes) {
+        await scopedStorage.statFile(uri);
+        await nativeFs.write(toLibraryPath(uri), base64.fromByteArray(bytes), position, 'base64');
+      },
       readFile: async (uri) =>
         base64.toByteArray(await nativeFs.readFile(toLibraryPath(uri), 'base64')),
       hasEntry: (uri) => nativeFs.exists(toLibraryPath(uri)),

@@ -70,6 +70,12 @@ export function createNativeFsDouble({ platform, appDirectory, state }) {
       }
       fs.writeFileSync(toStreamPath(libraryPath), content, encoding);
     },
+    async write(libraryPath, content, position, encoding) {
+      const hostPath = stripScheme(libraryPath);
+      const descriptor = fs.openSync(hostPath, fs.existsSync(hostPath) ? 'r+' : 'w');
+      fs.writeSync(descriptor, content, position, encoding);
+      fs.closeSync(descriptor);
+    },
     moveFile: async (from, into) => moveFile(stripScheme(from), stripScheme(into)),
     async unlink(libraryPath) {
       const hostPath = requirePath(stripScheme(libraryPath), isIos ? 'ENOENT' : 'RNFS');

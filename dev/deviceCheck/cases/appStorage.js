@@ -37,6 +37,20 @@ export const APP_STORAGE_CASES = {
     assertEqual(await appStorage.readFile(`${appUri}/a`), encodeText('Jönköping 🙂'));
   },
 
+  'writeRange overwrites part of an imported file': async ({ appStorage, appUri, createFile }) => {
+    const uri = `${appUri}/${encodeURIComponent('12:30 %20🙂.txt')}`;
+    await appStorage.importFile((await createFile('a.txt', 'abcde')).uri, uri);
+
+    await appStorage.writeRange(uri, 1, encodeText('-XY-').subarray(1, 3));
+
+    await appStorage.moveFile(uri, `${appUri}/a`);
+    assertEqual(await appStorage.readFile(`${appUri}/a`), encodeText('aXYde'));
+  },
+
+  'writeRange reports a missing file': async ({ appStorage, appUri }) => {
+    await assertRejects(appStorage.writeRange(`${appUri}/a`, 1, encodeText('a')), 'NOT_FOUND');
+  },
+
   'makeDirectory creates parents and accepts an existing directory': async ({
     appStorage,
     appUri,
