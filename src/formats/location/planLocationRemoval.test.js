@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import sharp from 'sharp';
 import { encodeUint32, joinBytes } from '@dev/testing/formats/binary';
 import {

@@ -33,7 +33,7 @@ const PADDING_TYPE = 'paDd';
 /** The ancillary chunks of decoders. A type that starts with a capital letter is critical. */
 const DISPLAY_TYPE_PATTERN =
   /^([A-Z]...|tRNS|gAMA|cHRM|sRGB|iCCP|sBIT|cICP|mDC[Vv]|cLL[Ii]|bKGD|pHYs|tIME|acTL|fcTL|fdAT|iDOT|orNT|gmAP|gdAT)$/;
-const RAW_PROFILE_PATTERN = /^(\s*\S+\s+\d+\s*?\n)([^]*)$/;
+const RAW_PROFILE_PATTERN = /^(\n?[^\n]*\n *\d+\n)([^]*)$/;
 
 function buildPadding(length) {
   return buildPngChunk(PADDING_TYPE, new Uint8Array(length - CHUNK_OVERHEAD));
@@ -136,8 +136,9 @@ function replaceChunk(chunk, type, { kind, bytes }) {
     chunk.replace(kind, 0, newChunk);
   } else if (paddingLength >= CHUNK_OVERHEAD) {
     chunk.replace(kind, 0, concatenateBytes([newChunk, buildPadding(paddingLength)]));
-  } else if (kind === KIND.location || kind === KIND.telemetry) {
-    throw createUnremovableError(`The edited ${type} chunk leaves paddingLength ${paddingLength}`);
+  } else if (kind !== KIND.opaque) {
+    // The compressed text no longer fits, so the whole chunk is erased.
+    chunk.replace(kind, 0, buildPadding(chunk.sizeBytes));
   }
 }
 

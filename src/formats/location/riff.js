@@ -9,6 +9,9 @@ import { inspectText } from './text';
 import { inspectXml } from './xml';
 
 const HEADER_LENGTH = 8;
+/** Some writers end a short type with NUL in place of a space. */
+const CHUNK_TYPE_PATTERN = /^[ -~]{3}[ -~\0]$/;
+const LIST_TYPES = ['RIFF', 'LIST'];
 const WEBP_PICTURE_TYPES = ['VP8X', 'VP8 ', 'VP8L', 'ALPH', 'ANIM', 'ANMF', 'ICCP'];
 const AVI_STRUCTURE_TYPE_PATTERN = /^(avih|strf|strn|indx|idx1|ix\d\d|dmlh|vprp|IDIT)$/;
 const AVI_LIST_TYPES = ['AVI ', 'AVIX', 'hdrl', 'strl', 'odml', 'INFO'];
@@ -25,10 +28,12 @@ async function splitChunks(parent) {
   while (position + HEADER_LENGTH <= parent.sizeBytes) {
     const header = await parent.read(position, HEADER_LENGTH);
     const type = readAscii(header, 0, 4);
-    if (!/^[ -~]{4}$/.test(type)) {
+    if (!CHUNK_TYPE_PATTERN.test(type)) {
       break;
     }
-    const length = readUint(header, 4, 4, true);
+    // The lists of an AVI that was written as a stream can have length 0.
+    const length =
+      readUint(header, 4, 4, true) || (LIST_TYPES.includes(type) ? parent.sizeBytes : 0);
     const region = parent.slice(position, HEADER_LENGTH + length);
     chunks.push({ type, region, payload: region.slice(HEADER_LENGTH) });
     position += HEADER_LENGTH + length + (length % 2);
@@ -59,7 +64,7 @@ export async function inspectWebp(file) {
 async function inspectAviChunk(chunk, parentType) {
   const { type, payload } = chunk;
   const start = readAscii(await payload.readAtMost(0, 4), 0, 4);
-  const isList = type === 'RIFF' || type === 'LIST';
+  const isList = LIST_TYPES.includes(type);
   if (isList && AVI_LIST_TYPES.includes(start)) {
     const { chunks, rest } = await splitChunks(payload.slice(4));
     for (const child of chunks) {

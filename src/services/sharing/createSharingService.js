@@ -1,14 +1,19 @@
-import uuid from 'react-native-uuid';
 import { CodedError, throwIfCancelled } from '@/core/errors';
+import { createFileStager } from './createFileStager';
+import { createLocationRemover } from './createLocationRemover';
+import { omitPairedRawFiles } from './sizes';
 
 /** Android passes shared URIs in one Binder transaction, which is limited to 1 MB. */
 export const MAX_SHARED_FILE_COUNT = 500;
+/** The Viewer prepares a copy for each photo that it rests on, so only the latest ones are kept. */
+const MAX_DRAG_COPY_COUNT = 8;
+const LOCATION_READABLE_STATUSES = ['granted', 'notRequired'];
 
 /** Settles as `promise` does, or rejects CANCELLED first: a read from a lost share can hang. */
 function raceWithSignal(promise, signal) {
   return new Promise((resolve, reject) => {
     signal?.addEventListener('abort', () =>
-      reject(new CodedError('CANCELLED', 'Staging was cancelled through its signal')),
+      reject(new CodedError('CANCELLED', 'Sharing was cancelled through its signal')),
     );
     promise.then(resolve, reject);
   });
@@ -18,30 +23,20 @@ function raceWithSignal(promise, signal) {
  * The share sheet can read only the app's cache, so files are copied there first. A receiving app
  * may read late, so the copies stay until the next launch, Clear index or Remove source.
  */
-export function createSharingService({ appStorage, shareSheet, fileSystem, files, sources }) {
-  const stagingRootUri = `${appStorage.cacheDirectoryUri}/share`;
+export function createSharingService({
+  appStorage,
+  files,
+  fileSystem,
+  permissions,
+  previews,
+  shareSheet,
+  sources,
+}) {
+  const locationRemover = createLocationRemover({ appStorage, fileSystem });
+  const stager = createFileStager({ appStorage, fileSystem, locationRemover, previews, sources });
+  const dragCopies = [];
 
-  /** Each file gets a directory of its own, so that equal names keep their spelling. */
-  async function createStagingUri(fileName) {
-    const directoryUri = `${stagingRootUri}/${uuid.v4()}`;
-    await appStorage.makeDirectory(directoryUri);
-    return `${directoryUri}/${encodeURIComponent(fileName)}`;
-  }
-
-  /** Copies the original of `file` into the cache and returns the copy's URI. */
-  async function stageFile(file) {
-    const stagingUri = await createStagingUri(file.name);
-    try {
-      const uri = sources.getEntryUri(file);
-      await fileSystem.prepareRead(uri);
-      await appStorage.importFile(uri, stagingUri);
-    } catch (error) {
-      throw await sources.classifyError(file.sourceId, error);
-    }
-    return stagingUri;
-  }
-
-  async function copyFilesToCache(rowIds, { signal, onProgress }) {
+  async function loadFiles(rowIds) {
     if (rowIds.length > MAX_SHARED_FILE_COUNT) {
       throw new CodedError(
         'TOO_MANY_TO_SHARE',
@@ -56,34 +51,114 @@ export function createSharingService({ appStorage, shareSheet, fileSystem, files
     for (const sourceId of new Set(sharedFiles.map((file) => file.sourceId))) {
       await sources.requireReachable(sourceId);
     }
-    const uris = [];
-    for (const file of sharedFiles) {
-      uris.push(await stageFile(file));
-      throwIfCancelled(signal);
-      onProgress?.(uris.length / sharedFiles.length);
-    }
-    return uris;
+    return sharedFiles;
   }
 
-  /** Copies the files of `rowIds` into the cache and returns the URIs for shareStagedFiles. */
+  /** Without the permission, Android hides a location from the app, but maybe not from others. */
+  async function canReadLocations() {
+    return LOCATION_READABLE_STATUSES.includes(await permissions.getMediaLocationStatus());
+  }
+
+  /** The index is not asked: it can be outdated, and has locations that only a sidecar holds. */
+  async function planRemoval(file, options) {
+    try {
+      const uri = sources.getEntryUri(file);
+      await fileSystem.prepareRead(uri);
+      return await locationRemover.planRemoval({ uri, name: file.name }, options);
+    } catch (error) {
+      throw await sources.classifyError(file.sourceId, error);
+    }
+  }
+
+  async function countLocations(rowIds, { signal, onProgress }) {
+    const sharedFiles = await loadFiles(rowIds);
+    const statuses = [];
+    for (const file of sharedFiles) {
+      statuses.push((await planRemoval(file, { signal, isExhaustive: false })).status);
+      onProgress?.(statuses.length / sharedFiles.length);
+    }
+    const countStatus = (status) => statuses.filter((other) => other === status).length;
+    const hiddenCount = (await canReadLocations()) ? 0 : countStatus('absent');
+    return {
+      files: sharedFiles,
+      presentCount: countStatus('present'),
+      possibleCount: countStatus('possible') + hiddenCount,
+    };
+  }
+
+  /** Resolves with the `files`, how many have a location and how many may have one. */
+  function inspectFiles(rowIds, options = {}) {
+    return raceWithSignal(countLocations(rowIds, options), options.signal);
+  }
+
+  async function copyFilesToCache(
+    rowIds,
+    { removesLocation = true, maxSize = null, signal, onProgress },
+  ) {
+    const allFiles = await loadFiles(rowIds);
+    const sharedFiles = maxSize === null ? allFiles : omitPairedRawFiles(allFiles);
+    const stagedFiles = [];
+    try {
+      for (const file of sharedFiles) {
+        throwIfCancelled(signal);
+        stagedFiles.push(await stager.stageFile(file, { removesLocation, maxSize, signal }));
+        onProgress?.(stagedFiles.length / sharedFiles.length);
+      }
+    } catch (error) {
+      await stager.deleteCopies(stagedFiles);
+      throw error;
+    }
+    return stagedFiles;
+  }
+
+  /**
+   * Copies the files of `rowIds` into the cache, without their locations unless `removesLocation` is
+   * false, and with photos of at most `maxSize` pixels a side if that is set. Resolves with the
+   * results of the stager's stageFile.
+   */
   function stageFiles(rowIds, options = {}) {
     return raceWithSignal(copyFilesToCache(rowIds, options), options.signal);
   }
 
-  async function shareText({ fileName, text, mimeType }) {
-    const uri = await createStagingUri(fileName);
-    await appStorage.writeText(uri, text);
-    await shareSheet.shareFiles({ uris: [uri], mimeType });
+  function shareStagedFiles(stagedFiles) {
+    return shareSheet.shareFiles({ uris: stagedFiles.flatMap(({ uri }) => uri ?? []) });
   }
 
-  const deleteStagedFiles = () => appStorage.deleteEntry(stagingRootUri);
+  async function findDragSource(file, signal) {
+    const { patches } = await planRemoval(file, { signal });
+    if (patches?.length === 0 && (await canReadLocations())) {
+      return { uri: sources.getEntryUri(file), isOriginal: true };
+    }
+    const stagedFile = await stager.stageFile(file, {
+      removesLocation: true,
+      maxSize: null,
+      signal,
+    });
+    dragCopies.push(stagedFile);
+    await stager.deleteCopies(dragCopies.splice(0, dragCopies.length - MAX_DRAG_COPY_COUNT));
+    return { uri: stagedFile.uri, isOriginal: false };
+  }
+
+  /**
+   * Resolves with `{ uri, isOriginal }` of what a drag hands over: the original when it has no
+   * location, else a copy without it. `uri` is null when there can be no such copy.
+   */
+  function prepareDrag(file, { signal } = {}) {
+    return raceWithSignal(findDragSource(file, signal), signal);
+  }
+
+  async function shareText({ fileName, text, mimeType }) {
+    await shareSheet.shareFiles({ uris: [await stager.stageText(fileName, text)], mimeType });
+  }
 
   return {
-    start: deleteStagedFiles,
-    deleteStagedFiles,
-    stageFile,
+    start: stager.deleteAllCopies,
+    deleteStagedFiles: stager.deleteAllCopies,
+    discardStagedFiles: stager.deleteCopies,
+    inspectFiles,
     stageFiles,
-    shareStagedFiles: (uris) => shareSheet.shareFiles({ uris }),
+    shareStagedFiles,
+    prepareDrag,
     shareText,
   };
 }

@@ -14,8 +14,8 @@ async function launchWithFiles(paths) {
   );
 
   async function shareAllFiles() {
-    const uris = await services.sharing.stageFiles(files.map((file) => file.rowId));
-    await services.sharing.shareStagedFiles(uris);
+    const stagedFiles = await services.sharing.stageFiles(files.map((file) => file.rowId));
+    await services.sharing.shareStagedFiles(stagedFiles);
     return device.state.sharedItems[0].hostPaths;
   }
 

@@ -1,28 +1,45 @@
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/atoms';
-import { useToast } from '@/components/hooks';
+import { useProgressDialog, useToast } from '@/components/hooks';
 import { useViewableUri } from '@/components/molecules/ZoomableImage/useViewableUri';
 import { useAppServices } from '@/store/AppContext';
+import { useDragSource } from '@/store/queries/sharingQueries';
 
-/** A long press drags the original file out of the app; a tap says so. */
+function getHintKey({ uri, isOriginal }) {
+  if (uri === null) {
+    return 'sharing:dragRefused';
+  }
+  return isOriginal ? 'viewer:drag.hint' : 'sharing:dragWithoutLocation';
+}
+
+/**
+ * A long press drags the file out of the app, without its location. A tap says so, and first
+ * prepares a large file.
+ */
 function DragHandleView({ file, isDeferred = false }) {
   const { t } = useTranslation();
-  const { showToast } = useToast();
-  const { platformComponents, sources } = useAppServices();
-  const { DragDropView } = platformComponents;
+  const { showToast, showError } = useToast();
+  const runWithProgress = useProgressDialog();
+  const { DragDropView } = useAppServices().platformComponents;
   // Once the file can be shown, it exists and a cloud provider has downloaded it.
   const isReadable = Boolean(useViewableUri(file, { isEnabled: !isDeferred }).uri);
+  const { source, isPreparing, prepareSource } = useDragSource(file, { isEnabled: isReadable });
   // Type `image` would send a decoded copy without its metadata.
-  const draggableSources = isReadable ? [{ type: 'file', value: sources.getEntryUri(file) }] : [];
+  const draggableSources = isReadable && source?.uri ? [{ type: 'file', value: source.uri }] : [];
+
+  async function showHint() {
+    const prepared = source ?? (await runWithProgress(t('common:preparingShare'), prepareSource));
+    showToast(t(getHintKey(prepared)));
+  }
 
   return (
     <DragDropView testID="drag-handle" draggableSources={draggableSources} allowedMimeTypes={[]}>
       <IconButton
         icon="cursor-move"
         label={t('viewer:drag.label')}
-        isDisabled={!isReadable}
-        onPress={() => showToast(t('viewer:drag.hint'))}
+        isDisabled={!isReadable || isPreparing}
+        onPress={() => showHint().catch(showError)}
       />
     </DragDropView>
   );
