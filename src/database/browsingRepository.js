@@ -1,72 +1,137 @@
-import { buildScopeCondition } from './scopeCondition';
-import { buildSortOrders } from './sortOrders';
-import { buildInCondition } from './sql';
+import { buildPairCondition, TILE_FILE_ROW_IDS, TILE_RATING } from './pairs';
+import {
+  buildRatedFileCondition,
+  buildScopeCondition,
+  buildTileScopeCondition,
+  hasOnlyRatedTiles,
+} from './scopeCondition';
+import { buildInCondition, joinConditions } from './sql';
 
 export const NO_LIMIT = -1;
 
-function coversWholeSources(scope) {
-  return scope.type === 'all' || scope.type === 'source';
-}
+/** From this many files, a first page is found sooner along the index of the sort. */
+const LARGE_SCOPE_FILE_COUNT = 3000;
 
-/**
- * Whole sources are read along the index of the sort; without statistics SQLite would sort them
- * instead. A narrower scope is found first and then sorted.
- */
-function buildTables({ indexName, join }, scope) {
-  if (!join) {
-    return coversWholeSources(scope) ? `files INDEXED BY ${indexName}` : 'files';
-  }
-  return coversWholeSources(scope)
-    ? `${join.table} INDEXED BY ${indexName} CROSS JOIN files ON ${join.condition}`
-    : `files CROSS JOIN ${join.table} ON ${join.condition}`;
+export function coversWholeSources(scope) {
+  return (scope.type === 'all' || scope.type === 'source') && !scope.rating;
 }
 
 export function createBrowsingRepository(database) {
   /**
-   * Returns the first `limit` files of `scope` in the order of `sort`: `rowIdText`, their row ids
-   * separated by commas, and `sections`, a list of `{ key, title, count }`. One statement reads
-   * both, so no file is missing or doubled while indexing changes the order.
+   * Returns the first `limit` tiles of `scope` by `plan`: `rowIdText`, their row ids separated by
+   * commas, and `sections`, a list of `{ key, title, count }`. One statement reads both, so no tile
+   * is missing or doubled while indexing changes the order. With `isScan`, it reads along the
+   * index of the sort; without statistics SQLite would sort the scope instead.
    */
-  async function getOrderedFiles(scope, sort, limit) {
-    const { orders, sectionTitle, sqlDirection } = buildSortOrders(sort);
-    const { sql, parameters } = buildScopeCondition(scope);
-    const selects = orders.map(
-      (order) => `SELECT * FROM (
-        SELECT files.row_id, ${order.sectionKey} AS section_key FROM ${buildTables(order, scope)}
-        WHERE ${sql} AND ${order.condition ?? 'TRUE'}
-        ORDER BY ${order.columns.map((column) => `${column} ${sqlDirection}`).join(', ')} LIMIT ?)`,
-    );
+  async function getOrderedTiles(scope, plan, { limit, isScan }) {
+    const { orders, sectionTitle, sqlDirection } = plan;
+    const { sql, parameters } = buildTileScopeCondition(scope, { isScan });
+    const selects = orders.map((order, orderIndex) => {
+      const columns = (isScan && order.scanColumns) || order.columns;
+      return `SELECT row_id, section_key, ${orderIndex} AS order_index FROM (
+        SELECT files.row_id, ${order.sectionKey} AS section_key, ${columns.join(', ')}
+        FROM ${isScan ? order.scanTables : order.tables} WHERE ${sql} AND ${order.condition}
+        ORDER BY ${columns.map((column) => `${column} ${sqlDirection}`).join(', ')} LIMIT ?)`;
+    });
     const [{ rowIdText, sections }] = await database.query(
       `WITH ordered AS MATERIALIZED (${selects.join(' UNION ALL ')} LIMIT ?)
        SELECT (SELECT coalesce(group_concat(row_id), '') FROM ordered) AS rowIdText,
          (SELECT json_group_array(
-             json_object('key', section_key, 'title', ${sectionTitle}, 'count', file_count)
-             ORDER BY section_key ${sqlDirection} NULLS LAST)
-           FROM (SELECT section_key, count(*) AS file_count FROM ordered GROUP BY section_key)
+             json_object('key', section_key, 'title', ${sectionTitle}, 'count', tile_count)
+             ORDER BY order_index, section_key ${sqlDirection})
+           FROM (SELECT order_index, section_key, count(*) AS tile_count FROM ordered GROUP BY 1, 2)
          ) AS sections`,
-      [...orders.flatMap(() => [...parameters, limit]), limit],
+      [...orders.flatMap((order) => [...parameters, ...(order.parameters ?? []), limit]), limit],
     );
     return { rowIdText, sections: JSON.parse(sections) };
   }
 
-  async function countFiles(scope) {
-    const { sql, parameters } = buildScopeCondition(scope);
-    const [{ fileCount }] = await database.query(
-      coversWholeSources(scope)
-        ? `SELECT total(file_count) AS fileCount FROM source_counts AS files WHERE ${sql}`
-        : `SELECT count(*) AS fileCount FROM files WHERE ${sql}`,
-      parameters,
+  /** Returns whether so many tiles are in `scope` that a scan soon meets a page of them. */
+  async function isLargeScope(scope) {
+    if (scope.type === 'tag' || scope.type === 'rows') {
+      return false;
+    }
+    const conditions = [
+      buildScopeCondition(scope),
+      ...(hasOnlyRatedTiles(scope) ? [buildRatedFileCondition(scope.rating)] : []),
+    ];
+    const tests = conditions.map(
+      ({ sql }) => `EXISTS (SELECT 1 FROM files WHERE ${sql} LIMIT 1 OFFSET ?)`,
     );
-    return fileCount;
+    const [{ isLarge }] = await database.query(
+      `SELECT ${tests.join(' AND ')} AS isLarge`,
+      conditions.flatMap(({ parameters }) => [...parameters, LARGE_SCOPE_FILE_COUNT]),
+    );
+    return isLarge === 1;
   }
 
-  async function sumSizes(rowIds) {
-    const { sql, parameters } = buildInCondition('row_id', rowIds);
-    const [{ sizeBytes }] = await database.query(
-      `SELECT total(size_bytes) AS sizeBytes FROM files WHERE ${sql}`,
+  /** Returns the distinct values of an indexed column, with one index lookup for each. */
+  async function getDistinctValues({ tableName, column }) {
+    const selectNext = (value) =>
+      `SELECT min(${column}) FROM ${tableName} WHERE ${column} > ${value}`;
+    const [{ valueText }] = await database.query(
+      `WITH RECURSIVE found (value) AS (${selectNext(`''`)}
+         UNION ALL SELECT (${selectNext('value')}) FROM found WHERE value IS NOT NULL)
+       SELECT json_group_array(value) AS valueText FROM found WHERE value IS NOT NULL`,
+    );
+    return JSON.parse(valueText);
+  }
+
+  /** Returns `{ tileCount, fileCount }`. The counts of whole sources are stored. */
+  async function countTiles(scope) {
+    if (coversWholeSources(scope)) {
+      const { sql, parameters } = buildScopeCondition(scope);
+      const [counts] = await database.query(
+        `SELECT total(file_count - ? * companion_count) AS tileCount, total(file_count) AS fileCount
+         FROM source_counts AS files WHERE ${sql}`,
+        [Number(!scope.showsEachFile), ...parameters],
+      );
+      return counts;
+    }
+    const { sql, parameters } = buildTileScopeCondition(scope);
+    const [counts] = await database.query(
+      `SELECT count(*) AS tileCount, count(*) + ? * total(
+         (SELECT count(*) FROM pair_partners WHERE pair_partners.row_id = files.row_id)) AS fileCount
+       FROM files WHERE ${sql}`,
+      [Number(!scope.showsEachFile), ...parameters],
+    );
+    return counts;
+  }
+
+  /** Returns `{ rating, tileCount }` for each rating other than 0 that a tile of `scope` has. */
+  function countRatedTiles(scope) {
+    const isRated = { sql: 'effective_rating <> 0', parameters: [] };
+    const { sql, parameters } = joinConditions('AND', [
+      buildPairCondition(isRated),
+      buildTileScopeCondition(scope),
+    ]);
+    return database.query(
+      `SELECT ${TILE_RATING} AS rating, count(*) AS tileCount FROM files NOT INDEXED
+       WHERE ${sql} GROUP BY 1`,
       parameters,
     );
-    return sizeBytes;
+  }
+
+  /** Returns `{ fileCount, sizeBytes }` of the files that the tiles `rowIds` stand for. */
+  async function sumFiles(rowIds, { showsEachFile }) {
+    const { sql, parameters } = buildInCondition('files.row_id', rowIds);
+    const [totals] = await database.query(
+      `SELECT count(*) AS fileCount, total(member.size_bytes) AS sizeBytes
+       FROM files CROSS JOIN files AS member
+       ON member.row_id IN ${showsEachFile ? '(files.row_id)' : TILE_FILE_ROW_IDS} WHERE ${sql}`,
+      parameters,
+    );
+    return totals;
+  }
+
+  /** Returns whether any of `rowIds` has the features that place it in a layout. */
+  async function hasFeatures(rowIds) {
+    const { sql, parameters } = buildInCondition('row_id', rowIds);
+    const rows = await database.query(
+      `SELECT 1 FROM file_features WHERE ${sql} LIMIT 1`,
+      parameters,
+    );
+    return rows.length > 0;
   }
 
   /** Returns `{ path }` of each subdirectory. */
@@ -89,22 +154,14 @@ export function createBrowsingRepository(database) {
     );
   }
 
-  /** Returns the files of a directory whose folded name is `foldedStem` and an extension. */
-  async function findRowIdsByStem({ sourceId, directoryPath }, foldedStem) {
-    // "/" is the character after ".".
-    const rows = await database.query(
-      `SELECT row_id AS rowId FROM files
-       WHERE source_id = ? AND directory_path = ? AND folded_name > ? AND folded_name < ?`,
-      [sourceId, directoryPath, `${foldedStem}.`, `${foldedStem}/`],
-    );
-    return rows.map((row) => row.rowId);
-  }
-
   return {
-    findRowIdsByStem,
-    getOrderedFiles,
-    countFiles,
-    sumSizes,
+    getOrderedTiles,
+    isLargeScope,
+    getDistinctValues,
+    countTiles,
+    countRatedTiles,
+    sumFiles,
+    hasFeatures,
     getSubdirectories,
     getCountedSubdirectories,
   };

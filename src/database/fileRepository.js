@@ -1,6 +1,7 @@
+import { buildKindSql } from './fileKinds';
 import { FILE_COLUMNS, toFile } from './fileRows';
 import { createPairRepository } from './pairs';
-import { buildScopeCondition } from './scopeCondition';
+import { buildTileScopeCondition } from './scopeCondition';
 
 export function createFileRepository(database) {
   async function queryFiles(clause, parameters) {
@@ -21,11 +22,13 @@ export function createFileRepository(database) {
     return file ?? null;
   }
 
-  /** Returns the newest `limit` files of `scope` that have a thumbnail. */
+  /** Returns `limit` tiles of `scope` that have a thumbnail: the newest, camera photos first. */
   function getCoverFiles(scope, limit) {
-    const { sql, parameters } = buildScopeCondition(scope);
+    const { sql, parameters } = buildTileScopeCondition(scope);
+    const order = `ORDER BY files.camera IS NULL, ${buildKindSql('screenshot')}, display_date DESC`;
     return queryFiles(
-      `WHERE ${sql} AND thumbnail_name IS NOT NULL ORDER BY display_date DESC LIMIT ?`,
+      `WHERE row_id IN (SELECT row_id FROM files
+         WHERE ${sql} AND thumbnail_name IS NOT NULL ${order} LIMIT ?) ${order}`,
       [...parameters, limit],
     );
   }

@@ -24,7 +24,7 @@ export const FILE_COLUMNS = `
   files.media_type AS mediaType, files.size_bytes AS sizeBytes,
   coalesce(files.original_mtime, files.mtime) AS mtime, files.mtime AS providerMtime,
   files.display_date AS displayDate, files.index_state AS indexState, files.error_code AS errorCode,
-  files.aspect, ${FIELD_COLUMNS},
+  files.corrected_date AS correctedDate, files.aspect, ${FIELD_COLUMNS},
   nullif(lower(hex(files.hash)), '') AS hash, files.is_location_redacted AS isLocationRedacted,
   files.sidecar_name AS sidecarName, files.thumbnail_name AS thumbnailName,
   files.placeholder_color AS placeholderColor, files.takeout_name AS takeoutName,

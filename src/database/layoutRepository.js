@@ -1,4 +1,4 @@
-import { buildScopeCondition } from './scopeCondition';
+import { buildTileScopeCondition } from './scopeCondition';
 import { toFloat32Array } from './sql';
 
 export const CACHED_LAYOUT_LIMIT = 16;
@@ -30,7 +30,7 @@ function toLayoutFile({ rowId, color, colorVector, pHash, projection }) {
 export function createLayoutRepository(database) {
   /** Returns text that changes when a file enters or leaves `scope` or its features change. */
   async function getFingerprint(scope, { includesEmbeddings }) {
-    const { sql, parameters } = buildScopeCondition(scope);
+    const { sql, parameters } = buildTileScopeCondition(scope);
     const [{ fingerprint }] = await database.query(
       `SELECT format('%d:%d:%d', count(*), sum(checksum), sum(checksum * checksum % 2147483629))
          AS fingerprint
@@ -42,7 +42,7 @@ export function createLayoutRepository(database) {
 
   /** Returns the row ids of `scope` by path, an order that does not depend on the scan. */
   async function getRowIds(scope) {
-    const { sql, parameters } = buildScopeCondition(scope);
+    const { sql, parameters } = buildTileScopeCondition(scope);
     const [{ rowIds }] = await database.query(
       `SELECT json_group_array(row_id ORDER BY path, row_id) AS rowIds FROM files WHERE ${sql}`,
       parameters,

@@ -1,5 +1,5 @@
 import { foldText } from '@/core/text';
-import { buildTileCondition, IS_TILE } from './pairs';
+import { buildTileCondition, IS_TILE, TILE_RATING } from './pairs';
 import { buildDescendantCondition, buildInCondition, joinConditions } from './sql';
 
 function buildSourceCondition(sourceId) {
@@ -41,17 +41,50 @@ export function buildScopeCondition(scope) {
   }
 }
 
-/**
- * Returns the condition for the tiles of a scope. A scope with `showsEachFile` has a tile for each
- * file, also for those of a pair.
- */
-export function buildTileScopeCondition(scope) {
+/** Returns whether the `rating` of `scope`, `{ minimum, maximum }`, leaves out unrated tiles. */
+export function hasOnlyRatedTiles({ rating }) {
+  return Boolean(rating) && (rating.minimum > 0 || rating.maximum < 0);
+}
+
+/** Matches the files whose own rating is within `rating` and not 0, through files_by_rating. */
+export function buildRatedFileCondition({ minimum, maximum }) {
+  return {
+    sql: 'files.effective_rating <> 0 AND files.effective_rating BETWEEN ? AND ?',
+    parameters: [minimum, maximum],
+  };
+}
+
+function listRatingConditions(scope, { isScan }) {
+  if (!scope.rating) {
+    return [];
+  }
+  const { minimum, maximum } = scope.rating;
+  const tileCondition = { sql: `${TILE_RATING} BETWEEN ? AND ?`, parameters: [minimum, maximum] };
+  // The second condition follows from the first, and lets SQLite start from the rated files.
+  return hasOnlyRatedTiles(scope) && !isScan && !scope.showsEachFile
+    ? [tileCondition, buildTileCondition(buildRatedFileCondition(scope.rating))]
+    : [tileCondition];
+}
+
+function listMemberConditions(scope) {
   const condition = buildScopeCondition(scope);
   if (scope.showsEachFile) {
-    return condition;
+    return [condition];
   }
   // The files of a pair are in one directory, so only these scopes can hold a part of one.
   return scope.type === 'tag' || scope.type === 'rows'
-    ? buildTileCondition(condition)
-    : joinConditions('AND', [condition, { sql: IS_TILE, parameters: [] }]);
+    ? [buildTileCondition(condition)]
+    : [condition, { sql: IS_TILE, parameters: [] }];
+}
+
+/**
+ * Returns the condition for the tiles of a scope, which can also have `rating`, a range, and
+ * `showsEachFile`, for a tile for each file of a pair. With `isScan`, the caller reads along
+ * another index and stops early.
+ */
+export function buildTileScopeCondition(scope, { isScan = false } = {}) {
+  return joinConditions('AND', [
+    ...listMemberConditions(scope),
+    ...listRatingConditions(scope, { isScan }),
+  ]);
 }

@@ -8,11 +8,18 @@ import {
   runInAction,
   when,
 } from 'mobx';
-import { NO_COLOR } from '@/algorithms/layout/computeLayout';
 import { throwIfCancelled } from '@/core/errors';
 import { EVENTS } from '@/core/events';
+import { getUnarrangedRowIds, reverseStrip } from '@/services/browsing/layoutCells';
 import { getScopeLocation } from '@/services/browsing/scopes';
-import { DATE_SORT, isFieldSort, isLayoutSort, RANK_SORT } from '@/services/browsing/sorts';
+import { groupDays } from '@/services/browsing/sections';
+import {
+  DATE_SORT,
+  isFieldSort,
+  isLayoutSort,
+  isReversedStrip,
+  RANK_SORT,
+} from '@/services/browsing/sorts';
 import { RefreshQueue } from './RefreshQueue';
 import { SelectionStore } from './SelectionStore';
 
@@ -21,7 +28,7 @@ const NO_ROW_IDS = new Int32Array(0);
 const UNLOADED_STATE = {
   listing: null,
   layout: null,
-  isIndexedSinceLayout: false,
+  hasNewFeatures: false,
   progress: null,
   error: null,
 };
@@ -32,7 +39,11 @@ export class BrowserStore {
   listing = null;
   /** The strip or map as it was computed; `listing` follows later changes. */
   layout = null;
-  isIndexedSinceLayout = false;
+  /** A file that `layout` could not arrange has been indexed since. */
+  hasNewFeatures = false;
+  /** The `rating` that the user added to the scope, or null. */
+  ratingFilter = null;
+  ratingCounts = new Map();
   progress = null;
   error = null;
   /** Undefined for a scope that is no directory, null for a directory that is gone. */
@@ -43,13 +54,15 @@ export class BrowserStore {
   isChangedDuringLoad = false;
   /** While a finger scrolls, pinches or selects, a refreshed list waits. */
   isInteracting = false;
+  isScrollingDown = false;
 
-  constructor(services, { scope, resultSet }) {
+  constructor(services, { scope, resultSet, sort }) {
     this.services = services;
     this.routeScope = scope;
     this.resultSet = resultSet;
     this.location = resultSet ? null : getScopeLocation(scope);
-    this.sort = this.getInitialSort();
+    this.showsEachFile = Boolean(scope?.showsEachFile);
+    this.sort = sort ?? this.getInitialSort();
     this.fallbackSort = isLayoutSort(this.sort) ? DATE_SORT : this.sort;
     this.refreshQueue = new RefreshQueue({
       refresh: () => this.refresh(),
@@ -63,17 +76,27 @@ export class BrowserStore {
       directory: observableRef,
       progress: observable,
       isInteracting: observable,
-      isIndexedSinceLayout: observable,
+      isScrollingDown: observable,
+      hasNewFeatures: observable,
+      ratingFilter: observableRef,
+      ratingCounts: observableRef,
       isComplete: computed,
       isLayoutOutdated: computed,
       setSort: action,
+      setRatingFilter: action,
       setInteracting: action,
+      setScrollingDown: action,
       publishListing: action,
     });
   }
 
-  get scope() {
+  get unfilteredScope() {
     return this.resultSet ? { type: 'rows', rowIds: this.resultSet.rowIds } : this.routeScope;
+  }
+
+  get scope() {
+    const { unfilteredScope, ratingFilter } = this;
+    return ratingFilter ? { ...unfilteredScope, rating: ratingFilter } : unfilteredScope;
   }
 
   get rowIds() {
@@ -81,17 +104,12 @@ export class BrowserStore {
   }
 
   get isComplete() {
-    return this.listing !== null && this.listing.rowIds.length >= this.listing.fileCount;
+    return this.listing?.isComplete ?? false;
   }
 
   /** A layout is recomputed only on request, so it can lack files or the colors of some. */
   get isLayoutOutdated() {
-    if (!this.layout || !this.listing) {
-      return false;
-    }
-    // Files that had no thumbnail yet are the last of a layout.
-    const lastColor = this.layout.colors[this.layout.rowIds.findLastIndex(Boolean)];
-    return this.listing.unlistedCount > 0 || (this.isIndexedSinceLayout && lastColor === NO_COLOR);
+    return this.layout !== null && (this.listing?.unlistedCount > 0 || this.hasNewFeatures);
   }
 
   getInitialSort() {
@@ -119,9 +137,8 @@ export class BrowserStore {
         isStructural && this.includesSource(sourceId) && this.requestRefresh(),
       tagsChanged: () =>
         (this.sort.key === 'tag' || this.scope.type === 'tag') && this.requestRefresh(),
-      sourceIndexed: action(({ sourceId }) => {
-        this.isIndexedSinceLayout ||= this.includesSource(sourceId);
-      }),
+      sourceIndexed: ({ sourceId }) =>
+        this.layout && this.includesSource(sourceId) && this.requestRefresh(),
       sourceRemoved: () => this.requestRefresh(),
       indexCleared: () => this.requestRefresh(),
     });
@@ -141,6 +158,26 @@ export class BrowserStore {
 
   setInteracting(isInteracting) {
     this.isInteracting = isInteracting;
+    this.isScrollingDown &&= isInteracting;
+  }
+
+  setScrollingDown(isScrollingDown) {
+    this.isScrollingDown = isScrollingDown;
+  }
+
+  setRatingFilter(ratingFilter) {
+    this.ratingFilter = ratingFilter;
+    this.load();
+  }
+
+  /** Returns the sections of `listing` as the grid shows them. A date header spans `dateUnit`. */
+  getSections(listing, dateUnit) {
+    return this.sort.key === 'date' ? groupDays(listing.sections, dateUnit) : listing.sections;
+  }
+
+  /** Resolves with the row ids of the selected files, both files of each pair. */
+  getSelectedFileRowIds() {
+    return this.services.browsing.getFileRowIds(this.scope, this.selection.getSelectedRowIds());
   }
 
   /** Shows `sort`, and resolves once it is remembered for the next Browser. */
@@ -153,13 +190,17 @@ export class BrowserStore {
     }
   }
 
-  /** Selects or deselects every file, or those of the section at `sectionIndex`. */
-  async setAllSelected(isSelected, sectionIndex) {
+  /** Selects or deselects every tile, or those of the section `{ key, dateUnit }`. */
+  async setAllSelected(isSelected, section) {
     if (!this.isComplete) {
       await when(() => this.isComplete);
     }
-    const { start = 0, count = this.rowIds.length } = this.listing.sections[sectionIndex] ?? {};
-    this.selection.setRange(start, start + count, isSelected);
+    const range = section
+      ? this.getSections(this.listing, section.dateUnit).find(({ key }) => key === section.key)
+      : { start: 0, count: this.rowIds.length };
+    if (range) {
+      this.selection.setRange(range.start, range.start + range.count, isSelected);
+    }
   }
 
   /** Starts again from the first page, or with a new layout. A failure goes to `error`. */
@@ -173,6 +214,7 @@ export class BrowserStore {
     runInAction(() => Object.assign(this, UNLOADED_STATE));
     try {
       await this.loadPages(signal);
+      await this.loadRatingCounts(signal);
     } catch (error) {
       if (!signal.aborted) {
         runInAction(() => Object.assign(this, { error }));
@@ -202,9 +244,21 @@ export class BrowserStore {
       const onProgress = action((progress) => Object.assign(this, { progress }));
       const layout = await layouts.getLayout({ scope, sortKey: sort.key, signal, onProgress });
       throwIfCancelled(signal);
-      runInAction(() => Object.assign(this, { layout }));
+      runInAction(() => {
+        this.layout = isReversedStrip(sort) ? reverseStrip(layout) : layout;
+      });
     }
     this.publishListing(await this.addDirectory(this.readListing(signal)), signal);
+  }
+
+  /** A rated set has no filter, and so needs no counts. */
+  async loadRatingCounts(signal) {
+    if (!this.unfilteredScope.rating) {
+      const ratingCounts = await this.services.browsing.countRatings(this.unfilteredScope);
+      await when(() => !this.isInteracting);
+      throwIfCancelled(signal);
+      runInAction(() => Object.assign(this, { ratingCounts }));
+    }
   }
 
   readListing(signal) {
@@ -225,10 +279,9 @@ export class BrowserStore {
     return { listing, directory };
   }
 
-  publishListing({ listing, directory }, signal) {
+  publishListing({ listing, directory, hasNewFeatures = false }, signal) {
     throwIfCancelled(signal);
-    this.listing = listing;
-    this.directory = directory;
+    Object.assign(this, { listing, directory, hasNewFeatures });
     this.selection.setRowIds(listing.rowIds);
   }
 
@@ -244,8 +297,12 @@ export class BrowserStore {
     const { signal } = this.controller;
     try {
       const content = await this.addDirectory(this.readListing(signal));
+      const hasNewFeatures =
+        this.layout !== null &&
+        (await this.services.browsing.hasFeatures(getUnarrangedRowIds(this.layout)));
       await when(() => !this.isInteracting);
-      this.publishListing(content, signal);
+      this.publishListing({ ...content, hasNewFeatures }, signal);
+      await this.loadRatingCounts(signal);
       // A layout without files has no order to preserve.
       if (this.layout && this.rowIds.length === 0 && this.isLayoutOutdated) {
         this.load();

@@ -1,5 +1,5 @@
 import { when } from 'mobx';
-import { FIRST_PAGE_SIZE } from '@/services/browsing/createBrowsingService';
+import { FIRST_PAGE_SIZE } from '@/services/browsing/createListingReader';
 import { buildImages } from '@dev/testing/buildImage';
 import { addCleanup } from '@dev/testing/cleanup';
 import { insertFiles } from '@dev/testing/insertFiles';
@@ -98,6 +98,48 @@ test('arranges the first files of a layout that was empty', async () => {
 
   await when(() => browser.rowIds.length > 0);
   expect(browser.listing.unlistedCount).toBe(0);
+});
+
+test('offers no new arrangement after a rescan that retries an unreadable file', async () => {
+  const { services, addSource } = await launchServices();
+  const files = { ...(await buildImages(['a.jpg'])), 'empty.jpg': '' };
+  const { source } = await addSource({ files });
+  await services.settings.updateSettings({ sort: COLOR_STRIP });
+  const browser = startBrowser(services);
+  await when(() => browser.isComplete);
+
+  await services.indexing.scanSource(source.id);
+  await browser.refresh();
+
+  expect(browser.isLayoutOutdated).toBe(false);
+});
+
+test('reverses a strip, and keeps a file without a picture last', async () => {
+  const { services, source } = await launchWithImages(['a.jpg', 'b.jpg', 'c.jpg']);
+  await insertFiles(services.database, source.id, [{ path: 'pending.jpg' }]);
+  await services.settings.updateSettings({ sort: COLOR_STRIP });
+  const browser = startBrowser(services);
+  await when(() => browser.isComplete);
+  const [first, second, third, pending] = browser.rowIds;
+
+  await browser.setSort({ ...COLOR_STRIP, direction: 'descending' });
+
+  await when(() => browser.isComplete);
+  expect([...browser.rowIds]).toEqual([third, second, first, pending]);
+});
+
+test('selects both files of an untagged pair, and neither of a pair with one tagged file', async () => {
+  const { services, source } = await launchWithImages([]);
+  const rowIds = await insertFiles(services.database, source.id, [
+    ...['a.jpg', 'a.nef', 'b.nef', 'c.jpg'].map((path) => ({ path })),
+    ...['b.jpg', 'c.nef'].map((path) => ({ path, tags: ['Pick'] })),
+  ]);
+  await services.settings.updateSettings({ sort: { key: 'tag', direction: 'ascending' } });
+  const browser = startBrowser(services);
+
+  await browser.setAllSelected(true, { key: null });
+
+  expect(await browser.getSelectedFileRowIds()).toEqual(rowIds.slice(0, 2));
 });
 
 test('shows only the last of two quickly chosen sorts', async () => {

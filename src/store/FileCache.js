@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { EVENTS } from '@/core/events';
 
 const MAX_CACHED_FILE_COUNT = 2000;
@@ -14,7 +15,10 @@ export class FileCache {
   constructor({ files, events }) {
     this.files = files;
     this.events = events;
-    events.on(EVENTS.filesChanged, ({ rowIds }) => this.invalidate(rowIds));
+    // A structural change can make or end a pair, which changes the other file too.
+    events.on(EVENTS.filesChanged, ({ rowIds, isStructural }) =>
+      this.invalidate(isStructural ? null : rowIds),
+    );
     for (const eventName of [EVENTS.tagsChanged, EVENTS.indexCleared, EVENTS.sourceRemoved]) {
       events.on(eventName, () => this.invalidate(null));
     }
@@ -67,10 +71,13 @@ export class FileCache {
       (await this.files.getFiles(rowIds)).map((file) => [file.rowId, file]),
     );
     for (const rowId of rowIds) {
+      const oldFile = this.filesByRowId.get(rowId);
+      const file = loadedFiles.get(rowId) ?? null;
       // A row without listeners may have changed during the query, so it is not kept.
       this.filesByRowId.delete(rowId);
       if (this.listenersByRowId.has(rowId)) {
-        this.filesByRowId.set(rowId, loadedFiles.get(rowId) ?? null);
+        // An unchanged file keeps its object, so that its tile does not render again.
+        this.filesByRowId.set(rowId, oldFile ? replaceEqualDeep(oldFile, file) : file);
         this.listenersByRowId.get(rowId).forEach((listener) => listener());
       }
     }

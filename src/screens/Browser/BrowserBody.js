@@ -7,15 +7,19 @@ import { Chip } from '@/components/atoms';
 import { useToast } from '@/components/hooks';
 import { ErrorState, LoadingState } from '@/components/molecules';
 import { isLayoutSort, isMapSort } from '@/services/browsing/sorts';
+import { useFile } from '@/store/useFile';
 import { DirectoryChips, useDirectoryChips } from './Directories/DirectoryChips';
 import { CHIP_ROW_HEIGHT } from './Directories/styles';
 import { EmptyScope } from './EmptyScope';
 import { FloatingButtons, useFloatingButtonsHeight } from './FloatingButtons';
+import { hasRatingChips, RatingChips } from './RatingChips';
 import { SimilarityMap } from './SimilarityMap/SimilarityMap';
 import { useStyles } from './styles';
 import { ThumbnailGrid } from './ThumbnailGrid/ThumbnailGrid';
 import { useFileHandlers } from './useFileHandlers';
 import { usePullToRefresh } from './usePullToRefresh';
+
+const NO_ROW_ID = 0;
 
 function LayoutProgressView({ browser }) {
   const { t } = useTranslation();
@@ -48,7 +52,7 @@ function BrowserMapView({ browser, cells, ...mapProps }) {
 const BrowserMap = observer(BrowserMapView);
 
 /** The grid or the map, or the loading, error or empty state. */
-function BrowserBodyView({ browser, revealRowId }) {
+function BrowserBodyView({ browser, revealRowId: revealedFileRowId }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { listing, sort, error, selection } = browser;
@@ -58,8 +62,17 @@ function BrowserBodyView({ browser, revealRowId }) {
   const fileHandlers = useFileHandlers(browser, viewRef);
   const refresh = usePullToRefresh(browser);
   const bottomInset = useFloatingButtonsHeight();
-  const directories = useDirectoryChips(browser);
-  const chips = directories && <DirectoryChips browser={browser} directories={directories} />;
+  const scopeDirectories = useDirectoryChips(browser);
+  const directories = isMapSort(sort) && browser.rowIds.length > 0 ? null : scopeDirectories;
+  const ratingChips = hasRatingChips(browser) && <RatingChips browser={browser} />;
+  const chips = (
+    <>
+      {directories && <DirectoryChips browser={browser} directories={directories} />}
+      {ratingChips}
+    </>
+  );
+  const chipsHeight = CHIP_ROW_HEIGHT * [directories, ratingChips].filter(Boolean).length;
+  const revealRowId = useFile(revealedFileRowId ?? NO_ROW_ID)?.tileRowId;
   const hasFiles = !error && browser.rowIds.length > 0;
 
   useEffect(() => {
@@ -78,7 +91,12 @@ function BrowserBodyView({ browser, revealRowId }) {
       return <ErrorState error={error} onRetry={() => browser.load()} />;
     }
     if (!listing) {
-      return isLayoutSort(sort) ? <LayoutProgress browser={browser} /> : <LoadingState />;
+      return (
+        <>
+          {chips}
+          {isLayoutSort(sort) ? <LayoutProgress browser={browser} /> : <LoadingState />}
+        </>
+      );
     }
     if (!hasFiles) {
       return (
@@ -89,7 +107,12 @@ function BrowserBodyView({ browser, revealRowId }) {
       );
     }
     if (isMapSort(sort)) {
-      return <BrowserMap ref={viewRef} browser={browser} cells={listing.cells} {...fileHandlers} />;
+      return (
+        <>
+          {chips}
+          <BrowserMap ref={viewRef} browser={browser} cells={listing.cells} {...fileHandlers} />
+        </>
+      );
     }
     return (
       <ThumbnailGrid
@@ -98,7 +121,7 @@ function BrowserBodyView({ browser, revealRowId }) {
         listing={listing}
         size={size}
         header={chips}
-        headerHeight={chips ? CHIP_ROW_HEIGHT : 0}
+        headerHeight={chipsHeight}
         bottomInset={bottomInset}
         refresh={refresh}
         highlightedRowId={selection.isSelecting ? undefined : revealRowId}
@@ -126,7 +149,7 @@ function BrowserBodyView({ browser, revealRowId }) {
           icon="refresh"
           title={t('browser:rearrange')}
           onPress={() => browser.load()}
-          style={[styles.rearrangeChip, chips && !isMapSort(sort) && styles.belowDirectoryChips]}
+          style={[styles.rearrangeChip, { marginTop: chipsHeight }]}
         />
       )}
     </View>

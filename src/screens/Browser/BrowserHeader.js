@@ -2,38 +2,64 @@ import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/atoms';
+import { useToast } from '@/components/hooks';
 import { ScreenHeader } from '@/components/molecules';
 import { getBaseName } from '@/core/paths';
-import { isFieldSort, RANK_SORT } from '@/services/browsing/sorts';
+import { isFieldSort, isMapSort, isReversedStrip, RANK_SORT } from '@/services/browsing/sorts';
 import { useAppStores } from '@/store/AppContext';
 import { useDirectoryActions } from './Directories/useDirectoryActions';
+import { useFormatCounts } from './useFormatCounts';
+import { useFormatRatingRange } from './useFormatRatingRange';
 
-function useTitle({ resultSet, location, scope }) {
+function useTitle({ resultSet, location, routeScope }) {
   const { t } = useTranslation();
   const { sources } = useAppStores();
+  const formatRatingRange = useFormatRatingRange();
   if (resultSet) {
     return t('browser:results');
   }
   if (location) {
     return getBaseName(location.path) || (sources.getSource(location.sourceId)?.name ?? '');
   }
-  return scope.type === 'tag' ? scope.tag : t('common:allSources');
+  if (routeScope.rating) {
+    return formatRatingRange(routeScope.rating);
+  }
+  return routeScope.type === 'tag' ? routeScope.tag : t('common:allSources');
 }
 
 function useSubtitle({ listing, sort }) {
   const { t } = useTranslation();
+  const formatCounts = useFormatCounts();
   if (sort.key === RANK_SORT.key) {
-    return listing ? t('browser:matchCount', { count: listing.fileCount }) : t('common:loading');
+    return listing ? t('browser:matchCount', { count: listing.tileCount }) : t('common:loading');
   }
   const sortName = isFieldSort(sort) ? `${sort.key}.${sort.direction}` : sort.key;
-  const order = t(`browser:orders.${sortName}`);
-  return listing ? `${t('common:fileCount', { count: listing.fileCount })} · ${order}` : order;
+  const orderName = t(`browser:orders.${sortName}`);
+  const order = isReversedStrip(sort) ? t('browser:reversed', { order: orderName }) : orderName;
+  return Number.isInteger(listing?.tileCount) ? `${formatCounts(listing)} · ${order}` : order;
 }
 
-function BrowserHeaderView({ browser }) {
+function GridViewButtonView() {
+  const { t } = useTranslation();
+  const { settings } = useAppStores();
+  const { showError } = useToast();
+  const gridView = settings.values.gridView === 'squares' ? 'proofSheet' : 'squares';
+  return (
+    <IconButton
+      icon={gridView === 'squares' ? 'view-grid-outline' : 'filmstrip-box-multiple'}
+      label={t(`browser:views.${gridView}`)}
+      onPress={() => settings.updateSettings({ gridView }).catch(showError)}
+    />
+  );
+}
+
+const GridViewButton = observer(GridViewButtonView);
+
+function BrowserHeaderView({ browser, title: routeTitle }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const title = useTitle(browser);
+  const scopeTitle = useTitle(browser);
+  const title = routeTitle ?? scopeTitle;
   const subtitle = useSubtitle(browser);
   const { showDirectoryMenu } = useDirectoryActions(browser);
 
@@ -45,6 +71,7 @@ function BrowserHeaderView({ browser }) {
       onPressTitle={browser.directory ? () => showDirectoryMenu(browser.location) : undefined}
       onBack={() => navigation.goBack()}
     >
+      {!isMapSort(browser.sort) && <GridViewButton />}
       <IconButton
         icon="checkbox-multiple-marked-outline"
         label={t('browser:selection.start')}

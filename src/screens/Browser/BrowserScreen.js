@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
+import { reaction } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState } from 'react';
-import { useBackHandler, useToast } from '@/components/hooks';
+import { useBackHandler, useHaptics, useToast } from '@/components/hooks';
 import { ScreenLayout } from '@/components/templates';
 import { ResultsBanner } from '@/screens/Search/ResultsBanner';
 import { SourceNotice } from '@/screens/Sources/SourceNotice';
@@ -13,7 +14,7 @@ import { useFollowDirectory } from './Directories/useFollowDirectory';
 import { SelectionBar } from './SelectionBar';
 import { SelectionHeader } from './SelectionHeader';
 
-function useBrowserStore({ scope, resultSetId }) {
+function useBrowserStore({ scope, resultSetId, sort }) {
   const services = useAppServices();
   const { search, sources } = useAppStores();
   const { showError } = useToast();
@@ -21,6 +22,7 @@ function useBrowserStore({ scope, resultSetId }) {
     () =>
       new BrowserStore(services, {
         scope,
+        sort,
         resultSet: resultSetId ? search.getResultSet(resultSetId) : undefined,
       }),
   );
@@ -35,9 +37,22 @@ function useBrowserStore({ scope, resultSetId }) {
   return browser;
 }
 
-function BrowserView({ scope, resultSetId, revealRowId }) {
-  const browser = useBrowserStore({ scope, resultSetId });
+function useSelectionHaptics(selection) {
+  const playHaptic = useHaptics();
+  useEffect(
+    () =>
+      reaction(
+        () => selection.count,
+        () => selection.isSelecting && playHaptic(),
+      ),
+    [playHaptic, selection],
+  );
+}
+
+function BrowserView({ scope, resultSetId, title, sort, revealRowId }) {
+  const browser = useBrowserStore({ scope, resultSetId, sort });
   const { selection, location } = browser;
+  useSelectionHaptics(selection);
   const isFocused = useIsFocused();
   useBackHandler(() => selection.stopSelecting(), selection.isSelecting && isFocused);
 
@@ -47,10 +62,10 @@ function BrowserView({ scope, resultSetId, revealRowId }) {
         selection.isSelecting ? (
           <SelectionHeader browser={browser} />
         ) : (
-          <BrowserHeader browser={browser} />
+          <BrowserHeader browser={browser} title={title} />
         )
       }
-      footer={selection.isSelecting && <SelectionBar selection={selection} />}
+      footer={selection.isSelecting && <SelectionBar browser={browser} />}
     >
       {browser.resultSet && <ResultsBanner resultSetId={resultSetId} />}
       {location && <SourceNotice sourceId={location.sourceId} />}
@@ -61,9 +76,13 @@ function BrowserView({ scope, resultSetId, revealRowId }) {
 
 const Browser = observer(BrowserView);
 
-/** The route has `scope` or `resultSetId`, and optionally `revealRowId`, a file to scroll to. */
+/**
+ * The route has `scope` or `resultSetId`, and optionally `title`, the first `sort`, and
+ * `revealRowId`, a file to scroll to.
+ */
 export function BrowserScreen({ route }) {
   const { scope, resultSetId } = route.params;
   useFollowDirectory(scope);
-  return <Browser key={JSON.stringify([scope, resultSetId])} {...route.params} />;
+  const key = JSON.stringify([{ ...scope, rowIds: undefined }, resultSetId]);
+  return <Browser key={key} {...route.params} />;
 }

@@ -80,6 +80,39 @@ test('selects a month from its header and shows the total size', async () => {
   expect(screen.getByRole('checkbox', { name: 'a.jpg' })).not.toBeChecked();
 });
 
+describe('a shoot of RAW+JPEG pairs', () => {
+  const SHOOT = [
+    { path: 'pick.jpg', takenAt: '2021-08-02T10:27:04', rating: 4 },
+    { path: 'pick.nef', takenAt: '2021-08-02T10:27:04' },
+    { path: 'other.jpg', takenAt: '2021-08-01T09:00:00' },
+  ];
+
+  async function openShoot() {
+    await launchWithFiles(SHOOT);
+    await pressButton(/^Travel, /);
+    await expectTiles(['pick.jpg', 'other.jpg']);
+  }
+
+  test('is filtered by rating with one tap', async () => {
+    await openShoot();
+
+    await pressControl('radio', '1 star or more, 1');
+
+    expect(await screen.findByText('1 photo · 2 files · newest first')).toBeOnTheScreen();
+  });
+
+  test('is a proof sheet with a header for each day, and names and times', async () => {
+    await openShoot();
+
+    await pressButton('Show proof sheet');
+
+    expect(await findHeading('Mon, Aug 2, 2021')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'pick.jpg' })).toHaveTextContent(
+      /RAW\+JPG.*pick.*10:27/,
+    );
+  });
+});
+
 test('offers Favorite only for one file', async () => {
   await startSelection();
   await pressButton('Select all');

@@ -8,6 +8,8 @@ import { useAppStores } from '@/store/AppContext';
 const ICONS = {
   results: 'image-search-outline',
   tag: 'tag-outline',
+  rows: 'check-all',
+  rating: 'star-outline',
   unindexed: 'database-off-outline',
   missing: 'folder-remove-outline',
   unavailable: 'folder-alert-outline',
@@ -17,11 +19,14 @@ const ICONS = {
 
 function getReason(browser, sources) {
   const { resultSet, scope, location, directory } = browser;
+  if (scope.rating) {
+    return 'rating';
+  }
   if (resultSet) {
     return 'results';
   }
-  if (scope.type === 'tag') {
-    return 'tag';
+  if (scope.type === 'tag' || scope.type === 'rows') {
+    return scope.type;
   }
   const includedSources = sources.sources.filter(({ id }) => browser.includesSource(id));
   if (includedSources.some(({ status }) => status === 'indexing')) {
@@ -66,7 +71,7 @@ function EmptyScopeView({ browser, refresh }) {
           onPress={refresh.startRefresh}
         />
       )}
-      {['results', 'tag', 'missing'].includes(reason) && (
+      {['results', 'tag', 'rows', 'missing'].includes(reason) && (
         <Button title={t('browser:goBack')} onPress={() => navigation.goBack()} />
       )}
     </EmptyState>

@@ -1,6 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
+import { observer } from 'mobx-react-lite';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withTiming,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/atoms';
 import { useOverlays, useToast } from '@/components/hooks';
@@ -9,26 +16,42 @@ import { SortSheet } from './SortSheet/SortSheet';
 import { useStyles } from './styles';
 
 const BUTTON_HEIGHT = 50;
-const MIN_HEIGHT_FOR_COLUMN = 500;
+/** Keeps the buttons away between two flicks. */
+const RETURN_DELAY_MS = 300;
 
-function useButtonLayout() {
-  const isColumn = useWindowDimensions().height >= MIN_HEIGHT_FOR_COLUMN;
-  return { isColumn, bottom: Math.max(useSafeAreaInsets().bottom + SPACING.sm, SPACING.lg) };
+function useBottomOffset() {
+  return Math.max(useSafeAreaInsets().bottom + SPACING.sm, SPACING.lg);
 }
 
 /** Returns the height at the bottom of the screen that the buttons cover. */
 export function useFloatingButtonsHeight() {
-  const { isColumn, bottom } = useButtonLayout();
-  return bottom + (isColumn ? 2 : 1) * (BUTTON_HEIGHT + SPACING.md);
+  return useBottomOffset() + BUTTON_HEIGHT + SPACING.md;
 }
 
-export function FloatingButtons({ browser, hasSearch }) {
+function useSlideStyle(isAway) {
+  const distance = useFloatingButtonsHeight() + SPACING.lg;
+  const progress = useSharedValue(0);
+  useEffect(
+    () => progress.set(isAway ? withTiming(1) : withDelay(RETURN_DELAY_MS, withTiming(0))),
+    [isAway, progress],
+  );
+  return useAnimatedStyle(() => ({ transform: [{ translateY: progress.get() * distance }] }));
+}
+
+/** Search takes the scopes that it can name and store; for any other it looks in all sources. */
+function getSearchScope({ routeScope, resultSet }) {
+  const { rating, showsEachFile, ...scope } = routeScope ?? resultSet.query.scope;
+  return scope.type === 'rows' ? { type: 'all' } : scope;
+}
+
+function FloatingButtonsView({ browser, hasSearch }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { showOverlay } = useOverlays();
   const { showError } = useToast();
-  const { isColumn, bottom } = useButtonLayout();
+  const bottom = useBottomOffset();
+  const slideStyle = useSlideStyle(browser.isScrollingDown);
 
   async function chooseSort() {
     const sort = await showOverlay(SortSheet, {
@@ -41,7 +64,7 @@ export function FloatingButtons({ browser, hasSearch }) {
   }
 
   return (
-    <View style={[styles.floatingButtons, !isColumn && styles.floatingRow, { bottom }]}>
+    <Animated.View style={[styles.floatingButtons, { bottom }, slideStyle]}>
       <Button
         variant="inverted"
         icon="sort"
@@ -54,14 +77,12 @@ export function FloatingButtons({ browser, hasSearch }) {
           variant="primary"
           icon="magnify"
           title={t('browser:search')}
-          onPress={() =>
-            navigation.push('Search', {
-              scope: browser.routeScope ?? browser.resultSet.query.scope,
-            })
-          }
+          onPress={() => navigation.push('Search', { scope: getSearchScope(browser) })}
           style={styles.searchButton}
         />
       )}
-    </View>
+    </Animated.View>
   );
 }
+
+export const FloatingButtons = observer(FloatingButtonsView);

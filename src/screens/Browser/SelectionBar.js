@@ -2,15 +2,16 @@ import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { useOverlays, useToast } from '@/components/hooks';
 import { ActionBar, MenuSheet } from '@/components/molecules';
+import { useDateActions } from '@/screens/Dates/useDateActions';
 import { useFavoriteActions } from '@/screens/Favorites/useFavoriteActions';
 import { useFileActions } from '@/screens/FileActions/useFileActions';
 import { useSearchActions } from '@/screens/Search/useSearchActions';
 import { useShareFiles } from '@/screens/Sharing/useShareFiles';
 import { useTagActions } from '@/screens/Tags/useTagActions';
-import { toRowIdArray } from '@/services/browsing/rowIdLists';
 import { useAppServices } from '@/store/AppContext';
 
-function SelectionBarView({ selection }) {
+function SelectionBarView({ browser }) {
+  const { selection } = browser;
   const { t } = useTranslation();
   const { files } = useAppServices();
   const { showOverlay } = useOverlays();
@@ -18,20 +19,24 @@ function SelectionBarView({ selection }) {
   const shareFiles = useShareFiles();
   const tagActions = useTagActions();
   const fileActions = useFileActions();
+  const dateActions = useDateActions();
   const favoriteActions = useFavoriteActions();
   const searchActions = useSearchActions();
 
-  const getRowIds = () => toRowIdArray(selection.getSelectedRowIds());
+  /** Calls `action` with the row ids of all files of the selected tiles. */
+  function runAction(action) {
+    return browser.getSelectedFileRowIds().then(action).catch(showError);
+  }
 
   /** The selection stays when the user cancels, so that it need not be made again. */
   async function runFileAction(fileAction) {
-    if (await fileAction(getRowIds())) {
+    if (await runAction(fileAction)) {
       selection.stopSelecting();
     }
   }
 
   async function runSingleFileAction(singleFileAction) {
-    const [file] = await files.getFiles(getRowIds());
+    const [file] = await files.getFiles(selection.getSelectedRowIds());
     selection.stopSelecting();
     if (file) {
       await singleFileAction(file);
@@ -46,7 +51,7 @@ function SelectionBarView({ selection }) {
       isDisabled: true,
       subtitle: t('browser:actions.needsOneFile'),
     };
-    const runAction = await showOverlay(MenuSheet, {
+    const runChosenAction = await showOverlay(MenuSheet, {
       title: t('browser:selection.count', { count: selection.count }),
       items: [
         {
@@ -55,7 +60,12 @@ function SelectionBarView({ selection }) {
           value: () => runFileAction(fileActions.renameFiles),
         },
         {
-          icon: 'star-outline',
+          icon: 'calendar-edit',
+          title: t('dates:action'),
+          value: () => runAction(dateActions.changeDate),
+        },
+        {
+          icon: 'bookmark-outline',
           title: t('browser:actions.favorite'),
           value: () => runSingleFileAction(assignFavorite),
           ...singleFileFields,
@@ -68,19 +78,19 @@ function SelectionBarView({ selection }) {
         },
       ],
     });
-    await runAction?.();
+    await runChosenAction?.();
   }
 
   const items = [
     {
       icon: 'share-variant',
       title: t('browser:shortActions.share'),
-      onPress: () => shareFiles(getRowIds()),
+      onPress: () => runAction(shareFiles),
     },
     {
       icon: 'tag-outline',
       title: t('browser:actions.tag'),
-      onPress: () => tagActions.editTags(getRowIds()),
+      onPress: () => runAction(tagActions.editTags),
     },
     {
       icon: 'folder-move-outline',

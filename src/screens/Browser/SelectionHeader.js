@@ -3,30 +3,36 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { Button, IconButton } from '@/components/atoms';
 import { ScreenHeader } from '@/components/molecules';
-import { useSelectionSize } from '@/store/queries/browsingQueries';
+import { useSelectionTotals } from '@/store/queries/browsingQueries';
 import { useFormatters } from '@/translations/useFormatters';
 
 const MIN_WIDTH_FOR_BUTTON_TITLE = 360;
 
-function useSizeText(selection) {
+function useSizeText(browser) {
   const { t } = useTranslation();
   const { formatBytes, formatError } = useFormatters();
-  const { data: sizeBytes, error } = useSelectionSize(selection);
-  if (selection.count === 0) {
+  const { data: totals, error } = useSelectionTotals(browser);
+  if (browser.selection.count === 0) {
     return t('browser:selection.hint');
   }
   if (error) {
     return formatError(error);
   }
-  return sizeBytes === undefined ? '…' : formatBytes(sizeBytes);
+  if (!totals) {
+    return '…';
+  }
+  const { tileCount, fileCount, sizeBytes } = totals;
+  return tileCount === fileCount
+    ? formatBytes(sizeBytes)
+    : `${t('common:fileCount', { count: fileCount })} · ${formatBytes(sizeBytes)}`;
 }
 
 function SelectionHeaderView({ browser }) {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const { selection } = browser;
-  const sizeText = useSizeText(selection);
-  const isAllSelected = selection.count === browser.listing?.fileCount;
+  const sizeText = useSizeText(browser);
+  const isAllSelected = selection.count === browser.listing?.tileCount;
   const title = isAllSelected ? t('browser:selection.none') : t('browser:selection.all');
   const toggleAll = () => browser.setAllSelected(!isAllSelected);
 

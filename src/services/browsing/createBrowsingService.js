@@ -1,65 +1,56 @@
 import { throwIfCancelled } from '@/core/errors';
+import { EVENTS } from '@/core/events';
 import { getBaseName } from '@/core/paths';
-import { createSortKey } from '@/core/text';
-import { createBrowsingRepository, NO_LIMIT } from '@/database/browsingRepository';
-import { getCompanionKey, isPair } from '@/formats/companions';
-import {
-  buildRowFlags,
-  clearMissingCells,
-  filterRowIds,
-  parseRowIds,
-  toRowIdArray,
-} from './rowIdLists';
+import { splitIntoBatches } from '@/core/slices';
+import { sortByText } from '@/core/sortKeys';
+import { createBrowsingRepository } from '@/database/browsingRepository';
+import { createListingReader } from './createListingReader';
+import { createSortKeyUpdater } from './createSortKeyUpdater';
+import { buildRowFlags, clearMissingCells, filterRowIds, toRowIdArray } from './rowIdLists';
 
-/** At least as many files as the grid ever mounts. */
-export const FIRST_PAGE_SIZE = 300;
-
-const SIZE_CHUNK_LENGTH = 10_000;
-const UNGROUPED_SECTION_KEY = '';
-const CHEAPEST_SORT = { key: 'size', direction: 'ascending' };
+const TOTALS_BATCH_SIZE = 10_000;
+const CHEAPEST_SORT = { key: 'name', direction: 'ascending' };
 
 function sortByName(directories) {
-  return directories
-    .map((directory) => ({ directory, sortKey: createSortKey(directory.path) }))
-    .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
-    .map(({ directory }) => ({ name: getBaseName(directory.path), ...directory }));
+  const namedDirectories = directories.map((directory) => ({
+    name: getBaseName(directory.path),
+    ...directory,
+  }));
+  return sortByText(namedDirectories, (directory) => directory.name);
 }
 
 /**
- * A listing is `{ rowIds, sections, fileCount }`. `rowIds` is an Int32Array, shorter than
- * `fileCount` on a first page. A section is `{ key, title, start, count }`, with key null for the
- * files that lack the sorted field; a sort without headers has no sections.
+ * A listing is `{ rowIds, sections, tileCount, fileCount, isComplete }`. `rowIds` is an Int32Array
+ * of tiles. A first page can be incomplete, and then has null counts unless it is of whole sources.
+ * A section is `{ key, title, start, count }`, with key null for the tiles that lack the sorted
+ * field; a sort without headers has no sections.
  */
-export function createBrowsingService({ database, files, scheduler }) {
+export function createBrowsingService({ database, events, files, scheduler, sources }) {
   const repository = createBrowsingRepository(database);
+  const { getListing, getFirstPage } = createListingReader({ repository, scheduler });
+  const { updateSortKeys } = createSortKeyUpdater({ database, events, scheduler, sources });
 
-  async function readListing(scope, sort, { limit, signal }) {
-    const { rowIdText, sections } = await repository.getOrderedFiles(scope, sort, limit);
-    let fileCount = 0;
-    for (const section of sections) {
-      section.start = fileCount;
-      fileCount += section.count;
+  let sortKeyUpdate = null;
+
+  function start() {
+    sortKeyUpdate = updateSortKeys().catch((error) => events.emit(EVENTS.backgroundError, error));
+  }
+
+  /** Returns `{ fileCount, sizeBytes }` of the files that the tiles `rowIds` of `scope` stand for. */
+  async function getTotals(scope, rowIds, { signal } = {}) {
+    const totals = { fileCount: 0, sizeBytes: 0 };
+    for (const batch of splitIntoBatches(rowIds, TOTALS_BATCH_SIZE)) {
+      throwIfCancelled(signal);
+      const { fileCount, sizeBytes } = await repository.sumFiles(batch, scope);
+      totals.fileCount += fileCount;
+      totals.sizeBytes += sizeBytes;
     }
-    return {
-      rowIds: await scheduler.run(parseRowIds(rowIdText, fileCount), { signal }),
-      sections: sections.filter((section) => section.key !== UNGROUPED_SECTION_KEY),
-      fileCount,
-    };
-  }
-
-  function getListing(scope, sort, { signal } = {}) {
-    return readListing(scope, sort, { limit: NO_LIMIT, signal });
-  }
-
-  async function getFirstPage(scope, sort) {
-    const page = await readListing(scope, sort, { limit: FIRST_PAGE_SIZE });
-    const hasMore = page.fileCount === FIRST_PAGE_SIZE;
-    return hasMore ? { ...page, fileCount: await repository.countFiles(scope) } : page;
+    return totals;
   }
 
   /**
-   * Returns the listing of a ranking or a layout, `cells`, without the files that have left
-   * `scope`. It also has `cells`, with 0 for those files, and `unlistedCount`, the number of files
+   * Returns the listing of a ranking or a layout, `cells`, without the tiles that have left
+   * `scope`. It also has `cells`, with 0 for those tiles, and `unlistedCount`, the number of tiles
    * of `scope` that `cells` lacks.
    */
   async function getArrangedListing(scope, cells, { signal } = {}) {
@@ -67,22 +58,34 @@ export function createBrowsingService({ database, files, scheduler }) {
     const flags = buildRowFlags(scopeListing.rowIds);
     await scheduler.yieldThread(signal);
     const rowIds = filterRowIds(cells, flags);
+    const unlistedCount = scopeListing.tileCount - rowIds.length;
+    const { fileCount } =
+      unlistedCount === 0 ? scopeListing : await getTotals(scope, rowIds, { signal });
     return {
       rowIds,
       sections: [],
-      fileCount: rowIds.length,
+      tileCount: rowIds.length,
+      fileCount,
+      isComplete: true,
       cells: clearMissingCells(cells, flags),
-      unlistedCount: scopeListing.fileCount - rowIds.length,
+      unlistedCount,
     };
   }
 
-  async function getTotalSize(rowIds, { signal } = {}) {
-    let sizeBytes = 0;
-    for (let start = 0; start < rowIds.length; start += SIZE_CHUNK_LENGTH) {
-      throwIfCancelled(signal);
-      sizeBytes += await repository.sumSizes(rowIds.slice(start, start + SIZE_CHUNK_LENGTH));
+  /** Returns a Map of each rating, from -1 to 5, that a tile of `scope` has to their number. */
+  async function countRatings(scope) {
+    const rows = await repository.countRatedTiles(scope);
+    if (rows.length === 0) {
+      return new Map();
     }
-    return sizeBytes;
+    const { tileCount } = await repository.countTiles(scope);
+    const unratedCount = rows.reduce((count, row) => count - row.tileCount, tileCount);
+    return new Map([[0, unratedCount], ...rows.map((row) => [row.rating, row.tileCount])]);
+  }
+
+  /** Returns an array of the row ids of all files that the tiles `rowIds` of `scope` stand for. */
+  async function getFileRowIds(scope, rowIds) {
+    return scope.showsEachFile ? toRowIdArray(rowIds) : files.expandPairs(rowIds);
   }
 
   /** Returns `{ subdirectories }`, each `{ name, path }`, or null when the directory is gone. */
@@ -93,20 +96,17 @@ export function createBrowsingService({ database, files, scheduler }) {
     return { subdirectories: sortByName(await repository.getSubdirectories(sourceId, path)) };
   }
 
-  /** Returns the names of the other files of a RAW+JPEG pair or a Live Photo. */
-  async function getPairedNames(file) {
-    const rowIds = await repository.findRowIdsByStem(file, getCompanionKey(file.name));
-    const candidates = await files.getFiles(rowIds);
-    return candidates.filter((other) => isPair(file, other)).map((other) => other.name);
-  }
-
   return {
-    getPairedNames,
+    start,
+    waitUntilIdle: async () => sortKeyUpdate,
     getFirstPage,
     getListing,
     getArrangedListing,
     getSortedRowIds: async (scope, sort) => toRowIdArray((await getListing(scope, sort)).rowIds),
-    getTotalSize,
+    getFileRowIds,
+    getTotals,
+    countRatings,
+    hasFeatures: repository.hasFeatures,
     getDirectory,
     getSubdirectories: async (sourceId, path) =>
       sortByName(await repository.getCountedSubdirectories(sourceId, path)),

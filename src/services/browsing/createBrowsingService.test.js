@@ -3,8 +3,9 @@ import { runToCompletion } from '@/core/scheduler';
 import { FIELD_SORT_KEYS } from '@/database/sortOrders';
 import { insertFiles } from '@dev/testing/insertFiles';
 import { launchServices } from '@dev/testing/launchServices';
-import { FIRST_PAGE_SIZE } from './createBrowsingService';
+import { FIRST_PAGE_SIZE } from './createListingReader';
 import { parseRowIds } from './rowIdLists';
+import { groupDays } from './sections';
 
 const ALL = { type: 'all' };
 const DIRECTIONS = ['ascending', 'descending'];
@@ -32,6 +33,7 @@ function buildVariedFiles(fileCount) {
       camera: `Camera ${index % 3}`,
       lens: `Lens ${index % 5}`,
       iso: 100 * (index % 11),
+      rating: (index % 7) - 1,
       keywords: [`k${index % 6}`, `m${index % 2}`],
       tags: [`t${index % 5}`, `u${index % 3}`],
     }),
@@ -49,6 +51,37 @@ describe('field sorts', () => {
       'IMG2.jpg',
       'img10.jpg',
     ]);
+  });
+
+  test('orders a name before its longer variants, and letters with a stroke by their base', async () => {
+    const paths = ['Łódź.jpg', 'Œuvre.jpg', 'Øresund.jpg', 'x.jpg', 'x (2).jpg', 'x-edit.jpg'];
+    const { getSortedPaths } = await launchWithFiles(paths.toReversed().map((path) => ({ path })));
+
+    expect(await getSortedPaths('name', 'ascending')).toEqual(paths);
+  });
+
+  test.each([
+    ['camera', (text) => ({ camera: text })],
+    ['lens', (text) => ({ lens: text })],
+    ['keyword', (text) => ({ keywords: [text, 'Zoo'] })],
+    ['tag', (text) => ({ tags: [text, 'Zoo'] })],
+  ])('orders the sections of the %s sort naturally', async (key, buildFields) => {
+    const texts = ['Day 2', 'Day 10', 'Été', 'Łódź', 'Yak'];
+    const { services } = await launchWithFiles(
+      texts.toReversed().map((text) => ({ path: text, ...buildFields(text) })),
+    );
+
+    const { sections } = await services.browsing.getFirstPage(ALL, { key, direction: 'ascending' });
+
+    expect(sections.map((section) => section.title)).toEqual(texts);
+  });
+
+  test('orders unrated photos between the starred and the rejected ones', async () => {
+    const { getSortedPaths } = await launchWithFiles(
+      [-1, 1, null, 5].map((rating) => ({ path: `${rating}`, rating })),
+    );
+
+    expect(await getSortedPaths('rating', 'descending')).toEqual(['5', '1', 'null', '-1']);
   });
 
   test('orders sizes as numbers', async () => {
@@ -97,19 +130,24 @@ describe('field sorts', () => {
 });
 
 describe('sections', () => {
-  test('groups dates by month', async () => {
+  test.each([
+    ['day', { '2021-09-01': 1, '2021-08-31': 1, '2021-08-01': 1, 2021: 1, null: 1 }],
+    ['month', { '2021-09': 1, '2021-08': 2, 2021: 1, null: 1 }],
+    ['year', { 2021: 4, null: 1 }],
+  ])('groups dates by %s', async (dateUnit, expectedCounts) => {
     const { getSections } = await launchWithFiles([
       { path: 'a', takenAt: '2021-08-31T23:59:59' },
       { path: 'b', takenAt: '2021-09-01T00:00:00' },
       { path: 'c', takenAt: '2021-08-01T00:00:00' },
       { path: 'd' },
+      { path: 'e', takenAt: '2021' },
     ]);
 
-    expect(await getSections('date', 'descending')).toMatchObject([
-      { key: '2021-09', start: 0, count: 1 },
-      { key: '2021-08', start: 1, count: 2 },
-      { key: null, start: 3, count: 1 },
-    ]);
+    const sections = groupDays(await getSections('date', 'descending'), dateUnit);
+
+    expect(Object.fromEntries(sections.map(({ key, count }) => [key, count]))).toEqual(
+      expectedCounts,
+    );
   });
 
   test('gives one section to camera names that differ in letter case', async () => {
@@ -186,10 +224,15 @@ describe('a list longer than the first page', () => {
     for (const sort of SORTS) {
       const { rowIds } = await services.browsing.getListing(ALL, sort);
 
-      expect(await services.browsing.getFirstPage(ALL, sort)).toMatchObject({
-        rowIds: rowIds.slice(0, FIRST_PAGE_SIZE),
+      const page = await services.browsing.getFirstPage(ALL, sort);
+
+      expect(page).toMatchObject({
+        rowIds: rowIds.slice(0, page.rowIds.length),
         fileCount: FILE_COUNT,
+        isComplete: false,
       });
+      // A file with two tags is read twice.
+      expect(page.rowIds.length).toBeGreaterThanOrEqual(FIRST_PAGE_SIZE / 2);
     }
   });
 
@@ -263,7 +306,10 @@ test('adds up the sizes of more row ids than one query takes', async () => {
   paddedRowIds[0] = rowIds[0];
   paddedRowIds[24_999] = rowIds[1];
 
-  expect(await services.browsing.getTotalSize(paddedRowIds)).toBe(3_000_000_005);
+  expect(await services.browsing.getTotals(ALL, paddedRowIds)).toEqual({
+    fileCount: 2,
+    sizeBytes: 3_000_000_005,
+  });
 });
 
 test('parses row ids across chunk boundaries', () => {

@@ -4,7 +4,7 @@ import { FIELD_SORT_KEYS } from '@/database/sortOrders';
 
 export { ASPECT_NAMES, FIELD_SORT_KEYS } from '@/database/sortOrders';
 
-// A sort is { key, direction }. Only a field sort has a direction.
+// A sort is { key, direction }. A map has no direction, and a strip only when it is reversed.
 
 export const DATE_SORT = { key: 'date', direction: 'descending' };
 
@@ -35,4 +35,15 @@ export function selectFieldSort(key, currentSort) {
       ? currentSort.direction === 'ascending'
       : QUERY_FIELDS[key].isDescendingFirst;
   return { key, direction: isDescending ? 'descending' : 'ascending' };
+}
+
+export function isReversedStrip(sort) {
+  return isLayoutSort(sort) && sort.direction === 'descending';
+}
+
+/** Returns the sort by layout `key`: reversed if `currentSort` is that strip. */
+export function selectLayoutSort(key, currentSort) {
+  const isReversed =
+    key === currentSort.key && !isMapSort({ key }) && !isReversedStrip(currentSort);
+  return isReversed ? { key, direction: 'descending' } : { key };
 }

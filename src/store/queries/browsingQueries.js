@@ -1,15 +1,17 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useId } from 'react';
-import { EVENTS } from '@/core/events';
 import { useAppServices } from '../AppContext';
 import { useServiceQuery } from '../useServiceQuery';
 
-/** `data` is the bytes of the selected files. Call it from a MobX observer. */
-export function useSelectionSize(selection) {
+/** `data` is `{ tileCount, fileCount, sizeBytes }` of the selection. Call it from a MobX observer. */
+export function useSelectionTotals({ scope, selection }) {
   const { browsing } = useAppServices();
   return useServiceQuery({
-    queryKey: ['selectionSize', useId(), selection.revision],
-    queryFn: ({ signal }) => browsing.getTotalSize(selection.getSelectedRowIds(), { signal }),
+    queryKey: ['selectionTotals', useId(), selection.revision],
+    queryFn: async ({ signal }) => {
+      const rowIds = selection.getSelectedRowIds();
+      return { tileCount: rowIds.length, ...(await browsing.getTotals(scope, rowIds, { signal })) };
+    },
     placeholderData: keepPreviousData,
     enabled: selection.count > 0,
   });
@@ -17,10 +19,5 @@ export function useSelectionSize(selection) {
 
 /** `data` is the names of the files that form a pair with `file`. */
 export function usePairedNames(file) {
-  const { browsing } = useAppServices();
-  return useServiceQuery({
-    queryKey: ['pairedNames', file.id],
-    queryFn: () => browsing.getPairedNames(file),
-    refetchOn: [EVENTS.sourceIndexed, EVENTS.operationFinished],
-  });
+  return { data: file.pairedFiles.map(({ name }) => name) };
 }

@@ -1,46 +1,60 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge, Icon, Thumbnail, Touchable } from '@/components/atoms';
+import { AppText, Icon, Thumbnail, Touchable } from '@/components/atoms';
+import { splitFileName } from '@/core/paths';
 import { useFile } from '@/store/useFile';
-import { formatDuration } from '@/translations/formatters';
 import { useStyles } from './styles';
+import { TileBadges } from './TileBadges';
 
-const MIN_SIZE_FOR_BADGES = 56;
+/** A panorama is cropped beyond this, so that it does not shrink to a line. */
+const MAX_FRAME_ASPECT = 6;
 
-function FormatBadge({ file }) {
-  if (file.isUndecodable) {
-    return null;
-  }
-  // The thumbnail of an earlier read would otherwise hide the failure.
-  if (file.indexState === 'failed' && file.thumbnailName) {
-    return <Badge icon="image-broken-variant" />;
-  }
-  if (file.mediaType === 'video') {
-    const duration = file.durationSec === null ? null : formatDuration(file.durationSec);
-    return <Badge icon="play" title={duration} />;
-  }
-  const title = file.isRaw ? 'RAW' : file.isHdr && 'HDR';
-  const icon = file.hasMotion && 'motion-play-outline';
-  return title || icon ? <Badge icon={icon} title={title} /> : null;
+/** Returns the text for what the tile shows only as a badge or an icon, or undefined. */
+function formatHint(t, file, pairKind) {
+  const hints = [
+    file.isUndecodable && t('indexing:tile.noPreview'),
+    file.hasMotion && t('indexing:tile.motionPhoto'),
+    pairKind && t(`browser:pairs.${pairKind}`),
+    file.tileRating < 0 && t('browser:ratings.rejected'),
+    file.tileRating > 0 && t('browser:ratings.stars', { count: file.tileRating }),
+  ];
+  return hints.filter(Boolean).join(', ') || undefined;
 }
 
-/** Returns the translation key of what the tile shows only as an icon, or null. */
-function getHintKey(file) {
-  if (file?.isUndecodable) {
-    return 'indexing:tile.noPreview';
-  }
-  return file?.hasMotion ? 'indexing:tile.motionPhoto' : null;
+/** Returns the size, in a square, of the whole frame of `file`. */
+function fitFrame(file) {
+  const aspect = (file?.thumbnailName && file.aspect) || 1;
+  const toPercentage = (ratio) => `${100 * Math.max(1 / MAX_FRAME_ASPECT, Math.min(1, ratio))}%`;
+  return { width: toPercentage(aspect), height: toPercentage(1 / aspect) };
+}
+
+function Caption({ name, value }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.caption}>
+      <AppText variant="badge" numberOfLines={1} ellipsizeMode="middle" style={styles.name}>
+        {name}
+      </AppText>
+      <AppText variant="badge" color="secondaryText" numberOfLines={1} style={styles.value}>
+        {value}
+      </AppText>
+    </View>
+  );
 }
 
 /**
- * A square grid cell. `badgeText`, such as a score, replaces the format badge. Handlers receive
- * `rowId`. While `isSelecting`, the tile is a checkbox.
+ * A grid cell for one photo, which is a pair unless `showsEachFile`. With `captionHeight` it shows
+ * the whole frame above the name and `formatValue(file)`; otherwise that value is a badge on a
+ * square, as is `badgeText`. Handlers receive `rowId`. While `isSelecting`, it is a checkbox.
  */
 function FileTileView({
   rowId,
   size,
+  captionHeight = 0,
+  formatValue,
   badgeText,
+  showsEachFile = false,
   isSelecting = false,
   isSelected = false,
   onPress,
@@ -50,23 +64,34 @@ function FileTileView({
   const styles = useStyles();
   const { t } = useTranslation();
   const file = useFile(rowId);
-  const hintKey = getHintKey(file);
-  const hasBadge = Boolean(file) && size >= MIN_SIZE_FOR_BADGES;
+  const hasCaption = captionHeight > 0;
+  const pairKind = showsEachFile ? null : file?.pairKind;
+  const value = badgeText ?? (file && formatValue?.(file));
 
   return (
     <Touchable
       role={isSelecting ? 'checkbox' : 'button'}
       label={file?.name}
-      accessibilityHint={hintKey ? t(hintKey) : undefined}
+      accessibilityHint={file ? formatHint(t, file, pairKind) : undefined}
       aria-checked={isSelecting ? isSelected : undefined}
       // The long press that selects a tile ends with the finger still on it.
       hasPressedStyle={!isSelecting}
       onPress={() => onPress(rowId)}
       onLongPress={onLongPress && (() => onLongPress(rowId))}
-      style={[{ width: size, height: size }, style]}
+      style={[{ width: size, height: size + captionHeight, paddingBottom: captionHeight }, style]}
     >
-      <Thumbnail file={file} style={[styles.thumbnail, isSelected && styles.selectedThumbnail]}>
-        {hasBadge && (badgeText ? <Badge title={badgeText} /> : <FormatBadge file={file} />)}
+      <View style={[styles.square, hasCaption && styles.mount, isSelected && styles.selected]}>
+        <Thumbnail
+          file={file}
+          style={[
+            styles.thumbnail,
+            hasCaption && fitFrame(file),
+            file?.tileRating < 0 && styles.rejected,
+          ]}
+        />
+        {file && (
+          <TileBadges file={file} size={size} text={!hasCaption && value} pairKind={pairKind} />
+        )}
         {isSelected && (
           <View style={styles.selectionFrame}>
             <Icon
@@ -77,7 +102,10 @@ function FileTileView({
             />
           </View>
         )}
-      </Thumbnail>
+      </View>
+      {hasCaption && file && (
+        <Caption name={showsEachFile ? file.name : splitFileName(file.name).stem} value={value} />
+      )}
     </Touchable>
   );
 }

@@ -16,8 +16,11 @@ const LONG_PRESS_DELAY_MS = DRAG_DELAY_MS - 150;
  * Returns `{ name, sourceId, path }` of each directory that the scope leads to, or null when the
  * scope has no row of chips. Call it from an observer.
  */
-export function useDirectoryChips({ scope, location, directory }) {
+export function useDirectoryChips({ scope, routeScope, location, directory }) {
   const { sources } = useAppStores();
+  if (routeScope?.rating) {
+    return null;
+  }
   if (scope.type === 'all' && sources.sources.length > 1) {
     return sources.sources.map(({ id, name }) => ({ name, sourceId: id, path: '' }));
   }

@@ -1,18 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Checkbox, Hatching, Icon, SegmentedControl } from '@/components/atoms';
+import { AppText, Checkbox, Icon } from '@/components/atoms';
 import { ListRow, Sheet } from '@/components/molecules';
 import { listPresentedFields } from '@/screens/fieldPresentation';
 import { FIELD_SORT_KEYS, isMapSort, RANK_SORT, selectFieldSort } from '@/services/browsing/sorts';
+import { LayoutChoices } from './LayoutChoices';
 import { useStyles } from './styles';
 import { TileSizeRow } from './TileSizeRow';
 
 const SORT_FIELDS = listPresentedFields(FIELD_SORT_KEYS);
 const MAIN_FIELDS = SORT_FIELDS.filter((field) => field.isMainSort);
 const METADATA_FIELDS = SORT_FIELDS.filter((field) => !field.isMainSort);
-
-const LAYOUT_ICONS = { similarity: 'image-multiple-outline', color: 'palette-outline' };
 
 /** Pressing the row of the current sort reverses it. */
 function FieldRow({ sortKey, icon, sort, onChoose }) {
@@ -35,41 +34,16 @@ function FieldRow({ sortKey, icon, sort, onChoose }) {
       trailing={
         isCurrent && (
           <View style={styles.direction}>
-            <Hatching />
-            <Icon name={sort.direction === 'ascending' ? 'arrow-up' : 'arrow-down'} size={18} />
-            <AppText variant="chip" style={styles.directionTitle}>
+            <Icon
+              name={sort.direction === 'ascending' ? 'arrow-up' : 'arrow-down'}
+              size={18}
+              color="background"
+            />
+            <AppText variant="chip" color="background" style={styles.directionTitle}>
               {directionTitle}
             </AppText>
           </View>
         )
-      }
-    />
-  );
-}
-
-function LayoutRow({ basis, icon, sort, onChoose }) {
-  const { t } = useTranslation();
-  const title = t(`browser:sort.keys.${basis}`);
-  const options = ['strip', 'map'].map((shape) => {
-    const key = `${basis}-${shape}`;
-    return {
-      value: key,
-      title: t(`browser:sort.shapes.${shape}`),
-      label: t(`browser:sort.layouts.${key}`),
-    };
-  });
-
-  return (
-    <ListRow
-      icon={icon}
-      title={title}
-      accessory={
-        <SegmentedControl
-          label={title}
-          options={options}
-          value={sort.key}
-          onChange={(key) => onChoose({ key })}
-        />
       }
     />
   );
@@ -88,6 +62,7 @@ export function SortSheet({ sort, isRanked, onClose }) {
 
   return (
     <Sheet title={t('browser:sort.title')} onDismiss={onClose}>
+      <LayoutChoices sort={sort} onChoose={onClose} />
       {isRanked && (
         <ListRow
           role="radio"
@@ -109,9 +84,6 @@ export function SortSheet({ sort, isRanked, onClose }) {
           onPress={() => setIsExpanded(true)}
         />
       )}
-      {Object.entries(LAYOUT_ICONS).map(([basis, icon]) => (
-        <LayoutRow key={basis} basis={basis} icon={icon} sort={sort} onChoose={onClose} />
-      ))}
       {!isMapSort(sort) && <TileSizeRow />}
     </Sheet>
   );

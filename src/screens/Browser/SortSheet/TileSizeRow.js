@@ -1,20 +1,15 @@
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/atoms';
-import { useToast } from '@/components/hooks';
 import { ListRow } from '@/components/molecules';
-import { useAppStores } from '@/store/AppContext';
-import { COLUMN_COUNT_RANGE } from '../ThumbnailGrid/columnCounts';
+import { useGridView } from '../ThumbnailGrid/useGridView';
 
 /** Changes the column count with buttons, as an accessible alternative to the pinch. */
 function TileSizeRowView() {
   const { t } = useTranslation();
-  const { settings } = useAppStores();
-  const { showError } = useToast();
-  const { portraitColumnCount } = settings.values;
-
-  const addColumns = (count) =>
-    settings.updateSettings({ portraitColumnCount: portraitColumnCount + count }).catch(showError);
+  const { view, setColumnCount } = useGridView();
+  const { portraitColumnCount } = view;
+  const addColumns = (count) => setColumnCount(portraitColumnCount + count);
 
   return (
     <ListRow
@@ -25,13 +20,13 @@ function TileSizeRowView() {
           <IconButton
             icon="magnify-minus-outline"
             label={t('browser:tileSize.smaller')}
-            isDisabled={portraitColumnCount >= COLUMN_COUNT_RANGE.maximum}
+            isDisabled={portraitColumnCount >= view.maximum}
             onPress={() => addColumns(1)}
           />
           <IconButton
             icon="magnify-plus-outline"
             label={t('browser:tileSize.larger')}
-            isDisabled={portraitColumnCount <= COLUMN_COUNT_RANGE.minimum}
+            isDisabled={portraitColumnCount <= view.minimum}
             onPress={() => addColumns(-1)}
           />
         </>

@@ -1,4 +1,4 @@
-import { BORDER, createStylesHook } from '@/theme';
+import { BORDER, createStylesHook, SPACING } from '@/theme';
 
 export const useStyles = createStylesHook((colors) => ({
   direction: {
@@ -8,8 +8,20 @@ export const useStyles = createStylesHook((colors) => ({
     maxWidth: '58%',
     minHeight: 35,
     paddingHorizontal: 10,
-    borderWidth: BORDER.thin,
-    borderColor: colors.foreground,
+    backgroundColor: colors.foreground,
   },
   directionTitle: { flexShrink: 1 },
+  layoutGroups: { flexDirection: 'row', gap: SPACING.lg, paddingVertical: SPACING.sm },
+  layoutGroup: { flex: 1, gap: SPACING.xs },
+  layoutChoices: { flexDirection: 'row', gap: 6 },
+  layoutChoice: { flex: 1, borderWidth: BORDER.thin, borderColor: colors.foreground },
+  layoutPicture: { padding: 2, backgroundColor: colors.surface },
+  layoutName: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingVertical: SPACING.xs,
+  },
+  currentLayoutName: { backgroundColor: colors.foreground },
 }));

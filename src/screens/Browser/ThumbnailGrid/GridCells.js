@@ -4,8 +4,9 @@ import { useMemo } from 'react';
 import { FileTile } from '@/components/molecules';
 import { SectionHeader } from './SectionHeader';
 import { useStyles } from './styles';
+import { useFormatValue } from './useFormatValue';
 
-function GridTileView({ browser, rowId, x, y, size, isHighlighted, onPress, onLongPress }) {
+function GridTileView({ browser, rowId, x, y, isHighlighted, ...tileProps }) {
   const styles = useStyles();
   const { selection, resultSet } = browser;
   // A change of the selection renders only the tiles whose own value changed.
@@ -17,13 +18,12 @@ function GridTileView({ browser, rowId, x, y, size, isHighlighted, onPress, onLo
   return (
     <FileTile
       rowId={rowId}
-      size={size}
-      badgeText={resultSet?.getBadgeText(rowId)}
+      badgeText={browser.sort.key === 'size' ? null : resultSet?.getBadgeText(rowId)}
+      showsEachFile={browser.showsEachFile}
       isSelecting={selection.isSelecting}
       isSelected={isSelected}
-      onPress={onPress}
-      onLongPress={onLongPress}
       style={style}
+      {...tileProps}
     />
   );
 }
@@ -31,8 +31,16 @@ function GridTileView({ browser, rowId, x, y, size, isHighlighted, onPress, onLo
 const GridTile = observer(GridTileView);
 
 /** The mounted headers and tiles, in reading order. A tile that moves keeps its image. */
-function GridCellsView({ browser, viewport, highlightedRowId, onPressFile, onLongPressFile }) {
+function GridCellsView({
+  browser,
+  viewport,
+  view,
+  highlightedRowId,
+  onPressFile,
+  onLongPressFile,
+}) {
   const { geometry, mountedRange } = viewport;
+  const formatValue = useFormatValue(browser, view);
   const cells = [];
   for (let index = mountedRange.start; index < mountedRange.end; index += 1) {
     const sectionIndex = geometry.getSectionIndex(index);
@@ -43,7 +51,7 @@ function GridCellsView({ browser, viewport, highlightedRowId, onPressFile, onLon
           key={JSON.stringify({ section: section.key })}
           browser={browser}
           section={section}
-          sectionIndex={sectionIndex}
+          dateUnit={view.dateUnit}
           top={geometry.getSectionTop(sectionIndex)}
         />,
       );
@@ -54,6 +62,8 @@ function GridCellsView({ browser, viewport, highlightedRowId, onPressFile, onLon
         browser={browser}
         rowId={geometry.rowIds[index]}
         size={geometry.tileSize}
+        captionHeight={geometry.captionHeight}
+        formatValue={formatValue}
         isHighlighted={geometry.rowIds[index] === highlightedRowId}
         onPress={onPressFile}
         onLongPress={onLongPressFile}

@@ -3,6 +3,7 @@ import { clampNumber, MAX_MOUNTED_TILE_COUNT } from './gridGeometry';
 
 const ANCHOR_SAMPLE_COUNT = 5;
 const OFFSET_TOLERANCE = 1;
+const MIN_REVEALED_FRACTION = 0.75;
 
 /** A scroll view rounds an offset to its pixels. */
 export function isSameOffset(first, second) {
@@ -144,16 +145,24 @@ export class GridViewport {
     return shifts[Math.floor(shifts.length / 2)] ?? 0;
   }
 
-  /** Centers the tile if it is off screen. Returns its rectangle, or null without one. */
+  /**
+   * Centers a tile that is off screen, and brings in one that an edge or the floating buttons
+   * mostly hide. Returns its rectangle, or null without one.
+   */
   revealFile(rowId) {
-    const { rowIds, tileSize, getTilePosition } = this.geometry;
+    const { rowIds, tileSize, stride, bottomInset, getTilePosition } = this.geometry;
     const index = rowIds.indexOf(rowId);
     if (index === -1) {
       return null;
     }
     const { x, y } = getTilePosition(index);
+    const clearHeight = this.height - bottomInset;
+    const shownHeight =
+      Math.min(y + tileSize, this.offset + clearHeight) - Math.max(y, this.offset);
     if (y + tileSize <= this.offset || y >= this.offset + this.height) {
       this.scrollTo(y - (this.height - tileSize) / 2);
+    } else if (shownHeight < MIN_REVEALED_FRACTION * tileSize) {
+      this.scrollTo(y < this.offset ? y : Math.min(y, y + stride - clearHeight));
     }
     return { x, y: y - this.offset, width: tileSize, height: tileSize };
   }

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { COLUMN_COUNT_RANGE, getColumnCount } from './columnCounts';
+import { getColumnCount, getGridView } from './columnCounts';
 import { createGridGeometry, MAX_MOUNTED_TILE_COUNT } from './gridGeometry';
 import { GridViewport } from './GridViewport';
 
@@ -9,10 +9,20 @@ const rotateWindow = (window) => ({ ...window, width: window.height, height: win
 const buildRowIds = (length, firstRowId = 1) =>
   Array.from({ length }, (_, index) => firstRowId + index);
 
-function buildGeometry({ rowIds, sections = [], columnCount = 4, width = 390 }) {
+function buildGeometry({ rowIds, sections = [], columnCount = 4, width = 390, captionHeight }) {
   const listing = { rowIds: Int32Array.from(rowIds), sections };
-  return createGridGeometry({ listing, columnCount, width, topInset: 56, bottomInset: 100 });
+  return createGridGeometry({
+    listing,
+    columnCount,
+    width,
+    captionHeight,
+    topInset: 56,
+    bottomInset: 100,
+  });
 }
+
+const getSquaresView = (portraitColumnCount) =>
+  getGridView({ gridView: 'squares', portraitColumnCount });
 
 function buildScrolledViewport() {
   const viewport = new GridViewport(buildGeometry({ rowIds: buildRowIds(1000) }), 700);
@@ -57,22 +67,39 @@ describe('columns', () => {
     [TABLET, 6],
     [rotateWindow(TABLET), 9],
   ])('gives the window %j %i columns by default', (window, expectedCount) => {
-    expect(getColumnCount({ portraitColumnCount: 4, window, fileCount: 100 })).toBe(expectedCount);
+    expect(
+      getColumnCount({ view: getSquaresView(4), window, tileCount: 100, sectionCount: 1 }),
+    ).toBe(expectedCount);
   });
 
-  test('keeps 100,000 files below 2^24 pixels at the largest tile size', () => {
-    const columnCount = getColumnCount({ portraitColumnCount: 2, window: PHONE, fileCount: 1e5 });
+  test.each(['squares', 'proofSheet'])(
+    'keeps 100,000 files of 5,000 days below 2^24 pixels as %s',
+    (gridView) => {
+      const view = getGridView({ gridView, portraitColumnCount: 2, proofSheetColumnCount: 2 });
+      const sections = buildRowIds(5000, 0).map((index) => ({ start: index * 20, count: 20 }));
+      const columnCount = getColumnCount({
+        view,
+        window: PHONE,
+        tileCount: 1e5,
+        sectionCount: 5000,
+      });
 
-    const { contentHeight } = buildGeometry({ rowIds: buildRowIds(1e5), columnCount });
+      const { contentHeight } = buildGeometry({
+        ...view,
+        rowIds: buildRowIds(1e5),
+        sections,
+        columnCount,
+      });
 
-    expect(contentHeight * PHONE.scale).toBeLessThan(2 ** 24);
-  });
+      expect(contentHeight * PHONE.scale).toBeLessThan(2 ** 24);
+    },
+  );
 
   test.each([PHONE, rotateWindow(PHONE), TABLET, rotateWindow(TABLET)])(
     'mounts at most 300 of the smallest tiles in the window %j',
     (window) => {
-      const portraitColumnCount = COLUMN_COUNT_RANGE.maximum;
-      const columnCount = getColumnCount({ portraitColumnCount, window, fileCount: 5000 });
+      const view = getSquaresView(getSquaresView(4).maximum);
+      const columnCount = getColumnCount({ view, window, tileCount: 5000, sectionCount: 0 });
       const geometry = buildGeometry({ rowIds: buildRowIds(5000), columnCount, ...window });
       const viewport = new GridViewport(geometry, window.height);
 
@@ -182,4 +209,19 @@ test('centers a revealed file that is off screen', () => {
   const { y, height } = buildScrolledViewport().revealFile(800);
 
   expect(y + height / 2).toBeCloseTo(350);
+});
+
+test.each([
+  ['top edge', (tileTop, tileSize) => tileTop + tileSize - 6],
+  ['bottom edge', (tileTop) => tileTop + 6 - 700],
+  ['floating buttons', (tileTop, tileSize) => tileTop + tileSize - 700],
+])('brings in a revealed file that the %s mostly hides', (_, getOffset) => {
+  const viewport = buildScrolledViewport();
+  const { getTilePosition, tileSize, bottomInset } = viewport.geometry;
+  viewport.setOffset(getOffset(getTilePosition(499).y, tileSize));
+
+  const { y } = viewport.revealFile(500);
+
+  expect(y).toBeGreaterThanOrEqual(0);
+  expect(y + tileSize).toBeLessThanOrEqual(700 - bottomInset);
 });

@@ -3,11 +3,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/atoms';
+import { isFieldSort } from '@/services/browsing/sorts';
 import { useFile } from '@/store/useFile';
 import { useFormatters } from '@/translations/useFormatters';
 import { getHueName } from './hueNames';
 import { useStyles } from './styles';
+import { useFormatValue } from './useFormatValue';
 import { useSectionTitle } from './useSectionTitle';
+
+const DATE_STYLE_NAMES = { day: 'day', month: 'shortMonth' };
 
 /** Returns the file of `rowId`, or the previous one while it loads. */
 function useLatestFile(rowId) {
@@ -23,14 +27,15 @@ function useLatestFile(rowId) {
 function ScrollerLabelView({ browser, viewport }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { formatBytes, formatNumber } = useFormatters();
-  const getSectionTitle = useSectionTitle(browser.sort.key, 'shortMonth');
+  const { formatNumber } = useFormatters();
+  const formatSize = useFormatValue(browser, { captionHeight: 0 });
+  const getSectionTitle = useSectionTitle(browser.sort.key, DATE_STYLE_NAMES);
   const { rowIds, sections, getSectionIndex } = viewport.geometry;
   const index = viewport.visibleRange.start;
   const file = useLatestFile(rowIds[index]);
 
   function getText() {
-    if (sections.length > 0) {
+    if (sections.length > 0 && isFieldSort(browser.sort)) {
       return getSectionTitle(sections[getSectionIndex(index)]);
     }
     const sortKey = browser.sort.key;
@@ -38,7 +43,7 @@ function ScrollerLabelView({ browser, viewport }) {
       return Array.from(file.name)[0];
     }
     if (sortKey === 'size' && file) {
-      return formatBytes(file.sizeBytes);
+      return formatSize(file);
     }
     if (sortKey === 'color-strip' && Number.isInteger(file?.placeholderColor)) {
       return t(`browser:hues.${getHueName(file.placeholderColor)}`);

@@ -6,16 +6,21 @@ import { useStyles } from './styles';
 import { useSectionTitle } from './useSectionTitle';
 
 const MAX_FONT_SCALE = 1.4;
+const DATE_STYLE_NAMES = { day: 'weekday', month: 'month' };
 
 /** The title and the count of a section; during a selection, the control that selects it. */
-function SectionHeaderView({ browser, section, sectionIndex, top }) {
+function SectionHeaderView({ browser, section, dateUnit, top }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { selection, sort } = browser;
-  const title = useSectionTitle(sort.key, 'month')(section);
+  const title = useSectionTitle(sort.key, DATE_STYLE_NAMES)(section);
   const end = section.start + section.count;
   // The last section of a first page can continue beyond it.
   const isCountKnown = browser.isComplete || end < browser.rowIds.length;
+  const hasPairs = browser.listing?.tileCount !== browser.listing?.fileCount;
+  const countText = t(hasPairs ? 'browser:photoCount' : 'common:fileCount', {
+    count: section.count,
+  });
 
   const renderTexts = (note) => (
     <>
@@ -36,20 +41,17 @@ function SectionHeaderView({ browser, section, sectionIndex, top }) {
 
   if (!selection.isSelecting) {
     return (
-      <View style={[styles.sectionHeader, { top }]}>
-        {renderTexts(isCountKnown && t('common:fileCount', { count: section.count }))}
-      </View>
+      <View style={[styles.sectionHeader, { top }]}>{renderTexts(isCountKnown && countText)}</View>
     );
   }
 
   const isSelected = selection.isRangeSelected(section.start, end);
-  const selectTitle =
-    sort.key === 'date' ? t('browser:sections.selectMonth') : t('browser:sections.selectGroup');
+  const selectTitle = t(`browser:sections.select.${sort.key === 'date' ? dateUnit : 'group'}`);
   const actionTitle = isSelected ? t('browser:sections.deselect') : selectTitle;
   return (
     <Touchable
       label={`${actionTitle}, ${title}`}
-      onPress={() => browser.setAllSelected(!isSelected, sectionIndex)}
+      onPress={() => browser.setAllSelected(!isSelected, { key: section.key, dateUnit })}
       style={[styles.sectionHeader, { top }]}
     >
       {renderTexts(actionTitle)}

@@ -13,7 +13,7 @@ import {
 import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, RefreshControl, ScrollView } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
-import { useAppServices, useAppStores } from '@/store/AppContext';
+import { useAppServices } from '@/store/AppContext';
 import { useTheme } from '@/theme';
 import { getColumnCount } from './columnCounts';
 import { FastScroller } from './FastScroller';
@@ -25,17 +25,33 @@ import { useStyles } from './styles';
 import { useDragSelection } from './useDragSelection';
 import { useGridPinch } from './useGridPinch';
 import { useGridScroll } from './useGridScroll';
+import { useGridView } from './useGridView';
 
 const MIN_SCREEN_COUNT_FOR_SCROLLER = 2;
 const PRIORITY_DELAY_MS = 150;
 
-function useViewport({ listing, size, topInset, bottomInset }) {
-  const { portraitColumnCount } = useAppStores().settings.values;
+function useViewport({ browser, listing, view, size, topInset, bottomInset }) {
+  const { captionHeight, dateUnit } = view;
   const window = useWindowDimensions();
-  const columnCount = getColumnCount({ portraitColumnCount, window, fileCount: listing.fileCount });
+  const { rowIds } = listing;
+  const sections = useMemo(
+    () => browser.getSections(listing, dateUnit),
+    [browser, listing, dateUnit],
+  );
+  const tileCount = listing.tileCount ?? rowIds.length;
+  const columnCount = getColumnCount({ view, window, tileCount, sectionCount: sections.length });
+  const { width } = size;
   const geometry = useMemo(
-    () => createGridGeometry({ listing, columnCount, width: size.width, topInset, bottomInset }),
-    [listing, columnCount, size.width, topInset, bottomInset],
+    () =>
+      createGridGeometry({
+        listing: { rowIds, sections },
+        columnCount,
+        width,
+        captionHeight,
+        topInset,
+        bottomInset,
+      }),
+    [rowIds, sections, columnCount, width, captionHeight, topInset, bottomInset],
   );
   const [viewport] = useState(() => new GridViewport(geometry, size.height));
   useLayoutEffect(
@@ -80,7 +96,15 @@ function ThumbnailGridView({
   const frameRef = useRef(null);
   const scrollRef = useRef(null);
   const [isScrollerHeld, setIsScrollerHeld] = useState(false);
-  const viewport = useViewport({ listing, size, topInset: headerHeight, bottomInset });
+  const { view } = useGridView();
+  const viewport = useViewport({
+    browser,
+    listing,
+    view,
+    size,
+    topInset: headerHeight,
+    bottomInset,
+  });
   useIndexingPriority(viewport);
 
   const { dragGesture, isDragging } = useDragSelection({ viewport, selection: browser.selection });
@@ -94,6 +118,7 @@ function ThumbnailGridView({
     viewport,
     isGestureActive: isDragging || isPinching || isScrollerHeld,
     onInteractionChange: useCallback((isActive) => browser.setInteracting(isActive), [browser]),
+    onDirectionChange: (isDown) => browser.setScrollingDown(isDown),
   });
 
   useImperativeHandle(ref, () => ({
@@ -137,6 +162,7 @@ function ThumbnailGridView({
               <GridCells
                 browser={browser}
                 viewport={viewport}
+                view={view}
                 highlightedRowId={highlightedRowId}
                 onPressFile={onPressFile}
                 onLongPressFile={onLongPressFile}

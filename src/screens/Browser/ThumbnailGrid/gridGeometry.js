@@ -26,9 +26,17 @@ function findBlockIndex(blocks, fieldName, value) {
  * Positions of the tiles and headers of `listing`, in scroll content coordinates. Everything is
  * arithmetic on one block for each section, so a new column count costs nothing for each file.
  */
-export function createGridGeometry({ listing, columnCount, width, topInset, bottomInset }) {
+export function createGridGeometry({
+  listing,
+  columnCount,
+  width,
+  captionHeight = 0,
+  topInset,
+  bottomInset,
+}) {
   const { rowIds, sections } = listing;
-  const stride = (width + GRID_GAP) / columnCount;
+  const columnStride = (width + GRID_GAP) / columnCount;
+  const stride = columnStride + captionHeight;
   const headerHeight = sections.length > 0 ? SECTION_HEADER_HEIGHT : 0;
   const ranges = sections.length > 0 ? sections : [{ start: 0, count: rowIds.length }];
   let bottom = topInset;
@@ -43,7 +51,7 @@ export function createGridGeometry({ listing, columnCount, width, topInset, bott
   function getTilePosition(index) {
     const { start, top } = blocks[getSectionIndex(index)];
     return {
-      x: ((index - start) % columnCount) * stride,
+      x: ((index - start) % columnCount) * columnStride,
       y: top + headerHeight + Math.floor((index - start) / columnCount) * stride,
     };
   }
@@ -52,7 +60,7 @@ export function createGridGeometry({ listing, columnCount, width, topInset, bott
   function findNearestIndex({ x, y }) {
     const { start, count, top, rowCount } = blocks[findBlockIndex(blocks, 'top', y)];
     const row = clampNumber(Math.floor((y - top - headerHeight) / stride), 0, rowCount - 1);
-    const column = clampNumber(Math.floor(x / stride), 0, columnCount - 1);
+    const column = clampNumber(Math.floor(x / columnStride), 0, columnCount - 1);
     return start + Math.min(row * columnCount + column, count - 1);
   }
 
@@ -60,7 +68,8 @@ export function createGridGeometry({ listing, columnCount, width, topInset, bott
   function findTileIndex(point) {
     const index = findNearestIndex(point);
     const { x, y } = getTilePosition(index);
-    const isInside = point.x >= x && point.x < x + stride && point.y >= y && point.y < y + stride;
+    const isInside =
+      point.x >= x && point.x < x + columnStride && point.y >= y && point.y < y + stride;
     return isInside ? index : -1;
   }
 
@@ -77,7 +86,9 @@ export function createGridGeometry({ listing, columnCount, width, topInset, bott
     sections,
     columnCount,
     stride,
-    tileSize: stride - GRID_GAP,
+    tileSize: columnStride - GRID_GAP,
+    captionHeight,
+    bottomInset,
     contentHeight: bottom + bottomInset,
     getSectionIndex,
     getSectionTop: (sectionIndex) => blocks[sectionIndex].top,

@@ -2,40 +2,41 @@ import { useCallback, useMemo, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { useToast } from '@/components/hooks';
-import { useAppStores } from '@/store/AppContext';
-import { COLUMN_COUNT_RANGE, scaleColumnCount } from './columnCounts';
+import { scaleColumnCount } from './columnCounts';
+import { useGridView } from './useGridView';
 
 /** How far the grid follows the fingers beyond the largest and the smallest tiles. */
 const OVERSHOOT = 1.15;
 
 /** Scales the grid under the fingers, and stores the nearest column count on release. */
 export function useGridPinch({ viewport, scrollRef, size }) {
-  const { settings } = useAppStores();
-  const { showError } = useToast();
-  const { portraitColumnCount } = settings.values;
+  const { view, setColumnCount } = useGridView();
+  const { portraitColumnCount, minimum, maximum } = view;
   const [isPinching, setIsPinching] = useState(false);
   const scale = useSharedValue(1);
   const focalPoint = useSharedValue({ x: 0, y: 0 });
 
   const finishPinch = useCallback(
     async (finalScale, point) => {
-      const newColumnCount = scaleColumnCount(portraitColumnCount, finalScale);
+      const newColumnCount = scaleColumnCount(
+        { portraitColumnCount, minimum, maximum },
+        finalScale,
+      );
       if (newColumnCount === portraitColumnCount) {
         scale.set(withTiming(1));
       } else {
         viewport.pinPoint(point);
-        await settings.updateSettings({ portraitColumnCount: newColumnCount }).catch(showError);
+        await setColumnCount(newColumnCount);
         scale.set(1);
       }
       setIsPinching(false);
     },
-    [portraitColumnCount, scale, settings, showError, viewport],
+    [maximum, minimum, portraitColumnCount, scale, setColumnCount, viewport],
   );
 
   const pinchGesture = useMemo(() => {
-    const minScale = portraitColumnCount / COLUMN_COUNT_RANGE.maximum / OVERSHOOT;
-    const maxScale = (portraitColumnCount / COLUMN_COUNT_RANGE.minimum) * OVERSHOOT;
+    const minScale = portraitColumnCount / maximum / OVERSHOOT;
+    const maxScale = (portraitColumnCount / minimum) * OVERSHOOT;
     // The first finger has often started a scroll by the time the second one lands.
     return Gesture.Pinch()
       .simultaneousWithExternalGesture(scrollRef)
@@ -54,7 +55,7 @@ export function useGridPinch({ viewport, scrollRef, size }) {
       .onEnd(() => {
         scheduleOnRN(finishPinch, scale.get(), focalPoint.get());
       });
-  }, [finishPinch, focalPoint, portraitColumnCount, scale, scrollRef]);
+  }, [finishPinch, focalPoint, maximum, minimum, portraitColumnCount, scale, scrollRef]);
 
   // A view scales about its center; the translation moves that fixed point to the fingers.
   const pinchStyle = useAnimatedStyle(() => ({

@@ -5,10 +5,17 @@ const IDLE_DELAY_MS = 200;
 
 /**
  * Keeps a scroll view and `viewport` at one offset. `onInteractionChange` receives true from the
- * first scroll event until the view rests, and while `isGestureActive`. Returns `scrollHandlers`
- * for the scroll view and `startRequest` for ScrollRequestEffect.
+ * first scroll event until the view rests, and while `isGestureActive`. `onDirectionChange` receives
+ * whether the view moves down, short of its ends. Returns `scrollHandlers` for the
+ * scroll view and `startRequest` for ScrollRequestEffect.
  */
-export function useGridScroll({ scrollRef, viewport, isGestureActive, onInteractionChange }) {
+export function useGridScroll({
+  scrollRef,
+  viewport,
+  isGestureActive,
+  onInteractionChange,
+  onDirectionChange,
+}) {
   const idleTimerRef = useRef(null);
   const isGestureActiveRef = useRef(false);
   const unsettledRequestRef = useRef(null);
@@ -56,6 +63,9 @@ export function useGridScroll({ scrollRef, viewport, isGestureActive, onInteract
     const offset = nativeEvent.contentOffset.y;
     if (unsettledRequestRef.current && isSameOffset(offset, unsettledRequestRef.current.offset)) {
       unsettledRequestRef.current = null;
+    }
+    if (!isSameOffset(offset, viewport.offset)) {
+      onDirectionChange(offset > Math.max(0, viewport.offset) && offset < viewport.maxOffset);
     }
     viewport.setOffset(offset);
     reportActivity();
