@@ -16,6 +16,7 @@ Indexes each directory with the app's services and prints JSON. No file in them 
   --sort <key>                  ${FIELD_SORTS.join(', ')},
                                 ${LAYOUT_SORTS.join(', ')}
   --compare                     With two directories: the files of the first that the second lacks
+  --share-directory <directory> Write what Share would hand over for all files
   --help                        Print this text`;
 
 const OPTIONS = {
@@ -24,6 +25,7 @@ const OPTIONS = {
   csv: { type: 'string' },
   sort: { type: 'string' },
   compare: { type: 'boolean' },
+  'share-directory': { type: 'string' },
   help: { type: 'boolean' },
 };
 
@@ -51,13 +53,13 @@ function resolveDirectory(directory) {
 }
 
 /** Resolves the links in a path whose last segments may not exist yet. */
-function resolveLinks(entryPath) {
+export function resolveLinks(entryPath) {
   return fs.existsSync(entryPath)
     ? fs.realpathSync(entryPath)
     : path.join(resolveLinks(path.dirname(entryPath)), path.basename(entryPath));
 }
 
-function assertOutside(entryPath, directories, description) {
+export function assertOutside(entryPath, directories, description) {
   const parent = directories.find((directory) =>
     path.join(entryPath, path.sep).startsWith(path.join(directory, path.sep)),
   );
@@ -72,6 +74,12 @@ function parseDataDirectory(enteredPath, directories) {
   const dataDirectory = resolveLinks(resolvePath(enteredPath));
   assertOutside(dataDirectory, directories, '--data-directory');
   return fs.existsSync(dataDirectory) ? resolveDirectory(dataDirectory) : dataDirectory;
+}
+
+function parseShareDirectory(enteredPath, directories) {
+  const shareDirectory = resolveLinks(resolvePath(enteredPath));
+  assertOutside(shareDirectory, directories, '--share-directory');
+  return fs.existsSync(shareDirectory) ? resolveDirectory(shareDirectory) : shareDirectory;
 }
 
 function parseCsvPath(enteredPath, directories) {
@@ -117,6 +125,7 @@ export function parseOptions(args) {
     directories,
     dataDirectory: parseOptional(values['data-directory'], parseDataDirectory),
     csvPath: parseOptional(values.csv, parseCsvPath),
+    shareDirectory: parseOptional(values['share-directory'], parseShareDirectory),
     level: values.duplicates,
     sortKey: values.sort,
     comparesDirectories: values.compare,

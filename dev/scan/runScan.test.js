@@ -1,6 +1,8 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { buildImage, buildImages } from '../testing/buildImage';
+import { buildJpeg } from '../testing/formats/buildImageFiles';
+import { buildExif } from '../testing/formats/buildMetadata';
 import { createTemporaryDirectory, listFiles, writeFiles } from '../testing/temporaryDirectory';
 import { runScan } from './runScan';
 
@@ -91,12 +93,24 @@ test('prints null for the empty cell of a map', async () => {
   expect(new Set(layout.fileIds)).toEqual(new Set([...files.map((file) => file.id), null]));
 });
 
+test('--share-directory writes each file without its location', async () => {
+  const photo = await buildJpeg({ exif: buildExif({ lat: 48.85, lon: 2.29 }) });
+  const shareDirectory = createTemporaryDirectory();
+
+  await getReport(createDirectory({ 'trip/a.jpg': photo }), '--share-directory', shareDirectory);
+
+  expect((await getReport(shareDirectory)).files).toMatchObject([
+    { path: 'trip/a.jpg', lat: null },
+  ]);
+});
+
 test.each([
   [[], 'At least one directory is required'],
   [['ROOT/missing'], 'is not a directory'],
   [['ROOT/trip/a.jpg'], 'is not a directory'],
   [['ROOT', 'ROOT/trip'], 'is within the scanned directory'],
   [['ROOT', '--data-directory', 'ROOT/data'], 'is within the scanned directory'],
+  [['ROOT', '--share-directory', 'ROOT/shared'], 'is within the scanned directory'],
   [['ROOT', '--duplicates', 'all'], '--duplicates must be one of exact, near, loose'],
   [['ROOT', '--sort', 'mood'], '--sort must be one of name'],
   [['ROOT', '--csv', 'report.csv'], '--csv needs --duplicates'],

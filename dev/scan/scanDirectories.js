@@ -6,6 +6,7 @@ import { createServices, startServices } from '@/services/createServices';
 import { createDevice } from '../standIns/createDevice';
 import { LAYOUT_SORTS } from './parseOptions';
 import { buildSourceRecord, loadFileRecords } from './report';
+import { shareFiles } from './shareFiles';
 
 /** Adds a directory, or scans it again when an earlier run added it. Returns the source's id. */
 async function startScan({ sources, indexing }, accessToken) {
@@ -74,6 +75,9 @@ async function scanOnDevice(device, options) {
     groups: options.level ? await findGroups(services, sourceIds, options) : [],
     layout: options.sortKey ? await computeLayout(services, filesByRowId, options.sortKey) : null,
     ...(options.comparesDirectories && (await compareSources(services, sourceIds, filesByRowId))),
+    ...(options.shareDirectory && {
+      sharedFiles: await shareFiles(services, filesByRowId.keys(), options),
+    }),
   };
 }
 
