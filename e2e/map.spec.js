@@ -4,7 +4,7 @@ import { getAdjacentPairs } from '@dev/testing/measureNeighbors';
 import { SAMPLE_PHOTOS_DIRECTORY } from '@dev/testing/sampleLibrary';
 import { chooseSort, getTile, selectFiles } from './support/browser';
 import { expect, test } from './support/fixtures';
-import { getMapTiles, openColorMap } from './support/map';
+import { getMapTiles, openColorMap, showWholeMap } from './support/map';
 import { addSource, openSource } from './support/sources';
 import { getCenter, pinch, pressFingers } from './support/touch';
 import { doubleTap, getViewerPhoto } from './support/viewer';
@@ -38,6 +38,8 @@ test('acceptance 9: sorting by color in 2D shows a square grid with similar hues
   await chooseSort(page, 'Color map');
 
   const map = page.getByTestId('map');
+  await map.getByRole('button').first().waitFor();
+  await showWholeMap(page, map);
   await expect(map.getByRole('button')).toHaveCount(36);
   const tiles = (await getMapTiles(map)).sort(
     (left, right) => Math.round(left.y - right.y) || left.x - right.x,
@@ -59,6 +61,7 @@ test('a pinch zooms about the fingers and shows the overview', async ({
   launchApp,
 }) => {
   const map = await openColorMap({ page, device, launchApp }, SAMPLE_VOLUME);
+  await showWholeMap(page, map);
   const tile = findNearestTile(await getMapTiles(map), await getCenter(map));
 
   await pinch(page, { x: tile.x, y: tile.y }, 40, 240);
@@ -72,6 +75,7 @@ test('a pinch zooms about the fingers and shows the overview', async ({
 
 test('a double tap zooms in without opening the photo', async ({ page, device, launchApp }) => {
   const map = await openColorMap({ page, device, launchApp }, SAMPLE_VOLUME);
+  await showWholeMap(page, map);
   const tile = findNearestTile(await getMapTiles(map), await getCenter(map));
 
   await doubleTap(page, { x: tile.x, y: tile.y });
@@ -93,6 +97,7 @@ test('a tap opens the photo', async ({ page, device, launchApp }) => {
 
 test('a long press starts a selection and moves no tile', async ({ page, device, launchApp }) => {
   const map = await openColorMap({ page, device, launchApp }, SAMPLE_VOLUME);
+  await showWholeMap(page, map);
   const [first, second, third] = await getMapTiles(map);
 
   await selectFiles(page, [first.name, second.name]);
@@ -107,6 +112,7 @@ test('a long press starts a selection and moves no tile', async ({ page, device,
 test('a large map never mounts more than 300 images', async ({ page, device, launchApp }) => {
   const names = Array.from({ length: 400 }, (_, index) => `${index}.jpg`);
   const map = await openColorMap({ page, device, launchApp }, { files: await buildImages(names) });
+  await showWholeMap(page, map);
   const imageCounts = await map.evaluateHandle((element) => {
     const counts = [];
     const recordCount = () => counts.push(element.querySelectorAll('img').length);

@@ -1,12 +1,14 @@
 import { buildImages } from '@dev/testing/buildImage';
 import { SAMPLE_PHOTOS_DIRECTORY } from '@dev/testing/sampleLibrary';
 import { selectFiles } from '../support/browser';
-import { getMapTiles, openColorMap } from '../support/map';
+import { getMapTiles, openColorMap, showWholeMap } from '../support/map';
 import { test } from '../support/screenshots';
 import { getCenter, pinch } from '../support/touch';
 
 test('map', async ({ page, device, launchApp, capture }) => {
   const map = await openColorMap({ page, device, launchApp }, { copyOf: SAMPLE_PHOTOS_DIRECTORY });
+  await capture('map-opened', { isMain: true });
+  await showWholeMap(page, map);
   await capture('map-fitted', { isMain: true });
 
   const tiles = await getMapTiles(map);

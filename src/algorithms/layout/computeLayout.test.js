@@ -1,7 +1,9 @@
 import * as fc from 'fast-check';
+import tinycolor from 'tinycolor2';
 import { runToCompletion } from '@/core/scheduler';
 import { buildLayoutFiles } from '@dev/testing/buildLayoutFiles';
 import { getAdjacentPairs, measureAdjacentDistanceRatio } from '@dev/testing/measureNeighbors';
+import { computeColorVector } from '../colorVector';
 import { computeColorDistance, computeHashDistance } from '../similarity';
 import { computeLayout, LAYOUT_KINDS, NO_COLOR } from './computeLayout';
 import { computeEmbeddingDistance } from './stripDistances';
@@ -100,6 +102,30 @@ test.each(['color-map', 'color-strip'])('%s orders gray images by lightness', (s
   const computeDistance = (left, right) => Math.abs(left.color - right.color);
 
   expect(measureRatio(buildGrayFiles(100), sortKey, computeDistance)).toBeLessThan(0.25);
+});
+
+test('the color map keeps the greens of 60 evenly spaced hues in one region', () => {
+  const files = Array.from({ length: 60 }, (_, index) => {
+    const color = tinycolor({ h: 6 * index, s: 0.8, v: 0.9 });
+    const { r, g, b } = color.toRgb();
+    const colorVector = computeColorVector([r, g, b, 255]);
+    return { rowId: index + 1, hue: 6 * index, color: parseInt(color.toHex(), 16), colorVector };
+  });
+
+  const { cells, columnCount } = layOutFiles(files, 'color-map');
+
+  const greenFiles = files.filter(({ hue }) => hue >= 78 && hue <= 162);
+  const greenPairs = getAdjacentPairs(cells.slice(0, files.length), columnCount).filter((pair) =>
+    pair.every((file) => greenFiles.includes(file)),
+  );
+  const region = new Set([greenFiles[0]]);
+  for (const file of region) {
+    greenPairs
+      .filter((pair) => pair.includes(file))
+      .flat()
+      .forEach((other) => region.add(other));
+  }
+  expect(region.size).toBe(greenFiles.length);
 });
 
 describe.each(['similarity-map', 'similarity-strip'])('%s', (sortKey) => {

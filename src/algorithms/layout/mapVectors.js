@@ -4,7 +4,18 @@ import { COLOR_BIN_COUNT, HASH_BIT_COUNT } from '../similarity';
 
 /** The distance from black to white, on the scale of the color vector. */
 export const LIGHTNESS_WEIGHT = 0.3;
-const COLOR_DIMENSION_COUNT = COLOR_BIN_COUNT + 1;
+
+// In the histogram alone, green is as far from yellow as from magenta. The mean hue, as a point in
+// the color wheel, tells the map which hues are related.
+const WHEEL_WEIGHT = 0.4;
+const BIN_ANGLES = Array.from(
+  { length: COLOR_BIN_COUNT },
+  (_, bin) => (2 * Math.PI * bin) / COLOR_BIN_COUNT,
+);
+// Math.fround gives every engine the same values.
+const WHEEL_X = BIN_ANGLES.map((angle) => Math.fround(WHEEL_WEIGHT * Math.cos(angle)));
+const WHEEL_Y = BIN_ANGLES.map((angle) => Math.fround(WHEEL_WEIGHT * Math.sin(angle)));
+const COLOR_DIMENSION_COUNT = COLOR_BIN_COUNT + 3;
 
 const HASH_COMPONENT_COUNT = 4;
 const HASH_SAMPLE_COUNT = 300;
@@ -23,6 +34,10 @@ export function getLightness(color) {
 function writeColor(vectors, offset, { colorVector, color }) {
   vectors.set(colorVector, offset);
   vectors[offset + COLOR_BIN_COUNT] = LIGHTNESS_WEIGHT * getLightness(color);
+  for (let bin = 0; bin < COLOR_BIN_COUNT; bin += 1) {
+    vectors[offset + COLOR_BIN_COUNT + 1] += WHEEL_X[bin] * colorVector[bin];
+    vectors[offset + COLOR_BIN_COUNT + 2] += WHEEL_Y[bin] * colorVector[bin];
+  }
 }
 
 function expandHashBits(pHash) {
@@ -46,7 +61,7 @@ function computeHashBasis(files) {
   });
 }
 
-/** Returns `{ vectors, dimensionCount }`: the color vector and the lightness of each file. */
+/** Returns `{ vectors, dimensionCount }`: each file's color vector, lightness and mean hue. */
 export function* buildColorVectors(files) {
   const dimensionCount = COLOR_DIMENSION_COUNT;
   const vectors = new Float32Array(files.length * dimensionCount);

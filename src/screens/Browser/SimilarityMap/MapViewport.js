@@ -1,12 +1,12 @@
 import { useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { useAnimatedReaction } from 'react-native-reanimated';
+import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { SPACING } from '@/theme';
 import { useFloatingButtonsHeight } from '../FloatingButtons';
-import { getFitCellSize } from './camera';
+import { getFillCamera, getFitCellSize } from './camera';
 import { MapAccessibilityControl } from './MapAccessibilityControl';
 import { hasRoomForHint, MapHint } from './MapHint';
 import { MosaicBackdrop } from './Mosaic';
@@ -36,11 +36,13 @@ function measureLayout({ rowIds, columnCount }) {
 }
 
 function useIsZoomed({ cellSize }, geometry) {
-  const [isZoomed, setIsZoomed] = useState(false);
+  const [isZoomed, setIsZoomed] = useState(
+    () => getFillCamera(geometry).cellSize > ZOOMED_RATIO * getFitCellSize(geometry),
+  );
   useAnimatedReaction(
     () => cellSize.get() > ZOOMED_RATIO * getFitCellSize(geometry),
     (current, previous) => {
-      if (current !== (previous ?? false)) {
+      if (current !== previous) {
         scheduleOnRN(setIsZoomed, current);
       }
     },
@@ -69,13 +71,16 @@ export function MapViewport({ layout, width, height, isSelected, onTouchChange, 
   // Either the hint or the overview says that only some of the files are shown.
   const hasOverview = isZoomed || (span > 1 && !hasRoomForHint(geometry));
   const mosaicUri = useMosaicUri(layout);
-  const { gesture, ...touchTimes } = useMapGestures({
+  const navigationEndTime = useSharedValue(-1);
+  const presses = useTilePresses({ navigationEndTime, ...props });
+  const gesture = useMapGestures({
     controls,
     geometry,
     isSelecting,
+    navigationEndTime,
     onTouchChange,
+    presses,
   });
-  const tileHandlers = useTilePresses({ ...touchTimes, ...props });
 
   async function revealFile(rowId) {
     const plan = planReveal({ layout, rowId, camera: controls.getCamera(), geometry });
@@ -95,7 +100,13 @@ export function MapViewport({ layout, width, height, isSelected, onTouchChange, 
   return (
     <>
       <GestureDetector gesture={gesture}>
-        <View ref={viewRef} collapsable={false} style={styles.viewport}>
+        <View
+          ref={viewRef}
+          collapsable={false}
+          testID="map-viewport"
+          onStartShouldSetResponderCapture={presses.handleTouchStart}
+          style={styles.viewport}
+        >
           <MapAccessibilityControl
             geometry={geometry}
             controls={controls}
@@ -110,7 +121,7 @@ export function MapViewport({ layout, width, height, isSelected, onTouchChange, 
               layout={layout}
               geometry={geometry}
               controls={controls}
-              tileProps={{ isSelecting, isSelected, ...tileHandlers }}
+              tileProps={{ isSelecting, isSelected, ...presses.tileHandlers }}
             />
           ))}
           {!isZoomed && <MapHint geometry={geometry} fileCount={fileCount} />}

@@ -75,12 +75,35 @@ test('opens with every file in view and no overview', async () => {
   expect(screen.queryByTestId('map-overview', HIDDEN)).toBeNull();
 });
 
-test('a tap opens the file', async () => {
+test("a screen reader's press opens the file", async () => {
   const { rowIds, onPressFile } = await renderMap();
 
   fireEvent.press(await findTile(7));
 
   await waitFor(() => expect(onPressFile).toHaveBeenCalledWith(rowIds[7]), WAIT_OPTIONS);
+});
+
+async function touchTile(index) {
+  screen.getByTestId('map-viewport').props.onStartShouldSetResponderCapture();
+  fireEvent.press(await findTile(index));
+}
+
+test('a touch opens the file once it is known to be a single tap', async () => {
+  const { rowIds, onPressFile } = await renderMap();
+  await touchTile(7);
+
+  await fireGesture('map-single-tap', [{ state: State.ACTIVE }]);
+
+  expect(onPressFile.mock.calls).toEqual([[rowIds[7]]]);
+});
+
+test('the presses of a double tap open nothing, however late they arrive', async () => {
+  const { onPressFile } = await renderMap();
+
+  await touchTile(7);
+  await touchTile(7);
+
+  expect(onPressFile).not.toHaveBeenCalled();
 });
 
 test('a long press selects the file', async () => {

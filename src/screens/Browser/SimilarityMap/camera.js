@@ -66,8 +66,19 @@ export function centerCamera({ cellSize, column, row }, geometry) {
   return clampCamera({ cellSize, x, y }, geometry);
 }
 
+/** Returns the camera with which a map opens: the middle of the map, filling the viewport. */
+export function getFillCamera(geometry) {
+  const { width, height, columnCount, rowCount } = geometry;
+  const cellSize = Math.min(Math.max(width / columnCount, height / rowCount), MAX_CELL_SIZE);
+  return centerCamera({ cellSize, column: columnCount / 2, row: rowCount / 2 }, geometry);
+}
+
 /** Returns the camera that shows the same part of the map after a rotation or a new layout. */
 export function adaptCamera(camera, previousGeometry, geometry) {
+  const initialCamera = getFillCamera(previousGeometry);
+  if (['cellSize', 'x', 'y'].every((name) => camera[name] === initialCamera[name])) {
+    return getFillCamera(geometry);
+  }
   if (camera.cellSize <= getFitCellSize(previousGeometry)) {
     return getFitCamera(geometry);
   }

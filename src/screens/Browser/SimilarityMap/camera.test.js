@@ -1,5 +1,12 @@
 import { buildMap } from '@dev/testing/buildMapLayout';
-import { adaptCamera, getFitCamera, MAX_CELL_SIZE, panCamera, zoomCamera } from './camera';
+import {
+  adaptCamera,
+  getFillCamera,
+  getFitCamera,
+  MAX_CELL_SIZE,
+  panCamera,
+  zoomCamera,
+} from './camera';
 
 const { geometry } = buildMap(100, { width: 400, height: 700 });
 const ZOOMED_CAMERA = { cellSize: 100, x: -300, y: -200 };
@@ -10,6 +17,10 @@ test('the fitted map fills the width and is centered above the buttons', () => {
     x: 0,
     y: (300 - geometry.bottomInset) / 2,
   });
+});
+
+test('a map opens on its middle and fills the viewport', () => {
+  expect(getFillCamera(geometry)).toEqual({ cellSize: 70, x: -150, y: 0 });
 });
 
 test('a single file is not enlarged beyond its thumbnail', () => {

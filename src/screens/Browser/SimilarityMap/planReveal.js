@@ -1,9 +1,8 @@
-import { centerCamera, MAX_CELL_SIZE } from './camera';
+import { centerCamera, MAX_CELL_SIZE, panCamera } from './camera';
 import { findRepresentative, getSpan, getTileBounds } from './tileWindow';
 
 const ZOOM_STEP = 1.25;
-/** The tolerance for rounding errors in the position of a tile at the viewport's edge. */
-const EDGE_TOLERANCE = 0.5;
+const MAX_HIDDEN_SHARE = 0.5;
 
 function getTile(cell, span, { columnCount }) {
   const column = Math.floor((cell % columnCount) / span);
@@ -20,14 +19,15 @@ function getTileRectangle(tile, { cellSize, x, y }, geometry) {
   };
 }
 
-function isInViewport({ x, y, width, height }, geometry) {
-  const overflow = Math.max(-x, -y, x + width - geometry.width, y + height - geometry.height);
-  return overflow <= EDGE_TOLERANCE;
+/** Returns how far to move along one axis so that the tile is wholly in the viewport. */
+function getShift(start, length, viewportLength) {
+  return Math.max(0, -start) - Math.max(0, start + length - viewportLength);
 }
 
 /**
- * Returns `{ camera, rectangle }`: a camera that shows the whole tile of `rowId`, which is the
- * current one if it does, and the tile in the viewport. Returns null for a file not on the map.
+ * Returns `{ camera, rectangle }`: a camera that shows the tile of `rowId`, and the tile in the
+ * viewport. The map stays still if half of the tile shows, and moves as little as possible if less
+ * of it does. Returns null for a file not on the map.
  */
 export function planReveal({ layout, rowId, camera, geometry }) {
   const cell = layout.rowIds.indexOf(rowId);
@@ -42,8 +42,16 @@ export function planReveal({ layout, rowId, camera, geometry }) {
   }
 
   const rectangle = getTileRectangle(tile, camera, geometry);
-  if (cellSize === camera.cellSize && isInViewport(rectangle, geometry)) {
-    return { camera, rectangle };
+  const shiftX = getShift(rectangle.x, rectangle.width, geometry.width);
+  const shiftY = getShift(rectangle.y, rectangle.height, geometry.height);
+  const hiddenShare = Math.max(
+    Math.abs(shiftX) / rectangle.width,
+    Math.abs(shiftY) / rectangle.height,
+  );
+  if (cellSize === camera.cellSize && hiddenShare < 1) {
+    const nextCamera =
+      hiddenShare <= MAX_HIDDEN_SHARE ? camera : panCamera(camera, shiftX, shiftY, geometry);
+    return { camera: nextCamera, rectangle: getTileRectangle(tile, nextCamera, geometry) };
   }
   const [column, row] = [tile.column, tile.row].map((index) => (index + 0.5) * tile.span);
   const movedCamera = centerCamera({ cellSize, column, row }, geometry);

@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useRef } from 'react';
 import { cancelAnimation, useSharedValue, withDecay, withTiming } from 'react-native-reanimated';
-import { adaptCamera, getFitCamera, getPanRanges } from './camera';
+import { adaptCamera, getFillCamera, getPanRanges } from './camera';
 
 const ANIMATION_DURATION_MS = 280;
 
@@ -9,10 +9,10 @@ const ANIMATION_DURATION_MS = 280;
  * reaction must read `cellSize`, `x` and `y` itself to be run again when they change.
  */
 export function useCamera(geometry) {
-  const fitCamera = getFitCamera(geometry);
-  const cellSize = useSharedValue(fitCamera.cellSize);
-  const x = useSharedValue(fitCamera.x);
-  const y = useSharedValue(fitCamera.y);
+  const initialCamera = getFillCamera(geometry);
+  const cellSize = useSharedValue(initialCamera.cellSize);
+  const x = useSharedValue(initialCamera.x);
+  const y = useSharedValue(initialCamera.y);
 
   const controls = useMemo(() => {
     function getCamera() {

@@ -4,8 +4,9 @@ import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { getFitCamera, MAX_CELL_SIZE, panCamera, zoomCamera } from './camera';
 
-export const DOUBLE_TAP_DELAY_MS = 220;
+const DOUBLE_TAP_DELAY_MS = 220;
 const DOUBLE_TAP_DISTANCE = 32;
+const TAP_DISTANCE = 10;
 const DOUBLE_TAP_FACTOR = 3;
 /** A double tap returns to the whole map from this cell size on. */
 const CLOSE_UP_CELL_SIZE = 0.75 * MAX_CELL_SIZE;
@@ -30,13 +31,20 @@ function useLastMotionTime({ x, y }) {
   return lastMotionTime;
 }
 
-function createGesture({ controls, geometry, isSelecting, onTouchChange, times }) {
+function createGesture({ controls, geometry, isSelecting, onTouchChange, presses, times }) {
   const { touchStartTime, navigationEndTime, lastMotionTime } = times;
+  const { handleDragStart, handleSingleTap } = presses;
   const { getCamera, setCamera, animateCamera, startInertia, stopAnimation } = controls;
 
   function beginNavigation() {
     'worklet';
     navigationEndTime.set(Infinity);
+  }
+
+  function beginDrag() {
+    'worklet';
+    beginNavigation();
+    scheduleOnRN(handleDragStart);
   }
 
   function endNavigation() {
@@ -56,7 +64,7 @@ function createGesture({ controls, geometry, isSelecting, onTouchChange, times }
       stopAnimation();
       scheduleOnRN(onTouchChange, true);
     })
-    .onStart(beginNavigation)
+    .onStart(beginDrag)
     .onChange(({ changeX, changeY }) => {
       'worklet';
       setCamera(panCamera(getCamera(), changeX, changeY, geometry));
@@ -73,7 +81,7 @@ function createGesture({ controls, geometry, isSelecting, onTouchChange, times }
 
   const pinch = Gesture.Pinch()
     .withTestId('map-pinch')
-    .onStart(beginNavigation)
+    .onStart(beginDrag)
     .onChange(({ scaleChange, focalX, focalY }) => {
       'worklet';
       setCamera(zoomCamera(getCamera(), scaleChange, { x: focalX, y: focalY }, geometry));
@@ -97,28 +105,45 @@ function createGesture({ controls, geometry, isSelecting, onTouchChange, times }
       );
     });
 
-  return Gesture.Simultaneous(pan, pinch, doubleTap);
+  const singleTap = Gesture.Tap()
+    .withTestId('map-single-tap')
+    .maxDistance(TAP_DISTANCE)
+    .onStart(() => {
+      'worklet';
+      const hasStoppedMotion = navigationEndTime.get() >= touchStartTime.get();
+      if (!hasStoppedMotion) {
+        scheduleOnRN(handleSingleTap);
+      }
+    });
+
+  return Gesture.Simultaneous(pan, pinch, Gesture.Exclusive(doubleTap, singleTap));
 }
 
 /**
- * Returns the pan, pinch and double-tap `gesture`, which runs on the UI thread, and two shared
- * values: `touchStartTime` of the latest touch, and `navigationEndTime`, the end of the latest touch
- * that moved or stopped the map, which is Infinity until that touch ends.
+ * Returns the pan, pinch and tap gestures, which run on the UI thread. They write the shared value
+ * `navigationEndTime`: the end of the latest touch that moved or stopped the map, which is Infinity
+ * until that touch ends. `presses` is the result of useTilePresses.
  */
-export function useMapGestures({ controls, geometry, isSelecting, onTouchChange }) {
+export function useMapGestures({
+  controls,
+  geometry,
+  isSelecting,
+  navigationEndTime,
+  onTouchChange,
+  presses,
+}) {
   const touchStartTime = useSharedValue(0);
-  const navigationEndTime = useSharedValue(0);
   const lastMotionTime = useLastMotionTime(controls);
 
   return useMemo(() => {
     const times = { touchStartTime, navigationEndTime, lastMotionTime };
-    const gesture = createGesture({ controls, geometry, isSelecting, onTouchChange, times });
-    return { gesture, touchStartTime, navigationEndTime };
+    return createGesture({ controls, geometry, isSelecting, onTouchChange, presses, times });
   }, [
     controls,
     geometry,
     isSelecting,
     onTouchChange,
+    presses,
     touchStartTime,
     navigationEndTime,
     lastMotionTime,

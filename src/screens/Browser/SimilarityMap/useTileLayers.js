@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { getFitCamera } from './camera';
+import { getFillCamera } from './camera';
 import { getTileWindow, listTiles, MAX_TILE_COUNT } from './tileWindow';
 
 /** The previous level covers the new one while its images load, then fades out. */
@@ -22,7 +22,7 @@ function createLayer(layout, tileWindow, tileLimit) {
  */
 export function useTileLayers({ layout, geometry, controls }) {
   const [{ current, outgoing }, setWindows] = useState(() => ({
-    current: getTileWindow(getFitCamera(geometry), geometry),
+    current: getTileWindow(getFillCamera(geometry), geometry),
     outgoing: null,
   }));
 
