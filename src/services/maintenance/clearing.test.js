@@ -123,7 +123,7 @@ test.each(DELETIONS)('%s deletes the viewer copy of a RAW file', async (_, delet
 
 test.each(DELETIONS)('%s deletes the copies made for sharing', async (_, deleteIndex) => {
   const { services, source, file } = await indexFile();
-  const [copyUri] = await services.sharing.stageFiles([file.rowId]);
+  const [{ uri: copyUri }] = await services.sharing.stageFiles([file.rowId]);
 
   await deleteIndex(services, source);
 
