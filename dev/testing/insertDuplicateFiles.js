@@ -1,4 +1,5 @@
 import { createRandom } from '@/algorithms/random';
+import { joinPath } from '@/core/paths';
 
 const BATCH_SIZE = 5000;
 
@@ -19,9 +20,9 @@ export function flipHashBits(picture, start, end) {
 }
 
 function buildStatements(sourceId, files, firstRowId) {
-  const rows = files.map(({ name, contentId, width = 400 }, index) => {
+  const rows = files.map(({ name, directoryPath = '', contentId, width = 400 }, index) => {
     const hash = contentId.toString(16).padStart(64, '0');
-    return [firstRowId + index, name, hash, width];
+    return [firstRowId + index, name, hash, width, directoryPath, joinPath(directoryPath, name)];
   });
   const featureStatements = files.flatMap(({ picture }, index) =>
     picture
@@ -43,13 +44,14 @@ function buildStatements(sourceId, files, firstRowId) {
     [
       `WITH listed AS (
          SELECT value ->> 0 AS row_id, value ->> 1 AS name, unhex(value ->> 2) AS hash,
-           value ->> 3 AS width FROM json_each(?)
+           value ->> 3 AS width, value ->> 4 AS directory_path, value ->> 5 AS path
+         FROM json_each(?)
        )
        INSERT INTO files (row_id, source_id, path, directory_path, name, ext, relative_uri,
          folded_name, folded_directory_path, name_sort_key, media_type, format, size_bytes, mtime,
          display_date, index_state, width, height, header_hash, hash)
-       SELECT row_id, ?, name, '', name, 'jpg', name, name, '', name, 'image', 'jpeg', width * 1000,
-         0, '', 'hashed', width, width, hash, hash FROM listed`,
+       SELECT row_id, ?, path, directory_path, name, 'jpg', path, name, directory_path, name,
+         'image', 'jpeg', width * 1000, 0, '', 'hashed', width, width, hash, hash FROM listed`,
       [JSON.stringify(rows), sourceId],
     ],
     ...featureStatements,
@@ -58,7 +60,8 @@ function buildStatements(sourceId, files, firstRowId) {
 
 /**
  * Inserts hashed rows without files on disk into an empty index. A file is `{ name, contentId,
- * width, picture }`: equal content ids give equal hashes, and the last two are optional.
+ * directoryPath, width, picture }`: equal content ids give equal hashes, and the last three are
+ * optional.
  */
 export async function insertDuplicateFiles({ database }, sourceId, files) {
   for (let start = 0; start < files.length; start += BATCH_SIZE) {

@@ -3,7 +3,8 @@ import { buildInCondition } from './sql';
 
 const HAS_CHOICE = {
   sql: `(is_skipped OR keeper_choice IS NOT NULL
-    OR group_id IN (SELECT group_id FROM duplicate_members WHERE is_unmarked_by_user))`,
+    OR group_id IN
+      (SELECT group_id FROM duplicate_members WHERE is_unmarked_by_user OR is_left_alone))`,
   parameters: [],
 };
 
@@ -11,8 +12,8 @@ const HAS_CHOICE = {
 function buildChoiceSave(condition) {
   return [
     `INSERT OR REPLACE INTO duplicate_choices
-       (source_id, path, hash, is_skipped, is_unmarked, keeper_choice)
-     SELECT source_id, path, stored.hash, is_skipped, is_unmarked_by_user,
+       (source_id, path, hash, is_skipped, is_unmarked, is_left_alone, keeper_choice)
+     SELECT source_id, path, stored.hash, is_skipped, is_unmarked_by_user, is_left_alone,
        iif(row_id = kept_row_id, keeper_choice, NULL)
      FROM duplicate_groups CROSS JOIN duplicate_members AS stored USING (group_id)
      CROSS JOIN files USING (row_id)
@@ -67,11 +68,23 @@ export function createDuplicateChoiceRepository(database) {
     return updateGroups(
       members.map(({ groupId }) => groupId),
       members.map(({ groupId, rowId }) => [
-        `UPDATE duplicate_members SET is_marked = ?, is_marked_by_user = ?, is_unmarked_by_user = ?
+        `UPDATE duplicate_members SET is_marked = ?, is_marked_by_user = ?, is_unmarked_by_user = ?,
+           is_left_alone = 0
          WHERE group_id = ? AND row_id = ?`,
         [Number(isMarked), Number(isMarked), Number(!isMarked), groupId, rowId],
       ]),
     );
+  }
+
+  /** `rowIds` are members of the groups `groupIds`. */
+  function setLeftAlone({ groupIds, rowIds }, isLeftAlone) {
+    const selection = buildInCondition('row_id', rowIds);
+    return updateGroups(groupIds, [
+      [
+        `UPDATE duplicate_members SET is_left_alone = ? WHERE ${selection.sql}`,
+        [Number(isLeftAlone), ...selection.parameters],
+      ],
+    ]);
   }
 
   function setSkipped(groupId, isSkipped) {
@@ -92,5 +105,5 @@ export function createDuplicateChoiceRepository(database) {
     ]);
   }
 
-  return { replaceKeptFiles, setMarked, setSkipped, refreshChoices };
+  return { replaceKeptFiles, setMarked, setLeftAlone, setSkipped, refreshChoices };
 }

@@ -1,7 +1,7 @@
 import {
   ALL_GROUPS,
-  buildGroupTables,
   buildPairedGroupsCondition,
+  createGroupQuery,
   FINISHED_RUN_ID,
 } from './duplicateGroupTables';
 import { buildScopeCondition } from './scopeCondition';
@@ -32,6 +32,7 @@ function toMember(row) {
     isKept: row.is_kept === 1,
     isMarked: row.is_marked === 1,
     isUnmarkedByUser: row.is_unmarked_by_user === 1,
+    isLeftAlone: row.is_left_alone === 1,
     isBetter: row.is_better === 1,
     isProtected: row.is_protected === 1,
     isDamaged: row.is_damaged === 1,
@@ -56,11 +57,7 @@ function toGroup(row) {
  * file of the sources that `getOfflineSourceIds()` returns.
  */
 export function createDuplicateGroupRepository(database, getOfflineSourceIds = () => []) {
-  function queryGroups(condition, sql, parameters = []) {
-    const tables = buildGroupTables(condition, getOfflineSourceIds());
-    return database.query(`${tables.sql} ${sql}`, [...tables.parameters, ...parameters]);
-  }
-
+  const queryGroups = createGroupQuery(database, getOfflineSourceIds);
   const parseIds = ([{ ids }]) => JSON.parse(ids);
 
   async function getTotals() {
@@ -72,6 +69,7 @@ export function createDuplicateGroupRepository(database, getOfflineSourceIds = (
          count(*) FILTER (WHERE state IN ('open', 'offline') AND has_offline_member) AS offlineCount,
          count(*) FILTER (WHERE state = 'open' AND has_better_member AND keeper_choice IS NULL)
            AS betterCount,
+         (SELECT count(DISTINCT group_id) FROM marks) AS markedGroupCount,
          (SELECT count(*) FROM marks) AS markedCount,
          (SELECT coalesce(sum(size_bytes), 0) FROM marks) AS markedBytes
        FROM group_states`,
@@ -105,7 +103,7 @@ export function createDuplicateGroupRepository(database, getOfflineSourceIds = (
     const selection = buildInCondition('members.group_id', groupIds);
     const rows = await queryGroups(
       buildPairedGroupsCondition(groupIds),
-      `SELECT members.*, uuid, group_states.state, has_protected_keeper, reason, advantages, is_unmarked_by_user,
+      `SELECT members.*, uuid, group_states.state, has_protected_keeper, advantages,
          source_id, path, files.mtime, width, height, lower(hex(files.hash)) AS hash,
          is_location_redacted, members.row_id IN (SELECT row_id FROM file_marks) AS has_file_mark,
          members.row_id IN (SELECT row_id FROM marks) AS is_marked
@@ -114,7 +112,7 @@ export function createDuplicateGroupRepository(database, getOfflineSourceIds = (
        CROSS JOIN duplicate_members AS stored
          ON stored.group_id = members.group_id AND stored.row_id = members.row_id
        CROSS JOIN files ON files.row_id = members.row_id
-       WHERE ${selection.sql} ORDER BY is_kept DESC, keep_rank`,
+       WHERE ${selection.sql} ORDER BY is_kept DESC, members.keep_rank`,
       selection.parameters,
     );
     const groupsById = new Map();

@@ -23,6 +23,7 @@ export function buildPairedGroupsCondition(groupIds) {
 const buildMembers = (condition) => `members AS MATERIALIZED (
   SELECT duplicate_groups.group_id, kept_row_id, keeper_choice, is_skipped, stored.row_id,
     stored.is_marked AS has_stored_mark, is_marked_by_user, is_better, companion_row_ids,
+    keep_rank, reason, is_unmarked_by_user, is_left_alone,
     files.size_bytes, stored.row_id = kept_row_id AS is_kept, ${IS_PROTECTED} AS is_protected,
     ${IS_DAMAGED} AS is_damaged, files.source_id IN (SELECT value FROM json_each(?)) AS is_offline,
     files.hash IS NOT stored.hash OR files.size_bytes <> stored.size_bytes
@@ -36,10 +37,13 @@ const buildMembers = (condition) => `members AS MATERIALIZED (
 )`;
 
 // has_protected_keeper: the kept file is protected, and the user did not choose it as such.
+// is_decided: the user skipped the group, or said for each other member that it stays.
 const GROUP_STATES = `group_states AS MATERIALIZED (
   SELECT group_id, keeper_choice, max(is_offline) AS has_offline_member,
     max(is_kept AND is_protected) AND keeper_choice IS NOT 'userProtected' AS has_protected_keeper,
     max(is_better AND NOT (is_protected OR is_damaged OR is_offline)) AS has_better_member,
+    max(is_skipped) OR min(is_kept OR is_protected OR is_unmarked_by_user OR is_left_alone)
+      AS is_decided,
     CASE WHEN min(is_kept) THEN 'resolved'
       WHEN NOT max(is_kept) OR max(is_changed) THEN 'stale'
       WHEN max(is_kept AND is_damaged) AND NOT min(is_damaged) THEN 'stale'
@@ -53,7 +57,7 @@ const GROUP_STATES = `group_states AS MATERIALIZED (
 // The marks that would count if no file belonged to a pair.
 const FILE_MARKS = `file_marks AS MATERIALIZED (
   SELECT group_id, row_id, kept_row_id, companion_row_ids, size_bytes FROM members
-  WHERE has_stored_mark AND NOT (is_kept OR is_protected OR is_offline)
+  WHERE has_stored_mark AND NOT (is_kept OR is_protected OR is_offline OR is_left_alone)
     AND group_id IN (SELECT group_id FROM group_states WHERE state = 'open')
     AND (is_marked_by_user
       OR group_id NOT IN (SELECT group_id FROM group_states WHERE has_protected_keeper))
@@ -81,13 +85,14 @@ const MARKS = `marks AS MATERIALIZED (
 )`;
 
 /**
- * Returns the WITH clause that compares the finished run's groups within `condition` with the files
- * and rules as they are now, so that no rescan, move, deletion or new rule has to update a group.
- * Table `marks` holds the marks that count.
+ * Returns `queryGroups(condition, sql, parameters)`. It runs `sql` after a WITH clause that compares
+ * the finished run's groups within `condition` with the files and rules as they are now, so that no
+ * rescan, move, deletion or new rule has to update a group. Table `marks` holds the marks that count.
  */
-export function buildGroupTables(condition, offlineSourceIds) {
-  return {
-    sql: `WITH ${buildMembers(condition)}, ${GROUP_STATES}, ${FILE_MARKS}, ${MARKS}`,
-    parameters: [JSON.stringify(offlineSourceIds), ...condition.parameters],
-  };
+export function createGroupQuery(database, getOfflineSourceIds) {
+  return (condition, sql, parameters = []) =>
+    database.query(
+      `WITH ${buildMembers(condition)}, ${GROUP_STATES}, ${FILE_MARKS}, ${MARKS} ${sql}`,
+      [JSON.stringify(getOfflineSourceIds()), ...condition.parameters, ...parameters],
+    );
 }

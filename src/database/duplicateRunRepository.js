@@ -41,12 +41,12 @@ export function createDuplicateRunRepository(database) {
       [
         `INSERT INTO duplicate_members (group_id, row_id, keep_rank, is_marked, is_unmarked_by_user,
            reason, advantages, is_better, companion_row_ids, hash, size_bytes, mtime,
-           sidecar_versions)
+           sidecar_versions, is_left_alone)
          SELECT group_id, row_id, value ->> 'keepRank', value ->> 'isMarked',
            value ->> 'isUnmarkedByUser', value ->> 'reason', value -> 'advantages',
            value ->> 'isBetter', value -> 'companionRowIds', unhex(value ->> '$.version.hash'),
            value ->> '$.version.sizeBytes', value ->> '$.version.mtime',
-           value ->> '$.version.sidecarVersions'
+           value ->> '$.version.sidecarVersions', value ->> 'isLeftAlone'
          FROM json_each(?) CROSS JOIN duplicate_groups ON uuid = value ->> 'uuid'
          CROSS JOIN files ON row_id = value ->> 'rowId'`,
         [JSON.stringify(memberRows)],

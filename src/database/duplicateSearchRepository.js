@@ -32,6 +32,7 @@ function toMemberFile(row) {
   const choice = {
     isSkipped: row.isSkipped === 1,
     isUnmarked: row.isUnmarked === 1,
+    isLeftAlone: row.isLeftAlone === 1,
     keeperChoice: row.keeperChoice,
   };
   return {
@@ -135,7 +136,7 @@ export function createDuplicateSearchRepository(database) {
          ${SIDECAR_VERSIONS} AS sidecarVersions, ${IS_PROTECTED} AS isProtected,
          ${IS_DAMAGED} AS isDamaged, name, taken_at AS takenAt, taken_at_source AS takenAtSource,
          camera, is_skipped AS isSkipped, is_unmarked AS isUnmarked, keeper_choice AS keeperChoice,
-         ${SIBLINGS} AS siblings
+         is_left_alone AS isLeftAlone, ${SIBLINGS} AS siblings
        FROM files LEFT JOIN duplicate_choices AS choices
          ON (choices.source_id, choices.path, choices.hash) = (files.source_id, files.path, files.hash)
        WHERE ${selection.sql} AND files.hash IS NOT NULL`,

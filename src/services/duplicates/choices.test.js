@@ -142,6 +142,20 @@ describe('with originals beside older, recompressed copies', () => {
     expect(await duplicates.getSummary()).toMatchObject({ betterCount: 2 });
   });
 
+  test('marks the identical copy of a better file together with the lesser one', async () => {
+    const { addSource, duplicates, findGroups, getMarkedPaths, volume } =
+      await launchWithOriginals();
+    const files = {
+      'mirror/old/1.jpg': fs.readFileSync(path.join(volume.directory, 'camera/1.jpg')),
+    };
+    await addSource({ name: 'Backup', files });
+    await findGroups('near');
+
+    await duplicates.keepBetterFiles();
+
+    expect(await getMarkedPaths()).toEqual(['1.jpg', '2.jpg', 'mirror/old/1.jpg']);
+  });
+
   test('does not keep a protected better file', async () => {
     const { duplicates, getMarkedPaths, source } = await launchWithOriginals();
     await duplicates.addDirectoryRule({ sourceId: source.id, path: 'camera', kind: 'protected' });

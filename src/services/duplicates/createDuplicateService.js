@@ -3,6 +3,7 @@ import { EVENTS } from '@/core/events';
 import { toWallClock } from '@/core/wallClock';
 import { createDuplicateChoiceRepository } from '@/database/duplicateChoiceRepository';
 import { createDuplicateGroupRepository } from '@/database/duplicateGroupRepository';
+import { createDuplicateReviewRepository } from '@/database/duplicateReviewRepository';
 import { createDuplicateRunRepository } from '@/database/duplicateRunRepository';
 import { createDuplicateSearchRepository } from '@/database/duplicateSearchRepository';
 import { createAssessor } from './assessment/createAssessor';
@@ -51,6 +52,7 @@ export function createDuplicateService({
 }) {
   const getOfflineSourceIds = watchOfflineSources({ events, sources });
   const groupRepository = createDuplicateGroupRepository(database, getOfflineSourceIds);
+  const reviewRepository = createDuplicateReviewRepository(database, getOfflineSourceIds);
   const choiceRepository = createDuplicateChoiceRepository(database);
   const runRepository = createDuplicateRunRepository(database);
   const searchRepository = createDuplicateSearchRepository(database);
@@ -80,6 +82,7 @@ export function createDuplicateService({
     assessMembers,
     choiceRepository,
     groupRepository,
+    reviewRepository,
     runRepository,
     scheduler,
   });
@@ -141,11 +144,16 @@ export function createDuplicateService({
     getSummary,
     getGroupIds: () => rules.waitUntilIdle().then(groupRepository.getGroupIds),
     getGroups: groupRepository.getGroups,
+    getReviewLists: () => rules.waitUntilIdle().then(reviewRepository.getLists),
+    getPairSummary: reviewRepository.getPairSummary,
+    getPairCopies: reviewRepository.getPairCopies,
     getAllGroups: serializeRead(reader.getAllGroups),
     checkSources: reader.checkSources,
     keepFile: serializeChange(overrides.keepFile),
     keepBetterFiles: serializeChange(overrides.keepBetterFiles),
     preferDirectory: serializeChange(overrides.preferDirectory),
+    keepPairSide: serializeChange(overrides.keepPairSide),
+    setPairLeftAlone: serializeChange(overrides.setPairLeftAlone),
     setMarked: serializeChange(overrides.setMarked),
     setSkipped: serializeChange(choiceRepository.setSkipped),
     getDirectoryRules: rules.getRules,

@@ -1,5 +1,5 @@
 import { CodedError } from '@/core/errors';
-import { isPathWithin } from '@/core/paths';
+import { getParentPath, isPathWithin } from '@/core/paths';
 import { forEachBatch } from '@/core/slices';
 import { LOCKING_REASONS } from './assessment/codes';
 import { findBetterMember, isKeepable } from './keptFiles';
@@ -23,6 +23,7 @@ export function createOverrides({
   assessMembers,
   choiceRepository,
   groupRepository,
+  reviewRepository,
   runRepository,
   scheduler,
 }) {
@@ -137,6 +138,26 @@ export function createOverrides({
     return keepInGroups(groupIds, findPreferredMember, { ...options, isByUser: true });
   }
 
+  /** Keeps the copies that the directory `pair` has in `location`, which is one of its two sides. */
+  async function keepPairSide(pair, location, options) {
+    const { groupIds, rowIds } = await reviewRepository.getPairCopies(pair);
+    const copyRowIds = new Set(rowIds);
+    const findCopy = ({ members }) =>
+      members.find(
+        (member) =>
+          copyRowIds.has(member.rowId) &&
+          member.sourceId === location.sourceId &&
+          getParentPath(member.path) === location.path &&
+          isEligible(member, members),
+      );
+    return keepInGroups(groupIds, findCopy, { ...options, isByUser: true });
+  }
+
+  /** Suspends or restores the marks of the directory `pair`. Those in other directories stay. */
+  async function setPairLeftAlone(pair, isLeftAlone) {
+    await choiceRepository.setLeftAlone(await reviewRepository.getPairCopies(pair), isLeftAlone);
+  }
+
   /** Keeps an unprotected copy in each group whose kept file has become protected. */
   async function replaceProtectedKeptFiles(options) {
     const findUnprotectedMember = ({ members, hasProtectedKeeper }) =>
@@ -179,5 +200,13 @@ export function createOverrides({
     );
   }
 
-  return { keepFile, keepBetterFiles, preferDirectory, replaceProtectedKeptFiles, setMarked };
+  return {
+    keepFile,
+    keepBetterFiles,
+    preferDirectory,
+    keepPairSide,
+    setPairLeftAlone,
+    replaceProtectedKeptFiles,
+    setMarked,
+  };
 }

@@ -1,7 +1,12 @@
 import uuid from 'react-native-uuid';
 import { filterInSlices, forEachBatch, forEachInSlices, mapInSlices } from '@/core/slices';
 import { CONTENT_REASONS, LOCKING_REASONS } from './assessment/codes';
-import { alignKeptPairs, findCompanionRowIds, restoreKeeperChoice } from './keptFiles';
+import {
+  alignKeptPairs,
+  findBetterMember,
+  findCompanionRowIds,
+  restoreKeeperChoice,
+} from './keptFiles';
 
 const READ_BATCH_SIZE = 500;
 const WRITE_BATCH_SIZE = 200;
@@ -12,7 +17,8 @@ const createGroup = (members) => ({ members, keptMember: members[0], keeperChoic
 
 /**
  * Identical copies of a file that stays, such as a burst frame, are still duplicates of each other.
- * They leave their group for one of their own, so that Near and Loose mark all that Exact does.
+ * They leave their group for one of their own, where they are marked as at Exact. The copies of the
+ * better file stay, because "Keep the better file" marks them together with the lesser ones.
  * `contents` are arrays of identical members. Returns the groups that have two members or more.
  */
 function splitGroup([keptContent, ...otherContents], assessments) {
@@ -20,9 +26,16 @@ function splitGroup([keptContent, ...otherContents], assessments) {
   const isLocked = (member) => LOCKING_REASONS.includes(getReason(member));
   const isOtherPhoto = (member) => isLocked(member) || CONTENT_REASONS.includes(getReason(member));
   const hasMarkableCopy = (content) => content.filter((member) => !member.isProtected).length > 1;
+  const betterMember = findBetterMember({
+    state: 'open',
+    members: otherContents
+      .flat()
+      .map((member) => ({ ...member, ...assessments.get(member.rowId) })),
+  });
+  const hasBetterMember = (content) => content.some(({ rowId }) => rowId === betterMember?.rowId);
   const needsOwnGroup = (content) =>
     (content.length > 1 && content.some(isOtherPhoto)) ||
-    (hasMarkableCopy(content) && content.every(getReason));
+    (hasMarkableCopy(content) && content.every(getReason) && !hasBetterMember(content));
   const remainingMembers = [keptContent, ...otherContents.filter((other) => !needsOwnGroup(other))]
     .flat()
     .filter((member) => !isLocked(member));
@@ -50,6 +63,7 @@ function buildStoredGroup({ members, keptMember, keeperChoice }, getAssessment) 
         version,
         isMarked,
         isUnmarkedByUser,
+        isLeftAlone: choice?.isLeftAlone ?? false,
         ...assessment,
       };
     }),

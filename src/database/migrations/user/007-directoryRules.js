@@ -49,6 +49,7 @@ export const updateDirectoryRules = [
     hash BLOB NOT NULL,
     is_skipped INTEGER NOT NULL,
     is_unmarked INTEGER NOT NULL,
+    is_left_alone INTEGER NOT NULL DEFAULT 0,
     keeper_choice TEXT,
     PRIMARY KEY (source_id, path)
   ) WITHOUT ROWID`,
