@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import Papa from 'papaparse';
-import { buildImage } from '@dev/testing/buildImage';
+import { buildImage, buildImages } from '@dev/testing/buildImage';
 import { insertDuplicateFiles } from '@dev/testing/insertDuplicateFiles';
 import { launchDuplicates, setMtimes } from '@dev/testing/launchDuplicates';
 import { listFiles } from '@dev/testing/temporaryDirectory';
@@ -95,6 +95,50 @@ test('moves the marked file to a new folder under its relative path', async ({
   expect(listFiles(volume.directory)).toEqual(['Extra/old/copy.jpg', 'a.jpg']);
 });
 
+/** Opens the review of Import, whose two files are also among the three of Japan. */
+async function reviewDirectoryPair({ page, device, launchApp }) {
+  const images = await buildImages(['Japan/a.jpg', 'Japan/b.jpg', 'Japan/c.jpg']);
+  const copies = { 'Import/a.jpg': images['Japan/a.jpg'], 'Import/b.jpg': images['Japan/b.jpg'] };
+  const { volume } = await launchDuplicates({ ...images, ...copies }, { device });
+  await launchApp();
+  await findDuplicates(page, { level: 'Exact' });
+  await expect(page.getByText('Every photo in Import is also in Japan')).toBeVisible();
+  return volume;
+}
+
+test('deletes the other side of a folder pair after one tap', async ({
+  page,
+  device,
+  launchApp,
+}) => {
+  const volume = await reviewDirectoryPair({ page, device, launchApp });
+
+  await page.getByRole('radio', { name: 'Photos/Import, Marked, all 2' }).click();
+  await page.getByRole('radio', { name: 'Photos/Japan, Marked, 2 of 3' }).waitFor();
+  await clickButton(page, 'Delete marked');
+  await clickButton(page, 'Delete permanently');
+
+  await expect(page.getByRole('heading', { name: 'All clear' })).toBeVisible();
+  expect(listFiles(volume.directory)).toEqual(['Import/a.jpg', 'Import/b.jpg', 'Japan/c.jpg']);
+});
+
+test('marks nothing in a folder pair that is left alone', async ({ page, device, launchApp }) => {
+  await reviewDirectoryPair({ page, device, launchApp });
+
+  await clickButton(page, 'Leave alone');
+
+  await expect(page.getByText('Left alone: these copies stay')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Delete marked' })).toBeDisabled();
+});
+
+test('shows the groups of a folder pair', async ({ page, device, launchApp }) => {
+  await reviewDirectoryPair({ page, device, launchApp });
+
+  await page.getByRole('button', { name: /^2 copies/ }).click();
+
+  await expect(getMember(page, 'b.jpg', 'Marked')).toBeVisible();
+});
+
 test('mounts only a few cards of 40,000 groups', async ({ page, device, launchApp }) => {
   const { duplicates, services, source } = await launchDuplicates({}, { device });
   const files = Array.from({ length: 80_000 }, (_, index) => ({
@@ -107,6 +151,7 @@ test('mounts only a few cards of 40,000 groups', async ({ page, device, launchAp
 
   await page.getByRole('tab', { name: 'Duplicates' }).click();
   await page.getByRole('button', { name: 'Review 40,000 groups' }).click();
+  await page.getByRole('radio', { name: 'Marked 40,000' }).click();
   await getMember(page, '0.jpg', 'Keep').first().hover();
   await page.mouse.wheel(0, 1_000_000);
 

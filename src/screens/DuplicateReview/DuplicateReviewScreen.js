@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Button, IconButton } from '@/components/atoms';
@@ -9,17 +8,16 @@ import { ButtonRow, ErrorState, LoadingState, ScreenHeader } from '@/components/
 import { ScreenLayout } from '@/components/templates';
 import { useFormatSummary } from '@/screens/Duplicates/useFormatSummary';
 import { useAppServices } from '@/store/AppContext';
-import { useDuplicateGroupIds, useDuplicateSummary } from '@/store/queries/duplicateQueries';
-import { GroupCard } from './GroupCard';
+import { useDuplicateSummary, useReviewLists } from '@/store/queries/duplicateQueries';
 import { NoGroupsState } from './NoGroupsState';
-import { ReviewNotices } from './ReviewNotices';
+import { selectFirstTab } from './reviewTabs';
 import { useStyles } from './styles';
+import { TabContent } from './TabContent';
+import { TabControl } from './TabControl';
 import { useReviewActions } from './useReviewActions';
 
 /** Below this width the full-size buttons crowd out the title and the groups. */
 const MIN_REGULAR_WIDTH = 370;
-
-const renderGroup = ({ item }) => <GroupCard groupId={item} />;
 
 export function DuplicateReviewScreen({ navigation }) {
   const styles = useStyles();
@@ -30,12 +28,27 @@ export function DuplicateReviewScreen({ navigation }) {
   const { duplicates } = useAppServices();
   const { showError } = useToast();
   const summaryQuery = useDuplicateSummary({ isEnabled: useIsFocused() });
-  const orderQuery = useDuplicateGroupIds();
+  const { listsQuery, reloadIfChanged } = useReviewLists();
+  const [tabName, setTabName] = useState(null);
   const summary = summaryQuery.data;
-  const actions = useReviewActions({ summary, onGroupsReordered: orderQuery.refetch });
-  const error = summaryQuery.error ?? orderQuery.error;
-  const isLoaded = !error && summaryQuery.isSuccess && orderQuery.isSuccess;
-  const hasGroups = isLoaded && summary?.groupCount > 0;
+  const error = summaryQuery.error ?? listsQuery.error;
+  const hasGroups = !error && summary?.groupCount > 0;
+
+  /** With null, the lists decide which tab opens. */
+  function openTab(nextTabName) {
+    reloadIfChanged();
+    setTabName(nextTabName);
+  }
+
+  const actions = useReviewActions({
+    summary,
+    onGroupsChanged: () => openTab(null),
+    onSourcesChecked: reloadIfChanged,
+  });
+
+  if (tabName === null && listsQuery.isSuccess) {
+    setTabName(selectFirstTab(listsQuery.data));
+  }
 
   // A drive may have been unplugged since the search.
   useEffect(() => {
@@ -44,23 +57,31 @@ export function DuplicateReviewScreen({ navigation }) {
 
   function renderBody() {
     if (error) {
-      const retry = () => [summaryQuery, orderQuery].forEach((query) => query.refetch());
+      const retry = () => [summaryQuery, listsQuery].forEach((query) => query.refetch());
       return <ErrorState error={error} onRetry={retry} />;
     }
-    if (!isLoaded) {
-      return <LoadingState />;
-    }
-    if (!hasGroups) {
+    if (summaryQuery.isSuccess && !hasGroups) {
       return <NoGroupsState summary={summary} onBack={navigation.goBack} />;
     }
+    if (!hasGroups || tabName === null) {
+      return <LoadingState />;
+    }
     return (
-      <FlashList
-        data={orderQuery.data}
-        keyExtractor={String}
-        renderItem={renderGroup}
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={<ReviewNotices summary={summary} actions={actions} />}
-      />
+      <>
+        <TabControl tabName={tabName} summary={summary} isNarrow={isNarrow} onChange={openTab} />
+        {listsQuery.isSuccess ? (
+          <TabContent
+            tabName={tabName}
+            lists={listsQuery.data}
+            summary={summary}
+            actions={actions}
+            onChangeTab={openTab}
+            onSideKept={listsQuery.refetch}
+          />
+        ) : (
+          <LoadingState />
+        )}
+      </>
     );
   }
 

@@ -204,3 +204,22 @@ test('unmarks a file in Compare', async () => {
 
   expect(await screen.findByText('You unmarked it')).toBeOnTheScreen();
 });
+
+test('leads from an empty tab to the remaining groups', async () => {
+  await openReview(await launchWithGroup());
+
+  await pressControl('radio', 'To decide 0');
+  await pressControl('button', 'Show marked');
+
+  expect(await findButton(/^b\.jpg, Marked/)).toBeOnTheScreen();
+});
+
+test('lists a group under To decide after its file is unmarked', async () => {
+  await openReview(await launchWithGroup());
+  await pressControl('button', /^b\.jpg, Marked/);
+  await pressControl('button', 'Unmark');
+
+  await pressControl('radio', 'To decide 1');
+
+  expect(await findButton(/^b\.jpg, Keep too/)).toBeOnTheScreen();
+});

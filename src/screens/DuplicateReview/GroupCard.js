@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Button, Icon, IconButton, Thumbnail, Touchable } from '@/components/atoms';
+import { AppText, IconButton, Thumbnail } from '@/components/atoms';
 import { Notice } from '@/components/molecules';
 import { findBetterMember } from '@/services/duplicates/keptFiles';
 import { useDuplicateGroup } from '@/store/queries/duplicateQueries';
 import { useFormatters } from '@/translations/useFormatters';
+import { CardAction } from './CardAction';
+import { CardLoader } from './CardLoader';
 import { MemberRow } from './MemberRow';
 import { useStyles } from './styles';
 import { joinTexts, shortenPaths } from './texts';
@@ -13,16 +15,10 @@ import { useMemberActions } from './useMemberActions';
 /** Compare pages through the rest. */
 const MAX_SHOWN_MEMBER_COUNT = 6;
 
-function CardAction({ icon, title, onPress }) {
-  const styles = useStyles();
-  return (
-    <Touchable label={title} style={styles.cardAction} onPress={onPress}>
-      <Icon name={icon} size={20} />
-      <AppText variant="chip" style={styles.shrinking}>
-        {title}
-      </AppText>
-    </Touchable>
-  );
+/** Returns `files` with each one directly after the first that has its bytes. */
+function joinIdenticalFiles(files) {
+  const hashes = [...new Set(files.map(({ hash }) => hash))];
+  return hashes.flatMap((hash) => files.filter((file) => file.hash === hash));
 }
 
 /** Shows once what identical files have in common. */
@@ -83,7 +79,8 @@ function GroupContent({ group }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const actions = useMemberActions(group);
-  const { state, members, files } = group;
+  const { state, members } = group;
+  const files = joinIdenticalFiles(group.files);
   const isIdentical = members.every(({ hash }) => hash === members[0].hash);
   const isNamedInHeader = (file) => isIdentical && file.name === files[0].name;
   const pathTexts = shortenPaths(
@@ -108,6 +105,7 @@ function GroupContent({ group }) {
             groupState={state}
             pathText={pathTexts[index]}
             isIdentical={isIdentical}
+            repeatsPrevious={file.hash !== null && file.hash === files[index - 1]?.hash}
             onPress={(directoryText) => actions.openMemberMenu(member, directoryText)}
           />
         );
@@ -139,21 +137,12 @@ function GroupContent({ group }) {
 
 /** Loads its own group, so that the list holds only ids however long it is. */
 export function GroupCard({ groupId }) {
-  const styles = useStyles();
-  const { t } = useTranslation();
-  const { formatError } = useFormatters();
-  const { data: group, error, refetch } = useDuplicateGroup(groupId, MAX_SHOWN_MEMBER_COUNT);
-  const isShown = !error && group?.files.length > 0 && group.state !== 'resolved';
-
   return (
-    <View style={styles.column}>
-      {error && (
-        <Notice title={formatError(error)} style={styles.cardNotice}>
-          <Button size="small" title={t('common:retry')} onPress={() => refetch()} />
-        </Notice>
-      )}
-      {!error && group === undefined && <View style={styles.placeholder} />}
-      {isShown && <GroupContent group={group} />}
-    </View>
+    <CardLoader
+      query={useDuplicateGroup(groupId, MAX_SHOWN_MEMBER_COUNT)}
+      renderCard={(group) =>
+        group.files.length > 0 && group.state !== 'resolved' && <GroupContent group={group} />
+      }
+    />
   );
 }

@@ -1,44 +1,34 @@
 import { observer } from 'mobx-react-lite';
-import { useWindowDimensions, View } from 'react-native';
-import { AppText, Icon, StatusLabel, Thumbnail, Touchable } from '@/components/atoms';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText, Icon, Thumbnail } from '@/components/atoms';
 import { SOURCE_KIND_ICONS } from '@/screens/sourceKindIcons';
 import { useAppStores } from '@/store/AppContext';
+import { ReviewRow } from './ReviewRow';
 import { useStyles } from './styles';
-import { joinTexts, PATH_SEPARATOR } from './texts';
+import { joinTexts } from './texts';
 import { useFormatMember } from './useFormatMember';
 
-// Below this width of a row's texts, its status moves under them.
-const MIN_TEXT_WIDTH = 140;
-
-/** Each segment is a text of its own, so that a line breaks at a separator and not at a hyphen. */
-function PathText({ text }) {
-  const styles = useStyles();
-  const segments = text.split(PATH_SEPARATOR);
-  return (
-    <View style={styles.path}>
-      {segments.map((segment, index) => (
-        <AppText key={index} variant="chip" style={styles.shrinking}>
-          {index < segments.length - 1 ? `${segment}\u00a0/` : segment}
-        </AppText>
-      ))}
-    </View>
-  );
-}
-
 /**
- * One file of a group. Identical files differ only in their location, so their rows show no picture
- * and no size. `pathText` is empty for such a file in the root of its source.
+ * One file of a group. When the group `isIdentical`, its header shows the picture and the size, and
+ * `pathText` is empty for a file in the root of its source. A file that `repeatsPrevious` has the
+ * bytes of the row above and shares its thumbnail.
  */
-function MemberRowView({ member, file, groupState, pathText, isIdentical, onPress }) {
+function MemberRowView({
+  member,
+  file,
+  groupState,
+  pathText,
+  isIdentical,
+  repeatsPrevious,
+  onPress,
+}) {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const { t } = useTranslation();
   const source = useAppStores().sources.getSource(file.sourceId);
   const formatMember = useFormatMember();
   const texts = formatMember({ member, file, groupState });
-  const captions = [
-    !isIdentical && joinTexts([texts.dimensions, texts.size]),
-    joinTexts([pathText && source?.name, texts.pair]),
-  ].filter(Boolean);
+  const identicalText = !isIdentical && repeatsPrevious && t('duplicates:member.identical');
   const label = joinTexts(
     [
       file.name,
@@ -50,37 +40,44 @@ function MemberRowView({ member, file, groupState, pathText, isIdentical, onPres
       texts.date,
       texts.directory,
       texts.pair,
+      identicalText,
     ],
     ', ',
   );
 
-  return (
-    <Touchable label={label} style={styles.member} onPress={() => onPress(texts.directory)}>
-      {isIdentical ? (
-        <View style={styles.sourceIcon}>
-          <Icon name={SOURCE_KIND_ICONS[source?.kind ?? 'local']} />
-        </View>
-      ) : (
-        <Thumbnail file={file} style={styles.thumbnail} />
-      )}
-      <View style={styles.memberBody}>
-        <View style={[styles.memberTexts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
-          <PathText text={pathText || (source?.name ?? '')} />
-          {captions.map((caption) => (
-            <AppText key={caption} variant="caption" color="secondaryText">
-              {caption}
-            </AppText>
-          ))}
-          {texts.advantages && (
-            <AppText variant="captionStrong" color="dangerText">
-              {texts.advantages}
-            </AppText>
-          )}
-          {texts.reason && <AppText variant="captionStrong">{texts.reason}</AppText>}
-        </View>
-        <StatusLabel title={texts.status} variant={texts.statusVariant} style={styles.status} />
+  function renderLeading() {
+    if (isIdentical) {
+      return <Icon name={SOURCE_KIND_ICONS[source?.kind ?? 'local']} style={styles.sourceIcon} />;
+    }
+    return repeatsPrevious ? (
+      <View style={styles.sharedThumbnail}>
+        <Icon name="equal" />
       </View>
-    </Touchable>
+    ) : (
+      <Thumbnail file={file} style={styles.thumbnail} />
+    );
+  }
+
+  return (
+    <ReviewRow
+      leading={renderLeading()}
+      pathText={pathText || (source?.name ?? '')}
+      captions={[
+        !isIdentical && joinTexts([texts.dimensions, texts.size]),
+        joinTexts([pathText && source?.name, identicalText, texts.pair]),
+      ]}
+      status={texts.status}
+      statusVariant={texts.statusVariant}
+      label={label}
+      onPress={() => onPress(texts.directory)}
+    >
+      {texts.advantages && (
+        <AppText variant="captionStrong" color="dangerText">
+          {texts.advantages}
+        </AppText>
+      )}
+      {texts.reason && <AppText variant="captionStrong">{texts.reason}</AppText>}
+    </ReviewRow>
   );
 }
 

@@ -25,7 +25,7 @@ export function NoGroupsState({ summary, onBack }) {
   return (
     <>
       {summary?.uncomparedCount > 0 && (
-        <View style={[styles.column, styles.notices]}>
+        <View style={[styles.column, styles.notices, styles.listTop]}>
           <UncomparedFiles summary={summary} />
         </View>
       )}

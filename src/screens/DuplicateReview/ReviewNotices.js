@@ -1,20 +1,36 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '@/components/atoms';
 import { Notice } from '@/components/molecules';
-import { useStyles } from './styles';
 import { UncomparedFiles } from './UncomparedFiles';
 
-export function ReviewNotices({ summary, actions }) {
-  const styles = useStyles();
+export function BetterFilesNotice({ summary: { betterCount }, actions }) {
   const { t } = useTranslation();
-  const { isOutdated, staleCount, offlineCount, betterCount } = summary;
+  return (
+    betterCount > 0 && (
+      <Notice
+        icon="star-outline"
+        iconColor="foreground"
+        title={t('duplicates:better.count', { count: betterCount })}
+      >
+        <Button
+          size="small"
+          title={t('duplicates:better.keepAll')}
+          onPress={actions.keepBetterFiles}
+        />
+      </Notice>
+    )
+  );
+}
+
+export function ReviewNotices({ summary, actions }) {
+  const { t } = useTranslation();
+  const { isOutdated, staleCount, offlineCount } = summary;
   const searchButton = (
     <Button size="small" title={t('duplicates:review.searchAgain')} onPress={actions.searchAgain} />
   );
 
   return (
-    <View style={[styles.column, styles.notices]}>
+    <>
       {isOutdated && (
         <Notice
           title={t('duplicates:review.outdated')}
@@ -40,20 +56,7 @@ export function ReviewNotices({ summary, actions }) {
           <Button size="small" title={t('common:retry')} onPress={actions.checkSources} />
         </Notice>
       )}
-      {betterCount > 0 && (
-        <Notice
-          icon="star-outline"
-          iconColor="foreground"
-          title={t('duplicates:better.count', { count: betterCount })}
-        >
-          <Button
-            size="small"
-            title={t('duplicates:better.keepAll')}
-            onPress={actions.keepBetterFiles}
-          />
-        </Notice>
-      )}
       <UncomparedFiles summary={summary} />
-    </View>
+    </>
   );
 }

@@ -17,12 +17,15 @@ function getStatus({ isChanged, isOffline, isKept, isMarked }) {
   return isMarked ? 'marked' : 'unmarked';
 }
 
-function getReason({ isProtected, isDamaged, isUnmarkedByUser, reason }) {
+function getReason({ isProtected, isDamaged, isUnmarkedByUser, isLeftAlone, reason }) {
   if (isProtected) {
     return 'protected';
   }
   if (isUnmarkedByUser) {
     return 'user';
+  }
+  if (isLeftAlone) {
+    return 'leftAlone';
   }
   return isDamaged ? 'damaged' : (reason ?? 'unproven');
 }

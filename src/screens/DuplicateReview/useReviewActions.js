@@ -8,8 +8,8 @@ import { useLocationAccess } from '@/screens/Sources/useLocationAccess';
 import { useAppServices, useAppStores } from '@/store/AppContext';
 import { DeletionDetails } from './DeletionDetails';
 
-/** The actions on all groups at once. None rejects. */
-export function useReviewActions({ summary, onGroupsReordered }) {
+/** The actions on all groups at once. None rejects. `onGroupsChanged` follows those that mark. */
+export function useReviewActions({ summary, onGroupsChanged, onSourcesChecked }) {
   const { t } = useTranslation();
   const { duplicates } = useAppServices();
   const { sources } = useAppStores();
@@ -36,7 +36,7 @@ export function useReviewActions({ summary, onGroupsReordered }) {
     const count = await runWithProgress(t('duplicates:member.comparing'), (options) =>
       duplicates.preferDirectory(location, options),
     );
-    await onGroupsReordered();
+    onGroupsChanged();
     const name = formatLocation(location);
     showToast(
       count > 0
@@ -50,7 +50,7 @@ export function useReviewActions({ summary, onGroupsReordered }) {
       t('duplicates:member.comparing'),
       duplicates.keepBetterFiles,
     );
-    await onGroupsReordered();
+    onGroupsChanged();
     showToast(t('duplicates:better.done', { count }));
   }
 
@@ -70,7 +70,7 @@ export function useReviewActions({ summary, onGroupsReordered }) {
         onProgress: ({ progress }) => onProgress(progress),
       }),
     );
-    await onGroupsReordered();
+    onGroupsChanged();
   }
 
   async function openMenu() {
@@ -145,7 +145,7 @@ export function useReviewActions({ summary, onGroupsReordered }) {
     openMenu: () => openMenu().catch(showError),
     keepBetterFiles: () => keepBetterFiles().catch(showError),
     searchAgain: () => searchAgain().catch(showError),
-    checkSources: () => duplicates.checkSources().catch(showError),
+    checkSources: () => duplicates.checkSources().then(onSourcesChecked).catch(showError),
     deleteMarked: () => deleteMarked().catch(showError),
     moveMarked: () => moveMarked().catch(showError),
   };

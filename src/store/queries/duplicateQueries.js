@@ -1,6 +1,7 @@
+import { useCallback, useRef, useState } from 'react';
 import { EVENTS } from '@/core/events';
 import { useAppServices } from '../AppContext';
-import { useServiceQuery } from '../useServiceQuery';
+import { useRefetchOnEvents, useServiceQuery } from '../useServiceQuery';
 
 // The totals read every member, so they wait for a scan or an operation to end.
 const REFETCH_EVENTS = [
@@ -22,13 +23,41 @@ export function useDuplicateSummary({ isEnabled }) {
   });
 }
 
-/** An override does not load the order again, so that no card moves while the user taps it. */
-export function useDuplicateGroupIds() {
+/**
+ * The pairs and groups of the review. An override does not load them again, so that no card moves
+ * while the user taps it. `reloadIfChanged` discards them if there has been one.
+ */
+export function useReviewLists() {
+  const { duplicates } = useAppServices();
+  const latestRevision = useRef(0);
+  const [revision, setRevision] = useState(0);
+  const countChange = useCallback(() => {
+    latestRevision.current += 1;
+  }, []);
+  useRefetchOnEvents(countChange, [EVENTS.duplicatesChanged, EVENTS.sourceIndexed]);
+  const listsQuery = useServiceQuery({
+    queryKey: ['duplicates', 'reviewLists', revision],
+    queryFn: duplicates.getReviewLists,
+    refetchOn: [EVENTS.operationFinished],
+  });
+  return { listsQuery, reloadIfChanged: () => setRevision(latestRevision.current) };
+}
+
+/** `data` is the summary of the directory `pair`, or null when it has no copies any more. */
+export function useDirectoryPair(pair) {
   const { duplicates } = useAppServices();
   return useServiceQuery({
-    queryKey: ['duplicates', 'groupIds'],
-    queryFn: duplicates.getGroupIds,
-    refetchOn: [EVENTS.operationFinished],
+    queryKey: ['duplicates', 'pair', pair],
+    queryFn: () => duplicates.getPairSummary(pair),
+    refetchOn: REFETCH_EVENTS,
+  });
+}
+
+export function usePairGroupIds(pair) {
+  const { duplicates } = useAppServices();
+  return useServiceQuery({
+    queryKey: ['duplicates', 'pairGroupIds', pair],
+    queryFn: async () => (await duplicates.getPairCopies(pair)).groupIds,
   });
 }
 

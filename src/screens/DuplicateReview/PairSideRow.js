@@ -1,0 +1,59 @@
+import { observer } from 'mobx-react-lite';
+import { useTranslation } from 'react-i18next';
+import { AppText, Icon } from '@/components/atoms';
+import { useFormatLocation } from '@/screens/Duplicates/useFormatLocation';
+import { SOURCE_KIND_ICONS } from '@/screens/sourceKindIcons';
+import { useAppStores } from '@/store/AppContext';
+import { ReviewRow } from './ReviewRow';
+import { useStyles } from './styles';
+import { joinTexts } from './texts';
+
+const STATUS_VARIANTS = { kept: 'accent', marked: 'danger', partlyMarked: 'danger' };
+
+function getStatus({ isOffline, isProtected, sharedCount, copyCount, markedCount }) {
+  if (isOffline) {
+    return 'offline';
+  }
+  if (markedCount > 0) {
+    return markedCount === sharedCount ? 'marked' : 'partlyMarked';
+  }
+  if (copyCount === 0) {
+    return 'kept';
+  }
+  return isProtected ? 'protected' : 'unmarked';
+}
+
+/** One directory of a pair. With `onKeep` it is a choice, and the user can keep its copies. */
+function PairSideRowView({ side, pathText, onKeep }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const formatLocation = useFormatLocation();
+  const source = useAppStores().sources.getSource(side.sourceId);
+  const { sharedCount, fileCount, copyCount, markedCount } = side;
+  const status = getStatus(side);
+  const statusText = t(`duplicates:statuses.${status}`, { number: markedCount });
+  const shareText =
+    sharedCount === fileCount && fileCount > 1
+      ? t('duplicates:pairs.all', { number: sharedCount })
+      : t('duplicates:pairs.some', { number: sharedCount, total: fileCount });
+  const stayingCount = onKeep && !side.isProtected ? copyCount - markedCount : 0;
+  const stayingText = stayingCount > 0 && t('duplicates:pairs.staying', { count: stayingCount });
+
+  return (
+    <ReviewRow
+      role="radio"
+      aria-checked={copyCount === 0}
+      leading={<Icon name={SOURCE_KIND_ICONS[source?.kind ?? 'local']} style={styles.sourceIcon} />}
+      pathText={pathText || (source?.name ?? '')}
+      captions={[joinTexts([pathText && source?.name, shareText])]}
+      status={statusText}
+      statusVariant={STATUS_VARIANTS[status] ?? 'plain'}
+      label={joinTexts([formatLocation(side), statusText, shareText, stayingText], ', ')}
+      onPress={onKeep}
+    >
+      {stayingText && <AppText variant="captionStrong">{stayingText}</AppText>}
+    </ReviewRow>
+  );
+}
+
+export const PairSideRow = observer(PairSideRowView);
