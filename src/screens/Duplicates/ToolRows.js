@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ListRow } from '@/components/molecules';
+import { StorageToolRows } from '@/screens/Storage/StorageToolRows';
 import { useDirectoryRules } from '@/store/queries/duplicateQueries';
 import { useTrashSummaryText } from '@/store/queries/trashQueries';
 import { useFormatLocation } from './useFormatLocation';
@@ -35,6 +36,7 @@ export function ToolRows() {
         hasChevron
         onPress={() => navigation.navigate('DirectoryRules')}
       />
+      <StorageToolRows />
       <ListRow
         icon="delete-restore"
         title={t('trash:title')}
