@@ -6,6 +6,7 @@ import { BackupCheckScreen } from '@/screens/BackupCheck/BackupCheckScreen';
 import { BrowserScreen } from '@/screens/Browser/BrowserScreen';
 import { DirectoryRulesScreen } from '@/screens/DirectoryRules/DirectoryRulesScreen';
 import { DuplicateCompareScreen } from '@/screens/DuplicateCompare/DuplicateCompareScreen';
+import { DuplicatePairScreen } from '@/screens/DuplicateReview/DuplicatePairScreen';
 import { DuplicateReviewScreen } from '@/screens/DuplicateReview/DuplicateReviewScreen';
 import { DuplicatesScreen } from '@/screens/Duplicates/DuplicatesScreen';
 import { ErrorLogScreen } from '@/screens/ErrorLog/ErrorLogScreen';
@@ -73,6 +74,7 @@ export function AppNavigator() {
           <Stack.Screen name="NetworkShares" component={NetworkSharesScreen} />
           <Stack.Screen name="UnreadableFiles" component={UnreadableFilesScreen} />
           <Stack.Screen name="DuplicateReview" component={DuplicateReviewScreen} />
+          <Stack.Screen name="DuplicatePair" component={DuplicatePairScreen} />
           <Stack.Screen name="DuplicateCompare" component={DuplicateCompareScreen} />
           <Stack.Screen name="DirectoryRules" component={DirectoryRulesScreen} />
           <Stack.Screen name="RecentOperations" component={RecentOperationsScreen} />

@@ -77,6 +77,7 @@ export async function startServices(services) {
     // Interrupted operations take their sources' locks before the first scan does.
     services.fileOperations.start,
     services.indexing.start,
+    services.browsing.start,
   ];
   for (const runStep of launchSteps) {
     await services.maintenance.runLaunchStep(runStep);
