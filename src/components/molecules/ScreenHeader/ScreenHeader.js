@@ -11,6 +11,7 @@ export function ScreenHeader({
   title,
   subtitle,
   onBack,
+  titleVariant = onBack ? 'heading' : 'title',
   backIcon = 'arrow-left',
   backLabel,
   onPressTitle,
@@ -25,7 +26,7 @@ export function ScreenHeader({
       <View style={styles.titleRow}>
         <AppText
           role="heading"
-          variant={onBack ? 'heading' : 'title'}
+          variant={titleVariant}
           numberOfLines={1}
           adjustsFontSizeToFit={!onBack}
           style={styles.title}
