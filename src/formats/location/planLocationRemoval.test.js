@@ -107,6 +107,12 @@ test('erases the samples of a telemetry track', async () => {
   expect(findTraces(await removeLocation(video))).toEqual([]);
 });
 
+test('finds a position that a caption gives in degrees', async () => {
+  const xmp = buildXmp({ caption: `At 48°51'30"N 2°17'40"E` });
+
+  expect((await planRemoval(await buildJpeg({ xmp }))).status).toBe('present');
+});
+
 test('leaves the private data of a file without a location as it is', async () => {
   const jpeg = await buildJpeg({ segments: [buildJpegSegment(0xe5, 'private')] });
 

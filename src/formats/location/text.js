@@ -19,6 +19,8 @@ const COORDINATE_PATTERN = new RegExp(
     /[+-]\d\d\.\d{4,}[+-]\d{2,3}\.\d{4,}/,
     // A labelled value: geo:lat=48.8584, "longitude": 2.2945, GPS (2.2945, 48.8584)
     /\b(gps ?)?(lat(itude)?|lon(gt?itude)?|lng|gps|geo)["']?\s?[:=(]\s?[("']?[NSEW+-]?\d+[.,]\d{2}[\d., +-]*/,
+    // Degrees and minutes, in UTF-8 or Windows-1252: 48°51'30"N
+    /\d ?\xc2?\xb0 ?\d[\d.,'" \x80-\xff]{0,24}[NS]\b/,
     // An NMEA sentence of a GPS receiver.
     /\$G[PN](RMC|GGA|GLL),[\w.,]*/,
   ]

@@ -74,7 +74,9 @@ export function createSharingService({
     const sharedFiles = await loadFiles(rowIds);
     const statuses = [];
     for (const file of sharedFiles) {
-      statuses.push((await planRemoval(file, { signal, isExhaustive: false })).status);
+      // A file that cannot be re-encoded may be left out, and only the sheet lets the user send it.
+      const { status } = await planRemoval(file, { signal, isExhaustive: file.isUndecodable });
+      statuses.push(status);
       onProgress?.(statuses.length / sharedFiles.length);
     }
     const countStatus = (status) => statuses.filter((other) => other === status).length;
