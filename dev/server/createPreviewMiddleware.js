@@ -9,6 +9,7 @@ const PREVIEW_DIRECTORY = path.resolve(__dirname, '../../.output/preview');
 const SAMPLE_VOLUMES = [
   { name: 'Photos', kind: 'local', hasTrash: true },
   { name: 'Backup', kind: 'external', isCaseInsensitive: true },
+  { name: 'Laptop', kind: 'network' },
 ];
 
 /** Copies a sample directory once, so that the preview can change and delete its files. */
