@@ -12,9 +12,9 @@ import {
 const MAIN = { isMain: true };
 
 async function closeResults(page) {
-  const closeButton = page.getByLabel('Close results');
-  await closeButton.click();
-  await closeButton.waitFor({ state: 'detached' });
+  const backButton = page.getByLabel('Back', { exact: true });
+  await backButton.click();
+  await backButton.waitFor({ state: 'detached' });
 }
 
 test('search without sources', async ({ page, launchApp, capture }) => {
@@ -27,8 +27,20 @@ test('text search', async ({ page, device, launchApp, capture }) => {
   await addSamplePhotos(device);
   await launchApp();
   await openTab(page, 'Search');
+  await page.getByRole('heading', { name: 'Years' }).waitFor();
   await capture('search-text-ai-off', MAIN);
-  await searchText(page, 'red autumn leaves');
+  await page.getByRole('button', { name: /^People and keywords: All/ }).click();
+  await capture('search-all-keywords');
+  await page.getByRole('dialog').getByLabel('Close').click();
+  await page.getByRole('textbox', { name: 'Search text' }).fill('co');
+  await page.getByRole('button', { name: /^Coast, .*Photos/ }).waitFor();
+  await capture('search-suggestions', MAIN);
+  await searchText(page, 'orange leaves autumn');
+  await page
+    .getByRole('button', { name: /^Search without/ })
+    .first()
+    .waitFor();
+  await capture('search-results-terms', MAIN);
   await closeResults(page);
   await searchText(page, 'zebra');
   await page.getByText('Nothing found').waitFor();
@@ -90,6 +102,7 @@ test('metadata search', async ({ page, device, launchApp, capture }) => {
     .getByRole('button', { name: /fujifilm/i })
     .first()
     .click();
+  await page.getByRole('switch', { name: 'Camera: is not' }).click();
   await addFilter(page, 'ISO');
   await page.getByLabel('ISO from').fill('100');
   await page.getByLabel('ISO to').fill('80');
@@ -111,7 +124,10 @@ test('metadata search', async ({ page, device, launchApp, capture }) => {
   await capture('search-scope');
   await page.getByRole('radio', { name: 'Photos' }).click();
   await getButton(page, 'Orange').click();
-  await getButton(page, 'Close results').waitFor();
+  await page
+    .getByRole('heading', { name: /matches$/ })
+    .first()
+    .waitFor();
   await capture('search-results-filtered', MAIN);
   await getButton(page, 'Search').click();
   await capture('search-pushed');

@@ -1,4 +1,5 @@
-import { COLOR_BIN_COUNT, HASH_BIT_COUNT } from '@/algorithms/similarity';
+import { HASH_BIT_COUNT } from '@/algorithms/similarity';
+import { buildHueScore } from './colorScores';
 import { buildMembershipSql, MATCH_ALL } from './filterCondition';
 import { joinConditions, toFloat32Array } from './sql';
 
@@ -93,19 +94,13 @@ export function createRankingRepository(database) {
     );
   }
 
-  /**
-   * The score is bin `hueIndex` of the color vector. sqlite-vec cannot index a vector, so it is
-   * recovered from the L1 distances to gray and to the pure hue.
-   */
-  function rankByHue({ condition, hueIndex, limit }) {
-    const gray = new Float32Array(COLOR_BIN_COUNT);
-    const pureHue = gray.map((_, bin) => Number(bin === hueIndex));
+  function rankByHue({ condition, hueName, limit }) {
+    const score = buildHueScore(hueName);
     return database.query(
-      `SELECT row_id AS rowId,
-         (1 + vec_distance_l1(color_vector, ?) - vec_distance_l1(color_vector, ?)) / 2 AS score
+      `SELECT row_id AS rowId, ${score.sql} AS score
        FROM file_features WHERE ${buildMembershipSql(condition)}
        ORDER BY score DESC, row_id LIMIT ?`,
-      [gray, pureHue, ...condition.parameters, limit],
+      [...score.parameters, ...condition.parameters, limit],
     );
   }
 

@@ -1,26 +1,7 @@
-import { FILE_FIELDS } from './fileFields';
-import { buildMembershipSql, buildTextComparison, buildTextCondition } from './filterCondition';
-import { buildValueSource, QUERY_FIELDS } from './queryFields';
-import { joinConditions } from './sql';
+import { METADATA_VERSION } from './fileRows';
+import { IS_TILE } from './pairs';
 
-const WORD_FIELDS = [
-  QUERY_FIELDS.name,
-  { column: 'folded_directory_path' },
-  QUERY_FIELDS.keyword,
-  QUERY_FIELDS.tag,
-  ...FILE_FIELDS.filter((field) => field.isWordSearchable).map((field) => ({
-    column: field.foldedColumn,
-  })),
-];
-
-function buildWordCondition({ text, sourceIds }) {
-  return joinConditions('OR', [
-    ...WORD_FIELDS.map((field) => buildTextCondition(field, { text, isExact: false })),
-    ...sourceIds.map((sourceId) => ({ sql: 'files.source_id = ?', parameters: [sourceId] })),
-  ]);
-}
-
-/** Matches text and metadata. Every `condition` is on table `files`. */
+/** Lists and counts the tiles of a `condition` on table `files`. */
 export function createSearchRepository(database) {
   // One JSON text crosses to JavaScript much faster than 100,000 row objects.
   async function queryRowIds(sql, parameters) {
@@ -30,7 +11,7 @@ export function createSearchRepository(database) {
 
   async function countFiles({ sql, parameters }) {
     const [{ fileCount }] = await database.query(
-      `SELECT count(*) AS fileCount FROM files WHERE ${sql}`,
+      `SELECT count(*) AS fileCount FROM files WHERE ${sql} AND ${IS_TILE}`,
       parameters,
     );
     return fileCount;
@@ -39,46 +20,20 @@ export function createSearchRepository(database) {
   function findNewestFirst({ sql, parameters }) {
     return queryRowIds(
       `SELECT json_group_array(row_id ORDER BY display_date DESC, row_id DESC) AS rowIds
-       FROM files WHERE ${sql}`,
+       FROM files WHERE ${sql} AND ${IS_TILE}`,
       parameters,
     );
   }
 
-  /**
-   * Returns the files that contain any of `words`, those with the most words first. A word is
-   * `{ text, sourceIds }`, and matches every file of those sources.
-   */
-  function findByWords(condition, words) {
-    const wordConditions = words.map(buildWordCondition);
-    const matchCountSql = wordConditions.map(({ sql }) => `iif(${sql}, 1, 0)`).join(' + ');
-    return queryRowIds(
-      `WITH scored AS MATERIALIZED (
-         SELECT row_id, display_date, ${matchCountSql} AS match_count
-         FROM files WHERE ${condition.sql}
-       )
-       SELECT json_group_array(row_id ORDER BY match_count DESC, display_date DESC, row_id DESC)
-         AS rowIds
-       FROM scored WHERE match_count > 0`,
-      [...wordConditions.flatMap(({ parameters }) => parameters), ...condition.parameters],
+  /** Returns `{ coveredCount, totalCount }` in files while some have unread metadata, else null. */
+  async function getMetadataCoverage({ sql, parameters }) {
+    const [coverage] = await database.query(
+      `SELECT count(*) AS totalCount,
+         total(index_state <> 'pending' AND metadata_version = ${METADATA_VERSION}) AS coveredCount
+       FROM files WHERE ${sql} AND index_state <> 'failed'`,
+      parameters,
     );
-  }
-
-  /** Returns `{ text, fileCount }` for the most frequent values of `field` that contain `text`. */
-  function findSuggestions({ condition, field, text, limit }) {
-    const { column, textColumn } = QUERY_FIELDS[field];
-    const tables = buildValueSource(QUERY_FIELDS[field]);
-    const comparison = buildTextComparison('foldedText', { text, isExact: false });
-    // The spelling is looked up for the few results only, so that counting can stay in an index.
-    return database.query(
-      `SELECT (SELECT ${textColumn} FROM ${tables} WHERE ${column} = foldedText) AS text, fileCount
-       FROM (
-         SELECT ${column} AS foldedText, count(*) AS fileCount FROM ${tables}
-         WHERE ${comparison.sql} AND ${buildMembershipSql(condition)}
-         GROUP BY foldedText ORDER BY fileCount DESC, foldedText LIMIT ?
-       )
-       ORDER BY fileCount DESC, foldedText`,
-      [...comparison.parameters, ...condition.parameters, limit],
-    );
+    return coverage.coveredCount < coverage.totalCount ? coverage : null;
   }
 
   /** Returns those of `rowIds` that are no longer in the index. */
@@ -90,5 +45,5 @@ export function createSearchRepository(database) {
     );
   }
 
-  return { countFiles, findNewestFirst, findByWords, findSuggestions, findRemovedRowIds };
+  return { countFiles, findNewestFirst, getMetadataCoverage, findRemovedRowIds };
 }

@@ -2,7 +2,7 @@ import { action, computed, makeObservable, observableRef } from 'mobx';
 
 /** The files that one search found, as the Browser shows them. */
 export class ResultSet {
-  /** `formatScore(score)` returns the text of a badge. */
+  /** `formatScore(score)` returns the text of a badge. Without it, tiles have none. */
   constructor({ query, result, formatScore }) {
     this.query = query;
     this.result = result;
@@ -13,6 +13,8 @@ export class ResultSet {
       result: observableRef,
       removedRowIds: observableRef,
       rowIds: computed({ keepAlive: true }),
+      sections: computed({ keepAlive: true }),
+      sectionIndexesByRowId: computed({ keepAlive: true }),
       scoresByRowId: computed({ keepAlive: true }),
       replaceResult: action,
       removeRowIds: action,
@@ -24,6 +26,30 @@ export class ResultSet {
     return removedRowIds.size === 0
       ? result.rowIds
       : result.rowIds.filter((rowId) => !removedRowIds.has(rowId));
+  }
+
+  /** The consecutive parts of `rowIds`, each with a `key` and a `count`. It is empty for one list. */
+  get sections() {
+    const { result, removedRowIds } = this;
+    let end = 0;
+    const sections = result.sections.map((section) => {
+      const start = end;
+      end += section.count;
+      const rowIds = result.rowIds.slice(start, end);
+      return { ...section, count: rowIds.filter((rowId) => !removedRowIds.has(rowId)).length };
+    });
+    return sections.filter((section) => section.count > 0);
+  }
+
+  get sectionIndexesByRowId() {
+    const { rowIds, sections } = this;
+    const indexesByRowId = new Map();
+    let start = 0;
+    sections.forEach(({ count }, index) => {
+      rowIds.slice(start, start + count).forEach((rowId) => indexesByRowId.set(rowId, index));
+      start += count;
+    });
+    return indexesByRowId;
   }
 
   get scoresByRowId() {
@@ -38,9 +64,18 @@ export class ResultSet {
     return this.result.method !== 'filters';
   }
 
+  get dependsOnMetadata() {
+    const { query, result } = this;
+    return result.method === 'words' || query.filterGroups.length > 0 || query.scope.type === 'tag';
+  }
+
+  getSectionIndex(rowId) {
+    return this.sectionIndexesByRowId.get(rowId);
+  }
+
   getBadgeText(rowId) {
     const score = this.scoresByRowId.get(rowId);
-    return score === undefined ? null : this.formatScore(score);
+    return score === undefined || !this.formatScore ? null : this.formatScore(score);
   }
 
   replaceResult(query, result) {

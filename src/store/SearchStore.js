@@ -2,7 +2,7 @@ import { action, computed, makeObservable, observable, observableRef } from 'mob
 import uuid from 'react-native-uuid';
 import { throwIfCancelled } from '@/core/errors';
 import { EVENTS } from '@/core/events';
-import { createFilterRow, removeFilter, toFilterGroups } from '@/services/search/filterRows';
+import { addFilter, createFilterRow, parseRow, toFilterGroups } from '@/services/search/filterRows';
 import { ResultSet } from './ResultSet';
 
 /** What the user has entered in the Search screen, and the result sets that are open. */
@@ -22,6 +22,7 @@ export class SearchStore {
       setPrompt: action,
       setReference: action,
       setFilterRows: action,
+      clearFilter: action,
     });
     services.events.on(EVENTS.filesChanged, ({ rowIds, isStructural }) => {
       if (isStructural) {
@@ -60,16 +61,28 @@ export class SearchStore {
     this.filterRows = filterRows;
   }
 
+  /** Empties the rows of `filter`, one of `filterGroups`. They stay, so that an OR keeps its place. */
+  clearFilter(filter) {
+    const isRowOfFilter = (row) => JSON.stringify(parseRow(row).filter) === JSON.stringify(filter);
+    this.filterRows = this.filterRows.map((row) =>
+      isRowOfFilter(row) ? createFilterRow(row.field, row.operator) : row,
+    );
+  }
+
   getResultSet(resultSetId) {
     return this.resultSets.get(resultSetId);
   }
 
-  /** Runs `query` within the active filters, records it, and resolves with `{ query, result }`. */
-  async runQuery(query) {
-    const filteredQuery = { ...query, filterGroups: this.filterGroups };
-    const result = await this.services.search.runQuery(filteredQuery);
-    await this.services.search.saveQuery(filteredQuery);
-    return { query: filteredQuery, result };
+  /**
+   * Records `query`, runs it within the active filters and its own optional `filter`, and resolves
+   * with `{ query, result }`. `fetchVector` is given for an AI search.
+   */
+  async runQuery({ filter, ...query }, fetchVector) {
+    // A prompt whose search fails is the one that the user is most likely to repeat.
+    await this.services.search.saveQuery(query);
+    const filterGroups = filter ? addFilter(this.filterGroups, filter) : this.filterGroups;
+    const fullQuery = { ...query, filterGroups, vector: await fetchVector?.() };
+    return { query: fullQuery, result: await this.services.search.runQuery(fullQuery) };
   }
 
   /** Returns the id of a new ResultSet, and forgets the earlier ones that are not in `openIds`. */
@@ -80,14 +93,31 @@ export class SearchStore {
     return resultSetId;
   }
 
-  /** Runs the query of a result set again without `filter`. */
-  async removeResultFilter(resultSetId, filter, signal) {
-    const resultSet = this.getResultSet(resultSetId);
-    const filterGroups = removeFilter(resultSet.query.filterGroups, filter);
-    const query = { ...resultSet.query, filterGroups };
+  /** Shows the results of `query` in place of those of a result set. */
+  async changeResultQuery(resultSetId, query, signal) {
     const result = await this.services.search.runQuery(query);
     throwIfCancelled(signal);
-    resultSet.replaceResult(query, result);
+    this.getResultSet(resultSetId).replaceResult(query, result);
+  }
+
+  /** Runs the query of a result set again, if tags, names or metadata decide what it finds. */
+  async refreshResultSet(resultSetId) {
+    const resultSet = this.getResultSet(resultSetId);
+    if (!resultSet?.dependsOnMetadata) {
+      return;
+    }
+    const { query } = resultSet;
+    try {
+      const result = await this.services.search.runQuery(query);
+      if (resultSet.query === query) {
+        resultSet.replaceResult(query, result);
+      }
+    } catch (error) {
+      // The results of Find similar stay when its reference has been deleted.
+      if (error.code !== 'NOT_ANALYZED') {
+        this.services.events.emit(EVENTS.backgroundError, error);
+      }
+    }
   }
 
   /** `changedRowIds` is null when any file may have been removed. */

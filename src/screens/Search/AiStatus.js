@@ -1,13 +1,14 @@
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/atoms';
-import { Notice } from '@/components/molecules';
+import { View } from 'react-native';
+import { AppText, Icon } from '@/components/atoms';
 import { useAppStores } from '@/store/AppContext';
 import { EmbeddingProgress } from './EmbeddingProgress';
 import { useStyles } from './styles';
+import { TextButton } from './TextButton';
 import { useAiConsent } from './useAiConsent';
 
-/** Says that AI search is off, missing or incomplete. `message` says what the tab does without it. */
+/** Says in one line that AI search is off or missing, or shows how far it is prepared. */
 function AiStatusView({ message }) {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -18,21 +19,26 @@ function AiStatusView({ message }) {
     return <EmbeddingProgress />;
   }
   return (
-    <Notice
-      icon="creation"
-      iconColor="foreground"
-      title={endpoint ? t('search:aiOff') : t('search:aiMissing')}
-      message={message}
-    >
-      {endpoint && (
-        <Button
-          size="small"
-          title={t('search:turnOnAi')}
-          style={styles.inlineButton}
-          onPress={enableAiSearch}
-        />
+    <View>
+      <View style={styles.statusRow}>
+        <Icon name="creation-outline" size={20} color="secondaryText" />
+        <AppText variant="caption" color="secondaryText" style={styles.statusText}>
+          {endpoint ? t('search:aiOff') : t('search:aiMissing')}
+        </AppText>
+        {endpoint && (
+          <TextButton
+            title={t('search:consent.confirm')}
+            label={t('search:turnOnAi')}
+            onPress={enableAiSearch}
+          />
+        )}
+      </View>
+      {message && (
+        <AppText variant="caption" color="secondaryText">
+          {message}
+        </AppText>
       )}
-    </Notice>
+    </View>
   );
 }
 

@@ -1,72 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
-import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
-import { AppText, Chip, Hatching, Icon, IconButton } from '@/components/atoms';
+import { View } from 'react-native';
+import { AppText } from '@/components/atoms';
 import { useProgressDialog, useToast } from '@/components/hooks';
+import { removeFilter } from '@/services/search/filterRows';
+import { formatPrompt } from '@/services/search/prompts/parsePrompt';
 import { useAppStores } from '@/store/AppContext';
-import { HUE_NAMES } from './hues';
+import { useResultRefresh } from '@/store/queries/searchQueries';
+import { QueryChips } from './QueryChips';
 import { useStyles } from './styles';
 import { useCoverageText } from './useCoverageText';
-import { useFilterText } from './useFilterText';
-import { useFormatDistance } from './useFormatDistance';
 
-const ICONS = {
-  text: 'text-search',
-  image: 'image-search-outline',
-  location: 'map-marker-radius-outline',
-  metadata: 'filter-variant',
-};
-
-/** These results could be taken for those of an AI search, so a note says what they are. */
-const FALLBACK_METHODS = ['colors', 'words'];
-
-function useQueryTitle({ type, payload }) {
-  const { t } = useTranslation();
-  const formatDistance = useFormatDistance();
-  switch (type) {
-    case 'text':
-      return payload.prompt ?? t(`search:hues.${HUE_NAMES[payload.hueIndex]}`);
-    case 'image':
-      return payload.name
-        ? t('search:results.similarTo', { name: payload.name })
-        : t('search:results.similarToImage');
-    case 'location':
-      return t('search:results.within', { distance: formatDistance(payload.radiusKm) });
-    default:
-      return t('search:results.filtered');
-  }
-}
-
-function FilterChips({ filterGroups, onRemove }) {
-  const styles = useStyles();
-  const { t } = useTranslation();
-  const { formatChip } = useFilterText();
-
-  return (
-    <ScrollView horizontal contentContainerStyle={styles.bannerChips}>
-      {filterGroups.map((filters, groupIndex) => (
-        <Fragment key={groupIndex}>
-          {groupIndex > 0 && (
-            <AppText variant="smallLabel">{t('search:filters.operators.or')}</AppText>
-          )}
-          {filters.map((filter, index) => (
-            <Chip
-              key={index}
-              title={formatChip(filter)}
-              label={t('search:filters.removeNamed', { filter: formatChip(filter) })}
-              trailingIcon="close"
-              onPress={() => onRemove(filter)}
-            />
-          ))}
-        </Fragment>
-      ))}
-    </ScrollView>
-  );
-}
-
-/** Names the search above its results, with its filters and what it could not cover. */
+/** Shows above the results what the search was taken to mean, and what it could not cover. */
 function ResultsBannerView({ resultSetId }) {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -75,48 +21,54 @@ function ResultsBannerView({ resultSetId }) {
   const { showError } = useToast();
   const runWithProgress = useProgressDialog();
   const { query, result } = search.getResultSet(resultSetId);
-  const title = useQueryTitle(query);
   const coverageText = useCoverageText(result);
+  useResultRefresh(resultSetId);
 
-  const fallbackText =
-    FALLBACK_METHODS.includes(result.method) && t(`search:fallbacks.${result.method}`);
-  const note = [fallbackText, coverageText].filter(Boolean).join(' ');
-  const hasFilters = query.filterGroups.length > 0;
-
-  function removeFilter(filter) {
+  /** Goes back when nothing is left to search for. */
+  function changeQuery(changes) {
+    const newQuery = { ...query, ...changes };
+    if (newQuery.type === 'metadata' && newQuery.filterGroups.length === 0) {
+      navigation.goBack();
+      return;
+    }
     runWithProgress(t('search:searching'), ({ signal }) =>
-      search.removeResultFilter(resultSetId, filter, signal),
+      search.changeResultQuery(resultSetId, newQuery, signal),
     ).catch(showError);
   }
 
+  function removeTerm(removedTerm) {
+    const prompt = formatPrompt(result.terms.filter((term) => term !== removedTerm));
+    changeQuery(prompt === '' ? { type: 'metadata', payload: {} } : { payload: { prompt } });
+  }
+
+  // These results could be taken for those of an AI search.
+  const fallbackText = result.method === 'colors' && t('search:results.withoutAi');
+  const note = [fallbackText, coverageText].filter(Boolean).join(' ');
+  const hasChips = result.terms !== undefined || query.filterGroups.length > 0;
+  if (!hasChips && note === '') {
+    return null;
+  }
   return (
     <View style={styles.banner}>
-      <View style={styles.bannerBar}>
-        <Hatching />
-        <Icon name={'hueIndex' in query.payload ? 'palette-outline' : ICONS[query.type]} />
-        <AppText variant="bodyStrong" numberOfLines={1} style={styles.bannerTitle}>
-          {title}
-        </AppText>
-        <IconButton
-          icon="close"
-          label={t('search:results.close')}
-          onPress={() => navigation.goBack()}
+      {hasChips && (
+        <QueryChips
+          terms={result.terms}
+          filterGroups={query.filterGroups}
+          onRemoveTerm={removeTerm}
+          onRemoveFilter={(filter) =>
+            changeQuery({ filterGroups: removeFilter(query.filterGroups, filter) })
+          }
         />
-      </View>
-      {(hasFilters || note !== '') && (
-        <View style={styles.bannerDetails}>
-          {hasFilters && <FilterChips filterGroups={query.filterGroups} onRemove={removeFilter} />}
-          {note !== '' && (
-            <AppText
-              variant="caption"
-              color="secondaryText"
-              maxFontSizeMultiplier={1.4}
-              style={styles.bannerNote}
-            >
-              {note}
-            </AppText>
-          )}
-        </View>
+      )}
+      {note !== '' && (
+        <AppText
+          variant="caption"
+          color="secondaryText"
+          maxFontSizeMultiplier={1.4}
+          style={styles.bannerNote}
+        >
+          {note}
+        </AppText>
       )}
     </View>
   );

@@ -6,6 +6,7 @@ import { Button } from '@/components/atoms';
 import { EmptyState, ScreenHeader } from '@/components/molecules';
 import { ScreenLayout, TabScreenLayout, useSwitchTab } from '@/components/templates';
 import { useAppServices, useAppStores } from '@/store/AppContext';
+import { ActiveFilters } from './ActiveFilters';
 import { ImageTab } from './ImageTab/ImageTab';
 import { LocationTab } from './LocationTab/LocationTab';
 import { MetadataTab } from './MetadataTab/MetadataTab';
@@ -74,6 +75,7 @@ function SearchScreenView({ navigation, route }) {
   return (
     <Layout header={header} footer={<View />}>
       <SearchTabs tab={tab} hasFilters={search.filterGroups.length > 0} onChange={selectTab} />
+      {tab !== 'metadata' && <ActiveFilters />}
       {tab === 'text' && <TextTab scope={scope} />}
       {tab === 'image' && <ImageTab scope={scope} />}
       {tab === 'location' && (

@@ -1,19 +1,15 @@
-/** The bins of the color vector, in order, 30° apart. */
-export const HUE_NAMES = [
-  'red',
-  'orange',
-  'yellow',
-  'lime',
-  'green',
-  'mint',
-  'cyan',
-  'azure',
-  'blue',
-  'violet',
-  'magenta',
-  'pink',
-];
+import { HUE_NAMES } from '@/algorithms/hues';
 
-export function getHueColor(hueIndex) {
-  return `hsl(${(360 * hueIndex) / HUE_NAMES.length}, 80%, 52%)`;
+const OTHER_SWATCH_COLORS = {
+  brown: 'hsl(28, 55%, 32%)',
+  black: 'black',
+  white: 'white',
+  gray: 'gray',
+  monochrome: 'gray',
+};
+
+/** `colorName` is a hue or another color of a prompt. */
+export function getSwatchColor(colorName) {
+  const hueDegrees = (360 * HUE_NAMES.indexOf(colorName)) / HUE_NAMES.length;
+  return OTHER_SWATCH_COLORS[colorName] ?? `hsl(${hueDegrees}, 80%, 52%)`;
 }

@@ -1,4 +1,4 @@
-import { BORDER, createStylesHook, DISABLED_OPACITY, SPACING } from '@/theme';
+import { BORDER, createStylesHook, DISABLED_OPACITY, SPACING, TOUCH_TARGET_SIZE } from '@/theme';
 
 export const useStyles = createStylesHook((colors) => ({
   scopeChip: { maxWidth: '57%' },
@@ -9,16 +9,26 @@ export const useStyles = createStylesHook((colors) => ({
   disabled: { opacity: DISABLED_OPACITY },
   progress: { gap: SPACING.sm },
   settingProgress: { paddingVertical: SPACING.md },
-  banner: { borderBottomWidth: BORDER.thin, borderColor: colors.foreground },
-  bannerBar: {
+  statusRow: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
-    paddingLeft: SPACING.lg,
-    paddingRight: SPACING.sm,
+    gap: SPACING.sm,
+    minHeight: TOUCH_TARGET_SIZE,
   },
-  bannerTitle: { flex: 1 },
-  bannerDetails: { borderTopWidth: BORDER.thin, borderColor: colors.foreground },
-  bannerChips: { alignItems: 'center', gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  statusText: { flex: 1 },
+  textButton: {
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    minWidth: TOUCH_TARGET_SIZE,
+    minHeight: TOUCH_TARGET_SIZE,
+  },
+  banner: { borderBottomWidth: BORDER.thin, borderColor: colors.foreground },
+  bannerChips: {
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
+  },
+  chipSwatch: { width: 18, height: 18, borderWidth: BORDER.thin, borderColor: colors.foreground },
   bannerNote: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
 }));

@@ -1,6 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { getFilterType, isRangeField } from '@/services/search/filterRows';
+import { getChoices, getFilterType, isRangeField } from '@/services/search/filterRows';
 import { useFormatters } from '@/translations/useFormatters';
+
+/** "A tag is not X" would suggest that one other tag is enough. */
+const LIST_FIELDS = ['keyword', 'tag', 'people'];
 
 const isDayField = (field) => getFilterType(field) === 'day';
 
@@ -14,34 +17,73 @@ function getRangeKind({ minimum, maximum }) {
   return maximum === null ? 'atLeast' : 'between';
 }
 
-/** Puts filters into words: `formatChip(filter)` briefly, `formatSentence(groups)` in full. */
+/**
+ * Puts filters into words: `formatChip(filter)` briefly, `formatTitle(filter)` as the title of its
+ * results, and `formatSentence(groups)` in full.
+ */
 export function useFilterText() {
   const { t } = useTranslation();
   const { formatDate, formatNumber } = useFormatters();
 
-  function formatBounds({ field, minimum, maximum }) {
-    const formatBound = (bound) =>
-      bound !== null && (isDayField(field) ? formatDate(bound, 'day') : formatNumber(bound, 2));
-    return { minimum: formatBound(minimum), maximum: formatBound(maximum) };
+  function formatChoice(field, choice) {
+    return t(field === 'kind' ? `search:kinds.${choice}` : `search:filters.ratings.${choice}`);
+  }
+
+  function formatBound(filter, boundName) {
+    const bound = filter[boundName];
+    if (bound === null) {
+      return null;
+    }
+    switch (getFilterType(filter.field)) {
+      case 'day':
+        return formatDate(bound, 'day');
+      case 'megabytes':
+        return t('common:byteUnits.megabyte', { value: formatNumber(bound, 2) });
+      default: {
+        const typedText = filter.typedBounds[boundName];
+        return /^[\d.,]+$/.test(typedText) ? formatNumber(bound, 2) : typedText;
+      }
+    }
+  }
+
+  const formatBounds = (filter) => ({
+    minimum: formatBound(filter, 'minimum'),
+    maximum: formatBound(filter, 'maximum'),
+  });
+
+  function formatValue(filter) {
+    if (isRangeField(filter.field)) {
+      return t(`search:filters.ranges.${getRangeKind(filter)}`, formatBounds(filter));
+    }
+    return getChoices(filter.field) ? formatChoice(filter.field, filter.text) : filter.text;
   }
 
   function formatChip(filter) {
-    const value = isRangeField(filter.field)
-      ? t(`search:filters.ranges.${getRangeKind(filter)}`, formatBounds(filter))
-      : filter.text;
-    return t('search:filters.chip', { field: t(`search:filters.fields.${filter.field}`), value });
+    return t(filter.isNegated ? 'search:filters.negatedChip' : 'search:filters.chip', {
+      field: t(`search:filters.fields.${filter.field}`),
+      value: formatValue(filter),
+    });
+  }
+
+  function formatTitle(filter) {
+    const isSelfExplanatory = !isRangeField(filter.field) || isDayField(filter.field);
+    return isSelfExplanatory && !filter.isNegated ? formatValue(filter) : formatChip(filter);
   }
 
   function formatClause(filter) {
-    const subject = t(`search:filters.subjects.${filter.field}`);
-    if (!isRangeField(filter.field)) {
-      const kind = filter.isExact ? 'equals' : 'contains';
-      return t(`search:filters.textClauses.${kind}`, { subject, text: filter.text });
+    const { field, isNegated } = filter;
+    const subject = t(`search:filters.subjects.${field}`);
+    const polarity = isNegated ? 'negated' : 'plain';
+    if (isRangeField(field)) {
+      const key = `${isDayField(field) ? 'date' : 'number'}.${getRangeKind(filter)}`;
+      return t(`search:filters.clauses.${polarity}.${key}`, { subject, ...formatBounds(filter) });
     }
-    const values = { subject, ...formatBounds(filter) };
-    return isDayField(filter.field)
-      ? t(`search:filters.dateClauses.${getRangeKind(filter)}`, values)
-      : t(`search:filters.numberClauses.${getRangeKind(filter)}`, values);
+    const values = { subject, text: formatValue(filter) };
+    if (isNegated && LIST_FIELDS.includes(field)) {
+      return t(`search:filters.clauses.absent.${field}`, values);
+    }
+    const kind = filter.isExact || getChoices(field) ? 'equals' : 'contains';
+    return t(`search:filters.clauses.${polarity}.text.${kind}`, values);
   }
 
   function formatSentence(groups) {
@@ -51,5 +93,5 @@ export function useFilterText() {
     return t('search:filters.sentence', { clauses });
   }
 
-  return { formatChip, formatSentence };
+  return { formatChoice, formatChip, formatTitle, formatSentence };
 }

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useAppStores } from '@/store/AppContext';
 import { useFormatDistance } from './useFormatDistance';
 
@@ -7,18 +6,14 @@ import { useFormatDistance } from './useFormatDistance';
 export function useOpenResults() {
   const navigation = useNavigation();
   const { search } = useAppStores();
-  const { i18n } = useTranslation();
   const formatDistance = useFormatDistance();
 
   return function openResults({ query, result }) {
-    const scoreFormat = new Intl.NumberFormat(i18n.language, {
-      minimumFractionDigits: 2,
-      maximumFractionDigits: 2,
-    });
-    const formatScore =
-      query.type === 'location'
-        ? formatDistance
-        : (score) => scoreFormat.format(Math.max(0, score));
+    // After a double tap, the first search has already covered this screen.
+    if (!navigation.isFocused()) {
+      return;
+    }
+    const formatScore = query.type === 'location' ? formatDistance : null;
     const openIds = navigation.getState().routes.map((route) => route.params?.resultSetId);
     const resultSetId = search.addResultSet({ query, result, formatScore }, openIds);
     navigation.push('Browser', { resultSetId });

@@ -9,7 +9,7 @@ import { useOpenResults } from './useOpenResults';
 export function useSearchActions() {
   const navigation = useNavigation();
   const { t } = useTranslation();
-  const { search } = useAppStores();
+  const { search, sources } = useAppStores();
   const { showToast, showError } = useToast();
   const runWithProgress = useProgressDialog();
   const openResults = useOpenResults();
@@ -32,13 +32,19 @@ export function useSearchActions() {
     });
   }
 
+  /** `filter` is as parseRow returns it, such as `{ field: 'kind', text: 'video' }`. */
+  function showFiltered(scope, filter) {
+    return showResults({ type: 'metadata', scope, filter, payload: {} });
+  }
+
+  /** The Location tab offers Android's permission for a file whose location may be hidden. */
   function findNearby(file) {
-    if (file.lat === null) {
+    if (file.lat === null && sources.hasLocationAccess && !file.isLocationRedacted) {
       showToast(t('search:noLocation'));
-    } else {
+    } else if (navigation.isFocused()) {
       navigation.push('Search', { tab: 'location', referenceRowId: file.rowId });
     }
   }
 
-  return { showResults, findSimilar, findNearby };
+  return { showResults, showFiltered, findSimilar, findNearby };
 }

@@ -24,10 +24,7 @@ export function useSearchRun(scope) {
 
   function startSearch(query, fetchVector) {
     Keyboard.dismiss();
-    startTask(
-      async () => search.runQuery({ ...query, scope, vector: await fetchVector?.() }),
-      handleSuccess,
-    );
+    startTask(() => search.runQuery({ ...query, scope }, fetchVector), handleSuccess);
   }
 
   const isOffline = error?.code === 'EMBEDDING_UNAVAILABLE';

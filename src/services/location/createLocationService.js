@@ -3,7 +3,6 @@ import { clusterMatches, rankByDistance } from '@/algorithms/geography/nearbyFil
 import { throwIfCancelled } from '@/core/errors';
 import { buildSearchCondition } from '@/database/filterCondition';
 import { createLocationRepository } from '@/database/locationRepository';
-import { buildScopeCondition } from '@/database/scopeCondition';
 import { createMapLoader } from './createMapLoader';
 
 const MIN_RADIUS_KM = 0.1;
@@ -16,7 +15,7 @@ export const CLUSTER_SPACING_RATIO = 0.45;
 export function createLocationService({ database, scheduler, appStorage }) {
   const repository = createLocationRepository(database);
 
-  /** Returns `{ rowId, distanceKm, lat, lon }` of the files that match `condition`, nearest first. */
+  /** Returns `{ rowId, distanceKm, lat, lon }` of the tiles that match `condition`, nearest first. */
   async function findNearby({ center, radiusKm, condition, signal }) {
     if (!(radiusKm >= MIN_RADIUS_KM && radiusKm <= MAX_RADIUS_KM)) {
       throw new RangeError(
@@ -24,14 +23,17 @@ export function createLocationService({ database, scheduler, appStorage }) {
       );
     }
     const box = getBoundingBox(center, radiusKm);
-    let candidates = [];
-    let page;
+    const candidatesByTile = new Map();
+    let page = [];
     do {
       throwIfCancelled(signal);
-      const after = candidates[candidates.length - 1];
+      const after = page.at(-1);
       page = await repository.findInBox({ box, condition, after, limit: QUERY_PAGE_SIZE });
-      candidates = candidates.concat(page);
+      for (const { tileRowId, lat, lon } of page) {
+        candidatesByTile.set(tileRowId, { rowId: tileRowId, lat, lon });
+      }
     } while (page.length === QUERY_PAGE_SIZE);
+    const candidates = [...candidatesByTile.values()];
     return scheduler.run(rankByDistance(candidates, center, radiusKm), { signal });
   }
 
@@ -46,7 +48,7 @@ export function createLocationService({ database, scheduler, appStorage }) {
 
   /** Returns a page of the files in `scope` that have a location, newest first. */
   function getLocatedRowIds(scope, { offset, limit }) {
-    return repository.getLocatedRowIds({ condition: buildScopeCondition(scope), offset, limit });
+    return repository.getLocatedRowIds({ condition: buildSearchCondition(scope), offset, limit });
   }
 
   return {

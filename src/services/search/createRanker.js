@@ -1,3 +1,4 @@
+import { HUE_NAMES, MIN_HUE_SCORE } from '@/algorithms/hues';
 import { buildSignProbes } from '@/algorithms/signProbes';
 import { CodedError } from '@/core/errors';
 import { createEmbeddingRepository } from '@/database/embeddingRepository';
@@ -8,15 +9,16 @@ export const RESULT_LIMIT = 100;
 /** Above twice this many embeddings, only this many are scored exactly. */
 const CANDIDATE_COUNT = 4250;
 
-/** A photo whose bin of a hue is below this value is no result for that hue. */
-const MIN_HUE_SCORE = 0.02;
+function toCoverage(coveredCount, totalCount) {
+  return coveredCount < totalCount ? { coveredCount, totalCount } : null;
+}
 
-function toResult(method, matches, coveredCount, totalCount) {
+function toResult(method, matches, coverage) {
   return {
     method,
     rowIds: matches.map((match) => match.rowId),
     scores: matches.map((match) => match.score),
-    coverage: coveredCount < totalCount ? { coveredCount, totalCount } : null,
+    coverage,
   };
 }
 
@@ -36,20 +38,24 @@ export function createRanker({ database, embeddings }, { candidateCount = CANDID
           candidateCount,
         })
       : repository.rankByCosine(request));
-    return toResult('ai', matches, embeddedCount, totalCount);
+    return toResult('ai', matches, toCoverage(embeddedCount, totalCount));
+  }
+
+  async function getFeatureCoverage(condition) {
+    const { analyzedCount, totalCount } = await repository.getCoverage(condition);
+    return toCoverage(analyzedCount, totalCount);
   }
 
   async function rankByFeatures(condition, features) {
-    const { analyzedCount, totalCount } = await repository.getCoverage(condition);
     const matches = await repository.rankByFeatures({ condition, features, limit: RESULT_LIMIT });
-    return toResult('colors', matches, analyzedCount, totalCount);
+    return toResult('colors', matches, await getFeatureCoverage(condition));
   }
 
   async function rankByHue(condition, hueIndex) {
-    const { analyzedCount, totalCount } = await repository.getCoverage(condition);
-    const matches = await repository.rankByHue({ condition, hueIndex, limit: RESULT_LIMIT });
+    const hueName = HUE_NAMES[hueIndex];
+    const matches = await repository.rankByHue({ condition, hueName, limit: RESULT_LIMIT });
     const visibleMatches = matches.filter((match) => match.score >= MIN_HUE_SCORE);
-    return toResult('hue', visibleMatches, analyzedCount, totalCount);
+    return toResult('hue', visibleMatches, await getFeatureCoverage(condition));
   }
 
   /** With AI search off, the files without an embedding never get one and could never be found. */
@@ -74,5 +80,5 @@ export function createRanker({ database, embeddings }, { candidateCount = CANDID
     return rankByFeatures(condition, features);
   }
 
-  return { rankByVector, rankByFeatures, rankByHue, rankBySimilarity };
+  return { getFeatureCoverage, rankByVector, rankByFeatures, rankByHue, rankBySimilarity };
 }

@@ -1,20 +1,23 @@
 import uuid from 'react-native-uuid';
 import { EVENTS } from '@/core/events';
-import { straightenQuotes } from '@/core/quotes';
-import { foldText } from '@/core/text';
 import { buildSearchCondition } from '@/database/filterCondition';
+import { createPromptRepository } from '@/database/promptRepository';
 import { createSearchQueryRepository } from '@/database/searchQueryRepository';
 import { createSearchRepository } from '@/database/searchRepository';
+import { createColorRefresher } from './createColorRefresher';
 import { createRanker } from './createRanker';
 import { createReferenceLoader } from './createReferenceLoader';
-import { splitWords } from './splitWords';
+import { createSuggester } from './createSuggester';
+import { arrangeGroups } from './prompts/arrangeGroups';
+import { parsePrompt, toPhrase } from './prompts/parsePrompt';
+import { buildCriteria } from './prompts/termCriteria';
+import { splitByStrength } from './splitByStrength';
 
 const RECENT_PROMPT_LIMIT = 6;
-const SUGGESTION_LIMIT = 8;
 
 /**
  * A query is `{ type, scope, filterGroups, payload }`, with one of these payloads:
- * - text: `{ hueIndex }`, or `{ prompt }`, matched as words unless the query has a `vector`.
+ * - text: `{ hueIndex }`, or `{ prompt }`, matched by its terms unless the query has a `vector`.
  * - image: `{ name, referenceRowId }`, or only `{ name }` when the query has a `vector` or `features`.
  * - location: `{ referenceRowId, center, radiusKm }`.
  * - metadata: `{}`.
@@ -26,12 +29,25 @@ export function createSearchService({
   embeddings,
   events,
   fileSystem,
+  imageProcessor,
   indexing,
   location,
+  scheduler,
   sources,
+  thumbnails,
 }) {
   const repository = createSearchRepository(database);
   const queryRepository = createSearchQueryRepository(database);
+  const promptRepository = createPromptRepository(database);
+  const suggester = createSuggester({ database, events, scheduler, sources });
+  const colorRefresher = createColorRefresher({
+    appStorage,
+    database,
+    events,
+    imageProcessor,
+    scheduler,
+    thumbnails,
+  });
   const ranker = createRanker({ database, embeddings });
   const { deleteReferences, ...referenceLoader } = createReferenceLoader({
     appStorage,
@@ -40,18 +56,25 @@ export function createSearchService({
     indexing,
   });
 
-  /** A source is the topmost directory of its files, so its name counts as a directory name. */
-  function findSourceIds(word) {
-    return sources
-      .getSources()
-      .filter((source) => straightenQuotes(foldText(source.name)).includes(word))
-      .map((source) => source.id);
+  async function start() {
+    await deleteReferences();
+    colorRefresher.start();
   }
 
-  async function findByWords(condition, prompt) {
-    const words = splitWords(prompt).map((text) => ({ text, sourceIds: findSourceIds(text) }));
-    const rowIds = words.length > 0 ? await repository.findByWords(condition, words) : [];
-    return { method: 'words', rowIds };
+  async function findByPrompt(condition, prompt) {
+    const terms = parsePrompt(prompt);
+    if (terms.length === 0) {
+      return { method: 'words', terms, rowIds: [] };
+    }
+    const groups = await promptRepository.findGroups({
+      condition,
+      criteriaByTerm: terms.map(buildCriteria),
+      phrase: toPhrase(prompt),
+      sources: sources.getSources(),
+    });
+    const hasColor = terms.some(({ type }) => type === 'color');
+    const coverage = hasColor ? await ranker.getFeatureCoverage(condition) : null;
+    return { method: 'words', terms, coverage, ...arrangeGroups(groups, terms) };
   }
 
   async function findNearby(condition, { center, radiusKm }) {
@@ -63,12 +86,7 @@ export function createSearchService({
     };
   }
 
-  /**
-   * Resolves with `{ method, rowIds, scores, coverage }`. `method` is ai, colors, hue, words,
-   * distance or filters. `coverage` is `{ coveredCount, totalCount }` if files could not be compared.
-   */
-  async function runQuery({ type, scope, filterGroups = [], payload, vector, features }) {
-    const condition = buildSearchCondition(scope, filterGroups);
+  async function findMatches(condition, { type, payload, vector, features }) {
     if (vector) {
       return ranker.rankByVector(condition, vector);
     }
@@ -76,7 +94,7 @@ export function createSearchService({
       case 'text':
         return 'hueIndex' in payload
           ? ranker.rankByHue(condition, payload.hueIndex)
-          : findByWords(condition, payload.prompt);
+          : findByPrompt(condition, payload.prompt);
       case 'image':
         return features
           ? ranker.rankByFeatures(condition, features)
@@ -90,14 +108,23 @@ export function createSearchService({
     }
   }
 
-  function getSuggestions({ scope, field, text }) {
-    const condition = buildSearchCondition(scope, []);
-    return repository.findSuggestions({
-      condition,
-      field,
-      text: text.trim(),
-      limit: SUGGESTION_LIMIT,
-    });
+  /** An unread file passes no filter, so it is counted in the whole scope. */
+  function getCoverage(scope) {
+    return repository.getMetadataCoverage(buildSearchCondition(scope));
+  }
+
+  /**
+   * Resolves with `{ method, rowIds, scores, sections, terms, coverage }`. `method` is ai, colors,
+   * hue, words, distance or filters. `rowIds` are tiles, and `sections` divide them, each with a
+   * `key` and a `count`. `coverage` is `{ coveredCount, totalCount }` if files were not searched.
+   */
+  async function runQuery(query) {
+    const result = await findMatches(buildSearchCondition(query.scope, query.filterGroups), query);
+    return {
+      ...result,
+      sections: result.sections ?? splitByStrength(query, result),
+      coverage: result.coverage ?? (await getCoverage(query.scope)),
+    };
   }
 
   /** Stores the prompt of `query`. No other search is listed, so no other is stored. */
@@ -120,16 +147,18 @@ export function createSearchService({
   }
 
   return {
-    start: deleteReferences,
+    start,
+    waitUntilIdle: colorRefresher.waitUntilIdle,
     runQuery,
     countFiles: (scope, filterGroups) =>
       repository.countFiles(buildSearchCondition(scope, filterGroups)),
-    getSuggestions,
+    getCoverage,
     findRemovedRowIds: repository.findRemovedRowIds,
     saveQuery,
     getRecentPrompts: () => queryRepository.getRecentPrompts(RECENT_PROMPT_LIMIT),
     deletePrompt,
     deleteHistory,
+    ...suggester,
     ...referenceLoader,
   };
 }

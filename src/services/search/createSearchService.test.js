@@ -78,7 +78,7 @@ describe('word search', () => {
     expect((await search(services, { payload: { prompt: 'wedding' } })).paths).toEqual(['a.jpg']);
   });
 
-  test('ranks by the number of words and ignores the short ones', async () => {
+  test('ranks by the number of words and ignores filler words', async () => {
     const { services } = await launchServices();
     const files = ['beach/dog.jpg', 'beach/sand.jpg', 'balloon.jpg'].map((path) => ({ path }));
     await insertFiles(services.database, 'source', files);

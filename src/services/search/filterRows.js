@@ -1,4 +1,4 @@
-// A row is what the user typed: { operator, field, text, isExact, minimum, maximum }, where
+// A row is what the user typed: { operator, field, isNegated, text, isExact, minimum, maximum }, where
 // operator ('and' or 'or') joins it to the row above. A filter is a row after parsing.
 
 import { QUERY_FIELDS } from '@/database/queryFields';
@@ -14,9 +14,12 @@ function parseAspect(text) {
   return aspect > 0 && Number.isFinite(aspect) ? aspect : undefined;
 }
 
+const DECIMAL_PATTERN = new RegExp(`^${DECIMAL}$`);
+
 /** Each returns the value of a bound, or undefined when `text` is not valid. */
 const BOUND_PARSERS = {
   integer: (text) => (/^\d{1,9}$/.test(text) ? Number(text) : undefined),
+  megabytes: (text) => (DECIMAL_PATTERN.test(text) ? Number(text.replace(',', '.')) : undefined),
   // A day such as "2021-08-28" comes from the date picker and is never typed.
   day: (day) => day,
   ratio: parseAspect,
@@ -30,16 +33,22 @@ export function hasSuggestions(field) {
   return QUERY_FIELDS[field].textColumn !== undefined;
 }
 
+/** Returns the values that a row of `field` can take, or undefined if they are typed. */
+export function getChoices(field) {
+  return QUERY_FIELDS[field].choices;
+}
+
 export function isRangeField(field) {
   return getFilterType(field) in BOUND_PARSERS;
 }
 
 export function createFilterRow(field, operator = 'and') {
-  return { operator, field, text: '', isExact: false, minimum: '', maximum: '' };
+  return { operator, field, isNegated: false, text: '', isExact: false, minimum: '', maximum: '' };
 }
 
 function parseRange(row) {
-  const [minimum, maximum] = [row.minimum.trim(), row.maximum.trim()].map((text) =>
+  const typedBounds = { minimum: row.minimum.trim(), maximum: row.maximum.trim() };
+  const [minimum, maximum] = Object.values(typedBounds).map((text) =>
     text === '' ? null : BOUND_PARSERS[getFilterType(row.field)](text),
   );
   if (minimum === undefined || maximum === undefined) {
@@ -49,7 +58,8 @@ function parseRange(row) {
     return { errorName: 'order' };
   }
   const isEmpty = minimum === null && maximum === null;
-  return isEmpty ? {} : { filter: { field: row.field, minimum, maximum } };
+  const { field, isNegated } = row;
+  return isEmpty ? {} : { filter: { field, isNegated, minimum, maximum, typedBounds } };
 }
 
 /** Returns `{ filter }`, `{ errorName }`, or neither for an empty row. */
@@ -59,7 +69,9 @@ export function parseRow(row) {
   }
   const text = row.text.trim();
   const isExact = row.isExact || getFilterType(row.field) === 'wholeText';
-  return text === '' ? {} : { filter: { field: row.field, text, isExact } };
+  return text === ''
+    ? {}
+    : { filter: { field: row.field, isNegated: row.isNegated, text, isExact } };
 }
 
 /**
@@ -78,6 +90,18 @@ export function toFilterGroups(rows) {
     }
   }
   return groups.filter((filters) => filters.length > 0);
+}
+
+/** Returns the filter for an entry of the vocabulary, or for a value in the info sheet. */
+export function toEntryFilter({ type, text }) {
+  return type === 'year' || type === 'date'
+    ? { field: 'date', minimum: text, maximum: text }
+    : { field: type, text, isExact: true };
+}
+
+/** Returns the groups that a file passes if it passes `groups` and `filter`. */
+export function addFilter(groups, filter) {
+  return groups.length === 0 ? [[filter]] : groups.map((filters) => [filter, ...filters]);
 }
 
 export function removeFilter(groups, removedFilter) {

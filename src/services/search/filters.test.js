@@ -1,4 +1,6 @@
 import * as fc from 'fast-check';
+import { buildFieldColumns } from '@/database/fileFields';
+import { buildUpdate } from '@/database/sql';
 import { buildImage } from '@dev/testing/buildImage';
 import { insertFiles } from '@dev/testing/insertFiles';
 import { launchServices } from '@dev/testing/launchServices';
@@ -50,11 +52,14 @@ describe('text fields', () => {
     expect(await filterFiles(files, buildRow('keyword', { text: 'cat' }))).toEqual(['a']);
   });
 
-  test.each(['%', '_', "'", '"', '\\', '%20', "' OR 1=1 --", '🐕'])('%s is text', async (text) => {
-    const files = [{ path: `a${text}b.jpg` }, { path: 'plain.jpg' }];
+  test.each(['%', '_', '*', '?', '[', '[a-z]', "'", '"', '\\', '%20', "' OR 1=1 --", '🐕'])(
+    '%s is text',
+    async (text) => {
+      const files = [{ path: `a${text}b.jpg` }, { path: 'plain.jpg' }];
 
-    expect(await filterFiles(files, buildRow('name', { text }))).toEqual([`a${text}b.jpg`]);
-  });
+      expect(await filterFiles(files, buildRow('name', { text }))).toEqual([`a${text}b.jpg`]);
+    },
+  );
 
   test.each([
     ['Mom’s', "Mom's"],
@@ -139,6 +144,66 @@ describe('ranges', () => {
     const row = buildRow('date', { maximum: '2021-08-28' });
 
     expect(await filterFiles([{ path: 'a' }], row)).toEqual([]);
+  });
+});
+
+describe('kind, size, rating and person', () => {
+  async function filterArchive(...rows) {
+    const { services } = await launchServices();
+    await insertFiles(services.database, 'source', [
+      { path: 'Screenshot 1.png', sizeBytes: 400_000 },
+      { path: 'wide.jpg', width: 9000, height: 2000, sizeBytes: 2_500_000, camera: 'Leica' },
+      { path: 'rose.jpg', sizeBytes: 9_000_000 },
+    ]);
+    await services.database.executeBatch([
+      buildUpdate(
+        'files',
+        buildFieldColumns({
+          format: 'jpeg',
+          isRaw: false,
+          isHdr: false,
+          orientation: 1,
+          rating: 4,
+          people: ['Rose Müller', 'Ida'],
+          otherKeywords: ['Places/France/Paris'],
+        }),
+        { sql: `path = 'rose.jpg'`, parameters: [] },
+      ),
+    ]);
+    return (await findPaths(services, rows)).sort();
+  }
+
+  test.each([
+    ['kind', { text: 'screenshot' }, ['Screenshot 1.png']],
+    ['kind', { text: 'panorama' }, ['wide.jpg']],
+    ['size', { minimum: '0,5', maximum: '2.5' }, ['wide.jpg']],
+    ['rating', { text: '3' }, ['rose.jpg']],
+    ['rating', { text: 'unrated' }, ['Screenshot 1.png', 'wide.jpg']],
+    ['people', { text: 'muller' }, ['rose.jpg']],
+    ['people', { text: 'Rose', isExact: true }, []],
+    ['keyword', { text: 'France' }, ['rose.jpg']],
+  ])('%s %j finds %j', async (field, values, expectedPaths) => {
+    expect(await filterArchive(buildRow(field, values))).toEqual(expectedPaths);
+  });
+
+  test('"is not" also finds the files that lack the field', async () => {
+    const row = buildRow('camera', { text: 'Leica', isNegated: true });
+
+    expect(await filterArchive(row)).toEqual(['Screenshot 1.png', 'rose.jpg']);
+  });
+});
+
+describe('pairs', () => {
+  const files = [{ path: 'a.jpg' }, { path: 'a.nef', keywords: ['Heron'] }, { path: 'b.jpg' }];
+
+  test('a match on the RAW file finds the one tile', async () => {
+    expect(await filterFiles(files, buildRow('keyword', { text: 'heron' }))).toEqual(['a.jpg']);
+  });
+
+  test('"is not" leaves out a pair of which either file matches', async () => {
+    const row = buildRow('keyword', { text: 'heron', isNegated: true });
+
+    expect(await filterFiles(files, row)).toEqual(['b.jpg']);
   });
 });
 

@@ -1,10 +1,20 @@
 import { keepPreviousData } from '@tanstack/react-query';
+import { useCallback } from 'react';
 import { EVENTS } from '@/core/events';
-import { useAppServices } from '../AppContext';
-import { useServiceQuery } from '../useServiceQuery';
+import { useAppServices, useAppStores } from '../AppContext';
+import { useRefetchOnEvents, useServiceQuery } from '../useServiceQuery';
 
 /** The events after which other files can pass a filter. */
 export const FILTER_EVENTS = [EVENTS.filesChanged, EVENTS.tagsChanged];
+
+/** Lists that refetch on these stay in their order while a scan runs. */
+const VOCABULARY_EVENTS = [
+  EVENTS.sourceIndexed,
+  EVENTS.sourceRemoved,
+  EVENTS.indexCleared,
+  EVENTS.operationFinished,
+  EVENTS.tagsChanged,
+];
 
 /** `data` is null without filters. */
 export function useFilteredCount(scope, filterGroups) {
@@ -17,15 +27,58 @@ export function useFilteredCount(scope, filterGroups) {
   });
 }
 
-/** `request` is `{ scope, field, text }`. The chips stay in their order while a scan runs. */
+/** `request` is `{ scope, field, text }`. */
 export function useFilterSuggestions(request) {
   const { search } = useAppServices();
   return useServiceQuery({
     queryKey: ['filterSuggestions', request],
     queryFn: () => search.getSuggestions(request),
     placeholderData: keepPreviousData,
-    refetchOn: [EVENTS.sourceIndexed, EVENTS.operationFinished, EVENTS.tagsChanged],
+    refetchOn: VOCABULARY_EVENTS,
   });
+}
+
+/** `request` is `{ scope, prompt }`. */
+export function usePromptSuggestions(request) {
+  const { search } = useAppServices();
+  return useServiceQuery({
+    queryKey: ['promptSuggestions', request],
+    queryFn: () => search.getPromptSuggestions(request),
+    placeholderData: keepPreviousData,
+    refetchOn: VOCABULARY_EVENTS,
+  });
+}
+
+export function useSearchOverview(scope) {
+  const { search } = useAppServices();
+  return useServiceQuery({
+    queryKey: ['searchOverview', scope],
+    queryFn: () => search.getOverview(scope),
+    refetchOn: VOCABULARY_EVENTS,
+  });
+}
+
+/** `data` is `{ coveredCount, totalCount }` while files of `scope` are unread, and else null. */
+export function useMetadataCoverage(scope) {
+  const { search } = useAppServices();
+  return useServiceQuery({
+    queryKey: ['metadataCoverage', scope],
+    queryFn: () => search.getCoverage(scope),
+    refetchOn: [EVENTS.filesChanged, EVENTS.sourceIndexed],
+  });
+}
+
+/** Keeps a result set current while it is on screen. During a scan it waits for the end. */
+export function useResultRefresh(resultSetId) {
+  const { search } = useAppStores();
+  const { sources } = useAppServices();
+  const refresh = useCallback(() => search.refreshResultSet(resultSetId), [resultSetId, search]);
+  const refreshUnlessIndexing = useCallback(
+    () => sources.getSources().some(({ status }) => status === 'indexing') || refresh(),
+    [refresh, sources],
+  );
+  useRefetchOnEvents(refresh, [EVENTS.tagsChanged, EVENTS.sourceIndexed]);
+  useRefetchOnEvents(refreshUnlessIndexing, [EVENTS.filesChanged]);
 }
 
 export function useRecentPrompts() {

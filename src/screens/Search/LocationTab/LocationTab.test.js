@@ -68,3 +68,11 @@ test('names the filters as the reason for an empty area', async () => {
 
   expect(await screen.findByText(/^The filters under Metadata/)).toBeVisible();
 });
+
+test("removing a filter's chip brings the photos back", async () => {
+  await returnWithFilter();
+
+  await pressControl('button', 'Remove filter: Camera: Zenit');
+
+  expect(await screen.findByRole('button', { name: 'Show 1 result' })).toBeVisible();
+});

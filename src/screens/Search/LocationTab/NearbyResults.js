@@ -7,6 +7,7 @@ import { ErrorState, FileTile, LoadingState } from '@/components/molecules';
 import { useOpenViewer } from '@/screens/Viewer/useOpenViewer';
 import { useAppStores } from '@/store/AppContext';
 import { useNearbyArea } from '@/store/queries/locationQueries';
+import { CoverageNote } from '../CoverageNote';
 import { useFormatDistance } from '../useFormatDistance';
 import { useSearchActions } from '../useSearchActions';
 import { PlaceMap } from './PlaceMap/PlaceMap';
@@ -129,7 +130,7 @@ function NearbyResultsView({ scope, reference, radiusKm, onChangeReference, onCh
           <RadiusSlider radiusKm={radiusKm} onChange={onChangeRadius} />
           <MatchGrid
             matches={area.matches}
-            referenceRowId={reference.rowId}
+            referenceRowId={reference.tileRowId}
             hasFilters={filterGroups.length > 0}
             tileLayout={tileLayout}
             onOpen={(rowId) =>
@@ -139,6 +140,7 @@ function NearbyResultsView({ scope, reference, radiusKm, onChangeReference, onCh
               )
             }
           />
+          <CoverageNote scope={scope} style={styles.note} />
           {!isButtonFixed && resultsButton}
         </ScrollView>
         {isButtonFixed && resultsButton}

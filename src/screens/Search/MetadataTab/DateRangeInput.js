@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
-import { AppText, Touchable } from '@/components/atoms';
+import { AppText, IconButton, Touchable } from '@/components/atoms';
 import { toWallClock } from '@/core/wallClock';
 import { useAppServices } from '@/store/AppContext';
 import { useTheme } from '@/theme';
@@ -44,15 +44,26 @@ export function DateRangeInput({ row, fieldTitle, onChange }) {
     const dayText = row[bound] && formatDate(row[bound], 'day');
     const label = t(`search:filters.boundLabels.${bound}`, { field: fieldTitle });
     return (
-      <Touchable
-        label={dayText ? `${label}: ${dayText}` : label}
-        style={styles.dateButton}
-        onPress={() => openPicker(bound)}
-      >
-        <AppText variant="captionStrong" color={dayText ? 'foreground' : 'secondaryText'}>
-          {dayText || t(`search:filters.bounds.${bound}`)}
-        </AppText>
-      </Touchable>
+      <View style={styles.dateBound}>
+        <Touchable
+          label={dayText ? `${label}: ${dayText}` : label}
+          style={styles.dateButton}
+          onPress={() => openPicker(bound)}
+        >
+          <AppText variant="captionStrong" color={dayText ? 'foreground' : 'secondaryText'}>
+            {dayText || t(`search:filters.bounds.${bound}`)}
+          </AppText>
+        </Touchable>
+        {Boolean(dayText) && (
+          <IconButton
+            icon="close-circle"
+            size={18}
+            color="secondaryText"
+            label={t('search:filters.clearBound', { bound: label })}
+            onPress={() => onChange({ [bound]: '' })}
+          />
+        )}
+      </View>
     );
   }
 

@@ -5,21 +5,52 @@ import { AppText, Icon, IconButton, SegmentedControl, Touchable } from '@/compon
 import { FIELD_PRESENTATION } from '@/screens/fieldPresentation';
 import {
   createFilterRow,
+  getChoices,
   getFilterType,
   hasSuggestions,
   parseRow,
 } from '@/services/search/filterRows';
+import { ChoiceInput } from './ChoiceInput';
 import { DateRangeInput } from './DateRangeInput';
 import { useStyles } from './styles';
 import { IndexSuggestions, PresetSuggestions } from './Suggestions';
 import { useChooseField } from './useChooseField';
 import { NumberRangeInput, TextValueInput } from './ValueInputs';
 
-const MIN_VALUE_WIDTH = 200;
+const MIN_VALUE_WIDTH = 280;
 
 const OPERATORS = ['and', 'or'];
 
-const RANGE_INPUTS = { integer: NumberRangeInput, ratio: NumberRangeInput, day: DateRangeInput };
+const VALUE_INPUTS = {
+  text: TextValueInput,
+  wholeText: TextValueInput,
+  integer: NumberRangeInput,
+  megabytes: NumberRangeInput,
+  ratio: NumberRangeInput,
+  day: DateRangeInput,
+  kind: ChoiceInput,
+  rating: ChoiceInput,
+};
+
+function NegationToggle({ isNegated, fieldTitle, onChange }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const color = isNegated ? 'onDanger' : 'background';
+  return (
+    <Touchable
+      role="switch"
+      label={`${fieldTitle}: ${t('search:filters.isNot')}`}
+      aria-checked={isNegated}
+      style={[styles.negation, isNegated && styles.activeNegation]}
+      onPress={() => onChange({ isNegated: !isNegated })}
+    >
+      <AppText variant="label" color={color}>
+        {isNegated ? t('search:filters.isNot') : t('search:filters.is')}
+      </AppText>
+      <Icon name="swap-horizontal" size={18} color={color} />
+    </Touchable>
+  );
+}
 
 export function FilterRow({
   control,
@@ -38,14 +69,15 @@ export function FilterRow({
   const row = useWatch({ control, name: `rows.${index}` });
   const { filter, errorName } = parseRow(row);
   const fieldTitle = t(`search:filters.fields.${row.field}`);
-  const ValueInput = RANGE_INPUTS[getFilterType(row.field)] ?? TextValueInput;
+  const ValueInput = VALUE_INPUTS[getFilterType(row.field)];
   const { presets } = FIELD_PRESENTATION[row.field];
   const showsSuggestions = (isFocused || !filter) && !row.isExact;
 
   async function changeField() {
     const field = await chooseField(row.field);
     if (field && field !== row.field) {
-      onChange({ ...createFilterRow(field, row.operator), text: row.text });
+      const text = getChoices(field) || getChoices(row.field) ? '' : row.text;
+      onChange({ ...createFilterRow(field, row.operator), isNegated: row.isNegated, text });
     }
   }
 
@@ -75,6 +107,7 @@ export function FilterRow({
             </AppText>
             <Icon name="menu-down" color="background" />
           </Touchable>
+          <NegationToggle isNegated={row.isNegated} fieldTitle={fieldTitle} onChange={onChange} />
           <View style={[styles.value, { flexBasis: MIN_VALUE_WIDTH * Math.max(1, fontScale) }]}>
             <ValueInput row={row} fieldTitle={fieldTitle} onFocus={onFocus} onChange={onChange} />
             <IconButton

@@ -8,6 +8,7 @@ import { useAppStores } from '@/store/AppContext';
 import { useFilteredCount } from '@/store/queries/searchQueries';
 import { SPACING } from '@/theme';
 import { useFormatters } from '@/translations/useFormatters';
+import { CoverageNote } from '../CoverageNote';
 import { SearchButton } from '../SearchButton';
 import { SearchRunNotice } from '../SearchRunNotice';
 import { TabBody } from '../TabBody/TabBody';
@@ -95,6 +96,7 @@ function MetadataTabView({ scope }) {
       <AppText variant="caption" color="secondaryText">
         {hasFilters ? formatSentence(filterGroups) : t('search:filters.hint')}
       </AppText>
+      {hasFilters && <CoverageNote scope={scope} />}
       {hasCount && count === 0 && (
         <Notice
           icon="magnify-close"

@@ -4,7 +4,6 @@ import { AppText, Chip } from '@/components/atoms';
 import { useFilterSuggestions } from '@/store/queries/searchQueries';
 import { useFormatters } from '@/translations/useFormatters';
 import { useStyles } from './styles';
-import { useDebouncedValue } from './useDebouncedValue';
 
 function ChipRow({ children }) {
   const styles = useStyles();
@@ -25,7 +24,7 @@ function ChipRow({ children }) {
 export function IndexSuggestions({ scope, row, onSelect }) {
   const { t } = useTranslation();
   const { formatError, formatNumber } = useFormatters();
-  const request = { scope, field: row.field, text: useDebouncedValue(row.text) };
+  const request = { scope, field: row.field, text: row.text };
   const { data: suggestions = [], error } = useFilterSuggestions(request);
 
   if (error) {

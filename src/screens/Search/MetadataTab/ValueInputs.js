@@ -6,7 +6,13 @@ import { DEFAULT_MAX_FONT_SCALE, useTheme } from '@/theme';
 import { useStyles } from './styles';
 
 // Android has no keypad with ":", and shows the full keyboard for the second type.
-const KEYBOARD_TYPES = { integer: 'number-pad', ratio: 'numbers-and-punctuation' };
+const KEYBOARD_TYPES = {
+  integer: 'number-pad',
+  megabytes: 'decimal-pad',
+  ratio: 'numbers-and-punctuation',
+};
+
+const MAX_VALUE_LENGTH = 500;
 
 function RowInput({ style, ...inputProps }) {
   const styles = useStyles();
@@ -15,6 +21,7 @@ function RowInput({ style, ...inputProps }) {
     <TextInput
       autoCapitalize="none"
       autoCorrect={false}
+      maxLength={MAX_VALUE_LENGTH}
       enterKeyHint="done"
       placeholderTextColor={colors.secondaryText}
       cursorColor={colors.foreground}
@@ -44,11 +51,15 @@ export function NumberRangeInput({ row, fieldTitle, onFocus, onChange }) {
   const styles = useStyles();
   const { t } = useTranslation();
 
+  const filterType = getFilterType(row.field);
+  const formatPlaceholder = (text) =>
+    filterType === 'megabytes' ? t('common:byteUnits.megabyte', { value: text }) : text;
+
   const renderBound = (bound) => (
     <RowInput
       aria-label={t(`search:filters.boundLabels.${bound}`, { field: fieldTitle })}
-      placeholder={t(`search:filters.bounds.${bound}`)}
-      keyboardType={KEYBOARD_TYPES[getFilterType(row.field)]}
+      placeholder={formatPlaceholder(t(`search:filters.bounds.${bound}`))}
+      keyboardType={KEYBOARD_TYPES[filterType]}
       value={row[bound]}
       style={styles.boundInput}
       onFocus={onFocus}

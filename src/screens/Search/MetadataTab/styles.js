@@ -25,6 +25,18 @@ export const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.foreground,
   },
   fieldTitle: { flexShrink: 1 },
+  negation: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    minHeight: TOUCH_TARGET_SIZE,
+    paddingHorizontal: SPACING.md,
+    borderLeftWidth: BORDER.thin,
+    borderColor: colors.background,
+    backgroundColor: colors.foreground,
+  },
+  activeNegation: { backgroundColor: colors.danger },
+  choice: { flex: 1, justifyContent: 'center', minHeight: ROW_HEIGHT, paddingLeft: SPACING.md },
   value: { flexGrow: 1000, flexDirection: 'row', alignItems: 'center' },
   input: {
     flex: 1,
@@ -38,6 +50,7 @@ export const useStyles = createStylesHook((colors) => ({
   },
   boundInput: { paddingLeft: 0, textAlign: 'center' },
   dates: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  dateBound: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
   dateButton: {
     flexGrow: 1,
     alignItems: 'center',

@@ -5,7 +5,7 @@ import { useStyles } from './styles';
 
 const TABS = ['text', 'image', 'location', 'metadata'];
 
-/** The active tab is inverted. Metadata is hatched while its filters narrow the other tabs. */
+/** The active tab is inverted. Metadata has a hatched edge while its filters narrow the other tabs. */
 export function SearchTabs({ tab: activeTab, hasFilters, onChange }) {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -33,7 +33,11 @@ export function SearchTabs({ tab: activeTab, hasFilters, onChange }) {
               style={[styles.tab, isActive && styles.activeTab]}
               onPress={() => onChange(tab)}
             >
-              {isFiltering && !isActive && <Hatching />}
+              {isFiltering && !isActive && (
+                <View style={styles.filterMark}>
+                  <Hatching color="accent" />
+                </View>
+              )}
               <AppText
                 variant="label"
                 color={isActive ? 'background' : 'foreground'}

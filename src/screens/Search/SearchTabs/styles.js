@@ -11,5 +11,6 @@ export const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: SPACING.xs,
   },
   activeTab: { backgroundColor: colors.foreground, ...TILT.button },
+  filterMark: { position: 'absolute', left: 0, right: 0, bottom: 0, height: SPACING.sm },
   title: { letterSpacing: 0.6 },
 }));

@@ -13,9 +13,9 @@ export function TabBody({ footer, children, ...scrollViewProps }) {
     <>
       <ScrollBody contentContainerStyle={styles.content} {...scrollViewProps}>
         {children}
-        {!isFooterFixed && <View style={styles.scrollingFooter}>{footer}</View>}
+        {footer && !isFooterFixed && <View style={styles.scrollingFooter}>{footer}</View>}
       </ScrollBody>
-      {isFooterFixed && <View style={styles.fixedFooter}>{footer}</View>}
+      {footer && isFooterFixed && <View style={styles.fixedFooter}>{footer}</View>}
     </>
   );
 }

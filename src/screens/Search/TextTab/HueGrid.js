@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { HUE_NAMES } from '@/algorithms/hues';
 import { Touchable } from '@/components/atoms';
-import { getHueColor, HUE_NAMES } from '../hues';
+import { getSwatchColor } from '../hues';
 import { useStyles } from './styles';
 
 export function HueGrid({ onSelect }) {
@@ -17,7 +18,7 @@ export function HueGrid({ onSelect }) {
           style={styles.hueCell}
           onPress={() => onSelect(hueIndex)}
         >
-          <View style={[styles.swatch, { backgroundColor: getHueColor(hueIndex) }]} />
+          <View style={[styles.swatch, { backgroundColor: getSwatchColor(hueName) }]} />
         </Touchable>
       ))}
     </View>

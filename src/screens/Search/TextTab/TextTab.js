@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,6 +6,7 @@ import { View } from 'react-native';
 import { AppText, Button } from '@/components/atoms';
 import { Notice, Section, TextField } from '@/components/molecules';
 import { countPromptCharacters, MAX_PROMPT_LENGTH } from '@/core/embeddingProtocol';
+import { toEntryFilter } from '@/services/search/filterRows';
 import { useAppStores } from '@/store/AppContext';
 import { AiStatus } from '../AiStatus';
 import { SearchButton } from '../SearchButton';
@@ -12,12 +14,17 @@ import { SearchRunNotice } from '../SearchRunNotice';
 import { TabBody } from '../TabBody/TabBody';
 import { useSearchRun } from '../useSearchRun';
 import { HueGrid } from './HueGrid';
+import { Overview } from './Overview';
+import { PromptSuggestions } from './PromptSuggestions';
 import { RecentPrompts } from './RecentPrompts';
 import { useStyles } from './styles';
+
+const MIN_COUNTED_LENGTH = 0.75 * MAX_PROMPT_LENGTH;
 
 function TextTabView({ scope }) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { embeddings, search } = useAppStores();
   const run = useSearchRun(scope);
   const scrollRef = useRef(null);
@@ -46,6 +53,22 @@ function TextTabView({ scope }) {
     searchPrompt();
   }
 
+  /** An entry alone finds exactly the files that it counts. After other words it is one more term. */
+  function selectEntry({ leadingText = '', ...entry }) {
+    const { type, text, sourceId, path } = entry;
+    if (leadingText !== '' || type === 'place') {
+      const isPhrase = type !== 'year' && type !== 'kind';
+      const prompt = `${leadingText} ${isPhrase ? `"${text}"` : text}`.trim();
+      search.setPrompt(prompt);
+      startSearch({ prompt });
+    } else if (type === 'directory') {
+      navigation.push('Browser', { scope: { type, sourceId, path, isRecursive: true } });
+    } else {
+      scrollRef.current.scrollTo({ y: 0 });
+      run.startSearch({ type: 'metadata', filter: toEntryFilter(entry), payload: {} });
+    }
+  }
+
   const hueGrid = <HueGrid onSelect={(hueIndex) => startSearch({ hueIndex })} />;
   const wordSearchButton = (
     <Button
@@ -55,7 +78,7 @@ function TextTabView({ scope }) {
       onPress={() => startSearch({ prompt: search.prompt.trim() })}
     />
   );
-  const footer = (
+  const footer = (characterCount > 0 || run.isPending) && (
     <SearchButton
       run={run}
       title={t('search:submit')}
@@ -65,7 +88,7 @@ function TextTabView({ scope }) {
   );
 
   return (
-    <TabBody ref={scrollRef} footer={footer}>
+    <TabBody ref={scrollRef} footer={footer} contentContainerStyle={styles.content}>
       <View style={styles.prompt}>
         <TextField
           icon="magnify"
@@ -81,9 +104,11 @@ function TextTabView({ scope }) {
           onClear={() => changePrompt('')}
           onSubmitEditing={isValid ? searchPrompt : undefined}
         />
-        <AppText variant="caption" color="secondaryText" style={styles.counter}>
-          {characterCount} / {MAX_PROMPT_LENGTH}
-        </AppText>
+        {characterCount >= MIN_COUNTED_LENGTH && (
+          <AppText variant="caption" color="secondaryText" style={styles.counter}>
+            {characterCount} / {MAX_PROMPT_LENGTH}
+          </AppText>
+        )}
       </View>
       <SearchRunNotice run={run} />
       {run.isOffline ? (
@@ -98,8 +123,12 @@ function TextTabView({ scope }) {
         </Notice>
       ) : (
         <>
-          <AiStatus message={t('search:text.withoutAi')} />
+          {isValid && (
+            <PromptSuggestions scope={scope} prompt={search.prompt} onSelect={selectEntry} />
+          )}
+          <AiStatus />
           {embeddings.isEnabled && isValid && wordSearchButton}
+          <Overview scope={scope} onSelect={selectEntry} />
           <Section title={t('search:text.colorTitle')} style={styles.section}>
             {hueGrid}
           </Section>

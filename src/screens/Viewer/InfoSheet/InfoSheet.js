@@ -2,46 +2,28 @@ import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Button, Chip, Icon } from '@/components/atoms';
+import { AppText, Button, Chip } from '@/components/atoms';
 import { ButtonRow, Sheet } from '@/components/molecules';
 import { joinPath } from '@/core/paths';
 import { useSearchActions } from '@/screens/Search/useSearchActions';
 import { useTagActions } from '@/screens/Tags/useTagActions';
 import { useAppStores } from '@/store/AppContext';
-import { usePairedNames } from '@/store/queries/browsingQueries';
 import { useFormatters } from '@/translations/useFormatters';
 import { INFO_SHEET_HEIGHT_SHARE } from '../Stage/stageGeometry';
 import { buildFactRows } from './buildFactRows';
+import { FactRow } from './FactRow';
 import { styles } from './styles';
-
-function FactRow({ icon, title, details }) {
-  return (
-    <View style={styles.fact}>
-      <Icon name={icon} />
-      <View style={styles.factTexts}>
-        <AppText selectable variant="bodyStrong">
-          {title}
-        </AppText>
-        {Boolean(details) && (
-          <AppText variant="caption" color="secondaryText">
-            {details}
-          </AppText>
-        )}
-      </View>
-    </View>
-  );
-}
 
 function InfoSheetView({ file, onDismiss }) {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const navigation = useNavigation();
   const { sources } = useAppStores();
-  const { findSimilar, findNearby } = useSearchActions();
+  const { showFiltered, findSimilar, findNearby } = useSearchActions();
   const { editTags } = useTagActions();
   const { rowId, sourceId, directoryPath } = file;
   const source = sources.getSource(sourceId);
-  const { data: pairedNames = [] } = usePairedNames(file);
+  const pairedNames = file.pairedFiles.map(({ name }) => name);
   const companionNames = [...pairedNames, ...(file.sidecarNames ?? [])];
   const captions = [...new Set([file.iptcCaption, ...(file.descriptions ?? [])])].filter(
     (caption) => caption && caption !== file.title,
@@ -86,7 +68,11 @@ function InfoSheetView({ file, onDismiss }) {
           />
         </ButtonRow>
         {buildFactRows({ ...file, companionNames }, { t, ...formatters }).map((fact) => (
-          <FactRow key={fact.icon} {...fact} />
+          <FactRow
+            key={fact.icon}
+            {...fact}
+            onSearch={(filter) => showFiltered({ type: 'all' }, filter)}
+          />
         ))}
         {source && (
           <FactRow

@@ -1,5 +1,7 @@
+import { REJECTED_RATING } from '@/core/ratings';
 import { DATE_SOURCE, hasTimeOfDay } from '@/formats/metadata/captureTime';
 import { FIELD_PRESENTATION, listPresentedFields } from '@/screens/fieldPresentation';
+import { toEntryFilter } from '@/services/search/filterRows';
 
 const NAMED_RATIOS = [
   [1, 1],
@@ -11,7 +13,6 @@ const NAMED_RATIOS = [
   [2, 1],
 ];
 const RATIO_TOLERANCE = 0.012;
-const REJECTED_RATING = -1;
 const MAX_FRACTION_EXPOSURE_SEC = 0.3;
 
 const joinParts = (...parts) => parts.filter(Boolean).join(' · ');
@@ -32,16 +33,32 @@ function findRatioName({ width, height }) {
   return ratio && (width >= height ? ratio : [...ratio].reverse()).join(':');
 }
 
-function buildDateRow({ displayDate, takenAt, takenAtOffset, takenAtSource }, { t, formatDate }) {
+function formatDateOrigin(
+  { correctedDate, takenAt, takenAtOffset, takenAtSource },
+  { t, formatDate },
+) {
+  if (correctedDate) {
+    const ownDateText = takenAt && t('location:info.inFile', { value: formatDate(takenAt, 'day') });
+    return joinParts(t('location:info.dateSources.user'), ownDateText);
+  }
   const sourceName = takenAt === null ? 'modification' : (takenAtSource ?? DATE_SOURCE.camera);
+  return joinParts(
+    takenAtOffset && formatOffset(takenAtOffset),
+    sourceName !== DATE_SOURCE.camera && t(`location:info.dateSources.${sourceName}`),
+  );
+}
+
+function buildDateRow(file, formatters) {
+  const { displayDate } = file;
+  const { formatDate } = formatters;
   return (
     displayDate !== '' && {
       icon: FIELD_PRESENTATION.date.icon,
       title: formatDate(displayDate, 'fullDay'),
+      filter: toEntryFilter({ type: 'date', text: displayDate.slice(0, 'YYYY-MM-DD'.length) }),
       details: joinParts(
         hasTimeOfDay(displayDate) && formatDate(displayDate, 'exactTime'),
-        takenAtOffset && formatOffset(takenAtOffset),
-        sourceName !== DATE_SOURCE.camera && t(`location:info.dateSources.${sourceName}`),
+        formatDateOrigin(file, formatters),
       ),
     }
   );
@@ -64,6 +81,7 @@ function buildCameraRow(file, { t, formatNumber }) {
     (camera || details) && {
       icon: FIELD_PRESENTATION.camera.icon,
       title: camera ?? t('location:info.unknownCamera'),
+      filter: camera && toEntryFilter({ type: 'camera', text: camera }),
       details,
     }
   );
@@ -107,28 +125,44 @@ function buildPlaceNameRow({ city, state, country }, { t }) {
   };
 }
 
-function buildRatingRow({ rating }, { t }) {
+function buildRatingRow({ tileRating, userRating = null, rating }, { t }) {
+  const formatRating = (value) =>
+    value === REJECTED_RATING
+      ? t('location:info.rejected')
+      : t('location:info.stars', { count: value });
+  const ownRatingText =
+    rating && rating !== tileRating && t('location:info.inFile', { value: formatRating(rating) });
   return (
-    Boolean(rating) && {
-      icon: rating === REJECTED_RATING ? 'close-box-outline' : 'star-outline',
-      title:
-        rating === REJECTED_RATING
-          ? t('location:info.rejected')
-          : t('location:info.stars', { count: rating }),
-      details: t('location:info.rating'),
+    Boolean(tileRating) && {
+      icon: tileRating === REJECTED_RATING ? 'close-box-outline' : FIELD_PRESENTATION.rating.icon,
+      title: formatRating(tileRating),
+      details:
+        userRating === null
+          ? t('location:info.rating')
+          : joinParts(t('location:info.userRating'), ownRatingText),
     }
   );
+}
+
+function buildListRow(field, texts, details) {
+  return {
+    icon: FIELD_PRESENTATION[field].icon,
+    title: texts.join(', '),
+    items: texts.map((text) => ({ text, filter: toEntryFilter({ type: field, text }) })),
+    details,
+  };
+}
+
+function buildPeopleRow({ people = [] }, { t }) {
+  return buildListRow('people', people, t('location:info.fields.people'));
 }
 
 /** A flat keyword that is also the last level of a hierarchical one is shown once. */
 function buildKeywordRow({ iptcKeywords, otherKeywords = [] }, { t }) {
   const lastLevels = otherKeywords.map((keyword) => keyword.split('/').at(-1));
   const flatKeywords = iptcKeywords.filter((keyword) => !lastLevels.includes(keyword));
-  return {
-    icon: FIELD_PRESENTATION.keyword.icon,
-    title: [...new Set([...flatKeywords, ...otherKeywords])].join(', '),
-    details: t('location:info.keywords'),
-  };
+  const keywords = [...new Set([...flatKeywords, ...otherKeywords])];
+  return buildListRow('keyword', keywords, t('location:info.keywords'));
 }
 
 function buildSingleFieldRows(file, { t }) {
@@ -156,12 +190,16 @@ const ROW_BUILDERS = [
   buildCoordinateRow,
   buildPlaceNameRow,
   buildRatingRow,
+  buildPeopleRow,
   buildKeywordRow,
   buildSingleFieldRows,
   buildCompanionRow,
 ];
 
-/** Returns `{ icon, title, details }` for each kind of fact that `file` has. */
+/**
+ * Returns `{ icon, title, details }` for each kind of fact that `file` has. A fact that other files
+ * can share also has the `filter` that finds them, or `items` of `{ text, filter }`.
+ */
 export function buildFactRows(file, formatters) {
   return ROW_BUILDERS.flatMap((buildRow) => buildRow(file, formatters)).filter((row) => row?.title);
 }

@@ -88,5 +88,28 @@ test('names the people in a photo', () => {
 });
 
 test('shows the rating -1 as rejected', () => {
-  expect(findFact('close-box-outline', { rating: -1 }).title).toBe('Rejected');
+  expect(findFact('close-box-outline', { tileRating: -1 }).title).toBe('Rejected');
+});
+
+test("shows the file's rating beside a different one of the user", () => {
+  const fact = findFact('star-outline', { tileRating: 5, userRating: 5, rating: 2 });
+
+  expect(fact).toMatchObject({ title: '5 stars', details: 'Your rating · in the file: 2 stars' });
+});
+
+test("shows the file's date, but not its offset, beside a corrected date", () => {
+  const fact = findFact('calendar', {
+    displayDate: '1978',
+    correctedDate: '1978',
+    takenAt: '2021-08-28T23:30:00',
+    takenAtOffset: '+02:00',
+  });
+
+  expect(fact.details).toBe('set by you · in the file: 28 Aug 2021');
+});
+
+test('a tap on the date searches for its day', () => {
+  const fact = findFact('calendar', { displayDate: '2021-08-28T23:30:00' });
+
+  expect(fact.filter).toEqual({ field: 'date', minimum: '2021-08-28', maximum: '2021-08-28' });
 });

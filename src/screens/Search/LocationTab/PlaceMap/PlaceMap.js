@@ -21,8 +21,11 @@ function ClusterMarker({ box, coverRowId, fileCount, isReference, onPress }) {
   const { formatNumber } = useFormatters();
   return (
     <Touchable
-      label={t('location:marker', { count: fileCount })}
+      label={
+        fileCount > 0 ? t('location:marker', { count: fileCount }) : t('location:excludedReference')
+      }
       hitSlop={Math.max(0, (TOUCH_TARGET_SIZE - box.width) / 2)}
+      isDisabled={fileCount === 0}
       onPress={onPress}
       style={[
         styles.marker,
@@ -75,16 +78,18 @@ export function PlaceMap({ area, reference, onOpenFiles, onChangeReference, styl
   const layout = useMemo(() => size && layOutMap(size, area), [size, area]);
 
   function renderMarker({ rowIds }, index) {
-    const coverRowId = index === 0 ? reference.rowId : rowIds[0];
-    const shownRowIds = rowIds.includes(coverRowId) ? rowIds : [coverRowId, ...rowIds];
+    // The first marker shows the reference also when the scope or a filter excludes it.
+    const showsReference =
+      index === 0 && (rowIds.length === 0 || rowIds.includes(reference.tileRowId));
+    const coverRowId = showsReference ? reference.tileRowId : rowIds[0];
     return (
       <ClusterMarker
         key={coverRowId}
         box={layout.markerBoxes[index]}
         coverRowId={coverRowId}
-        fileCount={shownRowIds.length}
+        fileCount={rowIds.length}
         isReference={index === 0}
-        onPress={() => onOpenFiles(shownRowIds, coverRowId)}
+        onPress={() => onOpenFiles(rowIds, coverRowId)}
       />
     );
   }

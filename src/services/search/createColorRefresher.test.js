@@ -1,0 +1,42 @@
+import { EVENTS } from '@/core/events';
+import { buildImage } from '@dev/testing/buildImage';
+import { launchServices } from '@dev/testing/launchServices';
+
+const GREEN_QUERY = { type: 'text', scope: { type: 'all' }, payload: { hueIndex: 4 } };
+
+async function launchWithOutdatedVectors() {
+  const { device, services, addSource } = await launchServices();
+  const lawn = await buildImage({ color: '#4a7a1e' });
+  await addSource({ files: { 'a.jpg': lawn, 'b.jpg': lawn } });
+  await services.database.executeBatch([
+    ['UPDATE file_features SET color_vector = ?, is_color_outdated = 1', [new Float32Array(12)]],
+  ]);
+  return { device, services };
+}
+
+async function restart(device) {
+  const { services } = await launchServices(device);
+  services.events.on(EVENTS.backgroundError, (error) => {
+    throw error;
+  });
+  await services.search.waitUntilIdle();
+  return services;
+}
+
+test('computes outdated color vectors again at the next launch', async () => {
+  const { device } = await launchWithOutdatedVectors();
+
+  const { search } = await restart(device);
+
+  expect((await search.runQuery(GREEN_QUERY)).rowIds).toHaveLength(2);
+});
+
+test('continues after a thumbnail that is gone', async () => {
+  const { device, services } = await launchWithOutdatedVectors();
+  const [{ thumbnailName }] = await services.files.getFiles([1]);
+  await services.thumbnails.deleteThumbnails([thumbnailName]);
+
+  const { search } = await restart(device);
+
+  expect((await search.runQuery(GREEN_QUERY)).rowIds).toContain(2);
+});

@@ -1,0 +1,229 @@
+import { buildImage } from '@dev/testing/buildImage';
+import { insertFiles } from '@dev/testing/insertFiles';
+import { launchServices } from '@dev/testing/launchServices';
+
+const ALL = { type: 'all' };
+
+async function runPrompt(services, prompt) {
+  const result = await services.search.runQuery({ type: 'text', scope: ALL, payload: { prompt } });
+  const files = await services.files.getFiles(result.rowIds);
+  return { ...result, paths: files.map((file) => file.path) };
+}
+
+/** A file is a path, or the fields of insertFiles. */
+async function launchWithFiles(files) {
+  const { services } = await launchServices();
+  const toFields = (file) => (typeof file === 'string' ? { path: file } : file);
+  await insertFiles(services.database, 'source', files.map(toFields));
+  return services;
+}
+
+const searchFiles = async (files, prompt) => runPrompt(await launchWithFiles(files), prompt);
+
+describe('words', () => {
+  test.each([
+    ['cafe', 'Café.jpg', 'calf.jpg'],
+    ['ete', 'Été/1.jpg', 'concrete.jpg'],
+    ['été', 'ete.jpg', 'Pete.jpg'],
+    ['lodz', 'Łódź.jpg', 'lot.jpg'],
+    ['елка', 'Ёлка.jpg', 'ель.jpg'],
+    ['мой', 'мой.jpg', 'мои.jpg'],
+    ['ny', 'NY_1.jpg', 'sunny.jpg'],
+    ['urlaub', 'Sommerurlaub/1.jpg', 'laub.jpg'],
+    ['boats', 'boat.jpg', 'boathouse.jpg'],
+    ['fall', 'fall.jpg', 'waterfall.jpg'],
+    ['東京', '旅行東京.jpg', '京都.jpg'],
+    ['a*[b]?', 'a*[b]?.jpg', 'axbx.jpg'],
+    ["x');DROP--", "x').jpg", 'b.jpg'],
+  ])('%s finds %s and not %s', async (prompt, path, otherPath) => {
+    expect((await searchFiles([path, otherPath], prompt)).paths).toEqual([path]);
+  });
+
+  test.each([
+    ['NY trip', ['NY trip/1.jpg', 'LA trip.jpg']],
+    ['la trip', ['LA trip.jpg', 'NY trip/1.jpg']],
+  ])('the short word of "%s" decides the order', async (prompt, expectedPaths) => {
+    const { paths } = await searchFiles([...expectedPaths], prompt);
+
+    expect(paths).toEqual(expectedPaths);
+  });
+
+  test('a whole word ranks above a part of one', async () => {
+    const { paths } = await searchFiles(['rain.jpg', 'train.jpg'], 'rain');
+
+    expect(paths).toEqual(['rain.jpg', 'train.jpg']);
+  });
+
+  test('"photos of deer" does not return a whole source named Photos', async () => {
+    const { services, addSource } = await launchServices();
+    const { source } = await addSource({ name: 'Photos' });
+    await insertFiles(services.database, source.id, [{ path: 'deer.jpg' }, { path: 'fox.jpg' }]);
+
+    expect((await runPrompt(services, 'photos of deer')).paths).toEqual(['deer.jpg']);
+  });
+
+  test('the words of the two files of a pair add up to its one tile', async () => {
+    const files = [
+      { path: 'a.jpg', caption: 'Lake' },
+      { path: 'a.nef', keywords: ['Heron'] },
+    ];
+
+    expect(await searchFiles(files, 'heron lake')).toMatchObject({
+      paths: ['a.jpg'],
+      sections: [{ count: 1, missingTerms: [] }],
+    });
+  });
+});
+
+describe('dates', () => {
+  const files = ['2018-07-01', '2019-04-02', '2019-07-14', '2020-01-05', '1978'].map(
+    (takenAt, index) => ({ path: `${index}.jpg`, takenAt }),
+  );
+
+  test.each([
+    ['2019', ['2.jpg', '1.jpg']],
+    ['july', ['2.jpg', '0.jpg']],
+    ['summer 2019', ['2.jpg']],
+    ['winter 2019', ['3.jpg']],
+    ['14 July', ['2.jpg']],
+    ['1970-2018', ['0.jpg', '4.jpg']],
+  ])('%s finds %j', async (prompt, expectedPaths) => {
+    expect((await searchFiles(files, prompt)).paths).toEqual(expectedPaths);
+  });
+
+  test('a directory that is named for a date is found, whatever its files are dated', async () => {
+    const scan = { path: 'Summer 2019/scan.jpg', takenAt: '2024-01-01' };
+
+    const { paths } = await searchFiles([scan, ...files], 'summer 2019');
+
+    expect(paths).toEqual([scan.path, '2.jpg']);
+  });
+
+  test('April in 2019 is found beside April 2019', async () => {
+    const portrait = { path: 'portrait.jpg', takenAt: '2019-10-01', keywords: ['April'] };
+
+    const { paths } = await searchFiles([portrait, ...files], 'April 2019');
+
+    expect(paths.sort()).toEqual(['1.jpg', 'portrait.jpg']);
+  });
+
+  test('a counter that looks like a year ranks below the photos of that year', async () => {
+    const counter = { path: 'IMG_2018.jpg', takenAt: '2024-01-01' };
+
+    expect((await searchFiles([counter, ...files], '2018')).paths).toEqual(['0.jpg', counter.path]);
+  });
+});
+
+describe('colors and kinds', () => {
+  test.each([
+    ['grün', '#4a7a1e'],
+    ['black', '#0a0a05'],
+    ['white', '#fafafa'],
+    ['brown', '#8b5a2b'],
+  ])('%s finds %s and not a blue photo', async (prompt, color) => {
+    const { services, addSource } = await launchServices();
+    const files = {
+      '1.jpg': await buildImage({ color }),
+      '2.jpg': await buildImage({ color: '#2060e0' }),
+    };
+    await addSource({ files });
+
+    expect((await runPrompt(services, prompt)).paths).toEqual(['1.jpg']);
+  });
+
+  test('"video" finds a video and not the clip of a Live Photo', async () => {
+    const services = await launchWithFiles(['a.heic', 'a.mov', 'b.mov']);
+    await services.database.executeBatch([
+      [`UPDATE files SET media_type = 'video' WHERE ext = 'mov'`, []],
+    ]);
+
+    expect((await runPrompt(services, 'video')).paths).toEqual(['b.mov']);
+  });
+});
+
+describe('sections', () => {
+  const listMissingTerms = ({ sections }) =>
+    sections.map(({ missingTerms }) => missingTerms.map((term) => term.text));
+
+  test('full matches come first, then those that lack the commoner word', async () => {
+    const result = await searchFiles(['lake 1', 'lake 2', 'heron', 'lake heron'], 'lake heron');
+
+    expect(listMissingTerms(result)).toEqual([[], ['lake'], ['heron']]);
+  });
+
+  test('a useless word does not hide the photo', async () => {
+    const { paths } = await searchFiles(['lake heron', 'lake', 'fox'], 'beautiful lake heron');
+
+    expect(paths).toEqual(['lake heron']);
+  });
+
+  test('a photo with every word is shown however many other terms it lacks', async () => {
+    const files = ['zebra.jpg', { path: 'Screenshot.png', takenAt: '2019-01-01' }];
+
+    expect((await searchFiles(files, 'zebra screenshot 2019')).paths).toContain('zebra.jpg');
+  });
+});
+
+test.each([
+  ['text', { payload: { prompt: 'heron' } }],
+  ['metadata', { payload: {}, filterGroups: [[{ field: 'camera', text: 'Leica' }]] }],
+])('a %s search says how many files are unread', async (type, fields) => {
+  const services = await launchWithFiles(['a.jpg', 'b.jpg']);
+  await services.database.executeBatch([
+    [`UPDATE files SET index_state = 'pending' WHERE path = 'a.jpg'`, []],
+  ]);
+
+  const { coverage } = await services.search.runQuery({ type, scope: ALL, ...fields });
+
+  expect(coverage).toEqual({ coveredCount: 1, totalCount: 2 });
+});
+
+describe('suggestions', () => {
+  const FILES = [
+    { path: 'Trips/Cairo/a.jpg', takenAt: '2019-07-14', keywords: ['Café'] },
+    { path: 'Trips/Cairo/a.nef', takenAt: '2019-07-14', keywords: ['Café'] },
+    { path: 'Trips/b.jpg', takenAt: '2021-01-01', keywords: ['cafe', 'New York'] },
+    { path: 'Screenshot.png', takenAt: '2021-02-01', keywords: ['Africa'] },
+  ];
+
+  async function suggest(prompt) {
+    const { search } = await launchWithFiles(FILES);
+    return search.getPromptSuggestions({ scope: ALL, prompt });
+  }
+
+  test('complete the start of a word, and count a pair and a spelling once', async () => {
+    expect(await suggest('ca')).toMatchObject([
+      { type: 'keyword', foldedText: 'cafe', fileCount: 2 },
+      { type: 'directory', text: 'Cairo', fileCount: 1 },
+    ]);
+  });
+
+  test('complete the last words of a longer prompt', async () => {
+    expect(await suggest('red new y')).toMatchObject([{ text: 'New York', leadingText: 'red' }]);
+  });
+
+  test('offer a kind by its name in any language', async () => {
+    expect(await suggest('скрин')).toMatchObject([{ text: 'screenshot', fileCount: 1 }]);
+  });
+
+  test('offer a tag that was added after the last suggestion', async () => {
+    const { services, addSource } = await launchServices();
+    const { source } = await addSource();
+    const rowIds = await insertFiles(services.database, source.id, [{ path: 'a.jpg' }]);
+    const request = { scope: ALL, prompt: 'her' };
+    await services.search.getPromptSuggestions(request);
+
+    await services.tags.addTag(rowIds, 'Heron');
+
+    expect(await services.search.getPromptSuggestions(request)).toMatchObject([{ text: 'Heron' }]);
+  });
+
+  test('the start screen counts the tiles of each year', async () => {
+    const { search } = await launchWithFiles(FILES);
+
+    expect((await search.getOverview(ALL)).years).toMatchObject([
+      { text: '2021', fileCount: 2 },
+      { text: '2019', fileCount: 1 },
+    ]);
+  });
+});
