@@ -21,11 +21,11 @@ export const QUERY_FIELDS = {
     sortType: 'ungrouped',
     sortColumn: 'name_sort_key',
   },
-  date: { column: 'display_date', filterType: 'day', sortType: 'month', isDescendingFirst: true },
+  date: { column: 'display_date', filterType: 'day', sortType: 'day', isDescendingFirst: true },
   size: {
     column: 'size_bytes',
     filterType: 'megabytes',
-    sortType: 'ungrouped',
+    sortType: 'tileSize',
     isDescendingFirst: true,
   },
   aspect: { column: 'aspect', filterType: 'ratio', sortType: 'shape' },
@@ -38,6 +38,8 @@ export const QUERY_FIELDS = {
     column: 'effective_rating',
     filterType: 'rating',
     choices: ['5', '4', '3', '2', '1', 'unrated', 'rejected'],
+    sortType: 'rating',
+    isDescendingFirst: true,
   },
   people: { column: 'folded_people', textColumn: 'people', isList: true, filterType: 'text' },
   keyword: {

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText, Button, Chip } from '@/components/atoms';
 import { ButtonRow, Sheet } from '@/components/molecules';
 import { joinPath } from '@/core/paths';
+import { OtherCopies } from '@/screens/BackupCheck/OtherCopies';
 import { useSearchActions } from '@/screens/Search/useSearchActions';
 import { useTagActions } from '@/screens/Tags/useTagActions';
 import { useAppStores } from '@/store/AppContext';
@@ -81,6 +82,7 @@ function InfoSheetView({ file, onDismiss }) {
             details={t(`location:info.sourceKinds.${source.kind}`)}
           />
         )}
+        <OtherCopies file={file} />
         <View style={styles.tags}>
           {file.tags.map((tag) => (
             <Chip
