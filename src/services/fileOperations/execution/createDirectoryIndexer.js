@@ -9,6 +9,7 @@ import {
   createListingRepository,
 } from '@/database/listingRepository';
 import { buildRowMove } from '@/database/relocationRepository';
+import { buildUnindexedFilesMove } from '@/database/storageRepository';
 import { getChild } from '../locations';
 
 const BATCH_SIZE = 200;
@@ -62,7 +63,10 @@ export function createDirectoryIndexer({ database, events, sources, thumbnails }
     if (relativeUri === null) {
       return;
     }
-    await database.executeBatch([buildDirectoryUpsert({ ...directory, relativeUri })]);
+    await database.executeBatch([
+      buildDirectoryUpsert({ ...directory, relativeUri }),
+      buildUnindexedFilesMove(oldDirectory, directory),
+    ]);
     await moveFiles(disk, oldDirectory, directory);
     const { sourceId, path: oldPath } = oldDirectory;
     for (const path of (await repository.getKnownDirectories(sourceId, oldPath)).keys()) {
