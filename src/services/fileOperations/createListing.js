@@ -24,7 +24,8 @@ export function* createListing(entries) {
 
   function addNode(name, node) {
     nodesByName.set(name, node);
-    namesByFoldedName.set(foldText(name), [...findEquivalentNames(name), name]);
+    const foldedName = foldText(name);
+    namesByFoldedName.set(foldedName, (namesByFoldedName.get(foldedName) ?? []).concat(name));
   }
 
   function removeNode(name) {

@@ -14,6 +14,11 @@ export function normalizeName(text) {
   return text.normalize('NFC').trim();
 }
 
+/** A UTF-16 code unit takes at most 3 bytes, so most names need not be encoded. */
+function isTooLong(name) {
+  return name.length * 3 > MAX_NAME_BYTES && new TextEncoder().encode(name).length > MAX_NAME_BYTES;
+}
+
 /** Returns `{ code, details }` for why `stem` followed by `extension` is no valid name, or null. */
 export function findNameError(stem, extension = '') {
   const [character] = INVALID_CHARACTER_PATTERN.exec(stem) ?? [];
@@ -33,8 +38,7 @@ export function findNameError(stem, extension = '') {
   if ((stem + extension).endsWith('.')) {
     return { code: 'NAME_TRAILING_DOT' };
   }
-  const byteCount = new TextEncoder().encode(stem + extension).length;
-  return byteCount > MAX_NAME_BYTES ? { code: 'NAME_TOO_LONG' } : null;
+  return isTooLong(stem + extension) ? { code: 'NAME_TOO_LONG' } : null;
 }
 
 /** Returns `text` as the stem of a name, or throws the code of findNameError. */

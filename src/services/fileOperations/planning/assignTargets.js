@@ -6,7 +6,7 @@ import { getCopySuffix } from '../fileNames';
 import { buildCopyRemoval } from '../items';
 import { getChild, getSibling, isSameLocation, toFoldedId } from '../locations';
 import { createContentFinder } from './createContentFinder';
-import { createNeighborCheck } from './createNeighborCheck';
+import { createNeighborCheck, toStemKey } from './createNeighborCheck';
 import { getNewNames } from './groupNames';
 
 const GROUPS_PER_SLICE = 25;
@@ -91,11 +91,12 @@ export async function assignTargets({ disk, files, scheduler }, groups, options)
   /** Returns the placement of `member` at `to`, or null when that name is taken. */
   async function placeMember(member, to) {
     const { from } = member;
-    const placement = { member, from, to, isPresent: false };
+    const targetId = toFoldedId(to);
+    const placement = { member, from, to, targetId, stemKey: toStemKey(to), isPresent: false };
     if (member.presentName) {
       return { ...placement, isPresent: true };
     }
-    const plannedOrigin = originsByTargetId.get(toFoldedId(to));
+    const plannedOrigin = originsByTargetId.get(targetId);
     if (plannedOrigin) {
       const isSameSidecar =
         joinsPresentPhotos && member.ownerNames && (await disk.hasSameContent(plannedOrigin, from));
@@ -139,23 +140,26 @@ export async function assignTargets({ disk, files, scheduler }, groups, options)
     return isPlanned || (await disk.findEquivalentNames(target)).length > 0;
   }
 
+  async function findSuffixedPlacements(group) {
+    // Without the last number, many files of one name would each try all earlier suffixes.
+    const key = toFoldedId(getTargets(group, 1)[0]);
+    for (let copyNumber = nextCopyNumbers.get(key) ?? 2; ; copyNumber += 1) {
+      const placements = await placeGroup(group, copyNumber);
+      if (placements) {
+        nextCopyNumbers.set(key, copyNumber + 1);
+        return { placements, isConflict: !placements[0].isPresent };
+      }
+    }
+  }
+
   async function findPlacements(group) {
     const joinedGroup = contentFinder && (await contentFinder.joinPresentPhoto(group));
     const joinedPlacements = joinedGroup && (await placeGroup(joinedGroup, 1));
     if (joinedPlacements) {
       return { placements: joinedPlacements, isConflict: joinedGroup.isConflict };
     }
-    // Without the last number, many files of one name would each try all earlier suffixes.
-    const key = toFoldedId(getTargets(group, 1)[0]);
-    for (let copyNumber = nextCopyNumbers.get(key) ?? 1; ; copyNumber += 1) {
-      const placements = await placeGroup(group, copyNumber);
-      if (placements) {
-        if (copyNumber > 1) {
-          nextCopyNumbers.set(key, copyNumber + 1);
-        }
-        return { placements, isConflict: copyNumber > 1 && !placements[0].isPresent };
-      }
-    }
+    const placements = await placeGroup(group, 1);
+    return placements ? { placements, isConflict: false } : findSuffixedPlacements(group);
   }
 
   const items = [];
@@ -165,17 +169,16 @@ export async function assignTargets({ disk, files, scheduler }, groups, options)
     throwIfCancelled(signal);
     const { placements, isConflict } = await findPlacements(group);
     const isStemConflict = isConflict && !(await hasTakenName(group));
+    const groupFields = { groupIndex, isConflict, isStemConflict };
     for (const placement of placements) {
-      const { member, from, to } = placement;
-      originsByTargetId.set(toFoldedId(to), from);
+      const { member, from, targetId } = placement;
+      originsByTargetId.set(targetId, from);
       neighborCheck.addPlacement(placement);
       if (contentFinder) {
         await contentFinder.addPlacement(placement, isConflict);
       }
       const memberItems = buildMemberItems(placement, placements, action);
-      items.push(
-        ...memberItems.map((item) => ({ ...item, groupIndex, isConflict, isStemConflict })),
-      );
+      items.push(...memberItems.map((item) => Object.assign(item, groupFields)));
       if (action === 'move' && member.isUnused) {
         unusedSidecarsById.set(toFileId(from), placement);
         if (memberItems.length === 0) {

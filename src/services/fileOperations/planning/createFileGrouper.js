@@ -15,11 +15,17 @@ const FILE_PAGE_SIZE = 250;
 // has its best known `date`, and `isUnread` until the index has read it.
 
 function toMember({ directory, listing, knownFiles }, fields) {
-  const entry = listing.nodesByName.get(fields.name)?.entry;
+  const { name, role, date, isUnread, ownerNames, isUnused } = fields;
+  const entry = listing.nodesByName.get(name)?.entry;
   return {
-    ...fields,
-    from: getChild(directory, fields.name),
-    rowId: knownFiles.get(fields.name)?.rowId ?? null,
+    name,
+    role,
+    date,
+    isUnread,
+    ownerNames,
+    isUnused,
+    from: getChild(directory, name),
+    rowId: knownFiles.get(name)?.rowId ?? null,
     expected: entry && toVersion(entry),
   };
 }
@@ -33,7 +39,7 @@ function buildGroup(contents, names, { describePhoto, isGrouped }) {
       ? { name, ownerNames, role: 'sidecar' }
       : { name, ownerNames, role: 'sharedSidecar', isUnused: ownerNames.every(isGrouped) };
   });
-  const members = [...names.map(describePhoto), ...sidecars];
+  const members = names.map(describePhoto).concat(sidecars);
   return { directory, members: members.map((fields) => toMember(contents, fields)) };
 }
 

@@ -42,8 +42,9 @@ export function createFilePlanner({
       ({ members }) => members[0].rowId ?? 0,
     );
     const ageRanks = await relocationRepository.getAgeRanks(firstRowIds);
-    return mapInSlices(scheduler, groups, (group, index) => ({
-      ...group,
+    return mapInSlices(scheduler, groups, ({ directory, members }, index) => ({
+      directory,
+      members,
       ageRank: ageRanks[index],
     }));
   }
@@ -76,7 +77,8 @@ export function createFilePlanner({
       scheduler,
       sortForNumbering(groups, naming.order),
       (group, index) => ({
-        ...group,
+        directory: group.directory,
+        members: group.members,
         targetDirectory: group.directory,
         targetStem: getStem(group, index),
       }),
@@ -124,7 +126,8 @@ export function createFilePlanner({
       scheduler,
       hasNames ? sortForNumbering(groups) : groups,
       (group, index) => ({
-        ...group,
+        directory: group.directory,
+        members: group.members,
         targetDirectory: getChild(destination, getFilingPath(filing, getCaptureTime(group))),
         targetStem: getStem(group, index),
       }),

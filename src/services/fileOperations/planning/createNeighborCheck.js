@@ -2,11 +2,11 @@ import { toFileId } from '@/core/fileIdentity';
 import { getBaseName } from '@/core/paths';
 import { areCompanions, getCompanionKey, isPair, isSidecarOf } from '@/formats/companions';
 import { getParent, getSibling, toFoldedId } from '../locations';
-import { indexRelations } from './indexRelations';
+import { indexNeighbors } from './indexRelations';
 
 /** Files with equal keys are in one directory and share their stem. */
 export function toStemKey(location) {
-  return toFileId(getSibling(location, getCompanionKey(getBaseName(location.path))));
+  return `${toFileId(getParent(location))}/${getCompanionKey(getBaseName(location.path))}`;
 }
 
 const isRelated = (name, otherName) =>
@@ -14,30 +14,28 @@ const isRelated = (name, otherName) =>
 
 /**
  * Finds the files at a destination that a new name would turn into companions or sidecars. A
- * placement is `{ from, to, isPresent }`: a file that is, or will be, at `to`.
+ * placement is `{ from, to, stemKey, isPresent }`: a file that is, or will be, at `to`.
  */
 export function createNeighborCheck({ disk, files, isFreed, scheduler }) {
-  const relationsByDirectoryId = new Map();
+  const findersByDirectoryId = new Map();
   const placementsByStemKey = new Map();
 
-  async function getRelations(directory) {
-    const directoryId = toFileId(directory);
-    if (!relationsByDirectoryId.has(directoryId)) {
-      const computation = indexRelations(await disk.getListing(directory));
-      relationsByDirectoryId.set(directoryId, await scheduler.run(computation));
-    }
-    return relationsByDirectoryId.get(directoryId);
+  async function loadNeighborFinder(directory) {
+    const finder = await scheduler.run(indexNeighbors(await disk.getListing(directory)));
+    findersByDirectoryId.set(toFileId(directory), finder);
+    return finder;
   }
 
   /** Returns the existing and the planned placements that would be related to `placement`. */
-  async function findNeighbors({ from, to }) {
-    const name = getBaseName(to.path);
-    const existing = (await getRelations(getParent(to)))
-      .findNeighborNames(name)
+  async function findNeighbors({ from, to, stemKey }) {
+    const [directory, name] = [getParent(to), getBaseName(to.path)];
+    const findNeighborNames =
+      findersByDirectoryId.get(toFileId(directory)) ?? (await loadNeighborFinder(directory));
+    const existing = findNeighborNames(name)
       .map((neighborName) => getSibling(to, neighborName))
       .filter((location) => !isFreed(location))
       .map((location) => ({ from: location, to: location }));
-    return [...existing, ...(placementsByStemKey.get(toStemKey(to)) ?? [])].filter(
+    return existing.concat(placementsByStemKey.get(stemKey) ?? []).filter(
       (neighbor) =>
         isRelated(name, getBaseName(neighbor.to.path)) &&
         // Files that already share a stem gain no new relation.
@@ -61,12 +59,13 @@ export function createNeighborCheck({ disk, files, isFreed, scheduler }) {
    * group may join its own other half or its own copy, and then shares their sidecars.
    */
   async function hasForeignNeighbor(placements) {
-    const ownIds = new Set(placements.flatMap(({ from, to }) => [from, to].map(toFoldedId)));
+    const isOwnFile = (location) =>
+      placements.some(({ from, to }) => [from, to].map(toFoldedId).includes(toFoldedId(location)));
     let hasJoinedOwnShot = placements.some((placement) => placement.isPresent);
     let hasSidecarNeighbor = false;
     for (const placement of placements.filter(({ isPresent }) => !isPresent)) {
       for (const neighbor of await findNeighbors(placement)) {
-        if (ownIds.has(toFoldedId(neighbor.to))) {
+        if (isOwnFile(neighbor.to)) {
           continue;
         }
         if (!areCompanions(getBaseName(placement.to.path), getBaseName(neighbor.to.path))) {
@@ -82,8 +81,8 @@ export function createNeighborCheck({ disk, files, isFreed, scheduler }) {
   }
 
   function addPlacement(placement) {
-    const key = toStemKey(placement.to);
-    placementsByStemKey.set(key, [...(placementsByStemKey.get(key) ?? []), placement]);
+    const { stemKey } = placement;
+    placementsByStemKey.set(stemKey, (placementsByStemKey.get(stemKey) ?? []).concat(placement));
   }
 
   return { hasForeignNeighbor, addPlacement };

@@ -13,7 +13,7 @@ function hasCaseVariants(names) {
 }
 
 function appendValue(listsByKey, key, value) {
-  listsByKey.set(key, [...(listsByKey.get(key) ?? []), value]);
+  listsByKey.set(key, (listsByKey.get(key) ?? []).concat(value));
 }
 
 /**
@@ -37,8 +37,7 @@ function separateCaseVariants(names) {
   return nameLists;
 }
 
-/** A computation that finds which file names of `listing` belong together. */
-export function* indexRelations(listing) {
+function* indexNames(listing) {
   const namesByKey = new Map();
   const sidecarIndex = createSidecarIndex();
   for (const [name, { entry }] of listing.nodesByName) {
@@ -48,7 +47,22 @@ export function* indexRelations(listing) {
     }
     yield;
   }
+  return { namesByKey, sidecarIndex };
+}
 
+/**
+ * A computation that returns `findNeighborNames(newName)`: the names in `listing` to which a file
+ * could be related if it arrived as `newName`.
+ */
+export function* indexNeighbors(listing) {
+  const { namesByKey, sidecarIndex } = yield* indexNames(listing);
+  return (newName) =>
+    (namesByKey.get(getCompanionKey(newName)) ?? []).concat(sidecarIndex.findSidecarNames(newName));
+}
+
+/** A computation that finds which file names of `listing` belong together. */
+export function* indexRelations(listing) {
+  const { namesByKey, sidecarIndex } = yield* indexNames(listing);
   const relatedNamesByName = new Map();
   for (const names of namesByKey.values()) {
     for (const nameList of hasCaseVariants(names) ? separateCaseVariants(names) : [names]) {
@@ -80,10 +94,5 @@ export function* indexRelations(listing) {
     getRelatedNames: (name) => relatedNamesByName.get(name) ?? [name],
     getSidecarNames: (name) => sidecarNamesByOwner.get(name) ?? [],
     getOwnerNames: (sidecarName) => ownerNamesBySidecar.get(sidecarName) ?? [],
-    /** Returns the names to which a file would be related if it arrived as `newName`. */
-    findNeighborNames: (newName) => [
-      ...(namesByKey.get(getCompanionKey(newName)) ?? []),
-      ...sidecarIndex.findSidecarNames(newName),
-    ],
   };
 }

@@ -33,7 +33,7 @@ function* indexByOrigin(groups) {
   const groupsByStemKey = new Map();
   for (const group of groups) {
     for (const key of new Set(group.filter(isMove).map((item) => toStemKey(item.from)))) {
-      groupsByStemKey.set(key, [...(groupsByStemKey.get(key) ?? []), group]);
+      groupsByStemKey.set(key, (groupsByStemKey.get(key) ?? []).concat([group]));
     }
     yield;
   }

@@ -1,0 +1,31 @@
+import path from 'node:path';
+import { launchWithLibraries } from '@dev/testing/fileOperations';
+import { SAMPLE_PHOTOS_DIRECTORY } from '@dev/testing/sampleLibrary';
+import { selectFiles } from '../support/browser';
+import { pressDialogButton } from '../support/fileOperations';
+import { test } from '../support/screenshots';
+import { openSource } from '../support/sources';
+
+const NAMES = ['sea-cliffs.jpg', 'beach-boardwalk.jpg', 'DJI_0412.jpg'];
+
+test('change date', async ({ page, device, launchApp, capture }) => {
+  const { services, addLibrary } = await launchWithLibraries(device);
+  const copyOf = path.join(SAMPLE_PHOTOS_DIRECTORY, 'Coast');
+  const library = await addLibrary({}, { name: 'Travel', copyOf });
+  await services.dates.setDate(await library.getRowIds('DJI_0412.jpg'), '2026-07');
+  await launchApp();
+  await openSource(page, 'Travel');
+  await selectFiles(page, NAMES);
+  await page.getByRole('button', { name: 'More', exact: true }).click();
+  await pressDialogButton(page, 'Change date');
+  await page.getByLabel('Year').fill('1965');
+  await page.getByLabel('Day').fill('31');
+  await capture('dates-invalid');
+  await pressDialogButton(page, 'Month: Unknown');
+  await page.getByRole('radio', { name: 'July' }).click();
+  await page.getByLabel('Day').fill('');
+  await capture('dates-set', { isMain: true });
+  await page.getByRole('radio', { name: 'Shift' }).click();
+  await page.getByLabel('Hours').fill('9');
+  await capture('dates-shift', { isMain: true });
+});
