@@ -1,5 +1,5 @@
 import { buildContentReset, buildRowCondition, KNOWN_FILE_COLUMNS } from './listingRepository';
-import { buildInCondition, buildUpdate } from './sql';
+import { buildDescendantCondition, buildInCondition, buildUpdate } from './sql';
 
 /** The tables with a `row_id` whose rows a copy of a file inherits, parents first. */
 const INHERITED_TABLE_NAMES = ['file_features', 'file_keywords', 'embeddings', 'embedding_codes'];
@@ -111,5 +111,14 @@ export function createRelocationRepository(database) {
     return JSON.parse(ranks);
   }
 
-  return { buildRowCopy, getListedFields, getAgeRanks };
+  async function hasFilesBelow({ sourceId, path }) {
+    const { sql, parameters } = buildDescendantCondition('path', path);
+    const rows = await database.query(
+      `SELECT 1 FROM files WHERE source_id = ? AND ${sql} LIMIT 1`,
+      [sourceId, ...parameters],
+    );
+    return rows.length > 0;
+  }
+
+  return { buildRowCopy, getListedFields, getAgeRanks, hasFilesBelow };
 }

@@ -2,6 +2,7 @@ import { EVENTS } from '@/core/events';
 import { filterInSlices } from '@/core/slices';
 import { createDuplicateGroupRepository } from '@/database/duplicateGroupRepository';
 import { createOperationRepository } from '@/database/operationRepository';
+import { createRelocationRepository } from '@/database/relocationRepository';
 import { createDestinationBrowser } from './createDestinationBrowser';
 import { createDiskView } from './createDiskView';
 import { createOperationCommands } from './createOperationCommands';
@@ -11,6 +12,7 @@ import { createItemRunner } from './execution/createItemRunner';
 import { getStagedOriginalName, mayStageOriginal } from './execution/stagingNames';
 import { createHistoryPlanner } from './history/createHistoryPlanner';
 import { createPathFollower } from './history/createPathFollower';
+import { describeEmptiedDirectories } from './history/emptiedDirectories';
 import { hasFailed } from './items';
 import { getSibling } from './locations';
 import { listFileResults } from './operationRecords';
@@ -58,7 +60,18 @@ export function createFileOperationService({
     scheduler,
     sources,
   });
-  const queue = createOperationQueue({ display, events, repository, runItems, scheduler, sources });
+  const { hasFilesBelow } = createRelocationRepository(database);
+  const describeEmptied = (items) =>
+    describeEmptiedDirectories({ disk: openDisk(), hasFilesBelow, scheduler }, items);
+  const queue = createOperationQueue({
+    describeEmptied,
+    display,
+    events,
+    repository,
+    runItems,
+    scheduler,
+    sources,
+  });
   const { requestPlanners, ...plannerParts } = createPlanners({
     database,
     files,

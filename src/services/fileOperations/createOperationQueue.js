@@ -32,6 +32,7 @@ function findStaleLocations({ action, from, to, kept, rowId, contents, state, er
 
 /** Runs stored operations one at a time, and recovers those that were interrupted. */
 export function createOperationQueue({
+  describeEmptied,
   display,
   events,
   repository,
@@ -93,13 +94,25 @@ export function createOperationQueue({
     }
   }
 
+  /** They only help a later Undo, so a source that cannot be listed does not fail the move. */
+  async function findEmptiedDirectories({ kind, undoneId }, items) {
+    if (kind !== 'move' || undoneId !== null) {
+      return [];
+    }
+    const [outcome] = await Promise.allSettled([describeEmptied(items)]);
+    return outcome.value ?? [];
+  }
+
   async function runLockedOperation(operation, options) {
     const journal = await openJournal({ repository, scheduler }, operation.id);
     if (isInProgress(operation)) {
       await saveOperations([{ ...operation, state: 'running' }]);
     }
     await runItems(journal, { ...options, stalledWrites });
-    const finishedOperation = await finishOperation(scheduler, operation, journal.getItems());
+    const finishedOperation = {
+      ...(await finishOperation(scheduler, operation, journal.getItems())),
+      emptiedDirectories: await findEmptiedDirectories(operation, journal.getItems()),
+    };
     await requestScans(journal.getItems());
     await recordDirectoryMove(finishedOperation);
     await saveOperations([finishedOperation, ...(await getUndoneOperations(finishedOperation))]);

@@ -75,6 +75,16 @@ describe('directories and names', () => {
     ]);
   });
 
+  test('files by the date that the user has set', async () => {
+    const context = await arrangeFiling({ 'a.jpg': await buildPhoto(1, JULY) });
+    const { services, card, drive, runFiling } = context;
+    await services.dates.setDate(await card.getRowIds('a.jpg'), '1965-03');
+
+    await runFiling('move', { baseName: '<date>' });
+
+    expect(drive.listFiles()).toEqual(['1965/03/1965-03.jpg']);
+  });
+
   test('separates files that share only their stem', async () => {
     const { drive, runFiling } = await arrangeFiling({
       'a.jpg': await buildPhoto(1, JULY),

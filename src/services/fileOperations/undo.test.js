@@ -142,6 +142,39 @@ describe('after a directory was renamed', () => {
     },
   );
 
+  async function emptyTrip() {
+    const context = await launchWithLibrary(['Trip/Day/a.jpg', 'Trip/Work/c.jpg', 'Old/1/d.jpg']);
+    const { library, operations, runPlan } = context;
+    const rowIds = await library.getRowIds('Trip/Day/a.jpg', 'Old/1/d.jpg');
+    const destination = library.locate('Trip/Work');
+    return {
+      ...context,
+      operation: await runPlan(operations.planTransfer('move', rowIds, destination)),
+    };
+  }
+
+  test('returns files to origins without photos that another app renamed', async () => {
+    const context = await emptyTrip();
+    RENAMERS['another app'](context, 'Trip/Day', 'Trip/Rome');
+    RENAMERS['another app'](context, 'Old', 'Archive');
+
+    await context.operations.undoOperation(context.operation.id);
+
+    const expectedPaths = ['Archive/1/d.jpg', 'Trip/Rome/a.jpg', 'Trip/Work/c.jpg'];
+    expect(context.library.listFiles()).toEqual(expectedPaths);
+  });
+
+  test('does not take a renamed destination for a deleted origin', async () => {
+    const context = await emptyTrip();
+    fs.rmdirSync(context.library.getHostPath('Trip/Day'));
+    RENAMERS['another app'](context, 'Trip/Work', 'Trip/Jobs');
+
+    await context.operations.undoOperation(context.operation.id);
+
+    const expectedPaths = ['Old/1/d.jpg', 'Trip/Day/a.jpg', 'Trip/Jobs/c.jpg'];
+    expect(context.library.listFiles()).toEqual(expectedPaths);
+  });
+
   test('gives its subdirectory the old name', async () => {
     const { library, operations, renameDirectory } = await launchWithLibrary(['Trip/1/a.jpg']);
     const operation = await renameDirectory('Trip/1', 'Rome');

@@ -3,6 +3,7 @@ import { toFileId } from '@/core/fileIdentity';
 import { getBaseName } from '@/core/paths';
 import { forEachInSlices, mapInSlices } from '@/core/slices';
 import { getChild, getParent, isLocationWithin, rebaseLocation } from '../locations';
+import { findRenamedDirectory } from './emptiedDirectories';
 
 /** Returns where `directory` is after `moves`, or null when one of them deleted it. */
 function applyMoves(directory, moves) {
@@ -65,9 +66,25 @@ export function createPathFollower({ files, indexing, repository, scheduler, sou
     return record;
   }
 
-  async function readItems(operation) {
+  async function readMapping(operation) {
     await pendingRecords;
-    const mapping = createPathMapping(await repository.getLaterDirectoryMoves(operation));
+    return createPathMapping(await repository.getLaterDirectoryMoves(operation));
+  }
+
+  async function recordEmptiedRenames(disk, operation) {
+    let mapping = await readMapping(operation);
+    for (const description of operation.emptiedDirectories ?? []) {
+      const from = mapping.followDirectory(description.location);
+      const to = await findRenamedDirectory(disk, { ...description, location: from });
+      if (to) {
+        await recordOutsideMove({ from, to });
+        mapping = await readMapping(operation);
+      }
+    }
+  }
+
+  async function readItems(operation) {
+    const mapping = await readMapping(operation);
     const storedItems = await repository.getItems(operation.id);
     return { mapping, items: await mapInSlices(scheduler, storedItems, mapping.followItem) };
   }
@@ -96,6 +113,7 @@ export function createPathFollower({ files, indexing, repository, scheduler, sou
    * that lacks one of the directories is scanned first. Rejects when a source is unreachable.
    */
   async function followOperation(disk, operation, signal) {
+    await recordEmptiedRenames(disk, operation);
     const followed = await readItems(operation);
     const staleSourceIds = await findStaleSourceIds(disk, followed.items);
     if (staleSourceIds.length === 0) {

@@ -8,6 +8,7 @@ import { getChild, getSibling, isSameLocation, toFoldedId } from '../locations';
 import { createContentFinder } from './createContentFinder';
 import { createNeighborCheck, toStemKey } from './createNeighborCheck';
 import { getNewNames } from './groupNames';
+import { orderMoves } from './orderMoves';
 
 const GROUPS_PER_SLICE = 25;
 
@@ -70,7 +71,7 @@ async function collectOriginIds(scheduler, groups) {
  * renamed, a `targetStem`. A group gets the first suffix under which no member takes an existing
  * name or is tied to another photo, and its items then have `isConflict`. A copy, or a sidecar, may
  * have the name of an identical file; its item has `isPresent`. `freedIds` are the folded ids of
- * the files that will have left before their names are needed.
+ * the files that will have left before their names are needed; moves are ordered for that.
  *
  * With `joinsPresentPhotos`, a photo whose content is in its target directory under any name is not
  * doubled: the rest of its group joins that file, and a move only removes the original.
@@ -78,12 +79,19 @@ async function collectOriginIds(scheduler, groups) {
 export async function assignTargets({ disk, files, scheduler }, groups, options) {
   const { action, freedIds = new Set(), joinsPresentPhotos, usesIndexedHashes } = options;
   const { signal, onProgress } = options;
+  let usesFreedName = false;
+
+  function isFreed(location) {
+    const isFreedName = freedIds.has(toFoldedId(location));
+    usesFreedName ||= isFreedName;
+    return isFreedName;
+  }
+
   const leavingGroups = joinsPresentPhotos && action === 'move' ? groups : [];
   const leavingIds = await collectOriginIds(scheduler, leavingGroups);
   const contentFinder =
     joinsPresentPhotos &&
     createContentFinder({ disk, files, scheduler }, { leavingIds, usesIndexedHashes });
-  const isFreed = (location) => freedIds.has(toFoldedId(location));
   const neighborCheck = createNeighborCheck({ disk, files, isFreed, scheduler });
   const originsByTargetId = new Map();
   const nextCopyNumbers = new Map();
@@ -193,5 +201,6 @@ export async function assignTargets({ disk, files, scheduler }, groups, options)
   }
   // A sidecar that several groups share is copied for each, and removed after the last.
   keptSidecarIds.forEach((fileId) => unusedSidecarsById.delete(fileId));
-  return items.concat([...unusedSidecarsById.values()].map(buildSidecarRemoval));
+  const allItems = items.concat([...unusedSidecarsById.values()].map(buildSidecarRemoval));
+  return usesFreedName ? scheduler.run(orderMoves(allItems), { signal }) : allItems;
 }

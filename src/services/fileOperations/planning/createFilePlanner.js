@@ -8,7 +8,6 @@ import { assignTargets } from './assignTargets';
 import { getRowId } from './createFileLoader';
 import { assertDatesAreRead, createGroupNamer, getCaptureTime, getFilingPath } from './filingRules';
 import { sortForNumbering } from './groupNames';
-import { orderMoves } from './orderMoves';
 import { addDirectoryItems, resolveTargetDirectories } from './targetDirectories';
 
 const NO_FILING = { scheme: 'none', baseName: '' };
@@ -64,7 +63,7 @@ export function createFilePlanner({
     const renameOptions = { ...options, action: 'move', freedIds };
     const items = await assignTargets({ disk, files, scheduler }, groups, renameOptions);
     await assertValidNames(items);
-    return scheduler.run(orderMoves(items), { signal: options?.signal });
+    return items;
   }
 
   /** `naming` is `{ baseName, firstNumber, order }`, and `baseName` is a name pattern. */
