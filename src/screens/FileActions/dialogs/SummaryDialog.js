@@ -40,12 +40,18 @@ function FailureReason({ failures }) {
   );
 }
 
+/** Shows each reason among `failures`, which have `from` and `errorCode`, with its files. */
+export function FailureList({ failures }) {
+  return [...new Set(failures.map(getReason))].map((reason) => (
+    <FailureReason key={reason} failures={failures.filter((item) => getReason(item) === reason)} />
+  ));
+}
+
 /** Lists the `failures` of an operation by reason. Closes with retry, undo or undefined. */
 export function SummaryDialog({ operation, failures, onClose }) {
   const { t } = useTranslation();
   const { formatCounts, formatUndoTitle } = useOperationTexts();
   const { kind, directory, undoneId } = operation;
-  const reasons = [...new Set(failures.map(getReason))];
   const keepsOriginals = kind === 'move' && directory?.from.sourceId !== directory?.to.sourceId;
 
   return (
@@ -54,12 +60,7 @@ export function SummaryDialog({ operation, failures, onClose }) {
       onDismiss={onClose}
     >
       {operation.totalCount > 1 && <AppText>{formatCounts(operation)}</AppText>}
-      {reasons.map((reason) => (
-        <FailureReason
-          key={reason}
-          failures={failures.filter((item) => getReason(item) === reason)}
-        />
-      ))}
+      <FailureList failures={failures} />
       {keepsOriginals && <AppText>{t('operations:summary.originalKept')}</AppText>}
       {canRetryOperation(operation) && (
         <Button variant="primary" title={t('operations:retry')} onPress={() => onClose('retry')} />
