@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
+import { countPromptCharacters, MAX_PROMPT_LENGTH } from '@/core/embeddingProtocol';
 
 export const LAYOUT_SORTS = ['color-strip', 'color-map', 'similarity-strip', 'similarity-map'];
 const FIELD_SORTS = ['name', 'date', 'size', 'aspect', 'camera', 'lens', 'iso', 'keyword', 'tag'];
@@ -17,6 +18,7 @@ Indexes each directory with the app's services and prints JSON. No file in them 
                                 ${LAYOUT_SORTS.join(', ')}
   --compare                     With two directories: the files of the first that the second lacks
   --share-directory <directory> Write what Share would hand over for all files
+  --search <prompt>             List the results of the Text tab, best first
   --help                        Print this text`;
 
 const OPTIONS = {
@@ -26,6 +28,7 @@ const OPTIONS = {
   sort: { type: 'string' },
   compare: { type: 'boolean' },
   'share-directory': { type: 'string' },
+  search: { type: 'string' },
   help: { type: 'boolean' },
 };
 
@@ -33,6 +36,15 @@ function assertChoice(optionName, value, choices) {
   if (value !== undefined && !choices.includes(value)) {
     throw new RangeError(
       `--${optionName} must be one of ${choices.join(', ')}, received "${value}"`,
+    );
+  }
+}
+
+function assertPrompt(prompt) {
+  const characterCount = prompt === undefined ? 1 : countPromptCharacters(prompt);
+  if (characterCount < 1 || characterCount > MAX_PROMPT_LENGTH) {
+    throw new RangeError(
+      `--search must have 1 to ${MAX_PROMPT_LENGTH} characters, received ${characterCount}`,
     );
   }
 }
@@ -106,6 +118,7 @@ export function parseOptions(args) {
   }
   assertChoice('duplicates', values.duplicates, LEVELS);
   assertChoice('sort', values.sort, [...FIELD_SORTS, ...LAYOUT_SORTS]);
+  assertPrompt(values.search);
   if (values.csv !== undefined && values.duplicates === undefined) {
     throw new RangeError('--csv needs --duplicates');
   }
@@ -129,5 +142,6 @@ export function parseOptions(args) {
     level: values.duplicates,
     sortKey: values.sort,
     comparesDirectories: values.compare,
+    prompt: values.search?.trim(),
   };
 }

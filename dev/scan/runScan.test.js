@@ -140,3 +140,15 @@ test('--compare lists the files of the first directory whose content the second 
 test('--compare refuses a single directory', async () => {
   expect((await runCommand(createDirectory({}), '--compare')).exitCode).toBe(2);
 });
+
+test('--search lists the files that match every term first', async () => {
+  const directory = createDirectory(await buildImages(['Été/café.jpg', 'café.jpg', 'fox.jpg']));
+
+  const { sources, resultFileIds } = await getReport(directory, '--search', 'cafe ete');
+
+  expect(resultFileIds).toEqual([`${sources[0].id}/Été/café.jpg`, `${sources[0].id}/café.jpg`]);
+});
+
+test('--search refuses a blank prompt', async () => {
+  expect((await runCommand(createDirectory({}), '--search', ' ')).exitCode).toBe(2);
+});

@@ -53,6 +53,12 @@ async function compareSources({ backups }, sourceIds, filesByRowId) {
   };
 }
 
+async function findResultFileIds({ search }, filesByRowId, prompt) {
+  const scope = { type: 'rows', rowIds: [...filesByRowId.keys()] };
+  const { rowIds } = await search.runQuery({ type: 'text', scope, payload: { prompt } });
+  return rowIds.map((rowId) => filesByRowId.get(rowId).id);
+}
+
 async function scanOnDevice(device, options) {
   const accessTokens = options.directories.map((directory) =>
     device.grantAccess(device.addVolume({ directory })),
@@ -64,6 +70,7 @@ async function scanOnDevice(device, options) {
 
   const sourceIds = await Promise.all(accessTokens.map((token) => startScan(services, token)));
   await services.indexing.waitUntilIdle();
+  await services.search.waitUntilIdle();
   if (backgroundErrors.length > 0) {
     throw backgroundErrors[0];
   }
@@ -78,6 +85,8 @@ async function scanOnDevice(device, options) {
     ...(options.shareDirectory && {
       sharedFiles: await shareFiles(services, filesByRowId.keys(), options),
     }),
+    resultFileIds:
+      options.prompt && (await findResultFileIds(services, filesByRowId, options.prompt)),
   };
 }
 

@@ -1,9 +1,7 @@
-import { SAMPLE_SIZE } from '@/algorithms/perceptualHash';
 import { CALL_TIMEOUT_MS, getTransferTimeout } from '@/core/timeouts';
 import { HEADER_BYTES, MAX_BLOCK_BYTES } from '@/formats/limits';
 import { readMediaInfo } from '@/formats/readMediaInfo';
-import { readResizedImage } from '../readResizedImage';
-import { decodeFeatures } from './decodeFeatures';
+import { sampleThumbnail } from '../sampleThumbnail';
 
 export const THUMBNAIL_SIZE = 384;
 
@@ -74,22 +72,6 @@ export function createMediaReader({
     return { info: { ...info, sizeBytes }, headerHash: await hasher.hashBytes(header) };
   }
 
-  /** Samples the thumbnail, not the original, whose subsampled decode aliases on Android. */
-  async function sampleThumbnail(thumbnailUri) {
-    const pngBytes = await readResizedImage(
-      { appStorage, imageProcessor },
-      {
-        uri: thumbnailUri,
-        width: SAMPLE_SIZE,
-        height: SAMPLE_SIZE,
-        mode: 'stretch',
-        format: 'png',
-        quality: 100,
-      },
-    );
-    return decodeFeatures(pngBytes);
-  }
-
   /** Returns the URI of a temporary JPEG, which the caller moves or deletes. */
   async function renderThumbnail(file) {
     const decodingMs =
@@ -101,7 +83,7 @@ export function createMediaReader({
   /** Deletes the thumbnail when it cannot be sampled. */
   async function computeFeatures(thumbnailUri) {
     try {
-      return await sampleThumbnail(thumbnailUri);
+      return await sampleThumbnail({ appStorage, imageProcessor }, thumbnailUri);
     } catch (error) {
       await appStorage.deleteEntry(thumbnailUri);
       throw error;

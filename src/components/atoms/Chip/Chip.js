@@ -9,6 +9,7 @@ import { useStyles } from './styles';
 export function Chip({
   title,
   icon,
+  leading,
   trailingIcon,
   variant = 'plain',
   label = title,
@@ -21,7 +22,12 @@ export function Chip({
   return (
     <Touchable label={label} style={[styles.target, style]} {...touchableProps}>
       <View style={[styles.chip, variant === 'inverted' && styles.inverted]}>
-        {variant === 'hatched' && <Hatching />}
+        {variant === 'hatched' && (
+          <View style={styles.hatchedEdge}>
+            <Hatching color="accent" />
+          </View>
+        )}
+        {leading}
         {icon && <Icon name={icon} size={18} color={color} />}
         <AppText variant="chip" color={color} numberOfLines={1} style={styles.title}>
           {title}

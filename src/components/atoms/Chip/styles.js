@@ -13,5 +13,6 @@ export const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.background,
   },
   inverted: { backgroundColor: colors.foreground },
+  hatchedEdge: { alignSelf: 'stretch', width: 16, marginLeft: -10 },
   title: { flexShrink: 1 },
 }));

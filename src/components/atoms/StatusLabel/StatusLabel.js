@@ -15,7 +15,11 @@ export function StatusLabel({ title, variant = 'plain', style }) {
   const styles = useStyles();
   return (
     <View style={[styles.label, styles[variant], style]}>
-      {variant === 'hatched' && <Hatching />}
+      {variant === 'hatched' && (
+        <View style={styles.hatchedEdge}>
+          <Hatching color="accent" />
+        </View>
+      )}
       <AppText variant="smallLabel" color={TEXT_COLORS[variant]} numberOfLines={1}>
         {title}
       </AppText>

@@ -10,5 +10,7 @@ export const useStyles = createStylesHook((colors) => ({
     ...TILT.label,
   },
   accent: { backgroundColor: colors.accent },
+  hatched: { paddingLeft: 21 },
+  hatchedEdge: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 16 },
   danger: { backgroundColor: colors.danger },
 }));
