@@ -1,0 +1,160 @@
+import { Mutex } from 'async-mutex';
+import { CodedError, throwIfCancelled } from '@/core/errors';
+import { EVENTS } from '@/core/events';
+import { toFileId } from '@/core/fileIdentity';
+import { forEachBatch } from '@/core/slices';
+import { getTransferTimeout } from '@/core/timeouts';
+import { toWallClock } from '@/core/wallClock';
+import {
+  buildEntryDelete,
+  buildEntryInsert,
+  buildPhotoMerge,
+  createTransferRepository,
+} from '@/database/transferRepository';
+import { createEntryMatcher } from './createEntryMatcher';
+import { createExporter } from './createExporter';
+import { checkExportHeader, formatExport, parseExport } from './exportFormat';
+
+const BATCH_SIZE = 200;
+const HEADER_BYTES = 256;
+
+/** Export and Import of user data: docs/transfer.md. */
+export function createTransferService({
+  appStorage,
+  database,
+  duplicates,
+  events,
+  files,
+  fileSystem,
+  hasher,
+  indexing,
+  scheduler,
+  sharing,
+  sources,
+  userData,
+}) {
+  const repository = createTransferRepository(database);
+  const parts = { database, repository, scheduler, sources };
+  const collectEntries = createExporter({ ...parts, duplicates, indexing, userData });
+  const matcher = createEntryMatcher({ ...parts, files });
+  const mutex = new Mutex();
+
+  /** Resolves with the argument of shareExport. */
+  async function buildExport({ signal, onProgress } = {}) {
+    const entries = await collectEntries({ signal, onProgress });
+    if (entries.photoTexts.length === 0 && entries.directoryTexts.length === 0) {
+      throw new CodedError('NOTHING_TO_EXPORT', 'There is no user data');
+    }
+    const [day] = toWallClock(Date.now()).split('T');
+    return { fileName: `proofsheet-${day}.json`, text: await formatExport(hasher, entries) };
+  }
+
+  /** A slot that is in use stays, and so does the slot that the target has already. */
+  async function fillSlot(slot, targetType, { sourceId, path }) {
+    const targetId = toFileId({ sourceId, path });
+    const isTaken = (favorite) => favorite.slot === slot || favorite.targetId === targetId;
+    if (slot !== undefined && !userData.getFavorites().some(isTaken)) {
+      await userData.assignSlot(slot, { targetType, sourceId, path });
+    }
+  }
+
+  /** An entry is deleted last, and every step before that can be repeated. */
+  async function applyPhotos(entryIds) {
+    const matches = await matcher.matchPhotos(await repository.getEntries(entryIds));
+    for (const { photo, file } of matches) {
+      await fillSlot(photo.slot, 'file', file);
+    }
+    if (matches.length > 0) {
+      await userData.commitChange([
+        ...buildPhotoMerge(matches.map(({ photo, file }) => ({ photo, rowId: file.rowId }))),
+        buildEntryDelete(matches.map(({ entryId }) => entryId)),
+      ]);
+    }
+  }
+
+  /** Where several directories fit equally, each is protected. */
+  async function applyDirectory({ entryId, entry }) {
+    const locations = await matcher.matchDirectory(entry);
+    if (locations.length > 0) {
+      for (const location of entry.isProtected ? locations : []) {
+        await duplicates.addDirectoryRule({ ...location, kind: 'protected' });
+      }
+      await fillSlot(entry.slot, 'directory', locations[0]);
+      await database.executeBatch([buildEntryDelete([entryId])]);
+    }
+  }
+
+  async function applyEntries(onProgress) {
+    const directoryIds = await repository.getEntryIds('directory');
+    const photoIds = await repository.getEntryIds('photo');
+    if (directoryIds.length > 0 || photoIds.length > 0) {
+      for (const row of await repository.getEntries(directoryIds)) {
+        await applyDirectory(row);
+      }
+      await forEachBatch(photoIds, { batchSize: BATCH_SIZE, scheduler, onProgress }, applyPhotos);
+      events.emit(EVENTS.importedEntriesChanged);
+    }
+  }
+
+  /** Another kind of file is refused by its first bytes, however large it is. */
+  async function readExport(uri) {
+    const readHeader = fileSystem.readRange(uri, 0, HEADER_BYTES);
+    checkExportHeader(await scheduler.withTimeout(readHeader, getTransferTimeout(0)));
+    const copyUri = `${appStorage.cacheDirectoryUri}/import.json`;
+    try {
+      await appStorage.importFile(uri, copyUri);
+      return await appStorage.readFile(copyUri);
+    } finally {
+      await appStorage.deleteEntry(copyUri);
+    }
+  }
+
+  /**
+   * Merges the export at `uri`, and resolves with its `photoCount` and `directoryCount`, and the
+   * `waitingCounts` of all imports. Nothing changes unless the whole file is valid. Once it is
+   * stored, `signal` has no effect.
+   */
+  async function importFile(uri, { signal, onProgress } = {}) {
+    const bytes = await readExport(uri);
+    const { photoTexts, directoryTexts } = await parseExport({ hasher, scheduler }, bytes, {
+      signal,
+    });
+    throwIfCancelled(signal);
+    await database.executeBatch([
+      ...buildEntryInsert('photo', photoTexts),
+      ...buildEntryInsert('directory', directoryTexts),
+    ]);
+    await applyEntries(onProgress);
+    return {
+      photoCount: photoTexts.length,
+      directoryCount: directoryTexts.length,
+      waitingCounts: await repository.countEntries(),
+    };
+  }
+
+  async function discardWaitingEntries() {
+    await repository.deleteEntries();
+    events.emit(EVENTS.importedEntriesChanged);
+  }
+
+  const serializeCalls =
+    (method) =>
+    (...parameters) =>
+      mutex.runExclusive(() => method(...parameters));
+
+  events.on(EVENTS.sourceIndexed, () =>
+    mutex
+      .runExclusive(() => applyEntries())
+      .catch((error) => events.emit(EVENTS.backgroundError, error)),
+  );
+
+  return {
+    buildExport: serializeCalls(buildExport),
+    shareExport: (file) => sharing.shareText({ ...file, mimeType: 'application/json' }),
+    pickFile: () => fileSystem.pickFile({ kind: 'any' }),
+    importFile: serializeCalls(importFile),
+    countWaitingEntries: repository.countEntries,
+    discardWaitingEntries: serializeCalls(discardWaitingEntries),
+    waitUntilIdle: serializeCalls(() => {}),
+  };
+}
