@@ -9,7 +9,8 @@ const LEVELS = ['exact', 'near', 'loose'];
 
 export const USAGE = `Usage: npm run -s scan -- <directory>... [options]
 
-Indexes each directory with the app's services and prints JSON. No file in them is changed.
+Indexes each directory with the app's services and prints JSON. Without --write-sidecars, no file
+in them is changed.
 
   --data-directory <directory>  Keep the index here between runs (default: temporary)
   --duplicates <level>          ${LEVELS.join(', ')}
@@ -19,6 +20,7 @@ Indexes each directory with the app's services and prints JSON. No file in them 
   --compare                     With two directories: the files of the first that the second lacks
   --share-directory <directory> Write what Share would hand over for all files
   --search <prompt>             List the results of the Text tab, best first
+  --write-sidecars              Save the index's tags, ratings and dates to XMP sidecars
   --help                        Print this text`;
 
 const OPTIONS = {
@@ -29,6 +31,7 @@ const OPTIONS = {
   compare: { type: 'boolean' },
   'share-directory': { type: 'string' },
   search: { type: 'string' },
+  'write-sidecars': { type: 'boolean' },
   help: { type: 'boolean' },
 };
 
@@ -141,6 +144,7 @@ export function parseOptions(args) {
     shareDirectory: parseOptional(values['share-directory'], parseShareDirectory),
     level: values.duplicates,
     sortKey: values.sort,
+    writesSidecars: values['write-sidecars'],
     comparesDirectories: values.compare,
     prompt: values.search?.trim(),
   };

@@ -24,7 +24,12 @@ export async function runScan(args, { stdout, stderr }) {
     for (const { name, status, errorCode } of unfinishedSources) {
       stderr.write(`scan: source "${name}" has status ${status}, code ${errorCode}\n`);
     }
-    return unfinishedSources.length === 0 ? EXIT_CODES.success : EXIT_CODES.failure;
+    const sidecarFailures = report.sidecars?.failures ?? [];
+    for (const { fileId, errorCode } of sidecarFailures) {
+      stderr.write(`scan: the sidecar of "${fileId}" was not written, code ${errorCode}\n`);
+    }
+    const hasFailed = unfinishedSources.length > 0 || sidecarFailures.length > 0;
+    return hasFailed ? EXIT_CODES.failure : EXIT_CODES.success;
   } catch (error) {
     stderr.write(`scan: ${error.code ? error.message : error.stack}\n`);
     return EXIT_CODES.failure;

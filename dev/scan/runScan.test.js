@@ -1,8 +1,10 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import { createDevice } from '../standIns/createDevice';
 import { buildImage, buildImages } from '../testing/buildImage';
 import { buildJpeg } from '../testing/formats/buildImageFiles';
 import { buildExif } from '../testing/formats/buildMetadata';
+import { launchServices } from '../testing/launchServices';
 import { createTemporaryDirectory, listFiles, writeFiles } from '../testing/temporaryDirectory';
 import { runScan } from './runScan';
 
@@ -151,4 +153,19 @@ test('--search lists the files that match every term first', async () => {
 
 test('--search refuses a blank prompt', async () => {
   expect((await runCommand(createDirectory({}), '--search', ' ')).exitCode).toBe(2);
+});
+
+test('--write-sidecars saves the tags of the data directory', async () => {
+  const directory = createDirectory(await buildImages(['a.jpg', 'b.jpg']));
+  const dataDirectory = createTemporaryDirectory();
+  const args = [directory, '--data-directory', dataDirectory];
+  const [source] = (await getReport(...args)).sources;
+  const { device, services } = await launchServices(createDevice({ dataDirectory }));
+  await services.tags.addTag([(await services.files.findFile(source.id, 'a.jpg')).rowId], 'Keep');
+  await device.shutDown();
+
+  const report = await getReport(...args, '--write-sidecars');
+
+  expect(report.sidecars).toEqual({ savedCount: 1, failures: [] });
+  expect(listFiles(directory)).toEqual(['a.jpg', 'a.jpg.xmp', 'b.jpg']);
 });

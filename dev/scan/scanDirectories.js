@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import { EVENTS } from '@/core/events';
+import { toFileId } from '@/core/fileIdentity';
 import { createServices, startServices } from '@/services/createServices';
 import { createDevice } from '../standIns/createDevice';
 import { LAYOUT_SORTS } from './parseOptions';
@@ -16,6 +17,26 @@ async function startScan({ sources, indexing }, accessToken) {
   }
   indexing.scanSource(knownSource.id);
   return knownSource.id;
+}
+
+async function waitUntilScanned({ indexing, search, sidecars }) {
+  await indexing.waitUntilIdle();
+  await search.waitUntilIdle();
+  await sidecars.waitUntilIdle();
+}
+
+/** Returns `{ savedCount, failures }`, once the index has read the new sidecars. */
+async function writeSidecars(services, sourceIds) {
+  const report = { savedCount: 0, failures: [] };
+  for (const sourceId of sourceIds) {
+    const result = await services.sidecars.saveSidecars({ type: 'source', sourceId });
+    report.savedCount += result.savedCount;
+    for (const { from, errorCode } of result.failures) {
+      report.failures.push({ fileId: toFileId(from), errorCode });
+    }
+  }
+  await waitUntilScanned(services);
+  return report;
 }
 
 async function findGroups({ duplicates }, sourceIds, { level, csvPath }) {
@@ -69,8 +90,8 @@ async function scanOnDevice(device, options) {
   await startServices(services);
 
   const sourceIds = await Promise.all(accessTokens.map((token) => startScan(services, token)));
-  await services.indexing.waitUntilIdle();
-  await services.search.waitUntilIdle();
+  await waitUntilScanned(services);
+  const sidecars = options.writesSidecars && (await writeSidecars(services, sourceIds));
   if (backgroundErrors.length > 0) {
     throw backgroundErrors[0];
   }
@@ -81,6 +102,7 @@ async function scanOnDevice(device, options) {
     files: [...filesByRowId.values()],
     groups: options.level ? await findGroups(services, sourceIds, options) : [],
     layout: options.sortKey ? await computeLayout(services, filesByRowId, options.sortKey) : null,
+    ...(sidecars && { sidecars }),
     ...(options.comparesDirectories && (await compareSources(services, sourceIds, filesByRowId))),
     ...(options.shareDirectory && {
       sharedFiles: await shareFiles(services, filesByRowId.keys(), options),

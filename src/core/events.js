@@ -18,6 +18,8 @@ export const EVENTS = Object.freeze({
    * `isStructural` means that rows were added, removed or moved, or that sort fields changed.
    */
   filesChanged: 'filesChanged',
+  /** Imported data has found its photos, or has started or stopped waiting for them. */
+  importedEntriesChanged: 'importedEntriesChanged',
   /** The index is new and empty, after Clear index or a rebuild. */
   indexCleared: 'indexCleared',
   /** A damaged index was replaced. */

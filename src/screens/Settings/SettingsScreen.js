@@ -3,6 +3,7 @@ import { AppText } from '@/components/atoms';
 import { ListRow, ScreenHeader, Section } from '@/components/molecules';
 import { ScrollBody, TabScreenLayout } from '@/components/templates';
 import { AiSearchSetting } from '@/screens/Search/AiSearchSetting';
+import { TransferSection } from '@/screens/Transfer/TransferSection';
 import packageManifest from '../../../package.json';
 import { IndexSection } from './IndexSection';
 import { PreferenceSection } from './PreferenceSection';
@@ -19,6 +20,7 @@ export function SettingsScreen({ navigation }) {
           <AiSearchSetting />
         </Section>
         <PreferenceSection />
+        <TransferSection />
         <IndexSection />
         <Section title={t('settings:sections.about')}>
           <ListRow title={t('settings:version')} value={packageManifest.version} />

@@ -51,6 +51,7 @@ export function getMenuActionNames(source) {
   return [
     ...getSourceState(source).actionNames,
     ...(countUnreadableItems(source) > 0 ? ['showUnreadable'] : []),
+    ...(source.errorCode === null && source.fileCount > 0 ? ['saveSidecars'] : []),
     'rename',
     'favorite',
     'remove',

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useOverlays, useProgressDialog, useToast } from '@/components/hooks';
 import { ConfirmDialog, MenuSheet } from '@/components/molecules';
 import { useFavoriteActions } from '@/screens/Favorites/useFavoriteActions';
+import { useSaveSidecars } from '@/screens/Sidecars/useSaveSidecars';
 import { useAppServices, useAppStores } from '@/store/AppContext';
 import { RenameSourceDialog } from './RenameSourceDialog';
 import { getMenuActionNames } from './sourceStates';
@@ -20,6 +21,7 @@ const ACTION_ICONS = {
   showUnreadable: 'file-alert-outline',
   rename: 'pencil-outline',
   favorite: 'bookmark-outline',
+  saveSidecars: 'content-save-outline',
   remove: 'folder-remove-outline',
 };
 
@@ -33,6 +35,7 @@ export function useSourceActions(source) {
   const { showError } = useToast();
   const runWithProgress = useProgressDialog();
   const { assignFavorite } = useFavoriteActions();
+  const saveSidecars = useSaveSidecars();
   const removeSource = useRemoveSource(source);
   const { id: sourceId, name } = source;
 
@@ -76,6 +79,7 @@ export function useSourceActions(source) {
     showUnreadable: async () => navigation.push('UnreadableFiles', { sourceId }),
     rename: () => showOverlay(RenameSourceDialog, { source }),
     favorite: () => assignFavorite({ targetType: 'directory', sourceId, path: '' }),
+    saveSidecars: () => saveSidecars({ type: 'source', sourceId }),
     remove: removeSource,
   };
 
