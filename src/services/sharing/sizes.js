@@ -1,5 +1,3 @@
-import { splitFileName } from '@/core/paths';
-
 /** The long side of a photo that is not shared at its original size. */
 export const REDUCED_SIZE = 2048;
 
@@ -14,12 +12,8 @@ export function needsResizing({ mediaType, isAnimated, isRaw, width, height }, m
 
 /** Returns `files` without each RAW file whose JPEG is among them: both would become one picture. */
 export function omitPairedRawFiles(files) {
-  const getPairKey = ({ sourceId, directoryPath, name, takenAt }) =>
-    JSON.stringify([sourceId, directoryPath, splitFileName(name).stem.toLowerCase(), takenAt]);
-  const imageKeys = new Set(
-    files.filter(({ isRaw, mediaType }) => !isRaw && mediaType === 'image').map(getPairKey),
-  );
-  return files.filter((file) => !file.isRaw || !imageKeys.has(getPairKey(file)));
+  const imageRowIds = new Set(files.filter(({ isRaw }) => !isRaw).map(({ rowId }) => rowId));
+  return files.filter(({ isRaw, tileRowId }) => !isRaw || !imageRowIds.has(tileRowId));
 }
 
 function estimateFileBytes(file, maxSize) {
