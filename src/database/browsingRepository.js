@@ -10,7 +10,7 @@ import { buildInCondition, joinConditions } from './sql';
 export const NO_LIMIT = -1;
 
 /** From this many files, a first page is found sooner along the index of the sort. */
-const LARGE_SCOPE_FILE_COUNT = 3000;
+const LARGE_SCOPE_FILE_COUNT = 1000;
 
 export function coversWholeSources(scope) {
   return (scope.type === 'all' || scope.type === 'source') && !scope.rating;
@@ -48,8 +48,8 @@ export function createBrowsingRepository(database) {
 
   /** Returns whether so many tiles are in `scope` that a scan soon meets a page of them. */
   async function isLargeScope(scope) {
-    if (scope.type === 'tag' || scope.type === 'rows') {
-      return false;
+    if (scope.type === 'rows') {
+      return scope.rowIds.length > LARGE_SCOPE_FILE_COUNT;
     }
     const conditions = [
       buildScopeCondition(scope),

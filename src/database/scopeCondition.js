@@ -66,15 +66,35 @@ function listRatingConditions(scope, { isScan }) {
     : [tileCondition];
 }
 
-function listMemberConditions(scope) {
-  const condition = buildScopeCondition(scope);
-  if (scope.showsEachFile) {
-    return [condition];
+/** Returns a select of the row ids of the files of a scope that is less than a whole source. */
+function buildRowIdSelect(scope) {
+  const { sql, parameters } = buildScopeCondition(scope);
+  return {
+    sql:
+      scope.type === 'rows'
+        ? 'SELECT value AS row_id FROM json_each(?)'
+        : `SELECT files.row_id FROM files WHERE ${sql}`,
+    parameters,
+  };
+}
+
+function listMemberConditions(scope, { isScan }) {
+  const tileConditions = scope.showsEachFile ? [] : [{ sql: IS_TILE, parameters: [] }];
+  const isLocation = scope.type !== 'tag' && scope.type !== 'rows';
+  if (isLocation && !(isScan && scope.type === 'directory')) {
+    return [buildScopeCondition(scope), ...tileConditions];
   }
-  // The files of a pair are in one directory, so only these scopes can hold a part of one.
-  return scope.type === 'tag' || scope.type === 'rows'
-    ? [buildTileCondition(condition)]
-    : [condition, { sql: IS_TILE, parameters: [] }];
+  // A scan tests row ids, which every index has, so it reads no row of the table. "+" keeps SQLite
+  // from starting with them instead.
+  const column = isScan ? '+files.row_id' : 'files.row_id';
+  const { sql, parameters } = buildRowIdSelect(scope);
+  // The files of a pair are in one directory, so only a tag or a list can hold a part of one.
+  if (isLocation || scope.showsEachFile) {
+    return [{ sql: `${column} IN (${sql})`, parameters }, ...tileConditions];
+  }
+  const tileSelect = `SELECT coalesce(tile_row_id, row_id)
+    FROM (${sql}) LEFT JOIN pair_members USING (row_id)`;
+  return [{ sql: `${column} IN (${tileSelect})`, parameters }];
 }
 
 /**
@@ -84,7 +104,7 @@ function listMemberConditions(scope) {
  */
 export function buildTileScopeCondition(scope, { isScan = false } = {}) {
   return joinConditions('AND', [
-    ...listMemberConditions(scope),
+    ...listMemberConditions(scope, { isScan }),
     ...listRatingConditions(scope, { isScan }),
   ]);
 }

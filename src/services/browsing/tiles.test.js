@@ -48,6 +48,34 @@ test('a pair is one tile in every field sort, of a source and of a directory', a
   }
 });
 
+test('the first page of a large scope starts its listing, in every field sort', async () => {
+  const files = Array.from({ length: 1400 }, (_, index) => ({
+    path: `${index < 1200 ? 'in' : 'out'}/${index >> 1}.${index % 2 ? 'nef' : 'jpg'}`,
+    sizeBytes: (index * 37) % 101,
+    rating: 1 + (index % 5),
+    keywords: [`Day ${index % 20}`],
+    tags: index >= 100 ? ['Pick'] : [],
+  }));
+  const { services, sourceId, rowIds } = await launchWithFiles(files);
+  const scopes = [
+    { type: 'directory', sourceId, path: 'in', isRecursive: true },
+    { type: 'tag', tag: 'Pick' },
+    { type: 'rows', rowIds: rowIds.slice(101) },
+    { ...ALL, rating: { minimum: 2, maximum: 5 } },
+  ];
+
+  for (const scope of scopes) {
+    for (const key of FIELD_SORT_KEYS) {
+      const sort = { key, direction: 'descending' };
+      const page = await services.browsing.getFirstPage(scope, sort);
+
+      const listing = await services.browsing.getListing(scope, sort);
+      expect(page.rowIds.length).toBeGreaterThanOrEqual(100);
+      expect(page.rowIds.join()).toBe(listing.rowIds.slice(0, page.rowIds.length).join());
+    }
+  }
+});
+
 test('a pair is one tile in every strip and map', async () => {
   const { services, getPaths } = await launchWithFiles();
 
