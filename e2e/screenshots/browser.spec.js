@@ -38,7 +38,7 @@ test('grid and selection', async ({ page, device, launchApp, capture }) => {
   await selectFiles(page, [names[0]]);
   await getButton(page, 'More').click();
   await getButton(page, 'Find similar').click();
-  await expect(page.getByText(/best matches$/)).toBeVisible();
+  await expect(page.getByText(/best match first$/)).toBeVisible();
   await capture('browser-results');
 
   await page

@@ -143,7 +143,6 @@ const SORT_BUILDERS = {
   ungrouped: buildUngroupedSort,
   tileSize: buildTileSizeSort,
   day: buildDaySort,
-  month: buildDaySort,
   shape: (field) => buildValueSort(field, { sectionKey: ASPECT_SECTION_KEY }),
   value: buildValueSort,
   firstValue: buildFirstValueSort,

@@ -12,7 +12,7 @@ import { throwIfCancelled } from '@/core/errors';
 import { EVENTS } from '@/core/events';
 import { getUnarrangedRowIds, reverseStrip } from '@/services/browsing/layoutCells';
 import { getScopeLocation } from '@/services/browsing/scopes';
-import { groupDays } from '@/services/browsing/sections';
+import { groupDays, locateSections } from '@/services/browsing/sections';
 import {
   DATE_SORT,
   isFieldSort,
@@ -261,13 +261,17 @@ export class BrowserStore {
     }
   }
 
-  readListing(signal) {
+  async readListing(signal) {
     const { browsing } = this.services;
     if (isFieldSort(this.sort)) {
       return browsing.getListing(this.scope, this.sort, { signal });
     }
-    const cells = this.layout?.rowIds ?? this.resultSet.rowIds;
-    return browsing.getArrangedListing(this.scope, cells, { signal });
+    if (this.layout) {
+      return browsing.getArrangedListing(this.scope, this.layout.rowIds, { signal });
+    }
+    const { rowIds, sections } = this.resultSet;
+    const listing = await browsing.getArrangedListing(this.scope, rowIds, { signal });
+    return { ...listing, sections: locateSections({ rowIds, sections }, listing.rowIds) };
   }
 
   async addDirectory(listingPromise) {

@@ -5,7 +5,8 @@ import { IconButton } from '@/components/atoms';
 import { useToast } from '@/components/hooks';
 import { ScreenHeader } from '@/components/molecules';
 import { getBaseName } from '@/core/paths';
-import { isFieldSort, isMapSort, isReversedStrip, RANK_SORT } from '@/services/browsing/sorts';
+import { useResultTitle } from '@/screens/Search/useResultTitle';
+import { isFieldSort, isMapSort, isReversedStrip } from '@/services/browsing/sorts';
 import { useAppStores } from '@/store/AppContext';
 import { useDirectoryActions } from './Directories/useDirectoryActions';
 import { useFormatCounts } from './useFormatCounts';
@@ -15,8 +16,9 @@ function useTitle({ resultSet, location, routeScope }) {
   const { t } = useTranslation();
   const { sources } = useAppStores();
   const formatRatingRange = useFormatRatingRange();
+  const resultTitle = useResultTitle(resultSet?.query);
   if (resultSet) {
-    return t('browser:results');
+    return resultTitle;
   }
   if (location) {
     return getBaseName(location.path) || (sources.getSource(location.sourceId)?.name ?? '');
@@ -30,9 +32,6 @@ function useTitle({ resultSet, location, routeScope }) {
 function useSubtitle({ listing, sort }) {
   const { t } = useTranslation();
   const formatCounts = useFormatCounts();
-  if (sort.key === RANK_SORT.key) {
-    return listing ? t('browser:matchCount', { count: listing.tileCount }) : t('common:loading');
-  }
   const sortName = isFieldSort(sort) ? `${sort.key}.${sort.direction}` : sort.key;
   const orderName = t(`browser:orders.${sortName}`);
   const order = isReversedStrip(sort) ? t('browser:reversed', { order: orderName }) : orderName;
@@ -66,6 +65,7 @@ function BrowserHeaderView({ browser, title: routeTitle }) {
   return (
     <ScreenHeader
       title={title}
+      titleVariant={browser.resultSet ? 'bodyStrong' : 'heading'}
       subtitle={subtitle}
       titleLabel={t('browser:directories.actions', { name: title })}
       onPressTitle={browser.directory ? () => showDirectoryMenu(browser.location) : undefined}

@@ -2,14 +2,14 @@ import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native-gesture-handler';
 import { Chip } from '@/components/atoms';
+import { MAX_RATING, NO_RATING, REJECTED_RATING } from '@/core/ratings';
 import { useFormatters } from '@/translations/useFormatters';
 import { styles } from './Directories/styles';
 import { useFormatRatingRange } from './useFormatRatingRange';
 
-const MAX_RATING = 5;
 const STARRED = { minimum: 1, maximum: MAX_RATING };
-const UNRATED = { minimum: 0, maximum: 0 };
-const REJECTED = { minimum: -1, maximum: -1 };
+const UNRATED = { minimum: NO_RATING, maximum: NO_RATING };
+const REJECTED = { minimum: REJECTED_RATING, maximum: REJECTED_RATING };
 const HIGHER_RANGES = [2, 3, 4, 5].map((minimum) => ({ minimum, maximum: MAX_RATING }));
 
 function countTiles(ratingCounts, { minimum, maximum }) {

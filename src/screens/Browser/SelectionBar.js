@@ -7,6 +7,7 @@ import { useFavoriteActions } from '@/screens/Favorites/useFavoriteActions';
 import { useFileActions } from '@/screens/FileActions/useFileActions';
 import { useSearchActions } from '@/screens/Search/useSearchActions';
 import { useShareFiles } from '@/screens/Sharing/useShareFiles';
+import { useSaveSidecars } from '@/screens/Sidecars/useSaveSidecars';
 import { useTagActions } from '@/screens/Tags/useTagActions';
 import { useAppServices } from '@/store/AppContext';
 
@@ -17,6 +18,7 @@ function SelectionBarView({ browser }) {
   const { showOverlay } = useOverlays();
   const { showError } = useToast();
   const shareFiles = useShareFiles();
+  const saveSidecars = useSaveSidecars();
   const tagActions = useTagActions();
   const fileActions = useFileActions();
   const dateActions = useDateActions();
@@ -63,6 +65,11 @@ function SelectionBarView({ browser }) {
           icon: 'calendar-edit',
           title: t('dates:action'),
           value: () => runAction(dateActions.changeDate),
+        },
+        {
+          icon: 'content-save-outline',
+          title: t('sidecars:action'),
+          value: () => runAction((rowIds) => saveSidecars({ type: 'rows', rowIds })),
         },
         {
           icon: 'bookmark-outline',

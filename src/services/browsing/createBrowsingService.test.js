@@ -5,7 +5,7 @@ import { insertFiles } from '@dev/testing/insertFiles';
 import { launchServices } from '@dev/testing/launchServices';
 import { FIRST_PAGE_SIZE } from './createListingReader';
 import { parseRowIds } from './rowIdLists';
-import { groupDays } from './sections';
+import { groupDays, locateSections } from './sections';
 
 const ALL = { type: 'all' };
 const DIRECTIONS = ['ascending', 'descending'];
@@ -166,6 +166,19 @@ describe('sections', () => {
 
     expect(await getSections('keyword', 'ascending')).toMatchObject([{ title: 'Alps', count: 1 }]);
     expect(await getSections('keyword', 'descending')).toMatchObject([{ title: 'Sea', count: 1 }]);
+  });
+
+  test('fits the sections of a ranking to the tiles that remain', () => {
+    const sections = [
+      { key: 'strong', count: 2 },
+      { key: 'good', count: 1 },
+      { key: 'weak', count: 2 },
+    ];
+
+    expect(locateSections({ rowIds: [9, 8, 7, 6, 5], sections }, [8, 6, 5])).toEqual([
+      { key: 'strong', start: 0, count: 1 },
+      { key: 'weak', start: 1, count: 2 },
+    ]);
   });
 
   test('has none for names', async () => {

@@ -71,18 +71,16 @@ export function groupDays(daySections, dateUnit) {
   return sections;
 }
 
-/** Returns the sections of `resultSet` with the ranges that they have in `rowIds`, a part of it. */
-export function locateResultSections(resultSet, rowIds) {
-  const sections = [];
-  const length = resultSet.sections.length > 0 ? rowIds.length : 0;
-  for (let index = 0; index < length; index += 1) {
-    const section = resultSet.sections[resultSet.getSectionIndex(rowIds[index])];
-    const lastSection = sections[sections.length - 1];
-    if (lastSection && (!section || lastSection.key === section.key)) {
-      lastSection.count += 1;
-    } else {
-      sections.push({ ...section, start: index, count: 1 });
+/** Returns the `sections` of a ranking with their ranges in `rowIds`, which lacks some of its tiles. */
+export function locateSections({ rowIds: rankedRowIds, sections }, rowIds) {
+  let rankedIndex = 0;
+  let index = 0;
+  const locatedSections = sections.map((section) => {
+    const start = index;
+    for (const end = rankedIndex + section.count; rankedIndex < end; rankedIndex += 1) {
+      index += Number(rankedRowIds[rankedIndex] === rowIds[index]);
     }
-  }
-  return sections;
+    return { ...section, start, count: index - start };
+  });
+  return locatedSections.filter((section) => section.count > 0);
 }

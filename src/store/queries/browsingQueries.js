@@ -16,8 +16,3 @@ export function useSelectionTotals({ scope, selection }) {
     enabled: selection.count > 0,
   });
 }
-
-/** `data` is the names of the files that form a pair with `file`. */
-export function usePairedNames(file) {
-  return { data: file.pairedFiles.map(({ name }) => name) };
-}

@@ -2,6 +2,8 @@ import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Touchable } from '@/components/atoms';
+import { useResultSectionTexts } from '@/screens/Search/useResultSectionTexts';
+import { isFieldSort } from '@/services/browsing/sorts';
 import { useStyles } from './styles';
 import { useSectionTitle } from './useSectionTitle';
 
@@ -13,7 +15,11 @@ function SectionHeaderView({ browser, section, dateUnit, top }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { selection, sort } = browser;
-  const title = useSectionTitle(sort.key, DATE_STYLE_NAMES)(section);
+  const getSectionTitle = useSectionTitle(sort.key, DATE_STYLE_NAMES);
+  const getResultTexts = useResultSectionTexts();
+  const { title, note: resultNote } = isFieldSort(sort)
+    ? { title: getSectionTitle(section) }
+    : getResultTexts(section);
   const end = section.start + section.count;
   // The last section of a first page can continue beyond it.
   const isCountKnown = browser.isComplete || end < browser.rowIds.length;
@@ -41,7 +47,9 @@ function SectionHeaderView({ browser, section, dateUnit, top }) {
 
   if (!selection.isSelecting) {
     return (
-      <View style={[styles.sectionHeader, { top }]}>{renderTexts(isCountKnown && countText)}</View>
+      <View style={[styles.sectionHeader, { top }]}>
+        {renderTexts(resultNote ?? (isCountKnown && countText))}
+      </View>
     );
   }
 
