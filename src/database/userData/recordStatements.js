@@ -26,6 +26,7 @@ const VALUE_COLUMNS = [
   { name: 'name_date', mergeTest: 'receivers.name_date IS NULL' },
   { name: 'rating', mergeTest: RAISES_RATING },
   { name: 'corrected_date', mergeTest: 'receivers.corrected_date IS NULL' },
+  { name: 'saved_sidecars', mergeTest: 'FALSE' },
 ];
 
 const getCopyTest = ({ name }) => `receivers.${name} IS NULL`;

@@ -67,6 +67,7 @@ export function createUserDataService({ database, events, files, keyValueStorage
     clearSlot: serializeCalls(slots.clearSlot),
     changeValues: editor.changeValues,
     undoChange: editor.undoChange,
+    commitChange: serializeCalls(verifier.commitChange),
 
     storeMtimes: serializeCalls(mover.storeMtimes),
     moveEntries: serializeCalls(mover.moveEntries),
