@@ -1,7 +1,7 @@
 import { IS_PROTECTED } from './directoryRuleRepository';
 import { buildDescendantCondition } from './sql';
 
-export const PAGE_SIZE = 1000;
+export const PAGE_SIZE = 500;
 
 /** NULL for a file without sidecars. It changes when a scan finds a changed sidecar. */
 const SIDECAR_VERSIONS = `nullif(coalesce(sidecar_version, '') || '|' ||

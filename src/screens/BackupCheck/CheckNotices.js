@@ -31,19 +31,20 @@ function OutdatedScanNotice({ sourceId, lastScan, errorCode }) {
   );
 }
 
-/** What limits `result`: an old scan, a directory that was not listed, or a missing permission. */
+/** Says what limits `result`, such as an old scan or a missing permission. */
 function CheckNoticesView({ result }) {
   const { t } = useTranslation();
   const { sources } = useAppStores();
   const { showError } = useToast();
   const ensureLocationAccess = useLocationAccess();
-  const { outdatedScans, unchecked, unreadableDirectoryCount } = result;
+  const { mayBeSameShare, outdatedScans, unchecked, unreadableDirectoryCount } = result;
 
   return (
     <>
       {outdatedScans.map((scan) => (
         <OutdatedScanNotice key={scan.sourceId} {...scan} />
       ))}
+      {mayBeSameShare && <Notice title={t('backup:sameShare')} />}
       {unreadableDirectoryCount > 0 && (
         <Notice title={t('backup:unreadableDirectories', { number: unreadableDirectoryCount })} />
       )}

@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import { buildImage } from '@dev/testing/buildImage';
+import { createTestDevice } from '@dev/testing/createTestDevice';
 import { launchBackupCheck } from '@dev/testing/launchBackupCheck';
 
 const PHOTO_WITH_SIDECAR = { 'a.jpg': 'a.jpg', 'a.xmp': 'a.xmp' };
@@ -40,6 +41,26 @@ test('counts an unreadable file apart, although the backup has its bytes', async
   const { listPaths } = await launchBackupCheck(files, files);
 
   expect(await listPaths('unchecked')).toEqual(['broken.jpg']);
+});
+
+test('counts files apart that Android gave without their location', async () => {
+  const device = createTestDevice();
+  device.state.mediaLocationStatus = 'denied';
+  const files = { 'a.jpg': 'a.jpg' };
+  const { listPaths } = await launchBackupCheck(files, files, device);
+
+  expect(await listPaths('unchecked')).toEqual(['a.jpg']);
+});
+
+test('says that a share which was added twice may be its own backup', async () => {
+  const { addLibrary, backups, device, services } = await launchBackupCheck({}, {});
+  const share = await addLibrary(['a.jpg'], { kind: 'network' });
+  const { directory, kind } = share.volume;
+  const alias = device.addVolume({ directory, kind, id: 'alias' });
+  const { id: sourceId } = await services.sources.addSource(device.grantAccess(alias));
+  const pair = { directory: share.locate(), backup: { sourceId, path: '' } };
+
+  expect(await backups.checkBackup(pair)).toMatchObject({ mayBeSameShare: true });
 });
 
 test.each([

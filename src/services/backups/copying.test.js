@@ -1,3 +1,4 @@
+import { matchMethod } from '@dev/testing/indexInspection';
 import { launchBackupCheck } from '@dev/testing/launchBackupCheck';
 
 async function copyMissing(phoneFiles, driveFiles) {
@@ -80,4 +81,16 @@ test('leaves nothing missing in a collection with taken names and split pairs', 
   );
 
   expect(await listPaths('missing')).toEqual([]);
+});
+
+test('a second attempt copies only what a failed one left missing', async () => {
+  const files = { 'a.jpg': 'a.jpg', 'b.jpg': 'b.jpg', 'b.xmp': 'b.xmp', 'c.jpg': 'c.jpg' };
+  const { backups, device, drive, pair, runAndSettle } = await launchBackupCheck(files, {});
+  device.injectFault({ matches: matchMethod('copyFile'), skipCount: 1, effect: 'fail' });
+  await runAndSettle((await backups.planCopy(pair)).plan);
+  await backups.checkBackup(pair);
+
+  await runAndSettle((await backups.planCopy(pair)).plan);
+
+  expect(drive.listFiles()).toEqual(Object.keys(files));
 });

@@ -85,6 +85,16 @@ export function createBackupService({
     return summary;
   }
 
+  /** A share can be added by name and by address, and providers expose no inode to tell. */
+  function mayBeSameShare(pair, { missing, backedUp }) {
+    const isShare = (sourceId) => sources.getSource(sourceId).kind === 'network';
+    return (
+      getSourceIds(pair).filter(isShare).length === 2 &&
+      missing.length === 0 &&
+      backedUp.some((file) => file.mtime === file.backupFile.mtime)
+    );
+  }
+
   /** Counts what `directory` holds beside its indexed files and their sidecars. */
   async function describeGaps(directory) {
     const { extensions } = await storage.getUnindexedFiles(directory);
@@ -126,6 +136,7 @@ export function createBackupService({
       fileCount: missing.length + backedUp.length + unchecked.length,
       backupFileCount,
       sidecarOnlyCount: missing.filter((file) => file.backupFile).length,
+      mayBeSameShare: mayBeSameShare(pair, lists),
       outdatedScans,
       checkedAt: Date.now(),
     };

@@ -95,3 +95,16 @@ test('gives the tags of a deleted file to its copy', async () => {
 
   expect((await drive.findFile('a.jpg')).tags).toEqual(['Print']);
 });
+
+test('deletes nothing when the backup is the same directory under another address', async () => {
+  const context = await launchBackupCheck({ 'a.jpg': 'a.jpg' }, {});
+  const { backups, device, phone, runAndSettle, services } = context;
+  const alias = device.addVolume({ directory: phone.volume.directory, id: 'alias' });
+  const { id: sourceId } = await services.sources.addSource(device.grantAccess(alias));
+  await services.indexing.waitUntilIdle();
+  const pair = { directory: phone.locate(), backup: { sourceId, path: '' } };
+
+  await runAndSettle((await backups.planRemoval(pair)).plan);
+
+  expect(phone.listFiles()).toEqual(['a.jpg']);
+});

@@ -1,6 +1,7 @@
 import fs from 'node:fs';
-import { launchWithLibraries } from '@dev/testing/fileOperations';
+import { launchWithLibraries, waitUntilSettled } from '@dev/testing/fileOperations';
 import { insertFiles } from '@dev/testing/insertFiles';
+import { createReleasedDevice } from '@dev/testing/releasedData/createReleasedDevice';
 
 const SIZES_BY_PATH = {
   'a.jpg': 1,
@@ -94,5 +95,15 @@ describe('files that are not indexed', () => {
 
     const directories = await storage.getUnindexedDirectories(null, 'pdf');
     expect(directories.map(({ path }) => path)).toEqual(['Italy', '']);
+  });
+});
+
+test('counts the unindexed files of an index from the first release', async () => {
+  const { services } = await launchWithLibraries(createReleasedDevice().device);
+  await waitUntilSettled(services);
+
+  expect(await services.storage.getUnindexedFiles(null)).toMatchObject({
+    isComplete: true,
+    extensions: [{ extension: 'json', fileCount: 1 }],
   });
 });
