@@ -1,4 +1,5 @@
 import { FIELD_COLUMNS, parseFieldValues } from './fileFields';
+import { buildKindSql } from './fileKinds';
 import { HAS_CURRENT_METADATA } from './fileRows';
 import { buildInCondition, toFloat32Array } from './sql';
 
@@ -22,6 +23,7 @@ function toComparedFile(row) {
     ...parseFieldValues(row),
     hasCurrentMetadata: row.hasCurrentMetadata === 1,
     hasSidecars: row.hasSidecars === 1,
+    isScreenshot: row.isScreenshot === 1,
     colorVector: row.colorVector && toFloat32Array(row.colorVector),
     siblings: JSON.parse(row.siblings),
   };
@@ -40,7 +42,7 @@ export function createAssessmentRepository(database) {
          ${FIELD_COLUMNS}, ${HAS_CURRENT_METADATA} AS hasCurrentMetadata,
          coalesce(sidecar_version, edit_sidecar_version, takeout_version) IS NOT NULL AS hasSidecars,
          oriented_hashes AS orientedHashes, luma, color_vector AS colorVector,
-         ${SIBLINGS} AS siblings
+         ${SIBLINGS} AS siblings, ${buildKindSql('screenshot')} AS isScreenshot
        FROM files
        LEFT JOIN directories
          ON directories.source_id = files.source_id AND directories.path = files.directory_path

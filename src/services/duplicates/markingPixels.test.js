@@ -6,7 +6,8 @@ import {
   drawDigits,
   encodeJpeg,
 } from '@dev/testing/buildImageVariants';
-import { assessMember } from '@dev/testing/assessMember';
+import { assessMember, assessPaths } from '@dev/testing/assessMember';
+import { launchDuplicates } from '@dev/testing/launchDuplicates';
 
 const MARKED = { reason: null, advantages: [] };
 const buildUnmarked = (reason) => ({ reason, advantages: [] });
@@ -48,6 +49,26 @@ describe('a copy of a photo', () => {
 
     expect(await assessMember({ kept, member: await encodeJpeg(kept) })).toEqual(MARKED);
   });
+
+  test('is marked when an encoder with trellis quantization recompressed it', async () => {
+    const member = await sharp(original).jpeg({ quality: 70, mozjpeg: true }).toBuffer();
+
+    expect(await assessMember({ kept: original, member })).toEqual(MARKED);
+  });
+
+  test.each([2, 3, 5, 6, 8])(
+    'is marked at Loose when it is recompressed and turned as by orientation %i',
+    async (orientation) => {
+      const image = sharp(photo).extract({ left: 0, top: 0, width: 477, height: 315 });
+      const kept = await image.jpeg({ quality: 90 }).toBuffer();
+      const member = await sharp(kept)
+        .withMetadata({ orientation })
+        .jpeg({ quality: 60 })
+        .toBuffer();
+
+      expect(await assessMember({ kept, member, level: 'loose' })).toEqual(MARKED);
+    },
+  );
 
   test('is marked when it is a JPEG of the kept PNG', async () => {
     expect(await assessMember({ kept: photo, member: original })).toEqual(MARKED);
@@ -201,6 +222,23 @@ test('does not mark a time-lapse frame that differs only in sensor noise', async
   );
 
   expect(await assessMember({ kept, member })).toEqual(buildUnmarked('unproven'));
+});
+
+test('does not mark a more compressed time-lapse frame that differs only in sensor noise', async () => {
+  const kept = await encodeJpeg(await addNoise(photo, { seed: 1, amplitude: 4 }), { quality: 92 });
+  const member = await encodeJpeg(await addNoise(photo, { seed: 2, amplitude: 4 }), {
+    quality: 80,
+  });
+
+  expect(await assessMember({ kept, member })).toEqual(buildUnmarked('unproven'));
+});
+
+test('does not mark a smaller copy of a screenshot that shows a photo', async () => {
+  const [keptPath, memberPath] = ['Screenshots/a.png', 'Sent/a.jpg'];
+  const member = await encodeJpeg(photo, { width: 300 });
+  const app = await launchDuplicates({ [keptPath]: photo, [memberPath]: member });
+
+  expect(await assessPaths(app, { keptPath, memberPath })).toEqual(buildUnmarked('document'));
 });
 
 test('does not mark a smaller time-lapse frame that is slightly brighter', async () => {

@@ -3,6 +3,7 @@ import {
   createCoefficientCounter,
   isBlockClipped,
 } from './blockStatistics';
+import { createEncodingCheck } from './encodingCheck';
 import { hasLocalDifference, hasMeanDifference } from './localDifference';
 import { toColorPlanes } from './planes';
 import { BLOCK_LENGTH, BLOCK_SIZE, estimateNoise, transformBlock } from './quantization';
@@ -43,8 +44,19 @@ const MIN_NOISE_RATIO = 1.1;
 /** Stands for the unknown compression of HEIC, WebP and AVIF. */
 const DEFAULT_TABLE = new Array(BLOCK_LENGTH).fill(6);
 
-function getNoise({ jpeg, isLossless }, planeIndex) {
-  return isLossless ? 0 : estimateNoise(jpeg?.tables[Math.min(planeIndex, 1)] ?? DEFAULT_TABLE);
+function getTable({ jpeg, isLossless }, planeIndex) {
+  return isLossless ? null : (jpeg?.tables[Math.min(planeIndex, 1)] ?? DEFAULT_TABLE);
+}
+
+function getNoise(picture, planeIndex) {
+  return picture.isLossless ? 0 : estimateNoise(getTable(picture, planeIndex));
+}
+
+/** Returns the more compressed JPEG of two pictures, or undefined when neither is one. */
+function findCoarserJpeg(pictures) {
+  return pictures
+    .filter(({ jpeg }) => jpeg)
+    .sort((left, right) => getNoise(right, 0) - getNoise(left, 0))[0];
 }
 
 /** A computation that calls `visitBlock(start)` for every `stride`-th block of a JPEG's grid. */
@@ -73,6 +85,13 @@ export function createPixelComparison(first, second, { width, height, scale }) {
     firstTable && !isResized && createCoefficientCounter(firstTable, secondTable);
   const secondCounter =
     secondTable && createCoefficientCounter(secondTable, isResized ? null : firstTable);
+  const coarserJpeg = isResized ? undefined : findCoarserJpeg([first, second]);
+  const encodingCheck =
+    coarserJpeg &&
+    createEncodingCheck(
+      getTable(coarserJpeg, 0),
+      getTable(coarserJpeg === first ? second : first, 0),
+    );
   let isEnlarged = false;
 
   function getLimits(planeIndex) {
@@ -129,6 +148,12 @@ export function createPixelComparison(first, second, { width, height, scale }) {
         return false;
       }
     }
+    if (encodingCheck) {
+      const [finer, coarser] = coarserJpeg === first ? [copy, source] : [source, copy];
+      yield* forEachSampleBlock(coarser.band, { ...coarser.jpeg, stride: 1 }, (start) =>
+        encodingCheck.addBlock(finer, coarser, start),
+      );
+    }
     return true;
   }
 
@@ -159,7 +184,7 @@ export function createPixelComparison(first, second, { width, height, scale }) {
       return VERDICT.document;
     }
     if (!isResized) {
-      return getSameSizeVerdict();
+      return encodingCheck?.hasOwnContent() ? VERDICT.alike : getSameSizeVerdict();
     }
     if (!secondCounter) {
       return VERDICT.alike;

@@ -9,17 +9,21 @@ const COSINES = Float64Array.from({ length: BLOCK_LENGTH }, (_, index) => {
   return Math.sqrt((frequency === 0 ? 1 : 2) / BLOCK_SIZE) * Math.cos(angle);
 });
 
-/** Applies the DCT-II to the 8 rows at `start`, `stride` apart. Returns the result transposed. */
-function transformRows(values, start, stride) {
+/**
+ * Applies the DCT-II to `rowCount` rows at `start`, `stride` apart, for the first `frequencyCount`
+ * frequencies, an even number. Returns the result transposed.
+ */
+function transformRows(values, { start, stride, rowCount, frequencyCount }) {
   const result = new Float64Array(BLOCK_LENGTH);
-  for (let row = 0; row < BLOCK_SIZE; row += 1) {
+  const end = frequencyCount * BLOCK_SIZE;
+  for (let row = 0; row < rowCount; row += 1) {
     const first = start + row * stride;
     const last = first + BLOCK_SIZE - 1;
     for (let x = 0; x < BLOCK_SIZE / 2; x += 1) {
       // A cosine of even frequency is symmetric and one of odd frequency antisymmetric.
       const sum = values[first + x] + values[last - x];
       const difference = values[first + x] - values[last - x];
-      for (let even = 0; even < BLOCK_LENGTH; even += 2 * BLOCK_SIZE) {
+      for (let even = 0; even < end; even += 2 * BLOCK_SIZE) {
         result[even + row] += sum * COSINES[even + x];
         result[even + BLOCK_SIZE + row] += difference * COSINES[even + BLOCK_SIZE + x];
       }
@@ -28,9 +32,24 @@ function transformRows(values, start, stride) {
   return result;
 }
 
-/** Returns the coefficients, as JPEG scales them, of the block of `plane` that starts at `index`. */
-export function transformBlock({ values, width }, index) {
-  return transformRows(transformRows(values, index, width), 0, BLOCK_SIZE);
+/**
+ * Returns the coefficients, as JPEG scales them, of the block of `plane` that starts at index `start`.
+ * Those above `maxFrequency`, an odd number, are 0.
+ */
+export function transformBlock({ values, width }, start, maxFrequency = BLOCK_SIZE - 1) {
+  const frequencyCount = maxFrequency + 1;
+  const columns = transformRows(values, {
+    start,
+    stride: width,
+    rowCount: BLOCK_SIZE,
+    frequencyCount,
+  });
+  return transformRows(columns, {
+    start: 0,
+    stride: BLOCK_SIZE,
+    rowCount: frequencyCount,
+    frequencyCount,
+  });
 }
 
 export function transposeTable(table) {

@@ -9,7 +9,7 @@ import { BLOCK_SIZE } from '@/algorithms/duplicates/pixels/quantization';
 import { getTransferTimeout } from '@/core/timeouts';
 import { createFileReader } from '@/formats/byteReader';
 import { HEADER_BYTES } from '@/formats/limits';
-import { computeScale, toUprightLayout } from './pictureGeometry';
+import { computeScale, toUprightLayout, transformLayout } from './pictureGeometry';
 import { readQuantizationTables } from './quantizationTables';
 
 const BAND_PIXEL_COUNT = 1_000_000;
@@ -48,7 +48,7 @@ export function createPixelComparer({
     }
   }
 
-  async function readPicture(file) {
+  async function readPicture(file, transform = { rotation: 0, isMirrored: false }) {
     if (file.format !== 'jpeg') {
       return { isLossless: file.isLossless, jpeg: null };
     }
@@ -57,7 +57,8 @@ export function createPixelComparer({
     const header = await readRange(0, HEADER_BYTES);
     const reader = createFileReader({ readRange, sizeBytes: file.sizeBytes, header });
     const tables = await readQuantizationTables(reader);
-    return { isLossless: false, jpeg: tables && toUprightLayout(file, tables) };
+    const jpeg = tables && transformLayout(toUprightLayout(file, tables), file, transform);
+    return { isLossless: false, jpeg };
   }
 
   async function readBand(uri, { width, top, height, hasAlpha, isMirrored, signal }) {
@@ -75,7 +76,7 @@ export function createPixelComparer({
 
   async function compareBands({ first, second, transform }, { uris, scale, signal }) {
     const { width, height } = second;
-    const pictures = await Promise.all([readPicture(first), readPicture(second)]);
+    const pictures = await Promise.all([readPicture(first, transform), readPicture(second)]);
     const comparison = createPixelComparison(...pictures, { width, height, scale });
     const bandHeight = BLOCK_SIZE * Math.ceil(BAND_PIXEL_COUNT / width / BLOCK_SIZE);
     for (let top = 0; top === 0 || top + BAND_OVERLAP < height; top += bandHeight) {

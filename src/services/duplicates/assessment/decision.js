@@ -39,11 +39,13 @@ function listPixelAdvantages(file, keptFile, { verdict, isMemberFirst }) {
 }
 
 /** The verdict covers the first frame, in 8 bits and without a gain map, a video or a depth map. */
-function findPixelReason(file, { verdict, isMemberFirst }) {
+function findPixelReason(file, keptFile, { verdict, isMemberFirst }) {
   if (file.isAnimated || file.hasMotion) {
     return 'frames';
   }
-  if (verdict === VERDICT.document) {
+  // A screenshot of a photo or a map has no flat background, so its name has to tell.
+  const isScreenshot = file.isScreenshot || keptFile.isScreenshot;
+  if (verdict === VERDICT.document || (isScreenshot && verdict !== VERDICT.equal)) {
     return 'document';
   }
   const memberIsCopy = isMemberFirst ? VERDICT.firstIsCopy : VERDICT.secondIsCopy;
@@ -57,7 +59,8 @@ export function assessContent(file, keptFile, pixelResult) {
   const { verdict } = pixelResult;
   const metadata = compareMetadata(file, keptFile);
   return {
-    reason: findPixelReason(file, pixelResult) ?? (metadata.hasConflict ? 'metadata' : null),
+    reason:
+      findPixelReason(file, keptFile, pixelResult) ?? (metadata.hasConflict ? 'metadata' : null),
     advantages: [
       ...listPixelAdvantages(file, keptFile, pixelResult),
       ...listStorageAdvantages(file, keptFile, verdict),

@@ -54,3 +54,15 @@ export function toUprightLayout({ width, height, orientation }, tables) {
     gridTop: [3, 4, 7, 8].includes(orientation) ? height % BLOCK_SIZE : 0,
   };
 }
+
+/** Returns the upright `layout` of `file` as it lies after `transform`. */
+export function transformLayout(layout, file, { rotation, isMirrored }) {
+  let { tables, gridLeft, gridTop } = layout;
+  let { width, height } = file;
+  for (let angle = 0; angle < rotation; angle += 90) {
+    [gridLeft, gridTop] = [(height - gridTop) % BLOCK_SIZE, gridLeft];
+    [width, height] = [height, width];
+    tables = tables.map(transposeTable);
+  }
+  return { tables, gridLeft: isMirrored ? (width - gridLeft) % BLOCK_SIZE : gridLeft, gridTop };
+}
