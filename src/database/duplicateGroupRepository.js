@@ -12,8 +12,11 @@ function getUnmarkedReason(row) {
   if (row.has_file_mark && !row.is_marked) {
     return 'pair';
   }
-  const isMarkSuspended = row.has_stored_mark && !row.is_marked && row.has_protected_keeper;
-  return isMarkSuspended ? 'keptProtected' : row.reason;
+  const isMarkSuspended = row.has_stored_mark && !row.is_marked;
+  if (isMarkSuspended && row.has_protected_keeper) {
+    return 'keptProtected';
+  }
+  return isMarkSuspended && row.has_user_value_conflict ? 'userValues' : row.reason;
 }
 
 function toMember(row) {
@@ -106,6 +109,7 @@ export function createDuplicateGroupRepository(database, getOfflineSourceIds = (
       `SELECT members.*, uuid, group_states.state, has_protected_keeper, advantages,
          source_id, path, files.mtime, width, height, lower(hex(files.hash)) AS hash,
          is_location_redacted, members.row_id IN (SELECT row_id FROM file_marks) AS has_file_mark,
+         members.row_id IN (SELECT row_id FROM user_value_conflicts) AS has_user_value_conflict,
          members.row_id IN (SELECT row_id FROM marks) AS is_marked
        FROM members JOIN group_states USING (group_id)
        CROSS JOIN duplicate_groups ON duplicate_groups.group_id = members.group_id

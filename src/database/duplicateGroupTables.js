@@ -23,7 +23,7 @@ export function buildPairedGroupsCondition(groupIds) {
 const buildMembers = (condition) => `members AS MATERIALIZED (
   SELECT duplicate_groups.group_id, kept_row_id, keeper_choice, is_skipped, stored.row_id,
     stored.is_marked AS has_stored_mark, is_marked_by_user, is_better, companion_row_ids,
-    keep_rank, reason, is_unmarked_by_user, is_left_alone,
+    keep_rank, reason, is_unmarked_by_user, is_left_alone, user_rating, corrected_date,
     files.size_bytes, stored.row_id = kept_row_id AS is_kept, ${IS_PROTECTED} AS is_protected,
     ${IS_DAMAGED} AS is_damaged, files.source_id IN (SELECT value FROM json_each(?)) AS is_offline,
     files.hash IS NOT stored.hash OR files.size_bytes <> stored.size_bytes
@@ -54,13 +54,31 @@ const GROUP_STATES = `group_states AS MATERIALIZED (
   FROM members GROUP BY group_id
 )`;
 
+// The kept file takes over one rating and one date, so a second value would be lost. A rating of 0 is
+// none, and the user does not miss the rejection of a file that is deleted.
+const USER_VALUE_CONFLICTS = `user_value_conflicts AS MATERIALIZED (
+  SELECT row_id FROM (
+    SELECT row_id,
+      (rating IS NOT NULL AND min(rating) OVER same_group <> max(rating) OVER same_group)
+        OR (date IS NOT NULL AND min(date) OVER same_group <> max(date) OVER same_group)
+        AS has_conflict
+    FROM (
+      SELECT group_id, row_id, corrected_date AS date,
+        iif(user_rating > 0 OR (is_kept AND user_rating < 0), user_rating, NULL) AS rating
+      FROM members WHERE (is_kept OR has_stored_mark)
+        AND (user_rating IS NOT NULL OR corrected_date IS NOT NULL)
+    ) WINDOW same_group AS (PARTITION BY group_id)
+  ) WHERE has_conflict
+)`;
+
 // The marks that would count if no file belonged to a pair.
 const FILE_MARKS = `file_marks AS MATERIALIZED (
   SELECT group_id, row_id, kept_row_id, companion_row_ids, size_bytes FROM members
   WHERE has_stored_mark AND NOT (is_kept OR is_protected OR is_offline OR is_left_alone)
     AND group_id IN (SELECT group_id FROM group_states WHERE state = 'open')
     AND (is_marked_by_user
-      OR group_id NOT IN (SELECT group_id FROM group_states WHERE has_protected_keeper))
+      OR (group_id NOT IN (SELECT group_id FROM group_states WHERE has_protected_keeper)
+        AND row_id NOT IN (SELECT row_id FROM user_value_conflicts)))
 )`;
 
 // Whether the companion in `files` has the kept file of `file_marks`, or a companion of that file.
@@ -92,7 +110,8 @@ const MARKS = `marks AS MATERIALIZED (
 export function createGroupQuery(database, getOfflineSourceIds) {
   return (condition, sql, parameters = []) =>
     database.query(
-      `WITH ${buildMembers(condition)}, ${GROUP_STATES}, ${FILE_MARKS}, ${MARKS} ${sql}`,
+      `WITH ${buildMembers(condition)}, ${GROUP_STATES}, ${USER_VALUE_CONFLICTS},
+        ${FILE_MARKS}, ${MARKS} ${sql}`,
       [JSON.stringify(getOfflineSourceIds()), ...condition.parameters, ...parameters],
     );
 }

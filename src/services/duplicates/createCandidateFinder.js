@@ -71,7 +71,7 @@ function* listGroups({ contents, pictureContents }, pictureGroups) {
 }
 
 /** Finds the groups of a search, before their members are assessed. */
-export function createCandidateFinder({ embeddings, scheduler }, { searchRepository }) {
+export function createCandidateFinder({ embeddings, scheduler, searchRepository }) {
   async function loadCollection({ sourceIds, level, signal, onProgress }) {
     const rowIds = await searchRepository.getCandidateRowIds(sourceIds, level);
     const collection = createCollection(level === 'exact' ? 0 : rowIds.length);

@@ -66,10 +66,7 @@ export function createDuplicateService({
     sources,
   });
   const assessMembers = createMemberAssessor({ assessPairs, scheduler });
-  const findCandidateGroups = createCandidateFinder(
-    { embeddings, scheduler },
-    { searchRepository },
-  );
+  const findCandidateGroups = createCandidateFinder({ embeddings, scheduler, searchRepository });
   const runSearch = createSearch({
     assessMembers,
     findCandidateGroups,
