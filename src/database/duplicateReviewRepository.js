@@ -45,17 +45,18 @@ const LISTS = `SELECT (
 // One row for each directory of the pair, first the one that the auto-keep rule prefers.
 const SIDES = `pair_files AS (
   SELECT directory, row_id, keep_rank, size_bytes, is_protected, is_offline, 1 AS is_copy,
-    row_id IN (SELECT row_id FROM marks) AS is_marked, reason IS NULL AS is_redundant, is_smaller,
+    row_id IN (SELECT row_id FROM marks) AS is_marked, reason, is_smaller,
     is_left_alone
   FROM pair_copies
   UNION ALL SELECT json_array(source_id, directory_path), row_id, keep_rank, 0, is_protected,
-    is_offline, 0, 0, 0, 0, 0
+    is_offline, 0, 0, NULL, 0, 0
   FROM members CROSS JOIN files USING (row_id)
   WHERE members.row_id IN (SELECT kept_row_id FROM pair_copies)
 )
 SELECT directory ->> 0 AS sourceId, directory ->> 1 AS path, count(*) AS sharedCount,
   sum(is_copy) AS copyCount, sum(size_bytes) AS copyBytes, sum(is_marked) AS markedCount,
-  sum(is_marked * size_bytes) AS markedBytes, sum(is_redundant) AS redundantCount,
+  count(*) FILTER (WHERE is_copy AND reason IS NULL) AS redundantCount,
+  count(*) FILTER (WHERE reason = 'better' AND NOT is_marked) AS betterCount,
   count(*) FILTER (WHERE is_smaller) AS smallerCount, sum(is_left_alone) AS leftAloneCount,
   max(is_protected) AS isProtected, max(is_offline) AS isOffline, (
     SELECT json_group_array(row_id) FROM (

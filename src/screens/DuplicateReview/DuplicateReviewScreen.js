@@ -88,7 +88,7 @@ export function DuplicateReviewScreen({ navigation }) {
   const header = hasGroups ? (
     <ScreenHeader
       title={t('duplicates:review.title', { count: summary.groupCount })}
-      subtitle={formatSummary(summary)}
+      subtitle={formatSummary(summary, { hasLevel: !isNarrow })}
       onBack={navigation.goBack}
     >
       {isNarrow ? (

@@ -21,8 +21,8 @@ function joinIdenticalFiles(files) {
   return hashes.flatMap((hash) => files.filter((file) => file.hash === hash));
 }
 
-/** Shows once what identical files have in common. */
-function GroupHeader({ group, isIdentical, actions }) {
+/** Shows once what the files have in common. `sharedName` is null for versions with other names. */
+function GroupHeader({ group, isIdentical, sharedName, actions }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatBytes } = useFormatters();
@@ -37,6 +37,7 @@ function GroupHeader({ group, isIdentical, actions }) {
           size: formatBytes(markedBytes),
         })
       : t(`duplicates:group.states.${state}`);
+  const versionCount = t('duplicates:group.versions', { count: members.length });
   const details = isIdentical
     ? joinTexts([
         state === 'open' ? t('duplicates:group.identical') : outcome,
@@ -44,14 +45,14 @@ function GroupHeader({ group, isIdentical, actions }) {
         file.width && `${file.width}\u00a0×\u00a0${file.height}`,
         formatBytes(file.sizeBytes).replace(' ', '\u00a0'),
       ])
-    : outcome;
+    : joinTexts([sharedName && versionCount, outcome]);
 
   return (
     <View style={styles.cardHeader}>
       {isIdentical && <Thumbnail file={file} style={styles.thumbnail} />}
       <View style={styles.cardTitles}>
         <AppText role="heading" variant="bodyStrong" numberOfLines={2}>
-          {isIdentical ? file.name : t('duplicates:group.versions', { count: members.length })}
+          {sharedName ?? versionCount}
         </AppText>
         <AppText variant="caption" color="secondaryText">
           {details}
@@ -82,16 +83,23 @@ function GroupContent({ group }) {
   const { state, members } = group;
   const files = joinIdenticalFiles(group.files);
   const isIdentical = members.every(({ hash }) => hash === members[0].hash);
-  const isNamedInHeader = (file) => isIdentical && file.name === files[0].name;
+  const hasOneName = files.every(({ name }) => name === files[0].name);
+  const sharedName = isIdentical || hasOneName ? files[0].name : null;
+  const hasOneSource = members.every(({ sourceId }) => sourceId === members[0].sourceId);
   const pathTexts = shortenPaths(
-    files.map((file) => (isNamedInHeader(file) ? file.directoryPath : file.path)),
+    files.map((file) => (file.name === sharedName ? file.directoryPath : file.path)),
   );
   const betterMember = findBetterMember(group);
   const hiddenMember = members[MAX_SHOWN_MEMBER_COUNT];
 
   return (
     <View style={[styles.card, state !== 'open' && styles.inactiveCard]}>
-      <GroupHeader group={group} isIdentical={isIdentical} actions={actions} />
+      <GroupHeader
+        group={group}
+        isIdentical={isIdentical}
+        sharedName={sharedName}
+        actions={actions}
+      />
       {state === 'stale' && (
         <Notice title={t('duplicates:group.stale')} hasOutline={false} style={styles.cardNotice} />
       )}
@@ -105,6 +113,7 @@ function GroupContent({ group }) {
             groupState={state}
             pathText={pathTexts[index]}
             isIdentical={isIdentical}
+            isSourceShown={isIdentical || !hasOneSource}
             repeatsPrevious={file.hash !== null && file.hash === files[index - 1]?.hash}
             onPress={(directoryText) => actions.openMemberMenu(member, directoryText)}
           />

@@ -10,9 +10,9 @@ import { joinTexts } from './texts';
 import { useFormatMember } from './useFormatMember';
 
 /**
- * One file of a group. When the group `isIdentical`, its header shows the picture and the size, and
- * `pathText` is empty for a file in the root of its source. A file that `repeatsPrevious` has the
- * bytes of the row above and shares its thumbnail.
+ * One file of a group. When the group `isIdentical`, its header shows the picture and the size.
+ * `pathText` is empty for a file in the root of its source that the header names. A file that
+ * `repeatsPrevious` has the bytes of the row above and shares its thumbnail.
  */
 function MemberRowView({
   member,
@@ -20,6 +20,7 @@ function MemberRowView({
   groupState,
   pathText,
   isIdentical,
+  isSourceShown,
   repeatsPrevious,
   onPress,
 }) {
@@ -64,7 +65,7 @@ function MemberRowView({
       pathText={pathText || (source?.name ?? '')}
       captions={[
         !isIdentical && joinTexts([texts.dimensions, texts.size]),
-        joinTexts([pathText && source?.name, identicalText, texts.pair]),
+        joinTexts([isSourceShown && pathText && source?.name, texts.pair]),
       ]}
       status={texts.status}
       statusVariant={texts.statusVariant}

@@ -37,7 +37,9 @@ function PairSideRowView({ side, pathText, onKeep }) {
       ? t('duplicates:pairs.all', { number: sharedCount })
       : t('duplicates:pairs.some', { number: sharedCount, total: fileCount });
   const stayingCount = onKeep && !side.isProtected ? copyCount - markedCount : 0;
-  const stayingText = stayingCount > 0 && t('duplicates:pairs.staying', { count: stayingCount });
+  const stayingKey = stayingCount === side.betterCount ? 'better' : 'staying';
+  const stayingText =
+    stayingCount > 0 && t(`duplicates:pairs.${stayingKey}`, { count: stayingCount });
 
   return (
     <ReviewRow

@@ -1,17 +1,23 @@
 const MIN_SEGMENT_COUNT = 2;
+/** A path of this many characters fits one line of a row on a phone. */
+const MAX_WHOLE_LENGTH = 21;
 
 export const PATH_SEPARATOR = ' / ';
 
 export const joinTexts = (texts, separator = ' · ') => texts.filter(Boolean).join(separator);
 
 /**
- * Shortens each of `paths` to its last segments, as "… / Pictures / Import", and keeps as many as
+ * Shortens each long one of `paths` to its last segments, as "… / Pictures / Import", and keeps as many as
  * it takes to tell it from the other paths.
  */
 export function shortenPaths(paths) {
   const getSuffix = (path, segmentCount) =>
     path.split('/').slice(-segmentCount).join(PATH_SEPARATOR);
   return paths.map((path) => {
+    const wholeText = path.split('/').join(PATH_SEPARATOR);
+    if (wholeText.length <= MAX_WHOLE_LENGTH) {
+      return wholeText;
+    }
     const isAmbiguous = (count) =>
       paths.some((other) => other !== path && getSuffix(other, count) === getSuffix(path, count));
     let segmentCount = MIN_SEGMENT_COUNT;

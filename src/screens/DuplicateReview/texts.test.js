@@ -7,6 +7,10 @@ test('shortens a path at a separator', () => {
   ]);
 });
 
+test('shows a short path whole', () => {
+  expect(shortenPaths(['Photos/2019/Japan'])).toEqual(['Photos / 2019 / Japan']);
+});
+
 test('keeps the segment in which two paths differ', () => {
   expect(shortenPaths(['a/old/2019/Japan', 'a/new/2019/Japan'])).toEqual([
     '… / old / 2019 / Japan',
