@@ -48,10 +48,12 @@ export function createFileSystem({ platform, picker, scopedStorage }) {
     return isIos ? directory.bookmark : directory.uri;
   }
 
-  async function pickFile() {
+  async function pickFile({ kind = 'image' } = {}) {
     // On iOS, import gives a copy that needs no scope. On Android it can open the photo library.
     const mode = isIos ? 'import' : 'open';
-    const files = await waitForPick(picker.pick({ mode, type: picker.types.images }));
+    // Providers give a JSON file one of several MIME types, so no narrower filter is reliable.
+    const type = kind === 'image' ? picker.types.images : picker.types.allFiles;
+    const files = await waitForPick(picker.pick({ mode, type }));
     return files && { uri: files[0].uri, name: files[0].name ?? '' };
   }
 
