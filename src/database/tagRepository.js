@@ -1,4 +1,5 @@
 import { foldText } from '@/core/text';
+import { TILE_ROW_ID } from './pairs';
 import { buildFileCondition, narrowCondition } from './userData/recordConditions';
 import { buildRecordCreation } from './userData/recordStatements';
 
@@ -20,10 +21,13 @@ export function buildTagInsert(rowIds, tag) {
 
 /** Table record_tags holds all tags; view file_tags has those of attached records, by location. */
 export function createTagRepository(database) {
-  /** Returns `{ tag, fileCount }` for each tag of the indexed files that match `condition`. */
+  /**
+   * Returns `{ tag, photoCount }` for each tag of the indexed files that match
+   * `condition`. A pair is one photo.
+   */
   function countTags(condition) {
     return database.query(
-      `SELECT min(tag) AS tag, count(*) AS fileCount
+      `SELECT min(tag) AS tag, count(DISTINCT ${TILE_ROW_ID}) AS photoCount
        FROM file_tags JOIN files USING (source_id, path)
        WHERE ${condition.sql} GROUP BY folded_tag ORDER BY folded_tag`,
       condition.parameters,

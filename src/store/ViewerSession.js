@@ -13,16 +13,21 @@ import { VideoPlayback } from './VideoPlayback';
 /**
  * The state of one open Viewer. It follows a file, not an index, so the sequence can change under
  * it. `getRowIds` is a MobX-observable getter of that sequence; `revealFile(rowId)` is optional and
- * resolves with the window rectangle of the file's tile, or null.
+ * resolves with the window rectangle of the file's tile, or null. With `showsEachFile`, each file of
+ * a pair has its own page.
  */
 export class ViewerSession {
   pageRowIds = [];
   droppedRowIds = [];
+  /** The other file of the current page's pair while the page shows it, or null. */
+  pairedRowId = null;
   playback = new VideoPlayback();
   /** 'stopped', 'playing' or 'paused'. */
   slideshowState = 'stopped';
   areControlsShown = true;
   isInfoOpen = false;
+  /** The rating bar is shown, and the zoom holds from page to page. */
+  isRating = false;
   isZoomed = false;
   isPaging = false;
   isScrubbing = false;
@@ -32,7 +37,8 @@ export class ViewerSession {
   /** Whether the current page's video starts by itself once it is mounted. */
   canAutoplay = true;
 
-  constructor({ getRowIds, initialRowId, revealFile }) {
+  constructor({ getRowIds, initialRowId, revealFile, showsEachFile = false }) {
+    this.showsEachFile = showsEachFile;
     this.getRowIds = getRowIds;
     this.revealFile = revealFile;
     this.currentRowId = initialRowId;
@@ -41,10 +47,12 @@ export class ViewerSession {
       currentRowId: observable,
       pageRowIds: observableRef,
       droppedRowIds: observableRef,
+      pairedRowId: observable,
       playback: observableRef,
       slideshowState: observable,
       areControlsShown: observable,
       isInfoOpen: observable,
+      isRating: observable,
       isZoomed: observable,
       isPaging: observable,
       isScrubbing: observable,
@@ -54,7 +62,9 @@ export class ViewerSession {
       index: computed,
       update: action,
       selectFile: action,
+      showPairedFile: action,
       dropFile: action,
+      setInfoOpen: action,
       setSlideshowState: action,
       setInForeground: action,
       suspendPlayback: action,
@@ -101,7 +111,7 @@ export class ViewerSession {
     };
   }
 
-  /** Sets plain view state, such as `{ isInfoOpen: true }`. */
+  /** Sets plain view state, such as `{ isRating: true }`. */
   update(changes) {
     Object.assign(this, changes);
   }
@@ -109,6 +119,16 @@ export class ViewerSession {
   selectFile(rowId) {
     if (rowId !== this.currentRowId) {
       this.currentRowId = rowId;
+      this.pairedRowId = null;
+      this.resetPlayback();
+    }
+  }
+
+  /** Shows a file of the current page's pair, until the page turns. */
+  showPairedFile(rowId) {
+    const pairedRowId = rowId === this.currentRowId ? null : rowId;
+    if (pairedRowId !== this.pairedRowId) {
+      this.pairedRowId = pairedRowId;
       this.resetPlayback();
     }
   }
@@ -144,7 +164,15 @@ export class ViewerSession {
     }
   }
 
+  setInfoOpen(isInfoOpen) {
+    this.isInfoOpen = isInfoOpen;
+    if (isInfoOpen) {
+      this.suspendPlayback();
+    }
+  }
+
   setSlideshowState(slideshowState) {
+    this.pairedRowId = null;
     // The slideshow and the pager each mount a player of their own.
     if (slideshowState === 'stopped' || this.slideshowState === 'stopped') {
       this.resetPlayback();
@@ -172,6 +200,6 @@ export class ViewerSession {
   resetPlayback() {
     this.playback.dispose();
     this.playback = new VideoPlayback();
-    this.canAutoplay = this.isInForeground;
+    this.canAutoplay = this.isInForeground && !this.isInfoOpen;
   }
 }

@@ -1,18 +1,15 @@
+import { useIsFocused } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/atoms';
-import { useOverlays, useToast } from '@/components/hooks';
-import {
-  ConfirmDialog,
-  ErrorState,
-  ListRow,
-  LoadingState,
-  ScreenHeader,
-} from '@/components/molecules';
+import { useOpenViewer, useOverlays, useToast } from '@/components/hooks';
+import { ConfirmDialog, ErrorState, LoadingState, ScreenHeader } from '@/components/molecules';
 import { ScrollBody, TabScreenLayout } from '@/components/templates';
-import { useOpenViewer } from '@/screens/Viewer/useOpenViewer';
 import { useAppServices } from '@/store/AppContext';
+import { usePhotoSets } from '@/store/queries/favoriteQueries';
+import { RatedSets, TagSets } from './PhotoSets';
 import { SlotGrid } from './SlotGrid';
+import { useStyles } from './styles';
 import { useSlots } from './useSlots';
 
 function getDirectoryScope({ sourceId, path }) {
@@ -22,12 +19,16 @@ function getDirectoryScope({ sourceId, path }) {
 }
 
 function FavoritesScreenView({ navigation }) {
+  const styles = useStyles();
   const { t } = useTranslation();
   const { favorites } = useAppServices();
   const { showOverlay } = useOverlays();
   const { showToast, showError } = useToast();
   const openViewer = useOpenViewer();
   const { query, slots } = useSlots();
+  const setQuery = usePhotoSets({ isEnabled: useIsFocused() });
+  const failedQuery = [query, setQuery].find(({ isError }) => isError);
+  const openScope = (scope) => navigation.push('Browser', { scope });
 
   async function confirmClearing({ slot, favorite: { name, problem } }) {
     const isConfirmed = await showOverlay(ConfirmDialog, {
@@ -53,7 +54,7 @@ function FavoritesScreenView({ navigation }) {
     } else if (favorite.isMissing) {
       showToast(t('favorites:notIndexedMessage'));
     } else if (favorite.targetType === 'directory') {
-      navigation.push('Browser', { scope: getDirectoryScope(favorite) });
+      openScope(getDirectoryScope(favorite));
     } else {
       const rowIds = [favorite.coverFile.rowId];
       openViewer({ getRowIds: () => rowIds, initialRowId: rowIds[0] });
@@ -62,18 +63,26 @@ function FavoritesScreenView({ navigation }) {
 
   return (
     <TabScreenLayout header={<ScreenHeader title={t('common:tabs.Favorites')} />}>
-      {query.isPending && <LoadingState />}
-      {query.isError && <ErrorState error={query.error} onRetry={query.refetch} />}
-      {query.isSuccess && (
-        <ScrollBody>
+      {failedQuery && <ErrorState error={failedQuery.error} onRetry={failedQuery.refetch} />}
+      {!failedQuery && query.isPending && <LoadingState />}
+      {!failedQuery && query.isSuccess && (
+        <ScrollBody contentContainerStyle={styles.content}>
+          {slots.every(({ favorite }) => favorite === null) && (
+            <AppText color="secondaryText">{t('favorites:hint')}</AppText>
+          )}
           <SlotGrid slots={slots} onPress={openSlot} onLongPressFilled={confirmClearing} />
-          <AppText color="secondaryText">{t('favorites:hint')}</AppText>
-          <ListRow
-            icon="tag-outline"
-            title={t('tags:title')}
-            hasChevron
-            onPress={() => navigation.push('Tags')}
-          />
+          {setQuery.isPending && <LoadingState />}
+          {setQuery.isSuccess && (
+            <>
+              <TagSets
+                tagCount={setQuery.data.tagCount}
+                tagSets={setQuery.data.tagSets}
+                onOpenScope={openScope}
+                onOpenTags={() => navigation.push('Tags')}
+              />
+              <RatedSets ratedSets={setQuery.data.ratedSets} onOpenScope={openScope} />
+            </>
+          )}
         </ScrollBody>
       )}
     </TabScreenLayout>

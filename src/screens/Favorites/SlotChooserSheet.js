@@ -20,7 +20,7 @@ function SlotChooserSheetView({ currentSlot, onClose }) {
       {currentSlot !== null && (
         <Button
           size="small"
-          icon="star-off-outline"
+          icon="bookmark-off-outline"
           title={t('favorites:clear.action', { slot: currentSlot })}
           onPress={() => onClose('clear')}
           style={styles.clearButton}

@@ -50,20 +50,21 @@ function SlotTile({ slot, favorite, width, onPress, onLongPress }) {
         <FilledPicture slot={slot} favorite={favorite} />
       ) : (
         <View style={[styles.picture, styles.emptyPicture]}>
-          <AppText variant="title" color="secondaryText">
+          <AppText variant="heading" color="secondaryText">
             {slot}
           </AppText>
         </View>
       )}
-      <AppText
-        variant={favorite ? 'captionStrong' : 'caption'}
-        color={favorite ? 'foreground' : 'secondaryText'}
-        numberOfLines={1}
-        ellipsizeMode="middle"
-        maxFontSizeMultiplier={1.4}
-      >
-        {name}
-      </AppText>
+      {favorite && (
+        <AppText
+          variant="captionStrong"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          maxFontSizeMultiplier={1.4}
+        >
+          {name}
+        </AppText>
+      )}
       {problemText && (
         <AppText variant="badge" color="dangerText">
           {problemText}

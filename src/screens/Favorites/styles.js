@@ -1,4 +1,4 @@
-import { BORDER, createStylesHook, SPACING } from '@/theme';
+import { BORDER, createStylesHook, SPACING, TOUCH_TARGET_SIZE } from '@/theme';
 
 const HALF_COLUMN_GAP = 5;
 
@@ -6,11 +6,11 @@ export const useStyles = createStylesHook((colors) => ({
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    rowGap: SPACING.md,
+    rowGap: SPACING.sm,
     marginHorizontal: -HALF_COLUMN_GAP,
   },
-  tile: { gap: SPACING.xs, paddingHorizontal: HALF_COLUMN_GAP },
-  picture: { aspectRatio: 1, borderWidth: BORDER.thin, borderColor: colors.foreground },
+  tile: { gap: 2, paddingHorizontal: HALF_COLUMN_GAP },
+  picture: { aspectRatio: 3 / 2, borderWidth: BORDER.thin, borderColor: colors.foreground },
   emptyPicture: {
     alignItems: 'center',
     justifyContent: 'center',
@@ -28,5 +28,14 @@ export const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.onAccent,
   },
   directoryBadge: { paddingHorizontal: 6, paddingVertical: 5 },
+  content: { gap: SPACING.md },
+  headingRow: { flexDirection: 'row', alignItems: 'center', minHeight: TOUCH_TARGET_SIZE },
+  headingTitle: { flex: 1 },
+  // The row scrolls to the edges of the screen, past the padding of the page.
+  coverRow: { flexGrow: 0, marginHorizontal: -SPACING.lg },
+  coverRowContent: { gap: 2 * HALF_COLUMN_GAP, paddingHorizontal: SPACING.lg },
+  cover: { gap: SPACING.xs },
+  coverPicture: { aspectRatio: 1, borderWidth: BORDER.thin, borderColor: colors.foreground },
+  stars: { flexDirection: 'row', alignItems: 'center', minHeight: 18 },
   clearButton: { marginTop: SPACING.lg },
 }));

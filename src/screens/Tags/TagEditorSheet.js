@@ -2,31 +2,37 @@ import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Button, Checkbox } from '@/components/atoms';
-import { useToast } from '@/components/hooks';
-import { ErrorState, ListRow, LoadingState, Sheet, TextField } from '@/components/molecules';
+import { useOverlays, useToast } from '@/components/hooks';
+import {
+  ErrorState,
+  ListRow,
+  LoadingState,
+  MenuSheet,
+  Sheet,
+  TextField,
+} from '@/components/molecules';
 import { MAX_TAG_LENGTH, normalizeTag } from '@/services/tags/createTagService';
-import { useAppServices } from '@/store/AppContext';
 import { styles } from './styles';
 import { filterTags, findTag } from './tagMatching';
 import { useTagEditor } from './useTagEditor';
 
-/** Adds and removes tags of the files of `rowIds`. However it is closed, it saves. */
+const MAX_SUGGESTION_COUNT = 4;
+
+/** Adds and removes tags of the photos of `rowIds`. However it is closed, it saves. */
 export function TagEditorSheet({ rowIds, onClose }) {
   const { t } = useTranslation();
-  const { tags } = useAppServices();
+  const { showOverlay } = useOverlays();
   const { showError } = useToast();
-  const { query, rows, setChecked, toggleRow, saveChanges } = useTagEditor(rowIds);
+  const { query, photoCount, rows, setChecked, toggleRow, saveChanges } = useTagEditor(rowIds);
   const [text, setText] = useState('');
 
   const typedTag = normalizeTag(text);
   const matchingRows = filterTags(rows, text);
   const isNewTag = typedTag !== '' && !findTag(rows, text);
 
-  function addTypedTag() {
-    if (typedTag !== '') {
-      setChecked(findTag(rows, text) ?? typedTag, true);
-      setText('');
-    }
+  function addTag(tag) {
+    setChecked(tag, true);
+    setText('');
   }
 
   function toggleAndClearText(row) {
@@ -34,13 +40,51 @@ export function TagEditorSheet({ rowIds, onClose }) {
     setText('');
   }
 
+  /** Resolves with the tag that the user means by the text, null for none, or undefined. */
+  function askAboutText() {
+    const addItem = {
+      value: typedTag,
+      icon: 'plus',
+      title: t('tags:editor.create', { tag: typedTag }),
+    };
+    return showOverlay(MenuSheet, {
+      title: t('tags:editor.question'),
+      items: [
+        ...matchingRows
+          .slice(0, MAX_SUGGESTION_COUNT)
+          .map(({ tag }) => ({ value: tag, icon: 'tag-outline', title: tag })),
+        ...(isNewTag ? [addItem] : []),
+        { value: null, icon: 'close', title: t('tags:editor.addNothing') },
+      ],
+    });
+  }
+
+  /** As askAboutText, but it asks only when the text is a part of other tags, and may be a search. */
+  async function resolveText() {
+    if (isNewTag) {
+      return matchingRows.length > 0 ? askAboutText() : typedTag;
+    }
+    return findTag(rows, text) ?? null;
+  }
+
+  async function submitText() {
+    const tag = await resolveText();
+    if (tag) {
+      addTag(tag);
+    }
+  }
+
   /** A failed save leaves the sheet open with its changes. */
   async function saveAndClose() {
-    await saveChanges();
-    if (typedTag !== '') {
-      await tags.addTag(rowIds, typedTag);
+    const tag = await resolveText();
+    if (tag !== undefined) {
+      await saveChanges(tag);
+      onClose();
     }
-    onClose();
+  }
+
+  async function saveOnDismiss() {
+    await saveChanges(typedTag === '' ? null : ((await askAboutText()) ?? null));
   }
 
   const renderRow = ({ item: row }) => (
@@ -52,7 +96,7 @@ export function TagEditorSheet({ rowIds, onClose }) {
       title={row.tag}
       value={
         row.checked === 'mixed' &&
-        t('tags:editor.partialCount', { taggedCount: row.taggedCount, totalCount: rowIds.length })
+        t('tags:editor.partialCount', { taggedCount: row.taggedCount, totalCount: photoCount })
       }
       onPress={() => toggleAndClearText(row)}
     />
@@ -61,8 +105,8 @@ export function TagEditorSheet({ rowIds, onClose }) {
   return (
     <Sheet
       isFullHeight
-      title={t('tags:editor.title', { count: rowIds.length })}
-      onDismiss={() => saveChanges().catch(showError).then(onClose)}
+      title={query.isSuccess ? t('tags:editor.title', { count: photoCount }) : t('tags:title')}
+      onDismiss={() => saveOnDismiss().catch(showError).then(onClose)}
     >
       <TextField
         label={t('tags:editor.input')}
@@ -75,7 +119,7 @@ export function TagEditorSheet({ rowIds, onClose }) {
         returnKeyType="done"
         submitBehavior="submit"
         onChangeText={setText}
-        onSubmitEditing={addTypedTag}
+        onSubmitEditing={submitText}
         onClear={() => setText('')}
       />
       {query.isPending && <LoadingState />}
@@ -92,7 +136,7 @@ export function TagEditorSheet({ rowIds, onClose }) {
               <ListRow
                 icon="plus"
                 title={t('tags:editor.create', { tag: typedTag })}
-                onPress={addTypedTag}
+                onPress={() => addTag(typedTag)}
               />
             ) : null
           }
@@ -108,6 +152,7 @@ export function TagEditorSheet({ rowIds, onClose }) {
       <Button
         variant="primary"
         title={t('common:done')}
+        isDisabled={query.isPending}
         onPress={() => saveAndClose().catch(showError)}
       />
     </Sheet>

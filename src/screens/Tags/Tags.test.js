@@ -90,7 +90,7 @@ test('shows the new name of a renamed tag', async () => {
   fireEvent.changeText(await screen.findByLabelText('Tag name'), 'coast');
   await pressControl('button', 'Rename');
 
-  expect(await screen.findByRole('button', { name: 'coast, 1 file' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'coast, 1 photo' })).toBeOnTheScreen();
 });
 
 test('deletes a tag after a confirmation', async () => {
@@ -120,12 +120,12 @@ test('lowers the count of a tag when one of its files is deleted', async () => {
   await renderApp(device);
   await pressControl('tab', 'Favorites');
   await pressControl('button', 'Tags');
-  await pressControl('button', 'sea, 2 files');
+  await pressControl('button', 'sea, 2 photos');
   fireEvent(await screen.findByRole('button', { name: 'a.jpg' }), 'longPress');
 
   await pressControl('button', 'Delete');
   await pressControl('button', 'Move to trash');
 
   const options = { includeHiddenElements: true };
-  expect(await screen.findByLabelText('sea, 1 file', options)).toBeOnTheScreen();
+  expect(await screen.findByLabelText('sea, 1 photo', options)).toBeOnTheScreen();
 });

@@ -30,10 +30,10 @@ function TagList({ tagCounts, onOpenTag }) {
   const contentStyle = useListContentStyle();
   const [text, setText] = useState('');
 
-  async function confirmDeletion({ tag, fileCount }) {
+  async function confirmDeletion({ tag, photoCount }) {
     const isConfirmed = await showOverlay(ConfirmDialog, {
       title: t('tags:delete.title'),
-      message: t('tags:delete.message', { tag, count: fileCount }),
+      message: t('tags:delete.message', { tag, count: photoCount }),
       confirmTitle: t('tags:delete.action'),
       isDestructive: true,
     });
@@ -66,7 +66,7 @@ function TagList({ tagCounts, onOpenTag }) {
     <ListRow
       icon="tag-outline"
       title={item.tag}
-      value={t('common:fileCount', { count: item.fileCount })}
+      value={t('tags:photoCount', { count: item.photoCount })}
       onPress={() => onOpenTag(item.tag)}
       accessory={
         <IconButton

@@ -11,11 +11,11 @@ export function useTagEditor(rowIds) {
   const { tags } = useAppServices();
   const [changes, setChanges] = useState(new Map());
   const query = useSelectionTagCounts(rowIds);
-  const { allTags = [], taggedCounts = new Map() } = query.data ?? {};
+  const { allTags = [], photoCount, taggedCounts = new Map() } = query.data ?? {};
 
   function getStoredState(tag) {
     const taggedCount = taggedCounts.get(tag) ?? 0;
-    return taggedCount === rowIds.length || (taggedCount > 0 && 'mixed');
+    return taggedCount === photoCount || (taggedCount > 0 && 'mixed');
   }
 
   const storedTags = new Set(allTags.map(({ tag }) => foldText(tag)));
@@ -23,7 +23,8 @@ export function useTagEditor(rowIds) {
   // The selection's own tags come first, then suggestions by how often they are used.
   const rankedTags = [...allTags].sort(
     (left, right) =>
-      taggedCounts.has(right.tag) - taggedCounts.has(left.tag) || right.fileCount - left.fileCount,
+      taggedCounts.has(right.tag) - taggedCounts.has(left.tag) ||
+      right.photoCount - left.photoCount,
   );
   const rows = [...newTags, ...rankedTags.map(({ tag }) => tag)].map((tag) => ({
     tag,
@@ -41,13 +42,15 @@ export function useTagEditor(rowIds) {
     setChecked(tag, checked === false && canBeMixed ? 'mixed' : checked !== true);
   }
 
-  async function saveChanges() {
-    for (const [tag, checked] of changes) {
+  /** Also adds `addedTag`, unless it is null. */
+  async function saveChanges(addedTag) {
+    const allChanges = addedTag === null ? changes : new Map(changes).set(addedTag, true);
+    for (const [tag, checked] of allChanges) {
       if (checked !== getStoredState(tag)) {
         await (checked ? tags.addTag(rowIds, tag) : tags.removeTag(rowIds, tag));
       }
     }
   }
 
-  return { query, rows, setChecked, toggleRow, saveChanges };
+  return { query, photoCount, rows, setChecked, toggleRow, saveChanges };
 }

@@ -5,7 +5,6 @@ import { AppState, StatusBar, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useBackHandler } from '@/components/hooks';
 import { useAppServices, useAppStores } from '@/store/AppContext';
-import { useFile } from '@/store/useFile';
 import { ThemeProvider } from '@/theme';
 import { ViewerControls } from './Controls/ViewerControls';
 import { InfoSheet } from './InfoSheet/InfoSheet';
@@ -13,6 +12,7 @@ import { Stage } from './Stage/Stage';
 import { useStageMotion } from './Stage/useStageMotion';
 import { useStyles } from './styles';
 import { useHdrDisplay, useKeepAwake } from './useDisplayModes';
+import { useShownFile } from './useShownFile';
 
 function useSession(sessionId) {
   const { viewer } = useAppStores();
@@ -26,7 +26,7 @@ function useSession(sessionId) {
 function useCurrentFile(session) {
   const { indexing } = useAppServices();
   const { currentRowId } = session;
-  const file = useFile(currentRowId);
+  const file = useShownFile(session, currentRowId);
   const [lastFile, setLastFile] = useState(file);
   if (file && file !== lastFile) {
     setLastFile(file);
@@ -79,7 +79,7 @@ function ViewerScreenView({ navigation, route }) {
 
   function goBack() {
     if (isInfoOpen) {
-      session.update({ isInfoOpen: false });
+      session.setInfoOpen(false);
     } else if (slideshowState === 'stopped') {
       closeViewer();
     } else {
@@ -109,7 +109,7 @@ function ViewerScreenView({ navigation, route }) {
         )}
       </ThemeProvider>
       {isInfoOpen && !isEmpty && (
-        <InfoSheet file={file} onDismiss={() => session.update({ isInfoOpen: false })} />
+        <InfoSheet file={file} onDismiss={() => session.setInfoOpen(false)} />
       )}
     </View>
   );

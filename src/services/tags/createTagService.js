@@ -23,8 +23,11 @@ function parseTag(text) {
   return tag;
 }
 
-/** Tags that differ only in letter case are one tag. The userData service decides whose they are. */
-export function createTagService({ database, events, settings }) {
+/**
+ * Tags that differ only in letter case are one tag. A change covers both files of a pair. The
+ * userData service decides which file a tag belongs to.
+ */
+export function createTagService({ database, events, files, settings }) {
   const repository = createTagRepository(database);
 
   async function publishChange(write) {
@@ -39,13 +42,21 @@ export function createTagService({ database, events, settings }) {
   async function addTag(rowIds, text) {
     const enteredTag = parseTag(text);
     const tag = (await repository.findSpelling(enteredTag)) ?? enteredTag;
-    await publishChange(repository.addTag(rowIds, tag));
+    await publishChange(repository.addTag(await files.expandPairs(rowIds), tag));
     await settings.updateSettings({ lastUsedTag: tag });
   }
 
-  /** Renaming to an existing tag merges the two. */
+  async function removeTag(rowIds, tag) {
+    await publishChange(repository.removeTag(await files.expandPairs(rowIds), tag));
+  }
+
+  /** Renaming to another existing tag merges the two, in the spelling of that tag. */
   async function renameTag(tag, text) {
-    const newTag = parseTag(text);
+    const enteredTag = parseTag(text);
+    const isRespelling = foldText(enteredTag) === foldText(tag);
+    const newTag = isRespelling
+      ? enteredTag
+      : ((await repository.findSpelling(enteredTag)) ?? enteredTag);
     await publishChange(repository.renameTag(tag, newTag));
     if (isLastUsedTag(tag)) {
       await settings.updateSettings({ lastUsedTag: newTag });
@@ -59,10 +70,26 @@ export function createTagService({ database, events, settings }) {
     }
   }
 
+  const countTags = (scope) => repository.countTags(buildScopeCondition(scope));
+
+  /** Returns `tagCount`, and as `tagSets` the `limit` most used tags with `scope` and `coverFile`. */
+  async function getTagSets(limit) {
+    const tagCounts = await countTags({ type: 'all' });
+    const tagSets = [];
+    tagCounts.sort((left, right) => right.photoCount - left.photoCount);
+    for (const { tag, photoCount } of tagCounts.slice(0, limit)) {
+      const scope = { type: 'tag', tag };
+      const [coverFile = null] = await files.getCoverFiles(scope, 1);
+      tagSets.push({ tag, photoCount, scope, coverFile });
+    }
+    return { tagCount: tagCounts.length, tagSets };
+  }
+
   return {
-    countTags: (scope) => repository.countTags(buildScopeCondition(scope)),
+    countTags,
+    getTagSets,
     addTag,
-    removeTag: (rowIds, tag) => publishChange(repository.removeTag(rowIds, tag)),
+    removeTag,
     renameTag,
     deleteTag,
   };

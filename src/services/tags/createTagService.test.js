@@ -18,8 +18,8 @@ test('counts the files of each tag', async () => {
   await tags.addTag([rowIds[0]], 'best');
 
   expect(await tags.countTags(ALL)).toEqual([
-    { tag: 'best', fileCount: 1 },
-    { tag: 'coast', fileCount: 2 },
+    { tag: 'best', photoCount: 1 },
+    { tag: 'coast', photoCount: 2 },
   ]);
 });
 
@@ -29,7 +29,7 @@ test('reuses the spelling of a tag that differs only in letter case and Unicode 
 
   await tags.addTag([rowIds[1]], ' CAFE\u0301 ');
 
-  expect(await tags.countTags(ALL)).toEqual([{ tag: 'Café', fileCount: 2 }]);
+  expect(await tags.countTags(ALL)).toEqual([{ tag: 'Café', photoCount: 2 }]);
 });
 
 test('stores quotes and SQL as text', async () => {
@@ -53,7 +53,7 @@ test('removes a tag from the given files only', async () => {
 
   await tags.removeTag([rowIds[0]], 'coast');
 
-  expect(await tags.countTags(ALL)).toEqual([{ tag: 'coast', fileCount: 1 }]);
+  expect(await tags.countTags(ALL)).toEqual([{ tag: 'coast', photoCount: 1 }]);
 });
 
 test('merges a tag that is renamed to an existing one', async () => {
@@ -63,7 +63,7 @@ test('merges a tag that is renamed to an existing one', async () => {
 
   await tags.renameTag('sea', 'coast');
 
-  expect(await tags.countTags(ALL)).toEqual([{ tag: 'coast', fileCount: 2 }]);
+  expect(await tags.countTags(ALL)).toEqual([{ tag: 'coast', photoCount: 2 }]);
 });
 
 test('clears the last-used tag when that tag is deleted', async () => {

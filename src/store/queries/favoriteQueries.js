@@ -2,6 +2,8 @@ import { EVENTS } from '@/core/events';
 import { useAppServices } from '../AppContext';
 import { useServiceQuery } from '../useServiceQuery';
 
+const MAX_TAG_SET_COUNT = 8;
+
 const REFETCH_EVENTS = [
   EVENTS.favoritesChanged,
   EVENTS.filesChanged,
@@ -16,5 +18,20 @@ export function useResolvedFavorites() {
     queryKey: ['favorites'],
     queryFn: favorites.resolveFavorites,
     refetchOn: REFETCH_EVENTS,
+  });
+}
+
+/** Returns the query for `tagCount`, `tagSets` and `ratedSets`. It is idle without `isEnabled`. */
+export function usePhotoSets({ isEnabled }) {
+  const { ratings, tags } = useAppServices();
+  return useServiceQuery({
+    queryKey: ['photoSets'],
+    queryFn: async () => ({
+      ...(await tags.getTagSets(MAX_TAG_SET_COUNT)),
+      ratedSets: await ratings.getRatedSets(),
+    }),
+    enabled: isEnabled,
+    staleTime: 0,
+    refetchOn: [...REFETCH_EVENTS, EVENTS.tagsChanged],
   });
 }

@@ -11,7 +11,7 @@ const REFETCH_EVENTS = [
   EVENTS.sourceRemoved,
 ];
 
-/** Returns the query for `{ tag, fileCount }` of every tag. */
+/** Returns the query for `{ tag, photoCount }` of every tag. */
 export function useTagCounts() {
   const { tags } = useAppServices();
   return useServiceQuery({
@@ -22,18 +22,23 @@ export function useTagCounts() {
 }
 
 /**
- * Returns the query for `allTags`, as useTagCounts has them, and `taggedCounts`, a Map of tag to its
- * count among `rowIds`. It runs once, so that the editor's rows keep their order while it is open.
+ * Returns the query for `allTags`, as useTagCounts has them, the `photoCount` of `rowIds`, and
+ * `taggedCounts`, a Map of tag to how many of those photos have it. It runs once, so that the
+ * editor's rows keep their order while it is open.
  */
 export function useSelectionTagCounts(rowIds) {
-  const { tags } = useAppServices();
+  const { files, tags } = useAppServices();
   return useServiceQuery({
     queryKey: ['selectionTagCounts', useId()],
     queryFn: async () => {
-      const selectionTags = await tags.countTags({ type: 'rows', rowIds });
+      const selectionTags = await tags.countTags({
+        type: 'rows',
+        rowIds: await files.expandPairs(rowIds),
+      });
       return {
         allTags: await tags.countTags({ type: 'all' }),
-        taggedCounts: new Map(selectionTags.map(({ tag, fileCount }) => [tag, fileCount])),
+        photoCount: (await files.getTileRowIds(rowIds)).length,
+        taggedCounts: new Map(selectionTags.map(({ tag, photoCount }) => [tag, photoCount])),
       };
     },
   });

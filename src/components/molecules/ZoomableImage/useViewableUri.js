@@ -3,12 +3,12 @@ import { CodedError } from '@/core/errors';
 import { EVENTS } from '@/core/events';
 import { useAppServices, useAppStores } from '@/store/AppContext';
 
-/** Indexing refused these files unread; decoding one could exhaust the phone's memory. */
-const OVERSIZE_CODES = ['TOO_MANY_PIXELS', 'FILE_TOO_LARGE'];
+/** Indexing refused these files unread. Decoding a large one could exhaust the phone's memory. */
+const REFUSAL_CODES = ['EMPTY_FILE', 'TOO_MANY_PIXELS', 'FILE_TOO_LARGE'];
 
 async function loadViewableUri({ fileSystem, previews, sources }, file) {
-  if (OVERSIZE_CODES.includes(file.errorCode)) {
-    return { error: new CodedError(file.errorCode, `${file.name} is too large to decode`) };
+  if (REFUSAL_CODES.includes(file.errorCode)) {
+    return { error: new CodedError(file.errorCode, `Indexing refused ${file.name}`) };
   }
   try {
     // An image view reports a missing file and a damaged one alike.

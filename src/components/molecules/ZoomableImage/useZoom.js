@@ -18,7 +18,15 @@ export function useZoom() {
       offsetY.set(withTiming(0));
       setIsZoomed(false);
     }
-    return { transform: { scale, offsetX, offsetY }, setIsZoomed, resetZoom };
+
+    /** Jumps to the `transform` of another zoom, which is zoomed. */
+    function copyTransform(transform) {
+      scale.set(transform.scale.get());
+      offsetX.set(transform.offsetX.get());
+      offsetY.set(transform.offsetY.get());
+      setIsZoomed(true);
+    }
+    return { transform: { scale, offsetX, offsetY }, setIsZoomed, resetZoom, copyTransform };
   }, [scale, offsetX, offsetY]);
 
   return { ...controls, isZoomed };

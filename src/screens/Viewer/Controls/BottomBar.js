@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionBar } from '@/components/molecules';
-import { useAppStores } from '@/store/AppContext';
+import { RatingBar } from '@/screens/Ratings/RatingBar';
 import { DragHandle } from './DragHandle';
 import { SlideshowControls } from './SlideshowControls';
 import { useStyles } from './styles';
@@ -12,32 +12,33 @@ import { VideoControls } from './VideoControls';
 /** A phone on its side has no height for stacked rows. */
 const MAX_SINGLE_ROW_HEIGHT = 480;
 
-function FileActionBarView({ session, file, actions }) {
+function FileActionBarView({ session, actions }) {
   const { t } = useTranslation();
-  const slot = useAppStores().favorites.findSlot(file);
+  const slot = actions.favoriteSlot;
 
   return (
     <ActionBar
       hasBorder={false}
       items={[
         { icon: 'share-variant', title: t('viewer:share'), onPress: actions.shareFile },
+        { icon: 'tag-outline', title: t('viewer:tag'), onPress: actions.tagFile },
         {
-          icon: slot ? 'star' : 'star-outline',
-          title: t('viewer:favorite'),
-          label: slot ? t('viewer:favoriteSlot', { slot }) : t('viewer:favorite'),
-          isActive: slot !== null,
-          onPress: actions.favoriteFile,
+          icon: 'star-half-full',
+          title: t('ratings:action'),
+          isActive: session.isRating,
+          'aria-expanded': session.isRating,
+          onPress: () => session.update({ isRating: !session.isRating }),
         },
         {
-          icon: 'play-box-outline',
-          title: t('viewer:slideshow.title'),
-          isDisabled: session.rowIds.length < 2,
-          onPress: () => session.setSlideshowState('playing'),
+          icon: slot ? 'bookmark' : 'bookmark-outline',
+          title: t('viewer:favorite'),
+          label: slot ? t('viewer:favoriteSlot', { slot }) : t('viewer:favorite'),
+          onPress: actions.favoriteFile,
         },
         {
           icon: 'information-outline',
           title: t('viewer:info'),
-          onPress: () => session.update({ isInfoOpen: true }),
+          onPress: () => session.setInfoOpen(true),
         },
         { icon: 'trash-can-outline', title: t('viewer:delete'), onPress: actions.deleteFile },
       ]}
@@ -73,7 +74,12 @@ function BottomBarView({ session, file, actions, screenSize }) {
         )}
       </View>
       <View style={isSingleRow && styles.wideActions}>
-        <FileActionBar session={session} file={file} actions={actions} />
+        {session.isRating && (
+          <View style={styles.ratingRow}>
+            <RatingBar rating={file.tileRating} onChange={actions.rateAndAdvance} />
+          </View>
+        )}
+        <FileActionBar session={session} actions={actions} />
       </View>
     </View>
   );

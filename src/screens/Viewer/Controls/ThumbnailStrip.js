@@ -12,7 +12,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { Thumbnail, Touchable } from '@/components/atoms';
+import { RatingBadge, Thumbnail, Touchable } from '@/components/atoms';
 import { useFile } from '@/store/useFile';
 import { GRID_GAP, MAX_CONTENT_WIDTH } from '@/theme';
 import { STRIP_TILE_SIZE, useStyles } from './styles';
@@ -41,6 +41,7 @@ function StripTile({ rowId, index, isCurrent, centerIndex, onPress }) {
     <Animated.View style={[styles.stripTile, placementStyle]}>
       <Touchable testID={`strip-${file?.name}`} focusable={false} onPress={onPress}>
         <Thumbnail file={file} style={styles.stripThumbnail}>
+          {file && <RatingBadge rating={file.tileRating} />}
           {isCurrent && <View style={styles.stripOutline} />}
         </Thumbnail>
       </Touchable>

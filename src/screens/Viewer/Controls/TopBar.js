@@ -1,11 +1,13 @@
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText, IconButton, SegmentedControl } from '@/components/atoms';
 import { useAppStores } from '@/store/AppContext';
 import { useFormatters } from '@/translations/useFormatters';
 import { DragHandle } from './DragHandle';
 import { MAX_OVERLAY_FONT_SCALE, useStyles } from './styles';
+
+const MIN_WIDE_WIDTH = 520;
 
 const DYNAMIC_RANGES = [
   { value: false, title: 'SDR' },
@@ -17,14 +19,37 @@ function TopBarView({ session, file, hdr, actions, onBack }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { viewer } = useAppStores();
+  const { width } = useWindowDimensions();
   const isSlideshow = session.slideshowState !== 'stopped';
   const position = t('viewer:position', {
     position: session.index + 1,
     total: session.rowIds.length,
   });
-  // The date is hidden while the HDR toggle is shown, because both do not fit.
-  const date = file.displayDate && !hdr.isOffered && formatDate(file.displayDate, 'day');
+  // The HDR toggle takes the room of the date and of the shortcuts.
+  const isCrowded = hdr.isOffered && width < MIN_WIDE_WIDTH;
+  // The frames of a shoot differ by their time.
+  const dateStyle = session.isRating && file.displayDate.includes('T') ? 'exactTime' : 'day';
+  const date = file.displayDate && !isCrowded && formatDate(file.displayDate, dateStyle);
   const subtitle = [file.isRaw && 'RAW', date, position].filter(Boolean).join(' · ');
+
+  const isDisabled = session.rowIds.length < 2;
+  const shortcuts = [
+    {
+      icon: 'play-box-outline',
+      title: t('viewer:slideshow.title'),
+      isDisabled,
+      value: () => session.setSlideshowState('playing'),
+    },
+    file.mediaType === 'image' && {
+      icon: 'compare',
+      title: t('ratings:compare.action'),
+      isDisabled,
+      value: actions.compareWithNeighbor,
+    },
+  ].filter(Boolean);
+  const renderShortcut = ({ icon, title, value }) => (
+    <IconButton key={icon} icon={icon} label={title} isDisabled={isDisabled} onPress={value} />
+  );
 
   return (
     <>
@@ -60,8 +85,13 @@ function TopBarView({ session, file, hdr, actions, onBack }) {
           />
         )}
         {file.mediaType === 'video' && !isSlideshow && <DragHandle file={file} />}
+        {!isSlideshow && !isCrowded && shortcuts.map(renderShortcut)}
         {!isSlideshow && (
-          <IconButton icon="dots-vertical" label={t('viewer:more')} onPress={actions.showMenu} />
+          <IconButton
+            icon="dots-vertical"
+            label={t('viewer:more')}
+            onPress={() => actions.showMenu(isCrowded ? shortcuts : [])}
+          />
         )}
       </View>
       {hdr.isOffered && hdr.isSupported === false && (

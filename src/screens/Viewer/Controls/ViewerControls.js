@@ -5,7 +5,9 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BottomBar } from './BottomBar';
 import { FileStatus } from './FileStatus';
+import { HandleHint } from './HandleHint';
 import { LastTagChip } from './LastTagChip';
+import { PairSwitch } from './PairSwitch';
 import { useStyles } from './styles';
 import { TopBar } from './TopBar';
 import { useViewerActions } from './useViewerActions';
@@ -22,6 +24,7 @@ function ViewerControlsView({ session, file, motion, hdr, onBack }) {
   const { backdropOpacity, screenSize } = motion;
   const isShown = session.areControlsShown && !session.isInfoOpen && !session.isClosing;
   const isSlideshow = session.slideshowState !== 'stopped';
+  const hasHandleInCorner = !isSlideshow && screenSize.width < screenSize.height;
   const shownFraction = useSharedValue(1);
 
   useEffect(() => {
@@ -45,8 +48,14 @@ function ViewerControlsView({ session, file, motion, hdr, onBack }) {
         <Animated.View style={[styles.status, fadeStyle]}>
           {!session.isScrubbing && <FileStatus key={file.rowId} file={file} />}
         </Animated.View>
-        <Animated.View style={[styles.tagChip, fadeStyle]}>
-          {!isSlideshow && <LastTagChip file={file} />}
+        <Animated.View style={[styles.lowerControls, fadeStyle]}>
+          {!isSlideshow && (
+            <View style={styles.chipRow}>
+              <LastTagChip file={file} />
+              <PairSwitch session={session} file={file} />
+            </View>
+          )}
+          {hasHandleInCorner && <HandleHint file={file} />}
         </Animated.View>
       </View>
       <Animated.View style={[sideInsets, { paddingBottom: insets.bottom }, fadeStyle]}>

@@ -5,6 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useAppServices } from '@/store/AppContext';
 import { FilePage } from './FilePage';
 import { styles } from './styles';
+import { useHeldZoom } from './usePageZoom';
 
 /** Pages this near the current one show a thumbnail; the rest of the window is empty. */
 const RENDER_DISTANCE = 2;
@@ -21,6 +22,7 @@ function FilePagerView({ session, size, isHdr }) {
   const isMotionReduced = useReducedMotion();
   const { pageRowIds, currentRowId, isPaging, isScrubbing, isZoomed } = session;
   const position = pageRowIds.indexOf(currentRowId);
+  const heldZoom = useHeldZoom(session, size);
   const pagerRef = useRef(null);
   const [initialPage] = useState(position);
   const pagerPositionRef = useRef(position);
@@ -95,6 +97,7 @@ function FilePagerView({ session, size, isHdr }) {
                 session={session}
                 rowId={rowId}
                 size={size}
+                heldZoom={heldZoom}
                 isCurrent={distance === 0}
                 isHdr={isHdr && distance === 0}
                 isOriginalDeferred={isScrubbing || distance > PRELOAD_DISTANCE}

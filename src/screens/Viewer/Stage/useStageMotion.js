@@ -81,7 +81,7 @@ function useVerticalSwipe(session, { revealTile, closeViewer }) {
   const isEnabled = !isZoomed && !isClosing && slideshowState === 'stopped';
 
   const swipeGesture = useMemo(() => {
-    const setInfoOpen = (isOpen) => session.update({ isInfoOpen: isOpen });
+    const setInfoOpen = (isOpen) => session.setInfoOpen(isOpen);
     return Gesture.Pan()
       .withTestId('viewer-swipe')
       .enabled(isEnabled)
