@@ -62,6 +62,23 @@ test('pinches about the focal point and adds a sharper decode', async ({
   expect((130 - x) / width).toBeCloseTo(130 / SCREEN_WIDTH, 1);
 });
 
+test('holds zoom and position from frame to frame while rating', async ({
+  page,
+  device,
+  launchApp,
+}) => {
+  await openLargePhoto({ page, device, launchApp });
+  await doubleTap(page, { x: 130, y: 422 });
+  await pollPhoto(page, 'b.jpg', 'width').toBe(1266);
+  await page.getByRole('button', { name: 'Rate' }).click();
+
+  await page.getByRole('radio', { name: '3 stars' }).click();
+
+  await expect(getViewerPhoto(page, 'c.jpg')).toBeVisible();
+  await pollPhoto(page, 'c.jpg', 'width').toBe(1266);
+  await pollPhoto(page, 'c.jpg', 'x').toBe(130 - 1266 / 3);
+});
+
 test('double tap zooms to the point and back to fit', async ({ page, device, launchApp }) => {
   await openLargePhoto({ page, device, launchApp });
 

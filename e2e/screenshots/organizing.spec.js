@@ -20,6 +20,10 @@ async function arrangeLibrary(device) {
   await services.tags.addTag(rowIds.slice(0, 12), 'summer');
   await services.tags.addTag(rowIds.slice(0, 1), 'portfolio');
   await services.tags.addTag(rowIds.slice(20, 27), 'to print');
+  await services.ratings.setRating(rowIds.slice(2, 5), 5);
+  await services.ratings.setRating(rowIds.slice(5, 14), 4);
+  await services.ratings.setRating(rowIds.slice(14, 30), 2);
+  await services.ratings.setRating(rowIds.slice(30, 36), -1);
 
   const targets = {
     1: { targetType: 'directory', sourceId: source.id, path: 'Coast' },
@@ -44,13 +48,13 @@ test('favorites and tags', async ({ page, device, launchApp, capture }) => {
   await launchApp();
 
   await tapControl(page, 'tab', 'Favorites');
-  await page.getByText('Not connected').waitFor();
+  await page.getByText('Rejected').waitFor();
   await capture('favorites', { isMain: true });
   await page.getByRole('button', { name: 'Slot 8' }).tap();
   await capture('favorites-missing');
   await tapControl(page, 'button', 'Cancel');
   await tapControl(page, 'button', 'Tags');
-  await page.getByText('portfolio').waitFor();
+  await page.getByRole('button', { name: 'Options for portfolio' }).waitFor();
   await capture('tags');
   await tapControl(page, 'button', 'Options for summer');
   await tapControl(page, 'button', 'Rename');
@@ -73,6 +77,10 @@ test('tag editor and slot chooser', async ({ page, device, launchApp, capture })
   await tapControl(page, 'button', 'Tag');
   await page.getByText('portfolio').waitFor();
   await capture('tags-editor', { isMain: true });
+  await page.getByLabel('Find or add a tag').fill('port');
+  await tapControl(page, 'button', 'Done');
+  await page.getByText('Add nothing').waitFor();
+  await capture('tags-question');
 });
 
 test('first use of favorites and tags', async ({ page, launchApp, capture }) => {

@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import { buildRaw } from '@dev/testing/formats/buildRaw';
 import { SAMPLE_BACKUP_DIRECTORY, SAMPLE_PHOTOS_DIRECTORY } from '@dev/testing/sampleLibrary';
 import { expect, test } from '../support/screenshots';
 import { pressFingers } from '../support/touch';
@@ -7,10 +8,11 @@ import { browseVolume, doubleTap, openViewer } from '../support/viewer';
 
 const CENTER = { x: 195, y: 422 };
 
-function browseSamples(fixtures, settings) {
+async function browseSamples(fixtures, settings) {
   const readSample = (samplePath) =>
     fs.readFileSync(path.join(SAMPLE_BACKUP_DIRECTORY, samplePath));
   const files = {
+    'beach-boardwalk.nef': await buildRaw('nef'),
     'coast-sunrise.jpg': readSample('sunrise-hdr.jpg'),
     'green-pass.mp4': readSample('Motion/green-pass.mp4'),
   };
@@ -30,6 +32,21 @@ test('photo', async ({ page, device, launchApp, capture }) => {
   await clickButton(page, 'Info');
   await expect(page.getByRole('button', { name: 'Find similar' })).toBeInViewport();
   await capture('viewer-info', { isMain: true });
+});
+
+test('rating', async ({ page, device, launchApp, capture }) => {
+  await browseSamples({ page, device, launchApp }, { lastUsedTag: 'portfolio' });
+  await openViewer(page, 'beach-boardwalk.jpg');
+  await clickButton(page, 'Rate');
+  for (const name of ['4 stars', 'Reject', '2 stars']) {
+    await page.getByRole('radio', { name }).click();
+  }
+  await page.getByTestId('strip-beach-boardwalk.jpg').click();
+  await page.getByRole('radio', { name: '4 stars', checked: true }).waitFor();
+  await capture('viewer-rating', { isMain: true });
+  await clickButton(page, 'Compare');
+  await page.getByText('Both zoom together').waitFor();
+  await capture('photo-compare', { isMain: true });
 });
 
 test('gestures', async ({ page, device, launchApp, capture }) => {

@@ -35,5 +35,26 @@ export function createMoveRepository(database) {
     );
   }
 
-  return { getFingerprints, getCandidateRowIds, getListedFiles };
+  /** Returns each set of different files with one size and mtime of which one `hasRecord`. */
+  function getAmbiguousFiles(sourceId) {
+    return database.query(
+      `WITH candidates AS MATERIALIZED (
+         SELECT row_id, size_bytes, mtime, header_hash, EXISTS (SELECT 1 FROM file_records
+             WHERE source_id = files.source_id AND path = files.path AND state = 'attached'
+           ) AS has_record
+         FROM files INDEXED BY files_by_size
+         WHERE size_bytes IN (SELECT size_bytes FROM file_records WHERE source_id = ?)
+           AND source_id = ? AND header_hash IS NOT NULL),
+       ranked AS (SELECT row_id, has_record, max(has_record) OVER version
+           AND min(header_hash) OVER version <> max(header_hash) OVER version AS is_ambiguous
+         FROM candidates WINDOW version AS (PARTITION BY size_bytes, mtime))
+       SELECT row_id AS rowId, source_id AS sourceId, path, relative_uri AS relativeUri,
+         thumbnail_name AS thumbnailName, lower(hex(header_hash)) AS headerHash,
+         has_record AS hasRecord
+       FROM ranked CROSS JOIN files USING (row_id) WHERE is_ambiguous`,
+      [sourceId, sourceId],
+    );
+  }
+
+  return { getAmbiguousFiles, getFingerprints, getCandidateRowIds, getListedFiles };
 }

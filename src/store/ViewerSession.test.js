@@ -126,3 +126,21 @@ test('the slideshow continues with the first file after the last', () => {
 
   expect(session.getWrappedRowId(1)).toBe(1);
 });
+
+test('pauses a video when the info sheet opens', () => {
+  const { session } = startSession([1, 2], 1);
+  session.playback.play();
+
+  session.setInfoOpen(true);
+
+  expect(session.playback.isPlaying).toBe(false);
+});
+
+test('does not start the next video behind the info sheet', () => {
+  const { session } = startSession([1, 2], 1);
+  session.setInfoOpen(true);
+
+  session.selectFile(2);
+
+  expect(session.canAutoplay).toBe(false);
+});

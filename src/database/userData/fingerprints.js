@@ -27,6 +27,10 @@ export const FINGERPRINT_EXPRESSIONS = {
   duration_sec: 'files.duration_sec',
   mean_color: 'files.placeholder_color',
   luma: '(SELECT luma FROM file_features WHERE file_features.row_id = files.row_id)',
+  sample_checksum: `(SELECT sample_checksum FROM file_features
+    WHERE file_features.row_id = files.row_id)`,
+  is_lossless: 'files.is_lossless',
+  jpeg_quality: 'files.jpeg_quality',
 };
 
 const HAS_OTHER_VERSION = `records.size_bytes <> ${FINGERPRINT_EXPRESSIONS.size_bytes}
@@ -53,7 +57,17 @@ export const HAS_SAME_PARTIAL_FINGERPRINT = `records.hash IS NULL
 /** True when the file is shown to be the record's. While it is unread, neither condition holds. */
 export const HAS_SAME_CONTENT = `(records.hash = files.hash OR (${HAS_SAME_PARTIAL_FINGERPRINT}))`;
 
-const COMPARED_COLUMNS = ['size_bytes', 'mtime', 'header_hash', 'hash', 'luma', 'captured_at'];
+const COMPARED_COLUMNS = [
+  'size_bytes',
+  'mtime',
+  'header_hash',
+  'hash',
+  'luma',
+  'captured_at',
+  'sample_checksum',
+  'is_lossless',
+  'jpeg_quality',
+];
 const READ_COLUMNS = ['header_hash', 'hash', 'luma'];
 
 /** True when the index has another fingerprint that is at least as complete as the record's. */

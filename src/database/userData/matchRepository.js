@@ -31,6 +31,9 @@ const PICTURE_COLUMNS = {
   durationSec: 'duration_sec',
   meanColor: 'mean_color',
   luma: 'luma',
+  sampleChecksum: 'sample_checksum',
+  isLossless: 'is_lossless',
+  jpegQuality: 'jpeg_quality',
 };
 
 const listPictureColumns = (getExpression) =>

@@ -64,6 +64,20 @@ test('saves a tag that was typed but not yet added', async () => {
   );
 });
 
+test.each(['Done', 'Close'])('%s asks which tag a part of a name means', async (buttonName) => {
+  const { getStoredTags } = await renderWithTags(['Urlaub']);
+  await openEditorForBothFiles();
+  await screen.findByRole('checkbox', { name: 'Urlaub' });
+  fireEvent.changeText(screen.getByLabelText('Find or add a tag'), 'Url');
+
+  await pressControl('button', buttonName);
+  await pressControl('button', 'Urlaub');
+
+  await waitFor(async () =>
+    expect(await getStoredTags()).toEqual(['a.jpg Urlaub', 'b.jpg Urlaub']),
+  );
+});
+
 test('keeps the changes in the editor when saving fails', async () => {
   const { device, getStoredTags } = await renderWithTags(['coast']);
   await openEditorForBothFiles();

@@ -72,6 +72,30 @@ test('Favorite shows the slot that was chosen', async () => {
   expect(await screen.findByRole('button', { name: 'Favorite, slot 3' })).toBeOnTheScreen();
 });
 
+test('a star rates the photo and shows the next one', async () => {
+  const { services } = await launchViewer();
+  await pressControl('button', 'Rate');
+
+  await pressControl('radio', '4 stars');
+
+  await findViewerPhoto('b.jpg');
+  await waitFor(async () =>
+    expect(await services.database.query('SELECT name FROM files WHERE user_rating = 4')).toEqual([
+      { name: 'a.jpg' },
+    ]),
+  );
+});
+
+test('the page of a pair switches to its RAW file', async () => {
+  await launchViewer({
+    files: { ...(await buildImages(['a.jpg'])), 'a.nef': await buildRaw('nef') },
+  });
+
+  await pressControl('radio', 'a.nef');
+
+  expect(await findViewerPhoto('a.nef')).toHaveAccessibilityValue({ text: '1 of 1' });
+});
+
 test('one tap adds the last-used tag', async () => {
   await launchViewer({ settings: { lastUsedTag: 'print' } });
 

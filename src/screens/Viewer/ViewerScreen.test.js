@@ -216,6 +216,12 @@ describe('formats and unreadable files', () => {
     await waitFor(() => expect(findNotice() === null).toBe(true));
   });
 
+  test('an empty file has the reason that the list of unreadable files gives', async () => {
+    await launchViewer({ files: { ...(await buildImages(['b.jpg'])), 'a.jpg': Buffer.alloc(0) } });
+
+    expect(await screen.findByText('The file is empty.')).toBeOnTheScreen();
+  });
+
   test('a picture that fails to decode says so', async () => {
     await launchViewer();
 

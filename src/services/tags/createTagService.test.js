@@ -66,6 +66,19 @@ test('merges a tag that is renamed to an existing one', async () => {
   expect(await tags.countTags(ALL)).toEqual([{ tag: 'coast', photoCount: 2 }]);
 });
 
+test.each([
+  ['another tag keeps the spelling of that tag', 'sea', 'keep', ['Keep']],
+  ['its own name in other letter case respells it', 'Keep', 'KEEP', ['KEEP', 'sea']],
+])('renaming a tag to %s', async (_, tag, text, expectedTags) => {
+  const { tags, rowIds } = await launchWithFiles();
+  await tags.addTag([rowIds[0]], 'sea');
+  await tags.addTag([rowIds[1]], 'Keep');
+
+  await tags.renameTag(tag, text);
+
+  expect((await tags.countTags(ALL)).map((count) => count.tag)).toEqual(expectedTags);
+});
+
 test('clears the last-used tag when that tag is deleted', async () => {
   const { services, tags, rowIds } = await launchWithFiles();
   await tags.addTag(rowIds, 'coast');

@@ -1,5 +1,6 @@
 import { EVENTS } from '@/core/events';
 import { toFileId } from '@/core/fileIdentity';
+import { buildRuleMoveStatements } from '@/database/directoryRuleRepository';
 import {
   buildSampleDelete,
   buildSampleUpsert,
@@ -9,11 +10,22 @@ import { findDirectoryTargets } from './findDirectoryTargets';
 
 const toLocation = ({ sourceId, path }) => ({ sourceId, path });
 
+/** Applies `pairs`, which have the deepest `from` first, at once, so that two can trade paths. */
+function buildRuleExchange(pairs) {
+  // No directory is named "..".
+  const getTemporaryLocation = ({ sourceId }, index) => ({ sourceId, path: `../${index}` });
+  return [
+    ...pairs.map(({ from }, index) => ({ from, to: getTemporaryLocation(from, index) })),
+    ...pairs.map(({ from, to }, index) => ({ from: getTemporaryLocation(from, index), to })),
+  ].flatMap(buildRuleMoveStatements);
+}
+
 /**
  * Finds a directory with a slot or a rule by a sample of its files. That works where its index
- * rows cannot be followed: after Clear index, in another source, and with new mtimes.
+ * rows cannot be followed: after Clear index, in another source, with new mtimes, and when another
+ * directory has taken its name.
  */
-export function createDirectoryFollower({ database, events, slots, mover }) {
+export function createDirectoryFollower({ database, events, slots }) {
   const repository = createDirectorySampleRepository(database);
 
   /** Returns the locations of the directories that have a slot or a rule, without roots. */
@@ -49,16 +61,48 @@ export function createDirectoryFollower({ database, events, slots, mover }) {
     }
   }
 
-  /** Moves the slots and rules of each vanished directory to a new one that holds its sample. */
+  /** Returns whether the directory at `location` holds mostly the files of `sample`, and no others. */
+  async function isSameDirectory(sample, location) {
+    const toKey = ({ relativePath, hash }) => `${hash}/${relativePath}`;
+    const keys = new Set(sample.files.map(toKey));
+    const files = await repository.sampleFiles(location);
+    return files.filter((file) => keys.has(toKey(file))).length > files.length / 2;
+  }
+
+  /** Returns where the directory of `sample` is now, which can be its own location, or undefined. */
+  async function locateDirectory(sample, scannedSourceId) {
+    if (!sample.hasVanished && sample.sourceId !== scannedSourceId) {
+      return undefined;
+    }
+    const holders = await findHolders(sample);
+    const newHolder = holders.find((holder) => !sample.copyIds.includes(toFileId(holder)));
+    const ownHolder = holders.find((holder) => toFileId(holder) === toFileId(sample));
+    if (ownHolder || !newHolder || sample.hasVanished) {
+      return ownHolder ?? newHolder;
+    }
+    // Other photos have its name. A directory that was only emptied keeps its slot and rules.
+    const isReplaced = (await repository.sampleFiles(sample)).length > 0;
+    return isReplaced && (await isSameDirectory(sample, newHolder)) ? newHolder : undefined;
+  }
+
+  /** Moves the slots and rules of each vanished or replaced directory to where its sample is. */
   async function followDirectories(scannedSourceId) {
+    await sampleDirectories();
+    const pairs = [];
     for (const sample of await repository.getSamples(scannedSourceId)) {
-      const holders = sample.hasVanished ? await findHolders(sample) : [];
-      const to = holders.find((holder) => !sample.copyIds.includes(toFileId(holder)));
-      if (to) {
-        const from = toLocation(sample);
-        await mover.moveDirectoryReferences([{ from, to }]);
-        events.emit(EVENTS.directoryMoved, { from, to });
-      }
+      const to = await locateDirectory(sample, scannedSourceId);
+      pairs.push(...(to ? [{ from: toLocation(sample), to }] : []));
+    }
+    const moves = pairs.filter(({ from, to }) => toFileId(from) !== toFileId(to));
+    if (moves.length > 0) {
+      // The pairs of the directories that stay keep them from moving with a parent. The samples go
+      // in the same batch, so that a swap is never applied twice.
+      await database.executeBatch([
+        ...buildRuleExchange(pairs),
+        ...moves.map(({ from }) => buildSampleDelete(from)),
+      ]);
+      await slots.moveDirectorySlots(pairs);
+      moves.forEach((move) => events.emit(EVENTS.directoryMoved, move));
     }
     await sampleDirectories(scannedSourceId);
   }

@@ -133,7 +133,6 @@ export function createEntryMover({ database, repository, slots, verifier }) {
   return {
     storeMtimes,
     moveEntries,
-    moveDirectoryReferences,
     copyEntries,
     mergeIntoKeptFiles,
     removeEntries,

@@ -23,7 +23,7 @@ export function createUserDataService({ database, events, files, keyValueStorage
   const editor = createValueEditor({ database, files, scheduler, indexWriter, runExclusive });
   const verifier = createRecordVerifier({ database, events, repository, slots, indexWriter });
   const mover = createEntryMover({ database, repository, slots, verifier });
-  const directoryFollower = createDirectoryFollower({ database, events, slots, mover });
+  const directoryFollower = createDirectoryFollower({ database, events, slots });
   const reconcileSource = createReconciler({
     database,
     scheduler,

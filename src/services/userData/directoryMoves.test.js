@@ -53,6 +53,23 @@ describe.each([
 
     expect(await getRulePaths()).toEqual(['Years/2021/Backup']);
   });
+
+  test('keeps its slot and protection when it swaps names with another one', async () => {
+    const { services, library, getSlotPaths, getRulePaths } = await launchWithTrip();
+    library.writeFile('Work/a.jpg', await buildPaddedImage(901));
+    await library.rescan();
+    await library.assignSlot(2, 'directory', 'Work');
+    await services.duplicates.addDirectoryRule({ ...library.locate('Work'), kind: 'protected' });
+    await prepareIndex(services);
+    library.moveEntry('Trip', 'Swapped');
+    library.moveEntry('Work', 'Trip');
+    library.moveEntry('Swapped', 'Work');
+
+    await library.rescan();
+
+    expect(await getSlotPaths()).toEqual({ 1: 'Work', 2: 'Trip' });
+    expect(await getRulePaths()).toEqual(['Trip', 'Work/Backup']);
+  });
 });
 
 test('a renamed directory keeps its rows and thumbnails', async () => {
@@ -140,6 +157,18 @@ test('a directory whose photos were moved out keeps its slot', async () => {
   const { library, getSlotPaths } = await launchWithUserData(['Inbox/a.jpg']);
   await library.assignSlot(1, 'directory', 'Inbox');
   library.moveEntry('Inbox/a.jpg', 'Sorted/a.jpg');
+
+  await library.rescan();
+
+  expect(await getSlotPaths()).toEqual({ 1: 'Inbox' });
+});
+
+test('a directory that is emptied into a larger one and filled again keeps its slot', async () => {
+  const paths = ['Inbox/a.jpg', 'Sorted/b.jpg', 'Sorted/c.jpg'];
+  const { library, getSlotPaths } = await launchWithUserData(paths);
+  await library.assignSlot(1, 'directory', 'Inbox');
+  library.moveEntry('Inbox/a.jpg', 'Sorted/a.jpg');
+  library.writeFile('Inbox/d.jpg', await buildPaddedImage(901));
 
   await library.rescan();
 

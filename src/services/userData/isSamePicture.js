@@ -2,6 +2,7 @@ import { correlateDetails, extractDetail } from '@/algorithms/duplicates/lumaCom
 import { computeDifferences, correlateCrop } from '@/algorithms/cropCorrelation';
 import { LUMA_SIZE } from '@/algorithms/imageFeatures';
 import { ORIENTATION_COUNT, orientLuma } from '@/algorithms/perceptualHash';
+import { isLookAlike } from './isLookAlike';
 
 // The lowest correlation of the whole frame, and of the best crop. An equal capture time is
 // evidence of its own, so a stronger edit passes with it.
@@ -32,21 +33,22 @@ const haveEqualSize = (previous, current) =>
   previous.width === current.width && previous.height === current.height;
 
 function haveEqualPixels(previous, current) {
+  const checksums = [previous.sampleChecksum, current.sampleChecksum];
   return (
+    (checksums.includes(null) || checksums[0] === checksums[1]) &&
     haveEqualSize(previous, current) &&
     previous.meanColor === current.meanColor &&
     previous.luma.every((level, index) => level === current.luma[index])
   );
 }
 
-/** Returns the best correlation among the rotations and mirrorings; 0 for a flat picture. */
+/** Returns the correlation in each rotation and mirroring, upright first; 0 for a flat picture. */
 function correlateFrame(previous, current) {
   const previousDetail = extractDetail(previous.luma);
-  const correlations = Array.from({ length: ORIENTATION_COUNT }, (_, orientationIndex) => {
+  return Array.from({ length: ORIENTATION_COUNT }, (_, orientationIndex) => {
     const detail = previousDetail && extractDetail(orientLuma(current.luma, orientationIndex));
     return detail ? correlateDetails(previousDetail, detail) : 0;
   });
-  return Math.max(...correlations);
 }
 
 /** Returns whether most of the texture is as it was, whatever was painted over the rest. */
@@ -65,7 +67,8 @@ function isMostlyUnchanged(previous, current) {
 
 /**
  * A computation that returns whether `current` is `previous`, edited. Each has `capturedAt`,
- * `capturedAtSubseconds`, `width`, `height`, `durationSec`, `meanColor` and `luma`, or null.
+ * `capturedAtSubseconds`, `width`, `height`, `durationSec`, `meanColor`, `luma`,
+ * `sampleChecksum`, `isLossless` and `jpegQuality`, or null.
  */
 export function* isSamePicture(previous, current) {
   const hasEqualTime = haveEqualCaptureTime(previous, current);
@@ -84,8 +87,17 @@ export function* isSamePicture(previous, current) {
   if (hasEqualTime === false) {
     return false;
   }
+  const correlations = correlateFrame(previous, current);
+  const bestCorrelation = Math.max(...correlations);
+  const hasSameFrame = haveEqualSize(previous, current) && correlations[0] === bestCorrelation;
+  // Equal subseconds identify one exposure.
+  const isSameExposure =
+    hasEqualTime && previous.capturedAtSubseconds !== null && current.capturedAtSubseconds !== null;
+  if (!isVideo && hasSameFrame && !isSameExposure && isLookAlike(previous, current)) {
+    return false;
+  }
   const limits = hasEqualTime ? LIMITS_WITH_TIME : LIMITS_WITHOUT_TIME;
-  if (correlateFrame(previous, current) >= limits.frame || isMostlyUnchanged(previous, current)) {
+  if (bestCorrelation >= limits.frame || isMostlyUnchanged(previous, current)) {
     return true;
   }
   const canBeCropped = hasEqualTime || !haveEqualSize(previous, current);

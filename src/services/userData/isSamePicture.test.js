@@ -13,17 +13,28 @@ async function buildPicture({ edit = (image) => image, fields, ...options } = {}
   const original = await buildImage({ width: 300, height: 200, ...options });
   const { data, info } = await edit(sharp(original)).toBuffer({ resolveWithObject: true });
   const sample = sharp(data).resize(SAMPLE_SIZE, SAMPLE_SIZE, { fit: 'fill' });
-  const { luma, placeholderColor } = computeImageFeatures(
+  const { luma, placeholderColor, sampleChecksum } = computeImageFeatures(
     await sample.ensureAlpha().raw().toBuffer(),
   );
   return {
     ...{ luma, meanColor: placeholderColor, width: info.width, height: info.height },
+    ...{ sampleChecksum, isLossless: Number(info.format === 'png'), jpegQuality: null },
     ...{ capturedAt: null, capturedAtSubseconds: null, durationSec: null, ...fields },
   };
 }
 
 async function comparePictures(previous, current) {
   return runToCompletion(isSamePicture(await buildPicture(previous), await buildPicture(current)));
+}
+
+const shiftBy = (left) => (image) => image.extract({ left, top: 0, width: 290, height: 200 });
+
+/** Returns the edit that draws a filled-in form, whose second field holds `textWidth` of text. */
+function drawForm(textWidth, format = 'png') {
+  const svg = `<svg width="300" height="200"><rect width="300" height="200" fill="white"/>
+    <rect width="300" height="30" fill="navy"/><rect x="20" y="60" width="160" height="8"/>
+    <rect x="20" y="100" width="${textWidth}" height="4"/><rect x="200" y="160" width="80" height="24" fill="green"/></svg>`;
+  return () => sharp(Buffer.from(svg)).toFormat(format);
 }
 
 const recompress = (image) => image.jpeg({ quality: 30 });
@@ -48,6 +59,19 @@ test('a picture whose capture time was corrected is the same', async () => {
   expect(await comparePictures({ fields: NOON }, { fields })).toBe(true);
 });
 
+test('a screenshot that was saved as a JPEG is the same', async () => {
+  expect(await comparePictures({ edit: drawForm(50) }, { edit: drawForm(50, 'jpeg') })).toBe(true);
+});
+
+test('a retouched photo that an editor saved with its capture time is the same', async () => {
+  const edit = (image) => image.composite([{ input: { create: WATERMARK } }]);
+  const previous = { fields: { ...NOON, jpegQuality: 96 } };
+
+  expect(await comparePictures(previous, { edit, fields: { ...NOON, jpegQuality: 85 } })).toBe(
+    true,
+  );
+});
+
 test('a trimmed video with its capture time is the same', async () => {
   const previous = { fields: { ...NOON, durationSec: 20 } };
 
@@ -65,6 +89,15 @@ test.each([
     { fields: { ...NOON, capturedAtSubseconds: '10' } },
     { edit: recompress, fields: { ...NOON, capturedAtSubseconds: '25' } },
   ],
+  ['the next frame of a burst without a capture time', { edit: shiftBy(0) }, { edit: shiftBy(3) }],
+  [
+    'the next frame from a tripod, within the same second',
+    { fields: NOON },
+    { edit: (image) => image.composite([{ input: { create: WATERMARK } }]), fields: NOON },
+  ],
+  ['a screenshot of one form with other text', { edit: drawForm(50) }, { edit: drawForm(120) }],
+  ['a screenshot of one form with one more letter', { edit: drawForm(50) }, { edit: drawForm(51) }],
+  ['a JPEG of one form with other text', { edit: drawForm(50) }, { edit: drawForm(120, 'jpeg') }],
   ['another flat color', { color: 'red' }, { color: 'green' }],
   [
     'a video of another length with the same first frame',

@@ -171,8 +171,8 @@ test('the record of a deleted copy does not keep the tags from a photo that move
   expect((await library.findFile('Sorted/a.jpg')).tags).toContain('moved');
 });
 
-test('Re-index finds the tags of two swapped photos with one size and mtime', async () => {
-  const { services, library } = await launchWithUserData(['other.jpg']);
+test('a rescan finds the tags of two swapped photos with one size and mtime', async () => {
+  const { library } = await launchWithUserData(['other.jpg']);
   const [first, second] = [await buildPaddedImage(901), await buildPaddedImage(902)];
   library.writeFile('a.jpg', first, 1e9);
   library.writeFile('b.jpg', second, 1e9);
@@ -181,8 +181,7 @@ test('Re-index finds the tags of two swapped photos with one size and mtime', as
   library.writeFile('a.jpg', second, 1e9);
   library.writeFile('b.jpg', first, 1e9);
 
-  await services.indexing.reindex();
-  await services.indexing.waitUntilIdle();
+  await library.rescan();
 
   expect(await library.getTags()).toEqual({ 'b.jpg': ['Keep'] });
 });

@@ -25,6 +25,9 @@ const RESTORE_CORRECTION = `UPDATE files SET display_date = corrected_date
   WHERE row_id = NEW.row_id AND display_date <> corrected_date;`;
 
 export const addUserValues = [
+  // NULL for a file that an earlier version of the app rendered.
+  'ALTER TABLE file_features ADD COLUMN sample_checksum INTEGER',
+
   // user_date is a copy of the date in the file's record. corrected_date is that of the file or of
   // its pair, and only the triggers below write it. display_date equals it unless it is NULL.
   'ALTER TABLE files ADD COLUMN user_date TEXT',

@@ -9,6 +9,11 @@ export const addRatingsAndDates = [
   'ALTER TABLE user.file_records ADD COLUMN rating INTEGER',
   'ALTER TABLE user.file_records ADD COLUMN corrected_date TEXT',
 
+  // Parts of the fingerprint that tell an edit from a picture that looks alike.
+  'ALTER TABLE user.file_records ADD COLUMN sample_checksum INTEGER',
+  'ALTER TABLE user.file_records ADD COLUMN is_lossless INTEGER',
+  'ALTER TABLE user.file_records ADD COLUMN jpeg_quality INTEGER',
+
   // The locations whose index row may have another rating or date than the record there. A trigger
   // cannot write to the index, which is another database.
   `CREATE TABLE user.unapplied_locations (

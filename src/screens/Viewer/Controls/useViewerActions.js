@@ -4,6 +4,7 @@ import { useOverlays } from '@/components/hooks';
 import { MenuSheet } from '@/components/molecules';
 import { joinPath } from '@/core/paths';
 import { NO_RATING } from '@/core/ratings';
+import { useDateActions } from '@/screens/Dates/useDateActions';
 import { useFavoriteActions } from '@/screens/Favorites/useFavoriteActions';
 import { useFileActions } from '@/screens/FileActions/useFileActions';
 import { useRatingActions } from '@/screens/Ratings/useRatingActions';
@@ -30,6 +31,7 @@ export function useViewerActions(session, file) {
   const navigation = useNavigation();
   const { showOverlay } = useOverlays();
   const { renameFiles, moveFiles, copyFiles, deleteFiles } = useFileActions();
+  const { changeDate } = useDateActions();
   const { editTags } = useTagActions();
   const { assignFavorite } = useFavoriteActions();
   const { rateFile } = useRatingActions();
@@ -48,6 +50,7 @@ export function useViewerActions(session, file) {
         { icon: 'pencil-outline', title: t('viewer:rename'), value: renameFiles },
         { icon: 'folder-move-outline', title: t('viewer:move'), value: moveFiles },
         { icon: 'content-copy', title: t('viewer:copy'), value: copyFiles },
+        { icon: 'calendar-edit', title: t('dates:action'), value: changeDate },
       ],
     });
     await runAction?.(rowIds);
