@@ -5,8 +5,8 @@ const MIN_LIGHT_LEVEL = 200;
 const MAX_DARK_LEVEL = 40;
 const BACKGROUND_TOLERANCE = 24;
 const MIN_BACKGROUND_SHARE = 0.6;
-/** What compression does to a cell of a page. */
-const MAX_PAGE_RESIDUAL = 4;
+/** Compression and resampling change a cell of a page by up to about 7 levels. */
+const MAX_PAGE_RESIDUAL = 10;
 
 /** The median change of a cell from which the whole picture counts as adjusted. */
 const MIN_TONE_CHANGE = 3;
