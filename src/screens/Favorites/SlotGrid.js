@@ -16,7 +16,7 @@ function FilledPicture({ slot, favorite }) {
   return (
     <Thumbnail file={coverFile} style={styles.picture}>
       {!coverFile && (
-        <Icon name={PROBLEM_ICONS[problem] ?? 'folder-outline'} size={32} color="secondaryText" />
+        <Icon name={PROBLEM_ICONS[problem] ?? 'folder-outline'} color="secondaryText" />
       )}
       <View style={styles.number}>
         <AppText variant="heading" color="onBadge" maxFontSizeMultiplier={1}>

@@ -1,5 +1,6 @@
 import { isRating, MAX_RATING, REJECTED_RATING } from '@/core/ratings';
 import { createRatingRepository } from '@/database/ratingRepository';
+import { findCoverFile } from '../favorites/findCoverFile';
 
 /** Each range of stars includes the one before it. */
 const SET_RANGES = [
@@ -33,11 +34,8 @@ export function createRatingService({ database, files, userData }) {
     for (const rating of SET_RANGES) {
       const scope = { type: 'all', rating };
       const photoCount = await repository.countPhotos(scope);
-      // The sets overlap, so one more candidate than there are sets so far gives each its own cover.
-      const candidates = await files.getCoverFiles(scope, sets.length + 1);
-      const isUnused = ({ rowId }) => sets.every((set) => set.coverFile?.rowId !== rowId);
       if (photoCount > 0) {
-        sets.push({ scope, photoCount, coverFile: candidates.find(isUnused) ?? candidates[0] });
+        sets.push({ scope, photoCount, coverFile: await findCoverFile(files, scope, sets) });
       }
     }
     return sets;

@@ -3,6 +3,7 @@ import { EVENTS } from '@/core/events';
 import { foldText } from '@/core/text';
 import { buildScopeCondition } from '@/database/scopeCondition';
 import { createTagRepository } from '@/database/tagRepository';
+import { findCoverFile } from '../favorites/findCoverFile';
 
 export const MAX_TAG_LENGTH = 60;
 
@@ -79,7 +80,7 @@ export function createTagService({ database, events, files, settings }) {
     tagCounts.sort((left, right) => right.photoCount - left.photoCount);
     for (const { tag, photoCount } of tagCounts.slice(0, limit)) {
       const scope = { type: 'tag', tag };
-      const [coverFile = null] = await files.getCoverFiles(scope, 1);
+      const coverFile = await findCoverFile(files, scope, tagSets);
       tagSets.push({ tag, photoCount, scope, coverFile });
     }
     return { tagCount: tagCounts.length, tagSets };

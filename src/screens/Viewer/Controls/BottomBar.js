@@ -5,14 +5,14 @@ import { ActionBar } from '@/components/molecules';
 import { RatingBar } from '@/screens/Ratings/RatingBar';
 import { DragHandle } from './DragHandle';
 import { SlideshowControls } from './SlideshowControls';
-import { useStyles } from './styles';
+import { MIN_REGULAR_WIDTH, useStyles } from './styles';
 import { ThumbnailStrip } from './ThumbnailStrip';
 import { VideoControls } from './VideoControls';
 
 /** A phone on its side has no height for stacked rows. */
 const MAX_SINGLE_ROW_HEIGHT = 480;
 
-function FileActionBarView({ session, actions }) {
+function FileActionBarView({ session, actions, hasTag }) {
   const { t } = useTranslation();
   const slot = actions.favoriteSlot;
 
@@ -21,7 +21,7 @@ function FileActionBarView({ session, actions }) {
       hasBorder={false}
       items={[
         { icon: 'share-variant', title: t('viewer:share'), onPress: actions.shareFile },
-        { icon: 'tag-outline', title: t('viewer:tag'), onPress: actions.tagFile },
+        hasTag && { icon: 'tag-outline', title: t('viewer:tag'), onPress: actions.tagFile },
         {
           icon: 'star-half-full',
           title: t('ratings:action'),
@@ -41,7 +41,7 @@ function FileActionBarView({ session, actions }) {
           onPress: () => session.setInfoOpen(true),
         },
         { icon: 'trash-can-outline', title: t('viewer:delete'), onPress: actions.deleteFile },
-      ]}
+      ].filter(Boolean)}
     />
   );
 }
@@ -79,7 +79,11 @@ function BottomBarView({ session, file, actions, screenSize }) {
             <RatingBar rating={file.tileRating} onChange={actions.rateAndAdvance} />
           </View>
         )}
-        <FileActionBar session={session} actions={actions} />
+        <FileActionBar
+          session={session}
+          actions={actions}
+          hasTag={screenSize.width >= MIN_REGULAR_WIDTH}
+        />
       </View>
     </View>
   );

@@ -5,7 +5,7 @@ import { AppText, IconButton, SegmentedControl } from '@/components/atoms';
 import { useAppStores } from '@/store/AppContext';
 import { useFormatters } from '@/translations/useFormatters';
 import { DragHandle } from './DragHandle';
-import { MAX_OVERLAY_FONT_SCALE, useStyles } from './styles';
+import { MAX_OVERLAY_FONT_SCALE, MIN_REGULAR_WIDTH, useStyles } from './styles';
 
 const MIN_WIDE_WIDTH = 520;
 
@@ -25,11 +25,13 @@ function TopBarView({ session, file, hdr, actions, onBack }) {
     position: session.index + 1,
     total: session.rowIds.length,
   });
+  const isNarrow = width < MIN_REGULAR_WIDTH;
   // The HDR toggle takes the room of the date and of the shortcuts.
   const isCrowded = hdr.isOffered && width < MIN_WIDE_WIDTH;
   // The frames of a shoot differ by their time.
   const dateStyle = session.isRating && file.displayDate.includes('T') ? 'exactTime' : 'day';
-  const date = file.displayDate && !isCrowded && formatDate(file.displayDate, dateStyle);
+  const date =
+    file.displayDate && !isCrowded && !isNarrow && formatDate(file.displayDate, dateStyle);
   const subtitle = [file.isRaw && 'RAW', date, position].filter(Boolean).join(' · ');
 
   const isDisabled = session.rowIds.length < 2;
@@ -47,6 +49,10 @@ function TopBarView({ session, file, hdr, actions, onBack }) {
       value: actions.compareWithNeighbor,
     },
   ].filter(Boolean);
+  const menuItems = [
+    ...(isCrowded ? shortcuts : []),
+    ...(isNarrow ? [{ icon: 'tag-outline', title: t('viewer:tag'), value: actions.tagFile }] : []),
+  ];
   const renderShortcut = ({ icon, title, value }) => (
     <IconButton key={icon} icon={icon} label={title} isDisabled={isDisabled} onPress={value} />
   );
@@ -90,7 +96,7 @@ function TopBarView({ session, file, hdr, actions, onBack }) {
           <IconButton
             icon="dots-vertical"
             label={t('viewer:more')}
-            onPress={() => actions.showMenu(isCrowded ? shortcuts : [])}
+            onPress={() => actions.showMenu(menuItems)}
           />
         )}
       </View>

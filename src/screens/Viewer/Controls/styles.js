@@ -10,6 +10,8 @@ import {
 export const STRIP_TILE_SIZE = TOUCH_TARGET_SIZE;
 /** Text over the photo grows less than running text, so that the photo stays visible. */
 export const MAX_OVERLAY_FONT_SCALE = 1.4;
+/** A narrower screen has no room for the date, and has Tag under More. */
+export const MIN_REGULAR_WIDTH = 360;
 const STRIP_HEIGHT = 64;
 const MAX_PANEL_WIDTH = 480;
 
