@@ -42,6 +42,15 @@ function computeMeanColor(pixels) {
   return (toMean(red) << 16) | (toMean(green) << 8) | toMean(blue);
 }
 
+/** 32-bit FNV-1a. */
+function computeChecksum(pixels) {
+  let checksum = 0x811c9dc5;
+  for (let offset = 0; offset < PIXEL_COUNT * 4; offset += 1) {
+    checksum = Math.imul(checksum ^ pixels[offset], 0x01000193);
+  }
+  return checksum;
+}
+
 /** Returns the features of 32×32 RGBA `pixels`. `placeholderColor` is the mean as 0xRRGGBB. */
 export function computeImageFeatures(pixels) {
   const luma = computeLuma(pixels);
@@ -52,5 +61,6 @@ export function computeImageFeatures(pixels) {
     colorVector: computeColorVector(pixels),
     luma: downsampleLuma(luma),
     placeholderColor: computeMeanColor(pixels),
+    sampleChecksum: computeChecksum(pixels),
   };
 }

@@ -65,9 +65,17 @@ export function buildThumbnailUpdate(rowId, thumbnailName, features) {
   return [
     buildUpdate('files', columns, buildRowCondition(rowId)),
     [
-      `INSERT OR REPLACE INTO file_features (row_id, p_hash, color_vector, luma, oriented_hashes)
-       VALUES (?, ?, ?, ?, ?)`,
-      [rowId, features.pHash, features.colorVector, features.luma, features.orientedHashes],
+      `INSERT OR REPLACE INTO file_features
+         (row_id, p_hash, color_vector, luma, oriented_hashes, sample_checksum)
+       VALUES (?, ?, ?, ?, ?, ?)`,
+      [
+        rowId,
+        features.pHash,
+        features.colorVector,
+        features.luma,
+        features.orientedHashes,
+        features.sampleChecksum,
+      ],
     ],
   ];
 }

@@ -15,6 +15,7 @@ import { FavoritesScreen } from '@/screens/Favorites/FavoritesScreen';
 import { OperationMonitor } from '@/screens/FileActions/OperationMonitor';
 import { LicensesScreen } from '@/screens/Licenses/LicensesScreen';
 import { NetworkSharesScreen } from '@/screens/NetworkShares/NetworkSharesScreen';
+import { PhotoCompareScreen } from '@/screens/PhotoCompare/PhotoCompareScreen';
 import { PrivacyScreen } from '@/screens/Privacy/PrivacyScreen';
 import { OperationDetailsScreen } from '@/screens/RecentOperations/OperationDetailsScreen';
 import { RecentOperationsScreen } from '@/screens/RecentOperations/RecentOperationsScreen';
@@ -71,6 +72,7 @@ export function AppNavigator() {
           <Stack.Screen name="Settings" component={SettingsScreen} options={TAB_OPTIONS} />
           <Stack.Screen name="Browser" component={BrowserScreen} options={BROWSER_OPTIONS} />
           <Stack.Screen name="Viewer" component={ViewerScreen} options={VIEWER_OPTIONS} />
+          <Stack.Screen name="PhotoCompare" component={PhotoCompareScreen} />
           <Stack.Screen name="NetworkShares" component={NetworkSharesScreen} />
           <Stack.Screen name="UnreadableFiles" component={UnreadableFilesScreen} />
           <Stack.Screen name="DuplicateReview" component={DuplicateReviewScreen} />

@@ -1,5 +1,6 @@
 export { useBackHandler } from './useBackHandler';
 export { useHaptics } from './useHaptics';
+export { useOpenViewer } from './useOpenViewer';
 export { useOverlays } from './useOverlays';
 export { useProgressDialog } from './useProgressDialog';
 export { useToast } from './useToast';

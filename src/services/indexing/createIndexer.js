@@ -9,6 +9,7 @@ import { createPipeline, READ_CONCURRENCY } from './createPipeline';
 import { createShiftDetector } from './createShiftDetector';
 import { createSteps } from './createSteps';
 import { createMoveTracker } from './moves/createMoveTracker';
+import { createSwapDetector } from './moves/createSwapDetector';
 
 /** Builds the parts that read sources. They share one limit on the reads that run at once. */
 export function createIndexer({
@@ -71,7 +72,23 @@ export function createIndexer({
     readHeaderHash,
     writeBatch,
   });
-  const lister = createLister({ database, sources, thumbnails, followMoves, walker, writeBatch });
+  const detectSwaps = createSwapDetector({
+    database,
+    scheduler,
+    thumbnails,
+    userData,
+    readHeaderHash,
+    writeBatch,
+  });
+  const lister = createLister({
+    database,
+    sources,
+    thumbnails,
+    detectSwaps,
+    followMoves,
+    walker,
+    writeBatch,
+  });
   const hashFiles = createFileHasher({
     database,
     events,

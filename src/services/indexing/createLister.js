@@ -24,7 +24,15 @@ function createEmptyListingError(sourceId) {
 }
 
 /** The first part of a scan: makes the rows of a source match its directories. */
-export function createLister({ database, sources, thumbnails, followMoves, walker, writeBatch }) {
+export function createLister({
+  database,
+  sources,
+  thumbnails,
+  detectSwaps,
+  followMoves,
+  walker,
+  writeBatch,
+}) {
   const repository = createListingRepository(database);
   const scanRepository = createScanRepository(database);
 
@@ -110,6 +118,7 @@ export function createLister({ database, sources, thumbnails, followMoves, walke
       }
       await removeMissingEntries(session, report);
     }
+    await detectSwaps(session);
     await applyReindexRequest(session);
     await finishListing(session, report);
   }

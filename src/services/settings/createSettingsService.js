@@ -32,6 +32,7 @@ const SETTINGS_SCHEMA = z.object({
   // By source id, whether the source is ticked for a duplicate search.
   duplicateSourceChoices: z.record(z.string(), z.boolean()).catch({}),
   backupPairs: z.array(z.object({ directory: LOCATION_SCHEMA, backup: LOCATION_SCHEMA })).catch([]),
+  hasSeenDragHint: z.boolean().catch(false),
   lastUsedTag: z.string().nullable().catch(null),
 });
 
