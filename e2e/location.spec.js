@@ -50,7 +50,7 @@ test('shows nearby photos in the Browser with their distances', async ({
 
   await page.getByRole('button', { name: /^Show \d+ results$/ }).click();
 
-  await page.getByRole('heading', { name: 'Results' }).waitFor();
+  await page.getByRole('heading', { name: /^Within/ }).waitFor();
   await expect(getTile(page, 'beach-from-above.jpg')).toHaveText('2 km');
 });
 

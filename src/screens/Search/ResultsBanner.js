@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -22,7 +22,7 @@ function ResultsBannerView({ resultSetId }) {
   const runWithProgress = useProgressDialog();
   const { query, result } = search.getResultSet(resultSetId);
   const coverageText = useCoverageText(result);
-  useResultRefresh(resultSetId);
+  useResultRefresh(resultSetId, useIsFocused());
 
   /** Goes back when nothing is left to search for. */
   function changeQuery(changes) {

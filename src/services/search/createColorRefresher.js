@@ -15,6 +15,7 @@ export function createColorRefresher({
 }) {
   const repository = createColorVectorRepository(database);
   let runningTask = null;
+  let isStopped = false;
 
   /** Returns null for a thumbnail that is gone. Indexing renders it again, with a new vector. */
   async function computeVector({ rowId, thumbnailName }) {
@@ -32,13 +33,15 @@ export function createColorRefresher({
 
   async function refreshVectors() {
     let files = await repository.getOutdatedFiles(0, BATCH_SIZE);
-    while (files.length > 0) {
+    while (files.length > 0 && !isStopped) {
       const refreshedFiles = [];
       for (const file of files) {
         await scheduler.waitUntilResumed();
         refreshedFiles.push(await computeVector(file));
       }
-      await repository.replaceColorVectors(refreshedFiles.filter(Boolean));
+      if (refreshedFiles.some(Boolean)) {
+        await repository.replaceColorVectors(refreshedFiles.filter(Boolean));
+      }
       files = await repository.getOutdatedFiles(files.at(-1).rowId, BATCH_SIZE);
     }
   }
@@ -48,5 +51,11 @@ export function createColorRefresher({
     runningTask = refreshVectors().catch((error) => events.emit(EVENTS.backgroundError, error));
   }
 
-  return { start, waitUntilIdle: async () => runningTask };
+  /** Resolves when no query is left to run, so that the index can be replaced. */
+  async function stop() {
+    isStopped = true;
+    await runningTask;
+  }
+
+  return { start, stop, waitUntilIdle: async () => runningTask };
 }

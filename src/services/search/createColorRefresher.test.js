@@ -1,6 +1,7 @@
 import { EVENTS } from '@/core/events';
 import { buildImage } from '@dev/testing/buildImage';
 import { launchServices } from '@dev/testing/launchServices';
+import { downgradeIndex } from '@dev/testing/releasedIndex';
 
 const GREEN_QUERY = { type: 'text', scope: { type: 'all' }, payload: { hueIndex: 4 } };
 
@@ -23,14 +24,6 @@ async function restart(device) {
   return services;
 }
 
-test('computes outdated color vectors again at the next launch', async () => {
-  const { device } = await launchWithOutdatedVectors();
-
-  const { search } = await restart(device);
-
-  expect((await search.runQuery(GREEN_QUERY)).rowIds).toHaveLength(2);
-});
-
 test('continues after a thumbnail that is gone', async () => {
   const { device, services } = await launchWithOutdatedVectors();
   const [{ thumbnailName }] = await services.files.getFiles([1]);
@@ -39,4 +32,13 @@ test('continues after a thumbnail that is gone', async () => {
   const { search } = await restart(device);
 
   expect((await search.runQuery(GREEN_QUERY)).rowIds).toContain(2);
+});
+
+test('computes the vectors of a released index again', async () => {
+  const { device } = await launchWithOutdatedVectors();
+  await downgradeIndex(device);
+
+  const { search } = await restart(device);
+
+  expect((await search.runQuery(GREEN_QUERY)).rowIds).toHaveLength(2);
 });

@@ -148,6 +148,7 @@ export function createSearchService({
 
   return {
     start,
+    stopColorRefresh: colorRefresher.stop,
     waitUntilIdle: colorRefresher.waitUntilIdle,
     runQuery,
     countFiles: (scope, filterGroups) =>

@@ -1,5 +1,5 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { EVENTS } from '@/core/events';
 import { useAppServices, useAppStores } from '../AppContext';
 import { useRefetchOnEvents, useServiceQuery } from '../useServiceQuery';
@@ -68,17 +68,34 @@ export function useMetadataCoverage(scope) {
   });
 }
 
-/** Keeps a result set current while it is on screen. During a scan it waits for the end. */
-export function useResultRefresh(resultSetId) {
+/**
+ * Keeps a result set current. It waits for the end of a scan, and until its screen `isFocused`, so
+ * that a photo does not leave the Viewer while it is being tagged or rated.
+ */
+export function useResultRefresh(resultSetId, isFocused) {
   const { search } = useAppStores();
   const { sources } = useAppServices();
-  const refresh = useCallback(() => search.refreshResultSet(resultSetId), [resultSetId, search]);
-  const refreshUnlessIndexing = useCallback(
-    () => sources.getSources().some(({ status }) => status === 'indexing') || refresh(),
-    [refresh, sources],
-  );
+  const isStale = useRef(false);
+
+  const refresh = useCallback(async () => {
+    isStale.current = !isFocused;
+    if (isFocused) {
+      await search.refreshResultSet(resultSetId);
+    }
+  }, [isFocused, resultSetId, search]);
+  const refreshUnlessIndexing = useCallback(async () => {
+    if (!sources.getSources().some(({ status }) => status === 'indexing')) {
+      await refresh();
+    }
+  }, [refresh, sources]);
+
   useRefetchOnEvents(refresh, [EVENTS.tagsChanged, EVENTS.sourceIndexed]);
   useRefetchOnEvents(refreshUnlessIndexing, [EVENTS.filesChanged]);
+  useEffect(() => {
+    if (isStale.current) {
+      refresh();
+    }
+  }, [refresh]);
 }
 
 export function useRecentPrompts() {
