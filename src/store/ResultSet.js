@@ -14,7 +14,6 @@ export class ResultSet {
       removedRowIds: observableRef,
       rowIds: computed({ keepAlive: true }),
       sections: computed({ keepAlive: true }),
-      sectionIndexesByRowId: computed({ keepAlive: true }),
       scoresByRowId: computed({ keepAlive: true }),
       replaceResult: action,
       removeRowIds: action,
@@ -41,17 +40,6 @@ export class ResultSet {
     return sections.filter((section) => section.count > 0);
   }
 
-  get sectionIndexesByRowId() {
-    const { rowIds, sections } = this;
-    const indexesByRowId = new Map();
-    let start = 0;
-    sections.forEach(({ count }, index) => {
-      rowIds.slice(start, start + count).forEach((rowId) => indexesByRowId.set(rowId, index));
-      start += count;
-    });
-    return indexesByRowId;
-  }
-
   get scoresByRowId() {
     const { rowIds, scores = [] } = this.result;
     const scoresByRowId = new Map();
@@ -67,10 +55,6 @@ export class ResultSet {
   get dependsOnMetadata() {
     const { query, result } = this;
     return result.method === 'words' || query.filterGroups.length > 0 || query.scope.type === 'tag';
-  }
-
-  getSectionIndex(rowId) {
-    return this.sectionIndexesByRowId.get(rowId);
   }
 
   getBadgeText(rowId) {

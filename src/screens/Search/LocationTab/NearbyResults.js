@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { AppText, Button, Slider } from '@/components/atoms';
 import { ErrorState, FileTile, LoadingState } from '@/components/molecules';
-import { useOpenViewer } from '@/screens/Viewer/useOpenViewer';
+import { useOpenViewer } from '@/components/hooks/useOpenViewer';
 import { useAppStores } from '@/store/AppContext';
 import { useNearbyArea } from '@/store/queries/locationQueries';
 import { CoverageNote } from '../CoverageNote';
