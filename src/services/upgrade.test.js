@@ -136,5 +136,8 @@ test('lists a kind of file that was not indexed before', async () => {
 test('makes no thumbnail again', async () => {
   const { calls } = await upgradeApp();
 
-  expect(calls.filter((call) => call.methodName === 'resizeImage')).toEqual([]);
+  // The stored thumbnails are sampled as PNG for their new color vectors.
+  const isJpegResize = ({ methodName, parameters }) =>
+    methodName === 'resizeImage' && parameters[0].format !== 'png';
+  expect(calls.filter(isJpegResize)).toEqual([]);
 });
