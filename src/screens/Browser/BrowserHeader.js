@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { IconButton } from '@/components/atoms';
 import { useToast } from '@/components/hooks';
 import { ScreenHeader } from '@/components/molecules';
@@ -11,6 +12,9 @@ import { useAppStores } from '@/store/AppContext';
 import { useDirectoryActions } from './Directories/useDirectoryActions';
 import { useFormatCounts } from './useFormatCounts';
 import { useFormatRatingRange } from './useFormatRatingRange';
+
+/** A narrower header has room for the counts of photos and files, but not for the order too. */
+const MIN_WIDTH_FOR_ORDER = 375;
 
 function useTitle({ resultSet, location, routeScope }) {
   const { t } = useTranslation();
@@ -32,10 +36,15 @@ function useTitle({ resultSet, location, routeScope }) {
 function useSubtitle({ listing, sort }) {
   const { t } = useTranslation();
   const formatCounts = useFormatCounts();
+  const { width, fontScale } = useWindowDimensions();
   const sortName = isFieldSort(sort) ? `${sort.key}.${sort.direction}` : sort.key;
   const orderName = t(`browser:orders.${sortName}`);
   const order = isReversedStrip(sort) ? t('browser:reversed', { order: orderName }) : orderName;
-  return Number.isInteger(listing?.tileCount) ? `${formatCounts(listing)} · ${order}` : order;
+  if (!listing || listing.tileCount === null) {
+    return order;
+  }
+  const hasRoom = listing.tileCount === listing.fileCount || width / fontScale >= MIN_WIDTH_FOR_ORDER;
+  return hasRoom ? `${formatCounts(listing)} · ${order}` : formatCounts(listing);
 }
 
 function GridViewButtonView() {
@@ -45,7 +54,7 @@ function GridViewButtonView() {
   const gridView = settings.values.gridView === 'squares' ? 'proofSheet' : 'squares';
   return (
     <IconButton
-      icon={gridView === 'squares' ? 'view-grid-outline' : 'filmstrip-box-multiple'}
+      icon={gridView === 'squares' ? 'view-grid-outline' : 'filmstrip'}
       label={t(`browser:views.${gridView}`)}
       onPress={() => settings.updateSettings({ gridView }).catch(showError)}
     />

@@ -20,9 +20,11 @@ function countTiles(ratingCounts, { minimum, maximum }) {
 
 /** The higher ranges appear beside the starred one once that is chosen. */
 function listRanges({ ratingCounts, ratingFilter }) {
+  const isNarrower = (range) =>
+    ratingCounts.has(range.minimum) &&
+    countTiles(ratingCounts, range) < countTiles(ratingCounts, STARRED);
   const higherRanges = HIGHER_RANGES.filter(
-    (range) =>
-      range === ratingFilter || (ratingFilter?.minimum > 0 && ratingCounts.has(range.minimum)),
+    (range) => range === ratingFilter || (ratingFilter?.minimum > 0 && isNarrower(range)),
   );
   return [STARRED, ...higherRanges, UNRATED, REJECTED];
 }

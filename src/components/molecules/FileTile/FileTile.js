@@ -29,6 +29,22 @@ function fitFrame(file) {
   return { width: toPercentage(aspect), height: toPercentage(1 / aspect) };
 }
 
+function TilePicture({ file, isWholeFrame }) {
+  const styles = useStyles();
+  const style = [
+    styles.thumbnail,
+    isWholeFrame && fitFrame(file),
+    file?.tileRating < 0 && styles.rejected,
+  ];
+  return <Thumbnail file={file} style={style} />;
+}
+
+/** For a pair whose still is damaged or cannot be decoded. */
+function PartnerPicture({ file, isWholeFrame }) {
+  const partner = useFile(file.pairedFiles[0].rowId);
+  return <TilePicture file={partner?.thumbnailName ? partner : file} isWholeFrame={isWholeFrame} />;
+}
+
 function Caption({ name, value }) {
   const styles = useStyles();
   return (
@@ -66,6 +82,8 @@ function FileTileView({
   const file = useFile(rowId);
   const hasCaption = captionHeight > 0;
   const pairKind = showsEachFile ? null : file?.pairKind;
+  const lacksPicture = file?.isUndecodable || (file?.indexState === 'failed' && !file.thumbnailName);
+  const Picture = pairKind && lacksPicture ? PartnerPicture : TilePicture;
   const value = badgeText ?? (file && formatValue?.(file));
 
   return (
@@ -81,14 +99,7 @@ function FileTileView({
       style={[{ width: size, height: size + captionHeight, paddingBottom: captionHeight }, style]}
     >
       <View style={[styles.square, hasCaption && styles.mount, isSelected && styles.selected]}>
-        <Thumbnail
-          file={file}
-          style={[
-            styles.thumbnail,
-            hasCaption && fitFrame(file),
-            file?.tileRating < 0 && styles.rejected,
-          ]}
-        />
+        <Picture file={file} isWholeFrame={hasCaption} />
         {file && (
           <TileBadges file={file} size={size} text={!hasCaption && value} pairKind={pairKind} />
         )}

@@ -4,7 +4,7 @@ import { formatDuration } from '@/translations/formatters';
 import { useStyles } from './styles';
 
 const MIN_SIZE_FOR_BADGES = 56;
-const MIN_SIZE_FOR_PAIR_TITLE = 76;
+const MIN_SIZE_FOR_PAIR_TITLE = 88;
 const PAIR_ICONS = { raw: 'image-multiple', live: 'motion-play-outline' };
 
 /** Returns "RAW+JPG", with the extension of the pair's still, or "LIVE". */
@@ -36,10 +36,12 @@ function listBadges({ file, size, text, pairKind }) {
   if (size < MIN_SIZE_FOR_BADGES) {
     return [pairIcon];
   }
-  const pairBadge =
-    pairKind && size >= MIN_SIZE_FOR_PAIR_TITLE ? { title: formatPairTitle(file) } : pairIcon;
-  const isFailed = file.indexState === 'failed';
-  return [text && { title: text }, (!pairKind || isFailed) && describeFormat(file), pairBadge];
+  const formatBadge = (!pairKind || file.indexState === 'failed') && describeFormat(file);
+  if (text) {
+    return [formatBadge, { ...pairIcon, title: text }];
+  }
+  const hasPairTitle = pairKind && size >= MIN_SIZE_FOR_PAIR_TITLE;
+  return [formatBadge, hasPairTitle ? { title: formatPairTitle(file) } : pairIcon];
 }
 
 /** The rating in the top corner of a tile; `text` and the kind of file or pair in the bottom one. */
