@@ -99,6 +99,28 @@ test('a pinch changes the column count and keeps the pinched tile in place', asy
   await expect.poll(async () => Math.abs((await getCenter(tile)).y - center.y)).toBeLessThan(20);
 });
 
+test('a pinch to small tiles groups the dates by year', async ({ page, device, launchApp }) => {
+  await openLongList({ page, device, launchApp });
+
+  await pinch(page, await getCenter(getTile(page, '5.jpg')), 200, 100);
+
+  await expect(page.getByRole('heading', { name: '2025', exact: true })).toBeAttached();
+});
+
+test('the floating buttons leave while the grid scrolls down', async ({
+  page,
+  device,
+  launchApp,
+}) => {
+  await openLongList({ page, device, launchApp });
+
+  await page.getByTestId('thumbnail-grid').evaluate((grid) => {
+    setInterval(() => grid.scrollBy(0, 10), 16);
+  });
+
+  await expect(page.getByRole('button', { name: 'Sort', exact: true })).not.toBeInViewport();
+});
+
 async function dragScrollerToEnd({ page, device, launchApp }) {
   await openLongList({ page, device, launchApp });
   await page.getByTestId('thumbnail-grid').evaluate((grid) => grid.scrollBy(0, 50));

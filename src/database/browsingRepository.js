@@ -1,6 +1,7 @@
 import { buildPairCondition, TILE_FILE_ROW_IDS, TILE_RATING } from './pairs';
 import {
   buildRatedFileCondition,
+  buildRowIdSelect,
   buildScopeCondition,
   buildTileScopeCondition,
   hasOnlyRatedTiles,
@@ -51,16 +52,15 @@ export function createBrowsingRepository(database) {
     if (scope.type === 'rows') {
       return scope.rowIds.length > LARGE_SCOPE_FILE_COUNT;
     }
-    const conditions = [
-      buildScopeCondition(scope),
-      ...(hasOnlyRatedTiles(scope) ? [buildRatedFileCondition(scope.rating)] : []),
-    ];
-    const tests = conditions.map(
-      ({ sql }) => `EXISTS (SELECT 1 FROM files WHERE ${sql} LIMIT 1 OFFSET ?)`,
-    );
+    const selects = [buildRowIdSelect(scope)];
+    if (hasOnlyRatedTiles(scope)) {
+      const { sql, parameters } = buildRatedFileCondition(scope.rating);
+      selects.push({ sql: `SELECT 1 FROM files WHERE ${sql}`, parameters });
+    }
+    const tests = selects.map(({ sql }) => `EXISTS (${sql} LIMIT 1 OFFSET ?)`);
     const [{ isLarge }] = await database.query(
       `SELECT ${tests.join(' AND ')} AS isLarge`,
-      conditions.flatMap(({ parameters }) => [...parameters, LARGE_SCOPE_FILE_COUNT]),
+      selects.flatMap(({ parameters }) => [...parameters, LARGE_SCOPE_FILE_COUNT]),
     );
     return isLarge === 1;
   }

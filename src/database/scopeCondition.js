@@ -66,16 +66,14 @@ function listRatingConditions(scope, { isScan }) {
     : [tileCondition];
 }
 
-/** Returns a select of the row ids of the files of a scope that is less than a whole source. */
-function buildRowIdSelect(scope) {
+/** Returns a select of the row ids of the files of `scope`. */
+export function buildRowIdSelect(scope) {
   const { sql, parameters } = buildScopeCondition(scope);
-  return {
-    sql:
-      scope.type === 'rows'
-        ? 'SELECT value AS row_id FROM json_each(?)'
-        : `SELECT files.row_id FROM files WHERE ${sql}`,
-    parameters,
+  const selectsByType = {
+    rows: 'SELECT value AS row_id FROM json_each(?)',
+    tag: 'SELECT row_id FROM file_tags CROSS JOIN files USING (source_id, path) WHERE folded_tag = ?',
   };
+  return { sql: selectsByType[scope.type] ?? `SELECT row_id FROM files WHERE ${sql}`, parameters };
 }
 
 function listMemberConditions(scope, { isScan }) {

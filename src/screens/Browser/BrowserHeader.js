@@ -43,7 +43,8 @@ function useSubtitle({ listing, sort }) {
   if (!listing || listing.tileCount === null) {
     return order;
   }
-  const hasRoom = listing.tileCount === listing.fileCount || width / fontScale >= MIN_WIDTH_FOR_ORDER;
+  const hasRoom =
+    listing.tileCount === listing.fileCount || width / fontScale >= MIN_WIDTH_FOR_ORDER;
   return hasRoom ? `${formatCounts(listing)} · ${order}` : formatCounts(listing);
 }
 

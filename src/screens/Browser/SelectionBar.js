@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { useOverlays, useToast } from '@/components/hooks';
@@ -5,6 +6,7 @@ import { ActionBar, MenuSheet } from '@/components/molecules';
 import { useDateActions } from '@/screens/Dates/useDateActions';
 import { useFavoriteActions } from '@/screens/Favorites/useFavoriteActions';
 import { useFileActions } from '@/screens/FileActions/useFileActions';
+import { useRatingActions } from '@/screens/Ratings/useRatingActions';
 import { useSearchActions } from '@/screens/Search/useSearchActions';
 import { useShareFiles } from '@/screens/Sharing/useShareFiles';
 import { useSaveSidecars } from '@/screens/Sidecars/useSaveSidecars';
@@ -14,6 +16,7 @@ import { useAppServices } from '@/store/AppContext';
 function SelectionBarView({ browser }) {
   const { selection } = browser;
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { files } = useAppServices();
   const { showOverlay } = useOverlays();
   const { showError } = useToast();
@@ -21,6 +24,7 @@ function SelectionBarView({ browser }) {
   const saveSidecars = useSaveSidecars();
   const tagActions = useTagActions();
   const fileActions = useFileActions();
+  const ratingActions = useRatingActions();
   const dateActions = useDateActions();
   const favoriteActions = useFavoriteActions();
   const searchActions = useSearchActions();
@@ -56,6 +60,21 @@ function SelectionBarView({ browser }) {
     const runChosenAction = await showOverlay(MenuSheet, {
       title: t('browser:selection.count', { count: selection.count }),
       items: [
+        {
+          icon: 'star-half-full',
+          title: t('ratings:action'),
+          value: () => runAction(ratingActions.rateFiles),
+        },
+        {
+          icon: 'compare',
+          title: t('ratings:compare.action'),
+          value: () =>
+            navigation.push('PhotoCompare', { rowIds: [...selection.getSelectedRowIds()] }),
+          ...(selection.count !== 2 && {
+            isDisabled: true,
+            subtitle: t('browser:actions.needsTwoPhotos'),
+          }),
+        },
         {
           icon: 'form-textbox',
           title: t('browser:actions.rename'),

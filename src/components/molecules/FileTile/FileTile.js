@@ -82,7 +82,8 @@ function FileTileView({
   const file = useFile(rowId);
   const hasCaption = captionHeight > 0;
   const pairKind = showsEachFile ? null : file?.pairKind;
-  const lacksPicture = file?.isUndecodable || (file?.indexState === 'failed' && !file.thumbnailName);
+  const lacksPicture =
+    file?.isUndecodable || (file?.indexState === 'failed' && !file.thumbnailName);
   const Picture = pairKind && lacksPicture ? PartnerPicture : TilePicture;
   const value = badgeText ?? (file && formatValue?.(file));
 

@@ -1,20 +1,19 @@
 // These conditions are isPair of formats/companions.js in SQL, so that every statement which changes
 // table files updates the pairs in its own transaction. pairs.test.js compares the two.
+// The phone compiles these triggers with every statement on files, so each part appears in them once.
 
-const toSqlList = (text) => `('${text.split(' ').join(`', '`)}')`;
+const hasExtension = (row, extensions) => `instr(' ${extensions} ', ' ' || ${row}.ext || ' ')`;
 
-const RAW_EXTENSIONS = toSqlList(
+const RAW_EXTENSIONS =
   'cr2 cr3 nef nrw arw dng raf orf rw2 pef 3fr crw dcr erf fff gpr iiq k25 kdc mef ' +
-    'mos mrw ori raw rwl sr2 srf srw x3f',
-);
-const RENDERING_EXTENSIONS = toSqlList(
-  'jpg jpeg jpe jfif png heic heif hif webp tif tiff gif avif bmp jxl psd psb',
-);
-const LIVE_STILL_EXTENSIONS = toSqlList('heic heif jpg jpeg');
-const LIVE_VIDEO_EXTENSIONS = toSqlList('mov mp4');
+  'mos mrw ori raw rwl sr2 srf srw x3f';
+const RENDERING_EXTENSIONS =
+  'jpg jpeg jpe jfif png heic heif hif webp tif tiff gif avif bmp jxl psd psb';
+const LIVE_STILL_EXTENSIONS = 'heic heif jpg jpeg';
+const LIVE_VIDEO_EXTENSIONS = 'mov mp4';
 
-const ARE_COMPANIONS = `iif(part.ext IN ${LIVE_VIDEO_EXTENSIONS},
-  still.ext IN ${LIVE_STILL_EXTENSIONS}, still.ext IN ${RENDERING_EXTENSIONS})`;
+const ARE_COMPANIONS = `iif(${hasExtension('part', LIVE_VIDEO_EXTENSIONS)},
+  ${hasExtension('still', LIVE_STILL_EXTENSIONS)}, ${hasExtension('still', RENDERING_EXTENSIONS)})`;
 
 const endsWith = (text, suffix) => `substr(${text}, -length(${suffix})) = ${suffix}`;
 const DO_CAMERAS_AGREE = `coalesce(${endsWith('part.folded_camera', 'still.folded_camera')}
@@ -49,11 +48,21 @@ const listColumns = (row) => `(${COMPARED_COLUMNS.map((name) => `${row}.${name}`
 const hasSibling = (row) =>
   `EXISTS (SELECT 1 FROM files WHERE ${hasStemOf(row)} AND row_id <> ${row}.row_id)`;
 
+/** The still that the RAW file or video `part` belongs to, a JPEG if there is one; or NULL. */
+const STILL_ROW_ID = `(SELECT still.row_id FROM files AS still
+  WHERE ${hasStemOf('part')} AND ${ARE_COMPANIONS} AND ${DO_CAMERAS_AGREE}
+    AND ${DO_CAPTURE_TIMES_AGREE}
+  ORDER BY NOT ${hasExtension('still', 'jpg jpeg')},
+    NOT ${hasExtension('still', LIVE_STILL_EXTENSIONS)}, still.name)`;
+
+// OFFSET keeps SQLite from copying STILL_ROW_ID to each place that uses it.
 const buildMemberInsert = (condition) => `
   INSERT INTO pair_members (row_id, tile_row_id, source_id)
   SELECT DISTINCT iif(is_still, still_row_id, row_id), still_row_id, source_id
-  FROM pair_matches, (SELECT FALSE AS is_still UNION ALL SELECT TRUE)
-  WHERE ${condition} AND still_row_id IS NOT NULL`;
+  FROM (SELECT row_id, source_id, ${STILL_ROW_ID} AS still_row_id FROM files AS part
+    WHERE ${condition} AND ${hasExtension('part', `${RAW_EXTENSIONS} ${LIVE_VIDEO_EXTENSIONS}`)}
+    LIMIT -1 OFFSET 0), (SELECT FALSE AS is_still UNION ALL SELECT TRUE)
+  WHERE still_row_id IS NOT NULL`;
 
 const buildSizeUpdate = (condition) => `
   UPDATE pair_members SET tile_size_bytes = (
@@ -61,11 +70,10 @@ const buildSizeUpdate = (condition) => `
     WHERE member.tile_row_id = pair_members.row_id)
   WHERE row_id = tile_row_id AND ${condition}`;
 
-function buildRegrouping(row) {
-  const isAffected = `row_id IN (SELECT row_id FROM files WHERE ${hasStemOf(row)})`;
-  return `DELETE FROM pair_members WHERE ${isAffected};
-    ${buildMemberInsert(hasStemOf(row))}; ${buildSizeUpdate(isAffected)};`;
-}
+const IS_REGROUPED = `row_id IN (SELECT row_id FROM files WHERE ${hasStemOf('NEW')})`;
+
+const buildRegrouping = (row) =>
+  `INSERT INTO pair_regroupings VALUES (${STEM_COLUMNS.map((name) => `${row}.${name}`).join(', ')});`;
 
 const buildCountTrigger = (name, event, row, sign) => `
   CREATE TRIGGER ${name} AFTER ${event} ON pair_members WHEN ${row}.row_id <> ${row}.tile_row_id
@@ -95,16 +103,6 @@ const createPairs = [
    FROM pair_members AS own CROSS JOIN pair_members AS other
    ON other.tile_row_id = own.tile_row_id AND other.row_id <> own.row_id`,
 
-  // Each RAW file and MOV or MP4 video with the still that it belongs to, a JPEG if there is one.
-  `CREATE VIEW pair_matches AS
-   SELECT row_id, ${STEM_COLUMNS.join(', ')}, (
-     SELECT still.row_id FROM files AS still
-     WHERE ${hasStemOf('part')} AND ${ARE_COMPANIONS} AND ${DO_CAMERAS_AGREE}
-       AND ${DO_CAPTURE_TIMES_AGREE}
-     ORDER BY still.ext NOT IN ('jpg', 'jpeg'), still.ext NOT IN ${LIVE_STILL_EXTENSIONS}, still.name
-   ) AS still_row_id
-   FROM files AS part WHERE +part.ext IN ${RAW_EXTENSIONS} OR +part.ext IN ${LIVE_VIDEO_EXTENSIONS}`,
-
   // The part of file_count that has no tile of its own.
   'ALTER TABLE source_counts ADD COLUMN companion_count INTEGER NOT NULL DEFAULT 0',
   buildCountTrigger('count_inserted_companion', 'INSERT', 'NEW', '+'),
@@ -112,6 +110,13 @@ const createPairs = [
   buildMemberInsert('TRUE'),
   buildSizeUpdate('TRUE'),
 
+  // Inserting a stem into this view finds the pairs among its files again.
+  `CREATE VIEW pair_regroupings (${STEM_COLUMNS.join(', ')}) AS SELECT NULL, NULL, NULL WHERE FALSE`,
+  `CREATE TRIGGER regroup_pairs INSTEAD OF INSERT ON pair_regroupings BEGIN
+    DELETE FROM pair_members WHERE ${IS_REGROUPED};
+    ${buildMemberInsert(hasStemOf('NEW'))};
+    ${buildSizeUpdate(IS_REGROUPED)};
+  END`,
   `CREATE TRIGGER pair_inserted_file AFTER INSERT ON files WHEN ${hasSibling('NEW')} BEGIN
     ${buildRegrouping('NEW')}
   END`,
