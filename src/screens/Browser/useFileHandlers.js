@@ -1,5 +1,5 @@
 import { useCallback, useLayoutEffect, useRef } from 'react';
-import { useOpenViewer } from '@/screens/Viewer/useOpenViewer';
+import { useOpenViewer } from '@/components/hooks/useOpenViewer';
 
 /** The press handlers of the tiles in `viewRef`, a grid or a map. */
 export function useFileHandlers(browser, viewRef) {
@@ -20,6 +20,7 @@ export function useFileHandlers(browser, viewRef) {
       openViewerRef.current({
         getRowIds: () => browser.rowIds,
         initialRowId: rowId,
+        showsEachFile: browser.showsEachFile,
         revealFile: async (shownRowId) => viewRef.current?.revealFile(shownRowId) ?? null,
       });
     },
