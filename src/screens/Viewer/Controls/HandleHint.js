@@ -6,24 +6,22 @@ import { useToast } from '@/components/hooks';
 import { useAppServices } from '@/store/AppContext';
 import { MAX_OVERLAY_FONT_SCALE, useStyles } from './styles';
 
-/** Explains the drag handle below it, on the first photo that the app ever shows. */
-export function HandleHint({ file }) {
+/** Explains the drag handle below it, the first time that it is ever mounted. */
+export function HandleHint() {
   const styles = useStyles();
   const { t } = useTranslation();
   const { settings } = useAppServices();
   const { showError } = useToast();
-  const [hintedRowId] = useState(() =>
-    settings.getSettings().hasSeenDragHint || file.mediaType !== 'image' ? null : file.rowId,
-  );
+  const [isShown] = useState(() => !settings.getSettings().hasSeenDragHint);
 
   useEffect(() => {
-    if (hintedRowId !== null) {
+    if (isShown) {
       settings.updateSettings({ hasSeenDragHint: true }).catch(showError);
     }
-  }, [hintedRowId, settings, showError]);
+  }, [isShown, settings, showError]);
 
   return (
-    file.rowId === hintedRowId && (
+    isShown && (
       <View style={styles.handleHint}>
         <AppText
           variant="captionStrong"

@@ -24,7 +24,8 @@ function ViewerControlsView({ session, file, motion, hdr, onBack }) {
   const { backdropOpacity, screenSize } = motion;
   const isShown = session.areControlsShown && !session.isInfoOpen && !session.isClosing;
   const isSlideshow = session.slideshowState !== 'stopped';
-  const hasHandleInCorner = !isSlideshow && screenSize.width < screenSize.height;
+  const isPortrait = screenSize.width < screenSize.height;
+  const canShowHint = isPortrait && file.mediaType === 'image' && !isSlideshow && !session.isRating;
   const shownFraction = useSharedValue(1);
 
   useEffect(() => {
@@ -55,7 +56,7 @@ function ViewerControlsView({ session, file, motion, hdr, onBack }) {
               <PairSwitch session={session} file={file} />
             </View>
           )}
-          {hasHandleInCorner && <HandleHint file={file} />}
+          {canShowHint && <HandleHint key={file.rowId} />}
         </Animated.View>
       </View>
       <Animated.View style={[sideInsets, { paddingBottom: insets.bottom }, fadeStyle]}>

@@ -1,1 +1,0 @@
-export { useOpenViewer } from '@/components/hooks/useOpenViewer';
