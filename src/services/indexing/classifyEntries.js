@@ -69,7 +69,7 @@ const NO_SIDECAR_FIELDS = buildSidecarFields([]);
 
 /**
  * A computation that sorts the `entries` of one directory into `{ directories, files }`. Its
- * `unindexedTotals` have `[fileCount, sizeBytes]` of the other visible files, by extension.
+ * `unindexedTotals` have `[fileCount, sizeBytes, sidecarCount]` of the other files, by extension.
  */
 export function* classifyEntries({ sourceId, directoryPath, entries, toRelativeUri }) {
   // Some cloud providers allow several entries with one name; a path can identify only the first.
@@ -78,6 +78,8 @@ export function* classifyEntries({ sourceId, directoryPath, entries, toRelativeU
   const directories = [];
   const files = [];
   const usedNames = new Set();
+  const ownedSidecars = new Set();
+  const unindexedEntries = [];
   const unindexedTotals = new Map();
 
   function registerName(entry) {
@@ -90,17 +92,21 @@ export function* classifyEntries({ sourceId, directoryPath, entries, toRelativeU
     }
   }
 
-  function countUnindexedFile({ name, sizeBytes }) {
-    const extension = splitFileName(name).extension.slice(1).toLowerCase();
-    const [fileCount, totalBytes] = unindexedTotals.get(extension) ?? [0, 0];
-    unindexedTotals.set(extension, [fileCount + 1, totalBytes + (sizeBytes ?? 0)]);
+  function countUnindexedFile(entry) {
+    const extension = splitFileName(entry.name).extension.slice(1).toLowerCase();
+    const [fileCount, sizeBytes, sidecarCount] = unindexedTotals.get(extension) ?? [0, 0, 0];
+    unindexedTotals.set(extension, [
+      fileCount + 1,
+      sizeBytes + (entry.sizeBytes ?? 0),
+      sidecarCount + Number(ownedSidecars.has(entry)),
+    ]);
   }
 
   function addEntry(entry) {
     const name = normalizeName(entry.name, entriesByName);
     const mediaType = entry.isDirectory ? null : getMediaType(name);
     if (!entry.isDirectory && !mediaType) {
-      countUnindexedFile(entry);
+      unindexedEntries.push(entry);
       return;
     }
     if (usedNames.has(name)) {
@@ -116,6 +122,7 @@ export function* classifyEntries({ sourceId, directoryPath, entries, toRelativeU
     const sidecars = sidecarIndex
       .findSidecarNames(name)
       .map((sidecarName) => entriesByName.get(sidecarName));
+    sidecars.forEach((sidecar) => ownedSidecars.add(sidecar));
     files.push({
       sourceId,
       path,
@@ -131,5 +138,8 @@ export function* classifyEntries({ sourceId, directoryPath, entries, toRelativeU
   yield* forEachIndex(entries.length, (index) => registerName(entries[index]));
   const visibleEntries = [...entriesByName.values()];
   yield* forEachIndex(visibleEntries.length, (index) => addEntry(visibleEntries[index]));
+  yield* forEachIndex(unindexedEntries.length, (index) =>
+    countUnindexedFile(unindexedEntries[index]),
+  );
   return { directories, files, unindexedTotals };
 }
