@@ -78,14 +78,14 @@ export function createStorageRepository(database) {
     const { sql, parameters } = buildDescendantCondition('directories.path', path);
     return database.query(
       `SELECT ${columnSql}, total(counted.value ->> 0) AS fileCount,
-         total(counted.value ->> 1) AS sizeBytes
+         total(counted.value ->> 1) AS sizeBytes, total(counted.value ->> 2) AS sidecarCount
        FROM directories, json_each(unindexed_files) AS counted
        WHERE source_id = ? AND (directories.path = ? OR (${sql})) ${clause}`,
       [sourceId, path, ...parameters, ...clauseParameters],
     );
   }
 
-  /** Returns `{ extension, fileCount, sizeBytes }` of the files that have no row. */
+  /** Returns `{ extension, fileCount, sizeBytes, sidecarCount }` of the files that have no row. */
   function getUnindexedExtensions(location) {
     return queryUnindexedFiles(location, 'counted.key AS extension', 'GROUP BY counted.key');
   }

@@ -132,11 +132,11 @@ test.each([
   await expect(backups.checkBackup(pair)).rejects.toMatchObject({ code });
 });
 
-test('counts the files that are neither indexed nor sidecars', async () => {
-  const files = { ...PHOTO_WITH_SIDECAR, 'Trip/tickets.pdf': 'tickets.pdf' };
+test('counts the files that are neither indexed nor the sidecar of a photo', async () => {
+  const files = { ...PHOTO_WITH_SIDECAR, 'Trip/tickets.pdf': 'tickets.pdf', 'z.xmp': 'z.xmp' };
   const { backups, pair } = await launchBackupCheck(files, {});
 
-  expect(await backups.checkBackup(pair)).toMatchObject({ unindexedCount: 1 });
+  expect(await backups.checkBackup(pair)).toMatchObject({ unindexedCount: 2 });
 });
 
 test('remembers each pair once, the latest first', async () => {

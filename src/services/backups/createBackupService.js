@@ -4,7 +4,6 @@ import { isPathWithin } from '@/core/paths';
 import { forEachInSlices } from '@/core/slices';
 import { createBackupRepository } from '@/database/backupRepository';
 import { NO_LIMIT } from '@/database/browsingRepository';
-import { isSidecarName } from '@/formats/companions';
 import { createDiskView } from '@/services/fileOperations/createDiskView';
 import { isLocationWithin } from '@/services/fileOperations/locations';
 import { createComparer } from './createComparer';
@@ -97,14 +96,12 @@ export function createBackupService({
 
   /** Counts what `directory` holds beside its indexed files and their sidecars. */
   async function describeGaps(directory) {
-    const { extensions } = await storage.getUnindexedFiles(directory);
+    const { fileCount, sidecarCount } = await storage.getUnindexedFiles(directory);
     const { unreadablePaths } = sources.getSource(directory.sourceId);
     const overlaps = (path) =>
       isPathWithin(path, directory.path) || isPathWithin(directory.path, path);
     return {
-      unindexedCount: extensions
-        .filter(({ extension }) => !isSidecarName(`name.${extension}`))
-        .reduce((total, { fileCount }) => total + fileCount, 0),
+      unindexedCount: fileCount - sidecarCount,
       unreadableDirectoryCount: unreadablePaths.filter(overlaps).length,
     };
   }

@@ -60,6 +60,7 @@ export function createStorageService({ database, sources }) {
     );
     return {
       ...sumRows(rows),
+      sidecarCount: rows.reduce((total, row) => total + row.sidecarCount, 0),
       extensions: sumRowsBy(rows, 'extension'),
       isComplete: countedFlags.every(Boolean),
     };

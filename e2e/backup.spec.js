@@ -1,0 +1,49 @@
+import fs from 'node:fs';
+import { launchBackupCheck } from '@dev/testing/launchBackupCheck';
+import { listTrashedFiles } from '@dev/testing/launchTrash';
+import { checkBackup, openCleanupTool } from './support/backup';
+import { getTile } from './support/browser';
+import { pressDialogButton } from './support/fileOperations';
+import { expect, test } from './support/fixtures';
+
+const PHONE_FILES = { 'Import/a.jpg': 'a.jpg', 'Trip/b.jpg': 'b.jpg', 'Trip/b.xmp': 'b.xmp' };
+const DRIVE_FILES = { 'renamed.jpg': 'a.jpg' };
+
+test('copies what the backup lacks', async ({ page, device, launchApp }) => {
+  const { drive } = await launchBackupCheck(PHONE_FILES, DRIVE_FILES, device);
+  await launchApp();
+  await checkBackup(page, 'Phone', 'Drive');
+
+  await page.getByRole('button', { name: 'Copy 1 missing' }).click();
+  await pressDialogButton(page, 'Copy, same folders');
+
+  await expect(page.getByRole('heading', { name: 'No photo is missing' })).toBeVisible();
+  expect(drive.listFiles()).toEqual(['Trip/b.jpg', 'Trip/b.xmp', 'renamed.jpg']);
+});
+
+test('trashes what is in both, with its emptied directory', async ({ page, device, launchApp }) => {
+  const { phone } = await launchBackupCheck(PHONE_FILES, DRIVE_FILES, device);
+  await launchApp();
+  await checkBackup(page, 'Phone', 'Drive');
+
+  await page.getByRole('button', { name: /^Delete what is in both/ }).click();
+  await page.getByRole('checkbox', { name: /^Also remove 1 folder/ }).click();
+  await pressDialogButton(page, 'Move to trash');
+
+  await expect(page.getByText('0 in both')).toBeVisible();
+  expect(listTrashedFiles(phone)).toEqual(['Import/a.jpg']);
+  expect(fs.existsSync(phone.getHostPath('Import'))).toBe(false);
+});
+
+test('Storage leads to the files of a directory', async ({ page, device, launchApp }) => {
+  await launchBackupCheck(PHONE_FILES, DRIVE_FILES, device);
+  await launchApp();
+  await openCleanupTool(page, 'Storage');
+
+  for (const name of [/^Phone, 2 · /, /^Trip, 1 · /, /^Photos, 1 · /]) {
+    await page.getByRole('button', { name }).click();
+  }
+
+  await expect(getTile(page, 'b.jpg').last()).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Photos' })).toBeVisible();
+});

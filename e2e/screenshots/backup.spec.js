@@ -1,0 +1,69 @@
+import { launchWithLibraries } from '@dev/testing/fileOperations';
+import {
+  SAMPLE_BACKUP_DIRECTORY,
+  SAMPLE_LAPTOP_DIRECTORY,
+  SAMPLE_PHOTOS_DIRECTORY,
+} from '@dev/testing/sampleLibrary';
+import { checkBackup, chooseSide, openCleanupTool } from '../support/backup';
+import { pressDialogButton, startFileAction } from '../support/fileOperations';
+import { test } from '../support/screenshots';
+import { openSource } from '../support/sources';
+
+const waitForHeading = (page, name) => page.getByRole('heading', { name }).waitFor();
+const pressButton = (page, name) => page.getByRole('button', { name }).click();
+
+async function addSamples(device) {
+  const { addLibrary } = await launchWithLibraries(device);
+  const laptopFiles = { 'Shoot/broken.jpg': 'not a picture' };
+  await addLibrary(laptopFiles, { name: 'Laptop', copyOf: SAMPLE_LAPTOP_DIRECTORY });
+  await addLibrary({}, { name: 'Family NAS', kind: 'network', copyOf: SAMPLE_BACKUP_DIRECTORY });
+  return addLibrary({}, { name: 'Studio SSD', kind: 'external', copyOf: SAMPLE_PHOTOS_DIRECTORY });
+}
+
+test('check a backup', async ({ page, device, launchApp, capture }) => {
+  const drive = await addSamples(device);
+  await launchApp();
+  await checkBackup(page, 'Laptop', 'Laptop');
+  await page.getByText('contains the other').waitFor();
+  await capture('backup-nested');
+  await chooseSide(page, 'Backup', 'Studio SSD');
+  await waitForHeading(page, 'are missing');
+  await capture('backup', { isMain: true });
+  await pressButton(page, 'Copy 4 missing');
+  await waitForHeading(page, 'Copy 4 files?');
+  await capture('backup-copy', { isMain: true });
+  await pressDialogButton(page, 'Cancel');
+  await pressButton(page, /^Delete what is in both/);
+  await waitForHeading(page, 'Delete 11 files?');
+  await capture('backup-delete', { isMain: true });
+  drive.volume.isConnected = false;
+  await launchApp();
+  await openCleanupTool(page, 'Check a backup');
+  await capture('backup-start');
+  await pressButton(page, 'Laptop, Backup: Studio SSD');
+  await page.getByText('Studio SSD is not connected').waitFor();
+  await capture('backup-offline');
+});
+
+test('storage', async ({ page, device, launchApp, capture }) => {
+  await addSamples(device);
+  await launchApp();
+  await openCleanupTool(page, 'Storage');
+  await waitForHeading(page, 'Largest');
+  await capture('storage', { isMain: true });
+  await pressButton(page, /^Laptop, /);
+  await page.getByRole('button', { name: /^Shoot, / }).waitFor();
+  await capture('storage-source');
+  await pressButton(page, /^Other files, /);
+  await page.getByRole('button', { name: /^GPX, / }).waitFor();
+  await capture('storage-unindexed');
+});
+
+test('delete one part of a pair', async ({ page, device, launchApp, capture }) => {
+  await addSamples(device);
+  await launchApp();
+  await openSource(page, 'Laptop');
+  await startFileAction(page, 'Delete', ['DSC_4310.jpg']);
+  await page.getByRole('radio', { name: 'Only the RAW' }).click();
+  await capture('trash-delete-raw', { isMain: true });
+});
