@@ -190,7 +190,7 @@ test('stale and skipped groups', async ({ page, device, launchApp, capture }) =>
     .first()
     .waitFor();
   await capture('duplicates-skipped');
-  await page.getByText(/^Out of date/).scrollIntoViewIfNeeded();
+  await page.getByText(/Out of date/).scrollIntoViewIfNeeded();
   await capture('duplicates-stale');
 });
 
