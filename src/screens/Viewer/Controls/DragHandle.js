@@ -36,7 +36,7 @@ function DragHandleView({ file, isDeferred = false }) {
   return (
     <DragDropView testID="drag-handle" draggableSources={draggableSources} allowedMimeTypes={[]}>
       <IconButton
-        icon="cursor-move"
+        icon="drag"
         label={t('viewer:drag.label')}
         isDisabled={!isReadable || isPreparing}
         onPress={() => showHint().catch(showError)}
