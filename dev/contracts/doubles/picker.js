@@ -46,7 +46,7 @@ export function createPickerDouble({ platform, provider, queuedPicks }) {
 
   return {
     errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED', IN_PROGRESS: 'ASYNC_OP_IN_PROGRESS' },
-    types: { images: isIos ? 'public.image' : 'image/*' },
+    types: { images: isIos ? 'public.image' : 'image/*', allFiles: isIos ? 'public.item' : '*/*' },
     pickDirectory,
     pick,
     releaseSecureAccess: async (uris) => uris.forEach((uri) => openedUris.delete(uri)),
