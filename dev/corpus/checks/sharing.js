@@ -26,52 +26,71 @@ const PRESERVED_FIELDS = [
 const SIDECAR_DATE_SOURCES = ['takeout', 'xmpSidecar'];
 /** Photoshop's checksum of the IPTC block only tells an editor that the block was changed. */
 const DIGEST_WARNING = 'IPTCDigest is not current';
-const FFMPEG_EXTENSION_PATTERN = /\.(jpe?g|png|gif|tiff?|bmp|avif|mp4|mov|3gp|mkv|webm|avi|mts)$/i;
+const FFMPEG_EXTENSION_PATTERN = /\.(jpe?g|png|gif|tiff?|bmp|avif|mp4|mov|3gp|mkv|webm|avi)$/i;
+/** Starting ffmpeg costs more than decoding most files, and it holds a frame of each input. */
+const FFMPEG_BATCH_SIZE = 24;
+/** No copy of these files can be shown to have no location. */
+const OMITTED_NAMES = ['camcorder.MTS'];
 
 function runTool(command, args) {
   return execFileSync(command, args, { maxBuffer: MAX_OUTPUT_BYTES, stdio: 'pipe' });
 }
 
-const hashBytes = (bytes) => createHash('sha256').update(bytes).digest('hex');
+const hashFile = (filePath) => createHash('sha256').update(fs.readFileSync(filePath)).digest('hex');
 
-/** Returns the tags of each file in `directory` by its name, with duplicates and timed metadata. */
-function readTags(directory) {
-  const args = ['-j', '-a', '-ee3', '-m', '-n', '-G1:3:4', '-ext', '*', directory];
-  const records = JSON.parse(runTool('exiftool', args));
-  return new Map(records.map((tags) => [path.basename(tags.SourceFile), tags]));
+/** Returns the tags of each file by its path, with duplicates and timed metadata. */
+function readTags(filePaths) {
+  const args = ['-j', '-a', '-ee3', '-m', '-n', '-G1:3:4', ...filePaths];
+  return new Map(JSON.parse(runTool('exiftool', args)).map((tags) => [tags.SourceFile, tags]));
 }
 
-/** Returns the tags of the files within the files of `directory`, named `<file name>@<tag>`. */
-function readEmbeddedTags(directory) {
-  const outputDirectory = createTemporaryDirectory();
+/** Writes the files within each of `filePaths` beside it, as `<file name>@<tag>`, and lists them. */
+function extractEmbeddedFiles(filePaths) {
   const tagArguments = EMBEDDED_FILE_TAGS.map((tag) => `-${tag}`);
-  const outputPattern = `${outputDirectory}/%F@%t%-c.%s`;
-  runTool('exiftool', ['-a', '-b', '-m', '-W', outputPattern, ...tagArguments, directory]);
-  for (const name of fs.readdirSync(directory).filter((other) => /\.(jpg|heic)$/.test(other))) {
+  runTool('exiftool', ['-a', '-b', '-m', '-W', '%d%F@%t%-c.%s', ...tagArguments, ...filePaths]);
+  for (const filePath of filePaths.filter((other) => /\.(jpg|heic)$/.test(other))) {
     // This version of ExifTool does not extract the video of every motion photo.
-    const bytes = fs.readFileSync(path.join(directory, name));
+    const bytes = fs.readFileSync(filePath);
     const videoOffset = bytes.indexOf('ftyp', 8) - 4;
     if (videoOffset > 0) {
-      fs.writeFileSync(
-        path.join(outputDirectory, `${name}@video.mp4`),
-        bytes.subarray(videoOffset),
-      );
+      fs.writeFileSync(`${filePath}@video.mp4`, bytes.subarray(videoOffset));
     }
   }
-  return fs.readdirSync(outputDirectory).length > 0 ? readTags(outputDirectory) : new Map();
+  return [...new Set(filePaths.map((filePath) => path.dirname(filePath)))].flatMap((directory) =>
+    fs
+      .readdirSync(directory)
+      .filter((name) => name.includes('@'))
+      .map((name) => path.join(directory, name)),
+  );
 }
 
 function selectTags(tags, pattern) {
   return Object.entries(tags).filter(([name, value]) => pattern.test(name) && value !== '');
 }
 
-function hashFrames(filePath) {
-  const streams = ['-map', '0:v', '-map', '0:a?'];
-  return String(runTool('ffmpeg', ['-v', 'error', '-i', filePath, ...streams, '-f', 'md5', '-']));
+/** Returns the MD5 of the decoded frames and sound of each file, by its path. */
+function hashFrames(filePaths) {
+  const hashes = new Map();
+  for (let start = 0; start < filePaths.length; start += FFMPEG_BATCH_SIZE) {
+    const batch = filePaths.slice(start, start + FFMPEG_BATCH_SIZE);
+    const directory = createTemporaryDirectory();
+    const getOutputPath = (index) => path.join(directory, `${index}.md5`);
+    runTool('ffmpeg', [
+      ...['-v', 'error', ...batch.flatMap((filePath) => ['-i', filePath])],
+      ...batch.flatMap((_, index) => [
+        ...['-map', `${index}:v`, '-map', `${index}:a?`],
+        ...['-f', 'md5', getOutputPath(index)],
+      ]),
+    ]);
+    batch.forEach((filePath, index) =>
+      hashes.set(filePath, fs.readFileSync(getOutputPath(index), 'utf8')),
+    );
+  }
+  return hashes;
 }
 
 function assertNoLocation(copy) {
-  for (const [name, tags] of [[copy.name, copy.tags], ...copy.embeddedTags]) {
+  for (const [name, tags] of [[copy.filePath, copy.tags], ...copy.embeddedTags]) {
     assert.deepEqual(selectTags(tags, LOCATION_TAG_PATTERN), [], `${name} has location tags`);
   }
   const bytes = fs.readFileSync(copy.filePath);
@@ -98,49 +117,78 @@ function assertSamePicture(copy, original) {
     ),
     [],
   );
-  if (copy.file.hash !== original.file.hash && FFMPEG_EXTENSION_PATTERN.test(copy.name)) {
-    assert.equal(hashFrames(copy.filePath), hashFrames(original.filePath));
-  }
+  assert.equal(copy.frameHash, original.frameHash, 'The decoded frames differ');
 }
 
-/** Returns a function that describes the file of a name, by the app's and by ExifTool's reading. */
-function describeDirectory(directory, files) {
-  const tagsByName = readTags(directory);
-  const embeddedTags = [...readEmbeddedTags(directory)];
-  return (name) => ({
-    name,
-    filePath: path.join(directory, name),
-    file: files.find((file) => file.name === name),
-    tags: tagsByName.get(name),
-    embeddedTags: embeddedTags.filter(([embeddedName]) => embeddedName.startsWith(`${name}@`)),
-  });
-}
-
-async function checkDirectory(label, directory, verify) {
+/**
+ * Resolves with `{ file, outcome, originalPath, copyPath, isEdited }` of each file in `directories`.
+ * The edited copies are moved to `editedDirectory`.
+ */
+async function shareDirectories(directories, editedDirectory) {
   const shareDirectory = createTemporaryDirectory();
-  const { files, sharedFiles } = await scanDirectories({
-    directories: [directory],
-    shareDirectory,
+  const { sources, files, sharedFiles } = await scanDirectories({ directories, shareDirectory });
+  return files.map((file) => {
+    const directory = directories[sources.findIndex(({ id }) => id === file.sourceId)];
+    const { outcome, path: sharedPath } = sharedFiles.find(({ fileId }) => fileId === file.id);
+    const share = { file, outcome, originalPath: path.join(directory, file.path) };
+    if (!sharedPath) {
+      return { ...share, copyPath: null, isEdited: false };
+    }
+    const isEdited = hashFile(path.join(shareDirectory, sharedPath)) !== file.hash;
+    const copyPath = path.join(isEdited ? editedDirectory : shareDirectory, sharedPath);
+    fs.renameSync(path.join(shareDirectory, sharedPath), copyPath);
+    return { ...share, copyPath, isEdited };
   });
-  const { files: copies } = await scanDirectories({ directories: [shareDirectory] });
-  const describeOriginal = describeDirectory(directory, files);
-  const describeCopy = describeDirectory(shareDirectory, copies);
-  for (const { id, name, hash } of files) {
-    await verify(`${label}/${name}`, () => {
-      assert.equal(sharedFiles.find(({ fileId }) => fileId === id).outcome, 'copied');
-      assert.equal(hashBytes(fs.readFileSync(path.join(directory, name))), hash);
-      assertNoLocation(describeCopy(name));
-      assertSamePicture(describeCopy(name), describeOriginal(name));
-    });
-  }
+}
+
+/**
+ * Returns a function that gives ExifTool's and ffmpeg's reading of a path. A copy with the bytes of
+ * its original needs no comparison, so only edited copies and their originals are decoded.
+ */
+function inspectShares(shares) {
+  const copyPaths = shares.flatMap(({ copyPath }) => copyPath ?? []);
+  const comparedPaths = shares.flatMap(({ isEdited, originalPath, copyPath }) =>
+    isEdited ? [originalPath, copyPath] : [],
+  );
+  const embeddedPaths = extractEmbeddedFiles(copyPaths);
+  const tagsByPath = readTags([...new Set([...copyPaths, ...comparedPaths, ...embeddedPaths])]);
+  const frameHashes = hashFrames(
+    comparedPaths.filter((other) => FFMPEG_EXTENSION_PATTERN.test(other)),
+  );
+  return (filePath) => ({
+    filePath,
+    tags: tagsByPath.get(filePath),
+    embeddedTags: [...tagsByPath].filter(([other]) => other.startsWith(`${filePath}@`)),
+    frameHash: frameHashes.get(filePath),
+  });
 }
 
 /** Shares every file with the default options, and reads the copies with ExifTool and ffmpeg. */
 export async function runCheck({ corpusDirectory, verify }) {
   const formatDirectory = path.join(corpusDirectory, 'formats');
   const locatedDirectory = createTemporaryDirectory();
+  const editedDirectory = createTemporaryDirectory();
   await writeLocatedFiles(formatDirectory, locatedDirectory);
-  await checkDirectory('formats', formatDirectory, verify);
-  await checkDirectory('reported', path.join(corpusDirectory, 'reported/metadata'), verify);
-  await checkDirectory('located', locatedDirectory, verify);
+  const shares = await shareDirectories(
+    [formatDirectory, path.join(corpusDirectory, 'reported/metadata'), locatedDirectory],
+    editedDirectory,
+  );
+  const { files: editedFiles } = await scanDirectories({ directories: [editedDirectory] });
+  const inspectFile = inspectShares(shares);
+  for (const { file, outcome, originalPath, copyPath, isEdited } of shares) {
+    await verify(originalPath, () => {
+      assert.equal(outcome, OMITTED_NAMES.includes(file.name) ? 'omitted' : 'copied');
+      assert.equal(hashFile(originalPath), file.hash);
+      if (copyPath) {
+        assertNoLocation(inspectFile(copyPath));
+      }
+      if (isEdited) {
+        const editedFile = editedFiles.find(({ name }) => name === path.basename(copyPath));
+        assertSamePicture(
+          { ...inspectFile(copyPath), file: editedFile },
+          { ...inspectFile(originalPath), file },
+        );
+      }
+    });
+  }
 }

@@ -17,13 +17,9 @@ import {
   sliceRange,
 } from './regions';
 import { inspectAvi, inspectWebp } from './riff';
-import { decodeSearchableText, suggestsLocation } from './text';
 
 /** The codes of a file whose structure is unknown or damaged. */
 const STRUCTURE_ERROR_CODES = ['CORRUPT_FILE', 'INCOMPLETE_FILE', 'UNSUPPORTED_FORMAT'];
-const STREAM_SAMPLE_LENGTH = 256 * 1024;
-/** AVCHD's per-frame records, which can hold a position; KLV telemetry; a location attribute. */
-const STREAM_METADATA_PATTERN = /MDPM|KLVA|location|<rdf:RDF/i;
 /** Without `isExhaustive`, the padding between the samples of a long video is not all read. */
 const MAX_QUICK_OPAQUE_COUNT = 32;
 
@@ -48,16 +44,7 @@ async function inspectJpegXl(file) {
   }
 }
 
-/** These videos are not edited. Their metadata is at one end, or is repeated throughout. */
-async function assertStreamHasNoMetadata(file) {
-  for (const position of [0, Math.max(0, file.sizeBytes - STREAM_SAMPLE_LENGTH)]) {
-    const bytes = await file.readAtMost(position, STREAM_SAMPLE_LENGTH);
-    if (suggestsLocation(bytes) || STREAM_METADATA_PATTERN.test(decodeSearchableText(bytes))) {
-      throw createUnremovableError(`The stream has metadata behind position ${position}`);
-    }
-  }
-}
-
+/** MTS, MPG and WMV have no inspector: any of their packets can hold a position in a binary form. */
 const INSPECTORS = [
   [['jpeg'], inspectJpegFile],
   [['png'], inspectPng],
@@ -68,7 +55,6 @@ const INSPECTORS = [
   [['gif', 'bmp', 'raf'], inspectEmbeddedBlocks],
   [['avi'], inspectAvi],
   [['mkv', 'webm'], inspectMatroska],
-  [['mts', 'mpg', 'wmv'], assertStreamHasNoMetadata],
 ];
 
 async function listPatches(input, { isExhaustive }) {

@@ -1,3 +1,4 @@
+import { deflateSync } from 'node:zlib';
 import * as fc from 'fast-check';
 import sharp from 'sharp';
 import { encodeUint32, joinBytes } from '@dev/testing/formats/binary';
@@ -107,10 +108,39 @@ test('erases the samples of a telemetry track', async () => {
   expect(findTraces(await removeLocation(video))).toEqual([]);
 });
 
-test('finds a position that a caption gives in degrees', async () => {
-  const xmp = buildXmp({ caption: `At 48°51'30"N 2°17'40"E` });
+test.each([
+  `48°51'30"N 2°17'40"E`,
+  '48°51&#39;30&quot;N 2°17&#39;40&quot;E',
+  '48&#xB0;51&apos;N',
+  `48 deg 51' 30.24" N`,
+  'N 48° 51.504 E 002° 17.670',
+  'N48.8584 E2.2945',
+  '48.8584° N, 2.2945° E',
+  '48.8584, 2.2945',
+  '-33.8568,151.2153',
+  'https://maps.example/@51.500729,-0.124625,17z',
+  '<![CDATA[geo:lat=48.8584]]>',
+])('finds the position %s in a caption', async (position) => {
+  const xmp = `<dc:description><rdf:li>At ${position}</rdf:li></dc:description>`;
 
-  expect((await planRemoval(await buildJpeg({ xmp }))).status).toBe('present');
+  expect((await planRemoval(await buildJpeg({ xmp: Buffer.from(xmp) }))).status).toBe('present');
+});
+
+test.each(['0.512345, 0.623456', '1.000000, 1.000000, -1.000000', 'f/2.8, 1.25 s, 21° C'])(
+  'does not count the numbers %s as a position',
+  async (numbers) => {
+    const xmp = buildXmp({ attributes: `crs:Setting="${numbers}"` });
+
+    expect((await planRemoval(await buildJpeg({ xmp }))).status).toBe('absent');
+  },
+);
+
+test('erases the compressed EXIF chunk of a PNG', async () => {
+  const exif = deflateSync(buildExif(HOME));
+
+  const copy = await removeLocation(await buildPng({ leadingChunks: { zxIf: exif } }));
+
+  expect(copy.includes(exif)).toBe(false);
 });
 
 test('leaves the private data of a file without a location as it is', async () => {
@@ -163,7 +193,8 @@ test.each([
         buildBox('moof'),
       ),
   ],
-  ["a camcorder's stream", () => joinBytes('\0\0\x01\xba', 'MDPM')],
+  ['compressed XMP', () => buildJpeg({ xmp: deflateSync('<a exif:GPSLatitude="48,51N"/>') })],
+  ['an MPEG stream that shows no metadata', () => joinBytes('\0\0\x01\xba', Buffer.alloc(64))],
   ['an unknown format', () => joinBytes('unknown bytes')],
 ])('refuses %s', async (_, buildFile) => {
   await expect(planRemoval(await buildFile())).rejects.toMatchObject(UNREMOVABLE);

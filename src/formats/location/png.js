@@ -30,6 +30,7 @@ import { inspectXml } from './xml';
 const CHUNK_OVERHEAD = 12;
 /** A private ancillary type, which decoders skip. */
 const PADDING_TYPE = 'paDd';
+const COMPRESSED_EXIF_TYPE = 'zxif';
 /** The ancillary chunks of decoders. A type that starts with a capital letter is critical. */
 const DISPLAY_TYPE_PATTERN =
   /^([A-Z]...|tRNS|gAMA|cHRM|sRGB|iCCP|sBIT|cICP|mDC[Vv]|cLL[Ii]|bKGD|pHYs|tIME|acTL|fcTL|fdAT|iDOT|orNT|gmAP|gdAT)$/;
@@ -124,6 +125,9 @@ async function editChunk(type, payload) {
   }
   if (type.toLowerCase() === 'exif') {
     return editBytes(bytes, payload.options, inspectExifBlock);
+  }
+  if (type.toLowerCase() === COMPRESSED_EXIF_TYPE) {
+    return { kind: KIND.telemetry };
   }
   const patches = await collectPatches(payload, payload.options, inspectOpaqueData);
   return { kind: getStrongestKind(patches) ?? KIND.opaque };

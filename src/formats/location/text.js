@@ -19,8 +19,15 @@ const COORDINATE_PATTERN = new RegExp(
     /[+-]\d\d\.\d{4,}[+-]\d{2,3}\.\d{4,}/,
     // A labelled value: geo:lat=48.8584, "longitude": 2.2945, GPS (2.2945, 48.8584)
     /\b(gps ?)?(lat(itude)?|lon(gt?itude)?|lng|gps|geo)["']?\s?[:=(]\s?[("']?[NSEW+-]?\d+[.,]\d{2}[\d., +-]*/,
-    // Degrees and minutes, in UTF-8 or Windows-1252: 48°51'30"N
-    /\d ?\xc2?\xb0 ?\d[\d.,'" \x80-\xff]{0,24}[NS]\b/,
+    // Degrees and minutes, in UTF-8, Windows-1252 or ExifTool's form: 48°51'30"N, 48 deg 51' 30" N
+    /\d ?(\xc2?[\xb0\xba]|deg) ?\d[\d.,'" \x80-\xff]{0,24}[NS]\b/,
+    // The hemisphere comes first: N 48° 51.504, N48.8584 E2.2945
+    /\b[NS] ?\d\d?(\xc2?[\xb0\xba] ?\d\d?[.,' ]+\d|\.\d{3,}[,\xc2\xb0\xba ]+[EW] ?\d)/,
+    // Decimal degrees with a hemisphere: 48.8584° N, 2.2945° E
+    /\d\.\d{2,}[\xc2\xb0\xba ]*[NS][,; ]+\d{1,3}\.\d/,
+    // A pair as map apps and their links give it: 48.8584, 2.2945. Editors' settings are longer
+    // lists of such numbers, or start with a fraction of 1.
+    /\b(?<!\.|\d, ?-?)([1-9]|[1-8]\d)\.\d{4,}(,|%2C) ?-?1?\d\d?\.\d{4,}(?!\d|, ?-?\d+\.\d{4})/,
     // An NMEA sentence of a GPS receiver.
     /\$G[PN](RMC|GGA|GLL),[\w.,]*/,
   ]

@@ -8,8 +8,20 @@ import { classifyFieldName, createSpaces, hasCoordinates } from './text';
 /** The base64 forms of the EXIF and XMP identifiers, at each of the three alignments. */
 const ENCODED_METADATA_PATTERN = /RXhpZgAA|V4aWYAA|FeGlmAA|bnMuYWRvYmUu|5zLmFkb2Jl|ucy5hZG9iZS/;
 const ENCODED_JPEG_PATTERN = /^\s*\/9j\//;
+/** XML starts with a tag, or has a namespace behind a writer's prefix. An erased block is blank. */
+const XML_PATTERN = /^[\s\0\xef\xbb\xbf\xfe\xff]*(<|$)|xmlns/;
+/** Writers escape the marks of minutes and seconds, and some also the degree sign. */
+const ENTITY_PATTERN = /&(?:quot|apos|#(\d+|x[\da-f]+));/gi;
+const DEGREE_SIGN_CODE = 0xb0;
 const MAX_ENCODED_HEADER_LENGTH = 100_000;
 const MAX_TEXT_LENGTH = 100_000;
+
+/** To the coordinate patterns, every escaped character but the degree sign can be a minute mark. */
+function replaceEntities(text) {
+  return text.replace(ENTITY_PATTERN, (_, code) =>
+    Number(`0${code}`) === DEGREE_SIGN_CODE ? '\xb0' : "'",
+  );
+}
 
 /** Google's cameras embed the unedited photo, with its own metadata. */
 function classifyValue(value) {
@@ -17,7 +29,7 @@ function classifyValue(value) {
     const hasMetadata = ENCODED_METADATA_PATTERN.test(value.slice(0, MAX_ENCODED_HEADER_LENGTH));
     return hasMetadata ? KIND.telemetry : null;
   }
-  return hasCoordinates(value.slice(0, MAX_TEXT_LENGTH)) ? KIND.location : null;
+  return hasCoordinates(replaceEntities(value.slice(0, MAX_TEXT_LENGTH))) ? KIND.location : null;
 }
 
 /** Editors write empty place fields into every file. */
@@ -58,6 +70,15 @@ function findElementEnd(text, name, tag) {
   return endTagPattern.lastIndex;
 }
 
+/** Returns the end of the text at `start`, which includes its CDATA sections. */
+function findTextEnd(text, start) {
+  let end = text.indexOf('<', start);
+  while (end !== -1 && text.startsWith('<![CDATA[', end)) {
+    end = text.indexOf('<', Math.max(end + 1, text.indexOf(']]>', end)));
+  }
+  return Math.max(start, end);
+}
+
 /** Returns `{ kind, start, end }` of each element, attribute and text to erase. */
 function findFields(text) {
   const fields = [];
@@ -82,7 +103,7 @@ function findFields(text) {
           addField(classifyField(name, value) ?? classifyValue(value), start, end);
         }
       }
-      const textEnd = Math.max(tag.end, text.indexOf('<', tag.end));
+      const textEnd = findTextEnd(text, tag.end);
       addField(classifyValue(text.slice(tag.end, textEnd)), tag.end, textEnd);
       tagPattern.lastIndex = tag.end;
     }
@@ -92,6 +113,10 @@ function findFields(text) {
 
 export async function inspectXml(region) {
   const text = decodeLatin1(await region.readAll());
+  if (!XML_PATTERN.test(text)) {
+    // A HEIF can store its XMP compressed.
+    throw createUnremovableError(`The block of length ${text.length} is not XML`);
+  }
   const isUtf16 = /^[^<]*<\0/.test(text);
   const fields = findFields(isUtf16 ? text.replace(/\0/g, '') : text);
   if (isUtf16 && fields.length > 0) {

@@ -126,27 +126,21 @@ export function createSharingService({
     return shareSheet.shareFiles({ uris: stagedFiles.flatMap(({ uri }) => uri ?? []) });
   }
 
-  async function findDragSource(file, signal) {
-    const { patches } = await planRemoval(file, { signal });
-    if (patches?.length === 0 && (await canReadLocations())) {
-      return { uri: sources.getEntryUri(file), isOriginal: true };
-    }
-    const stagedFile = await stager.stageFile(file, {
-      removesLocation: true,
-      maxSize: null,
-      signal,
-    });
+  async function stageDragCopy(file, signal) {
+    const options = { removesLocation: true, maxSize: null, signal };
+    const stagedFile = await stager.stageFile(file, options);
     dragCopies.push(stagedFile);
     await stager.deleteCopies(dragCopies.splice(0, dragCopies.length - MAX_DRAG_COPY_COUNT));
-    return { uri: stagedFile.uri, isOriginal: false };
+    return { uri: stagedFile.uri };
   }
 
   /**
-   * Resolves with `{ uri, isOriginal }` of what a drag hands over: the original when it has no
-   * location, else a copy without it. `uri` is null when there can be no such copy.
+   * Resolves with the `uri` of a copy without a location, or with a null `uri` when there can be none.
+   * An original is never dragged: it can have a location in its extended attributes, or one that
+   * Android hides from the app.
    */
   function prepareDrag(file, { signal } = {}) {
-    return raceWithSignal(findDragSource(file, signal), signal);
+    return raceWithSignal(stageDragCopy(file, signal), signal);
   }
 
   async function shareText({ fileName, text, mimeType }) {

@@ -6,13 +6,6 @@ import { useViewableUri } from '@/components/molecules/ZoomableImage/useViewable
 import { useAppServices } from '@/store/AppContext';
 import { useDragSource } from '@/store/queries/sharingQueries';
 
-function getHintKey({ uri, isOriginal }) {
-  if (uri === null) {
-    return 'sharing:dragRefused';
-  }
-  return isOriginal ? 'viewer:drag.hint' : 'sharing:dragWithoutLocation';
-}
-
 /**
  * A long press drags the file out of the app, without its location. A tap says so, and first
  * prepares a large file.
@@ -30,7 +23,11 @@ function DragHandleView({ file, isDeferred = false }) {
 
   async function showHint() {
     const prepared = source ?? (await runWithProgress(t('common:preparingShare'), prepareSource));
-    showToast(t(getHintKey(prepared)));
+    showToast(
+      prepared.uri
+        ? `${t('viewer:drag.hint')} ${t('sharing:dragWithoutLocation')}`
+        : t('sharing:dragRefused'),
+    );
   }
 
   return (
