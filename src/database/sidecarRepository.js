@@ -1,5 +1,5 @@
 import { foldText } from '@/core/text';
-import { HAS_CURRENT_METADATA } from './fileRows';
+import { METADATA_VERSION } from './fileRows';
 import { buildPairCondition, TILE_ROW_ID } from './pairs';
 import { buildScopeCondition } from './scopeCondition';
 import { buildInCondition } from './sql';
@@ -71,7 +71,7 @@ export function createSidecarRepository(database) {
     const rows = await database.query(
       `SELECT files.row_id AS rowId, ${TILE_ROW_ID} AS tileRowId, files.source_id AS sourceId,
          files.path, files.sidecar_name AS sidecarName,
-         ${HAS_CURRENT_METADATA} OR files.index_state = 'failed' AS isRead,
+         files.metadata_version = ${METADATA_VERSION} OR files.index_state = 'failed' AS isRead,
          files.iptc_keywords AS keywords, files.other_keywords AS keywordPaths,
          files.rating AS fileRating, files.taken_at AS takenAt,
          files.taken_at_source AS takenAtSource, records.rating AS userRating,

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildXmp } from '@dev/testing/formats/buildMetadata';
 import { updateKeywords } from './keywords';
 import { openXmpDocument } from './openXmpDocument';

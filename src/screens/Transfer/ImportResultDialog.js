@@ -7,6 +7,7 @@ export function ImportResultDialog({ photoCount, directoryCount, waitingCounts, 
   const { t } = useTranslation();
   const formatCounts = useFormatCounts();
   const waitingText = formatCounts(waitingCounts);
+  const hasMatches = waitingCounts.photoCount < photoCount;
   return (
     <ConfirmDialog
       title={t('sidecars:transfer.imported')}
@@ -16,7 +17,7 @@ export function ImportResultDialog({ photoCount, directoryCount, waitingCounts, 
       <AppText variant="bodyStrong">
         {`${t('sidecars:transfer.contents')}: ${formatCounts({ photoCount, directoryCount })}`}
       </AppText>
-      <AppText>{t('sidecars:transfer.merged')}</AppText>
+      {hasMatches && <AppText>{t('sidecars:transfer.merged')}</AppText>}
       {waitingText !== '' && (
         <Notice
           icon="timer-sand"
