@@ -129,3 +129,13 @@ test.each(DELETIONS)('%s deletes the copies made for sharing', async (_, deleteI
 
   expect(await services.appStorage.hasEntry(copyUri)).toBe(false);
 });
+
+test.each(DELETIONS)('%s succeeds without the space to compact', async (_, deleteIndex) => {
+  const { device, services, source } = await indexFile();
+  const matches = (call) => call.methodName === 'compact';
+  device.injectFault({ matches, effect: 'fail', code: 'NO_SPACE' });
+
+  await deleteIndex(services, source);
+
+  expect(await getIndexedFiles(services)).toEqual([]);
+});

@@ -37,6 +37,7 @@ export function createMaintenanceService({
 
   /** Deletes files instead of rows, which needs neither free space nor a readable index. */
   async function replaceIndex() {
+    await search.stopColorRefresh();
     await thumbnails.deleteAllThumbnails();
     await previews.deleteViewerCopies();
     await database.deleteIndex();
@@ -57,6 +58,17 @@ export function createMaintenanceService({
     events.emit(EVENTS.indexCleared);
   }
 
+  /** On a full phone the job is complete without this, and SQLite has zeroed the deleted rows. */
+  async function compactDatabase() {
+    try {
+      await database.compact();
+    } catch (error) {
+      if (error.code !== 'NO_SPACE') {
+        throw error;
+      }
+    }
+  }
+
   /** Also deletes the search history and the cached copies. Sources stay idle until a scan. */
   async function clearIndex() {
     await rebuild;
@@ -72,7 +84,7 @@ export function createMaintenanceService({
     await rebuild;
     await resetIndex(() => 'idle');
     await search.deleteHistory();
-    await database.compact();
+    await compactDatabase();
   }
 
   async function rebuildIndex() {
@@ -123,7 +135,7 @@ export function createMaintenanceService({
     await previews.deleteViewerCopies();
     await sharing.deleteStagedFiles();
     // SQLite keeps copies of deleted rows in its logs and in pages that it has rebalanced.
-    await retryAfterRebuild(database.compact);
+    await retryAfterRebuild(compactDatabase);
   }
 
   /** Returns true once after each rebuild, so that the user is told once. */
