@@ -42,6 +42,22 @@ export function buildEntryInsert(kind, entryTexts) {
   ]);
 }
 
+/** Lets the data of the records whose source is lost wait for its photos, as an import does. */
+export function buildOrphanedRecordImport() {
+  // json_patch drops the nulls.
+  return [
+    `INSERT OR IGNORE INTO imported_entries (kind, entry)
+     SELECT 'photo', json_patch('{}', json_object('sourceName', '', 'path', path,
+       'hash', ${toHex('hash')}, 'headerHash', ${toHex('header_hash')}, 'sizeBytes', size_bytes,
+       'rating', rating, 'date', corrected_date, 'originalMtime', original_mtime,
+       'nameDate', name_date, 'sidecars', json(saved_sidecars), 'tags',
+       json((SELECT json_group_array(tag) FROM record_tags WHERE record_id = records.record_id))))
+     FROM file_records AS records
+     WHERE state IN ('attached', 'unverified') AND source_id NOT IN (SELECT id FROM sources)`,
+    [],
+  ];
+}
+
 export function buildEntryDelete(entryIds) {
   const { sql, parameters } = buildInCondition('entry_id', entryIds);
   return [`DELETE FROM imported_entries WHERE ${sql}`, parameters];
