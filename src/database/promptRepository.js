@@ -22,6 +22,8 @@ const TAGS_JOIN = `LEFT JOIN (
     FROM file_tags CROSS JOIN files USING (source_id, path) GROUP BY row_id
   ) USING (row_id)`;
 
+const WHOLE_WORD_BONUS = 2;
+
 /** A file that has the whole prompt as text outranks any that has its words apart. */
 const PHRASE_BONUS = 100;
 
@@ -70,13 +72,14 @@ function buildCriterionMatch({ spellings, fact, factColumn }) {
 }
 
 /**
- * A whole word ranks a file higher, so the person April comes before the photos of that month.
- * Digits do not, because "IMG_2019.jpg" says nothing about the year.
+ * A whole word counts more than a fact, so the person April comes before the photos of that month.
+ * Digits and kinds do not: "IMG_2019.jpg" says nothing about the year, and "video.jpg" is no video.
  */
 function buildQuality(criteria, phrase) {
   const wordMatches = criteria
-    .filter(({ fact }) => fact?.type !== 'dates' && fact?.type !== 'day')
-    .map(({ spellings }) => buildTextMatch('words', spellings[0].text, 'wholeWord'));
+    .filter(({ fact }) => !['dates', 'day', 'kind'].includes(fact?.type))
+    .map(({ spellings }) => buildTextMatch('words', spellings[0].text, 'wholeWord'))
+    .map((match) => mapSql(match, (sql) => `${WHOLE_WORD_BONUS} * ${sql}`));
   const phraseMatch = mapSql(
     buildTextMatch('words', phrase, 'wholeWord'),
     (sql) => `${PHRASE_BONUS} * ${sql}`,

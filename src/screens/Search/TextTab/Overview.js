@@ -13,7 +13,7 @@ import { useEntryPresentation } from './useEntryPresentation';
 const YEAR_COUNT = 4;
 const WIDE_YEAR_COUNT = 6;
 const MIN_WIDE_WIDTH = 560;
-const NAME_COUNT = 6;
+const NAME_COUNT = 4;
 
 /** A titled part of the start screen. If it shows only `shownCount` entries, a sheet has all. */
 function OverviewSection({ title, entries, shownCount = Infinity, onSelect, children }) {

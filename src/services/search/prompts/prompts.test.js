@@ -107,6 +107,15 @@ describe('dates', () => {
     expect(paths.sort()).toEqual(['1.jpg', 'portrait.jpg']);
   });
 
+  test('a person called April comes before the photos of that month', async () => {
+    const portrait = { path: 'portrait.jpg', takenAt: '2001-10-01', keywords: ['April'] };
+
+    expect((await searchFiles([portrait, ...files], 'april')).paths).toEqual([
+      portrait.path,
+      '1.jpg',
+    ]);
+  });
+
   test('a counter that looks like a year ranks below the photos of that year', async () => {
     const counter = { path: 'IMG_2018.jpg', takenAt: '2024-01-01' };
 
