@@ -89,6 +89,8 @@ async function searchWithFilter({ page, device, launchApp }) {
   await page.getByRole('textbox', { name: 'Name' }).fill('YOUNG');
   await openTab(page, 'Text');
   await searchText(page, 'deer');
+  // The Search screen has the filter's chip too.
+  await page.getByRole('textbox', { name: 'Search text' }).waitFor({ state: 'hidden' });
 }
 
 test('a filter narrows a text search', async ({ page, device, launchApp }) => {
