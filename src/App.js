@@ -109,7 +109,7 @@ function AppLauncher({ adapters, i18n }) {
 
   function recoverAndLaunch() {
     setLaunch({ attemptCount });
-    recoverUserData(adapters.database).then(retryLaunch, (newError) =>
+    recoverUserData(adapters).then(retryLaunch, (newError) =>
       setLaunch({ attemptCount, error: newError }),
     );
   }

@@ -27,6 +27,14 @@ export async function damageTable(device, schemaName, tableName) {
   );
 }
 
+/** Stops the app and overwrites the first page that holds `text`. */
+export function damagePageWithText(device, schemaName, text) {
+  return rewriteDatabase(device, schemaName, (bytes) => {
+    const start = Math.floor(bytes.indexOf(text) / PAGE_SIZE_BYTES) * PAGE_SIZE_BYTES;
+    return bytes.fill(0xab, start, start + PAGE_SIZE_BYTES);
+  });
+}
+
 /** Returns the bytes of the databases and their logs, as Latin-1 text. */
 export async function readDatabaseText(device, schemaNames = ['main', 'user']) {
   const paths = await Promise.all(schemaNames.map((name) => getDatabasePath(device, name)));

@@ -83,6 +83,14 @@ export function createSqliteDatabase({ sqlite, nativeFs, indexPath, userPath }) 
     await openConnection('reader', READER_PRAGMAS);
   }
 
+  /** SQLite refuses a file that is shorter than its header says, unless writable_schema is on. */
+  async function openForRecovery() {
+    close();
+    connections.reader = sqlite.open({ name: 'index.sqlite', location: indexPath });
+    await connections.reader.execute('PRAGMA writable_schema = ON');
+    await connections.reader.execute('ATTACH DATABASE ? AS user', [userFilePath]);
+  }
+
   async function query(sql, parameters = []) {
     const { rows } = await connections.reader.execute(sql, parameters);
     return rows.map(convertBlobs);
@@ -171,6 +179,7 @@ export function createSqliteDatabase({ sqlite, nativeFs, indexPath, userPath }) 
     query: withSharedLock(query),
     executeBatch: withSharedLock(executeBatch),
     open: withExclusiveLock(open),
+    openForRecovery: withExclusiveLock(openForRecovery),
     close: withExclusiveLock(close),
     compact: withExclusiveLock(compact),
     deleteIndex: withExclusiveLock(deleteIndex),

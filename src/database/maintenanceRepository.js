@@ -1,11 +1,15 @@
 import { buildInsert } from './sql';
+import { buildOrphanedRecordImport } from './transferRepository';
 
 const PAGE_SIZE = 100;
 
+// SQLite reports a missing page as an I/O error, and some damaged schemas as a failure to open.
+const DAMAGE_CODES = ['DATABASE_DAMAGED', 'DATABASE_ERROR'];
+
 /** Resolves with `fallback` when `promise` rejects because a database page is damaged. */
-function defaultOnDamage(promise, fallback) {
+export function defaultOnDamage(promise, fallback) {
   return promise.catch((error) => {
-    if (error.code !== 'DATABASE_DAMAGED') {
+    if (!DAMAGE_CODES.includes(error.code)) {
       throw error;
     }
     return fallback;
@@ -31,31 +35,52 @@ export function createMaintenanceRepository(database) {
     ]);
   }
 
-  /** Returns the rows of a user table that come before its first damaged page. */
-  async function readIntactRows(tableName) {
+  /** Returns the `rows` of `selectSql` before its first damaged page, and whether there is one. */
+  async function readUntilDamage(selectSql) {
     const rows = [];
     let pageSize = PAGE_SIZE;
     // OFFSET reads the skipped rows again, so the page size doubles until a page fails.
     while (pageSize >= 1) {
-      const sql = `SELECT * FROM user.${tableName} LIMIT ? OFFSET ?`;
-      const page = await defaultOnDamage(database.query(sql, [pageSize, rows.length]), null);
+      const query = database.query(`${selectSql} LIMIT ? OFFSET ?`, [pageSize, rows.length]);
+      const page = await defaultOnDamage(query, null);
       if (page?.length === 0) {
-        break;
+        return { rows, isDamaged: false };
       }
       page?.forEach((row) => rows.push(row));
       pageSize = page ? pageSize * 2 : Math.floor(pageSize / 2);
     }
-    return rows;
+    return { rows, isDamaged: true };
+  }
+
+  /** Returns the rows of a user table before its first damaged page and after its last. */
+  async function readIntactRows({ name, hasRowId }) {
+    const selectSql = `SELECT * FROM user.${name}`;
+    const { rows, isDamaged } = await readUntilDamage(selectSql);
+    if (!isDamaged) {
+      return rows;
+    }
+    const keyColumns = hasRowId
+      ? [{ name: 'rowid' }]
+      : await database.query(
+          "SELECT name FROM pragma_table_info(?, 'user') WHERE pk > 0 ORDER BY pk",
+          [name],
+        );
+    const order = keyColumns.map((column) => `${column.name} DESC`).join(', ');
+    const lastRows = await readUntilDamage(`${selectSql} ORDER BY ${order}`);
+    return rows.concat(lastRows.rows.reverse());
   }
 
   async function queryUserTables() {
-    await database.open();
-    const tables = await database.query(
-      "SELECT name FROM user.sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sqlite%'",
+    await database.openForRecovery();
+    const { rows: tables } = await readUntilDamage(
+      `SELECT name, sql NOT LIKE '%WITHOUT ROWID' AS hasRowId FROM user.sqlite_schema
+       WHERE type = 'table' AND name NOT LIKE 'sqlite_stat%'`,
     );
+    // sqlite_sequence is first, so that no id that a favorite slot holds is given out again.
+    const isSequence = ({ name }) => name === 'sqlite_sequence';
     const rowsByTable = new Map();
-    for (const { name } of tables) {
-      rowsByTable.set(name, await readIntactRows(name));
+    for (const table of tables.sort((left, right) => isSequence(right) - isSequence(left))) {
+      rowsByTable.set(table.name, await readIntactRows(table));
     }
     return { version: await queryUserVersion(), rowsByTable };
   }
@@ -65,13 +90,19 @@ export function createMaintenanceRepository(database) {
     return defaultOnDamage(queryUserTables(), { version: 0, rowsByTable: new Map() });
   }
 
-  /** Leaves out each row whose parent row was not readable. */
+  /** Leaves out each row whose parent row was not readable. It can be repeated. */
   async function insertUserData(rowsByTable) {
     const statements = [['PRAGMA defer_foreign_keys = ON', []]];
+    if (rowsByTable.has('sqlite_sequence')) {
+      statements.push(['DELETE FROM user.sqlite_sequence', []]);
+    }
     for (const [tableName, rows] of rowsByTable) {
       rows.forEach((row) =>
         statements.push(buildInsert(`user.${tableName}`, row, 'INSERT OR IGNORE')),
       );
+    }
+    if (rowsByTable.has('imported_entries')) {
+      statements.push(buildOrphanedRecordImport());
     }
     const foreignKeys = await database.query(
       `SELECT tables.name AS child, "table" AS parent, "from" AS childKey,

@@ -70,7 +70,7 @@ export function createServices(adapters) {
 /** Loads stored state and starts background work. It does not wait for any source. */
 export async function startServices(services) {
   const launchSteps = [
-    () => openDatabase(services.database),
+    () => openDatabase(services),
     services.settings.start,
     services.userData.start,
     services.sharing.start,

@@ -48,6 +48,8 @@ function openConnection({ name, location }) {
   sqliteVec.load(connection);
   // better-sqlite3 turns foreign keys on by default; op-sqlite does not.
   connection.pragma('foreign_keys = OFF');
+  // The same holds for SQLite's defensive mode, which ignores writable_schema.
+  connection.unsafeMode(true);
 
   function prepareStatement(sql) {
     assertPhoneSql(sql);

@@ -1,5 +1,11 @@
+import { buildTagInsert } from '@/database/tagRepository';
 import { buildImages } from '@dev/testing/buildImage';
-import { damageTable, listArchivedDatabases, rewriteDatabase } from '@dev/testing/databaseFiles';
+import {
+  damagePageWithText,
+  damageTable,
+  listArchivedDatabases,
+  rewriteDatabase,
+} from '@dev/testing/databaseFiles';
 import { getIndexedFiles } from '@dev/testing/indexInspection';
 import { launchServices } from '@dev/testing/launchServices';
 import { recoverUserData } from './openDatabase';
@@ -8,10 +14,10 @@ const GARBAGE = Buffer.alloc(9000, 'garbage');
 
 async function indexTaggedFile() {
   const app = await launchServices();
-  const { source } = await app.addSource({ files: await buildImages(['a.jpg']) });
+  const { source, volume } = await app.addSource({ files: await buildImages(['a.jpg']) });
   const [file] = await getIndexedFiles(app.services);
   await app.services.tags.addTag([file.rowId], 'Keep');
-  return { ...app, source };
+  return { ...app, source, volume, file };
 }
 
 async function restartApp(device) {
@@ -86,7 +92,7 @@ describe('a damaged user database', () => {
     const { device } = await indexTaggedFile();
     await rewriteDatabase(device, 'user', () => GARBAGE);
 
-    await recoverUserData(device.ports.database);
+    await recoverUserData(device.ports);
 
     expect(await listArchivedDatabases(device)).toEqual([GARBAGE]);
   });
@@ -95,7 +101,7 @@ describe('a damaged user database', () => {
     const { device } = await indexTaggedFile();
     await damageTable(device, 'user', 'sources');
 
-    await recoverUserData(device.ports.database);
+    await recoverUserData(device.ports);
 
     expect(await getIndexedFiles(await restartApp(device))).toEqual([]);
   });
@@ -104,7 +110,52 @@ describe('a damaged user database', () => {
     const { device } = await indexTaggedFile();
     await damageTable(device, 'user', 'search_queries');
 
-    await recoverUserData(device.ports.database);
+    await recoverUserData(device.ports);
+
+    expect(await getIndexedFiles(await restartApp(device))).toMatchObject([{ tags: ['Keep'] }]);
+  });
+
+  test('keeps the tags when the end of the file is missing', async () => {
+    const { device, services } = await indexTaggedFile();
+    await services.search.saveQuery({ type: 'text', payload: { prompt: 'long'.repeat(5000) } });
+    await rewriteDatabase(device, 'user', (bytes) => bytes.subarray(0, -5000));
+
+    await recoverUserData(device.ports);
+
+    expect(await getIndexedFiles(await restartApp(device))).toMatchObject([{ tags: ['Keep'] }]);
+  });
+
+  test('keeps the rows behind a damaged page', async () => {
+    const { device, services, file } = await indexTaggedFile();
+    const tags = Array.from({ length: 600 }, (_, index) => `Tag ${1000 + index}`);
+    await services.database.executeBatch(tags.flatMap((tag) => buildTagInsert([file.rowId], tag)));
+    await damagePageWithText(device, 'user', 'tag 1001Tag 1001');
+
+    await recoverUserData(device.ports);
+
+    expect((await getIndexedFiles(await restartApp(device)))[0].tags).toContain('Tag 1599');
+  });
+
+  test('gives the tags of a lost source back when it is added again', async () => {
+    const { device, volume } = await indexTaggedFile();
+    await damageTable(device, 'user', 'sources');
+    await recoverUserData(device.ports);
+    const { services, indexVolume } = await launchServices(device);
+
+    await indexVolume(volume);
+    await services.transfer.waitUntilIdle();
+
+    expect(await getIndexedFiles(services)).toMatchObject([{ tags: ['Keep'] }]);
+  });
+
+  test.each([0, 1])('loses no tag when the phone is full at write %i', async (skipCount) => {
+    const { device } = await indexTaggedFile();
+    await damageTable(device, 'user', 'search_queries');
+    const matches = (call) => call.methodName === 'executeBatch';
+    device.injectFault({ matches, skipCount, effect: 'fail', code: 'NO_SPACE' });
+
+    await recoverUserData(device.createAdapters());
+    await Promise.allSettled([launchServices(device)]);
 
     expect(await getIndexedFiles(await restartApp(device))).toMatchObject([{ tags: ['Keep'] }]);
   });

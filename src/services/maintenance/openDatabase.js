@@ -1,6 +1,7 @@
 import { CodedError } from '@/core/errors';
-import { createMaintenanceRepository } from '@/database/maintenanceRepository';
+import { createMaintenanceRepository, defaultOnDamage } from '@/database/maintenanceRepository';
 import { migrateDatabase, migrateUserData } from '@/database/migrateDatabase';
+import { deleteRecoveredRows, loadRecoveredRows, storeRecoveredRows } from './recoveredRows';
 
 export async function requireIntactUserData(database) {
   if (!(await database.isUserDataIntact())) {
@@ -8,10 +9,21 @@ export async function requireIntactUserData(database) {
   }
 }
 
+/** Completes recoverUserData. After a kill or on a full phone, the next launch runs it again. */
+async function insertRecoveredRows({ appStorage, database }) {
+  const recoveredData = await loadRecoveredRows(appStorage);
+  if (recoveredData) {
+    await migrateUserData(database, recoveredData.version);
+    await createMaintenanceRepository(database).insertUserData(recoveredData.rowsByTable);
+    await deleteRecoveredRows(appStorage);
+  }
+}
+
 /** Opens and migrates both schemas. Rejects with DATABASE_DAMAGED only for the index. */
-export async function openDatabase(database) {
+export async function openDatabase({ appStorage, database }) {
   await requireIntactUserData(database);
   await database.open();
+  await insertRecoveredRows({ appStorage, database });
   // An index that is left from an earlier user database refers to sources that do not exist.
   if ((await createMaintenanceRepository(database).queryUserVersion()) === 0) {
     await database.deleteIndex();
@@ -20,19 +32,13 @@ export async function openDatabase(database) {
 }
 
 /**
- * Replaces a damaged user database with one that has its readable rows. The damaged file stays
- * beside it under another name.
+ * Replaces a damaged user database with a new one, which gets its readable rows at the next launch.
+ * The damaged file stays beside it under another name.
  */
-export async function recoverUserData(database) {
+export async function recoverUserData({ appStorage, database }) {
   const repository = createMaintenanceRepository(database);
-  await database.deleteIndex().catch((error) => {
-    // deleteIndex opens the connections again, which fails for a damaged header.
-    if (error.code !== 'DATABASE_DAMAGED') {
-      throw error;
-    }
-  });
-  const { version, rowsByTable } = await repository.readIntactUserData();
+  // This frees space. It also opens the connections again, which fails for a damaged header.
+  await defaultOnDamage(database.deleteIndex(), undefined);
+  await storeRecoveredRows(appStorage, await repository.readIntactUserData());
   await database.archiveUserData();
-  await migrateUserData(database, version);
-  await repository.insertUserData(rowsByTable);
 }
