@@ -190,6 +190,8 @@ test('stale and skipped groups', async ({ page, device, launchApp, capture }) =>
     .first()
     .waitFor();
   await capture('duplicates-skipped');
+  await page.getByRole('button', { name: 'Include again' }).first().hover();
+  await page.mouse.wheel(0, 500);
   await page.getByText(/Out of date/).scrollIntoViewIfNeeded();
   await capture('duplicates-stale');
 });
