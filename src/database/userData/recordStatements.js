@@ -128,11 +128,15 @@ function buildDataTransfer(links, getTest) {
        FROM (${links.sql}) CROSS JOIN record_tags ON record_id = giver_id`,
       links.parameters,
     ],
+    // Grouping picks one of several givers, and keeps SQLite from scanning all records as receivers.
     ...VALUE_COLUMNS.map((column) => [
-      `UPDATE file_records AS receivers SET ${column.name} = givers.${column.name}
-       FROM (${links.sql}) CROSS JOIN file_records AS givers ON givers.record_id = giver_id
-       WHERE receivers.record_id = receiver_id AND givers.${column.name} IS NOT NULL
-         AND ${getTest(column)}`,
+      `UPDATE file_records SET ${column.name} = transfers.value
+       FROM (SELECT receiver_id, max(givers.${column.name}) AS value FROM (${links.sql})
+         CROSS JOIN file_records AS givers ON givers.record_id = giver_id
+         CROSS JOIN file_records AS receivers ON receivers.record_id = receiver_id
+         WHERE givers.${column.name} IS NOT NULL AND ${getTest(column)}
+         GROUP BY receiver_id) AS transfers
+       WHERE record_id = receiver_id`,
       links.parameters,
     ]),
   ];

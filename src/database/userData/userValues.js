@@ -20,13 +20,11 @@ export function buildValueUpdate(name, entries) {
   const rowIds = entries.filter(({ value }) => value !== null).map(({ rowId }) => rowId);
   return [
     ...buildRecordCreation(rowIds),
-    [
-      `UPDATE file_records SET ${RECORD_COLUMNS[name]} = updates.value
-       FROM (SELECT records.record_id, entries.value ->> 1 AS value FROM json_each(?) AS entries
-         CROSS JOIN files ON files.row_id = entries.value ->> 0 ${ATTACHED_RECORD_JOIN}) AS updates
-       WHERE file_records.record_id = updates.record_id`,
-      [JSON.stringify(entries.map(({ rowId, value }) => [rowId, value]))],
-    ],
+    ...entries.map(({ rowId, value }) => [
+      `UPDATE file_records SET ${RECORD_COLUMNS[name]} = ? WHERE state = 'attached'
+       AND (source_id, path) = (SELECT source_id, path FROM files WHERE row_id = ?)`,
+      [value, rowId],
+    ]),
   ];
 }
 

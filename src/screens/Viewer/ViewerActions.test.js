@@ -73,16 +73,16 @@ test('Favorite shows the slot that was chosen', async () => {
 });
 
 test('a star rates the photo and shows the next one', async () => {
-  const { services } = await launchViewer();
+  const { device } = await launchViewer();
   await pressControl('button', 'Rate');
 
   await pressControl('radio', '4 stars');
 
   await findViewerPhoto('b.jpg');
   await waitFor(async () =>
-    expect(await services.database.query('SELECT name FROM files WHERE user_rating = 4')).toEqual([
-      { name: 'a.jpg' },
-    ]),
+    expect(
+      await device.ports.database.query('SELECT name FROM files WHERE user_rating = 4'),
+    ).toEqual([{ name: 'a.jpg' }]),
   );
 });
 
