@@ -56,10 +56,12 @@ export function createSidecarRepository(database) {
     const { sql, parameters } = ['rows', 'tag'].includes(scope.type)
       ? buildPairCondition(condition)
       : condition;
+    // The "+" keeps SQLite from looping over the whole scope for each record.
     const [{ rowIds }] = await database.query(
       `SELECT json_group_array(DISTINCT ${TILE_ROW_ID}) AS rowIds
        FROM file_records AS records CROSS JOIN files ON ${HAS_ATTACHED_RECORD}
-       WHERE ${sql} ${isSavedOnly ? 'AND records.saved_sidecars IS NOT NULL' : ''}`,
+       WHERE +files.row_id IN (SELECT row_id FROM files WHERE ${sql})
+         ${isSavedOnly ? 'AND records.saved_sidecars IS NOT NULL' : ''}`,
       parameters,
     );
     return JSON.parse(rowIds);

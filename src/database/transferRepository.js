@@ -32,6 +32,10 @@ const HAS_SAME_PARTIAL_CONTENT = `files.size_bytes = entry ->> 'sizeBytes' AND i
     AND substr('/' || (entry ->> 'path'), -length(files.name) - 1) = '/' || files.name,
   entry ->> 'hash' IS NULL AND files.header_hash = unhex(entry ->> 'headerHash'))`;
 
+// Tested before the files, of which thousands can have one size.
+const NEEDS_PARTIAL_MATCH = `(entry ->> 'hash' IS NULL OR entry ->> 'isLocationRedacted'
+  OR EXISTS (SELECT 1 FROM files WHERE is_location_redacted))`;
+
 const toHex = (column) => `nullif(lower(hex(${column})), '')`;
 
 /** `entryTexts` are JSON. An entry that is waiting already is not stored again. */
@@ -185,7 +189,8 @@ export function createTransferRepository(database) {
       `SELECT ${MATCH_COLUMNS} FROM imported_entries AS entries
        CROSS JOIN files ON ${HAS_SAME_PARTIAL_CONTENT}
        CROSS JOIN sources ON sources.id = files.source_id
-       WHERE ${sql} AND ${IS_SCANNED} ORDER BY length(files.path), files.path, sources.rowid`,
+       WHERE ${sql} AND ${NEEDS_PARTIAL_MATCH} AND ${IS_SCANNED}
+       ORDER BY length(files.path), files.path, sources.rowid`,
       parameters,
     );
   }
