@@ -8,6 +8,8 @@ import { openSource } from '../support/sources';
 
 const NAMES = ['sea-cliffs.jpg', 'beach-boardwalk.jpg', 'DJI_0412.jpg'];
 
+const getField = (page, name) => page.getByRole('textbox', { name });
+
 test('change date', async ({ page, device, launchApp, capture }) => {
   const { services, addLibrary } = await launchWithLibraries(device);
   const copyOf = path.join(SAMPLE_PHOTOS_DIRECTORY, 'Coast');
@@ -18,14 +20,14 @@ test('change date', async ({ page, device, launchApp, capture }) => {
   await selectFiles(page, NAMES);
   await page.getByRole('button', { name: 'More', exact: true }).click();
   await pressDialogButton(page, 'Change date');
-  await page.getByLabel('Year').fill('1965');
-  await page.getByLabel('Day').fill('31');
+  await getField(page, 'Year').fill('1965');
+  await getField(page, 'Day').fill('31');
   await capture('dates-invalid');
   await pressDialogButton(page, 'Month: Unknown');
   await page.getByRole('radio', { name: 'July' }).click();
-  await page.getByLabel('Day').fill('');
+  await getField(page, 'Day').fill('');
   await capture('dates-set', { isMain: true });
   await page.getByRole('radio', { name: 'Shift' }).click();
-  await page.getByLabel('Hours').fill('9');
+  await getField(page, 'Hours').fill('9');
   await capture('dates-shift', { isMain: true });
 });

@@ -99,7 +99,7 @@ test('destination, conflict and Undo', async ({ page, device, launchApp, capture
 
 test('filing by date', async ({ page, device, launchApp, capture }) => {
   const { operations, travel, drive, runPlan } = await arrangeLibraries(device);
-  const rowIds = await travel.getRowIds('DJI_0412.jpg');
+  const rowIds = await travel.getRowIds('IMG_7731.jpg');
   await runPlan(operations.planTransfer('copy', rowIds, travel.locate('Italy')));
   const destination = await operations.createDirectory(drive.locate(), 'Photos');
   await runPlan(operations.planTransfer('copy', rowIds, destination));

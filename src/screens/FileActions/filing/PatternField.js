@@ -13,11 +13,11 @@ import { DEFAULT_MAX_FONT_SCALE, useTheme } from '@/theme';
 import { useStyles } from './styles';
 
 /** An input that is as wide as its text, which an invisible copy of the text measures. */
-function TextPart({ isFirst, isLast, ...inputProps }) {
+function TextPart({ isLast, ...inputProps }) {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   return (
-    <View style={[styles.textPart, isFirst && styles.firstTextPart, isLast && styles.lastTextPart]}>
+    <View style={[styles.textPart, isLast && styles.lastTextPart]}>
       <AppText aria-hidden numberOfLines={1} style={styles.textSizer}>
         {inputProps.value.replace(/ /g, '\u00A0')}
       </AppText>
@@ -29,7 +29,7 @@ function TextPart({ isFirst, isLast, ...inputProps }) {
         maxFontSizeMultiplier={DEFAULT_MAX_FONT_SCALE}
         placeholderTextColor={colors.secondaryText}
         returnKeyType="done"
-        style={[styles.textInput, isFirst && styles.firstTextInput]}
+        style={styles.textInput}
         {...inputProps}
       />
     </View>
@@ -69,7 +69,6 @@ export function PatternField({ label, value, errorText, placeholder, onChange, .
         aria-label={
           isLast ? label : t('operations:pattern.textBefore', { token: getTitle(parts[index + 1]) })
         }
-        isFirst={index === 0}
         isLast={isLast}
         placeholder={parts.length === 1 ? placeholder : undefined}
         value={part}

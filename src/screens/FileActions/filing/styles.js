@@ -11,13 +11,12 @@ export const useStyles = createStylesHook((colors) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     minHeight: 52,
-    paddingRight: SPACING.sm,
+    paddingHorizontal: 6,
     borderWidth: BORDER.thin,
     borderColor: colors.foreground,
   },
   invalidField: { borderWidth: BORDER.thick, borderColor: colors.dangerText },
-  textPart: { justifyContent: 'center', minWidth: SPACING.md, maxWidth: '100%', minHeight: 48 },
-  firstTextPart: { paddingLeft: SPACING.sm },
+  textPart: { justifyContent: 'center', minWidth: SPACING.sm, maxWidth: '100%', minHeight: 48 },
   lastTextPart: { flexGrow: 1 },
   textSizer: { ...patternText, paddingHorizontal: 5, opacity: 0 },
   textInput: {
@@ -31,6 +30,5 @@ export const useStyles = createStylesHook((colors) => ({
     paddingLeft: SPACING.xs,
     color: colors.foreground,
   },
-  firstTextInput: { paddingLeft: SPACING.md },
   tokenButtons: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
 }));
