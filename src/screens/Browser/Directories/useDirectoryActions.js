@@ -88,7 +88,7 @@ export function useDirectoryActions(browser) {
   /** The root of a source is the directory that access was granted to, so it stays where it is. */
   async function showDirectoryMenu({ sourceId, path }) {
     const favoriteItem = {
-      icon: 'star-outline',
+      icon: 'bookmark-outline',
       title: t('browser:actions.favorite'),
       value: () => favoriteActions.assignFavorite({ targetType: 'directory', sourceId, path }),
     };
