@@ -91,10 +91,10 @@ export function SetFields(fieldProps) {
   const styles = useStyles();
   return (
     <View style={styles.fields}>
-      <NumberField name="year" width={72} maxLength={4} {...fieldProps} />
+      <NumberField name="year" width={70} maxLength={4} {...fieldProps} />
       <MonthField {...fieldProps} />
-      <NumberField name="day" width={48} maxLength={2} {...fieldProps} />
-      <NumberField name="time" width={76} keyboardType="numbers-and-punctuation" {...fieldProps} />
+      <NumberField name="day" width={52} maxLength={2} {...fieldProps} />
+      <NumberField name="time" width={74} keyboardType="numbers-and-punctuation" {...fieldProps} />
     </View>
   );
 }

@@ -7,7 +7,7 @@ export const useStyles = createStylesHook((colors) => ({
   monthButton: {
     justifyContent: 'center',
     minHeight: 54,
-    paddingHorizontal: SPACING.md,
+    paddingLeft: 10,
     borderWidth: BORDER.thin,
     borderColor: colors.foreground,
   },

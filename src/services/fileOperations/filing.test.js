@@ -247,7 +247,7 @@ describe('content that is already there', () => {
     const photo = await buildPhoto(1, JULY);
     const { planFiling } = await arrangeFiling(
       { 'a.jpg': photo, 'a.xmp': 'new edits' },
-      { '2019/07/a.jpg': photo, '2019/07/a.xmp': 'old edits' },
+      { '2019/07/Beach.jpg': photo, '2019/07/Beach.xmp': 'old edits' },
     );
 
     expect(getConflicts(await planFiling('move'))).toHaveLength(1);
@@ -274,6 +274,49 @@ describe('Undo', () => {
     await operations.undoOperation(id);
 
     expect([card, drive].map(listEntries)).toEqual(expectedEntries);
+  });
+
+  test('returns a RAW file that joined a photo, and the copy that joined both', async () => {
+    const [photo, raw] = [await buildPhoto(1, JULY), await buildPhoto(2, JULY)];
+    const { operations, card, drive, runFiling, listEntries } = await arrangeFiling({
+      'a.jpg': photo,
+      'a.xmp': 'edits',
+      'b.jpg': photo,
+      'b.nef': raw,
+      'c.jpg': photo,
+      'c.nef': raw,
+    });
+    const expectedEntries = [card, drive].map(listEntries);
+    const { id } = await runFiling('move');
+
+    await operations.undoOperation(id);
+
+    expect([card, drive].map(listEntries)).toEqual(expectedEntries);
+  });
+
+  test('returns one sidecar to two photos of different dates that shared it', async () => {
+    const [photo, raw] = [await buildPhoto(1, JULY), await buildPhoto(2, AUGUST)];
+    const { operations, card, drive, runFiling, listEntries } = await arrangeFiling(
+      { 'a.jpg': photo, 'a.nef': raw, 'a.xmp': 'edits' },
+      { '2019/07/b.jpg': photo, '2019/08/c.nef': raw },
+    );
+    const expectedEntries = [card, drive].map(listEntries);
+    const { id } = await runFiling('move');
+
+    await operations.undoOperation(id);
+
+    expect([card, drive].map(listEntries)).toEqual(expectedEntries);
+  });
+
+  test('rolls back a move that copied a sidecar but could not remove it', async () => {
+    const context = await arrangeFiling({ 'a.jpg': await buildPhoto(1, JULY), 'a.xmp': 'edits' });
+    const { device, operations, card, drive, runFiling, listEntries } = context;
+    device.injectFault({ matches: matchMethod('deleteEntry'), skipCount: 1, effect: 'fail' });
+    const { id } = await runFiling('move');
+
+    await operations.undoOperation(id);
+
+    expect([card, drive].map(listEntries)).toEqual([['a.jpg', 'a.xmp'], []]);
   });
 
   test('keeps a directory that has gained a file', async () => {

@@ -70,7 +70,12 @@ export function FilingPreview({ kind, filing, query }) {
         </AppText>
       )}
       {error && !FINAL_ERROR_CODES.includes(error.code) && (
-        <Button size="small" title={t('operations:retry')} onPress={() => query.refetch()} />
+        <Button
+          size="small"
+          title={t('operations:retry')}
+          onPress={() => query.refetch()}
+          style={styles.retryButton}
+        />
       )}
     </View>
   );

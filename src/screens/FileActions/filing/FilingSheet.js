@@ -58,7 +58,7 @@ export function FilingSheet({ kind, groups, initialDestination, chooseDestinatio
   }
 
   function submitFiling() {
-    onClose({ destination, filing, plan: isPreviewCurrent ? query.data.plan : undefined });
+    onClose({ destination, filing, plan: isPreviewCurrent ? query.data?.plan : undefined });
   }
 
   return (

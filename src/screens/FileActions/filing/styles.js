@@ -5,6 +5,7 @@ const patternText = { fontFamily: FONTS.semiBold, fontSize: 17, lineHeight: 22 }
 export const useStyles = createStylesHook((colors) => ({
   form: { gap: SPACING.md },
   preview: { gap: 2, minHeight: 78, padding: 10, backgroundColor: colors.surface },
+  retryButton: { marginTop: SPACING.sm },
   pattern: { gap: SPACING.xs },
   patternField: {
     flexDirection: 'row',

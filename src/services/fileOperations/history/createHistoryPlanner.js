@@ -109,11 +109,11 @@ export function createHistoryPlanner({
     if (directory && state === 'done' && kind !== 'copy' && !directory.isMerge) {
       return planDirectoryUndo(storedOperation, { disk, mapping }, options);
     }
-    const history = { operation, items };
-    const reversals = await (directory
-      ? planRollback({ disk, files, scheduler }, history, options.signal)
-      : planFileUndo({ disk, files, groupFiles, scheduler }, history, options.signal));
-    const undoItems = (await planCopyRemovals(disk, items)).concat(reversals);
+    const copyRemovals = await planCopyRemovals(disk, items);
+    const dependencies = { disk, files, groupFiles, scheduler };
+    const undoItems = directory
+      ? copyRemovals.concat(await planRollback(dependencies, { operation, items }, options.signal))
+      : await planFileUndo(dependencies, { operation, items, copyRemovals }, options.signal);
     return { kind, destination: null, firstItem, sourceIds, items: undoItems };
   }
 

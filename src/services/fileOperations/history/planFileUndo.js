@@ -1,33 +1,52 @@
 import { toFileId } from '@/core/fileIdentity';
-import { filterInSlices, forEachBatch } from '@/core/slices';
+import { filterInSlices, forEachBatch, forEachInSlices, mapInSlices } from '@/core/slices';
+import { createListing } from '../createListing';
 import { splitIntoGroups } from '../items';
+import { getChild } from '../locations';
 import { planMoveUndo } from './planMoveUndo';
 import { buildDirectoryRemovals, planRollback } from './planRollback';
 
 const GROUPS_PER_SLICE = 200;
-
-const isMove = (item) => item.action === 'move';
 
 const isMakeDirectory = (item) => item.action === 'makeDirectory';
 
 /** Such a photo was not moved: an identical file at the target took its place. */
 const isReplacedPhoto = (item) => item.isPresent && !item.targetOwnerNames;
 
+/** Returns a `getListing` without the files that `items` move or delete. */
+async function listAfterItems({ disk, scheduler }, items) {
+  const goneIds = new Set();
+  await forEachInSlices(scheduler, items, (item) => {
+    if (item.action !== 'copy') {
+      goneIds.add(toFileId(item.from));
+    }
+  });
+  return async function getListing(directory) {
+    const listing = await disk.getListing(directory);
+    if (goneIds.size === 0) {
+      return listing;
+    }
+    const isLeft = ([name]) => !goneIds.has(toFileId(getChild(directory, name)));
+    const nodes = await filterInSlices(scheduler, [...listing.nodesByName], isLeft);
+    return scheduler.run(createListing(nodes.map(([, node]) => node.entry)));
+  };
+}
+
 /**
- * Returns the items that reverse a rename, move or copy of files, and then remove the directories
- * that it made. Photos that an identical file replaced are copied back first, because that file
- * may be one that this operation brought.
+ * Returns the items that reverse a rename, move or copy of files, after `copyRemovals`, and then
+ * remove the directories that it made. A photo that an identical file replaced is copied back from
+ * that file, which an earlier group may have brought. So those groups come first, the last one first.
  */
-export async function planFileUndo(dependencies, { operation, items }, signal) {
+export async function planFileUndo(dependencies, { operation, items, copyRemovals }, signal) {
   const { disk, files, groupFiles, scheduler } = dependencies;
-  const [copiedItems, movedItems, directoryItems] = [[], [], []];
+  const [copiedGroups, movedItems, directoryItems] = [[], [], []];
   const groups = await scheduler.run(splitIntoGroups(items));
   await forEachBatch(groups, { batchSize: GROUPS_PER_SLICE, scheduler, signal }, (batch) => {
     for (const group of batch) {
       if (isMakeDirectory(group[0])) {
         directoryItems.push(...group);
       } else if (operation.kind === 'copy' || group.some(isReplacedPhoto)) {
-        copiedItems.push(...group);
+        copiedGroups.push(group);
       } else {
         movedItems.push(...group);
       }
@@ -35,23 +54,19 @@ export async function planFileUndo(dependencies, { operation, items }, signal) {
   });
   const rollbackItems = await planRollback(
     { disk, files, scheduler },
-    { operation, items: copiedItems },
+    { operation, items: copiedGroups.reverse().flat() },
     signal,
   );
-  const moveItems = await planMoveUndo(
-    { disk, groupFiles, scheduler },
-    { operation, items: movedItems },
-    signal,
-  );
-  // The two lists number their groups separately.
-  const separatedItems = rollbackItems.map((item) =>
+  // planMoveUndo numbers its own groups from 0.
+  const firstItems = await mapInSlices(scheduler, copyRemovals.concat(rollbackItems), (item) =>
     item.groupIndex === undefined ? item : { ...item, groupIndex: -1 - item.groupIndex },
   );
-  const returnedIds = new Set(rollbackItems.filter(isMove).map((item) => toFileId(item.from)));
-  const otherItems = await filterInSlices(
-    scheduler,
-    moveItems,
-    (item) => !returnedIds.has(toFileId(item.from)),
+  const getListing = await listAfterItems({ disk, scheduler }, firstItems);
+  const restoredIds = firstItems.filter((item) => item.to).map((item) => toFileId(item.to));
+  const moveItems = await planMoveUndo(
+    { disk, getListing, groupFiles, scheduler },
+    { operation, items: movedItems, restoredIds },
+    signal,
   );
-  return separatedItems.concat(otherItems, await buildDirectoryRemovals(disk, directoryItems));
+  return firstItems.concat(moveItems, await buildDirectoryRemovals(disk, directoryItems));
 }

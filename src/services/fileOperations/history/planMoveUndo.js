@@ -29,12 +29,15 @@ async function indexTransfers(scheduler, items) {
 
 /**
  * Returns the items that reverse a rename or move of files, as far as it got. Sidecars are read
- * from the disk again, because other apps create and delete them.
+ * from the disk again, because other apps create and delete them. `restoredIds` are the ids of the
+ * originals that earlier items of the Undo bring back.
  */
-export async function planMoveUndo({ disk, groupFiles, scheduler }, { operation, items }, signal) {
+export async function planMoveUndo(dependencies, history, signal) {
+  const { operation, items, restoredIds } = history;
+  const { disk, getListing, groupFiles, scheduler } = dependencies;
   const transfersByTargetId = await indexTransfers(scheduler, items);
   const findTransfer = (location) => transfersByTargetId.get(toFileId(location));
-  const restoredSidecarIds = new Set();
+  const restoredSidecarIds = new Set(restoredIds);
   const removalsByCopyId = new Map();
 
   /** An edited file keeps its row. With another row, it must look as the operation left it. */
@@ -103,7 +106,7 @@ export async function planMoveUndo({ disk, groupFiles, scheduler }, { operation,
     ...to,
     name: getBaseName(to.path),
   }));
-  const groups = await groupFiles(photos, { getListing: disk.getListing, signal });
+  const groups = await groupFiles(photos, { getListing, signal });
   const undoItems = [];
   await forEachBatch(groups, { batchSize: GROUPS_PER_SLICE, scheduler, signal }, async (batch) => {
     for (const group of batch) {

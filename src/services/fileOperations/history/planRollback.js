@@ -40,9 +40,12 @@ export async function planRollback({ disk, files, scheduler }, { operation, item
     operation.directory?.from,
   );
   const [directoryItems, fileItems, directoryRemovals] = [[], [], []];
+  const reversedCopyIds = new Set();
+  const returnedIds = new Set();
 
   /** An indexed file may have been edited since. Any other must look as the operation left it. */
   async function buildReturn(action, { from, to, rowId, targetVersion, targetOwnerNames }) {
+    returnedIds.add(toFileId(from));
     const file = await files.findFile(to.sourceId, to.path);
     const isReplaced = file !== null && action === 'move' && file.rowId !== rowId;
     const expected =
@@ -56,11 +59,20 @@ export async function planRollback({ disk, files, scheduler }, { operation, item
     if (hasLeftOrigin) {
       return buildReturn(item.state === 'skipped' ? 'copy' : 'move', item);
     }
-    if (item.state === 'skipped' || !(await disk.hasEntry(item.to))) {
+    // After a failure, two items with identical files can both be done with one copy.
+    const copyId = toFileId(item.to);
+    if (
+      item.state === 'skipped' ||
+      reversedCopyIds.has(copyId) ||
+      !(await disk.hasEntry(item.to))
+    ) {
       return null;
     }
+    reversedCopyIds.add(copyId);
     const original = (await findMovedOriginal(item)) ?? item.from;
-    return isMove && !(await disk.hasEntry(original))
+    // A sidecar that several photos shared has a copy for each, of which only one goes back.
+    const hasOriginal = returnedIds.has(toFileId(original)) || (await disk.hasEntry(original));
+    return isMove && !hasOriginal
       ? buildReturn('move', item)
       : buildCopyRollback({ copy: item.to, original });
   }

@@ -162,9 +162,12 @@ export async function assignTargets({ disk, files, scheduler }, groups, options)
 
   async function findPlacements(group) {
     const joinedGroup = contentFinder && (await contentFinder.joinPresentPhoto(group));
-    const joinedPlacements = joinedGroup && (await placeGroup(joinedGroup, 1));
-    if (joinedPlacements) {
-      return { placements: joinedPlacements, isConflict: joinedGroup.isConflict };
+    if (joinedGroup) {
+      // A sidecar or companion that differs from the one there makes the photo's name a conflict.
+      const joinedPlacements = await placeGroup(joinedGroup, 1);
+      return joinedPlacements
+        ? { placements: joinedPlacements, isConflict: joinedGroup.isConflict }
+        : findSuffixedPlacements({ ...group, targetStem: joinedGroup.targetStem });
     }
     const placements = await placeGroup(group, 1);
     return placements ? { placements, isConflict: false } : findSuffixedPlacements(group);

@@ -1,6 +1,7 @@
 import { CodedError } from '@/core/errors';
 import { getBaseName } from '@/core/paths';
 import { filterInSlices, forEachInSlices, indexInSlices, mapInSlices } from '@/core/slices';
+import { getSharedStem } from '@/formats/companions';
 import { parseStem } from '../fileNames';
 import { getChild, isSameLocation, toFoldedId } from '../locations';
 import { usesCaptureTime } from '../namePattern';
@@ -11,6 +12,11 @@ import { sortForNumbering } from './groupNames';
 import { addDirectoryItems, resolveTargetDirectories } from './targetDirectories';
 
 const NO_FILING = { scheme: 'none', baseName: '' };
+
+function isInPlace({ directory, members, targetDirectory, targetStem }) {
+  const keepsStem = targetStem === undefined || targetStem === getSharedStem(members[0].name);
+  return keepsStem && isSameLocation(directory, targetDirectory);
+}
 
 /**
  * Turns a request to rename, move or copy indexed files into a plan. Planning reads the disk and
@@ -90,12 +96,10 @@ export function createFilePlanner({
   async function planGroupTransfer(kind, groups, destination, options) {
     const disk = openDisk();
     await disk.requireEntry(destination);
-    const isInPlace = ({ directory, targetDirectory, targetStem }) =>
-      kind === 'move' && targetStem === undefined && isSameLocation(directory, targetDirectory);
     const movingGroups = await filterInSlices(
       scheduler,
       await resolveTargetDirectories({ disk, scheduler }, groups, destination),
-      (group) => !isInPlace(group),
+      (group) => kind === 'copy' || !isInPlace(group),
     );
     const transferOptions = { ...options, action: kind, usesIndexedHashes: true };
     const fileItems = await assignTargets(
