@@ -75,14 +75,18 @@ function buildCriterionMatch({ spellings, fact, factColumn }) {
  * A whole word counts more than a fact, so the person April comes before the photos of that month.
  * Digits and kinds do not: "IMG_2019.jpg" says nothing about the year, and "video.jpg" is no video.
  */
-function buildQuality(criteria, phrase) {
+function buildQuality(criteria, phrase, allTermBits) {
   const wordMatches = criteria
     .filter(({ fact }) => !['dates', 'day', 'kind'].includes(fact?.type))
-    .map(({ spellings }) => buildTextMatch('words', spellings[0].text, 'wholeWord'))
-    .map((match) => mapSql(match, (sql) => `${WHOLE_WORD_BONUS} * ${sql}`));
+    .map(({ spellings, termBit }) =>
+      mapSql(
+        buildTextMatch('words', spellings[0].text, 'wholeWord'),
+        (sql) => `iif(term_bits & ${termBit}, ${WHOLE_WORD_BONUS} * ${sql}, 0)`,
+      ),
+    );
   const phraseMatch = mapSql(
     buildTextMatch('words', phrase, 'wholeWord'),
-    (sql) => `${PHRASE_BONUS} * ${sql}`,
+    (sql) => `iif(term_bits = ${allTermBits}, ${PHRASE_BONUS} * ${sql}, 0)`,
   );
   return sumExpressions([
     ...criteria.filter(({ fact }) => fact).map(({ factColumn }) => toExpression(factColumn)),
@@ -101,6 +105,7 @@ export function createPromptRepository(database) {
     const terms = criteriaByTerm.map((termCriteria, termIndex) =>
       termCriteria.map((criterion, index) => ({
         ...criterion,
+        termBit: 2 ** termIndex,
         factColumn: `fact_${termIndex}_${index}`,
       })),
     );
@@ -122,7 +127,7 @@ export function createPromptRepository(database) {
         ),
       ),
     );
-    const quality = buildQuality(criteria, phrase);
+    const quality = buildQuality(criteria, phrase, 2 ** terms.length - 1);
 
     // LIMIT -1 keeps SQLite from merging the steps, which would compute `words` for each use.
     const rows = await database.query(

@@ -28,8 +28,6 @@ function toCharacterGlob(character) {
   return needsClass ? `[${character}${variants.join('')}]` : character;
 }
 
-const findLongest = (texts) => texts.reduce((a, b) => (b.length > a.length ? b : a));
-
 /**
  * Matches the SQL expression `valueSql`, which holds foldText() of lines of text, if it contains
  * `text` with any accents. `position` is a key of BOUNDARY_BUILDERS. The accents are in the
@@ -42,10 +40,19 @@ export function buildTextMatch(valueSql, text, position) {
   const globs = Array.from(foldedText, (character) =>
     isPhrase && character === ' ' ? WORD_SEPARATOR_GLOB : toCharacterGlob(character),
   );
-  // GLOB is slow, and instr can rule out every value that is plain ASCII.
+  const pattern = `*${before}${globs.join('')}${after}*`;
+  const linesSql = `char(10) || ${valueSql} || char(10)`;
+  // GLOB is slow. In a plain ASCII value, instr finds the first index at which it can match.
+  const [firstWord] = foldedText.split(' ');
+  const asciiMatch =
+    position === 'anywhere'
+      ? { sql: `instr(${valueSql}, ?) > 0`, parameters: [foldedText] }
+      : {
+          sql: `iif(instr(${valueSql}, ?) > 0, substr(${linesSql}, instr(${valueSql}, ?)) GLOB ?, 0)`,
+          parameters: [firstWord, firstWord, pattern],
+        };
   return {
-    sql: `((instr(${valueSql}, ?) > 0 OR length(${valueSql}) < octet_length(${valueSql}))
-      AND char(10) || ${valueSql} || char(10) GLOB ?)`,
-    parameters: [findLongest(foldedText.split(' ')), `*${before}${globs.join('')}${after}*`],
+    sql: `iif(length(${valueSql}) < octet_length(${valueSql}), ${linesSql} GLOB ?, ${asciiMatch.sql})`,
+    parameters: [pattern, ...asciiMatch.parameters],
   };
 }
