@@ -107,11 +107,9 @@ function AppLauncher({ adapters, i18n }) {
 
   const retryLaunch = () => setLaunch({ attemptCount: attemptCount + 1 });
 
-  function recoverAndLaunch() {
+  function repairAndLaunch(repairData) {
     setLaunch({ attemptCount });
-    recoverUserData(adapters).then(retryLaunch, (newError) =>
-      setLaunch({ attemptCount, error: newError }),
-    );
+    repairData().then(retryLaunch, (newError) => setLaunch({ attemptCount, error: newError }));
   }
 
   return (
@@ -119,7 +117,12 @@ function AppLauncher({ adapters, i18n }) {
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       {context && <RunningApp context={context} i18n={i18n} />}
       {error && (
-        <LaunchFailureScreen error={error} onRetry={retryLaunch} onRecover={recoverAndLaunch} />
+        <LaunchFailureScreen
+          error={error}
+          onRetry={retryLaunch}
+          onRecover={() => repairAndLaunch(() => recoverUserData(adapters))}
+          onDeleteIndex={() => repairAndLaunch(adapters.database.deleteIndex)}
+        />
       )}
       {!context && !error && <ScreenLayout />}
     </>

@@ -64,10 +64,24 @@ const MIGRATIONS_BY_SCHEMA = {
   ],
 };
 
+/** No release has a version this high, so a higher one is a damaged header. */
+const MAX_PLAUSIBLE_VERSION = 1000;
+const DAMAGE_CODES_BY_SCHEMA = { user: 'USER_DATA_DAMAGED', main: 'DATABASE_DAMAGED' };
+
+async function queryVersion(database, schemaName) {
+  const [{ user_version: version }] = await database.query(`PRAGMA ${schemaName}.user_version`);
+  const tables = await database.query(`SELECT 1 FROM ${schemaName}.sqlite_schema LIMIT 1`);
+  if (version < 0 || version > MAX_PLAUSIBLE_VERSION || (version === 0 && tables.length > 0)) {
+    const message = `Schema ${schemaName} has the invalid version ${version}`;
+    throw new CodedError(DAMAGE_CODES_BY_SCHEMA[schemaName], message);
+  }
+  return version;
+}
+
 /** Applies the missing migrations of each schema in one transaction. */
 export async function migrateDatabase(database, migrationsBySchema = MIGRATIONS_BY_SCHEMA) {
   for (const [schemaName, migrations] of Object.entries(migrationsBySchema)) {
-    const [{ user_version: version }] = await database.query(`PRAGMA ${schemaName}.user_version`);
+    const version = await queryVersion(database, schemaName);
     if (version > migrations.length) {
       throw new CodedError(
         'DATABASE_TOO_NEW',
@@ -84,7 +98,10 @@ export async function migrateDatabase(database, migrationsBySchema = MIGRATIONS_
   }
 }
 
-/** Brings a new user database to `version`, which may be earlier than the current one. */
+/** Brings a new user database to `version`, or to the current one if `version` is invalid. */
 export function migrateUserData(database, version) {
-  return migrateDatabase(database, { user: MIGRATIONS_BY_SCHEMA.user.slice(0, version) });
+  const migrations = MIGRATIONS_BY_SCHEMA.user;
+  return migrateDatabase(database, {
+    user: version > 0 ? migrations.slice(0, version) : migrations,
+  });
 }

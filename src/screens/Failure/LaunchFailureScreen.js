@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/atoms';
-import { EmptyState, ErrorState } from '@/components/molecules';
+import { EmptyState } from '@/components/molecules';
 import { ScreenLayout } from '@/components/templates';
+import { useFormatters } from '@/translations/useFormatters';
 
-export function LaunchFailureScreen({ error, onRetry, onRecover }) {
+export function LaunchFailureScreen({ error, onRetry, onRecover, onDeleteIndex }) {
   const { t } = useTranslation();
+  const { formatError } = useFormatters();
   return (
     <ScreenLayout>
       {error.code === 'USER_DATA_DAMAGED' ? (
@@ -17,7 +19,16 @@ export function LaunchFailureScreen({ error, onRetry, onRecover }) {
           <Button title={t('common:retry')} onPress={onRetry} />
         </EmptyState>
       ) : (
-        <ErrorState title={t('common:startFailed')} error={error} onRetry={onRetry} />
+        <EmptyState
+          icon="alert-outline"
+          title={t('common:startFailed')}
+          message={formatError(error)}
+        >
+          <Button variant="primary" title={t('common:retry')} onPress={onRetry} />
+          {error.code === 'DATABASE_ERROR' && (
+            <Button title={t('common:rebuild.action')} onPress={onDeleteIndex} />
+          )}
+        </EmptyState>
       )}
     </ScreenLayout>
   );

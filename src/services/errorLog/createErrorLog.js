@@ -69,8 +69,8 @@ export function createErrorLog({ keyValueStorage }) {
   }
 
   /**
-   * `origin` is launch, screen, query or action. It never rejects: the report of a failure to write
-   * the log would be written to the log.
+   * `origin` is launch, screen, query, action or uncaught. It never rejects: the report of a
+   * failure to write the log would be written to the log.
    */
   async function recordError(origin, error) {
     if (isCancellation(error)) {

@@ -12,6 +12,10 @@ import { recoverUserData } from './openDatabase';
 
 const GARBAGE = Buffer.alloc(9000, 'garbage');
 
+/** user_version is bytes 60 to 63 of an SQLite file. */
+const overwriteVersion = (device, schemaName, byte) =>
+  rewriteDatabase(device, schemaName, (bytes) => bytes.fill(byte, 60, 64));
+
 async function indexTaggedFile() {
   const app = await launchServices();
   const { source, volume } = await app.addSource({ files: await buildImages(['a.jpg']) });
@@ -32,6 +36,8 @@ describe('a damaged index', () => {
   test.each([
     ['garbage', (device) => rewriteDatabase(device, 'main', () => GARBAGE)],
     ['a truncated file', (device) => rewriteDatabase(device, 'main', (b) => b.subarray(0, 9000))],
+    ['a zeroed version', (device) => overwriteVersion(device, 'main', 0)],
+    ['a garbage version', (device) => overwriteVersion(device, 'main', 0x5b)],
     ['a bad page of counts', (device) => damageTable(device, 'main', 'source_counts')],
     ['a bad page of embeddings', (device) => damageTable(device, 'main', 'embeddings_by_model')],
   ])('is rebuilt at launch, with the tags, after %s', async (_, damageIndex) => {
@@ -119,6 +125,16 @@ describe('a damaged user database', () => {
     const { device, services } = await indexTaggedFile();
     await services.search.saveQuery({ type: 'text', payload: { prompt: 'long'.repeat(5000) } });
     await rewriteDatabase(device, 'user', (bytes) => bytes.subarray(0, -5000));
+
+    await recoverUserData(device.ports);
+
+    expect(await getIndexedFiles(await restartApp(device))).toMatchObject([{ tags: ['Keep'] }]);
+  });
+
+  test.each([0, 0x5b])('keeps the tags when its version bytes are %i', async (byte) => {
+    const { device } = await indexTaggedFile();
+    await overwriteVersion(device, 'user', byte);
+    await expect(launchServices(device)).rejects.toMatchObject({ code: 'USER_DATA_DAMAGED' });
 
     await recoverUserData(device.ports);
 
