@@ -75,7 +75,7 @@ export function usePlanning() {
   }
 
   /** The sheet opens on `destination`, else on the last one. The very first is asked for. */
-  async function promptFileTransfer(kind, rowIds, { destination } = {}) {
+  async function promptFileTransfer(kind, rowIds, { destination, scheme } = {}) {
     const groups = await prepare((options) => fileOperations.selectGroups(rowIds, options));
     const chooseDestination = (initialLocation) =>
       promptDestination(kind, {
@@ -88,7 +88,13 @@ export function usePlanning() {
       (await chooseDestination({ sourceId: groups[0].directory.sourceId, path: '' }));
     const request =
       initialDestination &&
-      (await showOverlay(FilingSheet, { kind, groups, initialDestination, chooseDestination }));
+      (await showOverlay(FilingSheet, {
+        kind,
+        groups,
+        initialDestination,
+        initialScheme: scheme,
+        chooseDestination,
+      }));
     if (!request) {
       return undefined;
     }

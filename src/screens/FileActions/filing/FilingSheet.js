@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, SegmentedControl } from '@/components/atoms';
+import { useDebouncedValue } from '@/components/hooks/useDebouncedValue';
 import { ListRow, Section, Sheet } from '@/components/molecules';
 import { getParentPath } from '@/core/paths';
-import { useDebouncedValue } from '@/screens/Search/MetadataTab/useDebouncedValue';
 import { SOURCE_KIND_ICONS } from '@/screens/sourceKindIcons';
 import { findPatternError } from '@/services/fileOperations/fileNames';
 import { DIRECTORY_SCHEMES } from '@/services/fileOperations/planning/filingRules';
@@ -38,12 +38,19 @@ function DestinationRow({ destination, onPress }) {
  * `{ destination, filing, plan }`; `plan` is that of the preview, unless it is still being made.
  * `chooseDestination(current)` resolves with another destination, or with undefined.
  */
-export function FilingSheet({ kind, groups, initialDestination, chooseDestination, onClose }) {
+export function FilingSheet({
+  kind,
+  groups,
+  initialDestination,
+  initialScheme = DIRECTORY_SCHEMES[0],
+  chooseDestination,
+  onClose,
+}) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatError } = useFormatters();
   const [destination, setDestination] = useState(initialDestination);
-  const [scheme, setScheme] = useState(DIRECTORY_SCHEMES[0]);
+  const [scheme, setScheme] = useState(initialScheme);
   const [baseName, setBaseName] = useState('');
   const filing = { scheme, baseName, undatedName: t('operations:filing.undatedName') };
   const patternError = baseName.trim() === '' ? null : findPatternError(baseName);

@@ -2,6 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Button } from '@/components/atoms';
+import { useDebouncedValue } from '@/components/hooks/useDebouncedValue';
 import { Notice } from '@/components/molecules';
 import { parseRow } from '@/services/search/filterRows';
 import { useAppStores } from '@/store/AppContext';
@@ -16,7 +17,6 @@ import { useFilterText } from '../useFilterText';
 import { useSearchRun } from '../useSearchRun';
 import { FilterRow } from './FilterRow';
 import { useChooseField } from './useChooseField';
-import { useDebouncedValue } from './useDebouncedValue';
 import { useFilterForm } from './useFilterForm';
 
 /** `count` is undefined without filters and until the first answer. */

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 const TYPING_PAUSE_MS = 150;
 
-/** Returns `value` once it has stopped changing, so that not every keystroke scans the index. */
+/** Returns `value` once it has stopped changing, so that not every keystroke starts a query. */
 export function useDebouncedValue(value) {
   const [debouncedValue, setDebouncedValue] = useState(value);
   useEffect(() => {
