@@ -24,6 +24,9 @@ const TAGS_JOIN = `LEFT JOIN (
 
 const WHOLE_WORD_BONUS = 2;
 
+/** A filler word only orders files that are otherwise equal. */
+const FILLER_WORD_BONUS = 0.001;
+
 /** A file that has the whole prompt as text outranks any that has its words apart. */
 const PHRASE_BONUS = 100;
 
@@ -75,7 +78,7 @@ function buildCriterionMatch({ spellings, fact, factColumn }) {
  * A whole word counts more than a fact, so the person April comes before the photos of that month.
  * Digits and kinds do not: "IMG_2019.jpg" says nothing about the year, and "video.jpg" is no video.
  */
-function buildQuality(criteria, phrase, allTermBits) {
+function buildQuality(criteria, { phrase, fillerWords, allTermBits }) {
   const wordMatches = criteria
     .filter(({ fact }) => !['dates', 'day', 'kind'].includes(fact?.type))
     .map(({ spellings, termBit }) =>
@@ -84,6 +87,9 @@ function buildQuality(criteria, phrase, allTermBits) {
         (sql) => `iif(term_bits & ${termBit}, ${WHOLE_WORD_BONUS} * ${sql}, 0)`,
       ),
     );
+  const fillerMatches = fillerWords.map((word) =>
+    mapSql(buildTextMatch('words', word, 'wholeWord'), (sql) => `${FILLER_WORD_BONUS} * ${sql}`),
+  );
   const phraseMatch = mapSql(
     buildTextMatch('words', phrase, 'wholeWord'),
     (sql) => `iif(term_bits = ${allTermBits}, ${PHRASE_BONUS} * ${sql}, 0)`,
@@ -91,6 +97,7 @@ function buildQuality(criteria, phrase, allTermBits) {
   return sumExpressions([
     ...criteria.filter(({ fact }) => fact).map(({ factColumn }) => toExpression(factColumn)),
     ...wordMatches,
+    ...fillerMatches,
     ...(phrase.includes(' ') ? [phraseMatch] : []),
   ]);
 }
@@ -101,7 +108,7 @@ export function createPromptRepository(database) {
    * none. `criteriaByTerm` has the result of buildCriteria for each term. Returns a
    * `{ termIndexes, rowIds }` for each group, with its best and then its newest files first.
    */
-  async function findGroups({ condition, criteriaByTerm, phrase, sources }) {
+  async function findGroups({ condition, criteriaByTerm, phrase, fillerWords, sources }) {
     const terms = criteriaByTerm.map((termCriteria, termIndex) =>
       termCriteria.map((criterion, index) => ({
         ...criterion,
@@ -127,7 +134,8 @@ export function createPromptRepository(database) {
         ),
       ),
     );
-    const quality = buildQuality(criteria, phrase, 2 ** terms.length - 1);
+    const allTermBits = 2 ** terms.length - 1;
+    const quality = buildQuality(criteria, { phrase, fillerWords, allTermBits });
 
     // LIMIT -1 keeps SQLite from merging the steps, which would compute `words` for each use.
     const rows = await database.query(

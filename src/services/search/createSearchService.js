@@ -9,7 +9,7 @@ import { createRanker } from './createRanker';
 import { createReferenceLoader } from './createReferenceLoader';
 import { createSuggester } from './createSuggester';
 import { arrangeGroups } from './prompts/arrangeGroups';
-import { parsePrompt, toPhrase } from './prompts/parsePrompt';
+import { listShortFillerWords, parsePrompt, toPhrase } from './prompts/parsePrompt';
 import { buildCriteria } from './prompts/termCriteria';
 import { splitByStrength } from './splitByStrength';
 
@@ -70,6 +70,7 @@ export function createSearchService({
       condition,
       criteriaByTerm: terms.map(buildCriteria),
       phrase: toPhrase(prompt),
+      fillerWords: listShortFillerWords(prompt),
       sources: sources.getSources(),
     });
     const hasColor = terms.some(({ type }) => type === 'color');

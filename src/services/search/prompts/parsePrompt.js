@@ -1,5 +1,6 @@
 import { straightenQuotes } from '@/core/quotes';
 import { foldSearchText } from '@/core/searchText';
+import { parseNumericDate } from './numericDates';
 import { FILLER_WORDS, MAX_NAME_WORD_COUNT, MEANINGS_BY_NAME } from './termNames';
 
 /** A file's matches are the bits of one integer. */
@@ -11,17 +12,16 @@ const TOKEN_PATTERN = /"[^"]*"|[^\s,;，、。]+/g;
 /** A leading period stays, because ".nef" is narrower than "nef". */
 const OUTER_PUNCTUATION_PATTERN = /^['"(¡¿\s]+|['").:!?…\s]+$/g;
 
-const YEAR = String.raw`(?:18|19|20)\d\d`;
-const YEAR_PATTERN = new RegExp(`^${YEAR}$`);
-const YEAR_RANGE_PATTERN = new RegExp(`^(${YEAR})[-–](${YEAR})$`);
-const ISO_DATE_PATTERN = new RegExp(String.raw`^${YEAR}-(0[1-9]|1[0-2])(-(0[1-9]|[12]\d|3[01]))?$`);
+/** What stands between words, as in "cats & dogs". */
+const CONNECTOR_PATTERN = /^[-–—&+/|]+$/;
+
 const DAY_PATTERN = /^(0?[1-9]|[12]\d|3[01])(st|nd|rd|th)?$/;
 
 /** A date has at most one part for each of these units. */
 const UNITS_BY_TYPE = { year: 'year', month: 'month', season: 'month', day: 'day' };
 
 function splitTokens(prompt) {
-  return (straightenQuotes(prompt).match(TOKEN_PATTERN) ?? [])
+  return (straightenQuotes(prompt.normalize('NFC')).match(TOKEN_PATTERN) ?? [])
     .map((token) => ({
       text: token.replace(OUTER_PUNCTUATION_PATTERN, '').replace(/\s+/g, ' '),
       isQuoted: token.length > 1 && token.startsWith('"') && token.endsWith('"'),
@@ -30,14 +30,7 @@ function splitTokens(prompt) {
 }
 
 function findMeaning(foldedText) {
-  if (YEAR_PATTERN.test(foldedText)) {
-    return { type: 'year', value: Number(foldedText) };
-  }
-  if (ISO_DATE_PATTERN.test(foldedText)) {
-    return { type: 'range', value: [foldedText, foldedText] };
-  }
-  const years = YEAR_RANGE_PATTERN.exec(foldedText)?.slice(1).sort();
-  return years ? { type: 'range', value: years } : MEANINGS_BY_NAME.get(foldedText);
+  return parseNumericDate(foldedText) ?? MEANINGS_BY_NAME.get(foldedText);
 }
 
 /** Returns the longest run of tokens from `start` that has a meaning, or else the one token. */
@@ -64,18 +57,28 @@ function readParts(tokens) {
   return parts;
 }
 
-/** "LA" in "LA trip" is an abbreviation and not the Spanish article. */
-function isFiller({ text, type }, prompt) {
-  const isAbbreviation = /^[A-Z]{2,}$/.test(text) && prompt !== prompt.toUpperCase();
-  return type === 'word' && !isAbbreviation && FILLER_WORDS.has(foldSearchText(text));
+/** "LA" is an abbreviation and not the Spanish article, unless longer words are in capitals too. */
+function isAbbreviation(text, prompt) {
+  const isAllCapitals = prompt === prompt.toUpperCase() && /[A-Z]{4}/.test(prompt);
+  return /^[A-Z]{2,}$/.test(text) && !isAllCapitals;
 }
 
-/** A number up to 31 is a day only beside a month. */
-function recognizeDay(part, index, parts) {
-  const isBesideMonth = parts[index - 1]?.type === 'month' || parts[index + 1]?.type === 'month';
-  return part.type === 'word' && isBesideMonth && DAY_PATTERN.test(part.text)
-    ? { text: part.text, type: 'day', value: parseInt(part.text, 10) }
-    : part;
+function isFiller({ text, type }, prompt) {
+  const isFillerWord = FILLER_WORDS.has(foldSearchText(text)) && !isAbbreviation(text, prompt);
+  return type === 'word' && (isFillerWord || CONNECTOR_PATTERN.test(text));
+}
+
+/** A number up to 31 is a day only beside a month, and "mar" (sea) a month only beside a year. */
+function resolveAmbiguousPart(part, index, parts) {
+  const { text, type } = part;
+  const neighborTypes = [parts[index - 1]?.type, parts[index + 1]?.type];
+  if (type === 'word' && neighborTypes.includes('month') && DAY_PATTERN.test(text)) {
+    return { text, type: 'day', value: parseInt(text, 10) };
+  }
+  if (type === 'word' && neighborTypes.includes('year') && foldSearchText(text) === 'mar') {
+    return { text, ...MEANINGS_BY_NAME.get('march') };
+  }
+  return part;
 }
 
 function continuesDate(group, part) {
@@ -111,7 +114,7 @@ function toTerm(parts) {
 export function parsePrompt(prompt) {
   const allParts = readParts(splitTokens(prompt));
   const otherParts = allParts.filter((part) => !isFiller(part, prompt));
-  const parts = (otherParts.length > 0 ? otherParts : allParts).map(recognizeDay);
+  const parts = (otherParts.length > 0 ? otherParts : allParts).map(resolveAmbiguousPart);
   const terms = groupParts(parts).map(toTerm);
   const termsByText = new Map(terms.map((term) => [foldSearchText(term.text), term]));
   return [...termsByText.values()].slice(0, MAX_TERM_COUNT);
@@ -122,6 +125,14 @@ export function toPhrase(prompt) {
   return splitTokens(prompt)
     .map((token) => token.text)
     .join(' ');
+}
+
+/** Returns the filler words of `prompt` that can also be a name, as in "Al" or "Los Angeles". */
+export function listShortFillerWords(prompt) {
+  const words = readParts(splitTokens(prompt))
+    .filter((part) => isFiller(part, prompt) && /^[a-z]{2,3}$/i.test(part.text))
+    .map(({ text }) => text.toLowerCase());
+  return [...new Set(words)];
 }
 
 /** Returns a prompt that has only `terms`. */

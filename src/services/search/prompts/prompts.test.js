@@ -31,6 +31,10 @@ describe('words', () => {
     ['ny', 'NY_1.jpg', 'sunny.jpg'],
     ['urlaub', 'Sommerurlaub/1.jpg', 'laub.jpg'],
     ['boats', 'boat.jpg', 'boathouse.jpg'],
+    ['beaches', 'beach.jpg', 'beachball.jpg'],
+    ['Anna’s', 'Anna.jpg', 'Hannah.jpg'],
+    ['#sunset', 'sunset.jpg', 'sun.jpg'],
+    ['в Москве', 'Москва.jpg', 'мост.jpg'],
     ['fall', 'fall.jpg', 'waterfall.jpg'],
     ['東京', '旅行東京.jpg', '京都.jpg'],
     ['a*[b]?', 'a*[b]?.jpg', 'axbx.jpg'],
@@ -46,6 +50,12 @@ describe('words', () => {
     const { paths } = await searchFiles([...expectedPaths], prompt);
 
     expect(paths).toEqual(expectedPaths);
+  });
+
+  test('a name that is also an article decides the order', async () => {
+    const { paths } = await searchFiles(['Birthday/Al.jpg', 'Birthday/Bo.jpg'], 'Al birthday');
+
+    expect(paths).toEqual(['Birthday/Al.jpg', 'Birthday/Bo.jpg']);
   });
 
   test('a whole word ranks above a part of one', async () => {

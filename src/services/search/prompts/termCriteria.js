@@ -14,13 +14,22 @@ function getPosition({ text, type }) {
   return text.length === 3 || type === 'day' ? 'wholeWord' : 'wordStart';
 }
 
-/** "boats" also finds "boat". */
+/** The first group of each `pattern` is another form of the word, which matches at `position`. */
+const WORD_FORMS = [
+  // "boats" finds "boat", "beaches" finds "beach", and "flores" finds "flor".
+  { pattern: /^(.{2,}[^s'])s$/i, position: 'wholeWord' },
+  { pattern: /^(.{2,}(?:[sx]|[cs]h|or|ol))es$/i, position: 'wholeWord' },
+  { pattern: /^(.{2,})'s$/i, position: 'wholeWord' },
+  { pattern: /^[#@](.{2,})$/, position: 'wholeWord' },
+  // Russian nouns change their ending: "в Москве" finds "Москва".
+  { pattern: /^([а-яё]{4,}?)(?:[аеиоуыюя]|ой|ей|ом|ах|ях|ами|ями|ов)$/i, position: 'wordStart' },
+];
+
 function listSpellings(part) {
-  const spellings = [{ text: part.text, position: getPosition(part) }];
-  const isPlural = part.type === 'word' && /^.{2,}[^s]s$/i.test(part.text);
-  return isPlural
-    ? [...spellings, { text: part.text.slice(0, -1), position: 'wholeWord' }]
-    : spellings;
+  const otherForms = (part.type === 'word' ? WORD_FORMS : [])
+    .map(({ pattern, position }) => ({ text: pattern.exec(part.text)?.[1], position }))
+    .filter(({ text }) => text !== undefined);
+  return [{ text: part.text, position: getPosition(part) }, ...otherForms];
 }
 
 /** Two winters reach into a year, and "winter 2019" can mean either. */

@@ -83,7 +83,7 @@ const FILLER_NAMES = `a, an, the, of, on, in, at, to, by, from, with, and, for, 
   der, die, das, den, dem, des, ein, eine, einem, einer, von, vom, im, am, aus, auf, mit, und, bei,
   mein, meine, alle, foto, fotos, bild, bilder,
   el, la, los, las, un, una, de, del, en, al, con, y, mi, mis, imagen, imágenes,
-  в, во, на, с, со, из, у, и, за, по, мои, все, год, года, году, фото, фотографии, снимки`;
+  в, во, на, с, со, из, у, и, за, по, мои, все, г, год, года, году, фото, фотографии, снимки`;
 
 const splitNames = (names) => [names].flat().join().split(/,\s*/).map(foldSearchText);
 
