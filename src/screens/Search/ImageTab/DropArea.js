@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Hatching, Icon, IconButton } from '@/components/atoms';
+import { AppText, Icon, IconButton } from '@/components/atoms';
 import { LoadingState } from '@/components/molecules';
 import { useAppServices } from '@/store/AppContext';
 import { useStyles } from './styles';
@@ -68,11 +68,10 @@ export function DropArea({ reference, isLoading, onDrop, onCancel, onRemove }) {
       onDragEnd={() => setIsHovered(false)}
       onDrop={handleDrop}
     >
-      <View style={[styles.area, !reference && styles.emptyArea]}>
+      <View style={[styles.area, !reference && styles.emptyArea, isHovered && styles.hoveredArea]}>
         {isLoading && <LoadingState title={t('search:image.loading')} onCancel={onCancel} />}
         {!isLoading && !reference && <DropHint />}
         {!isLoading && reference && <ReferencePreview reference={reference} onRemove={onRemove} />}
-        {isHovered && <Hatching />}
       </View>
     </DragDropView>
   );

@@ -8,6 +8,11 @@ export const useStyles = createStylesHook((colors) => ({
     borderColor: colors.foreground,
   },
   emptyArea: { borderStyle: 'dashed' },
+  hoveredArea: {
+    borderStyle: 'solid',
+    borderWidth: BORDER.thick,
+    backgroundColor: colors.surface,
+  },
   hint: { alignItems: 'center', gap: SPACING.sm, padding: SPACING.lg },
   hintText: { textAlign: 'center' },
   image: { height: 200, backgroundColor: colors.surface },
