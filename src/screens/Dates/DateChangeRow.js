@@ -5,8 +5,8 @@ import { hasTimeOfDay } from '@/formats/metadata/captureTime';
 import { useFormatters } from '@/translations/useFormatters';
 import { useStyles } from './styles';
 
-/** A file with its date and, once that is known, `newDate`. `showsTime` adds the old time of day. */
-export function DateChangeRow({ file, newDate, showsTime }) {
+/** A file with `oldDate` and, once that is known, `newDate`. `showsTime` adds the time of day. */
+export function DateChangeRow({ file, oldDate, newDate, showsTime }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
@@ -27,7 +27,7 @@ export function DateChangeRow({ file, newDate, showsTime }) {
           {file.name}
         </AppText>
         <AppText variant="caption" color="secondaryText">
-          {formatPartialDate(file.displayDate)}
+          {formatPartialDate(oldDate)}
           {newDate && ' → '}
           {newDate && <AppText variant="captionStrong">{formatPartialDate(newDate)}</AppText>}
         </AppText>

@@ -13,6 +13,9 @@ import { useStyles } from './styles';
 const MODES = ['set', 'shift'];
 const EMPTY_SHIFT = { direction: 'later', years: '', days: '', hours: '', minutes: '' };
 
+/** An mtime is shown in the grid, but is no date to correct. */
+const getKnownDate = (file) => file.correctedDate ?? file.takenAt;
+
 /**
  * Asks how the dates of `photoCount` photos change, and shows the result on `previewFiles`. Closes
  * with `{ mode: 'set', date }`, `{ mode: 'shift', amount }`, `{ mode: 'reset' }` or undefined.
@@ -20,17 +23,16 @@ const EMPTY_SHIFT = { direction: 'later', years: '', days: '', hours: '', minute
 export function DateSheet({ photoCount, previewFiles, canReset, onClose }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const [{ correctedDate, takenAt }] = previewFiles;
   const [mode, setMode] = useState(MODES[0]);
   const [dateFields, setDateFields] = useState(() =>
-    toDateFields((photoCount === 1 && (correctedDate ?? takenAt)) || ''),
+    toDateFields((photoCount === 1 && getKnownDate(previewFiles[0])) || ''),
   );
   const [shiftFields, setShiftFields] = useState(EMPTY_SHIFT);
   const isSet = mode === 'set';
   const { date, amount, invalidPart } = isSet
     ? parseDateFields(dateFields)
     : parseShiftFields(shiftFields);
-  const getNewDate = (file) => date ?? (amount && shiftPartialDate(file.displayDate, amount));
+  const getNewDate = (file) => date ?? (amount && shiftPartialDate(getKnownDate(file), amount));
 
   return (
     <Sheet title={t('dates:title', { count: photoCount })} onDismiss={onClose}>
@@ -58,6 +60,7 @@ export function DateSheet({ photoCount, previewFiles, canReset, onClose }) {
             <DateChangeRow
               key={file.rowId}
               file={file}
+              oldDate={isSet ? file.displayDate : (getKnownDate(file) ?? '')}
               newDate={getNewDate(file)}
               showsTime={!isSet || hasTimeOfDay(date ?? '')}
             />
