@@ -1,4 +1,5 @@
 export { useBackHandler } from './useBackHandler';
+export { useDebouncedValue } from './useDebouncedValue';
 export { useHaptics } from './useHaptics';
 export { useOpenViewer } from './useOpenViewer';
 export { useOverlays } from './useOverlays';
