@@ -34,6 +34,6 @@ export function useToast() {
       }
     }
 
-    return { showToast, showError };
+    return { showToast, showError, hideToast: () => Toast.hide() };
   }, [errorLog, formatError]);
 }
