@@ -1,6 +1,7 @@
-import { forEachBatch } from '@/core/slices';
+import { forEachBatch, forEachInSlices } from '@/core/slices';
 import { hasRawExtension } from '@/formats/mediaTypes';
 import { getSibling, toLocation } from '@/services/fileOperations/locations';
+import { isRowCurrent } from './createCopyFinder';
 
 const BATCH_SIZE = 250;
 
@@ -17,20 +18,55 @@ function getPartName({ name, mediaType, pairedFiles }) {
   return pairedFiles.some((other) => hasRawExtension(other.name)) ? 'jpeg' : null;
 }
 
+/** Returns whether `other`, a file of the same pair, shows the picture once `file` is deleted. */
+function isCounterpart(file, other) {
+  return file.mediaType === 'video'
+    ? other.mediaType === 'image'
+    : other.mediaType === 'image' && hasRawExtension(other.name) !== hasRawExtension(file.name);
+}
+
 /** What a delete needs in order to remove one half of a RAW+JPEG pair or a Live Photo. */
-export function createPairSplitter({ files, scheduler, userData }) {
+export function createPairSplitter({ createDisk, files, scheduler, userData }) {
   function forEachFile(rowIds, signal, visit) {
     return forEachBatch(rowIds, { batchSize: BATCH_SIZE, scheduler, signal }, async (batch) =>
       (await files.getFiles(batch)).forEach(visit),
     );
   }
 
-  /** Resolves with `{ name, rowIds }` for each part of the pairs that are whole in `rowIds`. */
+  /** Resolves with the row ids of the `pairFiles` that are undamaged and on the disk as indexed. */
+  async function findIntactRowIds(pairFiles, signal) {
+    const disk = createDisk();
+    const unreadableSourceIds = new Set();
+    const intactRowIds = new Set();
+    await forEachBatch(pairFiles, { batchSize: BATCH_SIZE, scheduler, signal }, async (batch) => {
+      for (const file of batch) {
+        if (file.indexState === 'failed' || unreadableSourceIds.has(file.sourceId)) {
+          continue;
+        }
+        const [outcome] = await Promise.allSettled([disk.findEntry(file)]);
+        if (outcome.status === 'rejected') {
+          unreadableSourceIds.add(file.sourceId);
+        } else if (isRowCurrent({ ...file, mtime: file.providerMtime }, outcome.value)) {
+          intactRowIds.add(file.rowId);
+        }
+      }
+    });
+    return intactRowIds;
+  }
+
+  /**
+   * Resolves with `{ name, rowIds }` for each part of the pairs that are whole in `rowIds`. A file
+   * whose counterpart is damaged, changed or gone is in no part, because it may be the only picture.
+   */
   async function findPairParts(rowIds, { signal } = {}) {
-    const selectedRowIds = new Set(rowIds);
+    const pairFiles = [];
+    await forEachFile(rowIds, signal, (file) => file.pairKind !== null && pairFiles.push(file));
+    const intactRowIds = await findIntactRowIds(pairFiles, signal);
+    const hasCounterpart = (file) =>
+      file.pairedFiles.some((other) => isCounterpart(file, other) && intactRowIds.has(other.rowId));
     const parts = PART_NAMES.map((name) => ({ name, rowIds: [] }));
-    await forEachFile(rowIds, signal, (file) => {
-      if (file.pairedFiles.some((other) => selectedRowIds.has(other.rowId))) {
+    await forEachInSlices(scheduler, pairFiles, (file) => {
+      if (hasCounterpart(file)) {
         parts.find(({ name }) => name === getPartName(file))?.rowIds.push(file.rowId);
       }
     });

@@ -1,4 +1,6 @@
+import fs from 'node:fs';
 import { createTagRepository } from '@/database/tagRepository';
+import { buildFiles } from '@dev/testing/fileOperations';
 import { launchTrash } from '@dev/testing/launchTrash';
 
 test('finds the parts of the pairs that are selected whole', async () => {
@@ -13,6 +15,25 @@ test('finds the parts of the pairs that are selected whole', async () => {
     { name: 'raw', rowIds: await library.getRowIds('a.nef') },
     { name: 'jpeg', rowIds: await library.getRowIds('a.jpg') },
   ]);
+});
+
+test('offers no RAW file whose JPEG another app has deleted', async () => {
+  const { addLibrary, trash } = await launchTrash();
+  const library = await addLibrary(['a.jpg', 'a.nef']);
+  fs.rmSync(library.getHostPath('a.jpg'));
+
+  const parts = await trash.findPairParts(await library.getRowIds('a.jpg', 'a.nef'));
+
+  expect(parts.map((part) => part.name)).not.toContain('raw');
+});
+
+test('offers no JPEG whose RAW file is damaged', async () => {
+  const { addLibrary, trash } = await launchTrash();
+  const library = await addLibrary({ ...(await buildFiles(['a.jpg'])), 'a.nef': 'truncated' });
+
+  const parts = await trash.findPairParts(await library.getRowIds('a.jpg', 'a.nef'));
+
+  expect(parts.map((part) => part.name)).not.toContain('jpeg');
 });
 
 test('leaves the tags of a deleted half on the other', async () => {

@@ -164,7 +164,7 @@ export function createTrashService({
 
   return {
     inspectDeletion: createDeletionInspector({ createDisk, repository, scheduler, sources }),
-    ...createPairSplitter({ files, scheduler, userData }),
+    ...createPairSplitter({ createDisk, files, scheduler, userData }),
     planTrashing,
     resumeDeletion,
     planRestore,
