@@ -1,3 +1,4 @@
+import { NO_RATING } from '@/core/ratings';
 import { forEachBatch, forEachInSlices } from '@/core/slices';
 import { hasRawExtension } from '@/formats/mediaTypes';
 import { getSibling, toLocation } from '@/services/fileOperations/locations';
@@ -73,16 +74,33 @@ export function createPairSplitter({ createDisk, files, scheduler, userData }) {
     return parts.filter((part) => part.rowIds.length > 0);
   }
 
-  /** A tag or a favorite slot may be stored on one half alone, so a half that stays takes them. */
+  /** Stores a pair's rating as the user's where one of `keptRowIds` alone would show another. */
+  async function preserveRatings(keptRowIds) {
+    const ratingsByRowId = new Map();
+    await forEachFile(keptRowIds, undefined, (file) => {
+      if ((file.userRating ?? file.rating ?? NO_RATING) !== file.tileRating) {
+        ratingsByRowId.set(file.rowId, file.tileRating);
+      }
+    });
+    await userData.changeValues({
+      name: 'userRating',
+      rowIds: [...ratingsByRowId.keys()],
+      getValue: ({ rowId, userRating }) => ratingsByRowId.get(rowId) ?? userRating,
+    });
+  }
+
+  /** A tag, a rating or a favorite slot may be on one half alone, so the files that stay take it. */
   async function preservePairData(plan) {
     const deletedRowIds = new Set(plan.items.flatMap((item) => item.rowId ?? []));
+    const keptRowIds = new Set();
     const transfers = [];
     await forEachFile([...deletedRowIds], undefined, (file) => {
-      const keptFile = file.pairedFiles.find((other) => !deletedRowIds.has(other.rowId));
-      if (keptFile) {
+      for (const keptFile of file.pairedFiles.filter(({ rowId }) => !deletedRowIds.has(rowId))) {
+        keptRowIds.add(keptFile.rowId);
         transfers.push({ from: toLocation(file), to: getSibling(file, keptFile.name) });
       }
     });
+    await preserveRatings([...keptRowIds]);
     await forEachBatch(
       transfers,
       { batchSize: BATCH_SIZE, scheduler },

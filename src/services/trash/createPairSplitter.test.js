@@ -47,3 +47,28 @@ test('leaves the tags of a deleted half on the other', async () => {
 
   expect((await library.findFile('a.nef')).tags).toEqual(['Print']);
 });
+
+test('leaves the tags of a deleted JPEG on each of its RAW files', async () => {
+  const { addLibrary, operations, runAndSettle, services, trash } = await launchTrash();
+  const library = await addLibrary(['a.jpg', 'a.dng', 'a.nef']);
+  await createTagRepository(services.database).addTag(await library.getRowIds('a.jpg'), 'Print');
+  const plan = await operations.planDelete(await library.getRowIds('a.jpg'));
+
+  await trash.preservePairData(plan);
+  await runAndSettle(plan);
+
+  const keptFiles = await services.files.getFiles(await library.getRowIds('a.dng', 'a.nef'));
+  expect(keptFiles.map((file) => file.tags)).toEqual([['Print'], ['Print']]);
+});
+
+test("leaves a deleted half's own rating on the other", async () => {
+  const { addLibrary, operations, runAndSettle, services, trash } = await launchTrash();
+  const library = await addLibrary(['a.jpg', 'a.nef']);
+  await services.database.executeBatch([[`UPDATE files SET rating = 5 WHERE name = 'a.jpg'`, []]]);
+  const plan = await operations.planDelete(await library.getRowIds('a.jpg'));
+
+  await trash.preservePairData(plan);
+  await runAndSettle(plan);
+
+  expect((await library.findFile('a.nef')).tileRating).toBe(5);
+});
