@@ -22,6 +22,7 @@ export function createBackupRepository(database) {
     return database.query(
       `SELECT row_id AS rowId, source_id AS sourceId, path, size_bytes AS sizeBytes, mtime,
          iif(${IS_COMPARABLE}, lower(hex(hash)), NULL) AS hash, ${IS_PROTECTED} AS isProtected,
+         user_rating AS userRating, corrected_date AS correctedDate,
          ${SIDECAR_VERSIONS} AS sidecarVersions,
          (SELECT hashes FROM sidecar_hashes AS stored WHERE stored.row_id = files.row_id
            AND stored.versions = ${SIDECAR_VERSIONS}) AS storedSidecarHashes

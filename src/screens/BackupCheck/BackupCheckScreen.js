@@ -57,11 +57,13 @@ function BackupCheckScreenView({ navigation }) {
   const { showError } = useToast();
   const isFocused = useIsFocused();
   const [{ pair, rescans }, setRequest] = useState({ pair: UNCHOSEN_PAIR, rescans: true });
+  const pairSources = [pair.directory, pair.backup].map((side) =>
+    sources.getSource(side?.sourceId),
+  );
   const query = useBackupCheckQuery(pair, {
     rescans,
-    accessErrorCodes: [pair.directory, pair.backup].map(
-      (location) => sources.getSource(location?.sourceId)?.accessErrorCode,
-    ),
+    accessErrorCodes: pairSources.map((source) => source?.accessErrorCode),
+    lastScan: Math.max(...pairSources.map((source) => source?.lastScan ?? 0)),
     isEnabled: isFocused && canCheck(pair),
   });
   const result = query.isSuccess && !query.isFetching ? query.data : undefined;

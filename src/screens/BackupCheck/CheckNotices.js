@@ -9,24 +9,29 @@ import { useAppStores } from '@/store/AppContext';
 import { useFormatters } from '@/translations/useFormatters';
 import { useLocationNames } from './useLocationNames';
 
+const OUTDATED_NOTICES = {
+  SOURCE_UNREACHABLE: {
+    icon: 'power-plug-off-outline',
+    titleKey: 'disconnected',
+    hintKey: 'connect',
+  },
+  EMPTY_LISTING: { icon: 'alert', titleKey: 'emptied', hintKey: 'confirmEmpty' },
+};
+const NOT_SCANNED_NOTICE = { icon: 'history', titleKey: 'notScanned', hintKey: 'checkAgain' };
+
 function OutdatedScanNotice({ sourceId, lastScan, errorCode }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const name = useLocationNames().formatName({ sourceId, path: '' });
   const wallClock = toWallClock(lastScan);
   const values = { name, day: formatDate(wallClock, 'day'), time: formatDate(wallClock, 'time') };
+  const { icon, titleKey, hintKey } = OUTDATED_NOTICES[errorCode] ?? NOT_SCANNED_NOTICE;
 
-  return errorCode === 'SOURCE_UNREACHABLE' ? (
+  return (
     <Notice
-      icon="power-plug-off-outline"
-      title={t('backup:outdated.disconnected', values)}
-      message={`${t('backup:outdated.lastScan', values)} ${t('backup:outdated.connect')}`}
-    />
-  ) : (
-    <Notice
-      icon="history"
-      title={t('backup:outdated.notScanned', values)}
-      message={`${t('backup:outdated.lastScan', values)} ${t('backup:outdated.checkAgain')}`}
+      icon={icon}
+      title={t(`backup:outdated.${titleKey}`, values)}
+      message={`${t('backup:outdated.lastScan', values)} ${t(`backup:outdated.${hintKey}`)}`}
     />
   );
 }

@@ -14,15 +14,20 @@ const MAIN_LIST_NAMES = ['missing', 'backedUp', 'backupOnly'];
 const UNCHECKED_LIST_NAMES = ['unchecked', 'backupUnchecked'];
 
 /** Returns the headline, and the list that its size and thumbnails are of. */
-function useVerdict({ missing, unchecked, backedUp, fileCount, unreadableDirectoryCount }) {
+function useVerdict(result) {
   const { t } = useTranslation();
+  const { missing, unchecked, backedUp, fileCount, outdatedScans, unreadableDirectoryCount } =
+    result;
   if (missing.rowIds.length > 0) {
     return [t('backup:verdict.missing', { count: missing.rowIds.length }), missing];
   }
   if (unchecked.rowIds.length > 0 || unreadableDirectoryCount > 0) {
     return [t('backup:verdict.incomplete'), unchecked];
   }
-  return [fileCount > 0 ? t('backup:verdict.complete') : t('backup:verdict.empty'), backedUp];
+  if (fileCount === 0) {
+    return [t('backup:verdict.empty'), backedUp];
+  }
+  return [t(`backup:verdict.${outdatedScans.length > 0 ? 'wasComplete' : 'complete'}`), backedUp];
 }
 
 function Summary({ result, onCheckAgain }) {
@@ -138,6 +143,9 @@ export function CheckResult({ pair, result, onCheckAgain, onDeleteBackedUp }) {
           />
         )}
       </View>
+      <AppText variant="caption" color="secondaryText">
+        {t('backup:ignored')}
+      </AppText>
     </>
   );
 }

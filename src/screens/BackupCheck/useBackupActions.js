@@ -31,16 +31,17 @@ export function useBackupActions(pair, { onOutdated }) {
     if (choice === 'keepPaths') {
       await runPlan(copy.plan);
     } else if (choice === 'fileByDate') {
-      await copyFiles(copy.newRowIds, { destination: pair.backup });
+      await copyFiles(copy.newRowIds, { destination: pair.backup, scheme: 'month' });
     }
   }
 
   async function deleteBackedUp() {
     const removal = await prepare((options) => backups.planRemoval(pair, options));
-    const { plan, directoryRemovals, protectedCount, pairedCount } = removal;
+    const { plan, directoryRemovals, protectedCount, conflictCount, pairedCount } = removal;
     const message = [
       plan && t('backup:removal.message', formatPair(pair)),
       protectedCount > 0 && t('backup:removal.protected', { number: protectedCount }),
+      conflictCount > 0 && t('backup:removal.conflicts', { number: conflictCount }),
       pairedCount > 0 && t('backup:removal.paired', { number: pairedCount }),
     ]
       .filter(Boolean)

@@ -36,8 +36,8 @@ export function createBackupService({
 }) {
   const repository = createBackupRepository(database);
   const createDisk = () => createDiskView({ fileSystem, scheduler, sources });
-  const createHasher = () =>
-    createSidecarHasher({ disk: createDisk(), repository, scheduler, sources });
+  const createHasher = (options) =>
+    createSidecarHasher({ disk: createDisk(), repository, scheduler, sources }, options);
   const compareIndexedFiles = createComparer({ createHasher, repository, scheduler, sources });
 
   const getSourceIds = ({ directory, backup }) => [
@@ -63,10 +63,10 @@ export function createBackupService({
     }
   }
 
-  async function compareFiles(pair, signal) {
+  async function compareFiles(pair, options) {
     assertSeparate(pair);
     await Promise.all([pair.directory, pair.backup].map(assertIndexed));
-    return compareIndexedFiles(pair, signal);
+    return compareIndexedFiles(pair, options);
   }
 
   async function rescanSource(sourceId) {
@@ -117,7 +117,10 @@ export function createBackupService({
       await Promise.all(getSourceIds(pair).map(rescanSource));
     }
     throwIfCancelled(signal);
-    const { backupFileCount, ...lists } = await compareFiles(pair, signal);
+    const lastScans = getSourceIds(pair).map(
+      (sourceId) => sources.getSource(sourceId)?.lastScan ?? 0,
+    );
+    const { backupFileCount, ...lists } = await compareFiles(pair, { signal });
     const { missing, backedUp, unchecked } = lists;
     const summaries = {};
     for (const [name, listedFiles] of Object.entries(lists)) {
@@ -135,6 +138,7 @@ export function createBackupService({
       sidecarOnlyCount: missing.filter((file) => file.backupFile).length,
       mayBeSameShare: mayBeSameShare(pair, lists),
       outdatedScans,
+      lastScan: Math.max(...lastScans),
       checkedAt: Date.now(),
     };
   }

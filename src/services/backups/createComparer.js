@@ -6,7 +6,7 @@ import { createContentIndex } from './createContentIndex';
 const isComparable = (file) => file.hash !== null;
 const hasSidecars = (file) => isComparable(file) && file.sidecarVersions !== null;
 
-/** Returns `compareFiles(pair, signal)`, which compares two directories as the index has them. */
+/** Returns `compareFiles(pair, options)`, which compares two directories as the index has them. */
 export function createComparer({ createHasher, repository, scheduler, sources }) {
   /** The rows of a directory that the last scan could not list may be out of date. */
   async function loadFiles(directory, signal) {
@@ -32,7 +32,7 @@ export function createComparer({ createHasher, repository, scheduler, sources })
    * Hashes the sidecars of the contents that have some on both sides. Resolves with the hashes of
    * the contents for which that failed.
    */
-  async function hashComparedSidecars(files, backupFiles, signal) {
+  async function hashComparedSidecars(files, backupFiles, { rereadsSidecars, signal }) {
     const ownerHashes = await collectHashes(files, hasSidecars);
     const backupOwnerHashes = await collectHashes(backupFiles, hasSidecars);
     const owners = await filterInSlices(
@@ -40,7 +40,7 @@ export function createComparer({ createHasher, repository, scheduler, sources })
       files.concat(backupFiles),
       (file) => hasSidecars(file) && ownerHashes.has(file.hash) && backupOwnerHashes.has(file.hash),
     );
-    await createHasher()(owners, signal);
+    await createHasher({ rereadsSidecars })(owners, signal);
     return collectHashes(owners, (file) => !file.sidecarHashes);
   }
 
@@ -48,10 +48,10 @@ export function createComparer({ createHasher, repository, scheduler, sources })
    * Resolves with five lists of files and `backupFileCount`. A file in `backedUp` has its
    * `backupFile`, and so has a file in `missing` of which only a sidecar is missing.
    */
-  return async function compareFiles({ directory, backup }, signal) {
-    const files = await loadFiles(directory, signal);
-    const backupFiles = await loadFiles(backup, signal);
-    const undecidedHashes = await hashComparedSidecars(files, backupFiles, signal);
+  return async function compareFiles({ directory, backup }, options) {
+    const files = await loadFiles(directory, options.signal);
+    const backupFiles = await loadFiles(backup, options.signal);
+    const undecidedHashes = await hashComparedSidecars(files, backupFiles, options);
     const hashes = await collectHashes(files, isComparable);
     const backupIndex = createContentIndex();
     const lists = { missing: [], backedUp: [], unchecked: [], backupOnly: [], backupUnchecked: [] };

@@ -75,7 +75,7 @@ export function createCopyPlanner({ compareFiles, createHasher, fileOperations, 
    * leaves out as copies of those, and the `newRowIds` whose own bytes the backup lacks.
    */
   return async function planCopy(pair, options = {}) {
-    const { missing } = await compareFiles(pair, options.signal);
+    const { missing } = await compareFiles(pair, options);
     if (missing.length === 0) {
       return null;
     }

@@ -2,6 +2,7 @@ import { throwIfCancelled } from '@/core/errors';
 import { toFileId } from '@/core/fileIdentity';
 import { forEachInSlices, indexInSlices, mapInSlices } from '@/core/slices';
 import { getChild, getParent, isSameLocation } from '@/services/fileOperations/locations';
+import { findValueConflicts } from './findValueConflicts';
 
 const DIRECTORY_REMOVAL = {
   action: 'removeDirectory',
@@ -67,15 +68,19 @@ export function createRemovalPlanner({ compareFiles, createDisk, fileOperations,
   }
 
   /**
-   * Resolves with `{ plan, directoryRemovals, protectedCount, pairedCount }`. The counts are of the
-   * files that stay although they are backed up. `plan` is null when all of them stay.
+   * Resolves with `{ plan, directoryRemovals, protectedCount, conflictCount, pairedCount }`. The counts
+   * are of the files that stay although they are backed up. `plan` is null when all stay.
    */
   return async function planRemoval(pair, options = {}) {
-    const { backedUp } = await compareFiles(pair, options.signal);
-    const files = backedUp.filter((file) => !file.isProtected);
+    // The delete itself hashes only photos, and checks sidecars by their size and mtime.
+    const { backedUp } = await compareFiles(pair, { ...options, rereadsSidecars: true });
+    const unprotectedFiles = backedUp.filter((file) => !file.isProtected);
+    const conflictRowIds = await scheduler.run(findValueConflicts(unprotectedFiles));
+    const files = unprotectedFiles.filter((file) => !conflictRowIds.has(file.rowId));
     const duplicates = files.length > 0 ? await selectDuplicates(files, options) : [];
     const counts = {
-      protectedCount: backedUp.length - files.length,
+      protectedCount: backedUp.length - unprotectedFiles.length,
+      conflictCount: conflictRowIds.size,
       pairedCount: files.length - duplicates.length,
     };
     if (duplicates.length === 0) {

@@ -12,9 +12,13 @@ const UNTRACKED_VERSION_PATTERN = /:null|\.xmp/i;
 
 /**
  * Returns `hashSidecars(files, signal)`, which sets `sidecarHashes` on each file whose sidecars are
- * stored or can be read. The index has no hash of a sidecar, so they are read once for each version.
+ * stored or can be read. The index has no hash of a sidecar, so they are read once for each version,
+ * or with `rereadsSidecars` whenever their source is readable.
  */
-export function createSidecarHasher({ disk, repository, scheduler, sources }) {
+export function createSidecarHasher(
+  { disk, repository, scheduler, sources },
+  { rereadsSidecars = false } = {},
+) {
   const relationsByDirectoryId = new Map();
   const stalledSourceIds = new Set();
 
@@ -39,8 +43,8 @@ export function createSidecarHasher({ disk, repository, scheduler, sources }) {
 
   /** Returns whether the sidecars were read. After a failure they stay unknown. */
   async function loadHashes(file) {
-    const isStored = file.storedSidecarHashes !== null;
-    if (isStored && !(isReadable(file) && UNTRACKED_VERSION_PATTERN.test(file.sidecarVersions))) {
+    const needsRead = rereadsSidecars || UNTRACKED_VERSION_PATTERN.test(file.sidecarVersions);
+    if (file.storedSidecarHashes !== null && !(needsRead && isReadable(file))) {
       file.sidecarHashes = JSON.parse(file.storedSidecarHashes);
       return false;
     }

@@ -41,6 +41,21 @@ test('keeps the files of a protected directory', async () => {
   expect(await backups.planRemoval(pair)).toMatchObject({ plan: null, protectedCount: 1 });
 });
 
+test.each([
+  [2, ['b.jpg']],
+  [5, ['a.jpg', 'b.jpg']],
+  [0, ['a.jpg', 'b.jpg']],
+])('with a photo rated 5 and its copy rated %i, deletes %j', async (backupRating, expected) => {
+  const files = { 'a.jpg': 'a.jpg', 'b.jpg': 'b.jpg' };
+  const { backups, drive, pair, phone, services } = await launchBackupCheck(files, files);
+  await services.ratings.setRating(await phone.getRowIds('a.jpg'), 5);
+  await services.ratings.setRating(await drive.getRowIds('a.jpg'), backupRating);
+
+  const { plan } = await backups.planRemoval(pair);
+
+  expect(plan.items.map((item) => item.from.path)).toEqual(expected);
+});
+
 function damageInPlace(hostPath) {
   const { atime, mtime } = fs.statSync(hostPath);
   fs.writeFileSync(hostPath, fs.readFileSync(hostPath).reverse());
@@ -60,6 +75,21 @@ test.each([
   await context.runRemoval();
 
   expect(listVisibleFiles(context.phone)).toEqual(expect.arrayContaining(['a.jpg', 'a.xmp']));
+});
+
+test.each([
+  [
+    'the sidecar of its copy is damaged',
+    ({ drive }) => damageInPlace(drive.getHostPath('a.jpg.xmp')),
+  ],
+  ['it gets a second sidecar', ({ phone }) => fs.writeFileSync(phone.getHostPath('a.xmp'), 'edit')],
+])('keeps a photo when %s after the check', async (_, changeDisk) => {
+  const files = { 'a.jpg': 'a.jpg', 'a.jpg.xmp': 'a.xmp' };
+  const context = await launchBackupCheck(files, files);
+  await context.backups.checkBackup(context.pair);
+  changeDisk(context);
+
+  expect(await context.backups.planRemoval(context.pair)).toMatchObject({ plan: null });
 });
 
 test('removes only the directories that it empties', async () => {

@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import { EVENTS } from '@/core/events';
 import { useAppServices } from '../AppContext';
 import { useRefetchOnEvents, useServiceQuery } from '../useServiceQuery';
@@ -16,8 +16,9 @@ const OUTDATING_EVENTS = [
 /**
  * A check scans both sources, so one that is out of date runs again only while `isEnabled`.
  * `accessErrorCodes` are in the key, so that it also does when a drive leaves or returns.
+ * `lastScan` is the end of the latest scan of either source; a result from another is out of date.
  */
-export function useBackupCheckQuery(pair, { rescans, accessErrorCodes, isEnabled }) {
+export function useBackupCheckQuery(pair, { rescans, accessErrorCodes, lastScan, isEnabled }) {
   const { backups } = useAppServices();
   const queryClient = useQueryClient();
   const invalidateCheck = useCallback(
@@ -25,12 +26,19 @@ export function useBackupCheckQuery(pair, { rescans, accessErrorCodes, isEnabled
     [queryClient],
   );
   useRefetchOnEvents(invalidateCheck, OUTDATING_EVENTS);
-  return useServiceQuery({
+  const query = useServiceQuery({
     queryKey: [...CHECK_KEY, pair, rescans, accessErrorCodes],
     queryFn: ({ signal }) => backups.checkBackup(pair, { rescans, signal }),
     staleTime: Infinity,
     enabled: isEnabled,
   });
+  const isOutdated = query.isSuccess && !query.isFetching && lastScan !== query.data.lastScan;
+  useEffect(() => {
+    if (isOutdated) {
+      invalidateCheck();
+    }
+  }, [invalidateCheck, isOutdated]);
+  return query;
 }
 
 /** Lists the subdirectories from the index, so that a drive that is away can be browsed. */
