@@ -1,9 +1,11 @@
 import path from 'node:path';
 import { buildImages } from '@dev/testing/buildImage';
+import { launchServices } from '@dev/testing/launchServices';
 import { SAMPLE_PHOTOS_DIRECTORY } from '@dev/testing/sampleLibrary';
 import { getTile } from './support/browser';
 import { expect, test } from './support/fixtures';
 import { openInfoSheet, setRadius } from './support/location';
+import { openSource } from './support/sources';
 import { browseVolume } from './support/viewer';
 
 const COAST = { copyOf: path.join(SAMPLE_PHOTOS_DIRECTORY, 'Coast') };
@@ -61,6 +63,27 @@ test('Find nearby says that an image has no location', async ({ page, device, la
   await page.getByRole('button', { name: 'Find nearby' }).click();
 
   await expect(page.getByText('This image has no location')).toBeVisible();
+});
+
+test("Find nearby shows the map once Android's permission is granted", async ({
+  page,
+  device,
+  launchApp,
+}) => {
+  device.state.mediaLocationStatus = 'denied';
+  const { services, addSource } = await launchServices(device);
+  const { volume } = await addSource(COAST);
+  // Without the permission, Android returns the files without their GPS data.
+  await services.database.executeBatch([['UPDATE files SET lat = NULL, lon = NULL', []]]);
+  await launchApp();
+  await openSource(page, volume.name);
+  await openInfoSheet(page, 'harbor-village-dusk.jpg');
+  await page.getByRole('button', { name: 'Find nearby' }).click();
+
+  await page.getByRole('button', { name: 'Allow locations' }).click();
+  await page.getByRole('button', { name: 'Continue' }).click();
+
+  await expect(getTile(page, 'beach-from-above.jpg')).toHaveText('2 km');
 });
 
 test('Show in folder opens the directory of the photo', async ({ page, device, launchApp }) => {
