@@ -47,6 +47,21 @@ async function addFilter(name) {
 const findButton = (name) => screen.findByRole('button', { name });
 
 describe('Text', () => {
+  test('offers the year that a photo was given in the results', async () => {
+    await openSearch();
+    await pressControl('button', /^2021, /);
+    fireEvent(await findButton('red-dog.jpg'), 'longPress');
+    await pressControl('button', 'More');
+    await pressControl('button', 'Change date');
+    await typeText('Year', '1978');
+    await pressControl('button', 'Set date');
+    await screen.findByText('Changed the date of 1 photo.');
+
+    await pressControl('button', 'Back');
+
+    expect(await findButton(/^1978, /)).toBeOnTheScreen();
+  });
+
   test('searches names while AI search is off', async () => {
     await openSearch();
 

@@ -7,7 +7,10 @@ import { useRefetchOnEvents, useServiceQuery } from '../useServiceQuery';
 /** The events after which other files can pass a filter. */
 export const FILTER_EVENTS = [EVENTS.filesChanged, EVENTS.tagsChanged];
 
-/** Lists that refetch on these stay in their order while a scan runs. */
+/**
+ * Lists that refetch on these stay in their order while a scan runs. They also refetch when their
+ * screen `isFocused` again, because a date can have been changed in the results.
+ */
 const VOCABULARY_EVENTS = [
   EVENTS.sourceIndexed,
   EVENTS.sourceRemoved,
@@ -39,21 +42,23 @@ export function useFilterSuggestions(request) {
 }
 
 /** `request` is `{ scope, prompt }`. */
-export function usePromptSuggestions(request) {
+export function usePromptSuggestions(request, isFocused) {
   const { search } = useAppServices();
   return useServiceQuery({
     queryKey: ['promptSuggestions', request],
     queryFn: () => search.getPromptSuggestions(request),
+    enabled: isFocused,
     placeholderData: keepPreviousData,
     refetchOn: VOCABULARY_EVENTS,
   });
 }
 
-export function useSearchOverview(scope) {
+export function useSearchOverview(scope, isFocused) {
   const { search } = useAppServices();
   return useServiceQuery({
     queryKey: ['searchOverview', scope],
     queryFn: () => search.getOverview(scope),
+    enabled: isFocused,
     refetchOn: VOCABULARY_EVENTS,
   });
 }

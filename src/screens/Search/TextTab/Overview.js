@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { AppText, Badge, Chip, Thumbnail, Touchable } from '@/components/atoms';
@@ -97,7 +98,7 @@ export function Overview({ scope, onSelect }) {
   const { t } = useTranslation();
   const { formatError } = useFormatters();
   const { width } = useWindowDimensions();
-  const { data, error } = useSearchOverview(scope);
+  const { data, error } = useSearchOverview(scope, useIsFocused());
 
   if (error) {
     return <AppText color="dangerText">{formatError(error)}</AppText>;

@@ -1,13 +1,18 @@
+import { useIsFocused } from '@react-navigation/native';
 import { View } from 'react-native';
 import { AppText } from '@/components/atoms';
 import { usePromptSuggestions } from '@/store/queries/searchQueries';
 import { useFormatters } from '@/translations/useFormatters';
 import { EntryRow } from './EntryRow';
 
+/** An empty `prompt` shows nothing, but has the vocabulary counted before the first keystroke. */
 export function PromptSuggestions({ scope, prompt, onSelect }) {
   const { formatError } = useFormatters();
-  const { data: suggestions = [], error } = usePromptSuggestions({ scope, prompt });
+  const { data: suggestions = [], error } = usePromptSuggestions({ scope, prompt }, useIsFocused());
 
+  if (prompt === '') {
+    return null;
+  }
   if (error) {
     return <AppText color="dangerText">{formatError(error)}</AppText>;
   }

@@ -123,9 +123,11 @@ function TextTabView({ scope }) {
         </Notice>
       ) : (
         <>
-          {isValid && (
-            <PromptSuggestions scope={scope} prompt={search.prompt} onSelect={selectEntry} />
-          )}
+          <PromptSuggestions
+            scope={scope}
+            prompt={isValid ? search.prompt : ''}
+            onSelect={selectEntry}
+          />
           <AiStatus />
           {embeddings.isEnabled && isValid && wordSearchButton}
           <Overview scope={scope} onSelect={selectEntry} />
