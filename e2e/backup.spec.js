@@ -21,6 +21,30 @@ test('copies what the backup lacks', async ({ page, device, launchApp }) => {
   expect(drive.listFiles()).toEqual(['Trip/b.jpg', 'Trip/b.xmp', 'renamed.jpg']);
 });
 
+test('files what the backup lacks by date', async ({ page, device, launchApp }) => {
+  const { drive } = await launchBackupCheck({ 'IMG_20190714_182241.jpg': 'a.jpg' }, {}, device);
+  await launchApp();
+  await checkBackup(page, 'Phone', 'Drive');
+
+  await page.getByRole('button', { name: 'Copy 1 missing' }).click();
+  await pressDialogButton(page, 'File by date');
+  await pressDialogButton(page, 'Copy');
+
+  await expect(page.getByRole('heading', { name: 'No photo is missing' })).toBeVisible();
+  expect(drive.listFiles()).toEqual(['2019/07/IMG_20190714_182241.jpg']);
+});
+
+test('does not call an emptied backup complete', async ({ page, device, launchApp }) => {
+  const { drive } = await launchBackupCheck(DRIVE_FILES, DRIVE_FILES, device);
+  fs.rmSync(drive.getHostPath('renamed.jpg'));
+  await launchApp();
+
+  await checkBackup(page, 'Phone', 'Drive');
+
+  await expect(page.getByText('Drive looks empty now')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'None missing last time' })).toBeVisible();
+});
+
 test('trashes what is in both, with its emptied directory', async ({ page, device, launchApp }) => {
   const { phone } = await launchBackupCheck(PHONE_FILES, DRIVE_FILES, device);
   await launchApp();

@@ -1,4 +1,6 @@
 import { launchWithLibraries } from '@dev/testing/fileOperations';
+import { matchMethod } from '@dev/testing/indexInspection';
+import { launchBackupCheck } from '@dev/testing/launchBackupCheck';
 import {
   SAMPLE_BACKUP_DIRECTORY,
   SAMPLE_LAPTOP_DIRECTORY,
@@ -43,6 +45,38 @@ test('check a backup', async ({ page, device, launchApp, capture }) => {
   await pressButton(page, 'Laptop, Backup: Studio SSD');
   await page.getByText('Studio SSD is not connected').waitFor();
   await capture('backup-offline');
+});
+
+test('error and loading states', async ({ page, device, launchApp, capture }) => {
+  await launchBackupCheck({ 'a.jpg': 'a.jpg' }, {}, device);
+  await launchApp();
+  const injectQueryFault = (sqlText, effect) => {
+    const matches = ({ parameters: [sql] }) => String(sql).includes(sqlText);
+    device.injectFault({ matches, effect, code: 'DATABASE_ERROR' });
+  };
+  const retryButton = page.getByRole('button', { name: 'Try again' });
+  const backButton = page.getByRole('button', { name: 'Back', exact: true });
+
+  injectQueryFault('childName', 'fail');
+  await openCleanupTool(page, 'Storage');
+  await retryButton.waitFor();
+  await capture('storage-error');
+  await backButton.click();
+  await retryButton.waitFor({ state: 'detached' });
+  injectQueryFault('childName', 'hang');
+  await openCleanupTool(page, 'Storage');
+  await page.getByRole('progressbar').first().waitFor();
+  await capture('storage-loading');
+  await backButton.click();
+
+  injectQueryFault('storedSidecarHashes', 'fail');
+  await checkBackup(page, 'Phone', 'Drive');
+  await retryButton.waitFor();
+  await capture('backup-error');
+  device.injectFault({ matches: matchMethod('listDirectory'), effect: 'hang' });
+  await retryButton.click();
+  await page.getByText(/^Scanning/).waitFor();
+  await capture('backup-loading');
 });
 
 test('storage', async ({ page, device, launchApp, capture }) => {

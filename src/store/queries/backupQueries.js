@@ -16,7 +16,7 @@ const OUTDATING_EVENTS = [
 /**
  * A check scans both sources, so one that is out of date runs again only while `isEnabled`.
  * `accessErrorCodes` are in the key, so that it also does when a drive leaves or returns.
- * `lastScan` is the end of the latest scan of either source; a result from another is out of date.
+ * `lastScan` is the end of the latest scan of either source; a result from an earlier one is renewed.
  */
 export function useBackupCheckQuery(pair, { rescans, accessErrorCodes, lastScan, isEnabled }) {
   const { backups } = useAppServices();
@@ -32,7 +32,7 @@ export function useBackupCheckQuery(pair, { rescans, accessErrorCodes, lastScan,
     staleTime: Infinity,
     enabled: isEnabled,
   });
-  const isOutdated = query.isSuccess && !query.isFetching && lastScan !== query.data.lastScan;
+  const isOutdated = query.isSuccess && !query.isFetching && lastScan > query.data.lastScan;
   useEffect(() => {
     if (isOutdated) {
       invalidateCheck();
