@@ -1,6 +1,6 @@
 import { getParentPath } from '@/core/paths';
 import { buildLocationColumns, toDisplayDate } from './fileRows';
-import { buildDescendantCondition, buildInCondition, buildInsert, buildUpdate } from './sql';
+import { buildDescendantCondition, buildInCondition, buildUpdate } from './sql';
 
 const PAGE_SIZE = 2000;
 
@@ -48,15 +48,29 @@ function buildSidecarColumns(listedFile) {
 
 // A listed file has the fields of a directory entry, its sidecar fields, sourceId and path.
 
-export function buildFileInsert(listedFile) {
-  return buildInsert('files', {
+function buildListedColumns(listedFile) {
+  return {
     ...buildLocationColumns(listedFile),
     ...buildSidecarColumns(listedFile),
     media_type: listedFile.mediaType,
     size_bytes: listedFile.sizeBytes ?? 0,
     mtime: listedFile.mtime,
     display_date: toDisplayDate(listedFile),
-  });
+  };
+}
+
+/**
+ * Inserts one or more files in one statement, because the phone compiles the triggers of table
+ * `files` again for each statement. SQLite's limit of 32,766 parameters allows 1,000 files.
+ */
+export function buildFileInsert(...listedFiles) {
+  const rows = listedFiles.map(buildListedColumns);
+  const columnNames = Object.keys(rows[0]);
+  const placeholders = `(${columnNames.map(() => '?').join(', ')})`;
+  return [
+    `INSERT INTO files (${columnNames.join(', ')}) VALUES ${rows.map(() => placeholders).join(', ')}`,
+    rows.flatMap((row) => columnNames.map((columnName) => row[columnName])),
+  ];
 }
 
 /** Stores the location and sidecars of a row. A changed XMP or Takeout sidecar queues its metadata. */

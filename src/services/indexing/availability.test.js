@@ -15,6 +15,8 @@ import { launchServices } from '@dev/testing/launchServices';
 import { CALL_TIMEOUT_MS } from '@/core/timeouts';
 import { ACCESS_TIMEOUT_MS } from '../sources/createSourceAccess';
 
+const FIRST_MTIME_SEC = Date.UTC(2024, 0, 1) / 1000;
+
 function installFakeTimers() {
   jest.useFakeTimers({ advanceTimers: true, doNotFake: ['setImmediate', 'nextTick'] });
   addCleanup(() => jest.useRealTimers());
@@ -24,7 +26,13 @@ async function indexTaggedSource(fileCount) {
   const app = await launchServices();
   const { services } = app;
   const files = await buildImages(buildFileNames(fileCount, { hasDirectories: true }));
-  const { source, volume } = await app.addSource({ files, kind: 'network' });
+  const volume = app.device.createVolume({ files, kind: 'network' });
+  // Each scan reads the headers of tagged files that share both size and mtime.
+  Object.keys(files).forEach((name, index) => {
+    const mtimeSec = FIRST_MTIME_SEC + index * 10;
+    fs.utimesSync(path.join(volume.directory, name), mtimeSec, mtimeSec);
+  });
+  const source = await app.indexVolume(volume);
   const rowIds = (await getIndexedFiles(services)).map((file) => file.rowId);
   await services.tags.addTag(rowIds, 'Keep');
   return {

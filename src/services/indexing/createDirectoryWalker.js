@@ -46,10 +46,7 @@ function* compareFiles(listedFiles, knownFiles) {
   return differences;
 }
 
-function buildDifferenceStatements({ listedFile, knownFile, isModified, isShifted }) {
-  if (knownFile === null) {
-    return [buildFileInsert(listedFile)];
-  }
+function buildKnownFileStatements({ listedFile, knownFile, isModified, isShifted }) {
   return [
     ...buildFileUpdate(knownFile.rowId, listedFile),
     ...(isModified ? [buildVersionUpdate(knownFile.rowId, listedFile)] : []),
@@ -57,6 +54,7 @@ function buildDifferenceStatements({ listedFile, knownFile, isModified, isShifte
   ];
 }
 
+const isNew = ({ knownFile }) => knownFile === null;
 const getRowIds = (differences) => differences.flatMap(({ knownFile }) => knownFile?.rowId ?? []);
 
 /** Lists a source and stores its new and changed files. It reports missing ones and removes none. */
@@ -115,14 +113,16 @@ export function createDirectoryWalker({
   }
 
   async function storeDifferences(session, differences) {
-    if (differences.some(({ knownFile }) => knownFile === null)) {
+    const newFiles = differences.filter(isNew).map(({ listedFile }) => listedFile);
+    if (newFiles.length > 0) {
       await requireFreeSpace(appStorage);
     }
     const rowIds = getRowIds(differences);
     const modifiedRowIds = getRowIds(differences.filter(({ isModified }) => isModified));
     const staleThumbnailNames = await repository.getThumbnailNames(modifiedRowIds);
     const statements = [
-      ...differences.flatMap(buildDifferenceStatements),
+      ...differences.filter((difference) => !isNew(difference)).flatMap(buildKnownFileStatements),
+      ...(newFiles.length > 0 ? [buildFileInsert(...newFiles)] : []),
       ...buildContentReset(modifiedRowIds),
     ];
     const changedFiles = differences

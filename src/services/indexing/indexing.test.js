@@ -81,7 +81,7 @@ describe('listing', () => {
   });
 
   test('finds a decomposed name by its composed spelling in any letter case', async () => {
-    const { services } = await indexFiles(await buildImages(['Cafe\u0301.jpg', 'Cafe.jpg']));
+    const { services } = await indexFiles(await buildImages(['Cafe\u0301.jpg', 'Cake.jpg']));
     const filterGroups = toFilterGroups([{ ...createFilterRow('name'), text: 'CAF\u00c9' }]);
 
     const { rowIds } = await services.search.runQuery({
@@ -98,6 +98,16 @@ describe('listing', () => {
     const { source } = await indexFiles(await buildImages(['e\u0301.jpg', '\u00e9.jpg']));
 
     expect(source.indexedCount).toBe(2);
+  });
+
+  test('inserts the new files of a directory in one statement', async () => {
+    const { services, addSource } = await launchServices();
+    const executeBatch = jest.spyOn(services.database, 'executeBatch');
+
+    await addSource({ files: await buildImages(['a.jpg', 'b.jpg', 'c.jpg']) });
+
+    const statements = executeBatch.mock.calls.flatMap(([batch]) => batch);
+    expect(statements.filter(([sql]) => sql.startsWith('INSERT INTO files '))).toHaveLength(1);
   });
 
   test('shows new files as pending before any of them is read', async () => {
