@@ -15,8 +15,12 @@ export const IS_TILE = `NOT EXISTS (SELECT 1 FROM pair_members
 export const TILE_FILE_ROW_IDS = `(SELECT files.row_id UNION ALL
   SELECT partner_row_id FROM pair_partners WHERE pair_partners.row_id = files.row_id)`;
 
-/** The highest rating other than 0 of the tile's files, so that no pick counts as unrated; or 0. */
-export const TILE_RATING = `coalesce((SELECT max(nullif(member.effective_rating, 0))
+/**
+ * The highest rating that the user gave a file of the tile, else the highest of the files' own. A
+ * rating of 0 counts last, so that no pick is unrated.
+ */
+export const TILE_RATING = `coalesce((
+  SELECT coalesce(max(nullif(member.user_rating, 0)), max(nullif(member.effective_rating, 0)))
   FROM pair_members AS own CROSS JOIN pair_members AS other USING (tile_row_id)
   CROSS JOIN files AS member ON member.row_id = other.row_id
   WHERE own.row_id = files.row_id), files.effective_rating)`;

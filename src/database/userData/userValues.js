@@ -44,13 +44,14 @@ export function buildLocationQueueDelete() {
 }
 
 export function createUserValueRepository(database) {
-  /** Returns `{ rowId, userRating, userDate, displayDate }`. The date is that of the file's tile. */
+  /** Returns `{ rowId, userRating, userDate, knownDate }`. That is the tile's date, if not an mtime. */
   function getValues(rowIds) {
     const { sql, parameters } = buildInCondition('files.row_id', rowIds);
     return database.query(
       `SELECT files.row_id AS rowId, records.rating AS userRating,
          records.corrected_date AS userDate,
-         (SELECT display_date FROM files AS tiles WHERE tiles.row_id = ${TILE_ROW_ID}) AS displayDate
+         (SELECT coalesce(tiles.corrected_date, tiles.taken_at) FROM files AS tiles
+          WHERE tiles.row_id = ${TILE_ROW_ID}) AS knownDate
        FROM files ${ATTACHED_RECORD_JOIN} WHERE ${sql}`,
       parameters,
     );

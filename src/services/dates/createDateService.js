@@ -16,14 +16,14 @@ export function createDateService({ userData }) {
     return changeDates(rowIds, () => date, options);
   }
 
-  /** Moves the displayed dates by `amount`, as shiftPartialDate takes it. */
+  /** Moves the dates by `amount`, as shiftPartialDate takes it. An undated photo stays undated. */
   async function shiftDate(rowIds, amount, options) {
     if (!Object.values(amount).every(Number.isInteger)) {
       throw new RangeError(`amount must hold integers, received ${JSON.stringify(amount)}`);
     }
-    function getShiftedDate({ displayDate, userDate }) {
-      const date = shiftPartialDate(displayDate, amount) ?? displayDate;
-      return date === displayDate ? userDate : date;
+    function getShiftedDate({ knownDate, userDate }) {
+      const date = shiftPartialDate(knownDate, amount) ?? knownDate;
+      return date === knownDate ? userDate : date;
     }
     return changeDates(rowIds, getShiftedDate, options);
   }

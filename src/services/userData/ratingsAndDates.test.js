@@ -101,12 +101,29 @@ test('a rating covers both files of a pair', async () => {
   expect(await readField('userRating')).toEqual([3, 3]);
 });
 
+test("the user's rating outranks the own rating of a file that joins the pair", async () => {
+  const { database, ratings, source, rowIds, readField } = await launchWithRows([PAIR[0]]);
+  await ratings.setRating(rowIds, 2);
+
+  await insertFiles(database, source.id, [{ ...PAIR[1], rating: 5 }]);
+
+  expect(await readField('tileRating')).toEqual([2]);
+});
+
 test('a shift moves both files of a pair once', async () => {
   const { dates, rowIds, readField } = await launchWithRows(PAIR);
 
   await dates.shiftDate(rowIds, { hours: 6 });
 
   expect(await readField('displayDate')).toEqual(Array(2).fill('2021-03-06T00:22:41'));
+});
+
+test('a shift does not turn an mtime into a date', async () => {
+  const { dates, rowIds, readField } = await launchWithRows([{ path: 'a.jpg', mtime: 1e12 }]);
+
+  await dates.shiftDate(rowIds, { hours: 6 });
+
+  expect(await readField('correctedDate')).toEqual([null]);
 });
 
 test('a file that joins a pair shows its corrected date', async () => {
