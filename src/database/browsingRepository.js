@@ -1,3 +1,4 @@
+import { foldText } from '@/core/text';
 import { buildPairCondition, TILE_FILE_ROW_IDS, TILE_RATING } from './pairs';
 import {
   buildRatedFileCondition,
@@ -15,6 +16,13 @@ const LARGE_SCOPE_FILE_COUNT = 1000;
 
 export function coversWholeSources(scope) {
   return (scope.type === 'all' || scope.type === 'source') && !scope.rating;
+}
+
+/** Returns a select with about one row for each file of `scope`. For a tag, it needs no join. */
+function buildEstimateSelect(scope) {
+  return scope.type === 'tag'
+    ? { sql: 'SELECT 1 FROM record_tags WHERE folded_tag = ?', parameters: [foldText(scope.tag)] }
+    : buildRowIdSelect(scope);
 }
 
 export function createBrowsingRepository(database) {
@@ -52,7 +60,7 @@ export function createBrowsingRepository(database) {
     if (scope.type === 'rows') {
       return scope.rowIds.length > LARGE_SCOPE_FILE_COUNT;
     }
-    const selects = [buildRowIdSelect(scope)];
+    const selects = [buildEstimateSelect(scope)];
     if (hasOnlyRatedTiles(scope)) {
       const { sql, parameters } = buildRatedFileCondition(scope.rating);
       selects.push({ sql: `SELECT 1 FROM files WHERE ${sql}`, parameters });
