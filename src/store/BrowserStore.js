@@ -133,14 +133,14 @@ export class BrowserStore {
   /** Loads the list and keeps it current until the returned function is called. */
   start() {
     const handlers = Object.entries({
-      filesChanged: ({ sourceId, isStructural }) =>
+      [EVENTS.filesChanged]: ({ sourceId, isStructural }) =>
         isStructural && this.includesSource(sourceId) && this.requestRefresh(),
-      tagsChanged: () =>
+      [EVENTS.tagsChanged]: () =>
         (this.sort.key === 'tag' || this.scope.type === 'tag') && this.requestRefresh(),
-      sourceIndexed: ({ sourceId }) =>
+      [EVENTS.sourceIndexed]: ({ sourceId }) =>
         this.layout && this.includesSource(sourceId) && this.requestRefresh(),
-      sourceRemoved: () => this.requestRefresh(),
-      indexCleared: () => this.requestRefresh(),
+      [EVENTS.sourceRemoved]: () => this.requestRefresh(),
+      [EVENTS.indexCleared]: () => this.requestRefresh(),
     });
     handlers.forEach(([eventName, handler]) => this.services.events.on(eventName, handler));
     const stopReaction = reaction(
