@@ -108,20 +108,23 @@ export function TagEditorSheet({ rowIds, onClose }) {
       title={query.isSuccess ? t('tags:editor.title', { count: photoCount }) : t('tags:title')}
       onDismiss={() => saveOnDismiss().catch(showError).then(onClose)}
     >
-      <TextField
-        label={t('tags:editor.input')}
-        placeholder={t('tags:editor.input')}
-        icon="tag-outline"
-        value={text}
-        maxLength={MAX_TAG_LENGTH}
-        autoCapitalize="none"
-        autoCorrect={false}
-        returnKeyType="done"
-        submitBehavior="submit"
-        onChangeText={setText}
-        onSubmitEditing={submitText}
-        onClear={() => setText('')}
-      />
+      {/* What typed text means depends on the existing tags, so the field waits for them. */}
+      {!query.isPending && (
+        <TextField
+          label={t('tags:editor.input')}
+          placeholder={t('tags:editor.input')}
+          icon="tag-outline"
+          value={text}
+          maxLength={MAX_TAG_LENGTH}
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="done"
+          submitBehavior="submit"
+          onChangeText={setText}
+          onSubmitEditing={submitText}
+          onClear={() => setText('')}
+        />
+      )}
       {query.isPending && <LoadingState />}
       {query.isError && <ErrorState error={query.error} onRetry={query.refetch} />}
       {query.isSuccess && (
