@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, SegmentedControl } from '@/components/atoms';
-import { useDebouncedValue } from '@/components/hooks/useDebouncedValue';
+import { useDebouncedValue } from '@/components/hooks';
 import { ListRow, Section, Sheet } from '@/components/molecules';
 import { getParentPath } from '@/core/paths';
 import { SOURCE_KIND_ICONS } from '@/screens/sourceKindIcons';

@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Button } from '@/components/atoms';
-import { useDebouncedValue } from '@/components/hooks/useDebouncedValue';
+import { useDebouncedValue } from '@/components/hooks';
 import { Notice } from '@/components/molecules';
 import { parseRow } from '@/services/search/filterRows';
 import { useAppStores } from '@/store/AppContext';
