@@ -1,3 +1,4 @@
+const fs = require('node:fs');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const prettierConfig = require('eslint-config-prettier/flat');
@@ -12,6 +13,29 @@ const LAYERS = [
   ['services'],
   ['database', 'formats', 'algorithms'],
   ['core'],
+];
+
+/**
+ * The screen directories that others import. Each may import only those that follow it, and any
+ * other directory only these, so that no import cycle can form.
+ */
+const SHARED_SCREENS = [
+  'Settings',
+  'DuplicateReview',
+  'Duplicates',
+  'Storage',
+  'BackupCheck',
+  'Search',
+  'Sources',
+  'Sidecars',
+  'Transfer',
+  'FileActions',
+  'Dates',
+  'Favorites',
+  'Ratings',
+  'Sharing',
+  'Tags',
+  'LocationAccess',
 ];
 
 const NATIVE_IO_LIBRARIES = [
@@ -40,6 +64,33 @@ const layerZones = LAYERS.slice(1).map((layerNames, previousIndex) => ({
   from: toSourcePaths(LAYERS.slice(0, previousIndex + 1).flat()),
 }));
 
+const screenNames = fs
+  .readdirSync(`${__dirname}/src/screens`)
+  .filter((name) => !name.includes('.'));
+
+const screenZones = screenNames.map((screenName) => {
+  const allowedNames = [
+    screenName,
+    ...SHARED_SCREENS.slice(SHARED_SCREENS.indexOf(screenName) + 1),
+  ];
+  return {
+    target: `./src/screens/${screenName}`,
+    from: screenNames
+      .filter((name) => !allowedNames.includes(name))
+      .map((name) => `./src/screens/${name}`),
+  };
+});
+
+const QUERY_MESSAGE = 'Declare the query in src/store/queries.';
+const QUERY_IMPORTS = [
+  {
+    name: '@tanstack/react-query',
+    importNames: ['useQuery', 'useInfiniteQuery'],
+    message: QUERY_MESSAGE,
+  },
+  { name: '@/store/useServiceQuery', message: QUERY_MESSAGE },
+];
+
 module.exports = defineConfig([
   globalIgnores(['android', 'ios', '.output', '**/.expo']),
   expoConfig,
@@ -63,6 +114,7 @@ module.exports = defineConfig([
         {
           zones: [
             ...layerZones,
+            ...screenZones,
             { target: ['./src', './index.js'], from: './dev' },
             {
               target: [...toSourcePaths([...LAYERS.flat(), 'theme', 'translations', 'App.js'])],
@@ -77,6 +129,12 @@ module.exports = defineConfig([
     files: ['src/**'],
     ignores: ['src/adapters/**'],
     rules: { 'no-restricted-imports': ['error', { paths: NATIVE_IO_LIBRARIES }] },
+  },
+  {
+    files: ['src/screens/**', 'src/components/**'],
+    rules: {
+      'no-restricted-imports': ['error', { paths: [...NATIVE_IO_LIBRARIES, ...QUERY_IMPORTS] }],
+    },
   },
   {
     files: ['*.config.js', 'benchmarks/**', 'dev/**', 'e2e/**', '**/*.test.js'],

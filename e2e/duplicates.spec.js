@@ -64,14 +64,14 @@ test('acceptance 5: deletes the marked file from disk and from the Browser', asy
   const volume = await findByteCopy({ page, device, launchApp });
 
   await clickButton(page, 'Delete marked');
-  await expect(page.getByRole('heading', { name: 'Delete 1 file?' })).toBeVisible();
+  await page.getByRole('heading', { name: 'Delete 1 file?' }).waitFor();
   await clickButton(page, 'Delete permanently');
-
-  await expect(page.getByRole('heading', { name: 'All clear' })).toBeVisible();
-  expect(listFiles(volume.directory)).toEqual(['a.jpg']);
+  await page.getByRole('heading', { name: 'All clear' }).waitFor();
   await clickButton(page, 'Back');
   await page.getByRole('tab', { name: 'Sources' }).click();
   await openSource(page, 'Photos');
+
+  expect(listFiles(volume.directory)).toEqual(['a.jpg']);
   await expect(getTile(page, 'a.jpg')).toBeVisible();
   await expect(getTile(page, 'copy.jpg')).toHaveCount(0);
 });

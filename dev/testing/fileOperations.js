@@ -70,11 +70,11 @@ export async function launchWithLibraries(existingDevice) {
 
 /** Returns what Delete marked and Move marked pass for `file`, a duplicate of `keptFile`. */
 export function toDuplicate(file, keptFile) {
-  const toVersion = ({ rowId, sizeBytes, providerMtime, hash }) => ({
+  const toVerifiedFile = ({ rowId, sizeBytes, providerMtime, hash }) => ({
     rowId,
     sizeBytes,
     mtime: providerMtime,
     hash,
   });
-  return { ...toVersion(file), kept: toVersion(keptFile) };
+  return { ...toVerifiedFile(file), kept: toVerifiedFile(keptFile) };
 }

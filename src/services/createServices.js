@@ -30,41 +30,235 @@ import { createTrashCatalog } from './trash/createTrashCatalog';
 import { createTrashService } from './trash/createTrashService';
 import { createUserDataService } from './userData/createUserDataService';
 
-/**
- * Builds the services from the adapters. Each factory takes what it needs from the ports and from
- * the services above it; news travels the other way as events (docs/architecture.md).
- */
+/** Builds the services from the adapters. Each gets the ports and earlier services that it uses. */
 export function createServices(adapters) {
-  const services = { ...adapters, events: createEventBus(), scheduler: createScheduler() };
-  services.database = reportDamage(services);
-  services.errorLog = createErrorLog(services);
-  services.files = createFileRepository(services.database);
-  services.settings = createSettingsService(services);
-  services.thumbnails = createThumbnailService(services);
-  services.sources = createSourceService(services);
-  services.previews = createPreviewService(services);
-  services.userData = createUserDataService(services);
-  services.tags = createTagService(services);
-  services.ratings = createRatingService(services);
-  services.dates = createDateService(services);
-  services.favorites = createFavoriteService(services);
-  services.sharing = createSharingService(services);
-  services.indexing = createIndexingService(services);
-  services.embeddings = createEmbeddingIndexService(services);
-  services.browsing = createBrowsingService(services);
-  services.layouts = createLayoutService(services);
-  services.trashCatalog = createTrashCatalog(services);
-  services.fileOperations = createFileOperationService(services);
-  services.trash = createTrashService(services);
-  services.duplicates = createDuplicateService(services);
-  services.storage = createStorageService(services);
-  services.backups = createBackupService(services);
-  services.sidecars = createSidecarService(services);
-  services.transfer = createTransferService(services);
-  services.location = createLocationService(services);
-  services.search = createSearchService(services);
-  services.maintenance = createMaintenanceService(services);
-  return services;
+  const {
+    appStorage,
+    clipboard,
+    display,
+    embeddingService,
+    fileSystem,
+    hasher,
+    imageProcessor,
+    keyValueStorage,
+    permissions,
+    shareSheet,
+  } = adapters;
+  const events = createEventBus();
+  const scheduler = createScheduler();
+  const database = reportDamage({ database: adapters.database, events });
+  const errorLog = createErrorLog({ keyValueStorage });
+  const files = createFileRepository(database);
+  const settings = createSettingsService({ events, keyValueStorage });
+  const thumbnails = createThumbnailService({ appStorage });
+  const sources = createSourceService({
+    database,
+    events,
+    fileSystem,
+    permissions,
+    scheduler,
+    thumbnails,
+  });
+  const previews = createPreviewService({
+    appStorage,
+    fileSystem,
+    hasher,
+    imageProcessor,
+    keyValueStorage,
+    scheduler,
+    sources,
+  });
+  const userData = createUserDataService({ database, events, files, keyValueStorage, scheduler });
+  const tags = createTagService({ database, events, files, settings });
+  const ratings = createRatingService({ database, files, userData });
+  const dates = createDateService({ userData });
+  const favorites = createFavoriteService({ files, sources, userData });
+  const sharing = createSharingService({
+    appStorage,
+    files,
+    fileSystem,
+    permissions,
+    previews,
+    shareSheet,
+    sources,
+  });
+  const indexing = createIndexingService({
+    appStorage,
+    database,
+    display,
+    events,
+    files,
+    fileSystem,
+    hasher,
+    imageProcessor,
+    previews,
+    scheduler,
+    sources,
+    thumbnails,
+    userData,
+  });
+  const embeddings = createEmbeddingIndexService({
+    appStorage,
+    database,
+    embeddingService,
+    events,
+    imageProcessor,
+    keyValueStorage,
+    scheduler,
+    settings,
+    thumbnails,
+  });
+  const browsing = createBrowsingService({ database, events, files, scheduler, sources });
+  const layouts = createLayoutService({ database, embeddings, scheduler });
+  const trashCatalog = createTrashCatalog({
+    appStorage,
+    database,
+    events,
+    files,
+    hasher,
+    scheduler,
+    thumbnails,
+    userData,
+  });
+  const fileOperations = createFileOperationService({
+    appStorage,
+    database,
+    display,
+    events,
+    files,
+    fileSystem,
+    indexing,
+    scheduler,
+    sources,
+    thumbnails,
+    trashCatalog,
+    userData,
+  });
+  const trash = createTrashService({
+    appStorage,
+    database,
+    events,
+    fileOperations,
+    files,
+    fileSystem,
+    hasher,
+    imageProcessor,
+    previews,
+    scheduler,
+    sources,
+    trashCatalog,
+    userData,
+  });
+  const duplicates = createDuplicateService({
+    appStorage,
+    database,
+    embeddings,
+    events,
+    fileSystem,
+    imageProcessor,
+    indexing,
+    scheduler,
+    sharing,
+    sources,
+  });
+  const storage = createStorageService({ database, sources });
+  const backups = createBackupService({
+    database,
+    fileOperations,
+    files,
+    fileSystem,
+    indexing,
+    scheduler,
+    settings,
+    sources,
+    storage,
+  });
+  const sidecars = createSidecarService({
+    database,
+    events,
+    fileOperations,
+    fileSystem,
+    hasher,
+    scheduler,
+    sources,
+    userData,
+  });
+  const transfer = createTransferService({
+    appStorage,
+    database,
+    duplicates,
+    events,
+    files,
+    fileSystem,
+    hasher,
+    indexing,
+    scheduler,
+    sharing,
+    sources,
+    userData,
+  });
+  const location = createLocationService({ appStorage, database, scheduler });
+  const search = createSearchService({
+    appStorage,
+    clipboard,
+    database,
+    embeddings,
+    events,
+    fileSystem,
+    imageProcessor,
+    indexing,
+    location,
+    scheduler,
+    sources,
+    thumbnails,
+  });
+  const maintenance = createMaintenanceService({
+    database,
+    events,
+    favorites,
+    fileOperations,
+    previews,
+    search,
+    sharing,
+    sources,
+    thumbnails,
+    trash,
+    userData,
+  });
+
+  return {
+    ...adapters,
+    events,
+    scheduler,
+    database,
+    errorLog,
+    files,
+    settings,
+    thumbnails,
+    sources,
+    previews,
+    userData,
+    tags,
+    ratings,
+    dates,
+    favorites,
+    sharing,
+    indexing,
+    embeddings,
+    browsing,
+    layouts,
+    trashCatalog,
+    fileOperations,
+    trash,
+    duplicates,
+    storage,
+    backups,
+    sidecars,
+    transfer,
+    location,
+    search,
+    maintenance,
+  };
 }
 
 /** Loads stored state and starts background work. It does not wait for any source. */

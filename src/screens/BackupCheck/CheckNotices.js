@@ -4,7 +4,7 @@ import { Button } from '@/components/atoms';
 import { useToast } from '@/components/hooks';
 import { Notice } from '@/components/molecules';
 import { toWallClock } from '@/core/wallClock';
-import { useLocationAccess } from '@/screens/Sources/useLocationAccess';
+import { useLocationAccess } from '@/screens/LocationAccess/useLocationAccess';
 import { useAppStores } from '@/store/AppContext';
 import { useFormatters } from '@/translations/useFormatters';
 import { useLocationNames } from './useLocationNames';

@@ -39,7 +39,7 @@ function RatingChipsView({ browser }) {
   const { formatNumber } = useFormatters();
   const formatRange = useFormatRatingRange();
 
-  function describeRange(range) {
+  function getChipTexts(range) {
     const countText = formatNumber(countTiles(browser.ratingCounts, range));
     const name = formatRange(range);
     const label = `${name}, ${countText}`;
@@ -76,7 +76,7 @@ function RatingChipsView({ browser }) {
       contentContainerStyle={styles.chips}
     >
       {renderChip(null, { title: t('browser:ratings.all') })}
-      {listRanges(browser).map((range) => renderChip(range, describeRange(range)))}
+      {listRanges(browser).map((range) => renderChip(range, getChipTexts(range)))}
     </ScrollView>
   );
 }

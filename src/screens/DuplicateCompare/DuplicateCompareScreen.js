@@ -32,7 +32,7 @@ function Comparison({ group, initialRowId, onBack }) {
   const hasPages = otherMembers.length > 1;
   const position = { position: index + 1, total: otherMembers.length };
 
-  function describeFile(file) {
+  function getPaneDetails(file) {
     const texts = formatMember({
       member: file.rowId === member.rowId ? member : firstMember,
       file,
@@ -89,7 +89,7 @@ function Comparison({ group, initialRowId, onBack }) {
 
   return (
     <ScreenLayout header={header} footer={footer}>
-      <ComparePanes rowIds={[firstMember.rowId, member.rowId]} describeFile={describeFile} />
+      <ComparePanes rowIds={[firstMember.rowId, member.rowId]} getPaneDetails={getPaneDetails} />
     </ScreenLayout>
   );
 }

@@ -4,7 +4,7 @@ import { ConfirmDialog, MenuSheet } from '@/components/molecules';
 import { CodedError } from '@/core/errors';
 import { useFormatLocation } from '@/screens/Duplicates/useFormatLocation';
 import { useFileActions } from '@/screens/FileActions/useFileActions';
-import { useLocationAccess } from '@/screens/Sources/useLocationAccess';
+import { useLocationAccess } from '@/screens/LocationAccess/useLocationAccess';
 import { useAppServices, useAppStores } from '@/store/AppContext';
 import { DeletionDetails } from './DeletionDetails';
 

@@ -55,7 +55,7 @@ function StarsTitle({ minimum }) {
 export function RatedSets({ ratedSets, onOpenScope }) {
   const { t } = useTranslation();
 
-  function describeSet({ minimum }) {
+  function getSetTitles({ minimum }) {
     if (minimum === REJECTED_RATING) {
       const name = t('ratings:rejected');
       return { name, title: <CoverTitle>{name}</CoverTitle> };
@@ -65,7 +65,7 @@ export function RatedSets({ ratedSets, onOpenScope }) {
   }
 
   const sets = ratedSets.map((set) => {
-    const { name, title } = describeSet(set.scope.rating);
+    const { name, title } = getSetTitles(set.scope.rating);
     const label = `${name}, ${t('tags:photoCount', { count: set.photoCount })}`;
     return { ...set, key: name, label, title };
   });

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useOverlays, useProgressDialog, useToast } from '@/components/hooks';
-import { useLocationAccess } from '@/screens/Sources/useLocationAccess';
+import { useLocationAccess } from '@/screens/LocationAccess/useLocationAccess';
 import { canUndoOperation } from '@/services/fileOperations/operationRecords';
 import { copiesPhoto } from '@/services/fileOperations/planning/plans';
 import { useAppServices } from '@/store/AppContext';

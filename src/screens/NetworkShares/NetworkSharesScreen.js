@@ -6,10 +6,8 @@ import { EmptyState, ListRow, LoadingState, ScreenHeader } from '@/components/mo
 import { ScreenLayout, ScrollBody } from '@/components/templates';
 import { useAddSource } from '@/screens/Sources/useAddSource';
 import { useAppServices } from '@/store/AppContext';
-import { useServiceQuery } from '@/store/useServiceQuery';
+import { useNetworkServers } from '@/store/queries/sourceQueries';
 import { ConnectSheet } from './ConnectSheet';
-
-const SEARCH_DURATION_MS = 4000;
 
 function SearchResult({ query, onConnect }) {
   const { t } = useTranslation();
@@ -73,13 +71,9 @@ function SearchResult({ query, onConnect }) {
 
 export function NetworkSharesScreen({ navigation }) {
   const { t } = useTranslation();
-  const { shareDiscovery } = useAppServices();
   const { showOverlay } = useOverlays();
   const addSource = useAddSource();
-  const query = useServiceQuery({
-    queryKey: ['networkServers'],
-    queryFn: () => shareDiscovery.findServers(SEARCH_DURATION_MS),
-  });
+  const query = useNetworkServers();
 
   async function connectToServer(server) {
     if ((await showOverlay(ConnectSheet, { server })) && (await addSource())) {

@@ -11,8 +11,8 @@ import { useFile } from '@/store/useFile';
 import { useFormatters } from '@/translations/useFormatters';
 import { styles } from './styles';
 
-/** Returns `describeFile` for ComparePanes: what differs between two frames, and their ratings. */
-function useDescribeFile() {
+/** Returns `getPaneDetails` for ComparePanes: what differs between two frames, and their ratings. */
+function usePaneDetails() {
   const { formatBytes, formatDate } = useFormatters();
   const { rateFile } = useRatingActions();
 
@@ -42,7 +42,7 @@ export function PhotoCompareScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { rowIds, otherRowIds = [] } = route.params;
   const [secondRowId, setSecondRowId] = useState(rowIds[1]);
-  const describeFile = useDescribeFile();
+  const getPaneDetails = usePaneDetails();
   const isMissing = [useFile(rowIds[0]), useFile(secondRowId)].includes(null);
   const hasPages = otherRowIds.length > 1;
 
@@ -77,7 +77,7 @@ export function PhotoCompareScreen({ navigation, route }) {
           <Button variant="primary" title={t('common:done')} onPress={navigation.goBack} />
         </EmptyState>
       ) : (
-        <ComparePanes rowIds={[rowIds[0], secondRowId]} describeFile={describeFile} />
+        <ComparePanes rowIds={[rowIds[0], secondRowId]} getPaneDetails={getPaneDetails} />
       )}
     </ScreenLayout>
   );

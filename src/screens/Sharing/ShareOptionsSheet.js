@@ -7,7 +7,7 @@ import { estimateSharedBytes, REDUCED_SIZE } from '@/services/sharing/sizes';
 import { useFormatters } from '@/translations/useFormatters';
 import { styles } from './styles';
 
-function describeLocations(t, { files, presentCount, possibleCount }) {
+function formatLocationCount(t, { files, presentCount, possibleCount }) {
   const status = possibleCount > 0 ? 'possible' : 'present';
   return files.length === 1
     ? t(`sharing:single.${status}`)
@@ -44,7 +44,7 @@ export function ShareOptionsSheet({ inspection, onClose }) {
           aria-checked={removesLocation}
           icon={removesLocation ? 'map-marker-off-outline' : 'map-marker-outline'}
           title={t('sharing:removeLocation')}
-          subtitle={describeLocations(t, inspection)}
+          subtitle={formatLocationCount(t, inspection)}
           trailing={<Toggle isOn={removesLocation} />}
           onPress={() => setRemovesLocation(!removesLocation)}
         />

@@ -17,7 +17,7 @@ import {
   countRenderedFiles,
   countUnfinishedFiles,
   countUnreadableItems,
-  describeProgress,
+  computeProgress,
   LISTING_PROGRESS,
 } from '@/services/indexing/progress';
 import { useFormatters } from '@/translations/useFormatters';
@@ -130,7 +130,7 @@ function SourceCardView({ source }) {
         <IndexProgress progress={source.progress ?? LISTING_PROGRESS} />
       )}
       {state.name === 'paused' && countUnfinishedFiles(source) > 0 && (
-        <IndexProgress progress={describeProgress(source)} />
+        <IndexProgress progress={computeProgress(source)} />
       )}
       {source.lastScan === null && <ExpectedIndexSize source={source} />}
       {state.hasCardAction && (

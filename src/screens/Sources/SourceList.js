@@ -7,11 +7,11 @@ import { Button } from '@/components/atoms';
 import { useToast } from '@/components/hooks';
 import { ListRow, Notice } from '@/components/molecules';
 import { ScrollBody } from '@/components/templates';
+import { useLocationAccess } from '@/screens/LocationAccess/useLocationAccess';
 import { useAppStores } from '@/store/AppContext';
 import { useTheme } from '@/theme';
 import { SourceCard } from './SourceCard';
 import { useStyles } from './styles';
-import { useLocationAccess } from './useLocationAccess';
 
 function LocationNotice() {
   const { t } = useTranslation();

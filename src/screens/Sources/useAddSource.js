@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useOverlays, useProgressDialog, useToast } from '@/components/hooks';
 import { ConfirmDialog, MenuSheet } from '@/components/molecules';
+import { useLocationAccess } from '@/screens/LocationAccess/useLocationAccess';
 import { useAppServices } from '@/store/AppContext';
-import { useLocationAccess } from './useLocationAccess';
 
 /** Returns `addSource()`: the picker and its follow-up questions. Resolves true once added. */
 export function useAddSource() {

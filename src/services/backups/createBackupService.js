@@ -95,7 +95,7 @@ export function createBackupService({
   }
 
   /** Counts what `directory` holds beside its indexed files and their sidecars. */
-  async function describeGaps(directory) {
+  async function countGaps(directory) {
     const { fileCount, sidecarCount } = await storage.getUnindexedFiles(directory);
     const { unreadablePaths } = sources.getSource(directory.sourceId);
     const overlaps = (path) =>
@@ -132,7 +132,7 @@ export function createBackupService({
       .map(({ id, lastScan, errorCode }) => ({ sourceId: id, lastScan, errorCode }));
     return {
       ...summaries,
-      ...(await describeGaps(pair.directory)),
+      ...(await countGaps(pair.directory)),
       fileCount: missing.length + backedUp.length + unchecked.length,
       backupFileCount,
       sidecarOnlyCount: missing.filter((file) => file.backupFile).length,

@@ -12,7 +12,7 @@ const DIRECTORY_REMOVAL = {
 };
 
 const getRowId = ({ rowId }) => rowId;
-const toVersion = ({ rowId, sizeBytes, mtime, hash }) => ({ rowId, sizeBytes, mtime, hash });
+const toVerifiedFile = ({ rowId, sizeBytes, mtime, hash }) => ({ rowId, sizeBytes, mtime, hash });
 
 /** An item with `kept.rowId` runs only while it is marked in the duplicate review. */
 function removeMarkCondition({ kept, ...item }) {
@@ -33,7 +33,11 @@ export function createRemovalPlanner({ compareFiles, createDisk, fileOperations,
       const groupFiles = members.flatMap((member) => filesByRowId.get(member.rowId) ?? []);
       const companionRowIds = groupFiles.map(getRowId);
       for (const file of groupFiles) {
-        duplicates.push({ ...toVersion(file), kept: toVersion(file.backupFile), companionRowIds });
+        duplicates.push({
+          ...toVerifiedFile(file),
+          kept: toVerifiedFile(file.backupFile),
+          companionRowIds,
+        });
       }
     });
     return duplicates;

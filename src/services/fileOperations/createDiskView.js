@@ -10,7 +10,7 @@ const TEXT_CACHE_NAME = 'sidecar.xmp';
 
 const getEntryTimeout = (entry) => getTransferTimeout(entry.sizeBytes ?? UNKNOWN_SIZE_BYTES);
 
-export const toVersion = ({ sizeBytes, mtime }) => ({ sizeBytes, mtime });
+export const toSizeAndMtime = ({ sizeBytes, mtime }) => ({ sizeBytes, mtime });
 
 /** A size or mtime that either side lacks is no evidence of a change. */
 export function isSameVersion(version, otherVersion) {
@@ -134,7 +134,7 @@ export function createDiskView(
     const node = await requireNode(location);
     if (!isHashCurrent(node.hashed, entry)) {
       const hash = await callWithTimeout(fileSystem.hashFile(entry.uri), getEntryTimeout(entry));
-      node.hashed = { ...toVersion(entry), hash };
+      node.hashed = { ...toSizeAndMtime(entry), hash };
     }
     return node.hashed.hash;
   }

@@ -12,12 +12,12 @@ import { createItemRunner } from './execution/createItemRunner';
 import { getStagedOriginalName, mayStageOriginal } from './execution/stagingNames';
 import { createHistoryPlanner } from './history/createHistoryPlanner';
 import { createPathFollower } from './history/createPathFollower';
-import { describeEmptiedDirectories } from './history/emptiedDirectories';
+import { findEmptiedDirectories } from './history/emptiedDirectories';
 import { hasFailed } from './items';
 import { getSibling } from './locations';
 import { listFileResults } from './operationRecords';
 import { createPlanners } from './planning/createPlanners';
-import { describeTransfer } from './planning/describeTransfer';
+import { buildTransferPreview } from './planning/buildTransferPreview';
 
 const RECENT_OPERATION_COUNT = 50;
 
@@ -61,10 +61,10 @@ export function createFileOperationService({
     sources,
   });
   const { hasFilesBelow } = createRelocationRepository(database);
-  const describeEmptied = (items) =>
-    describeEmptiedDirectories({ disk: openDisk(), hasFilesBelow, scheduler }, items);
+  const findEmptied = (items) =>
+    findEmptiedDirectories({ disk: openDisk(), hasFilesBelow, scheduler }, items);
   const queue = createOperationQueue({
-    describeEmptied,
+    findEmptied,
     display,
     events,
     repository,
@@ -139,7 +139,7 @@ export function createFileOperationService({
   return {
     start,
     ...requestPlanners,
-    describeTransfer: (plan) => describeTransfer(scheduler, plan),
+    buildTransferPreview: (plan) => buildTransferPreview(scheduler, plan),
     ...createDestinationBrowser({
       files,
       getRecentOperations,

@@ -32,7 +32,7 @@ function findStaleLocations({ action, from, to, kept, rowId, contents, state, er
 
 /** Runs stored operations one at a time, and recovers those that were interrupted. */
 export function createOperationQueue({
-  describeEmptied,
+  findEmptied,
   display,
   events,
   repository,
@@ -99,7 +99,7 @@ export function createOperationQueue({
     if (kind !== 'move' || undoneId !== null) {
       return [];
     }
-    const [outcome] = await Promise.allSettled([describeEmptied(items)]);
+    const [outcome] = await Promise.allSettled([findEmptied(items)]);
     return outcome.value ?? [];
   }
 

@@ -147,7 +147,7 @@ describe('directories and names', () => {
       '1978/old.xmp': dump['scan.xmp'],
     });
 
-    expect(await operations.describeTransfer(await planFiling('move'))).toEqual({
+    expect(await operations.buildTransferPreview(await planFiling('move'))).toEqual({
       examplePaths: ['2019/07/a.jpg', '2019/08/b (2).jpg'],
       conflictPath: '2019/08/b (2).jpg',
       conflictCount: 1,

@@ -16,7 +16,7 @@ import { toFileId } from '@/core/fileIdentity';
  * @property {boolean} [isDirectory]
  * @property {number|null} [rowId] The index row of `from`.
  * @property {object} [expected] `{ sizeBytes, mtime, hash, sidecarVersions }` that `from` must have.
- * @property {object} [contents] The totals of describeTree that a directory must have.
+ * @property {object} [contents] The totals of sumTree that a directory must have.
  * @property {object} [kept] The file that makes `from` redundant: `{ rowId, location, expected }`
  *   for a duplicate, or `{ location, isCopy, isOriginal }` for a file that must have equal bytes.
  * @property {number} [groupIndex] Adjacent items with one value are all checked before any runs.

@@ -40,7 +40,7 @@ function measureRemainingWork(source) {
  * steps, so it does not start again with each. `source.outdatedCount` is optional: the indexed
  * files that wait for the upgrade step, which is all of their remaining work.
  */
-export function describeProgress(source) {
+export function computeProgress(source) {
   const [stepName, remainingCount] = [
     ['metadata', source.pendingCount],
     ['thumbnail', source.unrenderedCount],
@@ -69,7 +69,7 @@ export function createProgressEstimator() {
     previous = { time, remainingWork };
     const hasRate = measuredMs >= MIN_MEASURED_MS && measuredWork > 0;
     return {
-      ...describeProgress(source),
+      ...computeProgress(source),
       remainingMs: hasRate ? Math.round((remainingWork * measuredMs) / measuredWork) : null,
     };
   };

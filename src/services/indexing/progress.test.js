@@ -1,4 +1,4 @@
-import { createProgressEstimator, describeProgress } from './progress';
+import { createProgressEstimator, computeProgress } from './progress';
 
 function buildCounts(counts) {
   const emptyCounts = { pendingCount: 0, unrenderedCount: 0, indexedCount: 0, failedCount: 0 };
@@ -10,7 +10,7 @@ test.each([
   [{ unrenderedCount: 40 }, 'thumbnail', 60],
   [{ indexedCount: 10, failedCount: 5 }, 'hash', 15],
 ])('counts %j are at step %s with %d files past it', (counts, stepName, completedCount) => {
-  expect(describeProgress(buildCounts(counts))).toMatchObject({ stepName, completedCount });
+  expect(computeProgress(buildCounts(counts))).toMatchObject({ stepName, completedCount });
 });
 
 test.each([
@@ -20,7 +20,7 @@ test.each([
   [{}, 0.7],
   [{ indexedCount: 95, failedCount: 5 }, 1],
 ])('counts %j are the fraction %d of the whole scan', (counts, fraction) => {
-  expect(describeProgress(buildCounts(counts)).fraction).toBeCloseTo(fraction);
+  expect(computeProgress(buildCounts(counts)).fraction).toBeCloseTo(fraction);
 });
 
 test('gives no remaining time before a rate has been measured', () => {

@@ -4,7 +4,7 @@ import { getBaseName } from '@/core/paths';
 import { forEachInSlices } from '@/core/slices';
 import { foldText } from '@/core/text';
 import { isTrashPath } from '@/core/trashPaths';
-import { describeTree } from '@/services/fileOperations/describeTree';
+import { sumTree } from '@/services/fileOperations/sumTree';
 import { getChild, getParent } from '@/services/fileOperations/locations';
 import { getNumberedNames, groupTrashedNames } from './groupTrashedNames';
 import { toTrashLocation } from './trashLocations';
@@ -130,7 +130,7 @@ export function createTrashPlanner({ disk, scheduler, signal }) {
         trackDirectory(from, to);
         await addTreeRestore(from, to);
       } else {
-        const treeContents = describeTree(await disk.listTree(from, signal));
+        const treeContents = sumTree(await disk.listTree(from, signal));
         items.push({ action: 'move', from, to, isDirectory: true, contents: treeContents });
       }
     }

@@ -54,7 +54,7 @@ export function useFilingPlanQuery({ kind, groups, destination, filing }) {
     queryKey: ['operations', 'filingPlan', useId(), kind, destination, filing],
     queryFn: async ({ signal }) => {
       const plan = await fileOperations.planFiling(kind, groups, destination, { filing, signal });
-      return { plan, summary: await fileOperations.describeTransfer(plan) };
+      return { plan, summary: await fileOperations.buildTransferPreview(plan) };
     },
   });
 }

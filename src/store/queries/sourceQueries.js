@@ -4,6 +4,16 @@ import { COVER_FILE_COUNT, countRenderedFiles } from '@/services/indexing/progre
 import { useAppServices } from '../AppContext';
 import { useServiceQuery } from '../useServiceQuery';
 
+const SERVER_SEARCH_DURATION_MS = 4000;
+
+export function useNetworkServers() {
+  const { shareDiscovery } = useAppServices();
+  return useServiceQuery({
+    queryKey: ['networkServers'],
+    queryFn: () => shareDiscovery.findServers(SERVER_SEARCH_DURATION_MS),
+  });
+}
+
 export function useSourceCoverFiles(source) {
   const { files } = useAppServices();
   // While indexing, the cover is read only until it is full, not after every batch.

@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { AppText, StatusLabel } from '@/components/atoms';
+import { useViewableUri } from '@/store/queries/useViewableUri';
 import { useFile } from '@/store/useFile';
 import { useFormatters } from '@/translations/useFormatters';
-import { useViewableUri } from '../ZoomableImage/useViewableUri';
 import { useZoom } from '../ZoomableImage/useZoom';
 import { ZoomableImage } from '../ZoomableImage/ZoomableImage';
 import { useStyles } from './styles';
@@ -13,13 +13,13 @@ import { useStyles } from './styles';
 // Both captions have the same height, so that the pictures above them have the same scale.
 const CAPTION_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.4 };
 
-function PaneContentView({ file, describeFile, zoom }) {
+function PaneContentView({ file, getPaneDetails, zoom }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatError } = useFormatters();
   const [size, setSize] = useState(null);
   const { error } = useViewableUri(file, { isEnabled: file.mediaType === 'image' });
-  const { title, details, status, statusVariant, notes = [], footer } = describeFile(file);
+  const { title, details, status, statusVariant, notes = [], footer } = getPaneDetails(file);
   const errorNote = error && t('duplicates:compare.previewOnly', { reason: formatError(error) });
   const note = [...notes, errorNote].filter(Boolean).join(' · ');
 
@@ -74,18 +74,18 @@ function Pane({ rowId, ...contentProps }) {
 }
 
 /**
- * Shows the two files of `rowIds` with one zoom. `describeFile(file)` returns the `title` and
+ * Shows the two files of `rowIds` with one zoom. `getPaneDetails(file)` returns the `title` and
  * `details` of a caption, and optionally a `status` with its `statusVariant`, `notes` that lie on the
  * picture, and a `footer` element.
  */
-export function ComparePanes({ rowIds, describeFile }) {
+export function ComparePanes({ rowIds, getPaneDetails }) {
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
   const zoom = useZoom();
   return (
     <View style={[styles.panes, width > height && styles.panesSideBySide]}>
       {rowIds.map((rowId, index) => (
-        <Pane key={index} rowId={rowId} describeFile={describeFile} zoom={zoom} />
+        <Pane key={index} rowId={rowId} getPaneDetails={getPaneDetails} zoom={zoom} />
       ))}
     </View>
   );

@@ -14,7 +14,7 @@ function formatPairTitle(file) {
 }
 
 /** Returns the `{ icon, title }` that says what kind of file this is, or null for a plain photo. */
-function describeFormat(file) {
+function getFormatBadge(file) {
   if (file.isUndecodable) {
     return null;
   }
@@ -36,7 +36,7 @@ function listBadges({ file, size, text, pairKind }) {
   if (size < MIN_SIZE_FOR_BADGES) {
     return [pairIcon];
   }
-  const formatBadge = (!pairKind || file.indexState === 'failed') && describeFormat(file);
+  const formatBadge = (!pairKind || file.indexState === 'failed') && getFormatBadge(file);
   if (text) {
     return [formatBadge, { ...pairIcon, title: text }];
   }

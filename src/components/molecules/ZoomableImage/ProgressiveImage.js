@@ -3,8 +3,8 @@ import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { PixelRatio, Platform, View } from 'react-native';
 import { useAppServices } from '@/store/AppContext';
+import { useViewableUri } from '@/store/queries/useViewableUri';
 import { styles } from './styles';
-import { useViewableUri } from './useViewableUri';
 import { getDetailScale } from './zoomGeometry';
 
 /** A second decode is not worth its memory below this gain in sharpness. */

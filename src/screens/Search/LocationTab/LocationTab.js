@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/atoms';
 import { EmptyState, LoadingState } from '@/components/molecules';
-import { useLocationAccess } from '@/screens/Sources/useLocationAccess';
+import { useLocationAccess } from '@/screens/LocationAccess/useLocationAccess';
 import { useAppStores } from '@/store/AppContext';
 import { useFile } from '@/store/useFile';
 import { NearbyResults } from './NearbyResults';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { AppText, Button } from '@/components/atoms';
 import { EmptyState, ErrorState, FileTile, LoadingState } from '@/components/molecules';
-import { useLocationAccess } from '@/screens/Sources/useLocationAccess';
+import { useLocationAccess } from '@/screens/LocationAccess/useLocationAccess';
 import { useAppStores } from '@/store/AppContext';
 import { useLocatedFiles } from '@/store/queries/locationQueries';
 import { useStyles } from './styles';

@@ -2,9 +2,9 @@ import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/atoms';
 import { useProgressDialog, useToast } from '@/components/hooks';
-import { useViewableUri } from '@/components/molecules/ZoomableImage/useViewableUri';
 import { useAppServices } from '@/store/AppContext';
 import { useDragSource } from '@/store/queries/sharingQueries';
+import { useViewableUri } from '@/store/queries/useViewableUri';
 
 /**
  * A long press drags the file out of the app, without its location. A tap says so, and first

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { AppText, Icon, IconButton } from '@/components/atoms';
-import { useViewableUri } from '@/components/molecules/ZoomableImage/useViewableUri';
+import { useViewableUri } from '@/store/queries/useViewableUri';
 import { useTheme } from '@/theme';
 import { useFormatters } from '@/translations/useFormatters';
 import { MAX_OVERLAY_FONT_SCALE, useStyles } from './styles';

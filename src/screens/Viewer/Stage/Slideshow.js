@@ -6,9 +6,9 @@ import {
   ProgressiveImage,
   ThumbnailLayer,
 } from '@/components/molecules/ZoomableImage/ProgressiveImage';
-import { useViewableUri } from '@/components/molecules/ZoomableImage/useViewableUri';
 import { getFittedSize } from '@/components/molecules/ZoomableImage/zoomGeometry';
 import { useAppStores } from '@/store/AppContext';
+import { useViewableUri } from '@/store/queries/useViewableUri';
 import { useFile } from '@/store/useFile';
 import { styles } from './styles';
 import { VideoPlayer } from './VideoPlayer';

@@ -1,8 +1,8 @@
 import { observer } from 'mobx-react-lite';
 import { useEffect, useMemo, useRef } from 'react';
 import { ThumbnailLayer } from '@/components/molecules/ZoomableImage/ProgressiveImage';
-import { useViewableUri } from '@/components/molecules/ZoomableImage/useViewableUri';
 import { useAppServices } from '@/store/AppContext';
+import { useViewableUri } from '@/store/queries/useViewableUri';
 import { styles } from './styles';
 
 const PROGRESS_INTERVAL_MS = 100;

@@ -1,6 +1,6 @@
 import { getBaseName } from '@/core/paths';
 import { isSameVersion } from '../createDiskView';
-import { describeTree } from '../describeTree';
+import { sumTree } from '../sumTree';
 import { createItemError, isTransferItem } from '../items';
 import { getSibling, isSameLocation } from '../locations';
 import { isSidecarAsPlanned } from './sidecarWrites';
@@ -45,7 +45,7 @@ export function createItemChecks({ disk, sidecarChecks, onHashMismatch }) {
 
   async function isUnchanged({ from, expected, contents }) {
     if (contents) {
-      const currentContents = describeTree(await disk.listTree(from));
+      const currentContents = sumTree(await disk.listTree(from));
       return Object.entries(contents).every(([name, value]) => currentContents[name] === value);
     }
     return !expected || matchesExpected(from, expected);

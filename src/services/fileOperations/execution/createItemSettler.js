@@ -1,5 +1,5 @@
 import { getBaseName, splitFileName } from '@/core/paths';
-import { toVersion } from '../createDiskView';
+import { toSizeAndMtime } from '../createDiskView';
 import { changeItemState, getFailure, hasFailed, isTransferItem } from '../items';
 import { getParent, getSibling } from '../locations';
 import { findFreeLocation } from '../planning/findFreeLocation';
@@ -9,7 +9,7 @@ import { getStagedCopyName, listStagedOriginalNames } from './stagingNames';
 /** Returns `item` in state done. Undo recognizes its file by `targetVersion`. */
 export async function completeItem(disk, item) {
   const targetVersion = isTransferItem(item)
-    ? toVersion(await disk.requireEntry(item.to))
+    ? toSizeAndMtime(await disk.requireEntry(item.to))
     : undefined;
   return changeItemState(item, 'done', { targetVersion, content: undefined });
 }

@@ -1,6 +1,6 @@
 import { getBaseName } from '@/core/paths';
 import { forEachInSlices } from '@/core/slices';
-import { toVersion } from '../createDiskView';
+import { toSizeAndMtime } from '../createDiskView';
 import {
   changeItemState,
   countFiles,
@@ -45,7 +45,7 @@ export async function runQueuedItems(
   /** Returns `item` as skipped or started. */
   async function prepareItem(item) {
     await checks.checkItem(item);
-    const version = toVersion(await disk.requireEntry(item.from));
+    const version = toSizeAndMtime(await disk.requireEntry(item.from));
     const state = (await checks.isRedundant(item)) ? 'skipped' : 'started';
     return changeItemState(item, state, { version });
   }

@@ -17,7 +17,7 @@ async function listDirectoryNames(disk, parent, mtime) {
 }
 
 /** Describes the directories that the done `items` of a move left without photos, parents first. */
-export async function describeEmptiedDirectories({ disk, hasFilesBelow, scheduler }, items) {
+export async function findEmptiedDirectories({ disk, hasFilesBelow, scheduler }, items) {
   const originsById = new Map();
   await forEachInSlices(scheduler, items, ({ from, state }) => {
     if (state === 'done') {

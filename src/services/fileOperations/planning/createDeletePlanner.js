@@ -1,7 +1,7 @@
 import { toFileId } from '@/core/fileIdentity';
 import { forEachInSlices, indexInSlices } from '@/core/slices';
 import { createListing } from '../createListing';
-import { describeTree } from '../describeTree';
+import { sumTree } from '../sumTree';
 import { assertNotRoot } from '../locations';
 import { getRowId } from './createFileLoader';
 
@@ -101,7 +101,7 @@ export function createDeletePlanner({
   /** The plan also has the `rowIds` that the app shows and the `contents` of the whole tree. */
   async function planDirectoryDelete(from, { signal } = {}) {
     assertNotRoot(from);
-    const contents = describeTree(await openDisk().listTree(from, signal));
+    const contents = sumTree(await openDisk().listTree(from, signal));
     const isPermanent = lacksTrash(from);
     return {
       kind: 'delete',

@@ -2,7 +2,7 @@ import { throwIfCancelled } from '@/core/errors';
 import { toFileId } from '@/core/fileIdentity';
 import { forEachInSlices, indexInSlices, mapInSlices, splitIntoBatches } from '@/core/slices';
 import { areCompanions, isPair, isSidecarName } from '@/formats/companions';
-import { toVersion } from '../createDiskView';
+import { toSizeAndMtime } from '../createDiskView';
 import { getChild, getParent } from '../locations';
 import { indexRelations } from './indexRelations';
 
@@ -26,12 +26,12 @@ function toMember({ directory, listing, knownFiles }, fields) {
     isUnused,
     from: getChild(directory, name),
     rowId: knownFiles.get(name)?.rowId ?? null,
-    expected: entry && toVersion(entry),
+    expected: entry && toSizeAndMtime(entry),
   };
 }
 
 /** Returns the group of `names`. `isGrouped(name)` tells whether a file is in any group. */
-function buildGroup(contents, names, { describePhoto, isGrouped }) {
+function buildGroup(contents, names, { buildPhotoMember, isGrouped }) {
   const { directory, relations } = contents;
   const sidecars = [...new Set(names.flatMap(relations.getSidecarNames))].map((name) => {
     const ownerNames = relations.getOwnerNames(name);
@@ -39,7 +39,7 @@ function buildGroup(contents, names, { describePhoto, isGrouped }) {
       ? { name, ownerNames, role: 'sidecar' }
       : { name, ownerNames, role: 'sharedSidecar', isUnused: ownerNames.every(isGrouped) };
   });
-  const members = names.map(describePhoto).concat(sidecars);
+  const members = names.map(buildPhotoMember).concat(sidecars);
   return { directory, members: members.map((fields) => toMember(contents, fields)) };
 }
 
@@ -115,7 +115,7 @@ export function createFileGrouper({ files, listingRepository, scheduler }) {
     const getContents = (file) => contentsById.get(toFileId(getParent(file)));
     const shotsByFileId = await loadShots(selectedFiles, getContents);
 
-    function describePhoto(name, fileId) {
+    function buildPhotoMember(name, fileId) {
       const selectedFile = filesById.get(fileId);
       const { date, isUnread } = selectedFile ?? shotsByFileId.get(fileId) ?? {};
       return { name, role: selectedFile ? 'selected' : 'companion', date, isUnread };
@@ -143,7 +143,7 @@ export function createFileGrouper({ files, listingRepository, scheduler }) {
     throwIfCancelled(signal);
     return mapInSlices(scheduler, nameLists, ({ contents, names, toId }) =>
       buildGroup(contents, names, {
-        describePhoto: (name) => describePhoto(name, toId(name)),
+        buildPhotoMember: (name) => buildPhotoMember(name, toId(name)),
         isGrouped: (name) => groupedIds.has(toId(name)),
       }),
     );

@@ -1,5 +1,5 @@
 /** Returns the totals by which a change to the files in a tree of `listTree` is noticed. */
-export function describeTree(tree) {
+export function sumTree(tree) {
   const contents = { fileCount: 0, sizeBytes: 0, latestMtime: 0 };
   for (const { listing } of tree) {
     listing.nodesByName.forEach(({ entry }) => {

@@ -14,7 +14,7 @@ function selectExamples(items) {
 }
 
 /** Returns what the user is told about the plan of a move or copy before it runs. */
-export async function describeTransfer(scheduler, plan) {
+export async function buildTransferPreview(scheduler, plan) {
   const { destination, items, undatedPath } = plan;
   const toRelativePath = ({ to }) =>
     destination.path === '' ? to.path : to.path.slice(destination.path.length + 1);

@@ -1,7 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { CodedError } from '@/core/errors';
 import { EVENTS } from '@/core/events';
-import { useAppServices, useAppStores } from '@/store/AppContext';
+import { useAppServices, useAppStores } from '../AppContext';
 
 /** Indexing refused these files unread. Decoding a large one could exhaust the phone's memory. */
 const REFUSAL_CODES = ['EMPTY_FILE', 'TOO_MANY_PIXELS', 'FILE_TOO_LARGE'];
