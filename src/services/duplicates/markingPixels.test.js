@@ -7,6 +7,7 @@ import {
   encodeJpeg,
 } from '@dev/testing/buildImageVariants';
 import { assessMember, assessPaths } from '@dev/testing/assessMember';
+import { buildShadedReceipt } from '@dev/testing/buildShadedReceipt';
 import { launchDuplicates } from '@dev/testing/launchDuplicates';
 
 const MARKED = { reason: null, advantages: [] };
@@ -191,6 +192,41 @@ describe('a picture that differs in one digit', () => {
     },
   );
 
+  test('is not marked when the digit is 5 pixels high on a more compressed photo', async () => {
+    const encode = (image) => encodeJpeg(image, { quality: 60 });
+
+    expect(await assessDigits(photo, encode, { size: 5, color: '#333' })).toEqual(
+      buildUnmarked('unproven'),
+    );
+  });
+
+  test('is not marked when it is a shaded receipt at half size', async () => {
+    const encode = (image) => encodeJpeg(image, { width: 200, quality: 70 });
+
+    expect(
+      await assessDigits(await buildShadedReceipt(), encode, { size: 9, color: '#aaa' }),
+    ).toEqual(buildUnmarked('document'));
+  });
+
+  test.each([
+    ['top', 8, { quality: 35 }],
+    ['bottom', 295, { width: 240, quality: 70 }],
+  ])('is not marked when it has an orange timestamp at the %s', async (_, top, options) => {
+    const background = await sharp(photo).blur(1).linear(0.3, 110).toBuffer();
+    const [kept, member] = await Promise.all(
+      ['124307', '124807'].map((digits) =>
+        drawDigits(background, digits, { size: 9, color: '#fa3', top }),
+      ),
+    );
+
+    expect(
+      await assessMember({
+        kept: await encodeJpeg(kept),
+        member: await encodeJpeg(member, options),
+      }),
+    ).toEqual(buildUnmarked('document'));
+  });
+
   test('is not marked when both are PNG files that differ by one level', async () => {
     const [kept, member] = await Promise.all(
       ['3', '9'].map(async (digit) => drawDigits(await buildPage(), digit, { color: '#f3f3f3' })),
@@ -272,6 +308,13 @@ test('does not mark a soft original against its enlargement', async () => {
   const kept = await encodeJpeg(member, { width: 960 });
 
   expect(await assessMember({ kept, member })).toMatchObject({ advantages: ['original'] });
+});
+
+test('does not mark a very soft original against a slight enlargement', async () => {
+  const member = await sharp(photo).blur(5).jpeg({ quality: 90 }).toBuffer();
+  const kept = await encodeJpeg(member, { width: 600, quality: 85 });
+
+  expect(await assessMember({ kept, member })).toEqual(buildUnmarked('unproven'));
 });
 
 test('does not mark a stretched copy', async () => {

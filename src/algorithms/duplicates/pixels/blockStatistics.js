@@ -18,8 +18,11 @@ const MIN_STEP = 6;
 const MAX_MISSING_SHARE = 0.16;
 /** Rounding moves at most half of the coefficients by under a quarter step. */
 const MAX_UNMOVED_SHARE = 0.5;
-/** In a soft picture, which has fewer fine coefficients than this, far fewer stay unmoved. */
-const SOFT_PICTURE = { fineCount: 30, maxUnmovedShare: 0.44 };
+/** The same share, with its sampling error, among the coefficients that the copy stores. */
+const MAX_STORED_UNMOVED_SHARE = 0.56;
+const MIN_STORED_STEP = 4;
+/** A picture with under `fineCount` fine coefficients has only the stored ones as evidence. */
+const SOFT_PICTURE = { fineCount: 30, minStoredCount: 400, maxUnmovedShare: 0.53 };
 const MAX_MISMATCH_SHARE = 0.005;
 
 /**
@@ -94,6 +97,7 @@ export function createCoefficientCounter(table, sourceTable) {
   const unclipped = { count: 0, mismatchCount: 0 };
   const fine = { count: 0, missingCount: 0 };
   const coarse = { count: 0, unmovedCount: 0 };
+  const stored = { count: 0, unmovedCount: 0 };
 
   function addBlock(sourceCoefficients, copyCoefficients, { isClipped }) {
     for (let index = 1; index < BLOCK_LENGTH; index += 1) {
@@ -105,6 +109,12 @@ export function createCoefficientCounter(table, sourceTable) {
       if (isCoarse && Math.abs(sourceCoefficients[index]) > step / 4) {
         coarse.count += 1;
         coarse.unmovedCount += Number(Math.abs(difference) <= step / 4);
+      }
+      const isStored = step >= MIN_STORED_STEP && Math.abs(coefficient) > step / 2;
+      if (isStored && frequency <= MAX_COARSE_FREQUENCY) {
+        const quantized = Math.round(coefficient / step) * step;
+        stored.count += 1;
+        stored.unmovedCount += Number(Math.abs(sourceCoefficients[index] - quantized) <= step / 4);
       }
       if (Math.abs(coefficient) >= Math.max(step / 2, MIN_COEFFICIENT)) {
         const limit = step / 2 + ROUNDING_ERROR;
@@ -123,14 +133,24 @@ export function createCoefficientCounter(table, sourceTable) {
 
   /** Returns whether the source already has the copy's quantization, so it was made from it. */
   function isQuantizationInherited() {
-    const isSoft = fine.count < SOFT_PICTURE.fineCount;
-    const maxShare = isSoft ? SOFT_PICTURE.maxUnmovedShare : MAX_UNMOVED_SHARE;
-    return coarse.unmovedCount / (coarse.count + 50) > maxShare;
+    return (
+      coarse.unmovedCount / (coarse.count + 50) > MAX_UNMOVED_SHARE ||
+      stored.unmovedCount / (stored.count + 50) > MAX_STORED_UNMOVED_SHARE
+    );
+  }
+
+  /** Returns whether the copy has too little detail to show that it was not the source. */
+  function isTooSoft() {
+    const isShownRounded =
+      stored.count >= SOFT_PICTURE.minStoredCount &&
+      stored.unmovedCount <= SOFT_PICTURE.maxUnmovedShare * stored.count;
+    return fine.count < SOFT_PICTURE.fineCount && !isShownRounded;
   }
 
   return {
     addBlock,
     isQuantizationInherited,
+    isTooSoft,
     /** Whether the copy has fine detail that the source lacks. */
     hasOwnDetail: () => fine.missingCount / (fine.count + 5) > MAX_MISSING_SHARE,
     /** Whether encoding the source with `table` gives the copy's coefficients. */

@@ -2,7 +2,7 @@
 // towards zero, so only a coefficient that has grown by more shows content of the copy's own.
 
 import { isBlockClipped } from './blockStatistics';
-import { BLOCK_SIZE, transformBlock } from './quantization';
+import { BLOCK_LENGTH, BLOCK_SIZE, transformBlock } from './quantization';
 
 /** The coefficients with a higher frequency have steps that hide more than the pixels do. */
 const MAX_FREQUENCY = 3;
@@ -27,14 +27,16 @@ export function createEncodingCheck(table, sourceTable) {
   const limits = table.map(
     (step, index) => (step + (sourceTable?.[index] ?? 0)) / 2 + ROUNDING_ERROR,
   );
+  const sourceCoefficients = new Float64Array(BLOCK_LENGTH);
+  const coefficients = new Float64Array(BLOCK_LENGTH);
   let blockCount = 0;
   let noisyCount = 0;
   let hasOwnBlock = false;
 
   /** `source` and `copy` are `{ band, planes }`, and `start` is the index of the block in both. */
   function addBlock(source, copy, start) {
-    const sourceCoefficients = transformBlock(source.planes[0], start, MAX_FREQUENCY);
-    const coefficients = transformBlock(copy.planes[0], start, MAX_FREQUENCY);
+    transformBlock(source.planes[0], start, sourceCoefficients, MAX_FREQUENCY);
+    transformBlock(copy.planes[0], start, coefficients, MAX_FREQUENCY);
     let isNoisy = false;
     for (const index of COEFFICIENT_INDEXES) {
       const coefficient = coefficients[index];

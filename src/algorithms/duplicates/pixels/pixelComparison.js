@@ -5,15 +5,17 @@ import {
 } from './blockStatistics';
 import { createEncodingCheck } from './encodingCheck';
 import { hasLocalDifference, hasMeanDifference } from './localDifference';
+import { createOutlierCheck } from './outlierCheck';
 import { toColorPlanes } from './planes';
 import { BLOCK_LENGTH, BLOCK_SIZE, estimateNoise, transformBlock } from './quantization';
 import { alignBlock, fitResamplingWeights } from './resamplingModel';
+import { countPrintedCells } from './textDetection';
 
 /** What the pixels of two files show. The first has at least as many pixels as the second. */
 export const VERDICT = {
   equal: 'equal',
   different: 'different',
-  /** Alike, but a document, in which a difference below the noise can matter. */
+  /** Alike, but a document or a stamped photo, in which a difference below the noise can matter. */
   document: 'document',
   /** Alike, but neither is shown to be made from the other. */
   alike: 'alike',
@@ -27,6 +29,9 @@ export const VERDICT = {
 export const BAND_OVERLAP = BLOCK_SIZE;
 
 const SAMPLE_BLOCK_COUNT = 400;
+
+/** A document has this many cells of printed lines, and one in every `pixelCount` pixels. */
+const MIN_PRINT = { cellCount: 12, pixelCount: 100_000 };
 
 // A 3×3 mean may differ by `levels`, by `deviations` times the quantization noise, and by
 // `contrastShare` of the local contrast.
@@ -92,7 +97,9 @@ export function createPixelComparison(first, second, { width, height, scale }) {
       getTable(coarserJpeg, 0),
       getTable(coarserJpeg === first ? second : first, 0),
     );
+  const outlierCheck = coarserJpeg && createOutlierCheck(getTable(coarserJpeg, 0));
   let isEnlarged = false;
+  let printedCellCount = 0;
 
   function getLimits(planeIndex) {
     const { levels, deviations, contrastShare } = planeIndex === 0 ? LUMA_LIMITS : CHROMA_LIMITS;
@@ -107,12 +114,14 @@ export function createPixelComparison(first, second, { width, height, scale }) {
 
   function countCoefficients(counter, { source, copy, weights }) {
     const [sourceLuma, copyLuma] = [source.planes[0], copy.planes[0]];
+    const sourceCoefficients = new Float64Array(BLOCK_LENGTH);
+    const copyCoefficients = new Float64Array(BLOCK_LENGTH);
     return forEachSampleBlock(copy.band, { ...copy.jpeg, stride }, (start) => {
       const block = weights && alignBlock(sourceLuma, start, weights);
       if (!weights || block) {
         counter.addBlock(
-          block ? transformBlock(block, 0) : transformBlock(sourceLuma, start),
-          transformBlock(copyLuma, start),
+          transformBlock(block ?? sourceLuma, block ? 0 : start, sourceCoefficients),
+          transformBlock(copyLuma, start, copyCoefficients),
           { isClipped: isResized || isBlockClipped(copy.band, start) },
         );
       }
@@ -148,11 +157,13 @@ export function createPixelComparison(first, second, { width, height, scale }) {
         return false;
       }
     }
+    const [finer, coarser] = coarserJpeg === first ? [copy, source] : [source, copy];
+    printedCellCount += yield* countPrintedCells(finer.planes[0]);
     if (encodingCheck) {
-      const [finer, coarser] = coarserJpeg === first ? [copy, source] : [source, copy];
-      yield* forEachSampleBlock(coarser.band, { ...coarser.jpeg, stride: 1 }, (start) =>
-        encodingCheck.addBlock(finer, coarser, start),
-      );
+      yield* forEachSampleBlock(coarser.band, { ...coarser.jpeg, stride: 1 }, (start) => {
+        encodingCheck.addBlock(finer, coarser, start);
+        outlierCheck.addBlock(finer, coarser, start);
+      });
     }
     return true;
   }
@@ -180,16 +191,18 @@ export function createPixelComparison(first, second, { width, height, scale }) {
 
   /** Returns the verdict once all bands were alike. */
   function getVerdict() {
-    if (backgrounds.isDocument()) {
+    const minCellCount = Math.max(MIN_PRINT.cellCount, (width * height) / MIN_PRINT.pixelCount);
+    if (backgrounds.isDocument() || printedCellCount >= minCellCount) {
       return VERDICT.document;
     }
+    if (isEnlarged) {
+      return VERDICT.firstIsEnlarged;
+    }
     if (!isResized) {
-      return encodingCheck?.hasOwnContent() ? VERDICT.alike : getSameSizeVerdict();
+      const hasOwnContent = encodingCheck?.hasOwnContent() || outlierCheck?.hasOutlier();
+      return hasOwnContent ? VERDICT.alike : getSameSizeVerdict();
     }
-    if (!secondCounter) {
-      return VERDICT.alike;
-    }
-    return isEnlarged ? VERDICT.firstIsEnlarged : VERDICT.secondIsCopy;
+    return secondCounter && !secondCounter.isTooSoft() ? VERDICT.secondIsCopy : VERDICT.alike;
   }
 
   return { compareBands, getVerdict };

@@ -57,14 +57,20 @@ function convertChromaRow({ pixels, width }, [luma, blue, red], y) {
   }
 }
 
-/** A computation that returns the Y, Cb and Cr planes of `band`; the last two are of half size. */
-export function* toColorPlanes(band) {
-  const { pixels, width, height } = band;
+/** A computation that returns the Y plane of `band`. */
+export function* toLumaPlane({ pixels, width, height }) {
   const luma = createPlane(width, height);
-  const planes = [luma, createPlane(width >> 1, height >> 1), createPlane(width >> 1, height >> 1)];
   yield* forEachRow(0, height, (y) =>
     convertLumaRow(pixels, luma.values, y * width, (y + 1) * width),
   );
+  return luma;
+}
+
+/** A computation that returns the Y, Cb and Cr planes of `band`; the last two are of half size. */
+export function* toColorPlanes(band) {
+  const { width, height } = band;
+  const luma = yield* toLumaPlane(band);
+  const planes = [luma, createPlane(width >> 1, height >> 1), createPlane(width >> 1, height >> 1)];
   yield* forEachRow(0, height >> 1, (y) => convertChromaRow(band, planes, y));
   return planes;
 }

@@ -9,12 +9,15 @@ const COSINES = Float64Array.from({ length: BLOCK_LENGTH }, (_, index) => {
   return Math.sqrt((frequency === 0 ? 1 : 2) / BLOCK_SIZE) * Math.cos(angle);
 });
 
+/** The result of the first pass. Allocating it would take as long as computing it. */
+const COLUMNS = new Float64Array(BLOCK_LENGTH);
+
 /**
  * Applies the DCT-II to `rowCount` rows at `start`, `stride` apart, for the first `frequencyCount`
- * frequencies, an even number. Returns the result transposed.
+ * frequencies, an even number. Fills and returns `result`, transposed.
  */
-function transformRows(values, { start, stride, rowCount, frequencyCount }) {
-  const result = new Float64Array(BLOCK_LENGTH);
+function transformRows(values, { start, stride, rowCount, frequencyCount, result }) {
+  result.fill(0);
   const end = frequencyCount * BLOCK_SIZE;
   for (let row = 0; row < rowCount; row += 1) {
     const first = start + row * stride;
@@ -34,21 +37,23 @@ function transformRows(values, { start, stride, rowCount, frequencyCount }) {
 
 /**
  * Returns the coefficients, as JPEG scales them, of the block of `plane` that starts at index `start`.
- * Those above `maxFrequency`, an odd number, are 0.
+ * Those above `maxFrequency`, an odd number, are 0. They are written to `result`.
  */
-export function transformBlock({ values, width }, start, maxFrequency = BLOCK_SIZE - 1) {
+export function transformBlock({ values, width }, start, result, maxFrequency = BLOCK_SIZE - 1) {
   const frequencyCount = maxFrequency + 1;
   const columns = transformRows(values, {
     start,
     stride: width,
     rowCount: BLOCK_SIZE,
     frequencyCount,
+    result: COLUMNS,
   });
   return transformRows(columns, {
     start: 0,
     stride: BLOCK_SIZE,
     rowCount: frequencyCount,
     frequencyCount,
+    result,
   });
 }
 

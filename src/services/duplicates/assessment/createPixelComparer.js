@@ -4,8 +4,14 @@ import {
   createPixelComparison,
   VERDICT,
 } from '@/algorithms/duplicates/pixels/pixelComparison';
-import { BYTES_PER_PIXEL, flattenBand, mirrorBand } from '@/algorithms/duplicates/pixels/planes';
+import {
+  BYTES_PER_PIXEL,
+  flattenBand,
+  mirrorBand,
+  toLumaPlane,
+} from '@/algorithms/duplicates/pixels/planes';
 import { BLOCK_SIZE } from '@/algorithms/duplicates/pixels/quantization';
+import { hasStamp, STAMP_ROW_COUNT } from '@/algorithms/duplicates/pixels/textDetection';
 import { getTransferTimeout } from '@/core/timeouts';
 import { createFileReader } from '@/formats/byteReader';
 import { HEADER_BYTES } from '@/formats/limits';
@@ -15,6 +21,10 @@ import { readQuantizationTables } from './quantizationTables';
 const BAND_PIXEL_COUNT = 1_000_000;
 /** The native decoder holds the whole picture in memory. */
 const MAX_PIXEL_COUNT = 50_000_000;
+/** A stamp is looked for in this share of the rows at the top and at the bottom. */
+const STAMP_MARGIN_SHARE = 0.12;
+/** A stamp that the copy is too small to show is looked for at up to this many times its size. */
+const MAX_STAMP_SCALE = 2;
 
 /**
  * Returns `comparePixels(pair, signal)`, which decodes both files of a result of orderPair at the
@@ -112,6 +122,50 @@ export function createPixelComparer({
     return compareBands(pair, { uris, scale, signal });
   }
 
+  async function hasStampInMargins(uri, { width, height, hasAlpha, signal }) {
+    const marginHeight = Math.min(
+      height,
+      Math.ceil(STAMP_MARGIN_SHARE * height) + STAMP_ROW_COUNT / 2,
+    );
+    const bandHeight = Math.ceil(BAND_PIXEL_COUNT / width);
+    for (const marginTop of [0, height - marginHeight]) {
+      for (let offset = 0; offset < marginHeight; offset += bandHeight) {
+        const band = await readBand(uri, {
+          width,
+          top: marginTop + offset,
+          height: Math.min(bandHeight + STAMP_ROW_COUNT, marginHeight - offset),
+          hasAlpha,
+          signal,
+        });
+        const luma = await scheduler.run(toLumaPlane(band), { signal });
+        if (await scheduler.run(hasStamp(luma), { signal })) {
+          return true;
+        }
+      }
+    }
+    return false;
+  }
+
+  /** Resolves with whether `verdict` names a copy whose source has a timestamp or a caption. */
+  async function isSourceStamped({ first, second }, { verdict, scale, signal }) {
+    const file = { [VERDICT.firstIsCopy]: second, [VERDICT.secondIsCopy]: first }[verdict];
+    if (!file) {
+      return false;
+    }
+    const factor = Math.min(
+      1,
+      MAX_STAMP_SCALE / scale,
+      Math.sqrt(MAX_PIXEL_COUNT / (file.width * file.height)),
+    );
+    const size = {
+      width: Math.round(factor * file.width),
+      height: Math.round(factor * file.height),
+    };
+    return withDecodedPixels(file, size, (uri) =>
+      hasStampInMargins(uri, { ...size, hasAlpha: file.hasAlpha, signal }),
+    );
+  }
+
   /** The index holds a measured size where the provider reports none. */
   async function isAsIndexed(file) {
     const entry = await withTimeout(file, fileSystem.statFile(sources.getEntryUri(file)));
@@ -135,6 +189,10 @@ export function createPixelComparer({
         compareDecodedPixels(pair, { uris: [firstUri, secondUri], scale, signal }),
       ),
     );
-    return (await isAsIndexed(first)) && (await isAsIndexed(second)) ? verdict : null;
+    const isStamped = await isSourceStamped(pair, { verdict, scale, signal });
+    if (!(await isAsIndexed(first)) || !(await isAsIndexed(second))) {
+      return null;
+    }
+    return isStamped ? VERDICT.document : verdict;
   };
 }
