@@ -2,7 +2,6 @@ import { useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { SPACING } from '@/theme';
 import { useFloatingButtonsHeight } from '../FloatingButtons';
@@ -54,7 +53,6 @@ function useIsZoomed({ cellSize }, geometry) {
 export function MapViewport({ layout, width, height, isSelected, onTouchChange, ref, ...props }) {
   const { isSelecting } = props;
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const viewRef = useRef(null);
 
   const bottomInset = useFloatingButtonsHeight();
@@ -133,7 +131,7 @@ export function MapViewport({ layout, width, height, isSelected, onTouchChange, 
           geometry={geometry}
           controls={controls}
           span={span}
-          bottom={SPACING.lg + (isSelecting ? 0 : insets.bottom)}
+          bottom={isSelecting ? SPACING.lg : bottomInset}
         />
       )}
     </>
