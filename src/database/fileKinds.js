@@ -66,10 +66,6 @@ export function buildKindSql(kind, table = 'files') {
   return KIND_BUILDERS[kind](table);
 }
 
-export function buildKindCondition(kind) {
-  return { sql: buildKindSql(kind), parameters: [] };
-}
-
 /** Returns an expression whose value is the row's item of PRIMARY_KINDS. */
 export function buildPrimaryKindSql(table = 'files') {
   return `CASE WHEN ${isVideo(table)} THEN 'video' WHEN ${isRaw(table)} THEN 'raw'
