@@ -8,7 +8,7 @@ import { useFormatters } from '@/translations/useFormatters';
 export function CopyMissingDialog({ copy, backupName, onClose }) {
   const { t } = useTranslation();
   const { formatBytes } = useFormatters();
-  const { plan, fileCount, sizeBytes, rowIds, newRowIds, repeatedCount } = copy;
+  const { plan, fileCount, sizeBytes, rowIds, hasNewPhotos, repeatedCount } = copy;
   const conflictCount = getConflicts(plan).length;
   const notes = [
     repeatedCount > 0 && t('backup:copy.repeated', { number: repeatedCount }),
@@ -29,7 +29,7 @@ export function CopyMissingDialog({ copy, backupName, onClose }) {
         title={t('backup:copy.keepPaths')}
         onPress={() => onClose('keepPaths')}
       />
-      {newRowIds.length > 0 && (
+      {hasNewPhotos && (
         <Button title={t('backup:copy.fileByDate')} onPress={() => onClose('fileByDate')} />
       )}
       <Button title={t('common:cancel')} onPress={() => onClose()} />

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useOverlays, useProgressDialog } from '@/components/hooks';
 import { ConfirmDialog } from '@/components/molecules';
 import { useDeletionPrompts } from '@/screens/FileActions/deletion/useDeletionPrompts';
-import { useFileActions } from '@/screens/FileActions/useFileActions';
 import { useOperationRunner } from '@/screens/FileActions/useOperationRunner';
+import { usePlanning } from '@/screens/FileActions/usePlanning';
 import { useAppServices } from '@/store/AppContext';
 import { CopyMissingDialog } from './CopyMissingDialog';
 import { useLocationNames } from './useLocationNames';
@@ -13,7 +13,7 @@ export function useBackupActions(pair, { onOutdated }) {
   const { t } = useTranslation();
   const { backups } = useAppServices();
   const { showOverlay } = useOverlays();
-  const { copyFiles } = useFileActions();
+  const { promptFiling } = usePlanning();
   const { runPlan, showOperationError } = useOperationRunner();
   const { promptBackedUpDelete } = useDeletionPrompts();
   const { formatPair } = useLocationNames();
@@ -31,7 +31,8 @@ export function useBackupActions(pair, { onOutdated }) {
     if (choice === 'keepPaths') {
       await runPlan(copy.plan);
     } else if (choice === 'fileByDate') {
-      await copyFiles(copy.newRowIds, { destination: pair.backup, scheme: 'month' });
+      const defaults = { destination: pair.backup, scheme: 'month' };
+      await runPlan(await promptFiling('copy', copy.groups, defaults));
     }
   }
 

@@ -31,8 +31,7 @@ export function useFileActions() {
   return {
     renameFiles: (rowIds) => runFileFlow(planning.promptFileRename(rowIds)),
     moveFiles: (rowIds) => runFileFlow(planning.promptFileTransfer('move', rowIds)),
-    copyFiles: (rowIds, options) =>
-      runFileFlow(planning.promptFileTransfer('copy', rowIds, options)),
+    copyFiles: (rowIds) => runFileFlow(planning.promptFileTransfer('copy', rowIds)),
     deleteFiles: (rowIds) => runFileFlow(deletion.promptFileDelete(rowIds)),
     renameDirectory: (location) => runDirectoryFlow(planning.promptDirectoryRename(location)),
     moveDirectory: (location) =>

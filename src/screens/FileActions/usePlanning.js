@@ -75,8 +75,7 @@ export function usePlanning() {
   }
 
   /** The sheet opens on `destination`, else on the last one. The very first is asked for. */
-  async function promptFileTransfer(kind, rowIds, { destination, scheme } = {}) {
-    const groups = await prepare((options) => fileOperations.selectGroups(rowIds, options));
+  async function promptFiling(kind, groups, { destination, scheme } = {}) {
     const chooseDestination = (initialLocation) =>
       promptDestination(kind, {
         initialLocation,
@@ -104,6 +103,11 @@ export function usePlanning() {
         filing: request.filing,
       });
     return resolveFileConflicts(request.plan ?? (await prepare(planFiling)));
+  }
+
+  async function promptFileTransfer(kind, rowIds) {
+    const groups = await prepare((options) => fileOperations.selectGroups(rowIds, options));
+    return promptFiling(kind, groups);
   }
 
   async function promptDirectoryTransfer(kind, location) {
@@ -142,6 +146,7 @@ export function usePlanning() {
   return {
     promptFileRename,
     promptFileTransfer,
+    promptFiling,
     promptDirectoryRename,
     promptDirectoryTransfer,
     promptDuplicateMove,

@@ -56,6 +56,31 @@ test('puts a missing sidecar beside the copy that the backup has', async () => {
   expect(drive.listFiles()).toEqual(['2019/x.jpg', '2019/x.xmp']);
 });
 
+describe('filed by date', () => {
+  async function fileMissing(baseName) {
+    const { backups, drive, operations, pair, runAndSettle } = await launchBackupCheck(
+      { 'a.jpg': 'a.jpg', 'a.xmp': 'a.xmp', 'b.jpg': 'b.jpg', 'c.jpg': 'b.jpg', 'd.jpg': 'd.jpg' },
+      { 'Trip/x.jpg': 'a.jpg' },
+    );
+    const { groups } = await backups.planCopy(pair);
+    const filing = { scheme: 'year', undatedName: 'Undated', baseName };
+    await runAndSettle(await operations.planFiling('copy', groups, pair.backup, { filing }));
+    return drive.listFiles();
+  }
+
+  test('a missing sidecar still goes beside the copy that the backup has', async () => {
+    const expectedPaths = ['Trip/x.jpg', 'Trip/x.xmp', 'Undated/b.jpg', 'Undated/d.jpg'];
+
+    expect(await fileMissing('')).toEqual(expectedPaths);
+  });
+
+  test('the counter numbers only the photos that are copied', async () => {
+    const expectedPaths = ['Trip/x.jpg', 'Trip/x.xmp', 'Undated/01.jpg', 'Undated/02.jpg'];
+
+    expect(await fileMissing('<counter>')).toEqual(expectedPaths);
+  });
+});
+
 test('keeps both where the backup has another sidecar of that name', async () => {
   const { drive } = await copyMissing(
     { 'a.jpg': 'a.jpg', 'a.xmp': 'new.xmp' },

@@ -1,5 +1,5 @@
 import { getBaseName } from '@/core/paths';
-import { filterInSlices, forEachInSlices, indexInSlices } from '@/core/slices';
+import { filterInSlices, forEachInSlices, indexInSlices, mapInSlices } from '@/core/slices';
 import { getSharedStem } from '@/formats/companions';
 import { getParent, rebaseLocation } from '@/services/fileOperations/locations';
 import { isCountedItem } from '@/services/fileOperations/items';
@@ -13,13 +13,9 @@ const compareGroups = (first, second) =>
   second.members.length - first.members.length || getDepth(first) - getDepth(second);
 
 /** Sidecars go beside the backup's own copy of their photo, which is then not copied again. */
-function getTarget(group, missingFiles, { directory, backup }) {
-  if (missingFiles.every((file) => file.backupFile)) {
-    const [{ backupFile }] = missingFiles;
-    const targetStem = getSharedStem(getBaseName(backupFile.path));
-    return { targetDirectory: getParent(backupFile), targetStem };
-  }
-  return { targetDirectory: rebaseLocation(group.directory, directory, backup) };
+function addSidecarTarget(group, { backupFile }) {
+  const targetStem = getSharedStem(getBaseName(backupFile.path));
+  return { ...group, targetDirectory: getParent(backupFile), targetStem };
 }
 
 /** Returns `planCopy(pair, options)`, which plans one copy of each content that the backup lacks. */
@@ -35,11 +31,11 @@ export function createCopyPlanner({ compareFiles, createHasher, fileOperations, 
     await createHasher()(await filterInSlices(scheduler, files, needsHashes), signal);
   }
 
-  async function selectGroups(pair, missing, options) {
+  async function selectGroups(missing, options) {
     const filesByRowId = await indexInSlices(scheduler, missing, getRowId);
     const groups = await fileOperations.selectGroups(missing.map(getRowId), options);
     const plannedIndex = createContentIndex();
-    const selection = { groups: [], newRowIds: [], repeatedCount: 0 };
+    const selection = { groups: [], hasNewPhotos: false, repeatedCount: 0 };
     await forEachInSlices(scheduler, groups.sort(compareGroups), (group) => {
       const files = group.members.flatMap((member) => filesByRowId.get(member.rowId) ?? []);
       if (files.every(plannedIndex.findCopy)) {
@@ -47,8 +43,9 @@ export function createCopyPlanner({ compareFiles, createHasher, fileOperations, 
         return;
       }
       files.forEach(plannedIndex.addFile);
-      selection.groups.push({ ...group, ...getTarget(group, files, pair) });
-      selection.newRowIds.push(...files.filter((file) => !file.backupFile).map(getRowId));
+      const lacksOnlySidecars = files.every((file) => file.backupFile);
+      selection.groups.push(lacksOnlySidecars ? addSidecarTarget(group, files[0]) : group);
+      selection.hasNewPhotos ||= !lacksOnlySidecars;
     });
     return selection;
   }
@@ -72,7 +69,8 @@ export function createCopyPlanner({ compareFiles, createHasher, fileOperations, 
   /**
    * Resolves with null when nothing is missing. Otherwise the result has the `plan`, the
    * `fileCount`, `sizeBytes` and `rowIds` that it copies, the `repeatedCount` of the files that it
-   * leaves out as copies of those, and the `newRowIds` whose own bytes the backup lacks.
+   * leaves out as copies of those, and `hasNewPhotos`, which is false when only sidecars are missing.
+   * planFiling makes another plan from its `groups`.
    */
   return async function planCopy(pair, options = {}) {
     const { missing } = await compareFiles(pair, options);
@@ -80,7 +78,11 @@ export function createCopyPlanner({ compareFiles, createHasher, fileOperations, 
       return null;
     }
     await hashRepeatedSidecars(missing, options.signal);
-    const { groups, ...selection } = await selectGroups(pair, missing, options);
+    const selection = await selectGroups(missing, options);
+    const groups = await mapInSlices(scheduler, selection.groups, (group) => ({
+      targetDirectory: rebaseLocation(group.directory, pair.directory, pair.backup),
+      ...group,
+    }));
     const plan = await fileOperations.planGroupTransfer('copy', groups, pair.backup, options);
     return { plan, ...selection, ...(await summarizeCopies(plan, groups)) };
   };

@@ -17,7 +17,9 @@ function selectExamples(items) {
 export async function buildTransferPreview(scheduler, plan) {
   const { destination, items, undatedPath } = plan;
   const toRelativePath = ({ to }) =>
-    destination.path === '' ? to.path : to.path.slice(destination.path.length + 1);
+    to.path.startsWith(`${destination.path}/`)
+      ? to.path.slice(destination.path.length + 1)
+      : to.path;
   const newItems = [];
   const directoryPaths = new Set();
   let [presentCount, undatedCount] = [0, 0];

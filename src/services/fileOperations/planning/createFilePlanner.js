@@ -117,17 +117,22 @@ export function createFilePlanner({
     return { kind, destination, joinsPresentPhotos: options?.joinsPresentPhotos, items };
   }
 
-  /** Moves or copies `groups` of selectGroups into the directories, and under the names, of `filing`. */
+  /**
+   * Moves or copies `groups` of selectGroups into the directories, and under the names, of `filing`.
+   * A group that already has a `targetDirectory` in the source of `destination` keeps its target.
+   */
   async function planFiling(kind, groups, destination, { filing, ...options }) {
+    const hasTarget = (group) => group.targetDirectory?.sourceId === destination.sourceId;
+    const filedGroups = groups.filter((group) => !hasTarget(group));
     const { scheme, undatedName, baseName } = filing;
     const [hasDirectories, hasNames] = [scheme !== 'none', baseName.trim() !== ''];
     if (hasDirectories || usesCaptureTime(baseName)) {
-      assertDatesAreRead(groups);
+      assertDatesAreRead(filedGroups);
     }
-    const getStem = hasNames ? createGroupNamer(groups, { baseName }) : () => undefined;
+    const getStem = hasNames ? createGroupNamer(filedGroups, { baseName }) : () => undefined;
     const targetedGroups = await mapInSlices(
       scheduler,
-      hasNames ? sortForNumbering(groups) : groups,
+      hasNames ? sortForNumbering(filedGroups) : filedGroups,
       (group, index) => ({
         directory: group.directory,
         members: group.members,
@@ -136,7 +141,8 @@ export function createFilePlanner({
       }),
     );
     const transferOptions = { ...options, joinsPresentPhotos: hasDirectories || hasNames };
-    const plan = await planGroupTransfer(kind, targetedGroups, destination, transferOptions);
+    const allGroups = targetedGroups.concat(groups.filter(hasTarget));
+    const plan = await planGroupTransfer(kind, allGroups, destination, transferOptions);
     if (hasNames) {
       await assertValidNames(plan.items);
     }

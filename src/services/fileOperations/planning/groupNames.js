@@ -31,5 +31,6 @@ export function sortForNumbering(groups, order = NUMBERING_ORDERS[0]) {
   }
   const sortedGroups = new Array(groups.length);
   groups.forEach((group) => (sortedGroups[group.ageRank] = group));
-  return sortedGroups;
+  // Part of a selection has gaps between its ranks.
+  return sortedGroups.filter(Boolean);
 }
