@@ -72,7 +72,7 @@ export function FilingPreview({ kind, filing, query }) {
       {error && !FINAL_ERROR_CODES.includes(error.code) && (
         <Button
           size="small"
-          title={t('operations:retry')}
+          title={t('common:retry')}
           onPress={() => query.refetch()}
           style={styles.retryButton}
         />
