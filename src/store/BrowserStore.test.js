@@ -109,7 +109,7 @@ test('offers no new arrangement after a rescan that retries an unreadable file',
   await when(() => browser.isComplete);
 
   await services.indexing.scanSource(source.id);
-  await browser.refresh();
+  await browser.loader.refresh();
 
   expect(browser.isLayoutOutdated).toBe(false);
 });
