@@ -1,7 +1,7 @@
-require('../registerBabel');
+const { requireBundle } = require('./requireBundle');
 
-require('./runScan')
-  .runScan(process.argv.slice(2), process)
+requireBundle(require.resolve('./runScan'))
+  .then(({ runScan }) => runScan(process.argv.slice(2), process))
   .then((exitCode) => {
     process.exitCode = exitCode;
   });

@@ -1,4 +1,5 @@
 import { parseOptions, USAGE } from './parseOptions';
+import { scanDirectories } from './scanDirectories';
 
 const EXIT_CODES = { success: 0, failure: 1, invalidArguments: 2 };
 
@@ -17,8 +18,7 @@ export async function runScan(args, { stdout, stderr }) {
   }
 
   try {
-    // Required here because Babel compiles all services on load, which a usage error need not wait for.
-    const report = await require('./scanDirectories').scanDirectories(options);
+    const report = await scanDirectories(options);
     stdout.write(`${JSON.stringify(report, null, 2)}\n`);
     const unfinishedSources = report.sources.filter((source) => source.status !== 'ready');
     for (const { name, status, errorCode } of unfinishedSources) {
