@@ -30,14 +30,14 @@ test('check a backup', async ({ page, device, launchApp, capture }) => {
   await capture('backup-nested');
   await chooseSide(page, 'Backup', 'Studio SSD');
   await waitForHeading(page, 'are missing');
-  await capture('backup', { isMain: true });
+  await capture('backup');
   await pressButton(page, 'Copy 4 missing');
   await waitForHeading(page, 'Copy 4 files?');
-  await capture('backup-copy', { isMain: true });
+  await capture('backup-copy');
   await pressDialogButton(page, 'Cancel');
   await pressButton(page, /^Delete what is in both/);
   await waitForHeading(page, 'Delete 11 files?');
-  await capture('backup-delete', { isMain: true });
+  await capture('backup-delete');
   drive.volume.isConnected = false;
   await launchApp();
   await openCleanupTool(page, 'Check a backup');
@@ -84,7 +84,7 @@ test('storage', async ({ page, device, launchApp, capture }) => {
   await launchApp();
   await openCleanupTool(page, 'Storage');
   await waitForHeading(page, 'Largest');
-  await capture('storage', { isMain: true });
+  await capture('storage');
   await pressButton(page, /^Laptop, /);
   await page.getByRole('button', { name: /^Shoot, / }).waitFor();
   await capture('storage-source');
@@ -99,5 +99,5 @@ test('delete one part of a pair', async ({ page, device, launchApp, capture }) =
   await openSource(page, 'Laptop');
   await startFileAction(page, 'Delete', ['DSC_4310.jpg']);
   await page.getByRole('radio', { name: 'Only the RAW' }).click();
-  await capture('trash-delete-raw', { isMain: true });
+  await capture('trash-delete-raw');
 });

@@ -24,11 +24,11 @@ async function openSamples({ page, device, launchApp }) {
 
 test('grid and selection', async ({ page, device, launchApp, capture }) => {
   await openSamples({ page, device, launchApp });
-  await capture('browser-grid', { isMain: true });
+  await capture('browser-grid');
 
   const names = await getTiles(page).evaluateAll((tiles) => tiles.map((tile) => tile.ariaLabel));
   await selectFiles(page, [names[1], names[2], names[5], names[10]]);
-  await capture('browser-selection', { isMain: true });
+  await capture('browser-selection');
 
   await getButton(page, 'More').click();
   await capture('browser-selection-more');
@@ -54,7 +54,7 @@ test('grid and selection', async ({ page, device, launchApp, capture }) => {
 test('sorts', async ({ page, device, launchApp, capture }) => {
   await openSamples({ page, device, launchApp });
   await getButton(page, 'Sort').click();
-  await capture('browser-sort-sheet', { isMain: true });
+  await capture('browser-sort-sheet');
 
   await getButton(page, 'Camera, lens, ISO, keyword, tag').click();
   await page.getByRole('radio', { name: 'Camera' }).click();
@@ -83,7 +83,7 @@ test('a large source', async ({ page, device, launchApp, capture }) => {
   await launchApp();
   await openSource(page, 'Archive');
   await getButton(page, 'Folders').click();
-  await capture('browser-directories', { isMain: true });
+  await capture('browser-directories');
 
   await page.getByRole('button', { name: /^2021, / }).click();
   await getButton(page, 'Folders').click();
@@ -125,7 +125,7 @@ test('other scopes and states', async ({ page, device, launchApp, capture }) => 
 
   await getButton(page, 'Inbox').click();
   await expect(getButton(page, 'Scan for changes')).toBeVisible();
-  await capture('browser-empty', { isMain: true });
+  await capture('browser-empty');
 
   volume.isConnected = false;
   await getButton(page, 'Back').click();

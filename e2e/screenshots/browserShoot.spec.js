@@ -9,7 +9,6 @@ import { chooseSort, getTile, selectFiles } from '../support/browser';
 import { expect, test } from '../support/screenshots';
 import { openSource } from '../support/sources';
 
-const MAIN = { isMain: true };
 const PHOTO_COUNT = 24;
 const RATINGS = [5, 0, 3, -1, 4, 0];
 
@@ -53,27 +52,27 @@ test('a shoot', async ({ page, device, launchApp, capture }) => {
   await launchApp();
   await openSource(page, 'Harbor');
   await expect(page.getByRole('radio', { name: 'All' })).toBeVisible();
-  await capture('browser-shoot', MAIN);
+  await capture('browser-shoot');
 
   await getButton(page, 'Show proof sheet').click();
-  await capture('browser-proof-sheet', MAIN);
+  await capture('browser-proof-sheet');
 
   await selectFiles(page, ['DSC_0110.jpg', 'DSC_0114.jpg']);
-  await capture('browser-proof-sheet-selection', MAIN);
+  await capture('browser-proof-sheet-selection');
 
   await getButton(page, 'More').click();
-  await capture('browser-selection-of-two', MAIN);
+  await capture('browser-selection-of-two');
 
   await getButton(page, 'Close').click();
   await getButton(page, 'Cancel selection').click();
   await getButton(page, 'Show squares').click();
   await page.getByRole('radio', { name: /^1 star or more/ }).click();
   await chooseSort(page, 'Size');
-  await capture('browser-starred-by-size', MAIN);
+  await capture('browser-starred-by-size');
 
   await chooseSort(page, 'Color strip');
   await page.getByRole('radio', { name: 'All' }).click();
   await expect(getTile(page, 'DSC_0110.jpg')).toBeAttached();
   await getButton(page, 'Sort').click();
-  await capture('browser-sort-sheet-strip', MAIN);
+  await capture('browser-sort-sheet-strip');
 });

@@ -10,8 +10,6 @@ import { chooseSort, getTiles, selectFiles } from '../support/browser';
 import { expect, test } from '../support/screenshots';
 import { openSource } from '../support/sources';
 
-const MAIN = { isMain: true };
-
 const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 async function deleteAllFiles(page) {
@@ -67,7 +65,7 @@ test('an empty source that is unavailable', async ({ page, device, launchApp, ca
   volume.isConnected = false;
   await openSource(page, 'Backup');
   await page.getByText('Nothing to show yet').waitFor();
-  await capture('browser-empty-unavailable', MAIN);
+  await capture('browser-empty-unavailable');
 });
 
 test('results that lose their files', async ({ page, device, launchApp, capture }) => {
@@ -115,7 +113,7 @@ test('a layout that lacks new files', async ({ page, device, launchApp, capture 
     await getButton(page, 'Folder actions for Travel').click();
     await getButton(page, 'Scan for changes').click();
     await getButton(page, 'Arrange new photos').waitFor();
-    await capture(`browser-rearrange-${layoutName}`, MAIN);
+    await capture(`browser-rearrange-${layoutName}`);
   }
 });
 

@@ -11,7 +11,6 @@ import { expect, test } from '../support/screenshots';
 import { openSource } from '../support/sources';
 import { openViewer } from '../support/viewer';
 
-const MAIN = { isMain: true };
 const DARKTABLE_SIDECAR = `<x:xmpmeta xmlns:x="adobe:ns:meta/">
 <rdf:RDF xmlns:rdf="http://www.w3.org/1999/02/22-rdf-syntax-ns#">
 <rdf:Description rdf:about="" xmlns:darktable="http://darktable.sf.net/"
@@ -55,14 +54,14 @@ test('culling a shoot', async ({ page, device, launchApp, capture }) => {
 
   await chooseMoreAction(page, 'Rate');
   await page.getByRole('heading', { name: 'Rate 2 photos' }).waitFor();
-  await capture('culling-rating-sheet', MAIN);
+  await capture('culling-rating-sheet');
   await page.getByRole('radio', { name: '4 stars', exact: true }).click();
   await page.getByText('2 photos rated').waitFor();
   await capture('culling-rated');
 
   await chooseMoreAction(page, 'Compare');
   await page.getByRole('radio', { name: '5 stars', exact: true }).first().click();
-  await capture('culling-compare', MAIN);
+  await capture('culling-compare');
   await getButton(page, 'Back').last().click();
 
   await chooseMoreAction(page, 'Change date');
@@ -82,13 +81,13 @@ test('culling a shoot', async ({ page, device, launchApp, capture }) => {
 
   await getButton(page, 'Delete').click();
   await page.getByRole('radio', { name: 'Only the JPEG' }).click();
-  await capture('culling-delete-jpeg', MAIN);
+  await capture('culling-delete-jpeg');
   await page.getByRole('dialog').last().getByRole('button', { name: /trash/i }).first().click();
   await getTile(page, 'DSC_01.NEF').waitFor();
   await capture('culling-raw-files-kept');
 
   await openViewer(page, 'IMG_06.jpg');
-  await capture('culling-live-photo', MAIN);
+  await capture('culling-live-photo');
   await page.getByRole('radio', { name: 'IMG_06.mov' }).click();
   await capture('culling-live-video');
 });

@@ -26,8 +26,8 @@ test('change date', async ({ page, device, launchApp, capture }) => {
   await pressDialogButton(page, 'Month: Unknown');
   await page.getByRole('radio', { name: 'July' }).click();
   await getField(page, 'Day').fill('');
-  await capture('dates-set', { isMain: true });
+  await capture('dates-set');
   await page.getByRole('radio', { name: 'Shift' }).click();
   await getField(page, 'Hours').fill('9');
-  await capture('dates-shift', { isMain: true });
+  await capture('dates-shift');
 });

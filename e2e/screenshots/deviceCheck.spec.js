@@ -11,5 +11,5 @@ test('device check', async ({ page, device, launchApp, capture }) => {
 
   await page.getByRole('button', { name: 'Choose a folder' }).click();
   await page.getByRole('button', { name: 'Share report' }).waitFor({ timeout: RUN_TIMEOUT_MS });
-  await capture('device-check-results', { isMain: true });
+  await capture('device-check-results');
 });

@@ -59,7 +59,7 @@ test('setup, progress and failure', async ({ page, device, launchApp, capture })
   await launchApp();
   await page.getByRole('tab', { name: 'Duplicates' }).click();
   await page.getByText('Travel/Night').waitFor();
-  await capture('duplicates-setup', { isMain: true });
+  await capture('duplicates-setup');
 
   await clickButton(page, /^Protected folders/);
   await page.getByRole('button', { name: /^Stop protecting/ }).waitFor();
@@ -80,7 +80,7 @@ test('setup, progress and failure', async ({ page, device, launchApp, capture })
   device.injectFault({ matches: isComparison, effect: 'hang' });
   await clickButton(page, 'Find duplicates');
   await page.getByText('groups so far').waitFor();
-  await capture('duplicates-progress', { isMain: true });
+  await capture('duplicates-progress');
 });
 
 test('review, compare and delete', async ({ page, device, launchApp, capture }) => {
@@ -89,14 +89,14 @@ test('review, compare and delete', async ({ page, device, launchApp, capture }) 
   await findDuplicates(page, { level: 'Near', sourceNames: ['Studio SSD'] });
   await openTab(page, /^Marked/);
   await getMember(page, 'boats-mono.jpg', 'Keep too').waitFor();
-  await capture('duplicates-review', { isMain: true });
+  await capture('duplicates-review');
 
   await getMember(page, 'boats-mono.jpg', 'Keep too').click();
   await page.getByRole('button', { name: 'Show in folder' }).waitFor();
   await capture('duplicates-member-menu');
   await page.getByRole('button', { name: 'Compare' }).last().click();
   await waitForHeading(page, 'Compare');
-  await capture('duplicates-compare', { isMain: true });
+  await capture('duplicates-compare');
   await page.getByRole('button', { name: 'Back' }).last().click();
   await page.getByRole('heading', { name: 'Compare' }).waitFor({ state: 'detached' });
 
@@ -106,13 +106,13 @@ test('review, compare and delete', async ({ page, device, launchApp, capture }) 
 
   await clickButton(page, 'Delete marked');
   await waitForHeading(page, /^Delete \d+ files\?/);
-  await capture('duplicates-confirm', { isMain: true });
+  await capture('duplicates-confirm');
   await clickButton(page, 'Delete permanently');
   await page.getByText(/^Deleted \d+ files and freed/).waitFor();
   await capture('duplicates-deleted');
   await openTab(page, /^Marked/);
   await waitForHeading(page, 'Nothing is marked');
-  await capture('duplicates-nothing-marked', { isMain: true });
+  await capture('duplicates-nothing-marked');
 });
 
 test('pairs of folders', async ({ page, device, launchApp, capture }) => {
@@ -147,7 +147,7 @@ test('pairs of folders', async ({ page, device, launchApp, capture }) => {
   await launchApp();
   await findDuplicates(page, { level: 'Near', sourceNames: ['Old laptop'] });
   await page.getByText(/^Every photo in Import/).waitFor();
-  await capture('duplicates-pairs', { isMain: true });
+  await capture('duplicates-pairs');
 
   await clickButton(page, 'Leave alone');
   await page.getByText(/^Left alone/).waitFor();

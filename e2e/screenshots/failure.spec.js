@@ -14,12 +14,12 @@ async function indexSameNamedSources(device) {
 
 test('a failed screen, the log and the policy', async ({ page, device, launchApp, capture }) => {
   await crashScreen({ page, device, launchApp });
-  await capture('failure-screen', { isMain: true });
+  await capture('failure-screen');
   await pressButton(page, 'Back to Sources');
   await page.getByRole('tab', { name: 'Settings' }).click();
   await pressButton(page, 'Error log');
   await page.getByRole('button', { name: 'Share log' }).waitFor();
-  await capture('error-log', { isMain: true });
+  await capture('error-log');
   await pressButton(page, 'Clear log');
   await page.getByText('No errors').waitFor();
   await capture('error-log-empty');
@@ -32,7 +32,7 @@ test('damaged user data', async ({ device, launchApp, capture }) => {
   await indexSameNamedSources(device);
   await damageTable(device, 'user', 'search_queries');
   await launchApp();
-  await capture('failure-user-data', { isMain: true });
+  await capture('failure-user-data');
 });
 
 test('a damaged index and a source name', async ({ page, device, launchApp, capture }) => {

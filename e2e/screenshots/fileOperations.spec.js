@@ -49,7 +49,7 @@ test('rename', async ({ page, device, launchApp, capture }) => {
   await openTravel({ page, device, launchApp });
   await startFileAction(page, 'Rename', ['sea-cliffs.jpg']);
   await getNameField(page).fill('Cliffs of Moher');
-  await capture('operations-rename', { isMain: true });
+  await capture('operations-rename');
   await getNameField(page).fill('a/b');
   await capture('operations-rename-invalid');
   await getNameField(page).fill('beach-boardwalk');
@@ -64,14 +64,14 @@ test('batch rename', async ({ page, device, launchApp, capture }) => {
   await getNameField(page).fill('Coast ');
   await pressDialogButton(page, 'Add Date');
   await pressDialogButton(page, 'Add Counter');
-  await capture('operations-batch-rename', { isMain: true });
+  await capture('operations-batch-rename');
 });
 
 test('destination, conflict and Undo', async ({ page, device, launchApp, capture }) => {
   const { drive } = await openTravel({ page, device, launchApp });
   await startFileAction(page, 'Move', NAMES);
   await page.getByRole('dialog').getByText('Greece').waitFor();
-  await capture('operations-destination', { isMain: true });
+  await capture('operations-destination');
   await pressDialogButton(page, 'New folder');
   await capture('operations-new-directory');
   await pressDialogButton(page, 'Cancel');
@@ -91,7 +91,7 @@ test('destination, conflict and Undo', async ({ page, device, launchApp, capture
   await capture('operations-filing-conflict');
   await pressDialogButton(page, 'Move');
   await waitForHeading(page, '2 names already taken');
-  await capture('operations-conflict', { isMain: true });
+  await capture('operations-conflict');
   await pressDialogButton(page, 'Keep both');
   await page.getByRole('button', { name: 'Undo' }).waitFor();
   await capture('operations-undo');
@@ -113,7 +113,7 @@ test('filing by date', async ({ page, device, launchApp, capture }) => {
     .getByText(/ \/ \d{4}-\d\d-\d\d_/)
     .first()
     .waitFor();
-  await capture('operations-filing', { isMain: true });
+  await capture('operations-filing');
   await getNameField(page).fill('?');
   await capture('operations-filing-invalid');
   drive.volume.isConnected = false;
@@ -138,11 +138,11 @@ test('progress and summary', async ({ page, device, launchApp, capture }) => {
   await pressDialogButton(page, 'Choose this folder');
   await pressDialogButton(page, 'Move');
   await page.getByText('4 of 6').waitFor();
-  await capture('operations-progress', { isMain: true });
+  await capture('operations-progress');
   travel.volume.isFull = true;
   releaseCopy();
   await waitForHeading(page, 'Move not finished');
-  await capture('operations-summary', { isMain: true });
+  await capture('operations-summary');
 });
 
 test('no recent operations', async ({ page, launchApp, capture }) => {
@@ -162,11 +162,11 @@ test('recent operations', async ({ page, device, launchApp, capture }) => {
   await launchApp();
   await openRecentOperations(page);
   await page.getByText('Not finished').waitFor();
-  await capture('operations-recent', { isMain: true });
+  await capture('operations-recent');
   await page
     .getByRole('button', { name: /^Details/ })
     .first()
     .click();
   await page.getByText('The copy did not match').first().waitFor();
-  await capture('operations-details', { isMain: true });
+  await capture('operations-details');
 });

@@ -27,7 +27,7 @@ test('tiles of every kind of file', async ({ page, device, launchApp, capture })
   await openSource(page, 'Archive');
   await page.getByRole('button', { name: '00012.MTS' }).waitFor();
 
-  await capture('browser-file-kinds', { isMain: true });
+  await capture('browser-file-kinds');
 });
 
 test('a released index that is being upgraded', async ({ page, device, launchApp, capture }) => {

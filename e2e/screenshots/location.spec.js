@@ -20,7 +20,7 @@ test('location tab', async ({ page, device, launchApp, capture }) => {
 
   await getTile(page, 'harbor-village-dusk.jpg').click();
   await setRadius(page, '20 km');
-  await capture('location-coast', { isMain: true });
+  await capture('location-coast');
   await setRadius(page, '50 km');
   await capture('location-wide');
 
@@ -42,5 +42,5 @@ test('info sheet', async ({ page, device, launchApp, capture }) => {
   await browseVolume({ page, device, launchApp }, { copyOf: SAMPLE_PHOTOS_DIRECTORY });
   await openInfoSheet(page, 'beach-from-above.jpg');
   await page.getByRole('button', { name: 'Find nearby' }).waitFor();
-  await capture('viewer-info-sheet', { isMain: true });
+  await capture('viewer-info-sheet');
 });

@@ -7,9 +7,9 @@ import { getCenter, pinch } from '../support/touch';
 
 test('map', async ({ page, device, launchApp, capture }) => {
   const map = await openColorMap({ page, device, launchApp }, { copyOf: SAMPLE_PHOTOS_DIRECTORY });
-  await capture('map-opened', { isMain: true });
+  await capture('map-opened');
   await showWholeMap(page, map);
-  await capture('map-fitted', { isMain: true });
+  await capture('map-fitted');
 
   const tiles = await getMapTiles(map);
   await selectFiles(
@@ -20,11 +20,11 @@ test('map', async ({ page, device, launchApp, capture }) => {
   await page.getByRole('button', { name: 'Cancel selection' }).click();
 
   await pinch(page, await getCenter(map), 80, 220);
-  await capture('map-zoomed', { isMain: true });
+  await capture('map-zoomed');
 });
 
 test('map of more files than tiles', async ({ page, device, launchApp, capture }) => {
   const names = Array.from({ length: 400 }, (_, index) => `${index}.jpg`);
   await openColorMap({ page, device, launchApp }, { files: await buildImages(names) });
-  await capture('map-representatives', { isMain: true });
+  await capture('map-representatives');
 });

@@ -49,7 +49,7 @@ test('favorites and tags', async ({ page, device, launchApp, capture }) => {
 
   await tapControl(page, 'tab', 'Favorites');
   await page.getByText('Rejected').waitFor();
-  await capture('favorites', { isMain: true });
+  await capture('favorites');
   await page.getByRole('button', { name: 'Slot 8' }).tap();
   await capture('favorites-missing');
   await tapControl(page, 'button', 'Cancel');
@@ -59,7 +59,7 @@ test('favorites and tags', async ({ page, device, launchApp, capture }) => {
   await tapControl(page, 'button', 'Options for summer');
   await tapControl(page, 'button', 'Rename');
   await page.getByLabel('Tag name').fill('Portfolio');
-  await capture('tags-rename', { isMain: true });
+  await capture('tags-rename');
 });
 
 test('tag editor and slot chooser', async ({ page, device, launchApp, capture }) => {
@@ -71,12 +71,12 @@ test('tag editor and slot chooser', async ({ page, device, launchApp, capture })
   await tapControl(page, 'button', 'More');
   await tapControl(page, 'button', 'Favorite');
   await page.getByText('Not connected').waitFor();
-  await capture('favorites-chooser', { isMain: true });
+  await capture('favorites-chooser');
   await tapControl(page, 'button', 'Close');
   await selectFiles(page, [files[0].name, files[1].name]);
   await tapControl(page, 'button', 'Tag');
   await page.getByText('portfolio').waitFor();
-  await capture('tags-editor', { isMain: true });
+  await capture('tags-editor');
   await page.getByLabel('Find or add a tag').fill('port');
   await tapControl(page, 'button', 'Done');
   await page.getByText('Add nothing').waitFor();
@@ -99,12 +99,12 @@ test('settings', async ({ page, device, launchApp, capture }) => {
 
   await tapControl(page, 'tab', 'Settings');
   await page.getByText('on this phone').waitFor();
-  await capture('settings', { isMain: true });
+  await capture('settings');
   await page.getByRole('button', { name: 'Language' }).tap();
   await capture('settings-language');
   await tapControl(page, 'button', 'Close');
   await tapControl(page, 'button', 'Clear index');
-  await capture('settings-clear-index', { isMain: true });
+  await capture('settings-clear-index');
   await tapControl(page, 'button', 'Cancel');
   await tapControl(page, 'button', 'Licences and credits');
   await capture('settings-licences');

@@ -9,8 +9,6 @@ import {
   searchText,
 } from '../support/search';
 
-const MAIN = { isMain: true };
-
 async function closeResults(page) {
   const backButton = page.getByLabel('Back', { exact: true });
   await backButton.click();
@@ -28,19 +26,19 @@ test('text search', async ({ page, device, launchApp, capture }) => {
   await launchApp();
   await openTab(page, 'Search');
   await page.getByRole('heading', { name: 'Years' }).waitFor();
-  await capture('search-text-ai-off', MAIN);
+  await capture('search-text-ai-off');
   await page.getByRole('button', { name: /^People and keywords: All/ }).click();
   await capture('search-all-keywords');
   await page.getByRole('dialog').getByLabel('Close').click();
   await page.getByRole('textbox', { name: 'Search text' }).fill('co');
   await page.getByRole('button', { name: /^Coast, .*Photos/ }).waitFor();
-  await capture('search-suggestions', MAIN);
+  await capture('search-suggestions');
   await searchText(page, 'orange leaves autumn');
   await page
     .getByRole('button', { name: /^Search without/ })
     .first()
     .waitFor();
-  await capture('search-results-terms', MAIN);
+  await capture('search-results-terms');
   await closeResults(page);
   await searchText(page, 'zebra');
   await page.getByText('Nothing found').waitFor();
@@ -52,12 +50,12 @@ test('text search', async ({ page, device, launchApp, capture }) => {
     effect: 'fail',
   });
   await getButton(page, 'Turn on AI search').click();
-  await capture('search-consent', MAIN);
+  await capture('search-consent');
   await getButton(page, 'Turn on').click();
   await getButton(page, 'Continue now').waitFor();
   await searchText(page, 'mountain lake');
   await getTile(page, 'green-lake.jpg').waitFor();
-  await capture('search-results-partial', MAIN);
+  await capture('search-results-partial');
   await closeResults(page);
   await openTab(page, 'Settings');
   await capture('search-setting-interrupted');
@@ -68,7 +66,7 @@ test('text search', async ({ page, device, launchApp, capture }) => {
   device.state.embeddingMode = 'networkError';
   await searchText(page, 'dog on a beach');
   await page.getByText('AI search needs a connection').waitFor();
-  await capture('search-text-offline', MAIN);
+  await capture('search-text-offline');
   device.state.embeddingMode = 'delay';
   await getButton(page, 'Search').click();
   await capture('search-text-busy');
@@ -80,7 +78,7 @@ test('image search', async ({ page, device, launchApp, capture }) => {
   await launchApp();
   await openTab(page, 'Search');
   await openTab(page, 'Image');
-  await capture('search-image-empty', MAIN);
+  await capture('search-image-empty');
   await getButton(page, 'Paste').click();
   await page.getByText('The clipboard holds no image').waitFor();
   await capture('search-image-error');
@@ -118,7 +116,7 @@ test('metadata search', async ({ page, device, launchApp, capture }) => {
     .first()
     .click();
   await page.getByRole('button', { name: /^Show \d+ results/ }).waitFor();
-  await capture('search-metadata', MAIN);
+  await capture('search-metadata');
   await openTab(page, 'Text');
   await getButton(page, 'Search in: All sources').click();
   await capture('search-scope');
@@ -128,7 +126,7 @@ test('metadata search', async ({ page, device, launchApp, capture }) => {
     .getByRole('heading', { name: /matches$/ })
     .first()
     .waitFor();
-  await capture('search-results-filtered', MAIN);
+  await capture('search-results-filtered');
   await getButton(page, 'Search').click();
   await capture('search-pushed');
 });

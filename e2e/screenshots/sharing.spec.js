@@ -28,7 +28,7 @@ async function startSharing({ page, device, launchApp }, otherFiles = {}) {
 
 test('share', async ({ page, device, launchApp, capture }) => {
   await startSharing({ page, device, launchApp });
-  await capture('share-sheet', { isMain: true });
+  await capture('share-sheet');
   await page.getByRole('switch').click();
   await page.getByRole('radio', { name: '2048 pixels' }).click();
   await capture('share-with-location');
@@ -41,5 +41,5 @@ test('share with a file that is left out', async ({ page, device, launchApp, cap
   );
   await page.getByRole('dialog').getByRole('button', { name: 'Share', exact: true }).click();
   await page.getByRole('heading', { name: '1 file is left out' }).waitFor();
-  await capture('share-left-out', { isMain: true });
+  await capture('share-left-out');
 });

@@ -30,10 +30,10 @@ test('save to sidecars', async ({ page, device, launchApp, capture }) => {
   await launchApp();
   await openSaveSheet(page);
   await page.getByText('4 photos have unsaved changes').waitFor();
-  await capture('sidecars-sheet', { isMain: true });
+  await capture('sidecars-sheet');
   await page.getByRole('button', { name: 'Save', exact: true }).click();
   await waitForHeading(page, '1 photo not saved');
-  await capture('sidecars-failures', { isMain: true });
+  await capture('sidecars-failures');
   fs.rmSync(library.getHostPath('DSC_0103.jpg.xmp'));
   await pressDialogButton(page, 'Try again');
   await page.getByText('Saved the changes of 1 photo.').waitFor();
@@ -60,11 +60,11 @@ test('import', async ({ page, device, launchApp, capture }) => {
   device.queuePick(volume, 'whole.json');
   await importButton.click();
   await waitForHeading(page, 'Imported');
-  await capture('transfer-imported', { isMain: true });
+  await capture('transfer-imported');
   await pressDialogButton(page, 'Done');
   const waitingButton = page.getByRole('button', { name: /^Imported, not found yet/ });
   await waitingButton.scrollIntoViewIfNeeded();
-  await capture('transfer-settings', { isMain: true });
+  await capture('transfer-settings');
   await waitingButton.click();
   await waitForHeading(page, 'Not found yet');
   await capture('transfer-waiting');

@@ -20,7 +20,7 @@ async function buildUnreadableFiles() {
 
 test('no sources', async ({ launchApp, capture }) => {
   await launchApp();
-  await capture('sources-empty', { isMain: true });
+  await capture('sources-empty');
 });
 
 test('ready, indexing, unavailable and revoked', async ({ page, device, launchApp, capture }) => {
@@ -48,7 +48,7 @@ test('ready, indexing, unavailable and revoked', async ({ page, device, launchAp
   await launchApp();
   await pressButton(page, 'Resume indexing');
   await page.getByRole('progressbar', { name: 'Step 3 of 3' }).waitFor();
-  await capture('sources-list', { isMain: true });
+  await capture('sources-list');
 
   await pressButton(page, 'Options for Family archive');
   await capture('sources-menu');
@@ -57,7 +57,7 @@ test('ready, indexing, unavailable and revoked', async ({ page, device, launchAp
   await pressButton(page, 'Cancel');
   await openSource(page, 'Family archive');
   await page.getByText('This source is unavailable').waitFor();
-  await capture('sources-notice', { isMain: true });
+  await capture('sources-notice');
 });
 
 test('paused, emptied, stopped and unreadable', async ({ page, device, launchApp, capture }) => {
@@ -86,17 +86,17 @@ test('paused, emptied, stopped and unreadable', async ({ page, device, launchApp
 
   await launchApp();
   await getSourceButton(page, 'Film').getByText('Error').waitFor();
-  await capture('sources-problems', { isMain: true });
+  await capture('sources-problems');
 
   await pressButton(page, 'It is really empty');
   await capture('sources-confirm-empty');
   await pressButton(page, 'Cancel');
   await pressButton(page, 'Allow');
-  await capture('sources-location', { isMain: true });
+  await capture('sources-location');
   await pressButton(page, 'Not now');
   await pressButton(page, '3 items could not be read');
   await page.getByText('The file is empty.').waitFor();
-  await capture('unreadable-files', { isMain: true });
+  await capture('unreadable-files');
 });
 
 test('questions while adding', async ({ page, device, launchApp, capture }) => {
@@ -132,7 +132,7 @@ test('network shares', async ({ page, device, launchApp, capture }) => {
   device.state.isLocalNetworkAllowed = false;
   await pressButton(page, 'Search again');
   await page.getByText('No access to this network').waitFor();
-  await capture('shares-denied', { isMain: true });
+  await capture('shares-denied');
 
   device.state.isLocalNetworkAllowed = true;
   device.state.servers = [
@@ -144,5 +144,5 @@ test('network shares', async ({ page, device, launchApp, capture }) => {
   await capture('shares-found');
 
   await pressButton(page, 'DiskStation');
-  await capture('shares-connect', { isMain: true });
+  await capture('shares-connect');
 });

@@ -44,7 +44,7 @@ test('delete', async ({ page, device, launchApp, capture }) => {
   await openLaptop({ page, device, launchApp });
   await startFileAction(page, 'Delete', NAMES);
   await waitForHeading(page, 'Delete 5 files?');
-  await capture('trash-delete', { isMain: true });
+  await capture('trash-delete');
   await page.getByRole('button', { name: 'Show them' }).click();
   await waitForHeading(page, 'without a copy');
   await capture('trash-delete-without-copy');
@@ -92,18 +92,18 @@ test('trash', async ({ page, device, launchApp, capture }) => {
   await launchApp();
   await openTrash(page);
   await page.getByRole('button', { name: 'Show all 15 files' }).waitFor();
-  await capture('trash', { isMain: true });
+  await capture('trash');
   await page.getByRole('button', { name: 'Empty the trash' }).click();
   await waitForHeading(page, 'Empty the trash?');
   await capture('trash-empty-confirmation');
   await pressDialogButton(page, 'Cancel');
   await page.getByRole('button', { name: 'Show all 15 files' }).click();
   await page.getByRole('button', { name: 'invoice.pdf' }).waitFor();
-  await capture('trash-deletion', { isMain: true });
+  await capture('trash-deletion');
   await page
     .getByRole('button', { name: /\.jpg$/ })
     .last()
     .click();
   await page.getByRole('button', { name: 'Restore', exact: true }).waitFor();
-  await capture('trash-file', { isMain: true });
+  await capture('trash-file');
 });

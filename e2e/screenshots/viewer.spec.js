@@ -28,13 +28,13 @@ const clickButton = (page, name) => page.getByRole('button', { name, exact: true
 test('photo', async ({ page, device, launchApp, capture }) => {
   await browseSamples({ page, device, launchApp }, { lastUsedTag: 'portfolio' });
   await openViewer(page, 'coast-sunrise.jpg');
-  await capture('viewer-hdr', { isMain: true });
+  await capture('viewer-hdr');
   await clickButton(page, 'More');
   await capture('viewer-menu');
   await clickButton(page, 'Close');
   await clickButton(page, 'Info');
   await expect(page.getByRole('button', { name: 'Find similar' })).toBeInViewport();
-  await capture('viewer-info', { isMain: true });
+  await capture('viewer-info');
 });
 
 test('rating', async ({ page, device, launchApp, capture }) => {
@@ -46,10 +46,10 @@ test('rating', async ({ page, device, launchApp, capture }) => {
   }
   await page.getByTestId('strip-DSC_0109.jpg').click();
   await page.getByRole('radio', { name: '4 stars', checked: true }).waitFor();
-  await capture('viewer-rating', { isMain: true });
+  await capture('viewer-rating');
   await clickButton(page, 'Compare');
   await page.getByText('Both zoom together').waitFor();
-  await capture('photo-compare', { isMain: true });
+  await capture('photo-compare');
 });
 
 test('gestures', async ({ page, device, launchApp, capture }) => {
@@ -73,7 +73,7 @@ test('video', async ({ page, device, launchApp, capture }) => {
   await page.getByRole('radio', { name: '0.25×' }).click();
   await page.getByRole('switch', { name: 'Reverse' }).click();
   await clickButton(page, 'Pause');
-  await capture('viewer-video', { isMain: true });
+  await capture('viewer-video');
 });
 
 test('slideshow', async ({ page, device, launchApp, capture }) => {
@@ -81,7 +81,7 @@ test('slideshow', async ({ page, device, launchApp, capture }) => {
   await openViewer(page, 'harbor-village-dusk.jpg');
   await clickButton(page, 'Slideshow');
   await page.touchscreen.tap(CENTER.x, CENTER.y);
-  await capture('viewer-slideshow', { isMain: true });
+  await capture('viewer-slideshow');
 });
 
 test('unavailable', async ({ page, device, launchApp, capture }) => {
@@ -91,5 +91,5 @@ test('unavailable', async ({ page, device, launchApp, capture }) => {
   volume.isConnected = false;
   await openViewer(page, 'coast-sunrise.jpg');
   await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
-  await capture('viewer-unavailable', { isMain: true });
+  await capture('viewer-unavailable');
 });

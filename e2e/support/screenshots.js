@@ -1,12 +1,12 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import sharp from 'sharp';
+import { findTextFaults } from './findTextFaults';
 import { test as appTest } from './fixtures';
+import { installEmulation } from './installEmulation';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../.output/screenshots');
-const OVERVIEW_HEIGHT = 700;
-const OVERVIEW_WIDTH = 2000;
-const OVERVIEW_GAP = 16;
+const MAX_ATTEMPT_COUNT = 6;
 
 const PHONE = { width: 390, height: 844, insets: { top: 47, bottom: 34 } };
 const SMALL_PHONE = { width: 320, height: 568, insets: { top: 20 } };
@@ -14,69 +14,31 @@ const SMALL_PHONE = { width: 320, height: 568, insets: { top: 20 } };
 const VARIANTS = {
   light: PHONE,
   dark: { ...PHONE, colorScheme: 'dark' },
-  small: SMALL_PHONE,
-  landscape: { width: 844, height: 390, insets: { left: 47, right: 47, bottom: 21 } },
-  tablet: { width: 820, height: 1180, insets: { top: 24, bottom: 20 } },
   'large-text': { ...PHONE, fontScale: 2 },
+  small: SMALL_PHONE,
   russian: { ...SMALL_PHONE, language: 'ru' },
   german: { ...SMALL_PHONE, language: 'de' },
+  landscape: { width: 844, height: 390, insets: { left: 47, right: 47, bottom: 21 } },
+  tablet: { width: 820, height: 1180, insets: { top: 24, bottom: 20 } },
 };
 
-/** Runs in the page. A browser has no font scale, so this applies one as React Native would. */
-function applyFontScale(fontScale) {
-  function findMaxScale(element) {
-    const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber'));
-    for (let fiber = element[fiberKey]; fiber; fiber = fiber.return) {
-      const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
-      if (allowFontScaling === false || maxFontSizeMultiplier) {
-        return maxFontSizeMultiplier ?? 1;
-      }
-    }
-    return Infinity;
-  }
-  for (const element of document.querySelectorAll('#root [dir], #root input')) {
-    element.originalFont ??= {
-      fontSize: element.style.fontSize,
-      lineHeight: element.style.lineHeight,
-    };
-    Object.assign(element.style, element.originalFont);
-    const { fontSize, lineHeight } = getComputedStyle(element);
-    const scale = Math.min(fontScale, findMaxScale(element));
-    if (scale !== 1) {
-      element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
-      element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
-    }
-  }
-}
+/** The left and top of each variant, unscaled, on sheets that fit one screen. The tablet fills its own. */
+const SHEETS = {
+  phone: { light: [0, 0], dark: [398, 0], 'large-text': [796, 0] },
+  narrow: { small: [0, 0], russian: [328, 0], german: [656, 0], landscape: [0, 576] },
+};
 
-/** Runs in the page. Calls i18next as the Language setting does, without leaving the screen. */
-function applyLanguage(language) {
-  const root = document.getElementById('root');
-  const containerKey = Object.keys(root).find((key) => key.startsWith('__reactContainer'));
-  let fiber = root[containerKey].stateNode.current;
-  while (!fiber.memoizedProps?.i18n) {
-    fiber = fiber.child;
-  }
-  const { i18n } = fiber.memoizedProps;
-  i18n.originalLanguage ??= i18n.language;
-  return i18n.changeLanguage(language ?? i18n.originalLanguage).then(() => undefined);
-}
+const SELECTED_VARIANT_NAMES = process.env.VARIANTS?.split(',') ?? Object.keys(VARIANTS);
+const SCALE = Number(process.env.SCALE ?? 1);
+const STATE_PATTERN = new RegExp(process.env.STATES ?? '');
 
-/** Runs in the page. Chromium scrolls even a clipped View to reveal a target; a phone cannot. */
-function resetClippedViews() {
-  for (const element of document.querySelectorAll('#root div')) {
-    if (!('getScrollResponder' in element) && getComputedStyle(element).overflowY === 'hidden') {
-      element.scrollTop = 0;
-    }
-  }
-}
-
-async function captureWhenStable(page) {
-  await page.evaluate(resetClippedViews);
-  let previousImage = await page.screenshot();
-  for (let captureCount = 0; captureCount < 8; captureCount += 1) {
-    const image = await page.screenshot();
-    if (image.equals(previousImage)) {
+async function captureWhenStable(page, { fontScale = 1 }, scrollTarget) {
+  let previousImage;
+  for (let attemptCount = 0; attemptCount < MAX_ATTEMPT_COUNT; attemptCount += 1) {
+    await page.evaluate((scale) => window.emulation.updateTexts(scale), fontScale);
+    await scrollTarget?.evaluate((element) => window.emulation.scrollToElement(element));
+    const image = await page.screenshot({ animations: 'disabled' });
+    if (previousImage?.equals(image)) {
       break;
     }
     previousImage = image;
@@ -84,35 +46,37 @@ async function captureWhenStable(page) {
   return previousImage;
 }
 
-/** Writes all variants of one state side by side. */
-async function writeOverview(name, images) {
-  const tiles = [];
-  let left = OVERVIEW_GAP;
-  let top = OVERVIEW_GAP;
-  let width = 0;
-  for (const image of images) {
-    const { data, info } = await sharp(image)
-      .resize({ height: OVERVIEW_HEIGHT, width: OVERVIEW_HEIGHT, fit: 'inside' })
-      .toBuffer({ resolveWithObject: true });
-    if (left + info.width > OVERVIEW_WIDTH) {
-      left = OVERVIEW_GAP;
-      top += OVERVIEW_HEIGHT + OVERVIEW_GAP;
+function writeOutput(directoryName, fileName, content) {
+  fs.mkdirSync(path.join(OUTPUT_DIRECTORY, directoryName), { recursive: true });
+  fs.writeFileSync(path.join(OUTPUT_DIRECTORY, directoryName, fileName), content);
+}
+
+async function writeSheets(name, imagesByVariant) {
+  for (const [sheetName, positions] of Object.entries(SHEETS)) {
+    const tiles = Object.entries(positions)
+      .filter(([variantName]) => variantName in imagesByVariant)
+      .map(([variantName, [left, top]]) => ({
+        input: imagesByVariant[variantName],
+        left,
+        top,
+        size: VARIANTS[variantName],
+      }));
+    if (tiles.length > 0) {
+      const width = Math.max(...tiles.map(({ left, size }) => left + size.width));
+      const height = Math.max(...tiles.map(({ top, size }) => top + size.height));
+      const sheet = sharp({ create: { width, height, channels: 3, background: '#9A9A97' } });
+      writeOutput(sheetName, `${name}.png`, await sheet.composite(tiles).png().toBuffer());
     }
-    tiles.push({ input: data, left, top });
-    left += info.width + OVERVIEW_GAP;
-    width = Math.max(width, left);
   }
-  const height = top + OVERVIEW_HEIGHT + OVERVIEW_GAP;
-  await sharp({ create: { width, height, channels: 3, background: '#9A9A97' } })
-    .composite(tiles)
-    .toFile(path.join(OUTPUT_DIRECTORY, `${name}.png`));
 }
 
 /**
- * `capture(name)` saves the current state in light and dark; `{ isMain: true }` adds the other
- * VARIANTS. The environment variable VARIANTS, a comma-separated list, narrows them.
+ * `capture(name)` saves the current state in each of VARIANTS. With the option `scrollTo`, a locator,
+ * each variant is scrolled to that element. docs/development.md has the environment variables.
  */
 export const test = appTest.extend({
+  deviceScaleFactor: SCALE,
+
   capture: async ({ page }, provideFixture) => {
     const session = await page.context().newCDPSession(page);
     const applyInsets = (insets) =>
@@ -125,25 +89,39 @@ export const test = appTest.extend({
       await page.setViewportSize({ width, height });
       await applyInsets(insets);
       await page.emulateMedia({ colorScheme });
-      await page.evaluate(applyLanguage, text.language);
-      await page.evaluate(applyFontScale, text.fontScale ?? 1);
+      await page.evaluate(async ({ language, fontScale = 1 }) => {
+        await window.emulation.setLanguage(language);
+        await window.emulation.updateTexts(fontScale);
+      }, text);
     }
 
-    await applyInsets(PHONE.insets);
-    await provideFixture(async (name, { isMain = false } = {}) => {
-      const variantNames = (isMain ? Object.keys(VARIANTS) : ['light', 'dark']).filter(
-        (variantName) => process.env.VARIANTS?.split(',').includes(variantName) ?? true,
-      );
-      const images = [];
-      for (const variantName of variantNames) {
+    async function captureState(name, { scrollTo } = {}) {
+      const imagesByVariant = {};
+      const faultLines = [];
+      // A locator's text changes with the language.
+      const scrollTarget = await scrollTo?.elementHandle();
+      await page.evaluate(() => window.emulation.holdTimers());
+      for (const variantName of SELECTED_VARIANT_NAMES) {
         await applyVariant(VARIANTS[variantName]);
-        images.push(await captureWhenStable(page));
-        fs.mkdirSync(path.join(OUTPUT_DIRECTORY, variantName), { recursive: true });
-        fs.writeFileSync(path.join(OUTPUT_DIRECTORY, variantName, `${name}.png`), images.at(-1));
+        const image = await captureWhenStable(page, VARIANTS[variantName], scrollTarget);
+        writeOutput(variantName, `${name}.png`, image);
+        const faults = await page.evaluate(findTextFaults);
+        faultLines.push(...faults.map((fault) => `${variantName}: ${fault}\n`));
+        imagesByVariant[variantName] = image;
       }
       await applyVariant(VARIANTS.light);
-      if (images.length > 0) {
-        await writeOverview(name, images);
+      if (SCALE === 1) {
+        await writeSheets(name, imagesByVariant);
+      }
+      writeOutput('faults', `${name}.txt`, faultLines.join(''));
+      await page.evaluate(() => window.emulation.releaseTimers());
+    }
+
+    await page.addInitScript(installEmulation);
+    await applyInsets(PHONE.insets);
+    await provideFixture(async (name, options) => {
+      if (STATE_PATTERN.test(name)) {
+        await captureState(name, options);
       }
     });
   },

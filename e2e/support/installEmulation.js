@@ -1,0 +1,208 @@
+/**
+ * Runs in the page, before the app, and defines `window.emulation`: the phone settings that a
+ * browser lacks. Playwright serializes this function, so it can use nothing from its module.
+ */
+export function installEmulation() {
+  const MIN_HELD_DELAY_MS = 1000;
+  const MIN_FITTED_SCALE = 0.5;
+  const translationCalls = new Map();
+  const translatedNodes = new Map();
+  let heldCallbacks = null;
+  let reactRoot;
+  let i18n;
+  let appLanguage;
+
+  function* listFibers(firstFiber) {
+    for (let fiber = firstFiber; fiber; fiber = fiber.sibling) {
+      yield fiber;
+      yield* listFibers(fiber.child);
+    }
+  }
+
+  /** Returns the prop `name` of the nearest component above `element` that has it. */
+  function findProp(element, name) {
+    const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber'));
+    for (let fiber = element[fiberKey]; fiber; fiber = fiber.return) {
+      if (fiber.memoizedProps?.[name] !== undefined) {
+        return fiber.memoizedProps[name];
+      }
+    }
+    return undefined;
+  }
+
+  function recordTranslationCalls() {
+    const translate = i18n.t.bind(i18n);
+    i18n.t = (key, options) => {
+      const text = translate(key, options);
+      if (!appLanguage) {
+        translationCalls.set(text, { key, options });
+      }
+      return text;
+    };
+  }
+
+  // React reports each commit to this hook, the first one before any dialog can open.
+  window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
+    supportsFiber: true,
+    inject: () => 1,
+    onCommitFiberRoot(rendererId, root) {
+      if (!i18n) {
+        reactRoot = root;
+        const fibers = [...listFibers(root.current)];
+        i18n = fibers.find((fiber) => fiber.memoizedProps?.i18n)?.memoizedProps.i18n;
+        if (i18n) {
+          recordTranslationCalls();
+        }
+      }
+    },
+  };
+
+  const setBrowserTimeout = window.setTimeout;
+  window.setTimeout = (callback, delayMs, ...parameters) => {
+    const runCallback = () => callback(...parameters);
+    const holdOrRunCallback = () => heldCallbacks?.push(runCallback) ?? runCallback();
+    return setBrowserTimeout(
+      delayMs >= MIN_HELD_DELAY_MS ? holdOrRunCallback : runCallback,
+      delayMs,
+    );
+  };
+
+  /** Repeats in the current language the calls that produced `text`, or its lines or sentences. */
+  function translateAgain(text) {
+    const call = translationCalls.get(text);
+    if (!call) {
+      const parts = text.split(/(\n| · |(?<=\.) )/);
+      return parts.length > 1 ? parts.map(translateAgain).join('') : text;
+    }
+    const options = Object.entries(call.options ?? {}).map(([name, value]) => {
+      const isText =
+        typeof value === 'string' && value !== text && !['ns', 'context'].includes(name);
+      return [name, isText ? translateAgain(value) : value];
+    });
+    return i18n.t(call.key, {
+      ...Object.fromEntries(options),
+      lng: i18n.language,
+      lngs: undefined,
+    });
+  }
+
+  /** A dialog, sheet or toast receives its texts already translated, and keeps them while open. */
+  function translateOverlays() {
+    for (const overlay of document.querySelectorAll('[role=dialog], [role=alert]')) {
+      const walker = document.createTreeWalker(overlay, NodeFilter.SHOW_TEXT);
+      for (let node = walker.nextNode(); node; node = walker.nextNode()) {
+        if (!translatedNodes.has(node)) {
+          const originalText = node.data;
+          node.data = translateAgain(originalText);
+          translatedNodes.set(node, { originalText, translatedText: node.data });
+        }
+      }
+    }
+  }
+
+  function restoreOverlays() {
+    for (const [node, { originalText, translatedText }] of translatedNodes) {
+      if (node.data === translatedText) {
+        node.data = originalText;
+      }
+    }
+    translatedNodes.clear();
+  }
+
+  /** Sets the `fontScale` of every useWindowDimensions(), which react-native-web fixes at 1. */
+  function setWindowFontScale(fontScale) {
+    for (const fiber of listFibers(reactRoot.current)) {
+      for (let hook = fiber.memoizedState; hook; hook = hook.next) {
+        const dimensions = hook.queue && hook.memoizedState;
+        if (dimensions?.fontScale && dimensions.fontScale !== fontScale) {
+          hook.queue.dispatch({ ...dimensions, fontScale });
+        }
+      }
+    }
+  }
+
+  function scaleText(element, scale) {
+    element.unscaledFont ??= {
+      fontSize: element.style.fontSize,
+      lineHeight: element.style.lineHeight,
+    };
+    Object.assign(element.style, element.unscaledFont);
+    if (scale !== 1) {
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
+      element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
+    }
+    element.fontScale = scale;
+  }
+
+  const isTruncated = (element) =>
+    element.scrollWidth > element.clientWidth || element.scrollHeight > element.clientHeight + 2;
+
+  /** Applies allowFontScaling, maxFontSizeMultiplier and adjustsFontSizeToFit as a phone does. */
+  function scaleTexts(fontScale) {
+    for (const element of document.querySelectorAll('#root [dir], #root input')) {
+      const isScalable = findProp(element, 'allowFontScaling') ?? true;
+      const maxScale = isScalable ? findProp(element, 'maxFontSizeMultiplier') : 1;
+      const scale = Math.min(fontScale, maxScale ?? Infinity);
+      if (scale !== (element.fontScale ?? 1)) {
+        scaleText(element, scale);
+      }
+      if (findProp(element, 'adjustsFontSizeToFit')) {
+        const minScale = scale * (findProp(element, 'minimumFontScale') ?? MIN_FITTED_SCALE);
+        while (isTruncated(element) && (element.fontScale ?? 1) > minScale) {
+          scaleText(element, (element.fontScale ?? 1) - 0.04);
+        }
+      }
+    }
+  }
+
+  /** Chromium scrolls even a clipped View to reveal a target; a phone cannot. */
+  function resetClippedViews() {
+    for (const element of document.querySelectorAll('#root div')) {
+      if (element.scrollTop > 0 && !('getScrollResponder' in element)) {
+        element.scrollTop = 0;
+      }
+    }
+  }
+
+  const waitForFrame = () => new Promise(requestAnimationFrame);
+
+  window.emulation = {
+    /** Keeps toasts and self-hiding controls on screen until `releaseTimers`. */
+    holdTimers() {
+      heldCallbacks = [];
+    },
+
+    releaseTimers() {
+      heldCallbacks.forEach((callback) => setBrowserTimeout(callback, MIN_HELD_DELAY_MS));
+      heldCallbacks = null;
+    },
+
+    /** Switches as the Language setting does. Without `language`, returns to the app's own. */
+    async setLanguage(language) {
+      if (language || appLanguage) {
+        appLanguage ??= i18n.language;
+        restoreOverlays();
+        await i18n.changeLanguage(language ?? appLanguage);
+        appLanguage = language && appLanguage;
+      }
+    },
+
+    scrollToElement(element) {
+      element.scrollIntoView();
+      resetClippedViews();
+    },
+
+    /** Affects only what is mounted, so it is repeated until the layout has settled. */
+    async updateTexts(fontScale) {
+      setWindowFontScale(fontScale);
+      await waitForFrame();
+      if (appLanguage) {
+        translateOverlays();
+      }
+      scaleTexts(fontScale);
+      resetClippedViews();
+      await waitForFrame();
+    },
+  };
+}
