@@ -10,8 +10,15 @@ export const EVENTS = Object.freeze({
   directoryMoved: 'directoryMoved',
   /** A search, a mark or a directory rule was stored. */
   duplicatesChanged: 'duplicatesChanged',
+  /** The pixel comparisons of the last search have settled further groups. */
+  duplicatesCompared: 'duplicatesCompared',
   /** `progress` of the embedding job. */
   embeddingProgress: 'embeddingProgress',
+  /**
+   * `{ sourceId, diskChanges }`, before the source's lock is released. `diskChanges` is null when
+   * anything in the source or its index may have changed.
+   */
+  exclusiveTaskFinished: 'exclusiveTaskFinished',
   favoritesChanged: 'favoritesChanged',
   /**
    * `{ sourceId, rowIds, isStructural }`, after each committed batch. `rowIds` is null for any row.
