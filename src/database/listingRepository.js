@@ -1,4 +1,5 @@
 import { getParentPath } from '@/core/paths';
+import { splitIntoBatches } from '@/core/slices';
 import { buildLocationColumns, toDisplayDate } from './fileRows';
 import { buildDescendantCondition, buildInCondition, buildUpdate } from './sql';
 
@@ -148,6 +149,14 @@ export function buildDirectoryDelete(sourceId, path) {
 }
 
 export function createListingRepository(database) {
+  async function getRowIds(sourceId, { sql, parameters }) {
+    const [{ rowIds }] = await database.query(
+      `SELECT json_group_array(row_id) AS rowIds FROM files WHERE source_id = ? AND ${sql}`,
+      [sourceId, ...parameters],
+    );
+    return JSON.parse(rowIds);
+  }
+
   /** Returns the indexed files of one directory by name. */
   async function getKnownFiles(sourceId, directoryPath) {
     const filesByName = new Map();
@@ -161,6 +170,22 @@ export function createListingRepository(database) {
       page.forEach((file) => filesByName.set(file.name, file));
     } while (page.length === PAGE_SIZE);
     return filesByName;
+  }
+
+  /** The same for several directories in two queries. Returns a Map by directory path. */
+  async function getKnownFilesByDirectory(sourceId, directoryPaths) {
+    const filesByDirectory = new Map(directoryPaths.map((path) => [path, new Map()]));
+    const rowIds = await getRowIds(sourceId, buildInCondition('directory_path', directoryPaths));
+    for (const page of splitIntoBatches(rowIds, PAGE_SIZE)) {
+      const { sql, parameters } = buildInCondition('row_id', page);
+      const files = await database.query(
+        `SELECT ${KNOWN_FILE_COLUMNS}, directory_path AS directoryPath FROM files WHERE ${sql}`,
+        parameters,
+      );
+      // A file operation may have moved a row since the first query.
+      files.forEach((file) => filesByDirectory.get(file.directoryPath)?.set(file.name, file));
+    }
+    return filesByDirectory;
   }
 
   /** Returns the relativeUri of the subdirectories of `parentPath`, or of the root, by path. */
@@ -192,13 +217,13 @@ export function createListingRepository(database) {
     return directoriesByParent;
   }
 
-  async function getRowIdsBelow(sourceId, directoryPath) {
-    const { sql, parameters } = buildDescendantCondition('path', directoryPath);
-    const [{ rowIds }] = await database.query(
-      `SELECT json_group_array(row_id) AS rowIds FROM files WHERE source_id = ? AND ${sql}`,
-      [sourceId, ...parameters],
-    );
-    return JSON.parse(rowIds);
+  function getRowIdsBelow(sourceId, directoryPath) {
+    return getRowIds(sourceId, buildDescendantCondition('path', directoryPath));
+  }
+
+  /** Leaves out the `paths` that have no row. */
+  function getRowIdsAt(sourceId, paths) {
+    return getRowIds(sourceId, buildInCondition('path', paths));
   }
 
   async function getThumbnailNames(rowIds) {
@@ -225,8 +250,10 @@ export function createListingRepository(database) {
 
   return {
     getKnownFiles,
+    getKnownFilesByDirectory,
     getKnownDirectories,
     getDirectoriesByParent,
+    getRowIdsAt,
     getRowIdsBelow,
     getThumbnailNames,
     getHeaderHashes,

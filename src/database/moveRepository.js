@@ -49,8 +49,8 @@ export function createMoveRepository(database) {
            AND min(header_hash) OVER version <> max(header_hash) OVER version AS is_ambiguous
          FROM candidates WINDOW version AS (PARTITION BY size_bytes, mtime))
        SELECT row_id AS rowId, source_id AS sourceId, path, relative_uri AS relativeUri,
-         thumbnail_name AS thumbnailName, lower(hex(header_hash)) AS headerHash,
-         has_record AS hasRecord
+         size_bytes AS sizeBytes, mtime, thumbnail_name AS thumbnailName,
+         lower(hex(header_hash)) AS headerHash, has_record AS hasRecord
        FROM ranked CROSS JOIN files USING (row_id) WHERE is_ambiguous`,
       [sourceId, sourceId],
     );

@@ -3,6 +3,7 @@ import { toFileId } from '@/core/fileIdentity';
 import { getBaseName } from '@/core/paths';
 import { createSortKey } from '@/core/text';
 import { classifyEntries } from '@/services/indexing/classifyEntries';
+import { collectDiskChanges } from './diskChanges';
 import { parseStem } from './fileNames';
 import { getChild } from './locations';
 
@@ -33,9 +34,11 @@ export function createDestinationBrowser({
   }
 
   /** Returns the location of the new directory. */
-  function createDirectory(parent, name) {
-    return sources.runExclusive([parent.sourceId], async () => {
-      const directory = getChild(parent, parseStem(name));
+  async function createDirectory(parent, name) {
+    const directory = getChild(parent, parseStem(name));
+    return sources.runExclusive([parent.sourceId], async (reportDiskChanges) => {
+      const item = { action: 'makeDirectory', from: parent, to: directory, isDirectory: true };
+      reportDiskChanges(await collectDiskChanges(scheduler, [item]));
       const disk = openDisk();
       if ((await disk.findEquivalentNames(directory)).length > 0) {
         throw new CodedError('ALREADY_EXISTS', `Name ${name} is taken in path ${parent.path}`);

@@ -1,34 +1,11 @@
 import { Mutex } from 'async-mutex';
 import { EVENTS } from '@/core/events';
-import { forEachInSlices } from '@/core/slices';
-import { isTrashPath } from '@/core/trashPaths';
-import { getMediaType } from '@/formats/mediaTypes';
 import { createStalledWrites } from './createStalledWrites';
+import { collectDiskChanges } from './diskChanges';
 import { openJournal } from './execution/openJournal';
 import { finishOperation, isInProgress } from './operationRecords';
 
 const KEEP_AWAKE_TAG = 'file-operation';
-
-const STALE_INDEX_CODES = [
-  'FILE_CHANGED',
-  'KEPT_FILE_CHANGED',
-  'ORIGINAL_CHANGED',
-  'SIDECAR_CHANGED',
-  'NOT_FOUND',
-];
-
-/** Returns where `item` showed a difference between the index and the disk that needs a scan. */
-function findStaleLocations({ action, from, to, kept, rowId, contents, state, errorCode }) {
-  const isPartlyDeleted = contents !== undefined && errorCode !== null;
-  if (STALE_INDEX_CODES.includes(errorCode) || isPartlyDeleted) {
-    return [from, kept?.location ?? from];
-  }
-  if (state !== 'done' || !to || isTrashPath(to.path)) {
-    return [];
-  }
-  const isUnindexedPhoto = rowId === null && getMediaType(to.path) !== null;
-  return isUnindexedPhoto || action === 'write' || isTrashPath(from.path) ? [to] : [];
-}
 
 /** Runs stored operations one at a time, and recovers those that were interrupted. */
 export function createOperationQueue({
@@ -82,13 +59,9 @@ export function createOperationQueue({
   }
 
   /** The scan starts when the lock is released, or at the next launch after a kill. */
-  async function requestScans(items) {
-    const sourceIds = new Set();
-    await forEachInSlices(scheduler, items, (item) =>
-      findStaleLocations(item).forEach(({ sourceId }) => sourceIds.add(sourceId)),
-    );
-    for (const sourceId of sourceIds) {
-      if (sources.getSource(sourceId)?.status === 'ready') {
+  async function requestScans(changesBySourceId) {
+    for (const [sourceId, { isIndexStale }] of changesBySourceId) {
+      if (isIndexStale && sources.getSource(sourceId)?.status === 'ready') {
         await sources.saveSource(sourceId, { indexStatus: 'indexing' });
       }
     }
@@ -103,7 +76,7 @@ export function createOperationQueue({
     return outcome.value ?? [];
   }
 
-  async function runLockedOperation(operation, options) {
+  async function runLockedOperation(operation, { reportDiskChanges, ...options }) {
     const journal = await openJournal({ repository, scheduler }, operation.id);
     if (isInProgress(operation)) {
       await saveOperations([{ ...operation, state: 'running' }]);
@@ -113,7 +86,9 @@ export function createOperationQueue({
       ...(await finishOperation(scheduler, operation, journal.getItems())),
       emptiedDirectories: await findEmptiedDirectories(operation, journal.getItems()),
     };
-    await requestScans(journal.getItems());
+    const changesBySourceId = await collectDiskChanges(scheduler, journal.getItems());
+    reportDiskChanges(changesBySourceId);
+    await requestScans(changesBySourceId);
     await recordDirectoryMove(finishedOperation);
     await saveOperations([finishedOperation, ...(await getUndoneOperations(finishedOperation))]);
     return finishedOperation;
@@ -133,8 +108,10 @@ export function createOperationQueue({
     publishProgress(null);
     setKeepAwake(true);
     try {
-      const finishedOperation = await sources.runExclusive(operation.sourceIds, () =>
-        runLockedOperation(operation, { signal, checksMarks, onProgress: publishProgress }),
+      const options = { signal, checksMarks, onProgress: publishProgress };
+      const finishedOperation = await sources.runExclusive(
+        operation.sourceIds,
+        (reportDiskChanges) => runLockedOperation(operation, { ...options, reportDiskChanges }),
       );
       events.emit(EVENTS.operationFinished, finishedOperation);
       return finishedOperation;

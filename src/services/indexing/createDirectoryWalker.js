@@ -1,4 +1,6 @@
+import pLimit from 'p-limit';
 import { CodedError, throwIfCancelled } from '@/core/errors';
+import { joinPath } from '@/core/paths';
 import { forEachIndex, splitIntoBatches } from '@/core/slices';
 import {
   buildContentReset,
@@ -11,9 +13,12 @@ import {
 } from '@/database/listingRepository';
 import { classifyEntries } from './classifyEntries';
 import { buildShiftStatements } from './createShiftDetector';
+import { createWalk, UNREADABLE_VISIT } from './createWalk';
 import { requireFreeSpace } from './indexSpace';
 
 export const LISTING_CONCURRENCY = 4;
+/** The directories whose rows one query reads, and which are in memory together. */
+const DIRECTORY_BATCH_SIZE = 32;
 const WRITE_BATCH_SIZE = 100;
 
 /** A size or mtime that the provider does not report is no evidence of a change. */
@@ -136,16 +141,12 @@ export function createDirectoryWalker({
     await thumbnails.deleteThumbnails(staleThumbnailNames);
   }
 
-  /** Adds the findings in `directory` to `report` and returns its subdirectories. */
-  async function visitDirectory(session, directory, { directoriesByParent, report }) {
+  /** Stores the new and changed entries of `directory`, and returns its Visit. */
+  async function visitDirectory(session, directory, { knownFiles, knownDirectories }) {
     const { sourceId, signal } = session;
-    const [entries, knownFiles] = await Promise.all([
-      listEntries(directory),
-      repository.getKnownFiles(sourceId, directory.path),
-    ]);
+    const entries = await listEntries(directory);
     if (entries === null) {
-      report.unreadablePaths.push(directory.path);
-      return [];
+      return UNREADABLE_VISIT;
     }
     const toRelativeUri = (uri) => sources.toRelativeUri(sourceId, uri);
     const { directories, files, unindexedTotals } = await scheduler.run(
@@ -154,52 +155,68 @@ export function createDirectoryWalker({
     );
     const differences = await scheduler.run(compareFiles(files, knownFiles), { signal });
 
-    const knownDirectories = directoriesByParent.get(directory.path) ?? new Map();
     await storeDirectories(session, directories, knownDirectories);
     for (const batch of splitIntoBatches(differences, WRITE_BATCH_SIZE)) {
       await storeDifferences(session, await detectShifts(session, batch));
     }
 
-    if (unindexedTotals.size > 0 || directory.path === '') {
-      report.unindexedTotalsByPath.set(directory.path, Object.fromEntries(unindexedTotals));
-    }
-    report.listedFileCount += files.length;
-    knownFiles.forEach(({ rowId }) => report.missingRowIds.push(rowId));
-    directories.forEach(({ path }) => knownDirectories.delete(path));
-    knownDirectories.forEach((_, path) => report.missingDirectoryPaths.push(path));
-    return directories;
+    const subdirectoriesByPath = new Map(directories.map((child) => [child.path, child]));
+    const hasTotals = unindexedTotals.size > 0 || directory.path === '';
+    return {
+      isUnreadable: false,
+      subdirectoriesByPath,
+      listedFileCount: files.length,
+      missingFilePaths: [...knownFiles.keys()].map((name) => joinPath(directory.path, name)),
+      missingDirectoryPaths: [...knownDirectories.keys()].filter(
+        (path) => !subdirectoriesByPath.has(path),
+      ),
+      unindexedTotals: hasTotals ? Object.fromEntries(unindexedTotals) : null,
+    };
   }
 
-  async function walkSource(session) {
+  async function visitDirectories(session, directories, { directoriesByParent, walk }) {
     const { sourceId, signal } = session;
-    const report = {
-      lastKnownRowId: await repository.getLastRowId(),
-      listedFileCount: 0,
-      missingRowIds: [],
-      missingDirectoryPaths: [],
-      unreadablePaths: [],
-      unindexedTotalsByPath: new Map(),
-    };
-    const relativeUri = sources.toRelativeUri(sourceId, sources.getSource(sourceId).uri);
-    const queue = [{ sourceId, path: '', relativeUri }];
-    const directoriesByParent = await repository.getDirectoriesByParent(sourceId);
-    await storeDirectories(session, queue, directoriesByParent.get(null) ?? new Map());
+    const paths = directories.map(({ path }) => path);
+    const filesByDirectory = await repository.getKnownFilesByDirectory(sourceId, paths);
 
-    while (queue.length > 0) {
+    async function addVisit(directory) {
       await scheduler.waitUntilResumed();
       throwIfCancelled(signal);
-      const subdirectories = await Promise.all(
-        queue
-          .splice(-LISTING_CONCURRENCY)
-          .map((directory) => visitDirectory(session, directory, { directoriesByParent, report })),
-      );
-      subdirectories.flat().forEach((directory) => queue.push(directory));
-      // In a later scan, a new file stays unread until it is known not to be a moved one.
-      if (sources.getSource(sourceId).lastScan === null) {
+      const visit = await visitDirectory(session, directory, {
+        knownFiles: filesByDirectory.get(directory.path),
+        knownDirectories: directoriesByParent.get(directory.path) ?? new Map(),
+      });
+      // A listing that overlapped a file operation can show half of it.
+      throwIfCancelled(signal);
+      walk.addVisit(directory, visit);
+    }
+
+    const limit = pLimit(LISTING_CONCURRENCY);
+    await Promise.all(directories.map((directory) => limit(addVisit, directory)));
+  }
+
+  /** Lists the directories that have no visit in `visitCache`, and returns a report on all. */
+  async function walkSource(session, visitCache) {
+    const { sourceId, signal } = session;
+    const { uri, lastScan } = sources.getSource(sourceId);
+    const root = { sourceId, path: '', relativeUri: sources.toRelativeUri(sourceId, uri) };
+    const lastKnownRowId = await repository.getLastRowId();
+    const directoriesByParent = await repository.getDirectoriesByParent(sourceId);
+    await storeDirectories(session, [root], directoriesByParent.get(null) ?? new Map());
+
+    // A first scan shows its first files early. In a later one, a new file stays unread until it is
+    // known not to be a moved one.
+    const isFirstScan = lastScan === null;
+    const batchSize = isFirstScan ? LISTING_CONCURRENCY : DIRECTORY_BATCH_SIZE;
+    const walk = createWalk(root, visitCache);
+    while (!walk.isComplete()) {
+      const directories = await scheduler.run(walk.takeDirectories(batchSize), { signal });
+      await visitDirectories(session, directories, { directoriesByParent, walk });
+      if (isFirstScan) {
         await processVisibleFiles(session);
       }
     }
-    return report;
+    return { ...walk.report, lastKnownRowId };
   }
 
   return { walkSource, listRoot };

@@ -158,6 +158,7 @@ export function createIndexingService({
     await thumbnails.ensureDirectory();
     await decodeGuard.start();
     await Promise.all(getSourceIds().map(lister.loadUnreadablePaths));
+    events.on(EVENTS.exclusiveTaskFinished, jobs.applyDiskChanges);
     events.on(EVENTS.sourceAvailable, resumeWork);
     events.on(EVENTS.sourceRelocated, ({ sourceId }) => startScan(sourceId));
     events.on(EVENTS.locationAccessGranted, handleForeground);

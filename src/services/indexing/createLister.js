@@ -16,8 +16,18 @@ import {
   createScanRepository,
 } from '@/database/scanRepository';
 import { buildUnindexedFilesUpdate } from '@/database/storageRepository';
+import { createVisitCache } from './createVisitCache';
 
 const REMOVAL_BATCH_SIZE = 250;
+const LOOKUP_BATCH_SIZE = 5000;
+
+/**
+ * Returns the state of one listing, which the sessions of a job share. `isEmptyConfirmed`: the user
+ * has confirmed that the source no longer holds any photo.
+ */
+export function createListingState({ isEmptyConfirmed }) {
+  return { isEmptyConfirmed, visitCache: createVisitCache(), headerHashes: new Map() };
+}
 
 function createEmptyListingError(sourceId) {
   return new CodedError('EMPTY_LISTING', `Source ${sourceId} has indexed files but lists none`);
@@ -56,10 +66,14 @@ export function createLister({
     }
   }
 
-  async function removeMissingEntries(session, report) {
-    const { missingRowIds, missingDirectoryPaths, lastKnownRowId } = report;
+  async function removeMissingEntries(session, report, headerHashes) {
+    const { missingFilePaths, missingDirectoryPaths, lastKnownRowId } = report;
     const { sourceId } = session;
-    const rowIdGroups = [missingRowIds];
+    // The report has paths, because an earlier session may have given a row another location.
+    const rowIdGroups = [];
+    for (const paths of splitIntoBatches(missingFilePaths, LOOKUP_BATCH_SIZE)) {
+      rowIdGroups.push(await repository.getRowIdsAt(sourceId, paths));
+    }
     for (const path of missingDirectoryPaths) {
       rowIdGroups.push(await repository.getRowIdsBelow(sourceId, path));
     }
@@ -67,6 +81,7 @@ export function createLister({
       missingRowIds: rowIdGroups.flat(),
       missingDirectoryPaths,
       lastKnownRowId,
+      headerHashes,
     });
     // Files go first: after a kill, the next scan finds the remaining ones by their directory rows.
     await removeFiles(session, deletedRowIds);
@@ -107,18 +122,18 @@ export function createLister({
     });
   }
 
-  /** `isEmptyConfirmed`: the user has confirmed that the directory no longer holds any photo. */
-  async function listSource(session, { isEmptyConfirmed }) {
-    const report = await walker.walkSource(session);
-    if (report.missingRowIds.length > 0 || report.missingDirectoryPaths.length > 0) {
+  /** Takes a result of createListingState, and continues from where its last session stopped. */
+  async function listSource(session, { isEmptyConfirmed, visitCache, headerHashes }) {
+    const report = await walker.walkSource(session, visitCache);
+    if (report.missingFilePaths.length > 0 || report.missingDirectoryPaths.length > 0) {
       if (isEmptyConfirmed) {
         await sources.requireReachable(session.sourceId);
       } else {
         await assertSourceNotEmptied(session.sourceId, report);
       }
-      await removeMissingEntries(session, report);
+      await removeMissingEntries(session, report, headerHashes);
     }
-    await detectSwaps(session);
+    await detectSwaps(session, headerHashes);
     await applyReindexRequest(session);
     await finishListing(session, report);
   }

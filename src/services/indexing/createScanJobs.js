@@ -2,6 +2,7 @@ import { throwIfCancelled } from '@/core/errors';
 import { EVENTS } from '@/core/events';
 import { createPipelineRepository } from '@/database/pipelineRepository';
 import { createScanRepository } from '@/database/scanRepository';
+import { createListingState } from './createLister';
 import { createProgressEstimator, LISTING_PROGRESS } from './progress';
 
 export const DEFAULT_LISTING_OPTIONS = { isEmptyConfirmed: false };
@@ -12,7 +13,7 @@ function waitForAbort(signal) {
 
 /**
  * Runs at most one job for each source, for as long as its `indexStatus` is `indexing`. A job
- * whose session is cancelled opens another and continues from what the index holds.
+ * whose session is cancelled opens another and continues from what the index and its `listing` hold.
  */
 export function createScanJobs({ database, display, events, sources, userData, lister, pipeline }) {
   const pipelineRepository = createPipelineRepository(database);
@@ -36,14 +37,14 @@ export function createScanJobs({ database, display, events, sources, userData, l
     await sources.requireReachable(sourceId);
     // A row must not count as upgraded before a listing has looked for its sidecars.
     if (!job.hasListed && !(await scanRepository.hasCurrentScan(sourceId))) {
-      job.listingOptions ??= DEFAULT_LISTING_OPTIONS;
+      job.listing ??= createListingState(DEFAULT_LISTING_OPTIONS);
     }
     throwIfCancelled(signal);
-    if (job.listingOptions !== null) {
+    if (job.listing !== null) {
       sources.updateSource(sourceId, { progress: LISTING_PROGRESS });
-      await lister.listSource(session, job.listingOptions);
+      await lister.listSource(session, job.listing);
       throwIfCancelled(signal);
-      job.listingOptions = null;
+      job.listing = null;
       job.hasListed = true;
     }
     const publishProgress = async () => {
@@ -107,20 +108,32 @@ export function createScanJobs({ database, display, events, sources, userData, l
       indexStatus: 'indexing',
       scanErrorCode: null,
     });
+    const listing = listingOptions && createListingState(listingOptions);
     const runningJob = jobs.get(sourceId);
     if (runningJob) {
-      runningJob.listingOptions = listingOptions;
+      runningJob.listing = listing;
       sources.cancelSession(sourceId);
       return statusWrite.then(() => runningJob.completion);
     }
-    const job = { listingOptions, hasListed: false, estimateProgress: createProgressEstimator() };
+    const job = { listing, hasListed: false, estimateProgress: createProgressEstimator() };
     jobs.set(sourceId, job);
     job.completion = runJob(sourceId, job, statusWrite);
     return job.completion;
   }
 
+  /** Tells the job of a source, if it has one, what it must list again after an exclusive task. */
+  function applyDiskChanges({ sourceId, diskChanges }) {
+    const job = jobs.get(sourceId);
+    if (job?.listing && diskChanges !== null) {
+      job.listing.visitCache.invalidateVisits(diskChanges);
+    } else if (job && (diskChanges === null || diskChanges.isIndexStale)) {
+      job.listing = createListingState(job.listing ?? DEFAULT_LISTING_OPTIONS);
+    }
+  }
+
   return {
     startJob,
+    applyDiskChanges,
     hasJob: (sourceId) => jobs.has(sourceId),
     waitForJob: async (sourceId) => jobs.get(sourceId)?.completion,
   };

@@ -43,9 +43,25 @@ export function createSourceService({
     return getSource(sourceId);
   }
 
+  async function runLockedTask(sourceIds, task) {
+    let changesBySourceId = new Map();
+    try {
+      return await task((reportedChanges) => (changesBySourceId = reportedChanges));
+    } finally {
+      for (const sourceId of sourceIds) {
+        const diskChanges = changesBySourceId.get(sourceId) ?? null;
+        events.emit(EVENTS.exclusiveTaskFinished, { sourceId, diskChanges });
+      }
+    }
+  }
+
+  /**
+   * Runs `task(reportDiskChanges)` while no scan writes. The task can report its DiskChanges, in a
+   * Map by source id. A running scan of a source without a report lists all its directories again.
+   */
   async function runExclusive(sourceIds, task) {
     try {
-      return await locks.runExclusive(sourceIds, task);
+      return await locks.runExclusive(sourceIds, () => runLockedTask(sourceIds, task));
     } finally {
       for (const sourceId of sourceIds) {
         await registry.refreshCounts(sourceId);

@@ -3,7 +3,8 @@ import { isPathWithin } from '@/core/paths';
 import { filterInSlices, forEachBatch, mapInSlices } from '@/core/slices';
 import { buildFileDelete, buildFileUpdate } from '@/database/listingRepository';
 import { createMoveRepository } from '@/database/moveRepository';
-import { matchDirectories, matchFiles, toVersionKey } from './matchMoves';
+import { matchDirectories, matchFiles } from './matchMoves';
+import { readCachedHeaderHash, toHeaderKey } from './readCachedHeaderHash';
 
 const BATCH_SIZE = 250;
 
@@ -19,8 +20,6 @@ export function createMoveTracker({
   writeBatch,
 }) {
   const repository = createMoveRepository(database);
-  // By source. A session that is cancelled during the reads leaves its results to the next one.
-  const headerHashCaches = new Map();
 
   async function loadInBatches({ signal }, rowIds, loadBatch) {
     const rows = [];
@@ -30,32 +29,24 @@ export function createMoveTracker({
     return rows;
   }
 
-  /** An unreadable file matches nothing; the pipeline reports its error afterwards. */
-  async function addHeaderHash(file, cache) {
-    const key = `${file.rowId}:${toVersionKey(file)}`;
-    if (!cache.has(key)) {
-      const [outcome] = await Promise.allSettled([readHeaderHash(file)]);
-      cache.set(key, outcome.value ?? null);
-    }
-    return { ...file, headerHash: cache.get(key) };
-  }
-
-  /** Returns the new and changed files that have the size and mtime of a missing one. */
-  async function loadCandidates(session, missingRowIds) {
-    const { sourceId } = session;
-    const cache = headerHashCaches.get(sourceId) ?? new Map();
-    headerHashCaches.set(sourceId, cache);
-    const rowIds = await repository.getCandidateRowIds(sourceId, missingRowIds);
-    const candidates = await loadInBatches(session, rowIds, async (batch) => {
-      const files = await repository.getListedFiles(batch);
-      return Promise.all(files.map((file) => addHeaderHash(file, cache)));
+  /**
+   * Returns the new and changed files that have the size and mtime of a missing one. An unreadable
+   * file matches nothing; the pipeline reports its error afterwards.
+   */
+  async function loadCandidates(session, missingRowIds, headerHashes) {
+    const reading = { headerHashes, readHeaderHash, signal: session.signal };
+    const addHeaderHash = async (file) => ({
+      ...file,
+      headerHash: await readCachedHeaderHash(file, reading),
     });
-    headerHashCaches.delete(sourceId);
-    return candidates;
+    const rowIds = await repository.getCandidateRowIds(session.sourceId, missingRowIds);
+    return loadInBatches(session, rowIds, async (batch) =>
+      Promise.all((await repository.getListedFiles(batch)).map(addHeaderHash)),
+    );
   }
 
   /** Gives each missing row the location of its candidate, so that it keeps its thumbnail. */
-  async function relinkRows(session, moves) {
+  async function relinkRows(session, moves, headerHashes) {
     const replacedRowIds = moves.map(({ to }) => to.rowId);
     await writeBatch(
       session,
@@ -63,13 +54,17 @@ export function createMoveTracker({
         buildFileDelete(replacedRowIds),
         ...moves.flatMap(({ from, to }) => buildFileUpdate(from.rowId, to)),
       ],
-      { rowIds: [...moves.map(({ from }) => from.rowId), ...replacedRowIds], isStructural: true },
+      {
+        rowIds: [...moves.map(({ from }) => from.rowId), ...replacedRowIds],
+        isStructural: true,
+        // Under the same lock, so that no file operation finds a row without its user data.
+        afterWrite: () =>
+          userData.moveEntries(
+            moves.map(({ from, to }) => ({ from: toLocation(from), to: toLocation(to) })),
+          ),
+      },
     );
-    await session.runWrite(() =>
-      userData.moveEntries(
-        moves.map(({ from, to }) => ({ from: toLocation(from), to: toLocation(to) })),
-      ),
-    );
+    moves.forEach(({ from, to }) => headerHashes.set(toHeaderKey(from), to.headerHash));
   }
 
   /** Returns the missing directories, after those within them that have a slot or a rule. */
@@ -87,16 +82,16 @@ export function createMoveTracker({
 
   /**
    * Moves the rows and user data of what a listing found missing to where it is now, and returns
-   * the row ids that remain missing. Rows above `lastKnownRowId` were added by that listing.
+   * the row ids that remain missing. Rows above `lastKnownRowId` were added by this session.
    */
   async function followMoves(
     session,
-    { missingRowIds, missingDirectoryPaths, lastKnownRowId = Infinity },
+    { missingRowIds, missingDirectoryPaths, lastKnownRowId, headerHashes },
   ) {
     const { sourceId, signal, runWrite } = session;
     const batching = { batchSize: BATCH_SIZE, scheduler, signal };
     const missingFiles = await loadInBatches(session, missingRowIds, repository.getFingerprints);
-    const candidates = await loadCandidates(session, missingRowIds);
+    const candidates = await loadCandidates(session, missingRowIds, headerHashes);
     const moves = await scheduler.run(matchFiles(missingFiles, candidates, lastKnownRowId), {
       signal,
     });
@@ -110,7 +105,7 @@ export function createMoveTracker({
     await forEachBatch(missingFiles, batching, (batch) =>
       runWrite(() => userData.suspendMissingFiles(batch.map(toLocation))),
     );
-    await forEachBatch(moves, batching, (batch) => relinkRows(session, batch));
+    await forEachBatch(moves, batching, (batch) => relinkRows(session, batch, headerHashes));
     for (const { from, to } of directoryMoves) {
       await runWrite(() => userData.moveEntries([{ from, to, isDirectory: true }]));
       events.emit(EVENTS.directoryMoved, { from, to });

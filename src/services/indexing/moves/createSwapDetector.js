@@ -1,7 +1,7 @@
-import { throwIfCancelled } from '@/core/errors';
 import { forEachBatch } from '@/core/slices';
 import { buildContentReset } from '@/database/listingRepository';
 import { createMoveRepository } from '@/database/moveRepository';
+import { readCachedHeaderHash } from './readCachedHeaderHash';
 
 const BATCH_SIZE = 100;
 
@@ -20,15 +20,15 @@ export function createSwapDetector({
   const repository = createMoveRepository(database);
 
   /** A file that cannot be read now stays as it is until the next scan. */
-  async function selectChangedFiles({ signal }, files) {
+  async function selectChangedFiles({ signal }, files, headerHashes) {
+    const reading = { headerHashes, readHeaderHash, signal };
     const changedFiles = [];
     await forEachBatch(files, { batchSize: BATCH_SIZE, scheduler, signal }, async (batch) => {
-      const outcomes = await Promise.allSettled(batch.map((file) => readHeaderHash(file, signal)));
+      const hashes = await Promise.all(batch.map((file) => readCachedHeaderHash(file, reading)));
       const hasChanged = ({ headerHash }, index) =>
-        outcomes[index].status === 'fulfilled' && outcomes[index].value !== headerHash;
+        hashes[index] !== null && hashes[index] !== headerHash;
       changedFiles.push(...batch.filter(hasChanged));
     });
-    throwIfCancelled(signal);
     return changedFiles;
   }
 
@@ -42,15 +42,15 @@ export function createSwapDetector({
     await thumbnails.deleteThumbnails(files.map(({ thumbnailName }) => thumbnailName));
   }
 
-  return async function detectSwaps(session) {
+  return async function detectSwaps(session, headerHashes) {
     const files = await repository.getAmbiguousFiles(session.sourceId);
     const filesWithData = files.filter(({ hasRecord }) => hasRecord);
-    const changedFiles = await selectChangedFiles(session, filesWithData);
+    const changedFiles = await selectChangedFiles(session, filesWithData, headerHashes);
     if (changedFiles.length > 0) {
       const otherFiles = files.filter(({ hasRecord }) => !hasRecord);
       await queueFiles(session, [
         ...changedFiles,
-        ...(await selectChangedFiles(session, otherFiles)),
+        ...(await selectChangedFiles(session, otherFiles, headerHashes)),
       ]);
     }
   };

@@ -2,7 +2,7 @@ import { getParentPath, rebasePath } from '@/core/paths';
 import { findDirectoryTargets } from '@/services/userData/findDirectoryTargets';
 import { matchByPath } from '@/services/userData/matchByPath';
 
-export const toVersionKey = ({ sizeBytes, mtime }) => `${sizeBytes}:${mtime}`;
+const toVersionKey = ({ sizeBytes, mtime }) => `${sizeBytes}:${mtime}`;
 const toFingerprintKey = (file) => `${toVersionKey(file)}:${file.headerHash}`;
 const hasHeaderHash = ({ headerHash }) => headerHash !== null;
 
