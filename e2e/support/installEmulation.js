@@ -6,7 +6,7 @@ export function installEmulation() {
   const MIN_HELD_DELAY_MS = 1000;
   const MIN_FITTED_SCALE = 0.5;
   const translationCalls = new Map();
-  const translatedNodes = new Map();
+  let overlayTexts = [];
   let heldCallbacks = null;
   let reactRoot;
   let i18n;
@@ -67,46 +67,43 @@ export function installEmulation() {
     );
   };
 
-  /** Repeats in the current language the calls that produced `text`, or its lines or sentences. */
-  function translateAgain(text) {
-    const call = translationCalls.get(text);
-    if (!call) {
-      const parts = text.split(/(\n| · |(?<=\.) )/);
-      return parts.length > 1 ? parts.map(translateAgain).join('') : text;
+  function repeatTranslationCall(text) {
+    if (!translationCalls.has(text)) {
+      return text;
     }
-    const options = Object.entries(call.options ?? {}).map(([name, value]) => {
-      const isText =
-        typeof value === 'string' && value !== text && !['ns', 'context'].includes(name);
-      return [name, isText ? translateAgain(value) : value];
-    });
-    return i18n.t(call.key, {
-      ...Object.fromEntries(options),
-      lng: i18n.language,
-      lngs: undefined,
-    });
+    const { key, options } = translationCalls.get(text);
+    return i18n.t(key, { ...options, lng: i18n.language, lngs: undefined });
+  }
+
+  /** Translates `text` as a whole, or else by its lines, sentences and " · " parts. */
+  function translateAgain(text) {
+    const parts = translationCalls.has(text) ? [text] : text.split(/(\n| · |(?<=\.) )/);
+    return parts.map(repeatTranslationCall).join('');
+  }
+
+  function listOverlayTexts() {
+    return [...document.querySelectorAll('[role=dialog] *, [role=alert] *')]
+      .flatMap((element) => [...element.childNodes])
+      .filter((node) => node instanceof Text)
+      .map((node) => ({ node, originalText: node.data }));
   }
 
   /** A dialog, sheet or toast receives its texts already translated, and keeps them while open. */
   function translateOverlays() {
-    for (const overlay of document.querySelectorAll('[role=dialog], [role=alert]')) {
-      const walker = document.createTreeWalker(overlay, NodeFilter.SHOW_TEXT);
-      for (let node = walker.nextNode(); node; node = walker.nextNode()) {
-        if (!translatedNodes.has(node)) {
-          const originalText = node.data;
-          node.data = translateAgain(originalText);
-          translatedNodes.set(node, { originalText, translatedText: node.data });
-        }
+    for (const entry of overlayTexts) {
+      if (entry.node.data === entry.originalText) {
+        entry.translatedText = translateAgain(entry.originalText);
+        entry.node.data = entry.translatedText;
       }
     }
   }
 
   function restoreOverlays() {
-    for (const [node, { originalText, translatedText }] of translatedNodes) {
+    for (const { node, originalText, translatedText } of overlayTexts) {
       if (node.data === translatedText) {
         node.data = originalText;
       }
     }
-    translatedNodes.clear();
   }
 
   /** Sets the `fontScale` of every useWindowDimensions(), which react-native-web fixes at 1. */
@@ -181,7 +178,10 @@ export function installEmulation() {
     /** Switches as the Language setting does. Without `language`, returns to the app's own. */
     async setLanguage(language) {
       if (language || appLanguage) {
-        appLanguage ??= i18n.language;
+        if (!appLanguage) {
+          appLanguage = i18n.language;
+          overlayTexts = listOverlayTexts();
+        }
         restoreOverlays();
         await i18n.changeLanguage(language ?? appLanguage);
         appLanguage = language && appLanguage;
