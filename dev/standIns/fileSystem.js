@@ -1,15 +1,14 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { createReadStream, constants as fileConstants } from 'node:fs';
+import { constants as fileConstants } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
-import { pipeline } from 'node:stream/promises';
 import { setTimeout as delay } from 'node:timers/promises';
 import { CodedError } from '@/core/errors';
 import { getBaseName, getParentPath, joinPath, splitFileName } from '@/core/paths';
 import { foldText } from '@/core/text';
 import { withCodedErrors } from './hostErrors';
 
-const HASH_CHUNK_BYTES = 1024 * 1024;
+const HASH_CHUNK_BYTES = 256 * 1024;
 
 async function readEntry({ uri, hostPath, volume }) {
   const stats = await fs.lstat(hostPath);
@@ -129,10 +128,19 @@ export function createFileSystemStandIn({ volumes, picker, trashDirectory }) {
   }
 
   async function hashFile(uri) {
-    const { hostPath } = await openContent(uri);
-    const hash = createHash('sha256');
-    await pipeline(createReadStream(hostPath, { highWaterMark: HASH_CHUNK_BYTES }), hash);
-    return hash.digest('hex');
+    const fileHandle = await fs.open((await openContent(uri)).hostPath);
+    try {
+      const hash = createHash('sha256');
+      const chunk = Buffer.allocUnsafe(HASH_CHUNK_BYTES);
+      let { bytesRead } = await fileHandle.read(chunk);
+      while (bytesRead > 0) {
+        hash.update(chunk.subarray(0, bytesRead));
+        ({ bytesRead } = await fileHandle.read(chunk));
+      }
+      return hash.digest('hex');
+    } finally {
+      await fileHandle.close();
+    }
   }
 
   async function copyFile(uri, directoryUri, name) {

@@ -64,12 +64,12 @@ export async function openImage(hostPath, { canDecodeTiff, ignoresColorProfile =
   if (signature === BMP_SIGNATURE) {
     return openWithFfmpeg(hostPath, 'bmp_pipe');
   }
-  const image = sharp(hostPath, {
+  const options = { ignoreIcc: ignoresColorProfile, limitInputPixels: false };
+  if (signature === JPEG_SIGNATURE) {
     // A phone decodes the rows that a JPEG has, whether it lacks only its end marker or more.
-    failOn: signature === JPEG_SIGNATURE ? 'none' : 'truncated',
-    ignoreIcc: ignoresColorProfile,
-    limitInputPixels: false,
-  });
+    return sharp(hostPath, { ...options, failOn: 'none' }).autoOrient();
+  }
+  const image = sharp(hostPath, { ...options, failOn: 'truncated' });
   const { format, compression, icc } = await image.metadata();
   if (!PHONE_FORMATS.includes(format) && !(format === 'tiff' && canDecodeTiff)) {
     throw new Error(`The platform has no decoder for format ${format}`);
