@@ -4,7 +4,7 @@ import { fileURLToPath } from 'node:url';
 import { EVENTS } from '@/core/events';
 import { launchServices } from './launchServices';
 
-const READ_METHOD_NAMES = ['readRange', 'prepareRead', 'hashFile', 'resizeImage'];
+const READ_METHOD_NAMES = ['readRange', 'prepareRead', 'hashFile', 'resizeImage', 'importFile'];
 
 /** Returns all indexed files in path order. */
 export async function getIndexedFiles(services) {

@@ -22,6 +22,8 @@ const ALWAYS_DECODABLE_FORMATS = new Set([
   ...COMMON_RAW_EXTENSIONS,
 ]);
 
+const FULLY_READ_FORMATS = new Set('jpeg png heic webp tiff gif avif bmp'.split(' '));
+
 const MEDIA_TYPES_BY_EXTENSION = new Map([
   ...IMAGE_EXTENSIONS.map((extension) => [extension, 'image']),
   ...VIDEO_EXTENSIONS.map((extension) => [extension, 'video']),
@@ -46,6 +48,14 @@ export function hasRawExtension(fileName) {
   return (
     COMMON_RAW_EXTENSIONS.includes(getExtension(fileName)) || getOtherRawFormat(fileName) !== null
   );
+}
+
+/**
+ * Returns whether a thumbnail of `format`, a value of readMediaInfo, reads about the whole file.
+ * That of a video or a RAW file reads a small part.
+ */
+export function isFullyReadByDecoder(format) {
+  return FULLY_READ_FORMATS.has(format);
 }
 
 /**

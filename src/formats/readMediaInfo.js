@@ -61,7 +61,7 @@ async function readRecords(container, exif) {
 
 /**
  * Reads a file's format, displayed size and metadata through `readRange(position, length)`.
- * `header` is its first HEADER_BYTES. `width` and `height` can be null for a format that
+ * `header` is at least its first HEADER_BYTES. `width` and `height` can be null for a format that
  * isDecodeFailureExpected accepts. Rejects with EMPTY_FILE, UNSUPPORTED_FORMAT, CORRUPT_FILE,
  * INCOMPLETE_FILE, FILE_TOO_LARGE or TOO_MANY_PIXELS; errors of `readRange` pass through unchanged.
  */

@@ -13,6 +13,7 @@ import { createIndexingService } from './indexing/createIndexingService';
 import { createLayoutService } from './layouts/createLayoutService';
 import { createLocationService } from './location/createLocationService';
 import { createMaintenanceService } from './maintenance/createMaintenanceService';
+import { deleteTemporaryFiles } from './maintenance/deleteTemporaryFiles';
 import { openDatabase } from './maintenance/openDatabase';
 import { reportDamage } from './maintenance/reportDamage';
 import { createPreviewService } from './previews/createPreviewService';
@@ -264,6 +265,7 @@ export function createServices(adapters) {
 /** Loads stored state and starts background work. It does not wait for any source. */
 export async function startServices(services) {
   const launchSteps = [
+    () => deleteTemporaryFiles(services),
     () => openDatabase(services),
     services.settings.start,
     services.userData.start,

@@ -2,11 +2,20 @@ import { CALL_TIMEOUT_MS, getTransferTimeout } from '@/core/timeouts';
 import { HEADER_BYTES, MAX_BLOCK_BYTES } from '@/formats/limits';
 import { readMediaInfo } from '@/formats/readMediaInfo';
 import { sampleThumbnail } from '../sampleThumbnail';
+import { createCacheCopier } from './createCacheCopier';
 
 export const THUMBNAIL_SIZE = 384;
 
 // Android decodes TIFF in JavaScript, one file at a time: 10 seconds a megapixel with the wait.
 const MIN_TIFF_PIXELS_PER_MS = 100;
+
+/**
+ * The metadata of a phone's JPEG often ends a little past HEADER_BYTES. A longer first read saves
+ * opening the file again, and is limited to a sixteenth of it.
+ */
+function getFirstReadLength(sizeBytes) {
+  return Math.min(Math.max(Math.floor(sizeBytes / 16), HEADER_BYTES), 2 * HEADER_BYTES);
+}
 
 /** Everything that indexing reads from one file, each read with a timeout. */
 export function createMediaReader({
@@ -17,6 +26,8 @@ export function createMediaReader({
   previews,
   scheduler,
 }) {
+  const withCacheCopy = createCacheCopier({ appStorage, fileSystem, scheduler });
+
   function withFileTimeout(promise, sizeBytes, extraMs = 0) {
     return scheduler.withTimeout(promise, getTransferTimeout(sizeBytes) + extraMs);
   }
@@ -61,7 +72,8 @@ export function createMediaReader({
   /** Returns `{ info, headerHash }`, where `info` is the result of readMediaInfo and `sizeBytes`. */
   async function readInfo({ uri, name, sizeBytes: listedSize }) {
     // The first read makes a cloud provider download the file.
-    const header = await withFileTimeout(fileSystem.readRange(uri, 0, HEADER_BYTES), listedSize);
+    const firstRead = fileSystem.readRange(uri, 0, getFirstReadLength(listedSize));
+    const header = await withFileTimeout(firstRead, listedSize);
     const sizeBytes = listedSize || (await measureSize(uri, header));
     const info = await readMediaInfo({
       readRange: (position, length) => readRange(uri, position, length),
@@ -69,7 +81,8 @@ export function createMediaReader({
       header,
       fileName: name,
     });
-    return { info: { ...info, sizeBytes }, headerHash: await hasher.hashBytes(header) };
+    const headerHash = await hasher.hashBytes(header.subarray(0, HEADER_BYTES));
+    return { info: { ...info, sizeBytes }, headerHash };
   }
 
   /** Returns the URI of a temporary JPEG, which the caller moves or deletes. */
@@ -94,6 +107,27 @@ export function createMediaReader({
     return withFileTimeout(fileSystem.hashFile(uri), sizeBytes);
   }
 
+  /** Returns `{ thumbnailUri, hash }`. It computes both at once, and keeps a hash that `file` has. */
+  async function renderAndHash(file) {
+    const [hashing, rendering] = await Promise.allSettled([
+      file.hash ?? hashFile(file),
+      renderThumbnail(file),
+    ]);
+    if (rendering.status === 'rejected') {
+      throw hashing.reason ?? rendering.reason;
+    }
+    if (hashing.status === 'rejected') {
+      await appStorage.deleteEntry(rendering.value);
+      throw hashing.reason;
+    }
+    return { thumbnailUri: rendering.value, hash: hashing.value };
+  }
+
+  /** The same from one read of the file. Returns null when it cannot be copied to the cache. */
+  function renderAndHashCopy(file) {
+    return withCacheCopy(file, (uri) => renderAndHash({ ...file, uri }));
+  }
+
   /** For a file outside the index. The caller moves or deletes the file at `thumbnailUri`. */
   async function computeReferenceFeatures(uri) {
     const { name, sizeBytes } = await fileSystem.statFile(uri);
@@ -108,6 +142,8 @@ export function createMediaReader({
     readHeaderHash,
     readInfo,
     renderThumbnail,
+    renderAndHash,
+    renderAndHashCopy,
     computeFeatures,
     hashFile,
     computeReferenceFeatures,

@@ -54,7 +54,7 @@ export function createPipeline({
   function getSelections(sourceId) {
     const source = sources.getSource(sourceId);
     const lacksCover = countRenderedFiles(source) < COVER_FILE_COUNT;
-    // A local image is read from storage once for both; a drive or share is browsable first.
+    // On a drive or share, a hash that needs a transfer of its own waits for all thumbnails.
     const stepNames = [
       'metadata',
       source.kind === 'local' ? 'thumbnailAndHash' : 'thumbnail',

@@ -7,7 +7,7 @@ import {
   buildUnreadSidecarUpdate,
 } from '@/database/pipelineRepository';
 import { buildThumbnailRenewal } from '@/database/thumbnailRepository';
-import { isDecodeFailureExpected } from '@/formats/mediaTypes';
+import { isDecodeFailureExpected, isFullyReadByDecoder } from '@/formats/mediaTypes';
 import { resolveMetadata } from '@/formats/resolveMetadata';
 
 /**
@@ -61,17 +61,40 @@ export function createSteps({ sources, thumbnails, decodeGuard, mediaReader }) {
     };
   }
 
-  async function createThumbnail(file, limitRead) {
-    const thumbnailUri = await decodeGuard.runDecode(file, () =>
-      limitRead(() => mediaReader.renderThumbnail(withUri(file))),
+  /** `readImage(file)` returns `{ thumbnailUri, hash }`. The hash step fills a null `hash`. */
+  async function createThumbnail(file, limitRead, readImage) {
+    const isLocationRedacted = !sources.hasLocationAccess();
+    const { thumbnailUri, hash } = await decodeGuard.runDecode(file, () =>
+      limitRead(() => readImage(withUri(file))),
     );
     const features = await mediaReader.computeFeatures(thumbnailUri);
     const thumbnailName = await thumbnails.storeThumbnail(thumbnailUri);
     return {
-      statements: buildThumbnailUpdate(file.rowId, thumbnailName, features),
+      statements: [
+        ...buildThumbnailUpdate(file.rowId, thumbnailName, features),
+        ...(hash === file.hash ? [] : [buildHashUpdate(file, { hash, isLocationRedacted })]),
+        buildCompletionUpdate(file.rowId),
+      ],
       thumbnailName,
       replacedThumbnailName: file.thumbnailName,
     };
+  }
+
+  async function renderOnly(file) {
+    return { thumbnailUri: await mediaReader.renderThumbnail(file), hash: file.hash };
+  }
+
+  /** When a thumbnail transfers the whole file from a drive or share, the hash uses those bytes. */
+  async function renderWithOneTransfer(file) {
+    const isRemote = sources.getSource(file.sourceId).kind !== 'local';
+    const needsCopy = isRemote && isFullyReadByDecoder(file.format);
+    return (needsCopy && (await mediaReader.renderAndHashCopy(file))) || renderOnly(file);
+  }
+
+  /** Leaves the hash to its own step for a video, and for a file that may get no thumbnail. */
+  function renderWithHash(file) {
+    const defersHash = file.mediaType === 'video' || isDecodeFailureExpected(file.format);
+    return defersHash ? renderOnly(file) : mediaReader.renderAndHash(file);
   }
 
   /** Returns the statement that stores the SHA-256 of `file`. */
@@ -87,22 +110,11 @@ export function createSteps({ sources, thumbnails, decodeGuard, mediaReader }) {
     return { statements: [...hashStatements, buildCompletionUpdate(file.rowId)] };
   }
 
-  /** Leaves the hash to its own step for a video, and for a file that may get no thumbnail. */
-  async function createThumbnailAndHash(file, limitRead) {
-    if (file.mediaType === 'video' || isDecodeFailureExpected(file.format)) {
-      return createThumbnail(file, limitRead);
-    }
-    // The hash is first, so that its failure leaves no thumbnail to delete.
-    const completion = await completeFile(file, limitRead);
-    const result = await createThumbnail(file, limitRead);
-    return { ...result, statements: [...result.statements, ...completion.statements] };
-  }
-
   return {
     stepsByName: {
       metadata: readMetadata,
-      thumbnail: createThumbnail,
-      thumbnailAndHash: createThumbnailAndHash,
+      thumbnail: (file, limitRead) => createThumbnail(file, limitRead, renderWithOneTransfer),
+      thumbnailAndHash: (file, limitRead) => createThumbnail(file, limitRead, renderWithHash),
       hash: completeFile,
       upgrade: readMetadata,
     },

@@ -143,10 +143,7 @@ test('files on screen get their thumbnails before the others are read', async ()
   expect(getOpenedNames(device, callsBeforeFirstThumbnail)).toEqual([visibleFile.name]);
 });
 
-test.each([
-  ['local', true],
-  ['network', false],
-])('on a %s source, hashing starts before the last thumbnail: %s', async (kind, isExpected) => {
+test.each(['local', 'network'])('a %s photo is hashed with its thumbnail', async (kind) => {
   const { device, addSource } = await launchServices();
   const files = await buildImages(buildFileNames(10));
   const calls = device.recordCalls();
@@ -154,7 +151,7 @@ test.each([
   await addSource({ kind, files });
 
   const firstHashIndex = calls.findIndex(matchMethod('hashFile'));
-  expect(firstHashIndex < calls.findLastIndex(matchMethod('resizeImage'))).toBe(isExpected);
+  expect(firstHashIndex).toBeLessThan(calls.findLastIndex(matchMethod('resizeImage')));
 });
 
 test('reads at most three files of a source at once', async () => {
