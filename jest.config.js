@@ -17,9 +17,13 @@ const ES_MODULE_PACKAGES = [
   'internmap',
 ];
 
+/** With Metro's caller, Babel keeps the classes and async functions that the phone's Hermes runs. */
+function createBabelTransform(platform) {
+  return ['babel-jest', { caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform } }];
+}
+
 const sharedOptions = {
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/benchmarks'],
-  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     `/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`,
     '/node_modules/react-native-reanimated/plugin/',
@@ -35,6 +39,10 @@ function createPlatformProject(platform) {
     ...sharedOptions,
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    transform: {
+      '\\.[jt]sx?$': createBabelTransform(platform),
+      '\\.mjs$': createBabelTransform(platform),
+    },
     testMatch: null,
     testRegex: UI_TEST_PATTERN,
     resolver: 'react-native-worklets/jest/resolver.js',
@@ -51,7 +59,7 @@ module.exports = {
       ...sharedOptions,
       displayName: 'node',
       testEnvironment: 'node',
-      transform: { '\\.m?js$': 'babel-jest' },
+      transform: { '\\.m?js$': createBabelTransform() },
       testRegex: '\\.test\\.js$',
       testPathIgnorePatterns: [UI_TEST_PATTERN],
     },

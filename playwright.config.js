@@ -33,7 +33,7 @@ module.exports = defineConfig({
       name: 'screenshots',
       testDir: 'e2e/screenshots',
       timeout: 600_000,
-      use: { deviceScaleFactor: 2, locale: 'en-GB' },
+      use: { locale: 'en-GB' },
     },
   ],
 });

@@ -30,6 +30,10 @@ export function createDevice({ dataDirectory, canDecodeTiff = false, hasEndpoint
   const picker = createPicker(volumes);
   const faults = createFaults({ resolveHostPath });
   const keyValueFile = createJsonFile(path.join(appDirectory, 'keyValues.json'));
+  const databasePaths = {
+    indexPath: path.join(indexDirectory, 'index.sqlite'),
+    userPath: path.join(appDirectory, 'user.sqlite'),
+  };
 
   const ports = {
     fileSystem: createFileSystemStandIn({ volumes, picker, trashDirectory }),
@@ -40,10 +44,7 @@ export function createDevice({ dataDirectory, canDecodeTiff = false, hasEndpoint
       state,
       canDecodeTiff,
     }),
-    database: createDatabaseStandIn({
-      indexPath: path.join(indexDirectory, 'index.sqlite'),
-      userPath: path.join(appDirectory, 'user.sqlite'),
-    }),
+    database: createDatabaseStandIn(databasePaths),
     embeddingService: createEmbeddingServiceFake({ state, hasEndpoint }),
     ...createSystemStandIns({ state, keyValueFile, resolveHostPath }),
   };
@@ -55,6 +56,7 @@ export function createDevice({ dataDirectory, canDecodeTiff = false, hasEndpoint
 
   return {
     state,
+    databasePaths,
     trashDirectory,
     /** The ports without fault injection, for arranging and inspecting. */
     ports,

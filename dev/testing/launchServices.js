@@ -1,9 +1,11 @@
 import { createServices, startServices } from '@/services/createServices';
 import { addCleanup } from './cleanup';
 import { createTestDevice } from './createTestDevice';
+import { installMigratedDatabases } from './migratedDatabases';
 
 /** Launches the app's services on `device`. A second call on the same device is a restart. */
 export async function launchServices(device = createTestDevice()) {
+  await installMigratedDatabases(device);
   const services = createServices(device.createAdapters());
   addCleanup(() => services.scheduler.pause());
   await startServices(services);

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { App } from '@/App';
 import { addCleanup } from './cleanup';
 import { createTestDevice } from './createTestDevice';
+import { installMigratedDatabases } from './migratedDatabases';
 import { TestPager, TestVideo } from './viewerComponents';
 
 configure({ asyncUtilTimeout: 20_000 });
@@ -21,6 +22,7 @@ const DEFAULT_COMPONENTS = {
 export async function renderApp(device = createTestDevice(), { platformComponents } = {}) {
   // The whole app runs on real asynchronous ports, whose results no act() scope can enclose.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  await installMigratedDatabases(device);
   const adapters = {
     ...device.createAdapters(),
     platformComponents: { ...DEFAULT_COMPONENTS, ...platformComponents },

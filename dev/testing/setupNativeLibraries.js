@@ -11,3 +11,6 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
 }));
+
+// React Native's preset makes this a mock function, which keeps each of React's millions of calls.
+performance.now = Date.now;
