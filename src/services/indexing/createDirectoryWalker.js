@@ -124,11 +124,15 @@ export function createDirectoryWalker({
     }
     const rowIds = getRowIds(differences);
     const modifiedRowIds = getRowIds(differences.filter(({ isModified }) => isModified));
-    const staleThumbnailNames = await repository.getThumbnailNames(modifiedRowIds);
+    // Even with no rows, each statement on table files compiles its triggers.
+    const hasModifiedFiles = modifiedRowIds.length > 0;
+    const staleThumbnailNames = hasModifiedFiles
+      ? await repository.getThumbnailNames(modifiedRowIds)
+      : [];
     const statements = [
       ...differences.filter((difference) => !isNew(difference)).flatMap(buildKnownFileStatements),
       ...(newFiles.length > 0 ? [buildFileInsert(...newFiles)] : []),
-      ...buildContentReset(modifiedRowIds),
+      ...(hasModifiedFiles ? buildContentReset(modifiedRowIds) : []),
     ];
     const changedFiles = differences
       .filter(({ knownFile, isModified }) => knownFile === null || isModified)
