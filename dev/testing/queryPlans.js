@@ -32,7 +32,8 @@ export function countStatements(calls) {
 /** Returns `{ sql, detail }` of each step whose time grows with the index. Takes `[sql, parameters]`. */
 export async function findUnboundedSteps(database, statements) {
   const unboundedSteps = [];
-  for (const [sql, parameters] of statements.filter(([sql]) => !PROBE_PATTERN.test(sql))) {
+  const checkedStatements = statements.filter(([sql]) => !PROBE_PATTERN.test(sql));
+  for (const [sql, parameters] of checkedStatements) {
     const rows = await database.query(`EXPLAIN QUERY PLAN ${sql}`, parameters);
     const details = rows.map((row) => row.detail);
     const subqueryNames = details.flatMap((detail) => detail.match(SUBQUERY_PATTERN)?.[1] ?? []);
