@@ -4,7 +4,7 @@ import { launchDuplicates } from './launchDuplicates';
 /** Returns the `{ reason, advantages }` of the indexed file at `memberPath` against `keptPath`. */
 export async function assessPaths(app, { keptPath, memberPath, level = 'near' }) {
   const pair = [await app.getRowId(keptPath), await app.getRowId(memberPath)];
-  const [assessment] = await createAssessor(app.services)([pair], { level });
+  const [assessment] = await createAssessor(app.services)({ level })([pair]);
   return assessment;
 }
 
@@ -21,4 +21,14 @@ export async function assessMember({ kept, member, otherFiles, level }) {
 /** Matches the port calls that decode a picture for the pixel comparison. */
 export function isPixelDecode({ methodName, parameters }) {
   return methodName === 'resizeImage' && parameters[0].format === 'rgba';
+}
+
+/** Delays the pixel decodes until `release()`. `started` resolves when the first one waits. */
+export function holdDecodes(device, { skipCount, repeatCount = Infinity } = {}) {
+  let release;
+  const result = new Promise((resolve) => {
+    release = resolve;
+  });
+  const fault = { matches: isPixelDecode, effect: 'delay', result, skipCount, repeatCount };
+  return { started: device.injectFault(fault), release };
 }

@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import sharp from 'sharp';
+import { holdDecodes } from '@dev/testing/assessMember';
 import { launchServices } from '@dev/testing/launchServices';
 import { setMtimes } from '@dev/testing/launchDuplicates';
 import { SAMPLE_BACKUP_DIRECTORY, SAMPLE_PHOTOS_DIRECTORY } from '@dev/testing/sampleLibrary';
@@ -10,6 +11,12 @@ import { test } from '../support/screenshots';
 const clickButton = (page, name) => page.getByRole('button', { name }).first().click();
 const waitForHeading = (page, name) => page.getByRole('heading', { name }).first().waitFor();
 const openTab = (page, name) => page.getByRole('radio', { name }).click();
+
+function listPhotos(name) {
+  const directory = path.join(SAMPLE_PHOTOS_DIRECTORY, name);
+  const names = fs.readdirSync(directory).filter((fileName) => fileName.endsWith('.jpg'));
+  return names.map((fileName) => [fileName, fs.readFileSync(path.join(directory, fileName))]);
+}
 
 async function arrangeLibrary(device) {
   const { services, addSource, indexVolume } = await launchServices(device);
@@ -115,13 +122,49 @@ test('review, compare and delete', async ({ page, device, launchApp, capture }) 
   await capture('duplicates-nothing-marked');
 });
 
+test('comparisons in progress', async ({ page, device, launchApp, capture }) => {
+  const files = {};
+  for (const [name, bytes] of ['Coast', 'Wildlife', 'Night'].flatMap(listPhotos)) {
+    files[`DCIM/Camera/${name}`] = bytes;
+    files[`Messages/Sent/${name}`] = await sharp(bytes).resize(480).toBuffer();
+  }
+  await (await launchServices(device)).addSource({ name: 'Studio', files });
+  await launchApp();
+  const firstHold = holdDecodes(device, { repeatCount: 1 });
+  await findDuplicates(page, { level: 'Near' });
+  await page.getByText(/possible copies/).waitFor();
+  await capture('duplicates-comparing-pairs');
+
+  await openTab(page, /^Marked/);
+  await page
+    .getByText(/^2 versions/)
+    .first()
+    .waitFor();
+  await capture('duplicates-comparing');
+
+  await clickButton(page, 'Stop');
+  firstHold.release();
+  await page.getByText('Waiting').first().waitFor();
+  await capture('duplicates-comparing-stopped');
+
+  const isSecondBatch = ({ parameters: [sql] }) => String(sql).includes('AS siblings');
+  device.injectFault({ matches: isSecondBatch, effect: 'hang', skipCount: 1 });
+  await clickButton(page, 'Continue');
+  await page
+    .getByRole('button', { name: /, Marked, / })
+    .first()
+    .waitFor();
+  await openTab(page, 'Folders');
+  await page.getByText(/not compared yet/).waitFor();
+  await capture('duplicates-comparing-pairs-later');
+
+  await clickButton(page, 'Back');
+  await page.getByRole('button', { name: /^Review/ }).waitFor();
+  await capture('duplicates-comparing-setup');
+});
+
 test('pairs of folders', async ({ page, device, launchApp, capture }) => {
   const { addSource } = await launchServices(device);
-  const listPhotos = (name) => {
-    const directory = path.join(SAMPLE_PHOTOS_DIRECTORY, name);
-    const names = fs.readdirSync(directory).filter((fileName) => fileName.endsWith('.jpg'));
-    return names.map((fileName) => [fileName, fs.readFileSync(path.join(directory, fileName))]);
-  };
   const toFiles = (directoryPath, photos) =>
     Object.fromEntries(photos.map(([name, bytes]) => [`${directoryPath}/${name}`, bytes]));
   const [coast, wildlife] = ['Coast', 'Wildlife'].map(listPhotos);

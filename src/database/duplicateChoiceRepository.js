@@ -1,4 +1,5 @@
 import { FINISHED_RUN_ID } from './duplicateGroupTables';
+import { buildMarkUpdate } from './duplicateRunRepository';
 import { buildInCondition } from './sql';
 
 const HAS_CHOICE = {
@@ -34,12 +35,7 @@ function buildKeeperUpdates({ groupId, keptRowId, keeperChoice, marks }) {
        WHERE group_id = ?`,
       [keptRowId, groupId],
     ],
-    [
-      `UPDATE duplicate_members SET is_marked = value ->> 'isMarked', reason = value ->> 'reason',
-         advantages = value -> 'advantages', is_better = value ->> 'isBetter'
-       FROM json_each(?) WHERE group_id = ? AND row_id = value ->> 'rowId'`,
-      [JSON.stringify(marks), groupId],
-    ],
+    buildMarkUpdate({ groupId, marks }),
   ];
 }
 

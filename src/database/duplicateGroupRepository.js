@@ -72,6 +72,9 @@ export function createDuplicateGroupRepository(database, getOfflineSourceIds = (
          count(*) FILTER (WHERE state IN ('open', 'offline') AND has_offline_member) AS offlineCount,
          count(*) FILTER (WHERE state = 'open' AND has_better_member AND keeper_choice IS NULL)
            AS betterCount,
+         count(*) FILTER (WHERE state <> 'resolved')
+           - (SELECT count(DISTINCT group_id) FROM expected_marks) AS undecidedGroupCount,
+         (SELECT count(*) FROM queued_members) AS queuedCount,
          (SELECT count(DISTINCT group_id) FROM marks) AS markedGroupCount,
          (SELECT count(*) FROM marks) AS markedCount,
          (SELECT coalesce(sum(size_bytes), 0) FROM marks) AS markedBytes
@@ -91,6 +94,20 @@ export function createDuplicateGroupRepository(database, getOfflineSourceIds = (
          ) GROUP BY group_id
        )`,
     ).then(parseIds);
+  }
+
+  /** Returns the `entries` `{ groupId, queuedCount }` to compare, largest first. */
+  async function getQueue() {
+    const [{ entries, storedGroupCount }] = await queryGroups(
+      ALL_GROUPS,
+      `SELECT (SELECT count(*) FROM group_states) AS storedGroupCount, json_group_array(
+         json_object('groupId', group_id, 'queuedCount', queued_count) ORDER BY bytes DESC, group_id
+       ) AS entries FROM (
+         SELECT group_id, count(*) AS queued_count, sum(iif(is_staying, 0, size_bytes)) AS bytes
+         FROM queued_members GROUP BY group_id
+       )`,
+    );
+    return { entries: JSON.parse(entries), storedGroupCount };
   }
 
   function getOpenGroupIds(conditionSql) {
@@ -159,6 +176,7 @@ export function createDuplicateGroupRepository(database, getOfflineSourceIds = (
   return {
     getTotals,
     getGroupIds,
+    getQueue,
     getGroupIdsWithBetterMember: () =>
       getOpenGroupIds('has_better_member AND keeper_choice IS NULL'),
     getGroupIdsWithProtectedKeeper: () => getOpenGroupIds('has_protected_keeper'),

@@ -102,6 +102,17 @@ const MARKS = `marks AS MATERIALIZED (
   )
 )`;
 
+// The members whose pixels can be compared now. Table `expected_marks` adds them to the marks,
+// because most will be marked, and so their groups need not move to another list.
+const QUEUE = `queued_members AS MATERIALIZED (
+  SELECT group_id, size_bytes, is_protected OR is_left_alone AS is_staying FROM members
+  WHERE reason = 'queued' AND NOT is_offline
+    AND group_id IN (SELECT group_id FROM group_states WHERE state = 'open')
+), expected_marks AS (
+  SELECT group_id, size_bytes FROM marks
+  UNION ALL SELECT group_id, size_bytes FROM queued_members WHERE NOT is_staying
+)`;
+
 /**
  * Returns `queryGroups(condition, sql, parameters)`. It runs `sql` after a WITH clause that compares
  * the finished run's groups within `condition` with the files and rules as they are now, so that no
@@ -111,7 +122,7 @@ export function createGroupQuery(database, getOfflineSourceIds) {
   return (condition, sql, parameters = []) =>
     database.query(
       `WITH ${buildMembers(condition)}, ${GROUP_STATES}, ${USER_VALUE_CONFLICTS},
-        ${FILE_MARKS}, ${MARKS} ${sql}`,
+        ${FILE_MARKS}, ${MARKS}, ${QUEUE} ${sql}`,
       [JSON.stringify(getOfflineSourceIds()), ...condition.parameters, ...parameters],
     );
 }

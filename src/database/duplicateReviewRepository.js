@@ -7,6 +7,7 @@ import { buildScopeCondition } from './scopeCondition';
 const SAMPLE_COUNT = 5;
 
 // A copy is marked, or redundant, or an original beside the lesser file that the user chose to keep.
+// A queued member counts too, so that a choice about its pair holds for it once it is compared.
 const COPIES = `copies AS (
   SELECT members.*, json_array(files.source_id, files.directory_path) AS directory,
     json_array(kept.source_id, kept.directory_path) AS kept_directory,
@@ -15,7 +16,8 @@ const COPIES = `copies AS (
   FROM members CROSS JOIN files ON files.row_id = members.row_id
   CROSS JOIN files AS kept ON kept.row_id = kept_row_id
   WHERE NOT is_kept
-    AND (has_stored_mark OR reason IS NULL OR (reason = 'better' AND keeper_choice IS NOT NULL))
+    AND (has_stored_mark OR reason IS NULL OR reason = 'queued'
+      OR (reason = 'better' AND keeper_choice IS NOT NULL))
     AND group_id IN (SELECT group_id FROM group_states WHERE state IN ('open', 'offline'))
 )`;
 
@@ -36,10 +38,11 @@ const LISTS = `SELECT (
   )
 ) AS pairs, (
   SELECT json_group_array(group_id ORDER BY bytes DESC, group_id)
-  FROM (SELECT group_id, sum(size_bytes) AS bytes FROM marks GROUP BY group_id)
+  FROM (SELECT group_id, sum(size_bytes) AS bytes FROM expected_marks GROUP BY group_id)
 ) AS markedGroupIds, (
   SELECT json_group_array(group_id ORDER BY is_decided, has_better_member DESC, group_id)
-  FROM group_states WHERE state <> 'resolved' AND group_id NOT IN (SELECT group_id FROM marks)
+  FROM group_states
+  WHERE state <> 'resolved' AND group_id NOT IN (SELECT group_id FROM expected_marks)
 ) AS undecidedGroupIds`;
 
 // One row for each directory of the pair, first the one that the auto-keep rule prefers.
@@ -57,6 +60,7 @@ SELECT directory ->> 0 AS sourceId, directory ->> 1 AS path, count(*) AS sharedC
   sum(is_copy) AS copyCount, sum(size_bytes) AS copyBytes, sum(is_marked) AS markedCount,
   count(*) FILTER (WHERE is_copy AND reason IS NULL) AS redundantCount,
   count(*) FILTER (WHERE reason = 'better' AND NOT is_marked) AS betterCount,
+  count(*) FILTER (WHERE reason = 'queued') AS queuedCount,
   count(*) FILTER (WHERE is_smaller) AS smallerCount, sum(is_left_alone) AS leftAloneCount,
   max(is_protected) AS isProtected, max(is_offline) AS isOffline, (
     SELECT json_group_array(row_id) FROM (

@@ -1,7 +1,18 @@
 import { FINISHED_RUN_ID } from './duplicateGroupTables';
-import { buildInsert } from './sql';
+import { buildInCondition, buildInsert } from './sql';
 
 const MAX_LISTED_FILE_COUNT = 50;
+
+/** A mark is `{ rowId, isMarked, reason, advantages, isBetter }`. It replaces one that the user set. */
+export function buildMarkUpdate({ groupId, marks }) {
+  return [
+    `UPDATE duplicate_members SET is_marked = value ->> 'isMarked', is_marked_by_user = 0,
+       reason = value ->> 'reason', advantages = value -> 'advantages',
+       is_better = value ->> 'isBetter'
+     FROM json_each(?) WHERE group_id = ? AND row_id = value ->> 'rowId'`,
+    [JSON.stringify(marks), groupId],
+  ];
+}
 
 /** Stores the result of a duplicate search, which is a run. */
 export function createDuplicateRunRepository(database) {
@@ -54,6 +65,47 @@ export function createDuplicateRunRepository(database) {
     ]);
   }
 
+  /** `groups` are `{ groupId, marks }`. */
+  function saveMarks(groups) {
+    return database.executeBatch(groups.map(buildMarkUpdate));
+  }
+
+  /** Moves the kept file and the members of `marks` from the group `groupId` to a new one. */
+  function moveToNewGroup(groupId, { uuid, keptRowId, keeperChoice, isSkipped, marks }) {
+    const keptMark = {
+      rowId: keptRowId,
+      isMarked: false,
+      reason: null,
+      advantages: [],
+      isBetter: false,
+    };
+    const selection = buildInCondition('row_id', [keptRowId, ...marks.map(({ rowId }) => rowId)]);
+    return database.executeBatch([
+      buildMarkUpdate({ groupId, marks: [keptMark, ...marks] }),
+      [
+        `INSERT INTO duplicate_groups (uuid, run_id, kept_row_id, keeper_choice, is_skipped)
+         SELECT ?, run_id, ?, ?, ? FROM duplicate_groups WHERE group_id = ?`,
+        [uuid, keptRowId, keeperChoice, Number(isSkipped), groupId],
+      ],
+      [
+        `UPDATE duplicate_members SET group_id = (SELECT group_id FROM duplicate_groups WHERE uuid = ?)
+         WHERE group_id = ? AND ${selection.sql}`,
+        [uuid, groupId, ...selection.parameters],
+      ],
+    ]);
+  }
+
+  /** Returns those of `rowIds` that are the kept file of a group. */
+  async function selectKeptRowIds(rowIds) {
+    const selection = buildInCondition('row_id', rowIds);
+    const rows = await database.query(
+      `SELECT row_id FROM duplicate_members CROSS JOIN duplicate_groups USING (group_id)
+       WHERE ${selection.sql} AND row_id = kept_row_id AND run_id = ${FINISHED_RUN_ID}`,
+      selection.parameters,
+    );
+    return rows.map((row) => row.row_id);
+  }
+
   /** Replaces the previous run in one transaction. */
   function finishRun(runId, finishedAt) {
     return database.executeBatch([
@@ -96,5 +148,14 @@ export function createDuplicateRunRepository(database) {
     return { ...counts, unreadableFiles };
   }
 
-  return { startRun, insertGroups, finishRun, findRun, getUncomparedFiles };
+  return {
+    startRun,
+    insertGroups,
+    finishRun,
+    saveMarks,
+    moveToNewGroup,
+    selectKeptRowIds,
+    findRun,
+    getUncomparedFiles,
+  };
 }

@@ -1,7 +1,9 @@
 import { action, computed, makeObservable, observableRef } from 'mobx';
 import { isCancellation } from '@/core/errors';
+import { EVENTS } from '@/core/events';
 
 const PREPARING = { phase: 'preparing', progress: null, fileCount: 0, groupCount: null };
+const STARTING_COMPARISON = { comparedCount: 0, totalCount: null };
 
 /** The setup of a duplicate search and its progress, which outlive the screen. */
 export class DuplicatesStore {
@@ -11,21 +13,28 @@ export class DuplicatesStore {
   /** `{ phase, progress, fileCount, groupCount }` while a search runs. */
   searchStatus = null;
   searchError = null;
+  /** `{ comparedCount, totalCount }` while the queued members of the last search are compared. */
+  comparisonStatus = null;
 
   constructor(services, stores) {
     this.duplicates = services.duplicates;
+    this.events = services.events;
     this.stores = stores;
     makeObservable(this, {
       chosenLevel: observableRef,
       sourceChoices: observableRef,
       searchStatus: observableRef,
       searchError: observableRef,
+      comparisonStatus: observableRef,
       isSearching: computed,
+      isComparing: computed,
       selectedSourceIds: computed,
       setLevel: action,
       toggleSource: action,
       setSearchState: action,
+      setComparisonStatus: action,
     });
+    this.events.on(EVENTS.indexCleared, () => this.stopComparison());
   }
 
   get level() {
@@ -34,6 +43,10 @@ export class DuplicatesStore {
 
   get isSearching() {
     return this.searchStatus !== null;
+  }
+
+  get isComparing() {
+    return this.comparisonStatus !== null;
   }
 
   /** Only local sources are selected at first: a drive or a share is often the backup. */
@@ -66,7 +79,18 @@ export class DuplicatesStore {
     this.searchError = searchError;
   }
 
-  /** Resolves with whether the search finished. A failure is left in `searchError`. */
+  setComparisonStatus(comparisonStatus) {
+    this.comparisonStatus = comparisonStatus;
+  }
+
+  /** Resolves once the groups are stored. Their pixel comparisons go on after that. */
+  async findGroups(options) {
+    this.stopComparison();
+    await this.duplicates.findGroups(options);
+    this.startComparison();
+  }
+
+  /** Resolves with whether the groups are stored. A failure is left in `searchError`. */
   async startSearch() {
     if (this.isSearching) {
       return false;
@@ -74,7 +98,7 @@ export class DuplicatesStore {
     this.abortController = new AbortController();
     this.setSearchState(PREPARING);
     try {
-      await this.duplicates.findDuplicates({
+      await this.findGroups({
         sourceIds: this.selectedSourceIds,
         level: this.level,
         signal: this.abortController.signal,
@@ -90,5 +114,33 @@ export class DuplicatesStore {
 
   cancelSearch() {
     this.abortController.abort();
+  }
+
+  /** Never rejects. After a failure the remaining members stay queued. */
+  async startComparison() {
+    this.stopComparison();
+    this.comparisonController = new AbortController();
+    const { signal } = this.comparisonController;
+    // A stopped job can end after the next one has started.
+    const setStatus = (status) => !signal.aborted && this.setComparisonStatus(status);
+    setStatus(STARTING_COMPARISON);
+    try {
+      await this.duplicates.compareQueuedMembers({ signal, onProgress: setStatus });
+    } catch (error) {
+      if (!signal.aborted) {
+        this.events.emit(EVENTS.backgroundError, error);
+      }
+    }
+    // Until the queries have the last results, the files in them would read as stopped.
+    await this.stores.queryClient.refetchQueries(
+      { queryKey: ['duplicates'], fetchStatus: 'fetching' },
+      { cancelRefetch: false },
+    );
+    setStatus(null);
+  }
+
+  stopComparison() {
+    this.comparisonController?.abort();
+    this.setComparisonStatus(null);
   }
 }

@@ -1,3 +1,4 @@
+import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '@/components/atoms';
@@ -17,7 +18,7 @@ import { useDuplicateGroup } from '@/store/queries/duplicateQueries';
 import { useStyles } from './styles';
 
 /** Shows the kept file of `group` with one of its other members, and pages through those. */
-function Comparison({ group, initialRowId, onBack }) {
+function ComparisonView({ group, initialRowId, onBack }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const formatMember = useFormatMember();
@@ -93,6 +94,8 @@ function Comparison({ group, initialRowId, onBack }) {
     </ScreenLayout>
   );
 }
+
+const Comparison = observer(ComparisonView);
 
 export function DuplicateCompareScreen({ navigation, route }) {
   const { t } = useTranslation();

@@ -31,6 +31,11 @@ export function DeletionDetails({ plan }) {
           hasOutline={false}
         />
       )}
+      {plan.queuedCount > 0 && (
+        <AppText color="secondaryText">
+          {t('duplicates:deletion.queued', { count: plan.queuedCount })}
+        </AppText>
+      )}
       {plan.staleCount > 0 && (
         <AppText color="secondaryText">
           {t('duplicates:deletion.stale', { count: plan.staleCount })}

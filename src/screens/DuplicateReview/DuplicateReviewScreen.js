@@ -6,6 +6,7 @@ import { Button, IconButton } from '@/components/atoms';
 import { useToast } from '@/components/hooks';
 import { ButtonRow, ErrorState, LoadingState, ScreenHeader } from '@/components/molecules';
 import { ScreenLayout } from '@/components/templates';
+import { ComparisonBar } from '@/screens/Duplicates/ComparisonBar';
 import { useFormatSummary } from '@/screens/Duplicates/useFormatSummary';
 import { useAppServices } from '@/store/AppContext';
 import { useDuplicateSummary, useReviewLists } from '@/store/queries/duplicateQueries';
@@ -18,11 +19,13 @@ import { useReviewActions } from './useReviewActions';
 
 /** Below this width the full-size buttons crowd out the title and the groups. */
 const MIN_REGULAR_WIDTH = 370;
+/** Below this height the progress of the comparisons lies beside the buttons. */
+const MIN_REGULAR_HEIGHT = 480;
 
 export function DuplicateReviewScreen({ navigation }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < MIN_REGULAR_WIDTH;
   const formatSummary = useFormatSummary();
   const { duplicates } = useAppServices();
@@ -121,9 +124,14 @@ export function DuplicateReviewScreen({ navigation }) {
     isDisabled: summary?.markedCount === 0,
     style: styles.footerButton,
   };
+  const isFooterSplit = height < MIN_REGULAR_HEIGHT && summary?.queuedCount > 0;
   const footer = hasGroups && (
-    <View style={styles.footer}>
-      <ButtonRow style={styles.footerButtons}>
+    <View style={[styles.footer, isFooterSplit && styles.splitFooter]}>
+      <ComparisonBar
+        queuedCount={summary.queuedCount}
+        style={[styles.column, isFooterSplit ? styles.shrinking : styles.comparison]}
+      />
+      <ButtonRow style={[styles.footerButtons, isFooterSplit && styles.shrinking]}>
         <Button
           title={isNarrow ? t('operations:kinds.move') : t('duplicates:review.move')}
           label={t('duplicates:review.move')}

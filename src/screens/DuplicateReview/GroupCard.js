@@ -30,13 +30,15 @@ function GroupHeader({ group, isIdentical, sharedName, actions }) {
   const [file] = files;
   const markedMembers = members.filter((member) => member.isMarked);
   const markedBytes = markedMembers.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
+  const isQueued = state === 'open' && members.some(({ reason }) => reason === 'queued');
+  const stateName = isQueued ? 'queued' : state;
   const outcome =
     markedMembers.length > 0
       ? t('duplicates:group.marked', {
           count: markedMembers.length,
           size: formatBytes(markedBytes),
         })
-      : t(`duplicates:group.states.${state}`);
+      : t(`duplicates:group.states.${stateName}`);
   const versionCount = t('duplicates:group.versions', { count: members.length });
   const details = isIdentical
     ? joinTexts([

@@ -18,16 +18,21 @@ import { joinTexts, shortenPaths } from './texts';
 
 const sumField = (sides, fieldName) => sides.reduce((sum, side) => sum + side[fieldName], 0);
 
+function getCountKey(sides) {
+  if (sumField(sides, 'queuedCount') > 0) {
+    return 'possibleCopies';
+  }
+  const isSmaller = sumField(sides, 'smallerCount') === sumField(sides, 'copyCount');
+  return isSmaller ? 'smallerCopies' : 'copies';
+}
+
 /** Returns the `title` of a pair, and a `note` that may be null. */
 function usePairTexts(sides, isLeftAlone) {
   const { t } = useTranslation();
   const { formatBytes } = useFormatters();
   const formatLocation = useFormatLocation();
   const count = sumField(sides, 'copyCount');
-  const countText = t(
-    `duplicates:pairs.${sumField(sides, 'smallerCount') === count ? 'smallerCopies' : 'copies'}`,
-    { count },
-  );
+  const countText = t(`duplicates:pairs.${getCountKey(sides)}`, { count });
 
   function formatNote() {
     if (isLeftAlone) {
@@ -104,7 +109,7 @@ function PairContentView({ pair, summary: { sides, sampleRowIds }, onSideKept })
           />
         ))}
       </View>
-      {(hasMarks || isLeftAlone) && (
+      {(hasMarks || isLeftAlone || sumField(sides, 'queuedCount') > 0) && (
         <CardAction
           icon={isLeftAlone ? 'undo' : 'debug-step-over'}
           title={toggleTitle}

@@ -7,7 +7,7 @@ import { BetterFilesNotice, ReviewNotices } from './ReviewNotices';
 import { useStyles } from './styles';
 
 /** Leads to the tab that has the remaining groups. */
-function EmptyTab({ tabName, onChangeTab }) {
+function EmptyTab({ tabName, queuedCount, onChangeTab }) {
   const { t } = useTranslation();
   const isUndecided = tabName === 'undecided';
   const otherTabName = isUndecided ? 'marked' : 'undecided';
@@ -16,7 +16,11 @@ function EmptyTab({ tabName, onChangeTab }) {
     <EmptyState
       icon={isUndecided ? 'check-bold' : 'content-duplicate'}
       title={t(`${keyPrefix}.title`)}
-      message={t(`${keyPrefix}.message`)}
+      message={
+        isUndecided && queuedCount > 0
+          ? t('duplicates:comparison.emptyTab')
+          : t(`${keyPrefix}.message`)
+      }
     >
       <Button
         variant="primary"
@@ -38,7 +42,9 @@ export function TabContent({ tabName, lists, summary, actions, onChangeTab, onSi
   }[tabName];
 
   if (items.length === 0) {
-    return <EmptyTab tabName={tabName} onChangeTab={onChangeTab} />;
+    return (
+      <EmptyTab tabName={tabName} queuedCount={summary.queuedCount} onChangeTab={onChangeTab} />
+    );
   }
   const header = (
     <View style={[styles.column, styles.notices]}>

@@ -13,7 +13,7 @@ export function TabControl({ tabName, summary, isNarrow, onChange }) {
   const { formatNumber } = useFormatters();
   const counts = {
     marked: formatNumber(summary.markedGroupCount),
-    undecided: formatNumber(summary.groupCount - summary.markedGroupCount),
+    undecided: formatNumber(summary.undecidedGroupCount),
   };
   const options = TAB_NAMES.map((value) => {
     const name = t(`duplicates:tabs.${value}`);

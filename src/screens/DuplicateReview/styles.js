@@ -92,6 +92,8 @@ export const useStyles = createStylesHook((colors) => ({
   sourceIcon: { marginRight: SPACING.sm },
   status: { alignItems: 'center', minWidth: MIN_STATUS_WIDTH },
   footer: { borderTopWidth: BORDER.thick, borderColor: colors.foreground },
+  splitFooter: { flexDirection: 'row' },
+  comparison: { paddingTop: SPACING.sm },
   footerButtons: {
     alignSelf: 'center',
     width: '100%',

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatLocation } from '@/screens/Duplicates/useFormatLocation';
 import { useFormatters } from '@/translations/useFormatters';
+import { useQueuedStatus } from './useQueuedStatus';
 
-const STATUS_VARIANTS = { kept: 'accent', marked: 'danger' };
+const STATUS_VARIANTS = { kept: 'accent', marked: 'danger', comparing: 'hatched' };
 
 function getStatus({ isChanged, isOffline, isKept, isMarked }) {
   if (isOffline) {
@@ -30,15 +31,20 @@ function getReason({ isProtected, isDamaged, isUnmarkedByUser, isLeftAlone, reas
   return isDamaged ? 'damaged' : (reason ?? 'unproven');
 }
 
-/** Returns `formatMember`, which gives the texts of the review and Compare. Some may be null. */
+/**
+ * Returns `formatMember`, which gives the texts of the review and Compare. Some may be null. Call it
+ * in an observer.
+ */
 export function useFormatMember() {
   const { t } = useTranslation();
   const { formatBytes, formatDate } = useFormatters();
   const formatLocation = useFormatLocation();
+  const queuedStatus = useQueuedStatus();
 
   return function formatMember({ member, file, groupState }) {
-    const status = getStatus(member);
     const isInOpenGroup = groupState === 'open' && !member.isOffline;
+    const isQueued = isInOpenGroup && getReason(member) === 'queued';
+    const status = isQueued ? queuedStatus : getStatus(member);
     const reason = isInOpenGroup && status === 'unmarked' ? getReason(member) : null;
     const advantageList = member.advantages
       .map((advantage) => t(`duplicates:advantages.${advantage}`))

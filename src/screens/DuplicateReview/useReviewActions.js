@@ -12,7 +12,7 @@ import { DeletionDetails } from './DeletionDetails';
 export function useReviewActions({ summary, onGroupsChanged, onSourcesChecked }) {
   const { t } = useTranslation();
   const { duplicates } = useAppServices();
-  const { sources } = useAppStores();
+  const { duplicates: duplicatesStore, sources } = useAppStores();
   const { showOverlay } = useOverlays();
   const { showError, showToast } = useToast();
   const { chooseDestination, deleteDuplicates, moveDuplicates } = useFileActions();
@@ -63,7 +63,7 @@ export function useReviewActions({ summary, onGroupsChanged, onSourcesChecked })
       throw new CodedError('SOURCE_UNREACHABLE', 'No source of the last search is reachable');
     }
     await runWithProgress(t('duplicates:member.comparing'), ({ signal, onProgress }) =>
-      duplicates.findDuplicates({
+      duplicatesStore.findGroups({
         sourceIds,
         level: summary.level,
         signal,

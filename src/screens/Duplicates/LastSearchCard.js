@@ -6,6 +6,7 @@ import { Notice } from '@/components/molecules';
 import { toWallClock } from '@/core/wallClock';
 import { useDuplicateSummary } from '@/store/queries/duplicateQueries';
 import { useFormatters } from '@/translations/useFormatters';
+import { ComparisonBar } from './ComparisonBar';
 import { useStyles } from './styles';
 import { useFormatSummary } from './useFormatSummary';
 
@@ -28,19 +29,23 @@ export function LastSearchCard() {
   const details = `${formatSummary(summary)} · ${formatDate(toWallClock(summary.finishedAt), 'day')}`;
 
   return (
-    <Touchable
-      label={`${title}, ${details}`}
-      style={styles.lastSearch}
-      onPress={() => navigation.navigate('DuplicateReview')}
-    >
-      <Icon name="content-duplicate" />
-      <View style={styles.lastSearchTexts}>
-        <AppText variant="bodyStrong">{title}</AppText>
-        <AppText variant="caption" color="secondaryText">
-          {details}
-        </AppText>
-      </View>
-      <Icon name="chevron-right" />
-    </Touchable>
+    <View>
+      {' '}
+      <Touchable
+        label={`${title}, ${details}`}
+        style={styles.lastSearch}
+        onPress={() => navigation.navigate('DuplicateReview')}
+      >
+        <Icon name="content-duplicate" />
+        <View style={styles.lastSearchTexts}>
+          <AppText variant="bodyStrong">{title}</AppText>
+          <AppText variant="caption" color="secondaryText">
+            {details}
+          </AppText>
+        </View>
+        <Icon name="chevron-right" />
+      </Touchable>
+      <ComparisonBar queuedCount={summary.queuedCount} style={styles.lastComparison} />
+    </View>
   );
 }

@@ -12,6 +12,15 @@ export const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.accentTint,
   },
   lastSearchTexts: { flex: 1 },
+  comparison: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  comparisonTexts: { flex: 1, gap: SPACING.xs },
+  lastComparison: {
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderWidth: BORDER.thin,
+    borderTopWidth: 0,
+    borderColor: colors.foreground,
+  },
   panel: { gap: SPACING.md },
   progress: {
     gap: SPACING.sm,

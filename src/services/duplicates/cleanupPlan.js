@@ -17,6 +17,8 @@ export function createCleanupPlan() {
     singleSourceCount: 0,
     staleCount: 0,
     offlineCount: 0,
+    // Files whose pixels have not been compared yet.
+    queuedCount: 0,
     hasRedactedHashes: false,
   };
 }
@@ -27,6 +29,10 @@ export function addGroupToPlan(plan, { state, members }) {
   plan.offlineCount += Number(
     ['open', 'offline'].includes(state) && members.some((member) => member.isOffline),
   );
+  if (state === 'open') {
+    const isQueued = ({ reason, isOffline }) => reason === 'queued' && !isOffline;
+    plan.queuedCount += members.filter(isQueued).length;
+  }
   if (markedMembers.length === 0) {
     return;
   }

@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { EVENTS } from '@/core/events';
 import { toWallClock } from '@/core/wallClock';
+import { createAssessmentRepository } from '@/database/assessmentRepository';
 import { createDuplicateChoiceRepository } from '@/database/duplicateChoiceRepository';
 import { createDuplicateGroupRepository } from '@/database/duplicateGroupRepository';
 import { createDuplicateReviewRepository } from '@/database/duplicateReviewRepository';
@@ -8,6 +9,7 @@ import { createDuplicateRunRepository } from '@/database/duplicateRunRepository'
 import { createDuplicateSearchRepository } from '@/database/duplicateSearchRepository';
 import { createAssessor } from './assessment/createAssessor';
 import { createCandidateFinder } from './createCandidateFinder';
+import { createComparisonQueue } from './createComparisonQueue';
 import { createDirectoryRules } from './createDirectoryRules';
 import { createGroupReader } from './createGroupReader';
 import { createMemberAssessor } from './createMemberAssessor';
@@ -57,7 +59,7 @@ export function createDuplicateService({
   const runRepository = createDuplicateRunRepository(database);
   const searchRepository = createDuplicateSearchRepository(database);
   const rules = createDirectoryRules({ database, events, sources });
-  const assessPairs = createAssessor({
+  const startAssessment = createAssessor({
     appStorage,
     database,
     fileSystem,
@@ -65,28 +67,38 @@ export function createDuplicateService({
     scheduler,
     sources,
   });
-  const assessMembers = createMemberAssessor({ assessPairs, scheduler });
+  const startMemberAssessment = createMemberAssessor({ scheduler, startAssessment });
   const findCandidateGroups = createCandidateFinder({ embeddings, scheduler, searchRepository });
   const runSearch = createSearch({
-    assessMembers,
     findCandidateGroups,
     indexing,
     runRepository,
     scheduler,
     searchRepository,
+    startMemberAssessment,
   });
   const overrides = createOverrides({
-    assessMembers,
     choiceRepository,
     groupRepository,
     reviewRepository,
     runRepository,
     scheduler,
+    startMemberAssessment,
   });
   const reader = createGroupReader({ groupRepository, rules, runRepository, scheduler, sources });
   const searchMutex = new Mutex();
   // Two quick taps must not both act on the marks as they were before either.
   const changeMutex = new Mutex();
+  const runQueue = createComparisonQueue({
+    assessmentRepository: createAssessmentRepository(database),
+    changeMutex,
+    events,
+    groupRepository,
+    runRepository,
+    scheduler,
+    searchRepository,
+    startMemberAssessment,
+  });
 
   /** A cancelled or failed change may have stored a part, so the event follows it too. */
   function serializeChange(change, mutex = changeMutex) {
@@ -103,13 +115,22 @@ export function createDuplicateService({
   }
 
   /** `options` are `{ sourceIds, level, signal, onProgress }`. */
-  async function findDuplicates(options) {
+  async function searchGroups(options) {
     if (!LEVELS.includes(options.level)) {
       throw new RangeError(`level must be one of ${LEVELS.join(', ')}, received ${options.level}`);
     }
     await rules.copyProtection();
     await choiceRepository.refreshChoices();
     await runSearch(options);
+  }
+
+  const findGroups = serializeChange(searchGroups, searchMutex);
+  const compareQueuedMembers = (options) => searchMutex.runExclusive(() => runQueue(options));
+
+  /** The whole search, for a caller that shows no groups until all are compared. */
+  async function findDuplicates(options) {
+    await findGroups(options);
+    await compareQueuedMembers({ signal: options.signal });
   }
 
   /** Returns the last search with the totals of its groups as they are now, or null. */
@@ -137,7 +158,9 @@ export function createDuplicateService({
   }
 
   return {
-    findDuplicates: serializeChange(findDuplicates, searchMutex),
+    findGroups,
+    compareQueuedMembers,
+    findDuplicates,
     getSummary,
     getGroupIds: () => rules.waitUntilIdle().then(groupRepository.getGroupIds),
     getGroups: groupRepository.getGroups,

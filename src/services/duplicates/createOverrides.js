@@ -2,13 +2,15 @@ import { CodedError } from '@/core/errors';
 import { getParentPath, isPathWithin } from '@/core/paths';
 import { forEachBatch } from '@/core/slices';
 import { LOCKING_REASONS } from './assessment/codes';
+import { buildMark } from './groupAssembly';
 import { findBetterMember, isKeepable } from './keptFiles';
 
 const GROUP_BATCH_SIZE = 100;
 
 /** Returns whether the user may mark `member`. The kept file cannot be, so one always stays. */
 export function isMarkable({ isKept, isProtected, isOffline, reason }) {
-  return !isKept && !isProtected && !isOffline && !LOCKING_REASONS.includes(reason);
+  const isLocked = reason === 'queued' || LOCKING_REASONS.includes(reason);
+  return !isKept && !isProtected && !isOffline && !isLocked;
 }
 
 /** Returns whether the app may make `member` the kept file without the user looking at it. */
@@ -20,12 +22,12 @@ const getUserChoice = (keptMember) => (keptMember.isProtected ? 'userProtected' 
 
 /** The user's changes to the groups of the last search. A change to one file applies to its pair. */
 export function createOverrides({
-  assessMembers,
   choiceRepository,
   groupRepository,
   reviewRepository,
   runRepository,
   scheduler,
+  startMemberAssessment,
 }) {
   /** An entry is `{ group, member }`. */
   async function requireEntry(groupId, rowId) {
@@ -79,17 +81,16 @@ export function createOverrides({
       ...group,
       keptMember: member,
     }));
-    const assessments = await assessMembers(groups, { level, signal, onProgress });
-    const buildMark = ({ rowId, isUnmarkedByUser }) => {
-      const assessment = assessments.get(rowId);
-      return { rowId, ...assessment, isMarked: assessment.reason === null && !isUnmarkedByUser };
-    };
+    const assessMembers = startMemberAssessment({ level, signal });
+    const assessments = await assessMembers(groups, onProgress);
     await choiceRepository.replaceKeptFiles(
       groups.map(({ groupId, members, keptMember }) => ({
         groupId,
         keptRowId: keptMember.rowId,
         keeperChoice: isByUser ? getUserChoice(keptMember) : null,
-        marks: members.filter((member) => member !== keptMember).map(buildMark),
+        marks: members
+          .filter((member) => member !== keptMember)
+          .map((member) => buildMark(member, assessments.get(member.rowId))),
       })),
     );
     return groups.length;
@@ -186,7 +187,10 @@ export function createOverrides({
     const entry = await requireEntry(groupId, rowId);
     const companions = (await loadCompanions([entry]))(entry.member);
     if (isMarked && !isMarkable(entry.member)) {
-      throw new CodedError('NOT_MARKABLE', `rowId ${rowId} is kept, protected or no duplicate`);
+      throw new CodedError(
+        'NOT_MARKABLE',
+        `rowId ${rowId} is kept, protected, queued or no duplicate`,
+      );
     }
     if (isMarked && !isPairMarkable(entry, companions)) {
       throw new CodedError('PAIR_NOT_MARKABLE', `A companion of rowId ${rowId} cannot be marked`);

@@ -1,83 +1,22 @@
 import uuid from 'react-native-uuid';
 import { filterInSlices, forEachBatch, forEachInSlices, mapInSlices } from '@/core/slices';
-import { CONTENT_REASONS, LOCKING_REASONS } from './assessment/codes';
-import {
-  alignKeptPairs,
-  findBetterMember,
-  findCompanionRowIds,
-  restoreKeeperChoice,
-} from './keptFiles';
+import { buildStoredGroup, createGroup, splitGroup } from './groupAssembly';
+import { alignKeptPairs, findCompanionRowIds, restoreKeeperChoice } from './keptFiles';
 
 const READ_BATCH_SIZE = 500;
 const WRITE_BATCH_SIZE = 200;
 
-const KEPT_FILE_ASSESSMENT = { reason: null, advantages: [], isBetter: false };
-
-const createGroup = (members) => ({ members, keptMember: members[0], keeperChoice: null });
-
 /**
- * Identical copies of a file that stays, such as a burst frame, are still duplicates of each other.
- * They leave their group for one of their own, where they are marked as at Exact. The copies of the
- * better file stay, because "Keep the better file" marks them together with the lesser ones.
- * `contents` are arrays of identical members. Returns the groups that have two members or more.
+ * Returns `runSearch`, which replaces the stored groups only when it has finished. It decodes
+ * nothing: a member whose pixels have no stored verdict is `queued` for createComparisonQueue.js.
  */
-function splitGroup([keptContent, ...otherContents], assessments) {
-  const getReason = (member) => assessments.get(member.rowId)?.reason ?? null;
-  const isLocked = (member) => LOCKING_REASONS.includes(getReason(member));
-  const isOtherPhoto = (member) => isLocked(member) || CONTENT_REASONS.includes(getReason(member));
-  const hasMarkableCopy = (content) => content.filter((member) => !member.isProtected).length > 1;
-  const betterMember = findBetterMember({
-    state: 'open',
-    members: otherContents
-      .flat()
-      .map((member) => ({ ...member, ...assessments.get(member.rowId) })),
-  });
-  const hasBetterMember = (content) => content.some(({ rowId }) => rowId === betterMember?.rowId);
-  const needsOwnGroup = (content) =>
-    (content.length > 1 && content.some(isOtherPhoto)) ||
-    (hasMarkableCopy(content) && content.every(getReason) && !hasBetterMember(content));
-  const remainingMembers = [keptContent, ...otherContents.filter((other) => !needsOwnGroup(other))]
-    .flat()
-    .filter((member) => !isLocked(member));
-  return [remainingMembers, ...otherContents.filter(needsOwnGroup)]
-    .filter((members) => members.length > 1)
-    .map(createGroup);
-}
-
-function buildStoredGroup({ members, keptMember, keeperChoice }, getAssessment) {
-  return {
-    uuid: uuid.v4(),
-    keptRowId: keptMember.rowId,
-    keeperChoice,
-    isSkipped: members.every(({ choice }) => choice?.isSkipped),
-    members: members.map((member) => {
-      const { rowId, keepRank, companionRowIds, version, choice } = member;
-      const isKept = member === keptMember;
-      const assessment = isKept ? KEPT_FILE_ASSESSMENT : getAssessment(rowId);
-      const isUnmarkedByUser = choice?.isUnmarked ?? false;
-      const isMarked = !isKept && assessment.reason === null && !isUnmarkedByUser;
-      return {
-        rowId,
-        keepRank,
-        companionRowIds,
-        version,
-        isMarked,
-        isUnmarkedByUser,
-        isLeftAlone: choice?.isLeftAlone ?? false,
-        ...assessment,
-      };
-    }),
-  };
-}
-
-/** Returns `runSearch`, which replaces the stored groups only when it has finished. */
 export function createSearch({
-  assessMembers,
   findCandidateGroups,
   indexing,
   runRepository,
   scheduler,
   searchRepository,
+  startMemberAssessment,
 }) {
   /**
    * Replaces each candidate with its member. The versions are read before the files are compared, so
@@ -116,11 +55,12 @@ export function createSearch({
   }
 
   /** Returns the final groups, and `getAssessment(rowId)` against the kept file of each. */
-  async function assessGroups(contentGroups, startPhase) {
+  async function assessGroups(contentGroups, { level, signal, onProgress }) {
+    const assessMembers = startMemberAssessment({ level, signal, canDecode: false });
     const firstGroups = await mapInSlices(scheduler, contentGroups, (contents) =>
       createGroup(contents.flat()),
     );
-    const firstAssessments = await assessMembers(firstGroups, startPhase('checking', 0.55, 0.85));
+    const firstAssessments = await assessMembers(firstGroups, onProgress);
     const splitGroups = await mapInSlices(scheduler, contentGroups, (contents) =>
       splitGroup(contents, firstAssessments).map(restoreKeeperChoice),
     );
@@ -130,7 +70,7 @@ export function createSearch({
     const changedGroups = await filterInSlices(scheduler, groups, ({ keptMember }) =>
       firstAssessments.has(keptMember.rowId),
     );
-    const assessments = await assessMembers(changedGroups, startPhase('checking', 0.85, 0.9));
+    const assessments = await assessMembers(changedGroups);
     const getAssessment = (rowId) => assessments.get(rowId) ?? firstAssessments.get(rowId);
     return { groups, getAssessment };
   }
@@ -174,7 +114,7 @@ export function createSearch({
       candidateGroups,
       startPhase('checking', 0.5, 0.55),
     );
-    const result = await assessGroups(contentGroups, startPhase);
+    const result = await assessGroups(contentGroups, startPhase('checking', 0.55, 0.9));
 
     const unreadRowIds = [...new Set([...hashing.failedRowIds, ...failedRowIds])];
     const run = {

@@ -39,6 +39,11 @@ export function restoreKeeperChoice(group) {
 
 const isPaired = (member) => member.companionRowIds.length > 0;
 
+const canReplaceKeptFile = ({ members, keptMember, keeperChoice }, member) =>
+  keeperChoice === null &&
+  isKeepable(member, members) &&
+  (!member.isProtected || keptMember.isProtected);
+
 /**
  * Returns `groups` such that the companions of a kept file are kept in their own groups too. The
  * user's choices decide first, then the keep order.
@@ -58,17 +63,13 @@ export function* alignKeptPairs(groups) {
   });
 
   const keptMembersByGroup = new Map();
-  const canReplaceKeptFile = ({ group, member }) =>
-    !keptMembersByGroup.has(group) &&
-    group.keeperChoice === null &&
-    isKeepable(member, group.members) &&
-    (!member.isProtected || group.keptMember.isProtected);
+  const isUndecided = ({ group }) => !keptMembersByGroup.has(group);
   yield* forEachIndex(pairedGroups.length, (index) => {
     const group = pairedGroups[index];
     const keptMember = keptMembersByGroup.get(group) ?? group.keptMember;
     keptMembersByGroup.set(group, keptMember);
     for (const entry of keptMember.companionRowIds.map((rowId) => entriesByRowId.get(rowId))) {
-      if (entry && canReplaceKeptFile(entry)) {
+      if (entry && isUndecided(entry) && canReplaceKeptFile(entry.group, entry.member)) {
         keptMembersByGroup.set(entry.group, entry.member);
       }
     }
@@ -76,6 +77,16 @@ export function* alignKeptPairs(groups) {
   return groups.map((group) =>
     keptMembersByGroup.has(group) ? { ...group, keptMember: keptMembersByGroup.get(group) } : group,
   );
+}
+
+/** As alignKeptPairs, for one new `group` beside stored groups whose kept files are `keptRowIds`. */
+export function followKeptCompanions(group, keptRowIds) {
+  const keptMember = group.members.find(
+    (member) =>
+      member.companionRowIds.some((rowId) => keptRowIds.includes(rowId)) &&
+      canReplaceKeptFile(group, member),
+  );
+  return keptMember ? { ...group, keptMember } : group;
 }
 
 /** Returns the member that "Keep the better file" keeps, or undefined. */

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useRef, useState } from 'react';
 import { EVENTS } from '@/core/events';
 import { useAppServices } from '../AppContext';
@@ -23,12 +24,30 @@ export function useDuplicateSummary({ isEnabled }) {
   });
 }
 
+const getReviewListsKey = (revision) => ['duplicates', 'reviewLists', revision];
+const appendNewItems = (items, latestItems) => [...new Set([...items, ...latestItems])];
+
+/** Adds what is new in `latestLists` to the ends of `lists`. Only a pair without copies is removed. */
+function extendLists(lists, latestLists) {
+  const toKeys = (pairs) => pairs.map((pair) => JSON.stringify(pair));
+  const latestKeys = new Set(toKeys(latestLists.pairs));
+  return {
+    pairs: appendNewItems(toKeys(lists.pairs), latestKeys)
+      .filter((key) => latestKeys.has(key))
+      .map((key) => JSON.parse(key)),
+    markedGroupIds: appendNewItems(lists.markedGroupIds, latestLists.markedGroupIds),
+    undecidedGroupIds: appendNewItems(lists.undecidedGroupIds, latestLists.undecidedGroupIds),
+  };
+}
+
 /**
- * The pairs and groups of the review. An override does not load them again, so that no card moves
- * while the user taps it. `reloadIfChanged` discards them if there has been one.
+ * The pairs and groups of the review. An override does not load them again, and the comparisons only
+ * extend them, so that no card moves while the user taps it. `reloadIfChanged` discards them if
+ * there has been a change.
  */
 export function useReviewLists() {
-  const { duplicates } = useAppServices();
+  const { duplicates, events } = useAppServices();
+  const queryClient = useQueryClient();
   const latestRevision = useRef(0);
   const [revision, setRevision] = useState(0);
   const countChange = useCallback(() => {
@@ -36,10 +55,22 @@ export function useReviewLists() {
   }, []);
   useRefetchOnEvents(countChange, [EVENTS.duplicatesChanged, EVENTS.sourceIndexed]);
   const listsQuery = useServiceQuery({
-    queryKey: ['duplicates', 'reviewLists', revision],
+    queryKey: getReviewListsKey(revision),
     queryFn: duplicates.getReviewLists,
     refetchOn: [EVENTS.operationFinished],
   });
+  const addComparedGroups = useCallback(async () => {
+    try {
+      const latestLists = await duplicates.getReviewLists();
+      queryClient.setQueryData(
+        getReviewListsKey(revision),
+        (lists) => lists && extendLists(lists, latestLists),
+      );
+    } catch (error) {
+      events.emit(EVENTS.backgroundError, error);
+    }
+  }, [duplicates, events, queryClient, revision]);
+  useRefetchOnEvents(addComparedGroups, [EVENTS.duplicatesCompared]);
   return { listsQuery, reloadIfChanged: () => setRevision(latestRevision.current) };
 }
 

@@ -7,7 +7,7 @@ import { createAssessmentRepository } from '@/database/assessmentRepository';
 import { createDuplicateSearchRepository } from '@/database/duplicateSearchRepository';
 import { createPixelComparer } from './createPixelComparer';
 import { createSidecarComparer } from './createSidecarComparer';
-import { createVerdictCache } from './createVerdictCache';
+import { createVerdictCache, NO_VERDICT } from './createVerdictCache';
 import { assessAttachments, assessContent, combineAssessments } from './decision';
 import { orderPair } from './pictureGeometry';
 import { createGuardedReader } from './readFailures';
@@ -17,6 +17,12 @@ const BATCH_SIZE = 200;
 /** One pair is decoded natively while JavaScript compares another. */
 const READ_CONCURRENCY = 2;
 
+const REASONS_BY_VERDICT = {
+  [VERDICT.different]: 'difference',
+  [NO_VERDICT.queued]: 'queued',
+  [NO_VERDICT.unreadable]: 'unverified',
+};
+
 async function assessPair({ keptFile, file, reason, pixelPair }, { getVerdict, getSidecarState }) {
   if (reason) {
     return { reason, advantages: [] };
@@ -24,8 +30,8 @@ async function assessPair({ keptFile, file, reason, pixelPair }, { getVerdict, g
   const assessments = [];
   if (pixelPair) {
     const verdict = await getVerdict(pixelPair);
-    if (verdict === null || verdict === VERDICT.different) {
-      return { reason: verdict === null ? 'unverified' : 'difference', advantages: [] };
+    if (verdict in REASONS_BY_VERDICT) {
+      return { reason: REASONS_BY_VERDICT[verdict], advantages: [] };
     }
     const { isMemberFirst } = pixelPair;
     assessments.push(assessContent(file, keptFile, { verdict, isMemberFirst }));
@@ -35,9 +41,13 @@ async function assessPair({ keptFile, file, reason, pixelPair }, { getVerdict, g
 }
 
 /**
- * Returns `assessPairs(pairs, { level, signal, onProgress })`, the one function that decides whether
- * a file may be marked against a kept file. For each `[keptRowId, rowId]` it resolves with
- * `{ reason, advantages }` (codes.js). docs/duplicate-detection.md states the rules.
+ * Returns `startAssessment({ level, signal, canDecode })`. That returns `assessPairs(pairs,
+ * onProgress)`, the one function that decides whether a file may be marked against a kept file. For
+ * each `[keptRowId, rowId]` it resolves with `{ reason, advantages }` (codes.js).
+ * docs/duplicate-detection.md states the rules.
+ *
+ * The calls of one assessment share its directory listings and its lost sources. A pair without a
+ * stored verdict is `queued` when `canDecode` is false or one of its sources is lost.
  */
 export function createAssessor({
   appStorage,
@@ -56,7 +66,6 @@ export function createAssessor({
     scheduler,
     sources,
   });
-  const limitReads = pLimit(READ_CONCURRENCY);
 
   /** Returns each pair's files and its result of screenPair, with `pixelPair` if pixels decide. */
   async function screenPairs(pairs, level) {
@@ -80,19 +89,16 @@ export function createAssessor({
     });
   }
 
-  return async function assessPairs(pairs, { level, signal, onProgress }) {
-    const readIfPossible = createGuardedReader({ sources });
+  return function startAssessment({ level, signal, canDecode = true }) {
+    const { readIfPossible, hasLostSource } = createGuardedReader({ sources });
     const compareSidecars = createSidecarComparer({ fileSystem, scheduler, sources });
-    const assessments = [];
-    let assessedCount = 0;
+    const limitReads = pLimit(READ_CONCURRENCY);
 
     function readFiles(files, read) {
       return limitReads(async () => {
         await scheduler.waitUntilResumed();
         throwIfCancelled(signal);
-        const result = await readIfPossible(files, read);
-        onProgress?.(assessedCount / pairs.length);
-        return result;
+        return readIfPossible(files, read);
       });
     }
 
@@ -104,24 +110,35 @@ export function createAssessor({
       return state ?? 'unknown';
     }
 
-    const { loadVerdicts, getVerdict, deleteUnusedVerdicts } = createVerdictCache({
-      repository,
-      computeVerdict: (pair) =>
-        readFiles([pair.first, pair.second], () => comparePixels(pair, signal)),
-    });
+    async function computeVerdict(pair) {
+      if (!canDecode) {
+        return NO_VERDICT.queued;
+      }
+      const files = [pair.first, pair.second];
+      const verdict = await readFiles(files, () => comparePixels(pair, signal));
+      return verdict ?? (hasLostSource(files) ? NO_VERDICT.queued : NO_VERDICT.unreadable);
+    }
 
-    const batchOptions = { batchSize: BATCH_SIZE, scheduler, signal, onProgress };
-    await forEachBatch(pairs, batchOptions, async (batch) => {
-      const screenedPairs = await screenPairs(batch, level);
-      await loadVerdicts(screenedPairs.map(({ pixelPair }) => pixelPair).filter(Boolean));
-      const results = screenedPairs.map(async (pair) => {
-        const assessment = await assessPair(pair, { getVerdict, getSidecarState });
-        assessedCount += 1;
-        return assessment;
+    const { loadVerdicts, getVerdict } = createVerdictCache({ repository, computeVerdict });
+
+    return async function assessPairs(pairs, onProgress) {
+      const assessments = [];
+      let assessedCount = 0;
+      await forEachBatch(pairs, { batchSize: BATCH_SIZE, scheduler, signal }, async (batch) => {
+        const screenedPairs = await screenPairs(batch, level);
+        await loadVerdicts(screenedPairs.map(({ pixelPair }) => pixelPair).filter(Boolean));
+        const results = screenedPairs.map(async (pair) => {
+          const assessment = await assessPair(pair, { getVerdict, getSidecarState });
+          assessedCount += 1;
+          if (canDecode && pair.pixelPair) {
+            onProgress?.(assessedCount / pairs.length);
+          }
+          return assessment;
+        });
+        assessments.push(...(await Promise.all(results)));
+        onProgress?.(assessedCount / pairs.length);
       });
-      assessments.push(...(await Promise.all(results)));
-    });
-    await deleteUnusedVerdicts();
-    return assessments;
+      return assessments;
+    };
   };
 }

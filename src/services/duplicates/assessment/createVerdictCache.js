@@ -1,13 +1,15 @@
+/** Why a pair has no verdict: it is to be compared later, or a file is unreadable or has changed. */
+export const NO_VERDICT = { queued: 'queued', unreadable: 'unreadable' };
+
 const toHashPair = ({ first, second }) => [first.hash, second.hash];
 
 /**
  * The pixel verdicts of one assessment. Each pair of contents is decoded once, by
  * `computeVerdict(pair)`, and its verdict is stored at once, so a cancelled search loses none.
- * A null verdict is not stored. A pair is a result of orderPair.
+ * A NO_VERDICT is not stored. A pair is a result of orderPair.
  */
 export function createVerdictCache({ repository, computeVerdict }) {
   const verdictsByKey = new Map();
-  let hasNewVerdicts = false;
 
   async function loadVerdicts(pairs) {
     const hashPairs = pairs.map(toHashPair);
@@ -20,9 +22,8 @@ export function createVerdictCache({ repository, computeVerdict }) {
 
   async function addVerdict(pair) {
     const verdict = await computeVerdict(pair);
-    if (verdict !== null) {
+    if (!Object.values(NO_VERDICT).includes(verdict)) {
       await repository.saveVerdict(toHashPair(pair), verdict);
-      hasNewVerdicts = true;
     }
     return verdict;
   }
@@ -35,12 +36,5 @@ export function createVerdictCache({ repository, computeVerdict }) {
     return verdictsByKey.get(key);
   }
 
-  /** This scans the table, so it runs only when the table has grown. */
-  async function deleteUnusedVerdicts() {
-    if (hasNewVerdicts) {
-      await repository.deleteUnusedVerdicts();
-    }
-  }
-
-  return { loadVerdicts, getVerdict, deleteUnusedVerdicts };
+  return { loadVerdicts, getVerdict };
 }

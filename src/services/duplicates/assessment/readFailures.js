@@ -11,15 +11,16 @@ const READ_ERROR_CODES = [
 ];
 
 /**
- * Returns `readIfPossible(files, read)`, which resolves with the result of `read()`, or with null
+ * `readIfPossible(files, read)` resolves with the result of `read()`, or with null
  * when a file cannot be read. After a failure it checks the sources of `files`, so that the other
  * files of a lost drive do not each wait for a timeout.
  */
 export function createGuardedReader({ sources }) {
   const lostSourceIds = new Set();
+  const hasLostSource = (files) => files.some(({ sourceId }) => lostSourceIds.has(sourceId));
 
-  return async function readIfPossible(files, read) {
-    if (files.some(({ sourceId }) => lostSourceIds.has(sourceId))) {
+  async function readIfPossible(files, read) {
+    if (hasLostSource(files)) {
       return null;
     }
     try {
@@ -33,5 +34,7 @@ export function createGuardedReader({ sources }) {
       }
       return null;
     }
-  };
+  }
+
+  return { readIfPossible, hasLostSource };
 }
