@@ -4,7 +4,8 @@
  */
 export function installEmulation() {
   const MIN_HELD_DELAY_MS = 1000;
-  const MIN_FITTED_SCALE = 0.5;
+  // React Native 0.86 ignores minimumFontScale and stops at 4 points.
+  const MIN_FITTED_SCALE = 0.25;
   const translationCalls = new Map();
   let overlayTexts = [];
   let heldCallbacks = null;
@@ -145,8 +146,7 @@ export function installEmulation() {
         scaleText(element, scale);
       }
       if (findProp(element, 'adjustsFontSizeToFit')) {
-        const minScale = scale * (findProp(element, 'minimumFontScale') ?? MIN_FITTED_SCALE);
-        while (isTruncated(element) && (element.fontScale ?? 1) > minScale) {
+        while (isTruncated(element) && (element.fontScale ?? 1) > MIN_FITTED_SCALE) {
           scaleText(element, (element.fontScale ?? 1) - 0.04);
         }
       }

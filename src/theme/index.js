@@ -1,2 +1,3 @@
 export * from './ThemeProvider';
 export * from './tokens';
+export * from './useIsShortWindow';

@@ -1,7 +1,7 @@
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppText, Button } from '@/components/atoms';
-import { ButtonRow, Dialog, TextField } from '@/components/molecules';
+import { Dialog, DialogButtonRow, TextField } from '@/components/molecules';
 import { MAX_LABEL_LENGTH } from '@/services/sources/sourceLabels';
 import { useAppServices } from '@/store/AppContext';
 import { useFormatters } from '@/translations/useFormatters';
@@ -39,10 +39,10 @@ export function RenameSourceDialog({ source, onClose }) {
       <AppText variant="caption" color="secondaryText">
         {t('sources:rename.note', { name: source.directoryName })}
       </AppText>
-      <ButtonRow>
+      <DialogButtonRow>
         <Button title={t('common:cancel')} onPress={() => onClose()} />
         <Button variant="primary" title={t('sources:actions.rename')} onPress={submitLabel} />
-      </ButtonRow>
+      </DialogButtonRow>
     </Dialog>
   );
 }

@@ -1,7 +1,7 @@
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppText, Button } from '@/components/atoms';
-import { ButtonRow, Dialog, TextField } from '@/components/molecules';
+import { Dialog, DialogButtonRow, TextField } from '@/components/molecules';
 import { MAX_TAG_LENGTH } from '@/services/tags/createTagService';
 import { useAppServices } from '@/store/AppContext';
 import { useFormatters } from '@/translations/useFormatters';
@@ -41,14 +41,14 @@ export function RenameTagDialog({ tag, tagCounts, onClose }) {
         )}
       />
       {isMerge && <AppText>{t('tags:rename.mergeNote', { tag: matchingTag })}</AppText>}
-      <ButtonRow>
+      <DialogButtonRow>
         <Button title={t('common:cancel')} onPress={() => onClose()} />
         <Button
           variant="primary"
           title={isMerge ? t('tags:rename.merge') : t('tags:rename.action')}
           onPress={submitName}
         />
-      </ButtonRow>
+      </DialogButtonRow>
     </Dialog>
   );
 }

@@ -36,6 +36,7 @@ export function Button({
       label={label}
       aria-busy={isBusy}
       isDisabled={isDisabled || isBusy}
+      hasDisabledStyle={!isBusy}
       style={[styles.button, styles[size], styles[shownVariant], style]}
       {...touchableProps}
     >

@@ -25,6 +25,7 @@ export function SegmentedControl({ options, value, onChange, label, isDisabled, 
               variant="label"
               color={isSelected ? 'background' : 'foreground'}
               numberOfLines={1}
+              adjustsFontSizeToFit
             >
               {option.title}
             </AppText>

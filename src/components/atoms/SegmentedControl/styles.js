@@ -7,7 +7,7 @@ export const useStyles = createStylesHook((colors) => ({
     flexShrink: 1,
     minWidth: 52,
     minHeight: TOUCH_TARGET_SIZE - 2 * BORDER.thin,
-    paddingHorizontal: 10,
+    paddingHorizontal: 6,
     alignItems: 'center',
     justifyContent: 'center',
   },

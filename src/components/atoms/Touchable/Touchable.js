@@ -7,6 +7,7 @@ export function Touchable({
   label,
   isDisabled = false,
   hasPressedStyle = true,
+  hasDisabledStyle = true,
   style,
   ...pressableProps
 }) {
@@ -18,7 +19,7 @@ export function Touchable({
       style={({ pressed }) => [
         style,
         pressed && hasPressedStyle && styles.pressed,
-        isDisabled && styles.disabled,
+        isDisabled && hasDisabledStyle && styles.disabled,
       ]}
       {...pressableProps}
     />

@@ -17,8 +17,14 @@ export const useStyles = createStylesHook((colors) => ({
     paddingTop: SPACING.sm,
     paddingBottom: 6,
   },
+  compactItem: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    paddingTop: 6,
+  },
   title: { paddingHorizontal: 3 },
   iconFrame: { width: 52, height: 32, alignItems: 'center', justifyContent: 'center' },
+  compactIconFrame: { width: 36 },
   activeIconFrame: {
     borderWidth: BORDER.thin,
     borderColor: colors.foreground,

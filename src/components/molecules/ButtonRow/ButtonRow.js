@@ -10,3 +10,8 @@ export function ButtonRow({ style, children }) {
     </View>
   );
 }
+
+/** Cancel, then the action. Stacked, the action comes first, as in every other dialog. */
+export function DialogButtonRow({ children }) {
+  return <ButtonRow style={styles.reversedRows}>{children}</ButtonRow>;
+}

@@ -2,7 +2,12 @@ import { BORDER, createStylesHook, SPACING, TILT } from '@/theme';
 
 export const useStyles = createStylesHook((colors) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
-  scrollContent: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: 22 },
+  scrollContent: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: SPACING.lg,
+  },
   dialog: {
     width: '100%',
     maxWidth: 440,

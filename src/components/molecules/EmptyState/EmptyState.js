@@ -1,5 +1,6 @@
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { AppText, Hatching, Icon } from '@/components/atoms';
+import { useIsShortWindow } from '@/theme';
 import { useStyles } from './styles';
 
 const MIN_HEIGHT_FOR_ILLUSTRATION = 620;
@@ -22,15 +23,14 @@ function Illustration({ icon }) {
 /** Fills a screen that has nothing to show. `children` are the actions that lead on. */
 export function EmptyState({ icon, title, message, children }) {
   const styles = useStyles();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
+  const hasIllustration = height / fontScale >= MIN_HEIGHT_FOR_ILLUSTRATION;
 
   return (
     <ScrollView contentContainerStyle={styles.container} keyboardShouldPersistTaps="handled">
-      {height >= MIN_HEIGHT_FOR_ILLUSTRATION ? (
-        <Illustration icon={icon} />
-      ) : (
-        <Icon name={icon} size={48} />
-      )}
+      {hasIllustration && <Illustration icon={icon} />}
+      {!hasIllustration && !isShortWindow && <Icon name={icon} size={48} />}
       <AppText role="heading" variant="subtitle" style={styles.text}>
         {title}
       </AppText>
@@ -39,7 +39,9 @@ export function EmptyState({ icon, title, message, children }) {
           {message}
         </AppText>
       )}
-      {children && <View style={styles.actions}>{children}</View>}
+      {children && (
+        <View style={[styles.actions, isShortWindow && styles.actionRow]}>{children}</View>
+      )}
     </ScrollView>
   );
 }

@@ -8,8 +8,7 @@ export const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.md,
-    paddingHorizontal: SPACING.xxl,
-    paddingVertical: SPACING.xl,
+    padding: SPACING.lg,
   },
   illustration: { width: 280, height: 186, marginBottom: SPACING.lg },
   print: {
@@ -30,6 +29,7 @@ export const useStyles = createStylesHook((colors) => ({
     transform: [{ rotate: '8deg' }],
   },
   frontPrint: { left: 65, top: 0, transform: [{ rotate: '-1deg' }] },
-  text: { maxWidth: MAX_WIDTH, textAlign: 'center' },
+  text: { maxWidth: MAX_WIDTH, paddingHorizontal: SPACING.sm, textAlign: 'center' },
   actions: { width: '100%', maxWidth: MAX_WIDTH, gap: SPACING.lg, marginTop: SPACING.md },
+  actionRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', maxWidth: '100%' },
 }));

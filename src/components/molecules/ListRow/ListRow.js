@@ -16,17 +16,20 @@ export function ListRow({
   accessory,
   hasChevron = false,
   color = 'foreground',
+  isDisabled = false,
   style,
   ...touchableProps
 }) {
   const styles = useStyles();
+  // The subtitle of a disabled row says why, so it stays readable.
+  const disabledStyle = isDisabled && styles.disabled;
   const content = (
     <>
-      {icon && <Icon name={icon} color={color} />}
-      {leading}
+      {icon && <Icon name={icon} color={color} style={disabledStyle} />}
+      {leading && <View style={disabledStyle}>{leading}</View>}
       <View style={styles.texts}>
         <View style={styles.titles}>
-          <AppText variant="bodyStrong" color={color}>
+          <AppText variant="bodyStrong" color={color} style={disabledStyle}>
             {title}
           </AppText>
           {subtitle && (
@@ -41,8 +44,8 @@ export function ListRow({
           </AppText>
         )}
       </View>
-      {trailing}
-      {hasChevron && <Icon name="chevron-right" />}
+      {trailing && <View style={disabledStyle}>{trailing}</View>}
+      {hasChevron && <Icon name="chevron-right" style={disabledStyle} />}
     </>
   );
 
@@ -51,6 +54,8 @@ export function ListRow({
       {touchableProps.onPress ? (
         <Touchable
           label={[title, subtitle, value].filter(Boolean).join(', ')}
+          isDisabled={isDisabled}
+          hasDisabledStyle={false}
           style={styles.content}
           {...touchableProps}
         >

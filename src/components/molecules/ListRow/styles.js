@@ -1,4 +1,4 @@
-import { createStylesHook, SPACING } from '@/theme';
+import { createStylesHook, DISABLED_OPACITY, SPACING } from '@/theme';
 
 export const useStyles = createStylesHook((colors) => ({
   row: {
@@ -26,4 +26,5 @@ export const useStyles = createStylesHook((colors) => ({
   },
   titles: { flexShrink: 1 },
   value: { flexShrink: 1 },
+  disabled: { opacity: DISABLED_OPACITY },
 }));

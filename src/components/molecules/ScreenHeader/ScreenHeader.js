@@ -1,7 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Icon, IconButton, Touchable } from '@/components/atoms';
+import { MAX_FONT_SCALES } from '@/theme';
 import { useStyles } from './styles';
+
+const MAX_FONT_SCALE = 1.4;
+
+// React Native 0.86 ignores minimumFontScale and shrinks text to 4 points, so a title that is longer
+// than this is truncated instead.
+const MAX_FITTED_LENGTH = 28;
+const MAX_FITTED_LENGTH_WITH_ACTIONS = 16;
 
 /**
  * Without `onBack` it is the large header of a main screen. `children` are its actions. With
@@ -21,6 +29,7 @@ export function ScreenHeader({
   const styles = useStyles();
   const { t } = useTranslation();
 
+  const maxFittedLength = children ? MAX_FITTED_LENGTH_WITH_ACTIONS : MAX_FITTED_LENGTH;
   const titles = (
     <>
       <View style={styles.titleRow}>
@@ -28,7 +37,8 @@ export function ScreenHeader({
           role="heading"
           variant={titleVariant}
           numberOfLines={1}
-          adjustsFontSizeToFit={!onBack}
+          adjustsFontSizeToFit={title?.length <= maxFittedLength}
+          maxFontSizeMultiplier={MAX_FONT_SCALES[titleVariant] ?? MAX_FONT_SCALE}
           style={styles.title}
         >
           {title}
@@ -40,7 +50,7 @@ export function ScreenHeader({
           variant="caption"
           color="secondaryText"
           numberOfLines={1}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
           {subtitle}
         </AppText>

@@ -5,14 +5,23 @@ import { DEFAULT_MAX_FONT_SCALE, useTheme } from '@/theme';
 import { useStyles } from './styles';
 
 /** An outlined input with `errorText` below it. Other props go to the TextInput. */
-export function TextField({ label, icon, suffix, errorText, onClear, style, ...inputProps }) {
+export function TextField({
+  label,
+  icon,
+  suffix,
+  errorText,
+  isInvalid = Boolean(errorText),
+  onClear,
+  style,
+  ...inputProps
+}) {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const { t } = useTranslation();
 
   return (
     <View style={[styles.container, style]}>
-      <View style={[styles.field, errorText && styles.invalidField]}>
+      <View style={[styles.field, isInvalid && styles.invalidField]}>
         {icon && <Icon name={icon} style={styles.icon} />}
         <TextInput
           aria-label={label}

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { Badge, Thumbnail } from '@/components/atoms';
 import { useFile } from '@/store/useFile';
+import { useIsShortWindow } from '@/theme';
 import { useFormatters } from '@/translations/useFormatters';
 import { styles } from './styles';
 
@@ -18,8 +19,9 @@ function ThumbnailCell({ rowId, hiddenCount }) {
 /** The first files of `rowIds` and how many of `totalCount` are not shown, for a confirmation. */
 export function ThumbnailRow({ rowIds, totalCount = rowIds.length }) {
   const shownRowIds = Array.from(rowIds.slice(0, CELL_COUNT));
+  const isShortWindow = useIsShortWindow();
   return (
-    <View aria-hidden style={styles.row}>
+    <View aria-hidden style={[styles.row, isShortWindow && styles.smallRow]}>
       {shownRowIds.map((rowId, index) => (
         <ThumbnailCell
           key={rowId}

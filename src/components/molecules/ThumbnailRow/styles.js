@@ -3,5 +3,6 @@ import { GRID_GAP } from '@/theme';
 
 export const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: GRID_GAP },
+  smallRow: { maxWidth: 280 },
   cell: { flexBasis: '20%', flexShrink: 1, aspectRatio: 1 },
 });

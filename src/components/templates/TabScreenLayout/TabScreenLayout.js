@@ -1,6 +1,7 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ActionBar } from '@/components/molecules';
+import { useIsShortWindow } from '@/theme';
 import { ScreenLayout } from '../ScreenLayout/ScreenLayout';
 
 const TAB_ICONS = {
@@ -26,6 +27,7 @@ export function TabScreenLayout({ header, children }) {
   const { t } = useTranslation();
   const route = useRoute();
   const switchTab = useSwitchTab();
+  const isShortWindow = useIsShortWindow();
 
   const items = Object.entries(TAB_ICONS).map(([routeName, icon]) => {
     const isActive = routeName === route.name;
@@ -40,7 +42,10 @@ export function TabScreenLayout({ header, children }) {
   });
 
   return (
-    <ScreenLayout header={header} footer={<ActionBar role="tablist" items={items} />}>
+    <ScreenLayout
+      header={header}
+      footer={<ActionBar role="tablist" items={items} isCompact={isShortWindow} />}
+    >
       {children}
     </ScreenLayout>
   );
