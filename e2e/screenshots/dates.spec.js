@@ -24,6 +24,7 @@ test('change date', async ({ page, device, launchApp, capture }) => {
   await getField(page, 'Day').fill('31');
   await capture('dates-invalid');
   await pressDialogButton(page, 'Month: Unknown');
+  await capture('dates-month');
   await page.getByRole('radio', { name: 'July' }).click();
   await getField(page, 'Day').fill('');
   await capture('dates-set');

@@ -47,4 +47,8 @@ test('a damaged index and a source name', async ({ page, device, launchApp, capt
   await pressButton(page, 'Options for DCIM (2)');
   await pressButton(page, 'Rename');
   await capture('source-rename');
+  await page.getByLabel('Name in Proofsheet').fill('DCIM');
+  await pressButton(page, 'Rename');
+  await page.getByText('Another source has that name.').waitFor();
+  await capture('source-rename-invalid');
 });

@@ -1,3 +1,4 @@
+import { buildImages } from '@dev/testing/buildImage';
 import { launchServices } from '@dev/testing/launchServices';
 import { SAMPLE_BACKUP_DIRECTORY, SAMPLE_PHOTOS_DIRECTORY } from '@dev/testing/sampleLibrary';
 import { selectFiles } from '../support/browser';
@@ -50,12 +51,20 @@ test('favorites and tags', async ({ page, device, launchApp, capture }) => {
   await tapControl(page, 'tab', 'Favorites');
   await page.getByText('Rejected').waitFor();
   await capture('favorites');
+  await capture('favorites-sets', {
+    scrollTo: page.getByRole('button', { name: 'Tags', exact: true }),
+  });
   await page.getByRole('button', { name: 'Slot 8' }).tap();
   await capture('favorites-missing');
   await tapControl(page, 'button', 'Cancel');
   await tapControl(page, 'button', 'Tags');
   await page.getByRole('button', { name: 'Options for portfolio' }).waitFor();
   await capture('tags');
+  await tapControl(page, 'button', 'Options for summer');
+  await capture('tags-menu');
+  await tapControl(page, 'button', 'Delete tag');
+  await capture('tags-delete');
+  await tapControl(page, 'button', 'Cancel');
   await tapControl(page, 'button', 'Options for summer');
   await tapControl(page, 'button', 'Rename');
   await page.getByLabel('Tag name').fill('Portfolio');
@@ -72,7 +81,9 @@ test('tag editor and slot chooser', async ({ page, device, launchApp, capture })
   await tapControl(page, 'button', 'Favorite');
   await page.getByText('Not connected').waitFor();
   await capture('favorites-chooser');
-  await tapControl(page, 'button', 'Close');
+  await page.getByRole('button', { name: 'Slot 1' }).tap();
+  await capture('favorites-replace');
+  await tapControl(page, 'button', 'Cancel');
   await selectFiles(page, [files[0].name, files[1].name]);
   await tapControl(page, 'button', 'Tag');
   await page.getByText('portfolio').waitFor();
@@ -81,6 +92,24 @@ test('tag editor and slot chooser', async ({ page, device, launchApp, capture })
   await tapControl(page, 'button', 'Done');
   await page.getByText('Add nothing').waitFor();
   await capture('tags-question');
+});
+
+test('many tags', async ({ page, device, launchApp, capture }) => {
+  const { services, addSource } = await launchServices(device);
+  const { source } = await addSource({ files: await buildImages(['a.jpg']) });
+  const [file] = await services.files.getCoverFiles({ type: 'source', sourceId: source.id }, 1);
+  const dayTags = [1, 2, 3, 4, 5, 10, 11].map((day) => `Day ${day}`);
+  for (const tag of ['Anna and Jonas, the wedding by the lake', ...dayTags]) {
+    await services.tags.addTag([file.rowId], tag);
+  }
+  await launchApp();
+
+  await tapControl(page, 'tab', 'Favorites');
+  await tapControl(page, 'button', 'Tags');
+  await page.getByLabel('Find a tag').waitFor();
+  await capture('tags-many');
+  await page.getByLabel('Find a tag').fill('zebra');
+  await capture('tags-no-match');
 });
 
 test('first use of favorites and tags', async ({ page, launchApp, capture }) => {
@@ -100,16 +129,28 @@ test('settings', async ({ page, device, launchApp, capture }) => {
   await tapControl(page, 'tab', 'Settings');
   await page.getByText('on this phone').waitFor();
   await capture('settings');
+  await capture('settings-index', { scrollTo: page.getByRole('heading', { name: 'Index' }) });
+  await capture('settings-about', { scrollTo: page.getByRole('heading', { name: 'About' }) });
   await page.getByRole('button', { name: 'Language' }).tap();
   await capture('settings-language');
   await tapControl(page, 'button', 'Close');
+  await page.getByRole('button', { name: 'Duplicate level' }).tap();
+  await capture('settings-duplicate-level');
+  await tapControl(page, 'button', 'Close');
+  await tapControl(page, 'button', 'Re-index');
+  await capture('settings-reindex');
+  await tapControl(page, 'button', 'Cancel');
+  await page.getByRole('button', { name: 'Could not be read' }).tap();
+  await page.getByText('Every file could be read').waitFor();
+  await capture('unreadable-files-empty');
+  await tapControl(page, 'button', 'Back');
   await tapControl(page, 'button', 'Clear index');
   await capture('settings-clear-index');
   await tapControl(page, 'button', 'Cancel');
-  await tapControl(page, 'button', 'Licences and credits');
-  await capture('settings-licences');
+  await tapControl(page, 'button', 'Licenses and credits');
+  await capture('settings-licenses');
   await page.getByRole('button', { name: 'Inter, ' }).tap();
-  await capture('settings-licence-text');
+  await capture('settings-license-text');
 });
 
 test('failed start', async ({ device, launchApp, capture }) => {

@@ -40,9 +40,14 @@ test('text search', async ({ page, device, launchApp, capture }) => {
     .waitFor();
   await capture('search-results-terms');
   await closeResults(page);
+  await searchText(page, 'mountains sunset grandmother birthday');
+  await page.getByRole('heading', { name: /^Without/ }).waitFor();
+  await capture('search-results-long-terms');
+  await closeResults(page);
   await searchText(page, 'zebra');
   await page.getByText('Nothing found').waitFor();
   await capture('search-text-nothing-found');
+  await capture('search-recent', { scrollTo: page.getByRole('heading', { name: /^Recent/ }) });
 
   device.injectFault({
     matches: (call) => call.methodName === 'embedImage',
@@ -57,6 +62,7 @@ test('text search', async ({ page, device, launchApp, capture }) => {
   await getTile(page, 'green-lake.jpg').waitFor();
   await capture('search-results-partial');
   await closeResults(page);
+  await capture('search-text-preparing');
   await openTab(page, 'Settings');
   await capture('search-setting-interrupted');
   await getButton(page, 'Continue now').click();
@@ -96,6 +102,9 @@ test('metadata search', async ({ page, device, launchApp, capture }) => {
   await openTab(page, 'Search');
   await openTab(page, 'Metadata');
   await capture('search-metadata-empty');
+  await getButton(page, 'Add filter').click();
+  await capture('search-metadata-fields');
+  await page.getByRole('dialog').getByLabel('Close').click();
   await page
     .getByRole('button', { name: /fujifilm/i })
     .first()
@@ -116,8 +125,11 @@ test('metadata search', async ({ page, device, launchApp, capture }) => {
     .first()
     .click();
   await page.getByRole('button', { name: /^Show \d+ results/ }).waitFor();
-  await capture('search-metadata');
+  await capture('search-metadata', { scrollTo: page.getByRole('button', { name: /^Date from/ }) });
   await openTab(page, 'Text');
+  await capture('search-text-filtered', {
+    scrollTo: page.getByRole('heading', { name: 'Colors' }),
+  });
   await getButton(page, 'Search in: All sources').click();
   await capture('search-scope');
   await page.getByRole('radio', { name: 'Photos' }).click();

@@ -49,6 +49,7 @@ test('ready, indexing, unavailable and revoked', async ({ page, device, launchAp
   await pressButton(page, 'Resume indexing');
   await page.getByRole('progressbar', { name: 'Step 3 of 3' }).waitFor();
   await capture('sources-list');
+  await capture('sources-list-end', { scrollTo: getSourceButton(page, 'Family archive') });
 
   await pressButton(page, 'Options for Family archive');
   await capture('sources-menu');
@@ -87,6 +88,10 @@ test('paused, emptied, stopped and unreadable', async ({ page, device, launchApp
   await launchApp();
   await getSourceButton(page, 'Film').getByText('Error').waitFor();
   await capture('sources-problems');
+  await capture('sources-problems-paused', { scrollTo: getSourceButton(page, 'Weddings') });
+  await capture('sources-problems-location', {
+    scrollTo: page.getByText('Photo locations are hidden'),
+  });
 
   await pressButton(page, 'It is really empty');
   await capture('sources-confirm-empty');
@@ -115,6 +120,10 @@ test('questions while adding', async ({ page, device, launchApp, capture }) => {
   await pickVolume(page, device, volume);
   await page.getByRole('dialog', { name: 'Is this' }).waitFor();
   await capture('sources-match');
+  await pressButton(page, 'Yes, reconnect it');
+  await pickVolume(page, device, volume, 'Copies');
+  await page.getByRole('alert').waitFor();
+  await capture('sources-already-included');
 });
 
 test('network shares', async ({ page, device, launchApp, capture }) => {

@@ -30,7 +30,7 @@ function LabelledField({ label, width, children }) {
   );
 }
 
-function NumberField({ name, width, fields, onChange, ...inputProps }) {
+function NumberField({ name, width, fields, invalidPart, onChange, ...inputProps }) {
   const { t } = useTranslation();
   const label = t(`dates:fields.${name}`);
   return (
@@ -38,6 +38,7 @@ function NumberField({ name, width, fields, onChange, ...inputProps }) {
       <TextField
         label={label}
         value={fields[name]}
+        isInvalid={invalidPart === name}
         placeholder={EMPTY_TEXT}
         keyboardType="number-pad"
         selectTextOnFocus
@@ -48,7 +49,7 @@ function NumberField({ name, width, fields, onChange, ...inputProps }) {
   );
 }
 
-function MonthField({ fields, onChange }) {
+function MonthField({ fields, invalidPart, onChange }) {
   const styles = useStyles();
   const { t, i18n } = useTranslation();
   const { showOverlay } = useOverlays();
@@ -71,7 +72,7 @@ function MonthField({ fields, onChange }) {
       <Touchable
         label={`${label}: ${getTitle(fields.month)}`}
         onPress={chooseMonth}
-        style={styles.monthButton}
+        style={[styles.monthButton, invalidPart === 'month' && styles.invalidMonth]}
       >
         <AppText
           variant="bodyStrong"
@@ -86,7 +87,7 @@ function MonthField({ fields, onChange }) {
   );
 }
 
-/** `fields` holds the texts that parseDateFields reads. */
+/** `fields` holds the texts that parseDateFields reads, and `invalidPart` is its verdict. */
 export function SetFields(fieldProps) {
   const styles = useStyles();
   return (

@@ -44,7 +44,7 @@ export function DateSheet({ photoCount, previewFiles, canReset, onClose }) {
           onChange={setMode}
         />
         {isSet ? (
-          <SetFields fields={dateFields} onChange={setDateFields} />
+          <SetFields fields={dateFields} invalidPart={invalidPart} onChange={setDateFields} />
         ) : (
           <ShiftFields fields={shiftFields} onChange={setShiftFields} />
         )}

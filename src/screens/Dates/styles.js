@@ -11,6 +11,7 @@ export const useStyles = createStylesHook((colors) => ({
     borderWidth: BORDER.thin,
     borderColor: colors.foreground,
   },
+  invalidMonth: { borderWidth: BORDER.thick, borderColor: colors.dangerText },
   monthText: { fontSize: 17 },
   change: {
     flexDirection: 'row',

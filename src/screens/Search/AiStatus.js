@@ -16,7 +16,7 @@ function AiStatusView({ message }) {
   const enableAiSearch = useAiConsent();
 
   if (isEnabled) {
-    return <EmbeddingProgress />;
+    return <EmbeddingProgress style={styles.statusProgress} />;
   }
   return (
     <View>

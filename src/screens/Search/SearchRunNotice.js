@@ -5,13 +5,13 @@ import { useFormatters } from '@/translations/useFormatters';
 import { useCoverageText } from './useCoverageText';
 
 /** Says why the last search of `run` opened no results. Each tab shows the offline state itself. */
-export function SearchRunNotice({ run }) {
+export function SearchRunNotice({ run, style }) {
   const { t } = useTranslation();
   const { formatError } = useFormatters();
   const coverageText = useCoverageText(run.emptyOutcome?.result);
 
   if (run.error) {
-    return <Notice title={t('search:failed')} message={formatError(run.error)} />;
+    return <Notice title={t('search:failed')} message={formatError(run.error)} style={style} />;
   }
   if (!run.emptyOutcome) {
     return null;
@@ -21,6 +21,7 @@ export function SearchRunNotice({ run }) {
     <Notice
       icon="magnify-close"
       iconColor="foreground"
+      style={style}
       title={t('search:nothingFound')}
       message={coverageText ?? t(`search:emptyReasons.${result.method}`)}
     >

@@ -8,6 +8,7 @@ export const useStyles = createStylesHook((colors) => ({
   inlineButton: { alignSelf: 'flex-start' },
   disabled: { opacity: DISABLED_OPACITY },
   progress: { gap: SPACING.sm },
+  statusProgress: { paddingTop: SPACING.sm },
   settingProgress: { paddingVertical: SPACING.md },
   statusRow: {
     flexDirection: 'row',

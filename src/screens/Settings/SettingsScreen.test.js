@@ -77,7 +77,7 @@ test('clears the index after a confirmation', async () => {
 test('shows the licence of a bundled font', async () => {
   await openSettings();
 
-  await pressControl('button', 'Licences and credits');
+  await pressControl('button', 'Licenses and credits');
   await pressControl('button', /^Inter, /);
 
   expect(await screen.findByText(/SIL Open Font License/)).toBeVisible();

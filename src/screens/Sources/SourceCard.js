@@ -105,9 +105,7 @@ function SourceCardView({ source }) {
           <Icon name={isRevoked ? 'folder-lock' : SOURCE_KIND_ICONS[source.kind]} />
           <View style={styles.cardDetails}>
             <View style={[styles.cardTexts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
-              <AppText variant="bodyStrong" numberOfLines={2}>
-                {source.name}
-              </AppText>
+              <AppText variant="bodyStrong">{source.name}</AppText>
               <AppText variant="caption" color="secondaryText">
                 {state.isRoutine ? `${statusTitle} · ${summary}` : summary}
               </AppText>

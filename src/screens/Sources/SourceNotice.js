@@ -25,10 +25,12 @@ function NoticeContent({ source, state }) {
   const { t } = useTranslation();
   const { formatError } = useFormatters();
   const { runAction } = useSourceActions(source);
+  const hasNoThumbnails = state.name === 'unreachable' && source.fileCount === 0;
+  const messageName = hasNoThumbnails ? 'unreachableEmpty' : state.name;
   const message =
     state.name === 'stopped'
       ? formatError({ code: source.errorCode })
-      : t(`sources:notice.messages.${state.name}`);
+      : t(`sources:notice.messages.${messageName}`);
 
   return (
     <View aria-live="polite" style={styles.notice}>

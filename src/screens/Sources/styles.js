@@ -22,7 +22,8 @@ export const useStyles = createStylesHook((colors) => ({
     borderBottomWidth: BORDER.thin,
     borderColor: colors.foreground,
   },
-  coverCell: { flex: 1, height: 58 },
+  coverCell: { flex: 1, aspectRatio: 1 },
+  shortCoverCell: { flex: 1, height: 58 },
   cardRow: { flexDirection: 'row', alignItems: 'center' },
   cardButton: {
     flex: 1,
@@ -49,6 +50,7 @@ export const useStyles = createStylesHook((colors) => ({
     minHeight: TOUCH_TARGET_SIZE,
     paddingLeft: SPACING.md,
     paddingRight: 10,
+    paddingVertical: SPACING.sm,
     borderTopWidth: 1,
     borderColor: colors.divider,
   },

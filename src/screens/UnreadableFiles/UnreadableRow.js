@@ -36,11 +36,9 @@ function LocationRowView({ icon, sourceId, path, reason, revealRowId }) {
         <Icon name={icon} color="secondaryText" />
       </View>
       <View style={styles.texts}>
-        <AppText variant="bodyStrong" numberOfLines={2}>
-          {name}
-        </AppText>
+        <AppText variant="bodyStrong">{name}</AppText>
         <AppText variant="caption" color="secondaryText">
-          {location}
+          {location.replaceAll('/', ' / ')}
         </AppText>
         <AppText variant="caption" color="dangerText">
           {reason}

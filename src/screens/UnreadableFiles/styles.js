@@ -30,5 +30,5 @@ export const useStyles = createStylesHook((colors) => ({
     borderTopWidth: BORDER.thick,
     borderColor: colors.foreground,
   },
-  retry: READABLE_WIDTH,
+  retry: { ...READABLE_WIDTH, maxWidth: MAX_CONTENT_WIDTH - 2 * SPACING.lg },
 }));

@@ -5,6 +5,7 @@ export const useStyles = createStylesHook((colors) => ({
   field: {
     flexDirection: 'row',
     alignItems: 'center',
+    minHeight: 54,
     borderWidth: BORDER.thin,
     borderColor: colors.foreground,
     backgroundColor: colors.background,
@@ -14,7 +15,7 @@ export const useStyles = createStylesHook((colors) => ({
   input: {
     flex: 1,
     minWidth: 0,
-    minHeight: 50,
+    minHeight: 48,
     paddingHorizontal: SPACING.md,
     fontFamily: FONTS.semiBold,
     fontSize: 17,

@@ -5,14 +5,16 @@ import { View } from 'react-native';
 import { AppText, Icon, IconButton } from '@/components/atoms';
 import { LoadingState } from '@/components/molecules';
 import { useAppServices } from '@/store/AppContext';
+import { useIsShortWindow } from '@/theme';
 import { useStyles } from './styles';
 
 function DropHint() {
   const styles = useStyles();
   const { t } = useTranslation();
+  const isShortWindow = useIsShortWindow();
   return (
     <View style={styles.hint}>
-      <Icon name="image-search-outline" size={48} />
+      {!isShortWindow && <Icon name="image-search-outline" size={48} />}
       <AppText variant="heading" style={styles.hintText}>
         {t('search:image.emptyTitle')}
       </AppText>
@@ -27,6 +29,7 @@ function ReferencePreview({ reference, onRemove }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { appStorage } = useAppServices();
+  const isShortWindow = useIsShortWindow();
   return (
     <>
       <Image
@@ -35,7 +38,7 @@ function ReferencePreview({ reference, onRemove }) {
         contentFit="contain"
         draggable={false}
         accessibilityLabel={t('search:image.reference')}
-        style={styles.image}
+        style={[styles.image, isShortWindow && styles.shortImage]}
       />
       <View style={styles.nameRow}>
         <AppText variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle" style={styles.name}>
@@ -52,6 +55,7 @@ export function DropArea({ reference, isLoading, onDrop, onCancel, onRemove }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { DragDropView } = useAppServices().platformComponents;
+  const isShortWindow = useIsShortWindow();
   const [isHovered, setIsHovered] = useState(false);
 
   function handleDrop({ assets }) {
@@ -68,7 +72,14 @@ export function DropArea({ reference, isLoading, onDrop, onCancel, onRemove }) {
       onDragEnd={() => setIsHovered(false)}
       onDrop={handleDrop}
     >
-      <View style={[styles.area, !reference && styles.emptyArea, isHovered && styles.hoveredArea]}>
+      <View
+        style={[
+          styles.area,
+          isShortWindow && styles.shortArea,
+          !reference && styles.emptyArea,
+          isHovered && styles.hoveredArea,
+        ]}
+      >
         {isLoading && <LoadingState title={t('search:image.loading')} onCancel={onCancel} />}
         {!isLoading && !reference && <DropHint />}
         {!isLoading && reference && <ReferencePreview reference={reference} onRemove={onRemove} />}

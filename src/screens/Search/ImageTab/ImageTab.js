@@ -49,11 +49,11 @@ function ImageTabView({ scope }) {
   const colorSearchButton = (
     <Button size="small" title={t('search:image.searchColors')} onPress={searchColors} />
   );
-  const footer = (
+  const footer = reference !== null && (
     <SearchButton
       run={run}
       title={embeddings.isEnabled ? t('search:submit') : t('search:image.searchColors')}
-      isDisabled={reference === null || loading.isPending}
+      isDisabled={loading.isPending}
       onPress={embeddings.isEnabled ? searchContent : searchColors}
     />
   );

@@ -7,6 +7,7 @@ export const useStyles = createStylesHook((colors) => ({
     borderWidth: BORDER.thin,
     borderColor: colors.foreground,
   },
+  shortArea: { minHeight: 0 },
   emptyArea: { borderStyle: 'dashed' },
   hoveredArea: {
     borderStyle: 'solid',
@@ -16,6 +17,7 @@ export const useStyles = createStylesHook((colors) => ({
   hint: { alignItems: 'center', gap: SPACING.sm, padding: SPACING.lg },
   hintText: { textAlign: 'center' },
   image: { height: 200, backgroundColor: colors.surface },
+  shortImage: { height: 96 },
   nameRow: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -8,6 +8,7 @@ import { useOpenViewer } from '@/components/hooks/useOpenViewer';
 import { useAppStores } from '@/store/AppContext';
 import { useNearbyArea } from '@/store/queries/locationQueries';
 import { CoverageNote } from '../CoverageNote';
+import { FixedFooter } from '../TabBody/TabBody';
 import { useFormatDistance } from '../useFormatDistance';
 import { useSearchActions } from '../useSearchActions';
 import { PlaceMap } from './PlaceMap/PlaceMap';
@@ -117,7 +118,6 @@ function NearbyResultsView({ scope, reference, radiusKm, onChangeReference, onCh
       title={t('location:showResults', { count: area.matches.length })}
       isDisabled={area.matches.length === 0}
       onPress={() => showResults({ type: 'location', scope, payload })}
-      style={styles.resultsButton}
     />
   );
 
@@ -141,9 +141,9 @@ function NearbyResultsView({ scope, reference, radiusKm, onChangeReference, onCh
             }
           />
           <CoverageNote scope={scope} style={styles.note} />
-          {!isButtonFixed && resultsButton}
+          {!isButtonFixed && <View style={styles.resultsButton}>{resultsButton}</View>}
         </ScrollView>
-        {isButtonFixed && resultsButton}
+        {isButtonFixed && <FixedFooter>{resultsButton}</FixedFooter>}
       </View>
     </View>
   );

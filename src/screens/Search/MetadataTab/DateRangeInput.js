@@ -1,12 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { AppText, IconButton, Touchable } from '@/components/atoms';
 import { toWallClock } from '@/core/wallClock';
 import { useAppServices } from '@/store/AppContext';
 import { useTheme } from '@/theme';
 import { useFormatters } from '@/translations/useFormatters';
 import { useStyles } from './styles';
+
+// The two bounds are stacked when each would be narrower than this.
+const MIN_BOUND_WIDTH = 150;
 
 /** Android's picker starts at 1900 unless told otherwise, and family photos can be older. */
 const EARLIEST_DATE = new Date(1826, 0, 1);
@@ -22,6 +25,7 @@ function toLocalDate(day) {
 export function DateRangeInput({ row, fieldTitle, onChange }) {
   const styles = useStyles();
   const { t, i18n } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const { isDark } = useTheme();
   const { formatDate } = useFormatters();
   const { DateTimePickerModal } = useAppServices().platformComponents;
@@ -44,15 +48,16 @@ export function DateRangeInput({ row, fieldTitle, onChange }) {
     const dayText = row[bound] && formatDate(row[bound], 'day');
     const label = t(`search:filters.boundLabels.${bound}`, { field: fieldTitle });
     return (
-      <View style={styles.dateBound}>
+      <View style={[styles.dateBound, { flexBasis: MIN_BOUND_WIDTH * fontScale }]}>
         <Touchable
           label={dayText ? `${label}: ${dayText}` : label}
           style={styles.dateButton}
           onPress={() => openPicker(bound)}
         >
-          <AppText variant="captionStrong" color={dayText ? 'foreground' : 'secondaryText'}>
-            {dayText || t(`search:filters.bounds.${bound}`)}
+          <AppText variant="caption" color="secondaryText">
+            {t(`search:filters.bounds.${bound}`)}
           </AppText>
+          {Boolean(dayText) && <AppText variant="captionStrong">{dayText}</AppText>}
         </Touchable>
         {Boolean(dayText) && (
           <IconButton
@@ -70,7 +75,6 @@ export function DateRangeInput({ row, fieldTitle, onChange }) {
   return (
     <View style={styles.dates}>
       {renderBound('minimum')}
-      <AppText aria-hidden>–</AppText>
       {renderBound('maximum')}
       <DateTimePickerModal
         isVisible={picker.bound !== null}

@@ -1,15 +1,14 @@
-import { StyleSheet } from 'react-native';
-import { MAX_CONTENT_WIDTH, SPACING } from '@/theme';
+import { createStylesHook, MAX_CONTENT_WIDTH, SPACING } from '@/theme';
 
-export const styles = StyleSheet.create({
+export const useStyles = createStylesHook((colors) => ({
   content: { gap: SPACING.md, paddingBottom: SPACING.lg },
   scrollingFooter: { marginTop: 'auto' },
-  fixedFooter: {
+  fixedFooter: { borderTopWidth: 1, borderColor: colors.divider },
+  footerContent: {
     alignSelf: 'center',
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
     paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.sm,
-    paddingBottom: SPACING.lg,
+    paddingVertical: SPACING.md,
   },
-});
+}));

@@ -15,6 +15,7 @@ const YEAR_COUNT = 4;
 const WIDE_YEAR_COUNT = 6;
 const MIN_WIDE_WIDTH = 560;
 const NAME_COUNT = 4;
+const WIDE_NAME_COUNT = 10;
 
 /** A titled part of the start screen. If it shows only `shownCount` entries, a sheet has all. */
 function OverviewSection({ title, entries, shownCount = Infinity, onSelect, children }) {
@@ -85,11 +86,11 @@ function EntryChips({ entries, onSelect }) {
 }
 
 /** People come first, but leave half of the chips to keywords and tags. */
-function selectNames(names) {
+function selectNames(names, nameCount) {
   const people = names.filter(({ type }) => type === 'people');
   const words = names.slice(people.length);
-  const peopleCount = Math.max(NAME_COUNT / 2, NAME_COUNT - words.length);
-  return people.slice(0, peopleCount).concat(words).slice(0, NAME_COUNT);
+  const peopleCount = Math.max(nameCount / 2, nameCount - words.length);
+  return people.slice(0, peopleCount).concat(words).slice(0, nameCount);
 }
 
 /** The years, people, keywords and kinds that the files of `scope` have. */
@@ -107,7 +108,9 @@ export function Overview({ scope, onSelect }) {
     return null;
   }
   const { years, names, kinds } = data;
-  const yearCount = width >= MIN_WIDE_WIDTH ? WIDE_YEAR_COUNT : YEAR_COUNT;
+  const isWide = width >= MIN_WIDE_WIDTH;
+  const yearCount = isWide ? WIDE_YEAR_COUNT : YEAR_COUNT;
+  const nameCount = isWide ? WIDE_NAME_COUNT : NAME_COUNT;
   return (
     <>
       <OverviewSection
@@ -127,10 +130,10 @@ export function Overview({ scope, onSelect }) {
       <OverviewSection
         title={t('search:text.namesTitle')}
         entries={names}
-        shownCount={NAME_COUNT}
+        shownCount={nameCount}
         onSelect={onSelect}
       >
-        <EntryChips entries={selectNames(names)} onSelect={onSelect} />
+        <EntryChips entries={selectNames(names, nameCount)} onSelect={onSelect} />
       </OverviewSection>
       <OverviewSection title={t('search:text.kindsTitle')} entries={kinds}>
         <EntryChips entries={kinds} onSelect={onSelect} />

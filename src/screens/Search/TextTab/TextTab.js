@@ -110,13 +110,13 @@ function TextTabView({ scope }) {
           </AppText>
         )}
       </View>
-      <SearchRunNotice run={run} />
+      <SearchRunNotice run={run} style={styles.spaced} />
       {run.isOffline ? (
         <Notice
           icon="wifi-off"
           title={t('search:offline')}
           message={t('search:text.offlineHint')}
-          style={styles.offlineNotice}
+          style={[styles.spaced, styles.offlineNotice]}
         >
           {hueGrid}
           {wordSearchButton}
@@ -129,7 +129,7 @@ function TextTabView({ scope }) {
             onSelect={selectEntry}
           />
           <AiStatus />
-          {embeddings.isEnabled && isValid && wordSearchButton}
+          {embeddings.isEnabled && isValid && <View style={styles.spaced}>{wordSearchButton}</View>}
           <Overview scope={scope} onSelect={selectEntry} />
           <Section title={t('search:text.colorTitle')} style={styles.section}>
             {hueGrid}

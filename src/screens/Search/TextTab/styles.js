@@ -6,6 +6,7 @@ export const useStyles = createStylesHook((colors) => ({
   content: { gap: SPACING.xs, paddingBottom: SPACING.lg },
   prompt: { gap: SPACING.xs },
   counter: { textAlign: 'right' },
+  spaced: { marginTop: SPACING.sm },
   section: { marginTop: SPACING.md },
   sectionHeader: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: 36 },
   sectionTitle: { flex: 1 },
