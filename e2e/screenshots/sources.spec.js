@@ -47,7 +47,7 @@ test('ready, indexing, unavailable and revoked', async ({ page, device, launchAp
 
   await launchApp();
   await pressButton(page, 'Resume indexing');
-  await page.getByRole('progressbar', { name: 'Step 3 of 3' }).waitFor();
+  await page.getByRole('progressbar', { name: 'Step 2 of 3' }).waitFor();
   await capture('sources-list');
   await capture('sources-list-end', { scrollTo: getSourceButton(page, 'Family archive') });
 

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { MAX_FONT_SCALES } from '@/theme';
 import { AppText } from '../AppText/AppText';
 import { Hatching } from '../Hatching/Hatching';
 import { Icon } from '../Icon/Icon';
@@ -29,7 +30,13 @@ export function Chip({
         )}
         {leading}
         {icon && <Icon name={icon} size={18} color={color} />}
-        <AppText variant="chip" color={color} numberOfLines={1} style={styles.title}>
+        <AppText
+          variant="chip"
+          color={color}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.label}
+          style={styles.title}
+        >
           {title}
         </AppText>
         {trailingIcon && <Icon name={trailingIcon} size={18} color={color} />}
