@@ -9,12 +9,14 @@ export const THUMBNAIL_SIZE = 384;
 // Android decodes TIFF in JavaScript, one file at a time: 10 seconds a megapixel with the wait.
 const MIN_TIFF_PIXELS_PER_MS = 100;
 
+const MAX_FIRST_READ_BYTES = 96 * 1024;
+
 /**
  * The metadata of a phone's JPEG often ends a little past HEADER_BYTES. A longer first read saves
  * opening the file again, and is limited to a sixteenth of it.
  */
 function getFirstReadLength(sizeBytes) {
-  return Math.min(Math.max(Math.floor(sizeBytes / 16), HEADER_BYTES), 2 * HEADER_BYTES);
+  return Math.min(Math.max(Math.floor(sizeBytes / 16), HEADER_BYTES), MAX_FIRST_READ_BYTES);
 }
 
 /** Everything that indexing reads from one file, each read with a timeout. */
