@@ -24,6 +24,7 @@ function readAsset(assetPath) {
 export function createAppStorageStandIn({
   indexDirectory,
   cacheDirectory,
+  fileSystem,
   resolveHostPath,
   state,
 }) {
@@ -33,7 +34,8 @@ export function createAppStorageStandIn({
   }
 
   async function importFile(uri, destinationUri) {
-    assertFreeSpace(state, (await fs.stat(resolveHostPath(uri))).size);
+    // statFile also applies the delay of a slow volume.
+    assertFreeSpace(state, (await fileSystem.statFile(uri)).sizeBytes);
     await fs.copyFile(resolveHostPath(uri), resolveHostPath(destinationUri));
     await fs.chmod(resolveHostPath(destinationUri), WRITABLE_FILE_MODE);
   }

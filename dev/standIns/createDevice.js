@@ -34,10 +34,17 @@ export function createDevice({ dataDirectory, canDecodeTiff = false, hasEndpoint
     indexPath: path.join(indexDirectory, 'index.sqlite'),
     userPath: path.join(appDirectory, 'user.sqlite'),
   };
+  const fileSystem = createFileSystemStandIn({ volumes, picker, trashDirectory });
 
   const ports = {
-    fileSystem: createFileSystemStandIn({ volumes, picker, trashDirectory }),
-    appStorage: createAppStorageStandIn({ indexDirectory, cacheDirectory, resolveHostPath, state }),
+    fileSystem,
+    appStorage: createAppStorageStandIn({
+      indexDirectory,
+      cacheDirectory,
+      fileSystem,
+      resolveHostPath,
+      state,
+    }),
     imageProcessor: createImageProcessorStandIn({
       cacheDirectory,
       resolveHostPath,
