@@ -15,7 +15,7 @@ test('copies what the backup lacks', async ({ page, device, launchApp }) => {
   await checkBackup(page, 'Phone', 'Drive');
 
   await page.getByRole('button', { name: 'Copy 1 missing' }).click();
-  await pressDialogButton(page, 'Copy, same folders');
+  await pressDialogButton(page, 'Copy to same folders');
 
   await expect(page.getByRole('heading', { name: 'No photo is missing' })).toBeVisible();
   expect(drive.listFiles()).toEqual(['Trip/b.jpg', 'Trip/b.xmp', 'renamed.jpg']);
@@ -64,7 +64,7 @@ test('Storage leads to the files of a directory', async ({ page, device, launchA
   await launchApp();
   await openCleanupTool(page, 'Storage');
 
-  for (const name of [/^Phone, 2 · /, /^Trip, 1 · /, /^Photos, 1 · /]) {
+  for (const name of [/^Phone, 2 files/, /^Trip, 1 file/, /^Photos, 1 file/]) {
     await page.getByRole('button', { name }).click();
   }
 

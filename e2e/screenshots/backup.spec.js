@@ -31,6 +31,7 @@ test('check a backup', async ({ page, device, launchApp, capture }) => {
   await chooseSide(page, 'Backup', 'Studio SSD');
   await waitForHeading(page, 'are missing');
   await capture('backup');
+  await capture('backup-end', { scrollTo: page.getByText(/^Hidden files/) });
   await pressButton(page, 'Copy 4 missing');
   await waitForHeading(page, 'Copy 4 files?');
   await capture('backup-copy');
@@ -42,9 +43,35 @@ test('check a backup', async ({ page, device, launchApp, capture }) => {
   await launchApp();
   await openCleanupTool(page, 'Check a backup');
   await capture('backup-start');
+  await pressButton(page, /^Folder, /);
+  await pressButton(page, /^Family NAS, /);
+  await capture('backup-choose');
+  await pressDialogButton(page, 'Close');
   await pressButton(page, 'Laptop, Backup: Studio SSD');
   await page.getByText('Studio SSD is not connected').waitFor();
   await capture('backup-offline');
+});
+
+test('a complete backup', async ({ page, device, launchApp, capture }) => {
+  const files = { 'a.jpg': 'a.jpg', 'a.xmp': 'a.xmp', 'b.jpg': 'b.jpg' };
+  await launchBackupCheck(files, { 'Trip/a.jpg': 'a.jpg' }, device);
+  await launchApp();
+  await checkBackup(page, 'Phone', 'Drive');
+  await pressButton(page, 'Copy 2 missing');
+  await pressDialogButton(page, 'File by date');
+  await page.getByText('Trip / a.xmp').waitFor();
+  await capture('backup-filing');
+  await pressDialogButton(page, 'Copy');
+  await waitForHeading(page, 'No photo is missing');
+  await capture('backup-complete');
+});
+
+test('Storage without files', async ({ page, device, launchApp, capture }) => {
+  await launchBackupCheck({}, {}, device);
+  await launchApp();
+  await openCleanupTool(page, 'Storage');
+  await waitForHeading(page, 'Nothing to measure');
+  await capture('storage-empty');
 });
 
 test('error and loading states', async ({ page, device, launchApp, capture }) => {
@@ -85,12 +112,16 @@ test('storage', async ({ page, device, launchApp, capture }) => {
   await openCleanupTool(page, 'Storage');
   await waitForHeading(page, 'Largest');
   await capture('storage');
+  await capture('storage-end', { scrollTo: page.getByRole('button', { name: /^Trash/ }) });
   await pressButton(page, /^Laptop, /);
   await page.getByRole('button', { name: /^Shoot, / }).waitFor();
   await capture('storage-source');
   await pressButton(page, /^Other files, /);
   await page.getByRole('button', { name: /^GPX, / }).waitFor();
   await capture('storage-unindexed');
+  await pressButton(page, /^GPX, /);
+  await page.getByText(/^The folders that hold/).waitFor();
+  await capture('storage-unindexed-directories');
 });
 
 test('delete one part of a pair', async ({ page, device, launchApp, capture }) => {

@@ -6,6 +6,7 @@ import { SAMPLE_PHOTOS_DIRECTORY } from '@dev/testing/sampleLibrary';
 import { getNameField, pressDialogButton, startFileAction } from '../support/fileOperations';
 import { test } from '../support/screenshots';
 import { openSource } from '../support/sources';
+import { longPress } from '../support/touch';
 
 const COAST_DIRECTORY = path.join(SAMPLE_PHOTOS_DIRECTORY, 'Coast');
 const NAMES = ['sea-cliffs.jpg', 'beach-boardwalk.jpg', 'DJI_0412.jpg', 'DJI_0418.jpg'];
@@ -97,6 +98,20 @@ test('destination, conflict and Undo', async ({ page, device, launchApp, capture
   await capture('operations-undo');
 });
 
+test('a directory whose name is taken', async ({ page, device, launchApp, capture }) => {
+  const { operations, drive } = await arrangeLibraries(device);
+  await operations.createDirectory(drive.locate(), 'Italy');
+  await launchApp();
+  await openSource(page, 'Travel');
+  await longPress(page, page.getByRole('button', { name: 'Italy' }), page.getByRole('dialog'));
+  await pressDialogButton(page, 'Move');
+  await pressDialogButton(page, 'All sources');
+  await pressDialogButton(page, 'Studio SSD, 1 file');
+  await pressDialogButton(page, 'Move here');
+  await waitForHeading(page, 'Name already taken');
+  await capture('operations-directory-conflict');
+});
+
 test('filing by date', async ({ page, device, launchApp, capture }) => {
   const { operations, travel, drive, runPlan } = await arrangeLibraries(device);
   const rowIds = await travel.getRowIds('IMG_7731.jpg');
@@ -122,7 +137,7 @@ test('filing by date', async ({ page, device, launchApp, capture }) => {
   await capture('operations-filing-unreachable');
   drive.volume.isConnected = true;
   await page.getByRole('button', { name: /^Destination/ }).click();
-  await page.getByRole('button', { name: 'Recent: Travel/Italy' }).waitFor();
+  await page.getByRole('button', { name: 'Recent: Travel / Italy' }).waitFor();
   await capture('operations-destination-recent');
 });
 

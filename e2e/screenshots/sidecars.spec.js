@@ -63,8 +63,7 @@ test('import', async ({ page, device, launchApp, capture }) => {
   await capture('transfer-imported');
   await pressDialogButton(page, 'Done');
   const waitingButton = page.getByRole('button', { name: /^Imported, not found yet/ });
-  await waitingButton.scrollIntoViewIfNeeded();
-  await capture('transfer-settings');
+  await capture('transfer-settings', { scrollTo: waitingButton });
   await waitingButton.click();
   await waitForHeading(page, 'Not found yet');
   await capture('transfer-waiting');

@@ -65,6 +65,18 @@ test('delete a directory', async ({ page, device, launchApp, capture }) => {
   await capture('trash-delete-second-confirmation');
 });
 
+test('delete with and without a system trash', async ({ page, device, launchApp, capture }) => {
+  const { addLibrary } = await launchTrash(device);
+  await addLibrary(readPhotos('Camera', 0, 1), { name: 'DCIM', trashSupport: 'supported' });
+  await addLibrary(readPhotos('Import', 1, 1), { name: 'Studio SSD', kind: 'external' });
+  await launchApp();
+  await openSource(page, 'All sources');
+  const names = JPEG_PATHS.slice(0, 2).map((photoPath) => path.basename(photoPath));
+  await startFileAction(page, 'Delete', names);
+  await page.getByRole('button', { name: 'Delete 1 permanently' }).waitFor();
+  await capture('trash-delete-mixed');
+});
+
 test('empty trash', async ({ page, launchApp, capture }) => {
   await launchApp();
   await openTrash(page);
@@ -106,4 +118,11 @@ test('trash', async ({ page, device, launchApp, capture }) => {
     .click();
   await page.getByRole('button', { name: 'Restore', exact: true }).waitFor();
   await capture('trash-file');
+  await pressDialogButton(page, 'Restore');
+  await page.getByText('Restored 1 file.').waitFor();
+  await capture('trash-restored');
+  await page.getByRole('button', { name: 'Back', exact: true }).last().click();
+  await page.getByRole('button', { name: /SD card/ }).click();
+  await page.getByText('Connect SD card').waitFor();
+  await capture('trash-deletion-offline');
 });

@@ -31,3 +31,8 @@ export function rebasePath(path, oldDirectoryPath, newDirectoryPath) {
   const remainder = path.slice(oldDirectoryPath.length).replace(/^\//, '');
   return joinPath(newDirectoryPath, remainder);
 }
+
+/** Returns "2019 / 07" for "2019/07". The spaces let a long path wrap at a separator. */
+export function formatPath(path) {
+  return path.replaceAll('/', ' / ');
+}

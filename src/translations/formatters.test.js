@@ -9,10 +9,10 @@ function getFormatters(locale) {
 }
 
 test.each([
-  ['en-US', 999, '999 B'],
-  ['en-US', 999_900, '1 MB'],
-  ['en-US', 31_240_000, '31.2 MB'],
-  ['de-DE', 1_900_000_000, '1,9 GB'],
+  ['en-US', 999, '999\u00a0B'],
+  ['en-US', 999_900, '1\u00a0MB'],
+  ['en-US', 31_240_000, '31.2\u00a0MB'],
+  ['de-DE', 1_900_000_000, '1,9\u00a0GB'],
 ])('in %s, %d bytes are %s', (locale, byteCount, expectedText) => {
   expect(getFormatters(locale).formatBytes(byteCount)).toBe(expectedText);
 });

@@ -1,4 +1,5 @@
 export * from './ActionBar/ActionBar';
+export * from './ButtonBar/ButtonBar';
 export * from './ButtonRow/ButtonRow';
 export * from './ConfirmDialog/ConfirmDialog';
 export * from './Dialog/Dialog';

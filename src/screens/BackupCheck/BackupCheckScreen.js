@@ -2,11 +2,11 @@ import { useIsFocused } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { AppText, Button, IconButton } from '@/components/atoms';
 import { useToast } from '@/components/hooks';
-import { ListRow, Notice, ScreenHeader, Section } from '@/components/molecules';
+import { ButtonBar, ListRow, Notice, ScreenHeader, Section } from '@/components/molecules';
 import { ScreenLayout, ScrollBody } from '@/components/templates';
+import { useOperationTexts } from '@/screens/FileActions/useOperationTexts';
 import { isNestedPair, toPairId } from '@/services/backups/createBackupService';
 import { useAppServices, useAppStores } from '@/store/AppContext';
 import { useBackupCheckQuery } from '@/store/queries/backupQueries';
@@ -14,9 +14,7 @@ import { useFormatters } from '@/translations/useFormatters';
 import { CheckProgress } from './CheckProgress';
 import { CheckResult } from './CheckResult';
 import { PairChooser } from './PairChooser';
-import { useStyles } from './styles';
 import { useBackupActions } from './useBackupActions';
-import { useLocationNames } from './useLocationNames';
 
 const UNCHOSEN_PAIR = { directory: null, backup: null };
 
@@ -26,7 +24,7 @@ const canCheck = (pair) => isChosen(pair) && !isNestedPair(pair);
 function RecentPairs({ currentPair, onChoose }) {
   const { t } = useTranslation();
   const { backups } = useAppServices();
-  const { formatPath } = useLocationNames();
+  const { formatLocation } = useOperationTexts();
   const currentId = isChosen(currentPair) ? toPairId(currentPair) : null;
   const pairs = backups.getRecentPairs().filter((pair) => toPairId(pair) !== currentId);
 
@@ -37,8 +35,8 @@ function RecentPairs({ currentPair, onChoose }) {
           <ListRow
             key={toPairId(pair)}
             icon="history"
-            title={formatPath(pair.directory)}
-            subtitle={t('backup:recentBackup', { backupName: formatPath(pair.backup) })}
+            title={formatLocation(pair.directory)}
+            subtitle={t('backup:recentBackup', { backupName: formatLocation(pair.backup) })}
             hasChevron
             onPress={() => onChoose(pair)}
           />
@@ -49,7 +47,6 @@ function RecentPairs({ currentPair, onChoose }) {
 }
 
 function BackupCheckScreenView({ navigation }) {
-  const styles = useStyles();
   const { t } = useTranslation();
   const { formatError } = useFormatters();
   const { backups } = useAppServices();
@@ -122,7 +119,7 @@ function BackupCheckScreenView({ navigation }) {
     </ScreenHeader>
   );
   const footer = result?.missing.rowIds.length > 0 && (
-    <View style={styles.footer}>
+    <ButtonBar>
       <Button
         variant="primary"
         icon="content-copy"
@@ -130,7 +127,7 @@ function BackupCheckScreenView({ navigation }) {
         isDisabled={result.outdatedScans.length > 0}
         onPress={actions.copyMissing}
       />
-    </View>
+    </ButtonBar>
   );
 
   return (

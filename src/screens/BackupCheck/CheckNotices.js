@@ -4,10 +4,10 @@ import { Button } from '@/components/atoms';
 import { useToast } from '@/components/hooks';
 import { Notice } from '@/components/molecules';
 import { toWallClock } from '@/core/wallClock';
+import { useOperationTexts } from '@/screens/FileActions/useOperationTexts';
 import { useLocationAccess } from '@/screens/LocationAccess/useLocationAccess';
 import { useAppStores } from '@/store/AppContext';
 import { useFormatters } from '@/translations/useFormatters';
-import { useLocationNames } from './useLocationNames';
 
 const OUTDATED_NOTICES = {
   SOURCE_UNREACHABLE: {
@@ -22,7 +22,7 @@ const NOT_SCANNED_NOTICE = { icon: 'history', titleKey: 'notScanned', hintKey: '
 function OutdatedScanNotice({ sourceId, lastScan, errorCode }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const name = useLocationNames().formatName({ sourceId, path: '' });
+  const name = useOperationTexts().formatName({ sourceId, path: '' });
   const wallClock = toWallClock(lastScan);
   const values = { name, day: formatDate(wallClock, 'day'), time: formatDate(wallClock, 'time') };
   const { icon, titleKey, hintKey } = OUTDATED_NOTICES[errorCode] ?? NOT_SCANNED_NOTICE;

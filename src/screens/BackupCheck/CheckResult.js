@@ -7,7 +7,7 @@ import { toWallClock } from '@/core/wallClock';
 import { useFormatters } from '@/translations/useFormatters';
 import { CheckNotices } from './CheckNotices';
 import { useStyles } from './styles';
-import { useLocationNames } from './useLocationNames';
+import { useFormatPair } from './useFormatPair';
 
 const BAR_LIST_NAMES = ['backedUp', 'unchecked', 'missing'];
 const MAIN_LIST_NAMES = ['missing', 'backedUp', 'backupOnly'];
@@ -98,7 +98,8 @@ function FileListRow({ listName, rowIds, names, subtitle }) {
 export function CheckResult({ pair, result, onCheckAgain, onDeleteBackedUp }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const names = useLocationNames().formatPair(pair);
+  const formatPair = useFormatPair();
+  const names = formatPair(pair);
   const { backedUp, outdatedScans, sidecarOnlyCount, unindexedCount } = result;
   const subtitles = {
     missing: sidecarOnlyCount > 0 && t('backup:sidecarOnly', { number: sidecarOnlyCount }),

@@ -4,15 +4,18 @@ import { View } from 'react-native';
 import { AppText, Button, Icon, Touchable } from '@/components/atoms';
 import { useToast } from '@/components/hooks';
 import { joinPath } from '@/core/paths';
+import { useOperationTexts } from '@/screens/FileActions/useOperationTexts';
 import { useAppServices } from '@/store/AppContext';
 import { useFileCopiesQuery } from '@/store/queries/backupQueries';
 import { useStyles } from './styles';
-import { useLocationNames } from './useLocationNames';
 
 function CopyLink({ rowId, sourceId, directoryPath, name }) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const path = useLocationNames().formatPath({ sourceId, path: joinPath(directoryPath, name) });
+  const path = useOperationTexts().formatLocation({
+    sourceId,
+    path: joinPath(directoryPath, name),
+  });
   const scope = { type: 'directory', sourceId, path: directoryPath, isRecursive: false };
 
   return (

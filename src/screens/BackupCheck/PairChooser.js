@@ -2,20 +2,20 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Icon, Touchable } from '@/components/atoms';
 import { useOverlays } from '@/components/hooks';
+import { useOperationTexts } from '@/screens/FileActions/useOperationTexts';
 import { getParent } from '@/services/fileOperations/locations';
 import { DirectoryChoiceSheet } from './DirectoryChoiceSheet';
 import { useStyles } from './styles';
-import { useLocationNames } from './useLocationNames';
 
 function SideRow({ side, location, fileCount, onChange, style }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { showOverlay } = useOverlays();
-  const { formatName, formatPath } = useLocationNames();
+  const { formatName, formatLocation } = useOperationTexts();
   const label = t(`backup:sides.${side}`);
   const title = location ? formatName(location) : t('backup:choose');
   const details = [
-    location?.path && formatPath(getParent(location)),
+    location?.path && formatLocation(getParent(location)),
     fileCount !== undefined && t('common:fileCount', { count: fileCount }),
   ]
     .filter(Boolean)

@@ -15,7 +15,7 @@ export const useStyles = createStylesHook((colors) => ({
   },
   secondSide: { borderTopWidth: BORDER.thin, borderColor: colors.foreground },
   sideLabel: { width: '28%', maxWidth: 120 },
-  pathBar: { flexDirection: 'row', alignItems: 'center', minHeight: TOUCH_TARGET_SIZE },
+  directoryList: { flex: 1, marginBottom: SPACING.sm },
   summary: { gap: SPACING.md },
   headline: { flexDirection: 'row', alignItems: 'center' },
   bar: {
@@ -38,7 +38,6 @@ export const useStyles = createStylesHook((colors) => ({
   unchecked: { backgroundColor: colors.secondaryText },
   backupUnchecked: { backgroundColor: colors.divider },
   progress: { gap: SPACING.md, paddingVertical: SPACING.lg },
-  footer: { padding: SPACING.md, borderTopWidth: BORDER.thick, borderColor: colors.foreground },
   copies: { flexDirection: 'row', gap: SPACING.md },
   copyLink: { minHeight: TOUCH_TARGET_SIZE, flexDirection: 'row', alignItems: 'center' },
 }));

@@ -6,7 +6,7 @@ import { useOperationRunner } from '@/screens/FileActions/useOperationRunner';
 import { usePlanning } from '@/screens/FileActions/usePlanning';
 import { useAppServices } from '@/store/AppContext';
 import { CopyMissingDialog } from './CopyMissingDialog';
-import { useLocationNames } from './useLocationNames';
+import { useFormatPair } from './useFormatPair';
 
 /** The flows that act on the result for `pair`. Neither rejects. */
 export function useBackupActions(pair, { onOutdated }) {
@@ -16,7 +16,7 @@ export function useBackupActions(pair, { onOutdated }) {
   const { promptFiling } = usePlanning();
   const { runPlan, showOperationError } = useOperationRunner();
   const { promptBackedUpDelete } = useDeletionPrompts();
-  const { formatPair } = useLocationNames();
+  const formatPair = useFormatPair();
   const runWithProgress = useProgressDialog();
 
   const prepare = (task) => runWithProgress(t('operations:progress.preparing'), task);

@@ -66,7 +66,7 @@ test('previews a batch rename', async () => {
   await startRename('a.jpg', 'b.jpg');
 
   await typeName('Trip');
-  fireEvent.changeText(screen.getByLabelText('Number'), '99');
+  fireEvent.changeText(screen.getByLabelText('First number'), '99');
 
   expect(await screen.findByText('Trip 099.jpg')).toBeOnTheScreen();
   expect(screen.getByText('Trip 100.jpg')).toBeOnTheScreen();
@@ -79,7 +79,7 @@ test('copies into a directory created in the chooser', async () => {
   await pressButton('New folder');
   await typeName('Best');
   await pressButton('Create');
-  await screen.findByText('Photos/Best');
+  await screen.findByLabelText('Photos / Best');
 
   await confirmTransfer('Copy');
 
@@ -113,7 +113,7 @@ test('previews a filing at the last destination', async () => {
   await pressButton('Add Date');
 
   expect(await screen.findByText('2019 / 07 / 2019-07-14.jpg')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Destination: Photos/Trip' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Destination: Photos / Trip' })).toBeOnTheScreen();
 });
 
 test('moves only the files without a conflict on Skip', async () => {
@@ -149,7 +149,7 @@ test('names a file that failed and moves it on Retry', async () => {
   await pressButton('Move');
   await chooseDirectory('Move to', 'Trip');
   await confirmTransfer('Move');
-  await screen.findByText('Photos/a.jpg');
+  await screen.findByText('Photos / a.jpg');
 
   await pressButton('Retry');
 
@@ -174,8 +174,8 @@ test('lists each file of a recent change with its result', async () => {
 
   await pressButton('Details: Trip');
 
-  expect(await screen.findByLabelText('a.jpg, Photos/Trip, Done')).toBeOnTheScreen();
-  expect(screen.getByLabelText(/^b.jpg, Photos\/Trip, The file could not/)).toBeOnTheScreen();
+  expect(await screen.findByLabelText('a.jpg, Photos / Trip, Done')).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^b.jpg, Photos \/ Trip, The file could not/)).toBeOnTheScreen();
 });
 
 test('rolls back an unfinished move from the recent changes', async () => {

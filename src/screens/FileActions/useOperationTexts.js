@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { CodedError } from '@/core/errors';
-import { getBaseName, joinPath } from '@/core/paths';
+import { formatPath, getBaseName, joinPath } from '@/core/paths';
 import { isTrashPath, parseTrashPath } from '@/core/trashPaths';
 import { useAppServices } from '@/store/AppContext';
 import { useFormatters } from '@/translations/useFormatters';
@@ -11,20 +11,22 @@ const NAMED_CODES = {
   ACCESS_REVOKED: 'NAMED_ACCESS_REVOKED',
 };
 
+const toOriginalPath = (path) => (isTrashPath(path) ? parseTrashPath(path).originalPath : path);
+
 export function useOperationTexts() {
   const { t } = useTranslation();
   const { formatError } = useFormatters();
   const { sources } = useAppServices();
 
-  /** Returns "Travel/Italy" for a location. One in the trash is shown by its original path. */
-  function formatLocation({ sourceId, path }) {
-    return joinPath(
-      sources.getSource(sourceId)?.name ?? t('operations:removedSource'),
-      isTrashPath(path) ? parseTrashPath(path).originalPath : path,
-    );
-  }
+  const getSourceName = (sourceId) =>
+    sources.getSource(sourceId)?.name ?? t('operations:removedSource');
 
-  const formatName = (location) => getBaseName(formatLocation(location));
+  /** Returns "Travel / Italy" for a location. */
+  const formatLocation = ({ sourceId, path }) =>
+    formatPath(joinPath(getSourceName(sourceId), toOriginalPath(path)));
+
+  const formatName = ({ sourceId, path }) =>
+    getBaseName(toOriginalPath(path)) || getSourceName(sourceId);
 
   /** Returns `error`, or one whose text names the source in `error.details.sourceId`. */
   function addSourceName(error) {

@@ -33,10 +33,12 @@ export function OperationCard({ operation, children }) {
         <AppText role="heading" variant="label" style={styles.kind}>
           {title}
         </AppText>
-        <StatusLabel
-          title={t(`operations:recent.status.${status}`)}
-          variant={STATUS_VARIANTS[status]}
-        />
+        {status !== 'done' && (
+          <StatusLabel
+            title={t(`operations:recent.status.${status}`)}
+            variant={STATUS_VARIANTS[status]}
+          />
+        )}
       </View>
       {hasPreview && (
         <View style={styles.thumbnails}>

@@ -34,7 +34,6 @@ function OperationEntry({ operation, onOpen, onUndo }) {
         {canUndoOperation(operation) && (
           <Button
             size="small"
-            icon="undo"
             title={undoTitle}
             label={`${undoTitle}: ${subject}`}
             onPress={onUndo}

@@ -11,7 +11,7 @@ export const useStyles = createStylesHook((colors) => ({
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
   kind: { flexGrow: 1, flexShrink: 1 },
   thumbnails: { maxWidth: 360 },
-  detailsHeader: { paddingTop: SPACING.lg, paddingBottom: SPACING.sm },
+  detailsHeader: { paddingVertical: SPACING.sm },
   fileRow: {
     flexDirection: 'row',
     gap: SPACING.md,

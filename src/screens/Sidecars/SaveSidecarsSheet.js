@@ -19,6 +19,7 @@ function UnsavedChanges({ rawCount, otherCount, onSave }) {
           {t('sidecars:explanation')}
         </AppText>
       </View>
+      <Button variant="primary" title={t('sidecars:save')} onPress={onSave} />
       <Section title={t('sidecars:readers.title')}>
         {rawCount > 0 && (
           <ListRow
@@ -35,7 +36,6 @@ function UnsavedChanges({ rawCount, otherCount, onSave }) {
           />
         )}
       </Section>
-      <Button variant="primary" title={t('sidecars:save')} onPress={onSave} />
     </>
   );
 }

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, Section } from '@/components/molecules';
 import { toFileId } from '@/core/fileIdentity';
-import { useLocationNames } from '@/screens/BackupCheck/useLocationNames';
+import { useOperationTexts } from '@/screens/FileActions/useOperationTexts';
 import { SOURCE_KIND_ICONS } from '@/screens/sourceKindIcons';
 import { toLocation } from '@/services/fileOperations/locations';
 import { useAppStores } from '@/store/AppContext';
@@ -18,7 +18,7 @@ function DirectoryRowView({ directory, maxSizeBytes }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { sources } = useAppStores();
-  const { formatName } = useLocationNames();
+  const { formatName } = useOperationTexts();
   const { openLocation } = useOpenFiles();
   const { sourceId, path, isOwnFiles } = directory;
   const location = toLocation(directory);

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Icon, Touchable } from '@/components/atoms';
 import { useFormatters } from '@/translations/useFormatters';
@@ -6,10 +7,10 @@ import { useStyles } from './styles';
 /** A row with a bar whose length is `totals.sizeBytes` as a share of `maxSizeBytes`. */
 export function SizeRow({ icon, title, note, totals, maxSizeBytes, onPress }) {
   const styles = useStyles();
-  const { formatBytes, formatNumber } = useFormatters();
-  const value = [note, formatNumber(totals.fileCount), formatBytes(totals.sizeBytes)]
-    .filter(Boolean)
-    .join(' · ');
+  const { t } = useTranslation();
+  const { formatBytes } = useFormatters();
+  const countText = t('common:fileCount', { count: totals.fileCount });
+  const value = [note, countText, formatBytes(totals.sizeBytes)].filter(Boolean).join(' · ');
   const percent = (100 * totals.sizeBytes) / Math.max(1, maxSizeBytes);
 
   return (

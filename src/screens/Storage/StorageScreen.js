@@ -15,8 +15,8 @@ import {
   Section,
 } from '@/components/molecules';
 import { ScreenLayout, ScrollBody } from '@/components/templates';
-import { useLocationNames } from '@/screens/BackupCheck/useLocationNames';
 import { KIND_ICONS } from '@/screens/fieldPresentation';
+import { useOperationTexts } from '@/screens/FileActions/useOperationTexts';
 import { SOURCE_KIND_ICONS } from '@/screens/sourceKindIcons';
 import { useAppStores } from '@/store/AppContext';
 import { useUsageQuery } from '@/store/queries/storageQueries';
@@ -149,7 +149,7 @@ function Usage({ location, usage }) {
 export function StorageScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { formatBytes } = useFormatters();
-  const { formatName } = useLocationNames();
+  const { formatName } = useOperationTexts();
   const location = route.params?.location ?? null;
   const query = useUsageQuery(location);
   const usage = query.data;
@@ -177,9 +177,10 @@ export function StorageScreen({ navigation, route }) {
     <ScreenHeader
       title={location?.path ? formatName(location) : t('storage:title')}
       subtitle={
-        usage &&
+        usage?.fileCount > 0 &&
         `${formatBytes(usage.sizeBytes)} · ${t('common:fileCount', { count: usage.fileCount })}`
       }
+      titleVariant={location?.path ? 'fileHeading' : undefined}
       onBack={navigation.goBack}
     >
       {!location?.path && (

@@ -4,7 +4,7 @@ import { AppText } from '@/components/atoms';
 import { EmptyState, ErrorState, LoadingState, ScreenHeader } from '@/components/molecules';
 import { ScreenLayout, useListContentStyle } from '@/components/templates';
 import { toFileId } from '@/core/fileIdentity';
-import { useLocationNames } from '@/screens/BackupCheck/useLocationNames';
+import { useOperationTexts } from '@/screens/FileActions/useOperationTexts';
 import { toLocation } from '@/services/fileOperations/locations';
 import {
   useUnindexedDirectoriesQuery,
@@ -68,12 +68,12 @@ function ExtensionList({ location, navigation }) {
 
 function DirectoryList({ location, extension, navigation }) {
   const { t } = useTranslation();
-  const { formatPath } = useLocationNames();
+  const { formatLocation } = useOperationTexts();
   const query = useUnindexedDirectoriesQuery(location, extension);
   const rows = query.data?.map((directory) => ({
     key: toFileId(directory),
     icon: 'folder-outline',
-    title: formatPath(directory),
+    title: formatLocation(directory),
     totals: directory,
     onPress: () => navigation.push('Storage', { location: toLocation(directory) }),
   }));
@@ -83,7 +83,7 @@ function DirectoryList({ location, extension, navigation }) {
 /** The other files within `route.params.location` by extension or, for one `extension`, by directory. */
 export function UnindexedFilesScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { formatPath } = useLocationNames();
+  const { formatLocation } = useOperationTexts();
   const { location, extension } = route.params;
   const hasExtension = extension !== undefined;
   const List = hasExtension ? DirectoryList : ExtensionList;
@@ -91,7 +91,7 @@ export function UnindexedFilesScreen({ navigation, route }) {
   const header = (
     <ScreenHeader
       title={hasExtension ? formatExtension(extension, t) : t('storage:unindexed.title')}
-      subtitle={location ? formatPath(location) : t('common:allSources')}
+      subtitle={location ? formatLocation(location) : t('common:allSources')}
       onBack={navigation.goBack}
     />
   );

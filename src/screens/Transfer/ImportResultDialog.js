@@ -22,6 +22,7 @@ export function ImportResultDialog({ photoCount, directoryCount, waitingCounts, 
         <Notice
           icon="timer-sand"
           iconColor="foreground"
+          hasOutline={false}
           title={`${t('sidecars:transfer.waiting')}: ${waitingText}`}
           message={t('sidecars:transfer.waitingHint')}
         />

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppText, Icon, Touchable } from '@/components/atoms';
 import { useAppStores } from '@/store/AppContext';
 import { useTrashPreviewQuery } from '@/store/queries/trashQueries';
+import { MAX_FONT_SCALES } from '@/theme';
 import { useFormatters } from '@/translations/useFormatters';
 import { useStyles } from './styles';
 import { TrashTile, useColumnCount } from './TrashTile';
@@ -59,12 +60,20 @@ function DeletionSectionView({ deletion, onOpen, onRestore, onPressFile }) {
               onPress={onRestore}
               style={styles.textButton}
             >
-              <AppText variant="chip" style={styles.textButtonTitle}>
+              <AppText
+                variant="chip"
+                maxFontSizeMultiplier={MAX_FONT_SCALES.heading}
+                style={styles.textButtonTitle}
+              >
                 {t('trash:restoreAll')}
               </AppText>
             </Touchable>
           ) : (
-            <AppText variant="caption" color="secondaryText">
+            <AppText
+              variant="caption"
+              color="secondaryText"
+              maxFontSizeMultiplier={MAX_FONT_SCALES.heading}
+            >
               {t('trash:notConnected')}
             </AppText>
           )}

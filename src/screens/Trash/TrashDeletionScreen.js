@@ -2,9 +2,15 @@ import { FlashList } from '@shopify/flash-list';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { AppText, Button } from '@/components/atoms';
-import { ButtonRow, ErrorState, LoadingState, Notice, ScreenHeader } from '@/components/molecules';
+import {
+  ButtonBar,
+  ButtonRow,
+  ErrorState,
+  LoadingState,
+  Notice,
+  ScreenHeader,
+} from '@/components/molecules';
 import { ScreenLayout } from '@/components/templates';
 import { useAppStores } from '@/store/AppContext';
 import { useTrashFilesQuery, useTrashQuery } from '@/store/queries/trashQueries';
@@ -47,14 +53,13 @@ function FileGrid({ deletion, location, isAvailable, onPressFile }) {
 }
 
 function DeletionContentsView({ deletion, onBack }) {
-  const styles = useStyles();
   const { t } = useTranslation();
   const isAvailable = useAppStores().sources.isAvailable(deletion.sourceId);
   const { title, sourceName, location, totals } = useDeletionTexts(deletion);
   const actions = useTrashActions();
 
   const footer = (
-    <View style={styles.footer}>
+    <ButtonBar>
       {isAvailable ? (
         <ButtonRow>
           <Button
@@ -76,7 +81,7 @@ function DeletionContentsView({ deletion, onBack }) {
           hasOutline={false}
         />
       )}
-    </View>
+    </ButtonBar>
   );
 
   return (

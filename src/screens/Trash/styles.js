@@ -1,5 +1,4 @@
 import {
-  BORDER,
   createStylesHook,
   GRID_GAP,
   SPACING,
@@ -41,5 +40,4 @@ export const useStyles = createStylesHook((colors) => ({
   sheetContent: { gap: SPACING.md },
   sheetPreview: { height: 200 },
   gridNote: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  footer: { padding: SPACING.md, borderTopWidth: BORDER.thick, borderColor: colors.foreground },
 }));

@@ -34,8 +34,7 @@ export function useDeletionTexts(deletion) {
   return {
     title: deletedAt === null ? deletionName : formatDay(),
     sourceName,
-    // The spaces let a long path wrap at a separator.
-    location: [sourceName, ...directoryPath.split('/').filter(Boolean)].join(' / '),
+    location: formatLocation({ sourceId, path: directoryPath }),
     totals: `${countText} · ${formatBytes(deletion.sizeBytes)}`,
   };
 }

@@ -51,7 +51,7 @@ export function CopyNotes({ summary, hasSidecarCopies = false }) {
       {filesWithoutCopy.length > 0 && <NoCopyWarning files={filesWithoutCopy} />}
       {hasAllCopies && (
         <View style={styles.copyRow}>
-          <Icon name="check-bold" />
+          <Icon name="shield-check-outline" />
           <AppText style={styles.copyText}>{t('trash:copies.all', { count: mediaCount })}</AppText>
         </View>
       )}

@@ -3,8 +3,6 @@ import { useAppServices } from '@/store/AppContext';
 import { useFormatters } from '@/translations/useFormatters';
 import { useOperationTexts } from '../useOperationTexts';
 
-const NO_BREAK_SPACE = '\u00a0';
-
 /** The texts of the confirmation for `plan`, whose figures are in `summary`. */
 export function useConfirmationTexts(plan, summary) {
   const { t } = useTranslation();
@@ -24,8 +22,7 @@ export function useConfirmationTexts(plan, summary) {
     const kindTexts = Object.entries(summary.countsByKind)
       .filter(([, count]) => count > 0)
       .map(([kind, count]) => t(`trash:delete.kinds.${kind}`, { count }));
-    const size = formatBytes(summary.sizeBytes).replace(' ', NO_BREAK_SPACE);
-    const values = { kinds: formatList(kindTexts), size };
+    const values = { kinds: formatList(kindTexts), size: formatBytes(summary.sizeBytes) };
     if (!plan.directory) {
       return t('trash:delete.contents', { ...values, sources: formatSources(summary.sourceIds) });
     }

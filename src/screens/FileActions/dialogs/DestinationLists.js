@@ -1,11 +1,13 @@
-import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import { BottomSheetFlatList, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '@/components/atoms';
-import { ErrorState, ListRow, LoadingState } from '@/components/molecules';
+import { AppText, Button } from '@/components/atoms';
+import { ListRow, LoadingState, Notice } from '@/components/molecules';
 import { SOURCE_KIND_ICONS } from '@/screens/sourceKindIcons';
 import { isLocationWithin } from '@/services/fileOperations/locations';
 import { useAppStores } from '@/store/AppContext';
+import { useFormatters } from '@/translations/useFormatters';
+import { useOperationTexts } from '../useOperationTexts';
 import { useStyles } from './styles';
 
 function isExcluded(location, excludedDirectory) {
@@ -47,9 +49,17 @@ export const SourceChoices = observer(SourceChoicesView);
 export function DirectoryChoices({ query, excludedDirectory, onOpen }) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const { formatError } = useFormatters();
+  const { addSourceName } = useOperationTexts();
 
   if (query.isError) {
-    return <ErrorState error={query.error} onRetry={query.refetch} />;
+    return (
+      <BottomSheetScrollView contentContainerStyle={styles.note}>
+        <Notice title={formatError(addSourceName(query.error))} hasOutline={false}>
+          <Button size="small" title={t('common:retry')} onPress={() => query.refetch()} />
+        </Notice>
+      </BottomSheetScrollView>
+    );
   }
   if (query.isPending) {
     return <LoadingState />;

@@ -1,15 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Button, IconButton } from '@/components/atoms';
+import { Button, IconButton } from '@/components/atoms';
 import { useOverlays } from '@/components/hooks';
 import { Sheet } from '@/components/molecules';
-import { getParent } from '@/services/fileOperations/locations';
 import { useAppServices } from '@/store/AppContext';
 import { useDestinationsQuery } from '@/store/queries/operationQueries';
-import { useOperationTexts } from '../useOperationTexts';
 import { DirectoryChoices, SourceChoices } from './DestinationLists';
 import { NameDialog } from './NameDialog';
+import { PathBar } from './PathBar';
 import { RecentDestinations } from './RecentDestinations';
 import { useStyles } from './styles';
 
@@ -25,7 +24,6 @@ export function DestinationSheet({
   const { t } = useTranslation();
   const { fileOperations } = useAppServices();
   const { showOverlay } = useOverlays();
-  const { formatLocation } = useOperationTexts();
   // null is the list of sources.
   const [location, setLocation] = useState(initialLocation);
   const query = useDestinationsQuery(location);
@@ -42,24 +40,7 @@ export function DestinationSheet({
   return (
     <Sheet isFullHeight title={title} onDismiss={onClose}>
       <RecentDestinations excludedDirectory={excludedDirectory} onOpen={setLocation} />
-      <View style={styles.pathBar}>
-        {location && (
-          <IconButton
-            icon="arrow-left"
-            label={location.path === '' ? t('common:allSources') : t('operations:destination.up')}
-            onPress={() => setLocation(location.path === '' ? null : getParent(location))}
-            style={styles.upButton}
-          />
-        )}
-        <AppText
-          aria-live="polite"
-          variant="bodyStrong"
-          numberOfLines={1}
-          ellipsizeMode="head"
-          style={styles.path}
-        >
-          {location ? formatLocation(location) : t('common:allSources')}
-        </AppText>
+      <PathBar location={location} onOpen={setLocation}>
         {location && (
           <IconButton
             icon="folder-plus-outline"
@@ -69,7 +50,7 @@ export function DestinationSheet({
             style={styles.newDirectoryButton}
           />
         )}
-      </View>
+      </PathBar>
       <View style={styles.directoryList}>
         {location ? (
           <DirectoryChoices

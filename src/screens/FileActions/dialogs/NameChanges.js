@@ -7,7 +7,6 @@ import { useStyles } from './styles';
 export function NameChanges({ title, changes, totalCount = changes.length }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const nameProps = { numberOfLines: 1, ellipsizeMode: 'middle', style: styles.name };
 
   return (
     <View style={styles.panel}>
@@ -19,11 +18,17 @@ export function NameChanges({ title, changes, totalCount = changes.length }) {
           aria-label={t('operations:nameChange', change)}
           style={styles.nameChange}
         >
-          <AppText variant="caption" color="secondaryText" {...nameProps}>
+          <AppText
+            variant="caption"
+            color="secondaryText"
+            numberOfLines={1}
+            ellipsizeMode="middle"
+            style={styles.name}
+          >
             {change.oldName}
           </AppText>
           <Icon name="arrow-right" size={16} color="secondaryText" />
-          <AppText variant="captionStrong" {...nameProps}>
+          <AppText variant="captionStrong" style={styles.name}>
             {change.newName}
           </AppText>
         </View>

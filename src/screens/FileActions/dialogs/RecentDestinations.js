@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
 import { Chip } from '@/components/atoms';
 import { toFileId } from '@/core/fileIdentity';
 import { isLocationWithin } from '@/services/fileOperations/locations';
@@ -19,7 +19,12 @@ export function RecentDestinations({ excludedDirectory, onOpen }) {
   const isAmbiguous = (name) => names.indexOf(name) !== names.lastIndexOf(name);
 
   return (
-    <View style={styles.recentDestinations}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.recentRow}
+      contentContainerStyle={styles.recentDestinations}
+    >
       {locations.map((location, index) => (
         <Chip
           key={toFileId(location)}
@@ -29,6 +34,6 @@ export function RecentDestinations({ excludedDirectory, onOpen }) {
           onPress={() => onOpen(location)}
         />
       ))}
-    </View>
+    </ScrollView>
   );
 }

@@ -5,7 +5,8 @@ export const useStyles = createStylesHook((colors) => ({
   nameChange: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   name: { flexShrink: 1 },
   field: { gap: SPACING.xs },
-  recentDestinations: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  recentRow: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg },
+  recentDestinations: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
   activity: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.md },
   reason: { gap: SPACING.xs },
   pathBar: {
@@ -15,7 +16,7 @@ export const useStyles = createStylesHook((colors) => ({
     borderBottomWidth: BORDER.thin,
     borderColor: colors.foreground,
   },
-  path: { flex: 1 },
+  path: { flex: 1, paddingVertical: SPACING.xs },
   upButton: { marginLeft: -10 },
   newDirectoryButton: { marginRight: -10 },
   directoryList: { flex: 1, marginBottom: SPACING.sm },

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Button } from '@/components/atoms';
+import { formatPath } from '@/core/paths';
 import { useFormatters } from '@/translations/useFormatters';
 import { useOperationTexts } from '../useOperationTexts';
 import { useStyles } from './styles';
@@ -8,15 +9,13 @@ import { useStyles } from './styles';
 /** Trying again changes nothing about these. */
 const FINAL_ERROR_CODES = ['SAME_DIRECTORY', 'DATES_NOT_READ', 'NAME_TOO_LONG'];
 
-const formatPath = (path) => path.split('/').join(' / ');
-
 function Summary({ kind, filing, summary }) {
   const { t } = useTranslation();
   const { examplePaths, conflictPath, conflictCount } = summary;
   const { directoryCount, presentCount, undatedCount } = summary;
   const sentences = [
     filing.scheme !== 'none' &&
-      directoryCount > 0 &&
+      directoryCount > 1 &&
       t('operations:filing.directories', { count: directoryCount }),
     undatedCount > 0 &&
       t('operations:filing.undated', { count: undatedCount, name: filing.undatedName }),
@@ -27,13 +26,13 @@ function Summary({ kind, filing, summary }) {
   return (
     <>
       {examplePaths.map((path) => (
-        <AppText key={path} variant="caption" numberOfLines={1} ellipsizeMode="middle">
+        <AppText key={path} variant="caption">
           {formatPath(path)}
         </AppText>
       ))}
       {sentences.length > 0 && (
         <AppText variant="caption" color="secondaryText">
-          {sentences.join(' ')}
+          {sentences.join('\n')}
         </AppText>
       )}
       {conflictCount > 0 && (

@@ -92,8 +92,7 @@ export function PatternField({ label, value, errorText, placeholder, onChange, .
         {TOKEN_NAMES.map((tokenName) => (
           <Chip
             key={tokenName}
-            icon="plus"
-            title={getTitle(tokenName)}
+            title={`+ ${getTitle(tokenName)}`}
             label={t('operations:pattern.add', { token: getTitle(tokenName) })}
             onPress={() => onChange(appendToken(value, tokenName))}
           />
