@@ -14,6 +14,7 @@ const NAMESPACES = {
   photoshop: 'http://ns.adobe.com/photoshop/1.0/',
   lr: 'http://ns.adobe.com/lightroom/1.0/',
   digiKam: 'http://www.digikam.org/ns/1.0/',
+  darktable: 'http://darktable.sf.net/',
   mediapro: 'http://ns.iview-multimedia.com/mediapro/1.0/',
   MicrosoftPhoto: 'http://ns.microsoft.com/photo/1.0/',
   proofsheet: 'urn:proofsheet:xmp:1.0/',

@@ -85,7 +85,7 @@ export function createSidecarReader({ fileSystem, scheduler, sources, userData, 
         const fileId = name && toFileId(finder.locateSidecar(file, name));
         const { base, link } = followSidecar(oldLink, sidecar, fileId);
         links[linkKey] = link;
-        if (base && !hasSameValues(base, link.saved)) {
+        if (base && !base.isInDarktable && !hasSameValues(base, link.saved)) {
           statements.push(...buildValueAdoption(rowIds, base, link.saved));
         }
       }

@@ -88,6 +88,50 @@ test('takes the rating of a sidecar that another program wrote anew', async () =
   expect(await app.getShownValues()).toEqual({ ...SAVED_VALUES, rating: 1 });
 });
 
+describe('darktable', () => {
+  const VERSION = 'xmlns:darktable="http://darktable.sf.net/" darktable:xmp_version="5"';
+
+  /** darktable writes the rating and keywords of its library, and keeps unknown properties. */
+  async function launchWithOverwrittenSave() {
+    const app = await launchSidecars(['a.jpg']);
+    app.library.writeFile(SIDECAR, buildXmp({ attributes: VERSION }));
+    await app.rescan();
+    await app.addTag('a.jpg', 'Keep');
+    await app.setRating('a.jpg', 3);
+    await app.save();
+    app.replaceText(SIDECAR, '>3<', '>1<');
+    app.replaceText(SIDECAR, /<rdf:li>Keep<\/rdf:li>/g, '');
+    await app.rescan();
+    return app;
+  }
+
+  test('keeps the values that it writes over, as unsaved', async () => {
+    const app = await launchWithOverwrittenSave();
+
+    const { tags, tileRating } = await app.library.findFile('a.jpg');
+
+    expect([tags, tileRating, await app.countUnsaved()]).toEqual([['Keep'], 3, 1]);
+  });
+
+  test('the next save writes those values again', async () => {
+    const app = await launchWithOverwrittenSave();
+
+    await app.save();
+
+    expect(app.readValues(SIDECAR)).toMatchObject({ keywords: ['Keep'], rating: 3 });
+  });
+
+  test('takes over its edit of a photo that it imported after the save', async () => {
+    const app = await launchWithSavedPhoto();
+    app.replaceText(SIDECAR, 'rdf:about=""', VERSION);
+    app.replaceText(SIDECAR, '>3<', '>5<');
+
+    await app.rescan();
+
+    expect((await app.getShownValues()).rating).toBe(5);
+  });
+});
+
 test('does not take an older version from a backup for an edit', async () => {
   const app = await launchWithSavedPhoto();
   const backup = app.library.readFile(SIDECAR);

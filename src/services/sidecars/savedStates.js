@@ -25,6 +25,8 @@ const STATE_SCHEMA = z.object({
   addedKeywords: z.array(z.string()),
   // What the rating and the date overwrote. It is restored when the user resets the value.
   replaced: z.object({ rating: PROPERTIES_SCHEMA, date: PROPERTIES_SCHEMA }),
+  // darktable had the photo before the save, and by default writes over a save without reading it.
+  isInDarktable: z.boolean().optional(),
 });
 
 const LINK_SCHEMA = z.object({

@@ -103,6 +103,7 @@ export function editSidecar(sidecar, { base, values, fileKeywords, newSidecarId 
     sidecarId: sidecar.sidecarId ?? newSidecarId,
     revision: sidecar.revision + 1,
     ...values,
+    isInDarktable: document.getText('darktable:xmp_version') !== null,
     addedKeywords: writeTags(document, base, values.tags, fileKeywords),
     replaced: {
       rating: writeValue(document, bases, 'rating', values.rating),
