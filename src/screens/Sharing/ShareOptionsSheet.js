@@ -48,7 +48,13 @@ export function ShareOptionsSheet({ inspection, onClose }) {
           trailing={<Toggle isOn={removesLocation} />}
           onPress={() => setRemovesLocation(!removesLocation)}
         />
-        {!removesLocation && <Notice title={t('sharing:kept')} hasOutline={false} />}
+        {removesLocation ? (
+          <AppText variant="caption" color="secondaryText">
+            {t('sharing:textsStay')}
+          </AppText>
+        ) : (
+          <Notice title={t('sharing:kept')} hasOutline={false} />
+        )}
         {videoCount < files.length && (
           <Section title={t('sharing:size')}>
             <SegmentedControl
