@@ -1,8 +1,9 @@
 import fs from 'node:fs';
 import { buildImage } from '@dev/testing/buildImage';
-import { getIndexedFiles } from '@dev/testing/indexInspection';
+import { getIndexedFiles, matchMethod } from '@dev/testing/indexInspection';
 import { indexSource } from '@dev/testing/indexSource';
 import { writeFiles } from '@dev/testing/temporaryDirectory';
+import { buildPaddedImage, launchWithUserData } from '@dev/testing/userData';
 
 describe('changes by another app', () => {
   test('a moved file keeps its row, thumbnail, hash and tags', async () => {
@@ -45,6 +46,22 @@ describe('changes by another app', () => {
     await app.rescan();
 
     expect((await getIndexedFiles(app.services)).map((file) => file.tags)).toEqual([[], ['Keep']]);
+  });
+
+  test('reads one header of each tagged file when all have one size and mtime', async () => {
+    const paths = ['trip/a.jpg', 'trip/b.jpg', 'trip/c.jpg'];
+    const { device, library } = await launchWithUserData(['kept.jpg']);
+    for (const [seed, filePath] of paths.entries()) {
+      library.writeFile(filePath, await buildPaddedImage(seed + 1), 1e9);
+    }
+    await library.rescan();
+    await Promise.all(paths.map((filePath) => library.addTag(filePath, 'Keep')));
+    library.moveEntry('trip', '2021');
+    const calls = device.recordCalls();
+
+    await library.rescan();
+
+    expect(calls.filter(matchMethod('readRange'))).toHaveLength(paths.length);
   });
 
   test('another file with the same size and mtime is not taken for a moved one', async () => {
