@@ -12,5 +12,9 @@ export function buildMap(fileCount, { width = 390, height = 700 } = {}) {
   const layout = buildMapLayout(Int32Array.from({ length: fileCount }, (_, index) => index + 1));
   const { columnCount } = layout;
   const rowCount = Math.ceil(fileCount / columnCount);
-  return { layout, geometry: { width, height, bottomInset: 150, columnCount, rowCount } };
+  const fullRowCount = Math.floor(fileCount / columnCount);
+  return {
+    layout,
+    geometry: { width, height, bottomInset: 150, columnCount, rowCount, fullRowCount },
+  };
 }

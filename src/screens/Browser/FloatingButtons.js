@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -18,14 +19,17 @@ import { useStyles } from './styles';
 const BUTTON_HEIGHT = 50;
 /** Keeps the buttons away between two flicks. */
 const RETURN_DELAY_MS = 300;
+/** A narrower row has room for the two titles, but not for their icons. */
+const MIN_WIDTH_FOR_ICONS = 340;
 
-function useBottomOffset() {
+/** Returns the distance from the bottom of the screen to the buttons. */
+export function useFloatingButtonsBottom() {
   return Math.max(useSafeAreaInsets().bottom + SPACING.sm, SPACING.lg);
 }
 
 /** Returns the height at the bottom of the screen that the buttons cover. */
 export function useFloatingButtonsHeight() {
-  return useBottomOffset() + BUTTON_HEIGHT + SPACING.md;
+  return useFloatingButtonsBottom() + BUTTON_HEIGHT + SPACING.md;
 }
 
 function useSlideStyle(isAway) {
@@ -50,7 +54,9 @@ function FloatingButtonsView({ browser, hasSearch }) {
   const navigation = useNavigation();
   const { showOverlay } = useOverlays();
   const { showError } = useToast();
-  const bottom = useBottomOffset();
+  const bottom = useFloatingButtonsBottom();
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS;
   const slideStyle = useSlideStyle(browser.isScrollingDown);
 
   async function chooseSort() {
@@ -67,7 +73,7 @@ function FloatingButtonsView({ browser, hasSearch }) {
     <Animated.View style={[styles.floatingButtons, { bottom }, slideStyle]}>
       <Button
         variant="inverted"
-        icon="sort"
+        icon={hasIcons && 'sort'}
         title={t('browser:sort.open')}
         onPress={() => chooseSort().catch(showError)}
         style={styles.sortButton}
@@ -75,7 +81,7 @@ function FloatingButtonsView({ browser, hasSearch }) {
       {hasSearch && (
         <Button
           variant="primary"
-          icon="magnify"
+          icon={hasIcons && 'magnify'}
           title={t('browser:search')}
           onPress={() => navigation.push('Search', { scope: getSearchScope(browser) })}
           style={styles.searchButton}

@@ -4,7 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { SPACING } from '@/theme';
-import { useFloatingButtonsHeight } from '../FloatingButtons';
+import { useFloatingButtonsBottom, useFloatingButtonsHeight } from '../FloatingButtons';
 import { getFillCamera, getFitCellSize } from './camera';
 import { MapAccessibilityControl } from './MapAccessibilityControl';
 import { hasRoomForHint, MapHint } from './MapHint';
@@ -20,6 +20,8 @@ import { useTileLayers } from './useTileLayers';
 import { useTilePresses } from './useTilePresses';
 
 const ZOOMED_RATIO = 1.05;
+/** From this width on, the overview fits beside the floating buttons. */
+const MIN_WIDTH_FOR_ONE_ROW = 520;
 
 /** Files that were removed after the layout was computed leave empty cells among the others. */
 function measureLayout({ rowIds, columnCount }) {
@@ -31,7 +33,9 @@ function measureLayout({ rowIds, columnCount }) {
       lastCell = cell;
     }
   }
-  return { fileCount, columnCount, rowCount: Math.floor(lastCell / columnCount) + 1 };
+  const rowCount = Math.floor(lastCell / columnCount) + 1;
+  const fullRowCount = Math.max(1, Math.floor((lastCell + 1) / columnCount));
+  return { fileCount, columnCount, rowCount, fullRowCount };
 }
 
 function useIsZoomed({ cellSize }, geometry) {
@@ -56,10 +60,15 @@ export function MapViewport({ layout, width, height, isSelected, onTouchChange, 
   const viewRef = useRef(null);
 
   const bottomInset = useFloatingButtonsHeight();
-  const { fileCount, columnCount, rowCount } = useMemo(() => measureLayout(layout), [layout]);
+  const buttonsBottom = useFloatingButtonsBottom();
+  const overviewBottom = width >= MIN_WIDTH_FOR_ONE_ROW ? buttonsBottom : bottomInset;
+  const { fileCount, columnCount, rowCount, fullRowCount } = useMemo(
+    () => measureLayout(layout),
+    [layout],
+  );
   const geometry = useMemo(
-    () => ({ width, height, bottomInset, columnCount, rowCount }),
-    [width, height, bottomInset, columnCount, rowCount],
+    () => ({ width, height, bottomInset, columnCount, rowCount, fullRowCount }),
+    [width, height, bottomInset, columnCount, rowCount, fullRowCount],
   );
 
   const controls = useCamera(geometry);
@@ -131,7 +140,7 @@ export function MapViewport({ layout, width, height, isSelected, onTouchChange, 
           geometry={geometry}
           controls={controls}
           span={span}
-          bottom={isSelecting ? SPACING.lg : bottomInset}
+          bottom={isSelecting ? SPACING.lg : overviewBottom}
         />
       )}
     </>

@@ -11,13 +11,12 @@ import { OVERVIEW_SIZE, useStyles } from './styles';
 const MIN_MARKER_SIZE = 10;
 
 /** Returns where the viewport lies along one axis of the overview. */
-function getMarkerExtent(offset, viewportLength, mapLength) {
+function getMarkerExtent({ offset, viewportLength, overviewLength, scale }) {
   'worklet';
-  const scale = OVERVIEW_SIZE / mapLength;
   const start = Math.max(0, -offset * scale);
-  const end = Math.min(OVERVIEW_SIZE, (viewportLength - offset) * scale);
+  const end = Math.min(overviewLength, (viewportLength - offset) * scale);
   const length = Math.max(MIN_MARKER_SIZE, end - start);
-  return { start: clampValue((start + end - length) / 2, [0, OVERVIEW_SIZE - length]), length };
+  return { start: clampValue((start + end - length) / 2, [0, overviewLength - length]), length };
 }
 
 /** The whole map with the viewport marked. Touching or dragging in it moves the viewport there. */
@@ -25,11 +24,22 @@ export function Overview({ mosaicUri, geometry, controls, span, bottom }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { cellSize, x, y, setCamera } = controls;
+  const height = (OVERVIEW_SIZE * geometry.rowCount) / geometry.columnCount;
 
   const markerStyle = useAnimatedStyle(() => {
-    const mapLength = cellSize.get() * geometry.columnCount;
-    const horizontal = getMarkerExtent(x.get(), geometry.width, mapLength);
-    const vertical = getMarkerExtent(y.get(), geometry.height, mapLength);
+    const scale = OVERVIEW_SIZE / (cellSize.get() * geometry.columnCount);
+    const horizontal = getMarkerExtent({
+      offset: x.get(),
+      viewportLength: geometry.width,
+      overviewLength: OVERVIEW_SIZE,
+      scale,
+    });
+    const vertical = getMarkerExtent({
+      offset: y.get(),
+      viewportLength: geometry.height,
+      overviewLength: height,
+      scale,
+    });
     return {
       width: horizontal.length,
       height: vertical.length,
@@ -59,7 +69,7 @@ export function Overview({ mosaicUri, geometry, controls, span, bottom }) {
         </AppText>
       )}
       <GestureDetector gesture={gesture}>
-        <View collapsable={false} style={styles.overviewContent}>
+        <View collapsable={false} style={[styles.overviewContent, { height }]}>
           {mosaicUri && <MosaicImage uri={mosaicUri} />}
           <Animated.View style={[styles.marker, markerStyle]}>
             <View style={styles.markerAccent} />

@@ -1,5 +1,6 @@
-// A geometry is { width, height, bottomInset } of the viewport and { columnCount, rowCount } of the
-// map. Floating buttons cover bottomInset, so the map can be dragged out from under them.
+// A geometry is { width, height, bottomInset } of the viewport and { columnCount, rowCount,
+// fullRowCount } of the map, whose last row can be short.
+// Floating buttons cover bottomInset, so the map can be dragged out from under them.
 // A camera is { cellSize, x, y }: the size of a cell and the map's top left corner in the viewport.
 // A worklet can only call worklets that are defined above it.
 
@@ -66,11 +67,11 @@ export function centerCamera({ cellSize, column, row }, geometry) {
   return clampCamera({ cellSize, x, y }, geometry);
 }
 
-/** Returns the camera with which a map opens: the middle of the map, filling the viewport. */
+/** Returns the camera with which a map opens: the middle of its full rows, filling the viewport. */
 export function getFillCamera(geometry) {
-  const { width, height, columnCount, rowCount } = geometry;
-  const cellSize = Math.min(Math.max(width / columnCount, height / rowCount), MAX_CELL_SIZE);
-  return centerCamera({ cellSize, column: columnCount / 2, row: rowCount / 2 }, geometry);
+  const { width, height, columnCount, fullRowCount } = geometry;
+  const cellSize = Math.min(Math.max(width / columnCount, height / fullRowCount), MAX_CELL_SIZE);
+  return centerCamera({ cellSize, column: columnCount / 2, row: fullRowCount / 2 }, geometry);
 }
 
 /** Returns the camera that shows the same part of the map after a rotation or a new layout. */

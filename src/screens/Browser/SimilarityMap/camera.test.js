@@ -23,6 +23,12 @@ test('a map opens on its middle and fills the viewport', () => {
   expect(getFillCamera(geometry)).toEqual({ cellSize: 70, x: -150, y: 0 });
 });
 
+test('a map opens without the empty cells of its short last row', () => {
+  const { cellSize, y } = getFillCamera(buildMap(50, { width: 400, height: 720 }).geometry);
+
+  expect(y + 6 * cellSize).toBe(720);
+});
+
 test('a single file is not enlarged beyond its thumbnail', () => {
   expect(getFitCamera(buildMap(1).geometry).cellSize).toBe(MAX_CELL_SIZE);
 });

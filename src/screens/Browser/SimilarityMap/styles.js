@@ -41,7 +41,7 @@ export const useStyles = createStylesHook((colors) => ({
     textAlign: 'center',
     backgroundColor: colors.foreground,
   },
-  overviewContent: { width: OVERVIEW_SIZE, height: OVERVIEW_SIZE },
+  overviewContent: { width: OVERVIEW_SIZE, overflow: 'hidden' },
   marker: { ...TOP_LEFT, borderWidth: 1, borderColor: colors.onAccent },
   markerAccent: { flex: 1, borderWidth: BORDER.thin, borderColor: colors.accent },
 }));
