@@ -149,3 +149,15 @@ test('the slideshow advances until a touch pauses it', async ({ page, device, la
   await expect(page.getByRole('button', { name: 'Resume' })).toBeVisible();
   await expect.poll(() => device.state.keepAwakeTags.size).toBe(0);
 });
+
+test('a toast stays above the strip and the rating bar', async ({ page, device, launchApp }) => {
+  await openLargePhoto({ page, device, launchApp });
+  await page.getByRole('button', { name: 'Drag to another app' }).click();
+
+  await page.getByRole('button', { name: 'Rate', exact: true }).click();
+
+  await page.getByRole('alert').hover({ trial: true });
+  const toast = await page.getByRole('alert').boundingBox();
+  const strip = await page.getByTestId('thumbnail-strip').boundingBox();
+  expect(toast.y + toast.height).toBeLessThan(strip.y);
+});

@@ -63,38 +63,39 @@ export function AppNavigator() {
 
   return (
     <NavigationContainer theme={theme}>
-      <OverlayHost>
-        <Stack.Navigator screenOptions={screenOptions}>
-          <Stack.Screen name="Sources" component={SourcesScreen} options={TAB_OPTIONS} />
-          <Stack.Screen name="Search" component={SearchScreen} options={getSearchOptions} />
-          <Stack.Screen name="Duplicates" component={DuplicatesScreen} options={TAB_OPTIONS} />
-          <Stack.Screen name="Favorites" component={FavoritesScreen} options={TAB_OPTIONS} />
-          <Stack.Screen name="Settings" component={SettingsScreen} options={TAB_OPTIONS} />
-          <Stack.Screen name="Browser" component={BrowserScreen} options={BROWSER_OPTIONS} />
-          <Stack.Screen name="Viewer" component={ViewerScreen} options={VIEWER_OPTIONS} />
-          <Stack.Screen name="PhotoCompare" component={PhotoCompareScreen} />
-          <Stack.Screen name="NetworkShares" component={NetworkSharesScreen} />
-          <Stack.Screen name="UnreadableFiles" component={UnreadableFilesScreen} />
-          <Stack.Screen name="DuplicateReview" component={DuplicateReviewScreen} />
-          <Stack.Screen name="DuplicatePair" component={DuplicatePairScreen} />
-          <Stack.Screen name="DuplicateCompare" component={DuplicateCompareScreen} />
-          <Stack.Screen name="DirectoryRules" component={DirectoryRulesScreen} />
-          <Stack.Screen name="RecentOperations" component={RecentOperationsScreen} />
-          <Stack.Screen name="OperationDetails" component={OperationDetailsScreen} />
-          <Stack.Screen name="BackupCheck" component={BackupCheckScreen} />
-          <Stack.Screen name="Storage" component={StorageScreen} />
-          <Stack.Screen name="UnindexedFiles" component={UnindexedFilesScreen} />
-          <Stack.Screen name="Trash" component={TrashScreen} />
-          <Stack.Screen name="TrashDeletion" component={TrashDeletionScreen} />
-          <Stack.Screen name="Tags" component={TagsScreen} />
-          <Stack.Screen name="ErrorLog" component={ErrorLogScreen} />
-          <Stack.Screen name="Privacy" component={PrivacyScreen} />
-          <Stack.Screen name="Licenses" component={LicensesScreen} />
-        </Stack.Navigator>
-        <OperationMonitor />
-        <RebuildMonitor />
-      </OverlayHost>
-      <ToastHost />
+      <ToastHost>
+        <OverlayHost>
+          <Stack.Navigator screenOptions={screenOptions}>
+            <Stack.Screen name="Sources" component={SourcesScreen} options={TAB_OPTIONS} />
+            <Stack.Screen name="Search" component={SearchScreen} options={getSearchOptions} />
+            <Stack.Screen name="Duplicates" component={DuplicatesScreen} options={TAB_OPTIONS} />
+            <Stack.Screen name="Favorites" component={FavoritesScreen} options={TAB_OPTIONS} />
+            <Stack.Screen name="Settings" component={SettingsScreen} options={TAB_OPTIONS} />
+            <Stack.Screen name="Browser" component={BrowserScreen} options={BROWSER_OPTIONS} />
+            <Stack.Screen name="Viewer" component={ViewerScreen} options={VIEWER_OPTIONS} />
+            <Stack.Screen name="PhotoCompare" component={PhotoCompareScreen} />
+            <Stack.Screen name="NetworkShares" component={NetworkSharesScreen} />
+            <Stack.Screen name="UnreadableFiles" component={UnreadableFilesScreen} />
+            <Stack.Screen name="DuplicateReview" component={DuplicateReviewScreen} />
+            <Stack.Screen name="DuplicatePair" component={DuplicatePairScreen} />
+            <Stack.Screen name="DuplicateCompare" component={DuplicateCompareScreen} />
+            <Stack.Screen name="DirectoryRules" component={DirectoryRulesScreen} />
+            <Stack.Screen name="RecentOperations" component={RecentOperationsScreen} />
+            <Stack.Screen name="OperationDetails" component={OperationDetailsScreen} />
+            <Stack.Screen name="BackupCheck" component={BackupCheckScreen} />
+            <Stack.Screen name="Storage" component={StorageScreen} />
+            <Stack.Screen name="UnindexedFiles" component={UnindexedFilesScreen} />
+            <Stack.Screen name="Trash" component={TrashScreen} />
+            <Stack.Screen name="TrashDeletion" component={TrashDeletionScreen} />
+            <Stack.Screen name="Tags" component={TagsScreen} />
+            <Stack.Screen name="ErrorLog" component={ErrorLogScreen} />
+            <Stack.Screen name="Privacy" component={PrivacyScreen} />
+            <Stack.Screen name="Licenses" component={LicensesScreen} />
+          </Stack.Navigator>
+          <OperationMonitor />
+          <RebuildMonitor />
+        </OverlayHost>
+      </ToastHost>
     </NavigationContainer>
   );
 }

@@ -5,3 +5,4 @@ export { useOpenViewer } from './useOpenViewer';
 export { useOverlays } from './useOverlays';
 export { useProgressDialog } from './useProgressDialog';
 export { useToast } from './useToast';
+export { useToastClearance } from './useToastClearance';

@@ -34,6 +34,6 @@ export function useToast() {
       }
     }
 
-    return { showToast, showError, hideToast: () => Toast.hide() };
+    return { showToast, showError };
   }, [errorLog, formatError]);
 }

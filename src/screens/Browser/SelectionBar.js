@@ -19,7 +19,7 @@ function SelectionBarView({ browser }) {
   const navigation = useNavigation();
   const { files } = useAppServices();
   const { showOverlay } = useOverlays();
-  const { showError, hideToast } = useToast();
+  const { showError } = useToast();
   const shareFiles = useShareFiles();
   const saveSidecars = useSaveSidecars();
   const tagActions = useTagActions();
@@ -141,17 +141,7 @@ function SelectionBarView({ browser }) {
     },
   ];
 
-  // The toast of the last action would put its Undo over the controls of the next sheet.
-  const toBarItem = (item) => ({
-    ...item,
-    isDisabled: selection.isEmpty,
-    onPress() {
-      hideToast();
-      item.onPress();
-    },
-  });
-
-  return <ActionBar items={items.map(toBarItem)} />;
+  return <ActionBar items={items.map((item) => ({ ...item, isDisabled: selection.isEmpty }))} />;
 }
 
 export const SelectionBar = observer(SelectionBarView);

@@ -122,3 +122,14 @@ test('a tap on the drag handle explains it', async () => {
 
   expect(await screen.findByText(/^Touch and hold this handle/)).toBeOnTheScreen();
 });
+
+test('a sheet hides the toast that would cover its controls', async () => {
+  await launchViewer();
+  fireEvent.press(await screen.findByRole('button', { name: /^Drag to/, disabled: false }));
+  await screen.findByText(/^Touch and hold this handle/);
+
+  await pressControl('button', 'More');
+
+  await screen.findByRole('heading', { name: 'This file' });
+  expect(screen.queryByText(/^Touch and hold this handle/)).toBeNull();
+});

@@ -5,6 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, IconButton } from '@/components/atoms';
 import { useBackHandler } from '@/components/hooks/useBackHandler';
+import { useToastDismissal } from '@/components/hooks/useToastClearance';
 import { SPACING } from '@/theme';
 import { useStyles } from './styles';
 
@@ -49,6 +50,7 @@ export function Sheet({
   // A sheet with peekHeightShare belongs to its screen, so it handles Back only while that screen
   // is focused.
   useBackHandler(onDismiss, !peekHeightShare);
+  useToastDismissal();
 
   const insetStyle = {
     paddingLeft: insets.left + SPACING.lg,

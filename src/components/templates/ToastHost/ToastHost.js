@@ -1,17 +1,24 @@
-import { useEffect } from 'react';
+import { createContext, useCallback, useContext, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { AppText, Icon, Touchable } from '@/components/atoms';
 import { useToast } from '@/components/hooks';
+import { ToastClearanceContext } from '@/components/hooks/useToastClearance';
 import { EVENTS } from '@/core/events';
 import { useAppServices } from '@/store/AppContext';
+import { SPACING } from '@/theme';
 import { useStyles } from './styles';
 
 const BOTTOM_BAR_CLEARANCE = 80;
 
+// react-native-toast-message 2.5 fixes `bottomOffset` when a toast appears. A margin can follow
+// the controls while it shows.
+const MarginContext = createContext(0);
+
 function ToastMessage({ type, message, action, onHide }) {
   const styles = useStyles();
+  const marginBottom = useContext(MarginContext);
   const isError = type === 'error';
   const color = isError ? 'onDanger' : 'background';
 
@@ -21,7 +28,7 @@ function ToastMessage({ type, message, action, onHide }) {
   }
 
   return (
-    <View role="alert" style={[styles.toast, isError && styles.errorToast]}>
+    <View role="alert" style={[styles.toast, isError && styles.errorToast, { marginBottom }]}>
       {isError && <Icon name="alert" color={color} />}
       <AppText variant="chip" color={color} style={styles.message}>
         {message}
@@ -46,9 +53,21 @@ function renderToast({ type, text1, props, isVisible, hide }) {
 
 const TOAST_CONFIG = { info: renderToast, error: renderToast };
 
-/** Shows toasts, and the errors of work that no screen is waiting for. */
-export function ToastHost() {
-  const { bottom } = useSafeAreaInsets();
+/** Returns the largest height that useToastClearance asks for, and the function that it calls. */
+function useClearances() {
+  const [clearances, setClearances] = useState([]);
+  const addClearance = useCallback((height) => {
+    const clearance = { height };
+    setClearances((others) => [...others, clearance]);
+    return () => setClearances((all) => all.filter((other) => other !== clearance));
+  }, []);
+  return { maxHeight: Math.max(0, ...clearances.map(({ height }) => height)), addClearance };
+}
+
+/** Shows toasts above `children`, and the errors of work that no screen is waiting for. */
+export function ToastHost({ children }) {
+  const bottomOffset = useSafeAreaInsets().bottom + BOTTOM_BAR_CLEARANCE;
+  const { maxHeight, addClearance } = useClearances();
   const { events } = useAppServices();
   const { showError } = useToast();
 
@@ -58,6 +77,11 @@ export function ToastHost() {
   }, [events, showError]);
 
   return (
-    <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottom + BOTTOM_BAR_CLEARANCE} />
+    <ToastClearanceContext value={addClearance}>
+      {children}
+      <MarginContext value={Math.max(0, maxHeight + SPACING.sm - bottomOffset)}>
+        <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottomOffset} />
+      </MarginContext>
+    </ToastClearanceContext>
   );
 }

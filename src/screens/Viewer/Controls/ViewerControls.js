@@ -1,8 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useToastClearance } from '@/components/hooks';
 import { BottomBar } from './BottomBar';
 import { FileStatus } from './FileStatus';
 import { HandleHint } from './HandleHint';
@@ -37,6 +39,10 @@ function ViewerControlsView({ session, file, motion, hdr, onBack }) {
       shownFraction.get() * Math.max(0, 1 - (1 - backdropOpacity.get()) / BACKDROP_FADE_RANGE),
   }));
 
+  const isFocused = useIsFocused();
+  const [lowerHeight, setLowerHeight] = useState(0);
+  useToastClearance(isShown && isFocused ? lowerHeight : 0);
+
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
 
   return (
@@ -49,7 +55,12 @@ function ViewerControlsView({ session, file, motion, hdr, onBack }) {
         <Animated.View style={[styles.status, fadeStyle]}>
           {!session.isScrubbing && <FileStatus key={file.rowId} file={file} />}
         </Animated.View>
-        <Animated.View style={[styles.lowerControls, fadeStyle]}>
+      </View>
+      <Animated.View
+        onLayout={({ nativeEvent }) => setLowerHeight(nativeEvent.layout.height)}
+        style={[styles.lowerControls, !isShown && styles.hidden, fadeStyle]}
+      >
+        <View style={[styles.lowerControls, !isShown && styles.hidden, sideInsets]}>
           {!isSlideshow && (
             <View style={styles.chipRow}>
               <LastTagChip file={file} />
@@ -57,11 +68,11 @@ function ViewerControlsView({ session, file, motion, hdr, onBack }) {
             </View>
           )}
           {canShowHint && <HandleHint key={file.rowId} />}
-        </Animated.View>
-      </View>
-      <Animated.View style={[sideInsets, { paddingBottom: insets.bottom }, fadeStyle]}>
-        <View style={styles.barBackground} />
-        <BottomBar session={session} file={file} actions={actions} screenSize={screenSize} />
+        </View>
+        <View style={[sideInsets, { paddingBottom: insets.bottom }]}>
+          <View style={styles.barBackground} />
+          <BottomBar session={session} file={file} actions={actions} screenSize={screenSize} />
+        </View>
       </Animated.View>
     </View>
   );

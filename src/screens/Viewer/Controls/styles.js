@@ -24,7 +24,7 @@ export const useStyles = createStylesHook((colors) => ({
     opacity: 0.84,
     backgroundColor: colors.background,
   },
-  middle: { flex: 1, justifyContent: 'space-between', pointerEvents: 'box-none' },
+  middle: { flex: 1, pointerEvents: 'box-none' },
   status: { alignSelf: 'center', width: '100%', maxWidth: MAX_PANEL_WIDTH },
   notice: {
     flexDirection: 'row',
