@@ -33,7 +33,6 @@ export function RatingBar({ rating, onChange }) {
   const playHaptic = useHaptics();
   const [width, setWidth] = useState(0);
   const isRejected = rating === REJECTED_RATING;
-  const rejectColor = isRejected ? 'onDanger' : 'foreground';
 
   const getChoiceProps = (value) => ({
     role: 'radio',
@@ -57,11 +56,11 @@ export function RatingBar({ rating, onChange }) {
         label={t('ratings:reject')}
         style={[styles.reject, isRejected && styles.rejected]}
       >
-        <Icon name="close-thick" size={18} color={rejectColor} />
+        <Icon name="close-thick" size={18} color={isRejected ? 'onDanger' : 'dangerText'} />
         {width >= MIN_TITLED_WIDTH && (
           <AppText
             variant="label"
-            color={rejectColor}
+            color={isRejected ? 'onDanger' : 'foreground'}
             numberOfLines={1}
             adjustsFontSizeToFit
             maxFontSizeMultiplier={1}

@@ -33,5 +33,11 @@ export const useStyles = createStylesHook((colors) => ({
     height: TOUCH_TARGET_SIZE,
   },
   starOutline: { position: 'absolute' },
-  sheetContent: { gap: SPACING.lg, paddingTop: SPACING.sm },
+  sheetContent: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_BAR_WIDTH,
+    gap: SPACING.lg,
+    paddingTop: SPACING.sm,
+  },
 }));

@@ -115,6 +115,19 @@ test('the drag handle offers the original of a RAW file, not its preview', async
   expect(await device.ports.fileSystem.statFile(value)).toMatchObject({ name: 'a.nef' });
 });
 
+test('the hint of the drag handle waits for a file that can be dragged', async () => {
+  const files = { 'a.jpg': '', ...(await buildImages(['b.jpg'])) };
+  await launchViewer({ files, name: 'a.jpg' });
+  await screen.findByRole('button', { name: 'Try again' });
+
+  fireEvent(await findViewerPhoto('a.jpg'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
+
+  await findViewerPhoto('b.jpg');
+  expect(await screen.findByText('Hold to drag into another app')).toBeOnTheScreen();
+});
+
 test('a tap on the drag handle explains it', async () => {
   await launchViewer();
 

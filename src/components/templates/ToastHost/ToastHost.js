@@ -29,7 +29,7 @@ function ToastMessage({ type, message, action, onHide }) {
 
   return (
     <View role="alert" style={[styles.toast, isError && styles.errorToast, { marginBottom }]}>
-      {isError && <Icon name="alert" color={color} />}
+      {isError && <Icon name="alert" color={color} style={styles.icon} />}
       <AppText variant="chip" color={color} style={styles.message}>
         {message}
       </AppText>

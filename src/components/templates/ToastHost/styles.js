@@ -4,7 +4,6 @@ export const useStyles = createStylesHook((colors) => ({
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
     width: '92%',
     maxWidth: 480,
     minHeight: 52,
@@ -15,7 +14,8 @@ export const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.foreground,
   },
   errorToast: { borderColor: colors.foreground, backgroundColor: colors.danger },
-  message: { flex: 1, paddingVertical: SPACING.sm },
+  icon: { marginRight: SPACING.md },
+  message: { flex: 1, paddingVertical: SPACING.sm, paddingRight: SPACING.md },
   action: {
     minHeight: TOUCH_TARGET_SIZE,
     justifyContent: 'center',

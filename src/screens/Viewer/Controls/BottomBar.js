@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { ActionBar } from '@/components/molecules';
 import { RatingBar } from '@/screens/Ratings/RatingBar';
 import { DragHandle } from './DragHandle';
+import { HandleHint } from './HandleHint';
 import { SlideshowControls } from './SlideshowControls';
 import { MIN_REGULAR_WIDTH, useStyles } from './styles';
 import { ThumbnailStrip } from './ThumbnailStrip';
@@ -48,37 +49,54 @@ function FileActionBarView({ session, actions, hasTag }) {
 
 const FileActionBar = observer(FileActionBarView);
 
+function StripRowView({ session, file, maxWidth }) {
+  const styles = useStyles();
+  const { isRating, isScrubbing } = session;
+  return (
+    <>
+      {!isRating && !isScrubbing && <HandleHint key={file.rowId} file={file} />}
+      <View style={styles.stripRow}>
+        <ThumbnailStrip session={session} maxWidth={maxWidth} />
+        <DragHandle file={file} isDeferred={isScrubbing} />
+      </View>
+    </>
+  );
+}
+
+const StripRow = observer(StripRowView);
+
 function BottomBarView({ session, file, actions, screenSize }) {
   const styles = useStyles();
+  const isSingleRow = screenSize.height < MAX_SINGLE_ROW_HEIGHT;
   if (session.slideshowState !== 'stopped') {
-    return (
-      <View style={styles.bottomBar}>
-        <SlideshowControls session={session} />
-      </View>
+    return <SlideshowControls session={session} isSingleRow={isSingleRow} />;
+  }
+
+  // The strip stays mounted during a scrub, also while the current file is a video.
+  const hasVideoControls = file.mediaType === 'video' && !session.isScrubbing;
+  const isStripReplaced = session.isRating && isSingleRow && !hasVideoControls;
+  const ratingRow = session.isRating && (
+    <View style={isStripReplaced ? styles.wideRatingRow : styles.ratingRow}>
+      <RatingBar rating={file.tileRating} onChange={actions.rateAndAdvance} />
+    </View>
+  );
+
+  function renderPanel() {
+    if (hasVideoControls) {
+      return <VideoControls playback={session.playback} indexedDurationSec={file.durationSec} />;
+    }
+    return isStripReplaced ? (
+      ratingRow
+    ) : (
+      <StripRow session={session} file={file} maxWidth={screenSize.width} />
     );
   }
 
-  const isSingleRow = screenSize.height < MAX_SINGLE_ROW_HEIGHT;
-  // The strip stays mounted during a scrub, also while the current file is a video.
-  const hasVideoControls = file.mediaType === 'video' && !session.isScrubbing;
   return (
     <View style={isSingleRow ? styles.wideBottomBar : styles.bottomBar}>
-      <View style={isSingleRow && styles.widePanel}>
-        {hasVideoControls ? (
-          <VideoControls playback={session.playback} indexedDurationSec={file.durationSec} />
-        ) : (
-          <View style={styles.stripRow}>
-            <ThumbnailStrip session={session} maxWidth={screenSize.width} />
-            <DragHandle file={file} isDeferred={session.isScrubbing} />
-          </View>
-        )}
-      </View>
+      <View style={isSingleRow && styles.widePanel}>{renderPanel()}</View>
       <View style={isSingleRow && styles.wideActions}>
-        {session.isRating && (
-          <View style={styles.ratingRow}>
-            <RatingBar rating={file.tileRating} onChange={actions.rateAndAdvance} />
-          </View>
-        )}
+        {!isStripReplaced && ratingRow}
         <FileActionBar
           session={session}
           actions={actions}

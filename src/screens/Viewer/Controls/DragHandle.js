@@ -33,7 +33,7 @@ function DragHandleView({ file, isDeferred = false }) {
   return (
     <DragDropView testID="drag-handle" draggableSources={draggableSources} allowedMimeTypes={[]}>
       <IconButton
-        icon="drag"
+        icon="gesture-tap-hold"
         label={t('viewer:drag.label')}
         isDisabled={!isReadable || isPreparing}
         onPress={() => showHint().catch(showError)}

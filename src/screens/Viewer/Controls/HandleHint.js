@@ -1,18 +1,22 @@
+import { observer } from 'mobx-react-lite';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Icon } from '@/components/atoms';
 import { useToast } from '@/components/hooks';
 import { useAppServices } from '@/store/AppContext';
+import { useViewableUri } from '@/store/queries/useViewableUri';
 import { MAX_OVERLAY_FONT_SCALE, useStyles } from './styles';
 
-/** Explains the drag handle below it, the first time that it is ever mounted. */
-export function HandleHint() {
+/** Explains the drag handle below it, on the first page whose file can be dragged. */
+function HandleHintView({ file }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { settings } = useAppServices();
   const { showError } = useToast();
-  const [isShown] = useState(() => !settings.getSettings().hasSeenDragHint);
+  const [isFirstUse] = useState(() => !settings.getSettings().hasSeenDragHint);
+  const isReadable = Boolean(useViewableUri(file, { isEnabled: isFirstUse }).uri);
+  const isShown = isFirstUse && isReadable;
 
   useEffect(() => {
     if (isShown) {
@@ -36,3 +40,5 @@ export function HandleHint() {
     )
   );
 }
+
+export const HandleHint = observer(HandleHintView);

@@ -5,13 +5,13 @@ import { SlideshowIntervalSlider } from '@/screens/Settings/SlideshowIntervalSli
 import { MAX_OVERLAY_FONT_SCALE, useStyles } from './styles';
 
 /** The controls of a paused slideshow. The interval is the one in Settings. */
-export function SlideshowControls({ session }) {
+export function SlideshowControls({ session, isSingleRow }) {
   const styles = useStyles();
   const { t } = useTranslation();
 
   return (
-    <View style={[styles.panel, styles.slideshowPanel]}>
-      <View style={styles.sliderRow}>
+    <View style={isSingleRow ? styles.wideSlideshowPanel : [styles.panel, styles.slideshowPanel]}>
+      <View style={[styles.sliderRow, isSingleRow && styles.widePanel]}>
         <Icon name="timer-outline" />
         <SlideshowIntervalSlider
           label={t('viewer:slideshow.interval')}
@@ -31,7 +31,7 @@ export function SlideshowControls({ session }) {
           icon="play"
           title={t('viewer:slideshow.resume')}
           onPress={() => session.setSlideshowState('playing')}
-          style={styles.growingButton}
+          style={!isSingleRow && styles.growingButton}
         />
       </View>
     </View>

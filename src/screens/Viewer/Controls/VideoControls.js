@@ -65,7 +65,7 @@ function ScrubberView({ playback, indexedDurationSec }) {
         onSlidingStart={() => playback.setScrubbing(true)}
         onValueChange={playback.seekTo}
         onSlidingComplete={() => playback.setScrubbing(false)}
-        style={styles.slider}
+        style={[styles.slider, !playback.isLoaded && styles.disabledSlider]}
       />
       <AppText
         variant="caption"
@@ -87,6 +87,7 @@ function VideoControlsView({ playback, indexedDurationSec }) {
   const { showOverlay } = useOverlays();
   const { width } = useWindowDimensions();
   const { isPlaying, isReversed, isLooping, isLoaded, speed, maxSpeed } = playback;
+  const hasTitle = width >= MIN_TITLED_WIDTH;
   const formatSpeed = (value) => `${formatNumber(value, 2)}×`;
 
   async function chooseSpeed() {
@@ -121,16 +122,15 @@ function VideoControlsView({ playback, indexedDurationSec }) {
           label={isPlaying ? t('viewer:video.pause') : t('viewer:video.play')}
           isDisabled={!isLoaded}
           onPress={isPlaying ? playback.pause : playback.play}
-          style={styles.playButton}
+          style={[styles.playButton, styles.growingButton]}
         />
         <ControlButton
           icon="rewind"
-          title={width >= MIN_TITLED_WIDTH && t('viewer:video.reverse')}
+          title={hasTitle && t('viewer:video.reverse')}
           label={t('viewer:video.reverse')}
           isChecked={isReversed}
           isDisabled={!isLoaded}
           onPress={() => playback.setReversed(!isReversed)}
-          style={styles.growingButton}
         />
         <ControlButton
           icon="repeat"

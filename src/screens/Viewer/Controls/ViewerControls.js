@@ -7,7 +7,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useToastClearance } from '@/components/hooks';
 import { BottomBar } from './BottomBar';
 import { FileStatus } from './FileStatus';
-import { HandleHint } from './HandleHint';
 import { LastTagChip } from './LastTagChip';
 import { PairSwitch } from './PairSwitch';
 import { useStyles } from './styles';
@@ -26,8 +25,6 @@ function ViewerControlsView({ session, file, motion, hdr, onBack }) {
   const { backdropOpacity, screenSize } = motion;
   const isShown = session.areControlsShown && !session.isInfoOpen && !session.isClosing;
   const isSlideshow = session.slideshowState !== 'stopped';
-  const isPortrait = screenSize.width < screenSize.height;
-  const canShowHint = isPortrait && file.mediaType === 'image' && !isSlideshow && !session.isRating;
   const shownFraction = useSharedValue(1);
 
   useEffect(() => {
@@ -52,7 +49,7 @@ function ViewerControlsView({ session, file, motion, hdr, onBack }) {
         <TopBar session={session} file={file} hdr={hdr} actions={actions} onBack={onBack} />
       </Animated.View>
       <View style={[styles.middle, sideInsets, !isShown && styles.hidden]}>
-        <Animated.View style={[styles.status, fadeStyle]}>
+        <Animated.View style={[styles.status, !isShown && styles.hidden, fadeStyle]}>
           {!session.isScrubbing && <FileStatus key={file.rowId} file={file} />}
         </Animated.View>
       </View>
@@ -60,15 +57,18 @@ function ViewerControlsView({ session, file, motion, hdr, onBack }) {
         onLayout={({ nativeEvent }) => setLowerHeight(nativeEvent.layout.height)}
         style={[styles.lowerControls, !isShown && styles.hidden, fadeStyle]}
       >
-        <View style={[styles.lowerControls, !isShown && styles.hidden, sideInsets]}>
-          {!isSlideshow && (
-            <View style={styles.chipRow}>
-              <LastTagChip file={file} />
-              <PairSwitch session={session} file={file} />
-            </View>
-          )}
-          {canShowHint && <HandleHint key={file.rowId} />}
-        </View>
+        {!isSlideshow && (
+          <View
+            style={[
+              styles.chipRow,
+              !isShown && styles.hidden,
+              { marginLeft: insets.left, marginRight: insets.right },
+            ]}
+          >
+            <LastTagChip file={file} />
+            <PairSwitch session={session} file={file} />
+          </View>
+        )}
         <View style={[sideInsets, { paddingBottom: insets.bottom }]}>
           <View style={styles.barBackground} />
           <BottomBar session={session} file={file} actions={actions} screenSize={screenSize} />

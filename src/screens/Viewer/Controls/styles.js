@@ -1,6 +1,7 @@
 import {
   BORDER,
   createStylesHook,
+  DISABLED_OPACITY,
   MAX_CONTENT_WIDTH,
   SPACING,
   TILT,
@@ -25,7 +26,14 @@ export const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.background,
   },
   middle: { flex: 1, pointerEvents: 'box-none' },
-  status: { alignSelf: 'center', width: '100%', maxWidth: MAX_PANEL_WIDTH },
+  status: {
+    flex: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_PANEL_WIDTH,
+    pointerEvents: 'box-none',
+  },
+  placeholder: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
   notice: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -38,7 +46,7 @@ export const useStyles = createStylesHook((colors) => ({
     borderColor: colors.foreground,
     backgroundColor: colors.background,
   },
-  noticeText: { flex: 1 },
+  noticeText: { flex: 1, paddingVertical: SPACING.xs },
   spinner: { alignSelf: 'center', padding: SPACING.md, backgroundColor: colors.badge },
   chipRow: {
     flexDirection: 'row',
@@ -78,10 +86,11 @@ export const useStyles = createStylesHook((colors) => ({
   hdrNote: { alignSelf: 'flex-end', paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
 
   bottomBar: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
-  wideBottomBar: { flexDirection: 'row', alignItems: 'center' },
+  wideBottomBar: { flexDirection: 'row', alignItems: 'flex-end' },
   widePanel: { flex: 1 },
   wideActions: { width: '48%', minWidth: 312, maxWidth: 420 },
   ratingRow: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+  wideRatingRow: { height: STRIP_HEIGHT, justifyContent: 'center', paddingLeft: SPACING.lg },
 
   stripRow: { flexDirection: 'row', alignItems: 'center', paddingRight: 6 },
   // The margin mirrors the drag handle, so that the current thumbnail is centered.
@@ -109,14 +118,22 @@ export const useStyles = createStylesHook((colors) => ({
   },
   sliderRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   slider: { flex: 1 },
+  disabledSlider: { opacity: DISABLED_OPACITY },
   sliderText: { fontVariant: ['tabular-nums'] },
   buttonRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   growingButton: { flex: 1 },
   slideshowPanel: { gap: SPACING.xs, paddingBottom: SPACING.md },
+  wideSlideshowPanel: {
+    flexDirection: 'row',
+    gap: SPACING.xl,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
   control: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
+    flexShrink: 1,
     gap: 6,
     minWidth: TOUCH_TARGET_SIZE,
     minHeight: TOUCH_TARGET_SIZE,
@@ -126,5 +143,5 @@ export const useStyles = createStylesHook((colors) => ({
   },
   checkedControl: { backgroundColor: colors.foreground },
   controlTitle: { flexShrink: 1 },
-  playButton: { width: 56, height: 54, backgroundColor: colors.accent, ...TILT.button },
+  playButton: { minWidth: 56, height: 54, backgroundColor: colors.accent, ...TILT.button },
 }));

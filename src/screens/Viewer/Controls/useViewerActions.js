@@ -47,7 +47,7 @@ export function useViewerActions(session, file) {
       title: t(rowIds.length > 1 ? 'viewer:pairMenuTitle' : 'viewer:menuTitle'),
       items: [
         ...extraItems,
-        { icon: 'pencil-outline', title: t('viewer:rename'), value: renameFiles },
+        { icon: 'form-textbox', title: t('viewer:rename'), value: renameFiles },
         { icon: 'folder-move-outline', title: t('viewer:move'), value: moveFiles },
         { icon: 'content-copy', title: t('viewer:copy'), value: copyFiles },
         { icon: 'calendar-edit', title: t('dates:action'), value: changeDate },

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText, Button, Chip } from '@/components/atoms';
 import { ButtonRow, Sheet } from '@/components/molecules';
 import { joinPath } from '@/core/paths';
@@ -15,6 +15,11 @@ import { buildFactRows } from './buildFactRows';
 import { FactRow } from './FactRow';
 import { styles } from './styles';
 
+/** On a narrower screen, the two search buttons share a row only without their icons. */
+const MIN_WIDTH_FOR_ICONS = 360;
+/** The title's two lines hold a name of this length on the smallest screen. */
+const MAX_TITLE_LENGTH = 40;
+
 function InfoSheetView({ file, onDismiss }) {
   const { t } = useTranslation();
   const formatters = useFormatters();
@@ -22,6 +27,7 @@ function InfoSheetView({ file, onDismiss }) {
   const { sources } = useAppStores();
   const { showFiltered, findSimilar, findNearby } = useSearchActions();
   const { editTags } = useTagActions();
+  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
   const { rowId, sourceId, directoryPath } = file;
   const source = sources.getSource(sourceId);
   const pairedNames = file.pairedFiles.map(({ name }) => name);
@@ -57,13 +63,13 @@ function InfoSheetView({ file, onDismiss }) {
           <Button
             size="small"
             variant="primary"
-            icon="image-search-outline"
+            icon={hasIcons && 'image-search-outline'}
             title={t('location:info.findSimilar')}
             onPress={() => findSimilar(file)}
           />
           <Button
             size="small"
-            icon="map-marker-radius-outline"
+            icon={hasIcons && 'map-marker-radius-outline'}
             title={t('location:info.findNearby')}
             onPress={() => findNearby(file)}
           />
@@ -75,6 +81,7 @@ function InfoSheetView({ file, onDismiss }) {
             onSearch={(filter) => showFiltered({ type: 'all' }, filter)}
           />
         ))}
+        {file.name.length > MAX_TITLE_LENGTH && <FactRow icon="file-outline" title={file.name} />}
         {source && (
           <FactRow
             icon="folder-outline"
