@@ -16,7 +16,7 @@ async function deleteAllFiles(page) {
   await getButton(page, 'Select').click();
   await getButton(page, 'Select all').click();
   await getButton(page, 'Delete').click();
-  await page.getByRole('button', { name: /^(Delete|Move to)/ }).click();
+  await getButton(page, 'Move to trash').click();
 }
 
 test('loading', async ({ page, device, launchApp, capture }) => {

@@ -1,4 +1,5 @@
-import { buildImages } from '@dev/testing/buildImage';
+import tinycolor from 'tinycolor2';
+import { buildImage } from '@dev/testing/buildImage';
 import { SAMPLE_PHOTOS_DIRECTORY } from '@dev/testing/sampleLibrary';
 import { selectFiles } from '../support/browser';
 import { getMapTiles, openColorMap, showWholeMap } from '../support/map';
@@ -24,7 +25,13 @@ test('map', async ({ page, device, launchApp, capture }) => {
 });
 
 test('map of more files than tiles', async ({ page, device, launchApp, capture }) => {
-  const names = Array.from({ length: 400 }, (_, index) => `${index}.jpg`);
-  await openColorMap({ page, device, launchApp }, { files: await buildImages(names) });
+  const files = {};
+  for (let index = 0; index < 410; index += 1) {
+    const color = tinycolor({ h: 6 * (index % 60), s: 0.8, l: 0.3 + (index % 7) / 15 });
+    files[`${index}.jpg`] = await buildImage({ color: color.toHexString() });
+  }
+  const map = await openColorMap({ page, device, launchApp }, { files });
   await capture('map-representatives');
+  await showWholeMap(page, map);
+  await capture('map-representatives-fitted');
 });

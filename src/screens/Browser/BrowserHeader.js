@@ -13,8 +13,11 @@ import { useDirectoryActions } from './Directories/useDirectoryActions';
 import { useFormatCounts } from './useFormatCounts';
 import { useFormatRatingRange } from './useFormatRatingRange';
 
-/** A narrower header has room for the counts of photos and files, but not for the order too. */
-const MIN_WIDTH_FOR_ORDER = 375;
+/** The width of the header's buttons and margins. */
+const CONTROLS_WIDTH = 170;
+/** An upper estimate for the subtitle's font, in all languages. */
+const CHARACTER_WIDTH = 7;
+const MAX_SUBTITLE_FONT_SCALE = 1.4;
 
 function useTitle({ resultSet, location, routeScope }) {
   const { t } = useTranslation();
@@ -33,6 +36,7 @@ function useTitle({ resultSet, location, routeScope }) {
   return routeScope.type === 'tag' ? routeScope.tag : t('common:allSources');
 }
 
+/** Returns the counts, and the order too where both fit. */
 function useSubtitle({ listing, sort }) {
   const { t } = useTranslation();
   const formatCounts = useFormatCounts();
@@ -43,20 +47,23 @@ function useSubtitle({ listing, sort }) {
   if (!listing || listing.tileCount === null) {
     return order;
   }
-  const hasRoom =
-    listing.tileCount === listing.fileCount || width / fontScale >= MIN_WIDTH_FOR_ORDER;
-  return hasRoom ? `${formatCounts(listing)} · ${order}` : formatCounts(listing);
+  const counts = formatCounts(listing);
+  const fullText = `${counts} · ${order}`;
+  const textWidth =
+    fullText.length * CHARACTER_WIDTH * Math.min(fontScale, MAX_SUBTITLE_FONT_SCALE);
+  return listing.tileCount > 0 && textWidth <= width - CONTROLS_WIDTH ? fullText : counts;
 }
 
-function GridViewButtonView() {
+function GridViewButtonView({ isDisabled }) {
   const { t } = useTranslation();
   const { settings } = useAppStores();
   const { showError } = useToast();
   const gridView = settings.values.gridView === 'squares' ? 'proofSheet' : 'squares';
   return (
     <IconButton
-      icon={gridView === 'squares' ? 'view-grid-outline' : 'filmstrip'}
+      icon={gridView === 'squares' ? 'view-grid-outline' : 'image-text'}
       label={t(`browser:views.${gridView}`)}
+      isDisabled={isDisabled}
       onPress={() => settings.updateSettings({ gridView }).catch(showError)}
     />
   );
@@ -71,6 +78,7 @@ function BrowserHeaderView({ browser, title: routeTitle }) {
   const title = routeTitle ?? scopeTitle;
   const subtitle = useSubtitle(browser);
   const { showDirectoryMenu } = useDirectoryActions(browser);
+  const isEmpty = browser.rowIds.length === 0;
 
   return (
     <ScreenHeader
@@ -81,11 +89,11 @@ function BrowserHeaderView({ browser, title: routeTitle }) {
       onPressTitle={browser.directory ? () => showDirectoryMenu(browser.location) : undefined}
       onBack={() => navigation.goBack()}
     >
-      {!isMapSort(browser.sort) && <GridViewButton />}
+      {!isMapSort(browser.sort) && <GridViewButton isDisabled={isEmpty} />}
       <IconButton
         icon="checkbox-multiple-marked-outline"
         label={t('browser:selection.start')}
-        isDisabled={browser.rowIds.length === 0}
+        isDisabled={isEmpty}
         onPress={() => browser.selection.startSelecting()}
       />
     </ScreenHeader>

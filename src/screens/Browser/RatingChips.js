@@ -50,7 +50,7 @@ function RatingChipsView({ browser }) {
     return {
       label,
       icon: 'star',
-      title: range === STARRED ? countText : `${stars} · ${countText}`,
+      title: range === STARRED ? countText : `${stars} (${countText})`,
     };
   }
 

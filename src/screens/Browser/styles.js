@@ -1,4 +1,4 @@
-import { createStylesHook, SPACING, TILT } from '@/theme';
+import { BORDER, createStylesHook, SPACING, TILT } from '@/theme';
 
 export const useStyles = createStylesHook((colors) => ({
   body: { flex: 1, overflow: 'hidden' },
@@ -11,7 +11,14 @@ export const useStyles = createStylesHook((colors) => ({
     gap: 10,
     pointerEvents: 'box-none',
   },
-  sortButton: { flexShrink: 1, borderColor: colors.background, ...TILT.tile },
+  // The outline keeps the button apart from a photo of its own color.
+  sortButton: {
+    flexShrink: 1,
+    outlineWidth: BORDER.thin,
+    outlineStyle: 'solid',
+    outlineColor: colors.background,
+    ...TILT.tile,
+  },
   searchButton: { borderColor: colors.onAccent },
   rearrangeChip: { position: 'absolute', top: SPACING.sm, alignSelf: 'center' },
 }));

@@ -52,7 +52,13 @@ function Caption({ name, value }) {
       <AppText variant="badge" numberOfLines={1} ellipsizeMode="middle" style={styles.name}>
         {name}
       </AppText>
-      <AppText variant="badge" color="secondaryText" numberOfLines={1} style={styles.value}>
+      <AppText
+        variant="badge"
+        color="secondaryText"
+        numberOfLines={1}
+        ellipsizeMode="head"
+        style={styles.value}
+      >
         {value}
       </AppText>
     </View>
@@ -101,9 +107,6 @@ function FileTileView({
     >
       <View style={[styles.square, hasCaption && styles.mount, isSelected && styles.selected]}>
         <Picture file={file} isWholeFrame={hasCaption} />
-        {file && (
-          <TileBadges file={file} size={size} text={!hasCaption && value} pairKind={pairKind} />
-        )}
         {isSelected && (
           <View style={styles.selectionFrame}>
             <Icon
@@ -113,6 +116,9 @@ function FileTileView({
               style={styles.check}
             />
           </View>
+        )}
+        {file && (
+          <TileBadges file={file} size={size} text={!hasCaption && value} pairKind={pairKind} />
         )}
       </View>
       {hasCaption && file && (

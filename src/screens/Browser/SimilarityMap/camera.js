@@ -5,7 +5,7 @@
 // A worklet can only call worklets that are defined above it.
 
 /** Thumbnails have no detail to show beyond this size. */
-export const MAX_CELL_SIZE = 160;
+export const MAX_CELL_SIZE = 192;
 
 export function clampValue(value, [min, max]) {
   'worklet';

@@ -7,7 +7,8 @@ const PREFERRED_TILE_COUNT = 230;
 const MIN_TILE_SIZE = 40;
 const MAX_MARGIN = 2;
 
-// Images are decoded at their layout size, and a transform scales them by at most 1.25.
+// Images are decoded at their layout size, and a transform scales them by at most MAX_UPSCALE,
+// or by 1.5 at the closest zoom, where the thumbnail has no more pixels to give.
 const SMALL_LAYOUT_SIZE = 64;
 const LARGE_LAYOUT_SIZE = 128;
 const MAX_UPSCALE = 1.25;

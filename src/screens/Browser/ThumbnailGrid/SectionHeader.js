@@ -1,13 +1,17 @@
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Touchable } from '@/components/atoms';
+import { AppText, Checkbox, Touchable } from '@/components/atoms';
 import { useResultSectionTexts } from '@/screens/Search/useResultSectionTexts';
 import { isFieldSort } from '@/services/browsing/sorts';
 import { useStyles } from './styles';
 import { useSectionTitle } from './useSectionTitle';
 
 const MAX_FONT_SCALE = 1.4;
+// React Native 0.86 ignores minimumFontScale, so fitting a lens name to one line makes it unreadable.
+const MAX_SHORT_TITLE_LENGTH = 24;
+const SHORT_TITLE_PROPS = { variant: 'heading', numberOfLines: 1, adjustsFontSizeToFit: true };
+const LONG_TITLE_PROPS = { variant: 'label', numberOfLines: 2, maxFontSizeMultiplier: 1.1 };
 const DATE_STYLE_NAMES = { day: 'weekday', month: 'month' };
 
 /** The title and the count of a section; during a selection, the control that selects it. */
@@ -28,27 +32,23 @@ function SectionHeaderView({ browser, section, dateUnit, top }) {
     count: section.count,
   });
 
-  const renderTexts = (note) => (
-    <>
-      <AppText
-        role="heading"
-        variant="heading"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        style={styles.sectionTitle}
-      >
-        {title}
-      </AppText>
-      <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-        {note}
-      </AppText>
-    </>
+  const heading = (
+    <AppText
+      role="heading"
+      style={styles.sectionTitle}
+      {...(title.length > MAX_SHORT_TITLE_LENGTH ? LONG_TITLE_PROPS : SHORT_TITLE_PROPS)}
+    >
+      {title}
+    </AppText>
   );
 
   if (!selection.isSelecting) {
     return (
       <View style={[styles.sectionHeader, { top }]}>
-        {renderTexts(resultNote ?? (isCountKnown && countText))}
+        {heading}
+        <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {resultNote ?? (isCountKnown && countText)}
+        </AppText>
       </View>
     );
   }
@@ -62,7 +62,8 @@ function SectionHeaderView({ browser, section, dateUnit, top }) {
       onPress={() => browser.setAllSelected(!isSelected, { key: section.key, dateUnit })}
       style={[styles.sectionHeader, { top }]}
     >
-      {renderTexts(actionTitle)}
+      {heading}
+      <Checkbox checked={isSelected} />
     </Touchable>
   );
 }
