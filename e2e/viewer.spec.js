@@ -123,6 +123,16 @@ test('a tap shows the hidden controls', async ({ page, device, launchApp }) => {
   await expect(shareButton).toBeVisible();
 });
 
+test('the controls take taps again after the info sheet', async ({ page, device, launchApp }) => {
+  await openLargePhoto({ page, device, launchApp });
+  await page.getByRole('button', { name: 'Info', exact: true }).click();
+  await page.getByRole('button', { name: 'Close', exact: true }).click();
+
+  await page.getByRole('button', { name: 'Rate', exact: true }).click();
+
+  await expect(page.getByRole('radio', { name: 'Reject' })).toBeVisible();
+});
+
 test('a swipe down returns to the tile of the last photo', async ({ page, device, launchApp }) => {
   await openLargePhoto({ page, device, launchApp });
   await swipe(page, RIGHT, LEFT);

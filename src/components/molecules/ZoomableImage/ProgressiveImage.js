@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { PixelRatio, Platform, View } from 'react-native';
+import { Icon } from '@/components/atoms';
 import { useAppServices } from '@/store/AppContext';
 import { useViewableUri } from '@/store/queries/useViewableUri';
 import { styles } from './styles';
@@ -11,6 +12,7 @@ import { getDetailScale } from './zoomGeometry';
 const MIN_DETAIL_SCALE = 1.2;
 /** The thumbnail would show through these. Under others it stays, and covers any later decode. */
 const TRANSPARENT_FORMATS = ['png', 'gif', 'webp', 'tiff'];
+const PLACEHOLDER_SIZE = 64;
 
 const LAYER_PROPS = {
   contentFit: 'contain',
@@ -114,6 +116,11 @@ function ProgressiveImageView({
   return (
     <>
       {(!isLoaded || !canBeTransparent) && <ThumbnailLayer file={file} isDimmed={Boolean(error)} />}
+      {error && !file.thumbnailName && (
+        <View style={[styles.layer, styles.frame]}>
+          <Icon name="image-broken-variant" size={PLACEHOLDER_SIZE} color="secondaryText" />
+        </View>
+      )}
       {uri && (
         <OriginalLayer
           testID={`original-${file.name}`}

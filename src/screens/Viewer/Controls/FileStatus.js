@@ -9,7 +9,6 @@ import { useFormatters } from '@/translations/useFormatters';
 import { MAX_OVERLAY_FONT_SCALE, useStyles } from './styles';
 
 const SPINNER_DELAY_MS = 600;
-const PLACEHOLDER_SIZE = 64;
 
 function DelayedSpinner() {
   const styles = useStyles();
@@ -52,36 +51,29 @@ function FileStatusView({ file }) {
   }
 
   return (
-    <>
-      <View aria-live="polite" style={styles.notice}>
-        <Icon name="alert" color="dangerText" />
-        <View style={styles.noticeText}>
-          <AppText variant="captionStrong" maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}>
-            {getMessage()}
+    <View aria-live="polite" style={styles.notice}>
+      <Icon name="alert" color="dangerText" />
+      <View style={styles.noticeText}>
+        <AppText variant="captionStrong" maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}>
+          {getMessage()}
+        </AppText>
+        {file.thumbnailName && (
+          <AppText
+            variant="caption"
+            color="secondaryText"
+            maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
+          >
+            {t('viewer:thumbnailOnly')}
           </AppText>
-          {file.thumbnailName && (
-            <AppText
-              variant="caption"
-              color="secondaryText"
-              maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
-            >
-              {t('viewer:thumbnailOnly')}
-            </AppText>
-          )}
-        </View>
-        <IconButton
-          icon="refresh"
-          label={t('common:retry')}
-          isDisabled={isRetrying}
-          onPress={retry}
-        />
+        )}
       </View>
-      {!file.thumbnailName && (
-        <View style={styles.placeholder}>
-          <Icon name="image-broken-variant" size={PLACEHOLDER_SIZE} color="secondaryText" />
-        </View>
-      )}
-    </>
+      <IconButton
+        icon="refresh"
+        label={t('common:retry')}
+        isDisabled={isRetrying}
+        onPress={retry}
+      />
+    </View>
   );
 }
 

@@ -49,31 +49,27 @@ function ViewerControlsView({ session, file, motion, hdr, onBack }) {
         <TopBar session={session} file={file} hdr={hdr} actions={actions} onBack={onBack} />
       </Animated.View>
       <View style={[styles.middle, sideInsets, !isShown && styles.hidden]}>
-        <Animated.View style={[styles.status, !isShown && styles.hidden, fadeStyle]}>
+        <Animated.View style={[styles.status, fadeStyle]}>
           {!session.isScrubbing && <FileStatus key={file.rowId} file={file} />}
         </Animated.View>
       </View>
-      <Animated.View
+      <View
         onLayout={({ nativeEvent }) => setLowerHeight(nativeEvent.layout.height)}
-        style={[styles.lowerControls, !isShown && styles.hidden, fadeStyle]}
+        style={[styles.lowerControls, !isShown && styles.hidden]}
       >
         {!isSlideshow && (
-          <View
-            style={[
-              styles.chipRow,
-              !isShown && styles.hidden,
-              { marginLeft: insets.left, marginRight: insets.right },
-            ]}
-          >
-            <LastTagChip file={file} />
-            <PairSwitch session={session} file={file} />
-          </View>
+          <Animated.View style={[styles.lowerControls, sideInsets, fadeStyle]}>
+            <View style={styles.chipRow}>
+              <LastTagChip file={file} />
+              <PairSwitch session={session} file={file} />
+            </View>
+          </Animated.View>
         )}
-        <View style={[sideInsets, { paddingBottom: insets.bottom }]}>
+        <Animated.View style={[sideInsets, { paddingBottom: insets.bottom }, fadeStyle]}>
           <View style={styles.barBackground} />
           <BottomBar session={session} file={file} actions={actions} screenSize={screenSize} />
-        </View>
-      </Animated.View>
+        </Animated.View>
+      </View>
     </View>
   );
 }

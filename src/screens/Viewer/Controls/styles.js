@@ -26,14 +26,7 @@ export const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.background,
   },
   middle: { flex: 1, pointerEvents: 'box-none' },
-  status: {
-    flex: 1,
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: MAX_PANEL_WIDTH,
-    pointerEvents: 'box-none',
-  },
-  placeholder: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  status: { alignSelf: 'center', width: '100%', maxWidth: MAX_PANEL_WIDTH },
   notice: {
     flexDirection: 'row',
     alignItems: 'center',
