@@ -15,8 +15,8 @@ import { useFormatRatingRange } from './useFormatRatingRange';
 
 /** The width of the header's buttons and margins. */
 const CONTROLS_WIDTH = 170;
-/** An upper estimate for the subtitle's font, in all languages. */
-const CHARACTER_WIDTH = 7;
+/** An estimate for the subtitle's font, between the widths of Latin and Cyrillic text. */
+const CHARACTER_WIDTH = 6.5;
 const MAX_SUBTITLE_FONT_SCALE = 1.4;
 
 function useTitle({ resultSet, location, routeScope }) {
