@@ -90,6 +90,9 @@ test('a large source', async ({ page, device, launchApp, capture }) => {
   await page.getByRole('textbox').fill('hol');
   await capture('browser-directory-search');
 
+  await page.getByRole('textbox').fill('zzz');
+  await capture('browser-directory-no-match');
+
   await getButton(page, 'Clear text').click();
   await page.getByRole('switch').click();
   await capture('browser-directory-only');

@@ -70,8 +70,11 @@ test('a shoot', async ({ page, device, launchApp, capture }) => {
   await chooseSort(page, 'Size');
   await capture('browser-starred-by-size');
 
-  await chooseSort(page, 'Color strip');
   await page.getByRole('radio', { name: 'All' }).click();
+  await chooseSort(page, /^Rating/);
+  await capture('browser-by-rating');
+
+  await chooseSort(page, 'Color strip');
   await expect(getTile(page, 'DSC_0110.jpg')).toBeAttached();
   await getButton(page, 'Sort').click();
   await capture('browser-sort-sheet-strip');

@@ -50,6 +50,9 @@ test('culling a shoot', async ({ page, device, launchApp, capture }) => {
   const readSidecar = (name) => fs.readFileSync(library.getHostPath(name), 'utf8');
   await launchApp();
   await openSource(page, 'Harbor');
+  await page.getByRole('radio', { name: /^Rejected/ }).click();
+  await capture('browser-empty-rating');
+  await page.getByRole('radio', { name: 'All' }).click();
   await selectFiles(page, ['DSC_01.jpg', 'DSC_02.jpg']);
 
   await chooseMoreAction(page, 'Rate');
