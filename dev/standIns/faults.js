@@ -18,6 +18,7 @@ const waitForever = () => new Promise(() => {});
 export function createFaults({ resolveHostPath }) {
   let faults = [];
   const callLogs = [];
+  const runningCalls = new Set();
   let currentProcess = { isKilled: false };
 
   /** Returns a promise that resolves when the fault has first been applied. */
@@ -46,6 +47,12 @@ export function createFaults({ resolveHostPath }) {
 
   function killProcess() {
     currentProcess.isKilled = true;
+  }
+
+  /** Resolves once the calls that the process had started have taken effect. */
+  function killAndWait() {
+    killProcess();
+    return Promise.allSettled(runningCalls);
   }
 
   function rewriteFile(uri, transformBytes) {
@@ -93,7 +100,9 @@ export function createFaults({ resolveHostPath }) {
     callLogs.forEach((callLog) => callLog.push(call));
     const fault = findFault(call);
     const outcome = fault ? applyFault(fault, runCall) : runCall();
+    runningCalls.add(outcome);
     await Promise.allSettled([outcome]);
+    runningCalls.delete(outcome);
     fault?.onApplied();
     return appProcess.isKilled || fault?.effect === 'hang' ? waitForever() : outcome;
   }
@@ -124,5 +133,5 @@ export function createFaults({ resolveHostPath }) {
     faults = [];
   }
 
-  return { injectFault, clearFaults, recordCalls, startProcess, killProcess };
+  return { injectFault, clearFaults, recordCalls, startProcess, killProcess: killAndWait };
 }

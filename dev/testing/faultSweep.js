@@ -178,7 +178,7 @@ export async function sweepFaults(libraries, startOperation, { isStep = isPortCa
       const fault = device.injectFault({ matches: isStep, skipCount, effect });
       const run = Promise.allSettled([startOperation(fileOperations)]);
       await (effect.startsWith('kill') ? Promise.race([fault, run]) : run);
-      device.killApp();
+      await device.killApp();
       const disk = readDisk(libraries);
       expectCompleteCopies(step, disk);
 

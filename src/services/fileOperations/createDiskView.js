@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { CodedError, throwIfCancelled } from '@/core/errors';
 import { toFileId } from '@/core/fileIdentity';
 import { getBaseName } from '@/core/paths';
@@ -26,17 +27,30 @@ function isHashCurrent(hashed, entry) {
   return entry.mtime !== null && hashed?.mtime === entry.mtime && isSameVersion(hashed, entry);
 }
 
+/** Returns the promise of `load(key)`, which overlapping callers share. A failure is not kept. */
+function loadOnce(promisesByKey, key, load) {
+  if (!promisesByKey.has(key)) {
+    const promise = load(key);
+    promisesByKey.set(key, promise);
+    promise.catch(() => promisesByKey.delete(key));
+  }
+  return promisesByKey.get(key);
+}
+
 /**
  * The fileSystem port addressed by location, with timeouts. It lists each directory once and
  * applies its own writes to the listings. A write returns the location that the provider chose.
  * `onWriteTimeout(sourceId, call)` receives a write that timed out and may still take effect.
+ * Views with one `listingCache` share what the provider listed. Calls on unrelated files can overlap.
  */
 export function createDiskView(
   { appStorage, fileSystem, scheduler, sources },
-  { onWriteTimeout } = {},
+  { listingCache, onWriteTimeout } = {},
 ) {
   const rootNodes = new Map();
+  const listingsByNode = new Map();
   const createdDirectoryKeys = new Set();
+  const directoryMutex = new Mutex();
 
   const callWithTimeout = (call, timeoutMs = CALL_TIMEOUT_MS) =>
     scheduler.withTimeout(call, timeoutMs);
@@ -61,17 +75,24 @@ export function createDiskView(
     }
   }
 
+  async function loadRootNode(sourceId) {
+    await requireSource(sourceId);
+    return { entry: { uri: sources.getSource(sourceId).uri, isDirectory: true } };
+  }
+
+  async function loadListing({ entry: { uri } }) {
+    const entries = listingCache
+      ? await loadOnce(listingCache.entriesByUri, uri, sources.listDirectory)
+      : await sources.listDirectory(uri);
+    return scheduler.run(createListing(entries));
+  }
+
   async function findNode(location) {
     const { sourceId, path } = location;
     if (path !== '') {
       return (await getListing(getParent(location))).nodesByName.get(getBaseName(path));
     }
-    if (!rootNodes.has(sourceId)) {
-      await requireSource(sourceId);
-      const { uri } = sources.getSource(sourceId);
-      rootNodes.set(sourceId, { entry: { uri, isDirectory: true } });
-    }
-    return rootNodes.get(sourceId);
+    return loadOnce(rootNodes, sourceId, loadRootNode);
   }
 
   async function requireNode(location) {
@@ -92,10 +113,7 @@ export function createDiskView(
     if (!node?.entry.isDirectory) {
       return scheduler.run(createListing([]));
     }
-    node.listing ??= await scheduler.run(
-      createListing(await sources.listDirectory(node.entry.uri)),
-    );
-    return node.listing;
+    return loadOnce(listingsByNode, node, loadListing);
   }
 
   async function findEquivalentNames(location) {
@@ -128,15 +146,20 @@ export function createDiskView(
     return node.entry;
   }
 
-  /** Reads a file again unless it still has the size and mtime at which this view hashed it. */
-  async function hashFile(location) {
-    const entry = await statEntry(location);
+  /** Reads a file again unless statEntry found the size and mtime at which this view hashed it. */
+  async function hashEntry(location) {
     const node = await requireNode(location);
+    const { entry } = node;
     if (!isHashCurrent(node.hashed, entry)) {
       const hash = await callWithTimeout(fileSystem.hashFile(entry.uri), getEntryTimeout(entry));
       node.hashed = { ...toSizeAndMtime(entry), hash };
     }
     return node.hashed.hash;
+  }
+
+  async function hashFile(location) {
+    await statEntry(location);
+    return hashEntry(location);
   }
 
   /**
@@ -260,6 +283,7 @@ export function createDiskView(
     getListing,
     listTree,
     statEntry,
+    hashEntry,
     hashFile,
     hasSameContent,
     openFile,
@@ -268,7 +292,7 @@ export function createDiskView(
     copyFile,
     writeText,
     hasText,
-    ensureDirectory,
+    ensureDirectory: (directory) => directoryMutex.runExclusive(() => ensureDirectory(directory)),
     trashEntry: (location) => removeEntry(location, fileSystem.trashEntry),
     deleteEntry: (location) => removeEntry(location, fileSystem.deleteEntry),
   };

@@ -73,6 +73,7 @@ export function createFileOperationService({
     sources,
   });
   const { requestPlanners, ...plannerParts } = createPlanners({
+    createListingCache: queue.createListingCache,
     database,
     files,
     openDisk,
@@ -138,6 +139,7 @@ export function createFileOperationService({
 
   return {
     start,
+    createListingCache: queue.createListingCache,
     ...requestPlanners,
     buildTransferPreview: (plan) => buildTransferPreview(scheduler, plan),
     ...createDestinationBrowser({

@@ -50,7 +50,7 @@ export function createOperationCommands({
   }
 
   function runOperation(plan, options) {
-    return enqueueOperation(() => storePlan(plan), options);
+    return enqueueOperation(() => storePlan(plan), { ...options, listingCache: plan.listingCache });
   }
 
   async function requireOperation(operationId, isAllowed = ({ isUndone }) => !isUndone) {

@@ -22,6 +22,10 @@ export function createOperationQueue({
   const stalledWrites = createStalledWrites({ onSettled: startRecovery });
   const recoveredOperations = [];
   let activity = null;
+  let endedRunCount = 0;
+
+  /** Returns a cache for the plans of one delete and its run. Any other run makes it obsolete. */
+  const createListingCache = () => ({ entriesByUri: new Map(), endedRunCount });
 
   function publishActivity(nextActivity) {
     activity = nextActivity;
@@ -100,7 +104,11 @@ export function createOperationQueue({
   }
 
   /** `cancelRecovery` is set for an operation that no screen has started. */
-  async function executeOperation(operation, { signal, onProgress, checksMarks, cancelRecovery }) {
+  async function executeOperation(operation, options) {
+    const { signal, onProgress, checksMarks, cancelRecovery } = options;
+    const isCacheCurrent = options.listingCache?.endedRunCount === endedRunCount;
+    const listingCache = isCacheCurrent ? options.listingCache : undefined;
+
     function publishProgress(progress) {
       publishActivity({ operation, progress, cancelRecovery });
       onProgress?.(progress?.fraction ?? null);
@@ -108,14 +116,15 @@ export function createOperationQueue({
     publishProgress(null);
     setKeepAwake(true);
     try {
-      const options = { signal, checksMarks, onProgress: publishProgress };
+      const runOptions = { signal, checksMarks, listingCache, onProgress: publishProgress };
       const finishedOperation = await sources.runExclusive(
         operation.sourceIds,
-        (reportDiskChanges) => runLockedOperation(operation, { ...options, reportDiskChanges }),
+        (reportDiskChanges) => runLockedOperation(operation, { ...runOptions, reportDiskChanges }),
       );
       events.emit(EVENTS.operationFinished, finishedOperation);
       return finishedOperation;
     } finally {
+      endedRunCount += 1;
       publishActivity(null);
       await setKeepAwake(false);
     }
@@ -181,6 +190,7 @@ export function createOperationQueue({
 
   return {
     start,
+    createListingCache,
     enqueue,
     startRecovery,
     getUnsettledOperations,

@@ -7,6 +7,7 @@ import {
   toDuplicate,
   waitUntilSettled,
 } from '@dev/testing/fileOperations';
+import { matchMethod } from '@dev/testing/indexInspection';
 import { listFiles } from '@dev/testing/temporaryDirectory';
 
 async function launchWithLibrary(files, volumeOptions) {
@@ -98,6 +99,36 @@ test('notices an edit by its hash where the provider has no mtime', async () => 
   expect(operation.error).toBe('FILE_CHANGED');
 });
 
+test('lists the directory of a file once for its plan and its run', async () => {
+  const { device, planDelete, runPlan } = await launchWithLibrary(['a.jpg', 'b.jpg']);
+  const calls = device.recordCalls();
+
+  await runPlan(planDelete(['a.jpg']));
+
+  expect(calls.filter(matchMethod('listDirectory'))).toHaveLength(1);
+});
+
+test('does not delete a file that changed after the plan', async () => {
+  const { library, planDelete, runPlan } = await launchWithLibrary(['a.jpg', 'a.xmp']);
+  const plan = await planDelete(['a.jpg']);
+  fs.appendFileSync(library.getHostPath('a.xmp'), 'edit');
+
+  const operation = await runPlan(plan);
+
+  expect(operation.error).toBe('FILE_CHANGED');
+  expect(library.listFiles()).toEqual(['a.xmp']);
+});
+
+test('finds the trash that another operation made after the plan', async () => {
+  const { services, planDelete, runPlan } = await launchWithLibrary(['a.jpg', 'b.jpg']);
+  const plans = [await planDelete(['a.jpg']), await planDelete(['b.jpg'])];
+  await runPlan(services.trash.planTrashing(plans[0]));
+
+  const operation = await runPlan(services.trash.planTrashing(plans[1]));
+
+  expect(operation.state).toBe('done');
+});
+
 describe('duplicates', () => {
   async function launchWithDuplicates() {
     const image = await buildImage();
@@ -149,6 +180,17 @@ describe('duplicates', () => {
       expect(library.listFiles()).toEqual(expect.arrayContaining(['c.jpg', path]));
     },
   );
+
+  test('keeps a marked file beside which a sidecar was written after the plan', async () => {
+    const { operations, library, duplicates, runPlan } = await launchWithDuplicates();
+    const listingCache = operations.createListingCache();
+    const plan = await operations.planDuplicateDelete(duplicates, { listingCache });
+    fs.writeFileSync(library.getHostPath('c.xmp'), 'new');
+
+    const operation = await runPlan(plan);
+
+    expect(operation.error).toBe('SIDECAR_CHANGED');
+  });
 
   test('stores the hash that verification found', async () => {
     const { services, library, deleteMarked } = await launchWithDuplicates();

@@ -1,7 +1,8 @@
 import { CodedError } from '@/core/errors';
 import { toFileId } from '@/core/fileIdentity';
-import { getParentPath, isPathWithin, joinPath, rebasePath } from '@/core/paths';
+import { getBaseName, getParentPath, isPathWithin, joinPath, rebasePath } from '@/core/paths';
 import { foldText } from '@/core/text';
+import { getCompanionKey } from '@/formats/companions';
 
 // A location is { sourceId, path }.
 
@@ -28,6 +29,11 @@ export function rebaseLocation(location, from, to) {
 
 /** Locations with equal folded ids are one entry on a case-insensitive volume. */
 export const toFoldedId = (location) => foldText(toFileId(location));
+
+/** Files with equal keys are in one directory and share their stem. */
+export function toStemKey(location) {
+  return `${toFileId(getParent(location))}/${getCompanionKey(getBaseName(location.path))}`;
+}
 
 export function assertNotRoot({ sourceId, path }) {
   if (path === '') {

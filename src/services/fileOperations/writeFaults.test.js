@@ -54,6 +54,23 @@ async function arrangeTrashing({ services, operations, photo }) {
   return runPlan(await services.trash.planTrashing(await operations.planDelete([photo.rowId])));
 }
 
+/** Trip/a.jpg and a copy of Other/a.jpg are duplicates of different files, so they overlap. */
+async function arrangeOverlap({ services, operations, phone }) {
+  fs.cpSync(phone.getHostPath('Other/a.jpg'), phone.getHostPath('Trip/b.jpg'));
+  fs.utimesSync(phone.getHostPath('Trip/b.jpg'), 2e8, 2e8);
+  await services.indexing.scanSource(phone.id);
+  const { duplicates, trash } = services;
+  await duplicates.findDuplicates({ sourceIds: [phone.id], level: 'exact' });
+  for (const { groupId, members } of await duplicates.getGroups(await duplicates.getGroupIds())) {
+    const markedFile = members.find(({ path }) => path.startsWith('Trip/'));
+    await duplicates.keepFile(groupId, members.find((member) => member !== markedFile).rowId);
+    await duplicates.setMarked(groupId, markedFile.rowId, true);
+  }
+  const plan = await operations.planDuplicateDelete((await duplicates.planDeletion()).duplicates);
+  expect(plan.items.filter((item) => item.kept)).toHaveLength(2);
+  return runPlan(await trash.planTrashing(plan));
+}
+
 async function arrangeRestore(libraries) {
   const { trash } = libraries.services;
   const trashPhoto = await arrangeTrashing(libraries);
@@ -67,6 +84,7 @@ test.each([
   ['a renumbering', arrangeRenumbering],
   ['a filing by date', arrangeFiling],
   ['a move to the trash', arrangeTrashing],
+  ['two overlapping moves of duplicates to the trash', arrangeOverlap],
   ['a restore', arrangeRestore],
 ])(
   'loses nothing when any write of %s fails or is killed',

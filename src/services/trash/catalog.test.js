@@ -46,12 +46,12 @@ test('keeps the list and the thumbnails while the drive is away', async () => {
 
 test('lists what was trashed before the drive was unplugged midway', async () => {
   const { addLibrary, device, getListedPaths, trashFiles } = await launchTrash();
-  const library = await addLibrary(['a.jpg', 'b.jpg']);
+  const library = await addLibrary(['a.jpg', 'a.nef']);
   let releaseMove;
   const result = new Promise((resolve) => (releaseMove = resolve));
   const matches = matchMethod('moveEntry');
   const secondMove = device.injectFault({ matches, skipCount: 1, effect: 'delay', result });
-  const trashing = trashFiles(library, 'a.jpg', 'b.jpg');
+  const trashing = trashFiles(library, 'a.jpg', 'a.nef');
   await secondMove;
 
   library.volume.isConnected = false;

@@ -56,8 +56,8 @@ export function createDeletionInspector({ createDisk, repository, scheduler, sou
    * isSidecar, hasKeptFile, hasSystemTrash, copyState }`. `copyState` is present, unverified or
    * none. It is none for a file whose hash is unknown.
    */
-  return async function inspectDeletion(plan, { signal } = {}) {
-    const disk = createDisk();
+  return async function inspectDeletion(plan, { listingCache, signal } = {}) {
+    const disk = createDisk({ listingCache });
     const findCopyStates = createCopyFinder({ disk, repository, scheduler, sources });
     const deletedFiles = plan.directory
       ? await listDirectoryFiles(disk, plan.items[0], signal)

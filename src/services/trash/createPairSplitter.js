@@ -35,8 +35,8 @@ export function createPairSplitter({ createDisk, files, scheduler, userData }) {
   }
 
   /** Resolves with the row ids of the `pairFiles` that are undamaged and on the disk as indexed. */
-  async function findIntactRowIds(pairFiles, signal) {
-    const disk = createDisk();
+  async function findIntactRowIds(pairFiles, { listingCache, signal }) {
+    const disk = createDisk({ listingCache });
     const unreadableSourceIds = new Set();
     const intactRowIds = new Set();
     await forEachBatch(pairFiles, { batchSize: BATCH_SIZE, scheduler, signal }, async (batch) => {
@@ -59,10 +59,10 @@ export function createPairSplitter({ createDisk, files, scheduler, userData }) {
    * Resolves with `{ name, rowIds }` for each part of the pairs that are whole in `rowIds`. A file
    * whose counterpart is damaged, changed or gone is in no part, because it may be the only picture.
    */
-  async function findPairParts(rowIds, { signal } = {}) {
+  async function findPairParts(rowIds, { listingCache, signal } = {}) {
     const pairFiles = [];
     await forEachFile(rowIds, signal, (file) => file.pairKind !== null && pairFiles.push(file));
-    const intactRowIds = await findIntactRowIds(pairFiles, signal);
+    const intactRowIds = await findIntactRowIds(pairFiles, { listingCache, signal });
     const hasCounterpart = (file) =>
       file.pairedFiles.some((other) => isCounterpart(file, other) && intactRowIds.has(other.rowId));
     const parts = PART_NAMES.map((name) => ({ name, rowIds: [] }));

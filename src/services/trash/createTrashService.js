@@ -42,7 +42,7 @@ export function createTrashService({
 }) {
   const repository = createTrashRepository(database);
   const { thumbnailStore } = trashCatalog;
-  const createDisk = () => createDiskView({ fileSystem, scheduler, sources });
+  const createDisk = (options) => createDiskView({ fileSystem, scheduler, sources }, options);
   const reader = createTrashReader({
     createDisk,
     fileOperations,

@@ -54,6 +54,24 @@ test('deletes only the RAW of a pair when that is chosen', async () => {
   expect(library.listFiles()).toEqual(['a.jpg', 'a.xmp', 'b.nef']);
 });
 
+test('lists the directory once to delete a pair', async () => {
+  const { device, addLibrary } = await launchWithLibraries();
+  await addLibrary(['a.jpg', 'a.nef', 'b.jpg']);
+  await renderApp(device);
+  await pressControl('button', /^Photos, /);
+  await screen.findByRole('button', { name: 'a.jpg' });
+  const calls = device.recordCalls();
+  await startDelete('a.jpg');
+
+  await pressControl('button', 'Move to trash');
+  await screen.findByText('Moved 2 files to the trash.');
+
+  const listedPaths = calls
+    .filter((call) => call.methodName === 'listDirectory')
+    .map((call) => device.resolveHostPath(call.parameters[0]));
+  expect(listedPaths.filter((hostPath) => hostPath.endsWith('Photos'))).toHaveLength(1);
+});
+
 test('offers no permanent delete where the system has a trash', async () => {
   await openLibrary(['a.jpg'], { hasTrash: true });
 

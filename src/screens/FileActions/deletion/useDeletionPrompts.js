@@ -12,7 +12,10 @@ export function useDeletionPrompts() {
   const { showOverlay } = useOverlays();
   const runWithProgress = useProgressDialog();
 
-  const prepare = (task) => runWithProgress(t('operations:progress.preparing'), task);
+  const prepare = (task) =>
+    runWithProgress(t('operations:progress.preparing'), (options) =>
+      task({ ...options, listingCache: fileOperations.createListingCache() }),
+    );
 
   async function inspectPlan(plan, options) {
     return { plan, deletedFiles: await trash.inspectDeletion(plan, options) };
@@ -26,14 +29,15 @@ export function useDeletionPrompts() {
       : choice?.plan;
   }
 
-  async function planSelections(rowIds, { signal }) {
+  async function planSelections(rowIds, options) {
     const planSelection = async (selectedRowIds, includesCompanions) =>
-      inspectPlan(await fileOperations.planDelete(selectedRowIds, { signal, includesCompanions }), {
-        signal,
-      });
+      inspectPlan(
+        await fileOperations.planDelete(selectedRowIds, { ...options, includesCompanions }),
+        options,
+      );
     const selectionWithCompanions = await planSelection(rowIds, true);
     const selectionsByPart = {};
-    for (const part of await trash.findPairParts(rowIds, { signal })) {
+    for (const part of await trash.findPairParts(rowIds, options)) {
       selectionsByPart[part.name] = await planSelection(part.rowIds, false);
     }
     return selectionWithCompanions.plan.items.some((item) => item.role === 'companion')

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { createItemDependencies } from './createItemDependencies';
 
 export const COMMIT_ITEM_COUNT = 50;
@@ -9,6 +10,7 @@ const needsCommit = ({ state, isOptional }) =>
 
 /** Collects the items that have run, and commits and saves them in batches. */
 export function createCommitBuffer({ commitItems, disk, journal }) {
+  const mutex = new Mutex();
   let items = [];
   let dependencies = createItemDependencies();
   let commitTime = Date.now();
@@ -40,5 +42,10 @@ export function createCommitBuffer({ commitItems, disk, journal }) {
     }
   }
 
-  return { addItem, commitPredecessors, commit };
+  // Groups can overlap, and a commit must not lose an item that arrives while it runs.
+  return {
+    addItem: (item) => mutex.runExclusive(() => addItem(item)),
+    commitPredecessors: (item) => mutex.runExclusive(() => commitPredecessors(item)),
+    commit: () => mutex.runExclusive(commit),
+  };
 }

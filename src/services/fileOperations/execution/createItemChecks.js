@@ -12,6 +12,10 @@ function getKeptErrorCode({ isCopy, isOriginal }) {
   return isOriginal ? 'ORIGINAL_CHANGED' : 'COPY_MISMATCH';
 }
 
+/** A provider with stable document ids still opens a renamed file, but reports the new name. */
+const hasName = (entry, { path }) =>
+  entry.name.normalize('NFC') === getBaseName(path).normalize('NFC');
+
 /** Resolves with false when `check` rejects with NOT_FOUND. */
 async function failWhenMissing(check) {
   try {
@@ -30,13 +34,14 @@ async function failWhenMissing(check) {
  */
 export function createItemChecks({ disk, sidecarChecks, onHashMismatch }) {
   async function matchesExpected(location, expected) {
-    if (!isSameVersion(await disk.statEntry(location), expected)) {
+    const entry = await disk.statEntry(location);
+    if (!hasName(entry, location) || !isSameVersion(entry, expected)) {
       return false;
     }
     if (!expected.hash) {
       return true;
     }
-    const hash = await disk.hashFile(location);
+    const hash = await disk.hashEntry(location);
     if (hash !== expected.hash) {
       await onHashMismatch(location, hash);
     }
@@ -108,14 +113,10 @@ export function createItemChecks({ disk, sidecarChecks, onHashMismatch }) {
     return item.action === 'copy' && isCopyPresent(item);
   }
 
-  /**
-   * Returns whether the kept file opens under its name. A provider with stable document ids still
-   * opens a renamed file, but reports the new name.
-   */
+  /** Returns whether the kept file opens under its name. */
   async function canOpenKeptFile({ kept }) {
     const entry = await failWhenMissing(disk.openFile(kept.location));
-    const expectedName = getBaseName(kept.location.path).normalize('NFC');
-    return entry !== false && entry.name.normalize('NFC') === expectedName;
+    return entry !== false && hasName(entry, kept.location);
   }
 
   return { checkItem, isRedundant, isCopyPresent, canOpenKeptFile };

@@ -52,8 +52,8 @@ export function createItemRunner({
     }
   }
 
-  function performQueuedItems(journal, stalledWrites, options) {
-    const disk = openDisk({ onWriteTimeout: stalledWrites.addWrite });
+  function performQueuedItems(journal, stalledWrites, { listingCache, ...options }) {
+    const disk = openDisk({ listingCache, onWriteTimeout: stalledWrites.addWrite });
     const sidecarChecks = createSidecarChecks({ disk, files, scheduler });
     const checks = createItemChecks({ disk, sidecarChecks, onHashMismatch: storeVerifiedHash });
     const dependencies = {
@@ -75,12 +75,12 @@ export function createItemRunner({
   }
 
   /** `checksMarks` is for a run that can start some time after its duplicates were marked. */
-  return async function runItems(journal, { stalledWrites, checksMarks, signal, onProgress }) {
+  return async function runItems(journal, { stalledWrites, checksMarks, ...options }) {
     await settleStartedItems(journal, stalledWrites);
     if (checksMarks) {
       await failRevokedItems(journal);
     }
-    await performQueuedItems(journal, stalledWrites, { signal, onProgress });
+    await performQueuedItems(journal, stalledWrites, options);
     await settleStartedItems(journal, stalledWrites);
     await cancelQueuedItems(journal);
   };

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { getBaseName } from '@/core/paths';
 import { foldText } from '@/core/text';
 import { isSidecarName } from '@/formats/companions';
@@ -13,6 +14,7 @@ import { getStagedCopyName, getStagedOriginalName } from './stagingNames';
  */
 export function createItemSteps({ checks, disk, operationId, sources }) {
   const immovableSourceIds = new Set();
+  const copyMutex = new Mutex();
 
   const stageOriginal = (item) =>
     disk.renameEntry(item.from, getStagedOriginalName(operationId, item));
@@ -58,7 +60,7 @@ export function createItemSteps({ checks, disk, operationId, sources }) {
     return disk.renameEntry(staged, getBaseName(item.to.path));
   }
 
-  async function moveByCopying(item) {
+  async function copyAndDelete(item) {
     const target = await copyVerified(item);
     // This reads neither file again unless it has changed since it was hashed.
     if (!(await disk.hasSameContent(target, item.from))) {
@@ -67,6 +69,9 @@ export function createItemSteps({ checks, disk, operationId, sources }) {
     await disk.deleteEntry(item.from);
     return target;
   }
+
+  /** One file at a time, so that the trash needs free space only for the largest file. */
+  const moveByCopying = (item) => copyMutex.runExclusive(() => copyAndDelete(item));
 
   /** A case-insensitive volume sees a change of letter case alone as a collision. */
   async function renameInPlace(item) {

@@ -33,12 +33,16 @@ export function createSidecarChecks({ disk, files, scheduler }) {
   async function findListedFiles(location) {
     const directory = getParent(location);
     const directoryId = toFileId(directory);
+    const listing = await disk.getListing(directory);
     if (!listedFilesByDirectoryId.has(directoryId)) {
-      const computation = indexListedFiles(directory, await disk.getListing(directory));
-      listedFilesByDirectoryId.set(directoryId, await scheduler.run(computation));
+      listedFilesByDirectoryId.set(
+        directoryId,
+        scheduler.run(indexListedFiles(directory, listing)),
+      );
     }
+    const filesByKey = await listedFilesByDirectoryId.get(directoryId);
     const name = getBaseName(location.path);
-    const relatedFiles = listedFilesByDirectoryId.get(directoryId).get(getCompanionKey(name)) ?? [];
+    const relatedFiles = filesByKey.get(getCompanionKey(name)) ?? [];
     return { file: relatedFiles.find((file) => file.name === name) ?? { name }, relatedFiles };
   }
 

@@ -11,6 +11,7 @@ import {
 } from '../items';
 import { createItemDependencies } from './createItemDependencies';
 import { completeItem } from './createItemSettler';
+import { runOverlappingGroups } from './runOverlappingGroups';
 
 /** Returns a function to call as each of `queuedItems` begins. */
 function createProgressReporter(items, queuedItems, onProgress) {
@@ -70,8 +71,11 @@ export async function runQueuedItems(
   /** Returns the failure of the first item of a group that cannot run, or undefined. */
   async function checkGroup(group) {
     for (const item of group) {
+      if (signal?.aborted) {
+        break;
+      }
       const failure = findInheritedFailure(item) ?? (await tryStep(item, checks.checkItem)).failure;
-      if (failure || signal?.aborted) {
+      if (failure) {
         return failure;
       }
     }
@@ -80,6 +84,7 @@ export async function runQueuedItems(
 
   /** Companions and their sidecars are not separated, by a failure or by Cancel. */
   async function runGroup(group) {
+    await scheduler.waitUntilResumed();
     const groupFailure = group.length > 1 ? await checkGroup(group) : undefined;
     let companionFailure;
     for (const [index, queuedItem] of group.entries()) {
@@ -103,13 +108,7 @@ export async function runQueuedItems(
   }
 
   async function runGroups(items) {
-    for (const group of await scheduler.run(splitIntoGroups(items))) {
-      await scheduler.waitUntilResumed();
-      if (signal?.aborted) {
-        return;
-      }
-      await runGroup(group);
-    }
+    await runOverlappingGroups(await scheduler.run(splitIntoGroups(items)), runGroup, signal);
   }
 
   await forEachInSlices(scheduler, journal.getItems(), (item) => {

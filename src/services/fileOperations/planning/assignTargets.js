@@ -4,9 +4,9 @@ import { getBaseName } from '@/core/paths';
 import { forEachInSlices } from '@/core/slices';
 import { getCopySuffix } from '../fileNames';
 import { buildCopyRemoval } from '../items';
-import { getChild, getSibling, isSameLocation, toFoldedId } from '../locations';
+import { getChild, getSibling, isSameLocation, toFoldedId, toStemKey } from '../locations';
 import { createContentFinder } from './createContentFinder';
-import { createNeighborCheck, toStemKey } from './createNeighborCheck';
+import { createNeighborCheck } from './createNeighborCheck';
 import { getNewNames } from './groupNames';
 import { orderMoves } from './orderMoves';
 

@@ -32,8 +32,12 @@ function* groupDuplicateItems(items) {
   return groupedItems;
 }
 
-/** Plans deletions. An item is permanent where its source has no system trash. */
+/**
+ * Plans deletions. An item is permanent where its source has no system trash. Plans that get one
+ * `listingCache` list each directory once.
+ */
 export function createDeletePlanner({
+  createListingCache,
   fileLoader,
   groupFiles,
   listingRepository,
@@ -44,10 +48,10 @@ export function createDeletePlanner({
   const lacksTrash = ({ sourceId }) => sources.getSource(sourceId).trashSupport === 'unsupported';
 
   /** The files of an unreachable source become items that fail, unless no source is reachable. */
-  async function groupReachableFiles(selectedFiles, options) {
+  async function groupReachableFiles(selectedFiles, { listingCache, ...options }) {
     const filesBySourceId = await indexInSlices(scheduler, selectedFiles, (file) => file.sourceId);
     const sourceIds = [...filesBySourceId.keys()];
-    const disk = openDisk();
+    const disk = openDisk({ listingCache });
     const outcomes = await Promise.allSettled(sourceIds.map(disk.requireSource));
     const reachableIds = sourceIds.filter((_, index) => outcomes[index].status === 'fulfilled');
     if (reachableIds.length === 0) {
@@ -89,19 +93,24 @@ export function createDeletePlanner({
     return { kind: 'delete', destination: null, items };
   }
 
-  async function planDelete(rowIds, { includesCompanions = false, signal } = {}) {
-    return planFileDelete(await fileLoader.requireFiles(rowIds), { includesCompanions, signal });
+  /** The run only finds these files in a listing and then checks each, so it reuses the cache. */
+  async function planDelete(rowIds, options = {}) {
+    const { includesCompanions = false, listingCache = createListingCache(), signal } = options;
+    const selectedFiles = await fileLoader.requireFiles(rowIds);
+    const plan = await planFileDelete(selectedFiles, { includesCompanions, listingCache, signal });
+    return { ...plan, listingCache };
   }
 
-  async function planDuplicateDelete(duplicates, { signal } = {}) {
+  /** The run lists the directories again, to find a sidecar that has arrived since this plan. */
+  async function planDuplicateDelete(duplicates, { listingCache, signal } = {}) {
     const markedFiles = await fileLoader.loadDuplicates(duplicates, { includesSidecars: true });
-    return planFileDelete(markedFiles, { signal });
+    return planFileDelete(markedFiles, { listingCache, signal });
   }
 
   /** The plan also has the `rowIds` that the app shows and the `contents` of the whole tree. */
-  async function planDirectoryDelete(from, { signal } = {}) {
+  async function planDirectoryDelete(from, { listingCache, signal } = {}) {
     assertNotRoot(from);
-    const contents = sumTree(await openDisk().listTree(from, signal));
+    const contents = sumTree(await openDisk({ listingCache }).listTree(from, signal));
     const isPermanent = lacksTrash(from);
     return {
       kind: 'delete',

@@ -1,13 +1,8 @@
 import { toFileId } from '@/core/fileIdentity';
 import { getBaseName } from '@/core/paths';
-import { areCompanions, getCompanionKey, isPair, isSidecarOf } from '@/formats/companions';
-import { getParent, getSibling, toFoldedId } from '../locations';
+import { areCompanions, isPair, isSidecarOf } from '@/formats/companions';
+import { getParent, getSibling, toFoldedId, toStemKey } from '../locations';
 import { indexNeighbors } from './indexRelations';
-
-/** Files with equal keys are in one directory and share their stem. */
-export function toStemKey(location) {
-  return `${toFileId(getParent(location))}/${getCompanionKey(getBaseName(location.path))}`;
-}
 
 const isRelated = (name, otherName) =>
   areCompanions(name, otherName) || isSidecarOf(name, otherName) || isSidecarOf(otherName, name);

@@ -8,7 +8,14 @@ import { createFilePlanner } from './createFilePlanner';
 import { createTreePlanner } from './createTreePlanner';
 
 /** Returns the `requestPlanners` that screens call, and the parts that Retry and Undo reuse. */
-export function createPlanners({ database, files, openDisk, scheduler, sources }) {
+export function createPlanners({
+  createListingCache,
+  database,
+  files,
+  openDisk,
+  scheduler,
+  sources,
+}) {
   const listingRepository = createListingRepository(database);
   const relocationRepository = createRelocationRepository(database);
   const fileLoader = createFileLoader({ files, relocationRepository, scheduler, sources });
@@ -28,6 +35,7 @@ export function createPlanners({ database, files, openDisk, scheduler, sources }
     sources,
   });
   const deletePlanner = createDeletePlanner({
+    createListingCache,
     fileLoader,
     groupFiles,
     listingRepository,

@@ -1,8 +1,7 @@
 import uuid from 'react-native-uuid';
 import { getBaseName } from '@/core/paths';
 import { splitIntoGroups } from '../items';
-import { getSibling } from '../locations';
-import { toStemKey } from './createNeighborCheck';
+import { getSibling, toStemKey } from '../locations';
 
 const isMove = (item) => item.action === 'move';
 
