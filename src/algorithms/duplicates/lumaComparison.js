@@ -7,36 +7,26 @@ const BLUR_WIDTH = 2 * BLUR_RADIUS + 1;
 /** The root mean square, in luma levels, below which detail is only rounding and JPEG noise. */
 const MIN_DETAIL_AMPLITUDE = 1;
 
-/** Box-blurs each row of `values`, repeating its end cells. Returns the result transposed. */
-function blurRows(values) {
-  const blurred = new Float64Array(CELL_COUNT);
-  for (let y = 0; y < LUMA_SIZE; y += 1) {
-    const first = y * LUMA_SIZE;
-    const last = first + LUMA_SIZE - 1;
-    let sum = (BLUR_RADIUS + 1) * values[first] + values[first + 1] + values[first + 2];
-    for (let x = 0; x < LUMA_SIZE; x += 1) {
-      blurred[x * LUMA_SIZE + y] = sum / BLUR_WIDTH;
-      const entering = first + x + BLUR_RADIUS + 1;
-      const leaving = first + x - BLUR_RADIUS;
-      sum += values[entering > last ? last : entering] - values[leaving < first ? first : leaving];
-    }
-  }
-  return blurred;
-}
+// Hermes interprets, so these loops run over each cell only four times and allocate little.
+const rowSums = new Int32Array(CELL_COUNT);
+const boxSums = new Int32Array(CELL_COUNT);
 
-/** Subtracts from each row of `values` its mean. Returns the result transposed. */
-function centerRows(values) {
-  const centered = new Float64Array(CELL_COUNT);
-  for (let y = 0; y < LUMA_SIZE; y += 1) {
-    let sum = 0;
-    for (let x = 0; x < LUMA_SIZE; x += 1) {
-      sum += values[y * LUMA_SIZE + x];
-    }
-    for (let x = 0; x < LUMA_SIZE; x += 1) {
-      centered[x * LUMA_SIZE + y] = values[y * LUMA_SIZE + x] - sum / LUMA_SIZE;
+/** Writes the sums of BLUR_WIDTH cells along each row, which repeats its end cells, transposed. */
+function sumAlongRows(values, sums) {
+  const size = LUMA_SIZE;
+  for (let y = 0; y < size; y += 1) {
+    const first = y * size;
+    const last = first + size - 1;
+    let sum = (BLUR_RADIUS + 1) * values[first] + values[first + 1] + values[first + 2];
+    let entering = first + BLUR_RADIUS + 1;
+    let leaving = first - BLUR_RADIUS;
+    for (let index = y; entering <= last + BLUR_RADIUS + 1; index += size) {
+      sums[index] = sum;
+      sum += values[entering > last ? last : entering] - values[leaving < first ? first : leaving];
+      entering += 1;
+      leaving += 1;
     }
   }
-  return centered;
 }
 
 /**
@@ -44,13 +34,37 @@ function centerRows(values) {
  * column means are removed too, because a horizon alone makes unrelated pictures correlate.
  */
 export function extractDetail(luma) {
-  const highPass = blurRows(blurRows(luma));
-  for (let index = 0; index < CELL_COUNT; index += 1) {
-    highPass[index] = luma[index] - highPass[index];
+  const size = LUMA_SIZE;
+  const boxArea = BLUR_WIDTH ** 2;
+  sumAlongRows(luma, rowSums);
+  sumAlongRows(rowSums, boxSums);
+
+  const values = new Float64Array(CELL_COUNT);
+  const rowMeans = new Array(size);
+  const columnSums = new Array(size).fill(0);
+  for (let y = 0, index = 0; y < size; y += 1) {
+    let rowSum = 0;
+    for (let x = 0; x < size; x += 1, index += 1) {
+      const value = luma[index] - boxSums[index] / boxArea;
+      values[index] = value;
+      rowSum += value;
+      columnSums[x] += value;
+    }
+    rowMeans[y] = rowSum / size;
   }
-  const values = centerRows(centerRows(highPass));
-  const length = Math.sqrt(computeDotProduct(values, values));
-  return length < MIN_DETAIL_AMPLITUDE * LUMA_SIZE ? null : { values, length };
+
+  const mean = rowMeans.reduce((sum, rowMean) => sum + rowMean) / size;
+  let squareSum = 0;
+  for (let y = 0, index = 0; y < size; y += 1) {
+    const rowOffset = rowMeans[y] - mean;
+    for (let x = 0; x < size; x += 1, index += 1) {
+      const value = values[index] - rowOffset - columnSums[x] / size;
+      values[index] = value;
+      squareSum += value * value;
+    }
+  }
+  const length = Math.sqrt(squareSum);
+  return length < MIN_DETAIL_AMPLITUDE * size ? null : { values, length };
 }
 
 function computeDotProduct(leftValues, rightValues) {
