@@ -21,12 +21,10 @@ export function flipHashBits(picture, start, end) {
 }
 
 function buildStatements(sourceId, files, firstRowId) {
-  const rows = files.map(({ name, directoryPath = '', contentId, width = 400, picture }, index) => {
+  const rows = files.map(({ name, directoryPath = '', contentId, width = 400 }, index) => {
     const hash = contentId.toString(16).padStart(64, '0');
-    // Outdated metadata keeps the assessment from decoding a picture that is not on disk.
-    const metadataVersion = picture ? 0 : METADATA_VERSION;
     const path = joinPath(directoryPath, name);
-    return [firstRowId + index, name, hash, width, directoryPath, path, metadataVersion];
+    return [firstRowId + index, name, hash, width, directoryPath, path];
   });
   const featureStatements = files.flatMap(({ picture }, index) =>
     picture
@@ -48,16 +46,16 @@ function buildStatements(sourceId, files, firstRowId) {
     [
       `WITH listed AS (
          SELECT value ->> 0 AS row_id, value ->> 1 AS name, unhex(value ->> 2) AS hash,
-           value ->> 3 AS width, value ->> 4 AS directory_path, value ->> 5 AS path,
-           value ->> 6 AS metadata_version FROM json_each(?)
+           value ->> 3 AS width, value ->> 4 AS directory_path, value ->> 5 AS path
+         FROM json_each(?)
        )
        INSERT INTO files (row_id, source_id, path, directory_path, name, ext, relative_uri,
          folded_name, folded_directory_path, name_sort_key, media_type, format, size_bytes, mtime,
          display_date, index_state, width, height, header_hash, hash, metadata_version)
        SELECT row_id, ?, path, directory_path, name, 'jpg', path, name, directory_path, name,
-         'image', 'jpeg', width * 1000, 0, '', 'hashed', width, width, hash, hash, metadata_version
+         'image', 'jpeg', width * 1000, 0, '', 'hashed', width, width, hash, hash, ?
        FROM listed`,
-      [JSON.stringify(rows), sourceId],
+      [JSON.stringify(rows), sourceId, METADATA_VERSION],
     ],
     ...featureStatements,
   ];
