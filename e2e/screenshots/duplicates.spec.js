@@ -12,6 +12,11 @@ const clickButton = (page, name) => page.getByRole('button', { name }).first().c
 const waitForHeading = (page, name) => page.getByRole('heading', { name }).first().waitFor();
 const openTab = (page, name) => page.getByRole('radio', { name }).click();
 
+async function waitForComparisons(page) {
+  await waitForHeading(page, /^\d+ groups$/);
+  await page.getByRole('button', { name: 'Stop' }).waitFor({ state: 'detached', timeout: 120_000 });
+}
+
 function listPhotos(name) {
   const directory = path.join(SAMPLE_PHOTOS_DIRECTORY, name);
   const names = fs.readdirSync(directory).filter((fileName) => fileName.endsWith('.jpg'));
@@ -94,6 +99,7 @@ test('review, compare and delete', async ({ page, device, launchApp, capture }) 
   await arrangeLibrary(device);
   await launchApp();
   await findDuplicates(page, { level: 'Near', sourceNames: ['Studio SSD'] });
+  await waitForComparisons(page);
   await openTab(page, /^Marked/);
   await getMember(page, 'boats-mono.jpg', 'Keep too').waitFor();
   await capture('duplicates-review');
@@ -189,6 +195,7 @@ test('pairs of folders', async ({ page, device, launchApp, capture }) => {
   });
   await launchApp();
   await findDuplicates(page, { level: 'Near', sourceNames: ['Old laptop'] });
+  await waitForComparisons(page);
   await page.getByText(/^Every photo in Import/).waitFor();
   await capture('duplicates-pairs');
 
@@ -210,6 +217,28 @@ test('pairs of folders', async ({ page, device, launchApp, capture }) => {
     .first()
     .waitFor();
   await capture('duplicates-pair-groups');
+});
+
+test('RAW and JPEG pairs', async ({ page, device, launchApp, capture }) => {
+  const shootDirectory = path.join(SAMPLE_PHOTOS_DIRECTORY, '../Laptop/Shoot');
+  const files = {};
+  for (const name of fs.readdirSync(shootDirectory)) {
+    files[`Shoot/${name}`] = fs.readFileSync(path.join(shootDirectory, name));
+    files[`Old laptop/Import/${name}`] = files[`Shoot/${name}`];
+  }
+  const { services, addSource } = await launchServices(device);
+  const { source } = await addSource({ name: 'Studio', files });
+  await services.duplicates.findDuplicates({ sourceIds: [source.id], level: 'near' });
+  await launchApp();
+
+  await page.getByRole('tab', { name: 'Duplicates' }).click();
+  await clickButton(page, /^Review/);
+  await openTab(page, /^Marked/);
+  await page
+    .getByText(/JPG \+ NEF/)
+    .first()
+    .waitFor();
+  await capture('duplicates-raw-pair');
 });
 
 test('stale and skipped groups', async ({ page, device, launchApp, capture }) => {

@@ -1,7 +1,12 @@
 // A directory pair is two `{ sourceId, path }`, which may be equal. Its copies are the members in one
 // of them whose kept file is in the other.
 
-import { ALL_GROUPS, buildPairedGroupsCondition, createGroupQuery } from './duplicateGroupTables';
+import {
+  ALL_GROUPS,
+  buildPairedGroupsCondition,
+  createGroupQuery,
+  FINISHED_RUN_ID,
+} from './duplicateGroupTables';
 import { buildScopeCondition } from './scopeCondition';
 
 const SAMPLE_COUNT = 5;
@@ -70,6 +75,15 @@ SELECT directory ->> 0 AS sourceId, directory ->> 1 AS path, count(*) AS sharedC
   ) AS sampleRowIds
 FROM pair_files GROUP BY directory ORDER BY min(keep_rank)`;
 
+// The lowest row id among the parts of a kept pair identifies that pair.
+const PAIRED_GROUP_IDS = `SELECT json_group_array(json(ids)) AS pairedGroupIds FROM (
+  SELECT json_group_array(group_id) AS ids
+  FROM duplicate_groups CROSS JOIN duplicate_members USING (group_id)
+  WHERE run_id = ${FINISHED_RUN_ID} AND row_id = kept_row_id AND companion_row_ids <> '[]'
+  GROUP BY min(row_id, (SELECT min(value) FROM json_each(companion_row_ids)))
+  HAVING count(*) > 1
+)`;
+
 const GROUPS_IN_DIRECTORY = `SELECT group_id FROM files CROSS JOIN duplicate_members USING (row_id)
   WHERE source_id = ? AND directory_path = ?`;
 
@@ -77,7 +91,13 @@ const GROUPS_IN_DIRECTORY = `SELECT group_id FROM files CROSS JOIN duplicate_mem
 export function createDuplicateReviewRepository(database, getOfflineSourceIds) {
   const queryGroups = createGroupQuery(database, getOfflineSourceIds);
 
-  /** Returns `{ pairs, markedGroupIds, undecidedGroupIds }`, each in display order. */
+  /** Returns arrays of the groups whose kept files are one RAW and JPEG pair or Live Photo. */
+  async function getPairedGroupIds() {
+    const [{ pairedGroupIds }] = await database.query(PAIRED_GROUP_IDS);
+    return JSON.parse(pairedGroupIds);
+  }
+
+  /** Returns `{ pairs, markedGroupIds, undecidedGroupIds }` in display order, and `pairedGroupIds`. */
   async function getLists() {
     const [lists] = await queryGroups(ALL_GROUPS, `, ${COPIES} ${LISTS}`);
     return {
@@ -86,6 +106,7 @@ export function createDuplicateReviewRepository(database, getOfflineSourceIds) {
       ),
       markedGroupIds: JSON.parse(lists.markedGroupIds),
       undecidedGroupIds: JSON.parse(lists.undecidedGroupIds),
+      pairedGroupIds: await getPairedGroupIds(),
     };
   }
 
@@ -147,5 +168,5 @@ export function createDuplicateReviewRepository(database, getOfflineSourceIds) {
     return { groupIds: JSON.parse(groupIds), rowIds: JSON.parse(rowIds) };
   }
 
-  return { getLists, getPairSummary, getPairCopies };
+  return { getLists, getPairedGroupIds, getPairSummary, getPairCopies };
 }

@@ -14,7 +14,7 @@ import { ScreenLayout } from '@/components/templates';
 import { joinTexts } from '@/screens/DuplicateReview/texts';
 import { useFormatMember } from '@/screens/DuplicateReview/useFormatMember';
 import { useMemberActions } from '@/screens/DuplicateReview/useMemberActions';
-import { useDuplicateGroup } from '@/store/queries/duplicateQueries';
+import { useDuplicateGroups } from '@/store/queries/duplicateQueries';
 import { useStyles } from './styles';
 
 /** Shows the kept file of `group` with one of its other members, and pages through those. */
@@ -100,7 +100,7 @@ const Comparison = observer(ComparisonView);
 export function DuplicateCompareScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { groupId, rowId } = route.params;
-  const { data: group, error, isPending, refetch } = useDuplicateGroup(groupId);
+  const { data: [group] = [], error, isPending, refetch } = useDuplicateGroups([groupId]);
 
   if (!error && group?.members.length > 1) {
     return <Comparison group={group} initialRowId={rowId} onBack={navigation.goBack} />;

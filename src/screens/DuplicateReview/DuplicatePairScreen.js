@@ -16,7 +16,7 @@ export function DuplicatePairScreen({ navigation, route }) {
   const { t } = useTranslation();
   const formatLocation = useFormatLocation();
   const { pair } = route.params;
-  const { data: groupIds, error, refetch } = usePairGroupIds(pair);
+  const { data: { groupIds, pairedGroupIds } = {}, error, refetch } = usePairGroupIds(pair);
 
   function renderBody() {
     if (error) {
@@ -26,7 +26,11 @@ export function DuplicatePairScreen({ navigation, route }) {
       return <LoadingState />;
     }
     return groupIds.length > 0 ? (
-      <GroupList groupIds={groupIds} header={<View style={styles.listTop} />} />
+      <GroupList
+        groupIds={groupIds}
+        pairedGroupIds={pairedGroupIds}
+        header={<View style={styles.listTop} />}
+      />
     ) : (
       <EmptyState icon="check-bold" title={t('duplicates:compare.gone')}>
         <Button variant="primary" title={t('common:done')} onPress={navigation.goBack} />

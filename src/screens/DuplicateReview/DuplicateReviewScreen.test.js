@@ -1,7 +1,8 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildImage } from '@dev/testing/buildImage';
+import { buildRaw } from '@dev/testing/formats/buildRaw';
 import { launchDuplicates } from '@dev/testing/launchDuplicates';
 import { pressControl, renderApp } from '@dev/testing/renderApp';
 import { listFiles } from '@dev/testing/temporaryDirectory';
@@ -222,4 +223,32 @@ test('lists a group under To decide after its file is unmarked', async () => {
   await pressControl('radio', 'To decide 1');
 
   expect(await findButton(/^b\.jpg, Keep too/)).toBeOnTheScreen();
+});
+
+describe('a RAW and JPEG pair with a copy', () => {
+  async function openPairReview() {
+    const raw = await buildRaw('nef');
+    const { device } = await launchWithGroup(['copy/a.jpg'], { 'a.nef': raw, 'copy/a.nef': raw });
+    await renderApp(device);
+    await pressControl('tab', 'Duplicates');
+    await pressControl('button', /^Review 2 groups/);
+    await pressControl('radio', /^Marked/);
+    await findButton(/, Marked, .*JPG \+ NEF$/);
+  }
+
+  test('has one row for each directory', async () => {
+    await openPairReview();
+
+    expect(screen.getAllByRole('button', { name: /, (Keep|Marked), / })).toHaveLength(2);
+  });
+
+  test('shows each file once one of its groups is skipped', async () => {
+    await openPairReview();
+
+    fireEvent.press(screen.getAllByRole('button', { name: 'More for this group' })[0]);
+    await pressControl('button', 'Skip group');
+
+    await findButton('Include again');
+    expect(screen.getAllByRole('button', { name: /, Keep( too)?, / })).toHaveLength(4);
+  });
 });

@@ -3,11 +3,12 @@ import { View } from 'react-native';
 import { AppText, IconButton, Thumbnail } from '@/components/atoms';
 import { Notice } from '@/components/molecules';
 import { findBetterMember } from '@/services/duplicates/keptFiles';
-import { useDuplicateGroup } from '@/store/queries/duplicateQueries';
+import { useDuplicateGroups } from '@/store/queries/duplicateQueries';
 import { useFormatters } from '@/translations/useFormatters';
 import { CardAction } from './CardAction';
 import { CardLoader } from './CardLoader';
 import { MemberRow } from './MemberRow';
+import { arrangeCards, hasIdenticalMembers } from './pairedGroups';
 import { useStyles } from './styles';
 import { joinTexts, shortenPaths } from './texts';
 import { useMemberActions } from './useMemberActions';
@@ -53,7 +54,7 @@ function GroupHeader({ group, isIdentical, sharedName, actions }) {
     <View style={styles.cardHeader}>
       {isIdentical && <Thumbnail file={file} style={styles.thumbnail} />}
       <View style={styles.cardTitles}>
-        <AppText role="heading" variant="bodyStrong" numberOfLines={2}>
+        <AppText role="heading" variant="bodyStrong" numberOfLines={2} maxFontSizeMultiplier={1.5}>
           {sharedName ?? versionCount}
         </AppText>
         <AppText variant="caption" color="secondaryText">
@@ -78,13 +79,21 @@ function GroupHeader({ group, isIdentical, sharedName, actions }) {
   );
 }
 
-function GroupContent({ group }) {
+function CompanionHeader({ group }) {
+  const actions = useMemberActions(group);
+  return (
+    <GroupHeader group={group} isIdentical sharedName={group.files[0].name} actions={actions} />
+  );
+}
+
+/** Each row stands for a member of `group` and its companions in `companionGroups`. */
+function GroupContent({ group, companionGroups }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const actions = useMemberActions(group);
   const { state, members } = group;
   const files = joinIdenticalFiles(group.files);
-  const isIdentical = members.every(({ hash }) => hash === members[0].hash);
+  const isIdentical = hasIdenticalMembers(group);
   const hasOneName = files.every(({ name }) => name === files[0].name);
   const sharedName = isIdentical || hasOneName ? files[0].name : null;
   const hasOneSource = members.every(({ sourceId }) => sourceId === members[0].sourceId);
@@ -102,6 +111,9 @@ function GroupContent({ group }) {
         sharedName={sharedName}
         actions={actions}
       />
+      {companionGroups.map((other) => (
+        <CompanionHeader key={other.groupId} group={other} />
+      ))}
       {state === 'stale' && (
         <Notice title={t('duplicates:group.stale')} hasOutline={false} style={styles.cardNotice} />
       )}
@@ -113,6 +125,7 @@ function GroupContent({ group }) {
             file={file}
             member={member}
             groupState={state}
+            companionExtensions={companionGroups.map((other) => other.files[0].ext)}
             pathText={pathTexts[index]}
             isIdentical={isIdentical}
             isSourceShown={isIdentical || !hasOneSource}
@@ -146,13 +159,17 @@ function GroupContent({ group }) {
   );
 }
 
-/** Loads its own group, so that the list holds only ids however long it is. */
-export function GroupCard({ groupId }) {
+const isShown = ({ files, state }) => files.length > 0 && state !== 'resolved';
+
+/** Loads its own groups, so that the list holds only ids. Several are the parts of a pair. */
+export function GroupCard({ groupIds }) {
   return (
     <CardLoader
-      query={useDuplicateGroup(groupId, MAX_SHOWN_MEMBER_COUNT)}
-      renderCard={(group) =>
-        group.files.length > 0 && group.state !== 'resolved' && <GroupContent group={group} />
+      query={useDuplicateGroups(groupIds, MAX_SHOWN_MEMBER_COUNT)}
+      renderCard={(groups) =>
+        arrangeCards(groups.filter(isShown)).map((card, index) => (
+          <GroupContent key={index} {...card} />
+        ))
       }
     />
   );

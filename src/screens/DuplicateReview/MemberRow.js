@@ -12,12 +12,14 @@ import { useFormatMember } from './useFormatMember';
 /**
  * One file of a group. When the group `isIdentical`, its header shows the picture and the size.
  * `pathText` is empty for a file in the root of its source that the header names. A file that
- * `repeatsPrevious` has the bytes of the row above and shares its thumbnail.
+ * `repeatsPrevious` has the bytes of the row above and shares its thumbnail. With
+ * `companionExtensions`, the row also stands for the other parts of the file's pair.
  */
 function MemberRowView({
   member,
   file,
   groupState,
+  companionExtensions,
   pathText,
   isIdentical,
   isSourceShown,
@@ -29,6 +31,10 @@ function MemberRowView({
   const source = useAppStores().sources.getSource(file.sourceId);
   const formatMember = useFormatMember();
   const texts = formatMember({ member, file, groupState });
+  const pairText =
+    companionExtensions.length > 0
+      ? [file.ext, ...companionExtensions].join(' + ').toUpperCase()
+      : texts.pair;
   const identicalText = !isIdentical && repeatsPrevious && t('duplicates:member.identical');
   const label = joinTexts(
     [
@@ -40,7 +46,7 @@ function MemberRowView({
       joinTexts([texts.size, texts.format]),
       texts.date,
       texts.directory,
-      texts.pair,
+      pairText,
       identicalText,
     ],
     ', ',
@@ -65,7 +71,7 @@ function MemberRowView({
       pathText={pathText || (source?.name ?? '')}
       captions={[
         !isIdentical && joinTexts([texts.dimensions, texts.size]),
-        joinTexts([isSourceShown && pathText && source?.name, texts.pair]),
+        joinTexts([isSourceShown && pathText && source?.name, pairText]),
       ]}
       status={texts.status}
       statusVariant={texts.statusVariant}

@@ -60,6 +60,11 @@ export function TabContent({ tabName, lists, summary, actions, onChangeTab, onSi
   return tabName === 'pairs' ? (
     <PairList pairs={items} header={header} onSideKept={onSideKept} />
   ) : (
-    <GroupList key={tabName} groupIds={items} header={header} />
+    <GroupList
+      key={tabName}
+      groupIds={items}
+      pairedGroupIds={lists.pairedGroupIds}
+      header={header}
+    />
   );
 }

@@ -165,6 +165,7 @@ export function createDuplicateService({
     getGroupIds: () => rules.waitUntilIdle().then(groupRepository.getGroupIds),
     getGroups: groupRepository.getGroups,
     getReviewLists: () => rules.waitUntilIdle().then(reviewRepository.getLists),
+    getPairedGroupIds: reviewRepository.getPairedGroupIds,
     getPairSummary: reviewRepository.getPairSummary,
     getPairCopies: reviewRepository.getPairCopies,
     getAllGroups: serializeRead(reader.getAllGroups),

@@ -32,6 +32,7 @@ function extendLists(lists, latestLists) {
   const toKeys = (pairs) => pairs.map((pair) => JSON.stringify(pair));
   const latestKeys = new Set(toKeys(latestLists.pairs));
   return {
+    ...lists,
     pairs: appendNewItems(toKeys(lists.pairs), latestKeys)
       .filter((key) => latestKeys.has(key))
       .map((key) => JSON.parse(key)),
@@ -84,24 +85,28 @@ export function useDirectoryPair(pair) {
   });
 }
 
+/** `data` is `{ groupIds, pairedGroupIds }`. */
 export function usePairGroupIds(pair) {
   const { duplicates } = useAppServices();
   return useServiceQuery({
     queryKey: ['duplicates', 'pairGroupIds', pair],
-    queryFn: async () => (await duplicates.getPairCopies(pair)).groupIds,
+    queryFn: async () => ({
+      groupIds: (await duplicates.getPairCopies(pair)).groupIds,
+      pairedGroupIds: await duplicates.getPairedGroupIds(),
+    }),
   });
 }
 
-/** `data` is the group with `files`, those of its first `fileCount` members, or null when it is gone. */
-export function useDuplicateGroup(groupId, fileCount = 0) {
+/** `data` is the groups that are not gone, each with the `files` of its first `fileCount` members. */
+export function useDuplicateGroups(groupIds, fileCount = 0) {
   const { duplicates, files } = useAppServices();
+  async function addFiles(group) {
+    const rowIds = group.members.slice(0, fileCount).map((member) => member.rowId);
+    return { ...group, files: await files.getFiles(rowIds) };
+  }
   return useServiceQuery({
-    queryKey: ['duplicates', 'group', groupId, fileCount],
-    queryFn: async () => {
-      const [group] = await duplicates.getGroups([groupId]);
-      const rowIds = group?.members.slice(0, fileCount).map((member) => member.rowId);
-      return group ? { ...group, files: await files.getFiles(rowIds) } : null;
-    },
+    queryKey: ['duplicates', 'groups', groupIds, fileCount],
+    queryFn: async () => Promise.all((await duplicates.getGroups(groupIds)).map(addFiles)),
     refetchOn: [EVENTS.duplicatesChanged, EVENTS.filesChanged],
   });
 }
