@@ -36,11 +36,15 @@ function hasEntryChanged(knownFile, listedFile) {
   );
 }
 
-/** A computation that returns the differences, and leaves the missing files in `knownFiles`. */
-function* compareFiles(listedFiles, knownFiles) {
+/**
+ * A computation that returns the result of classifyEntries for `listing`, with the `differences`
+ * from `knownFiles` and the `missingFilePaths`. It deletes the listed files from `knownFiles`.
+ */
+function* compareEntries(listing, knownFiles) {
+  const { directories, files, unindexedTotals } = yield* classifyEntries(listing);
   const differences = [];
-  yield* forEachIndex(listedFiles.length, (index) => {
-    const listedFile = listedFiles[index];
+  yield* forEachIndex(files.length, (index) => {
+    const listedFile = files[index];
     const knownFile = knownFiles.get(listedFile.name) ?? null;
     knownFiles.delete(listedFile.name);
     const isModified = knownFile !== null && hasContentChanged(knownFile, listedFile);
@@ -48,7 +52,12 @@ function* compareFiles(listedFiles, knownFiles) {
       differences.push({ listedFile, knownFile, isModified, isShifted: false });
     }
   });
-  return differences;
+  const missingFilePaths = [];
+  for (const name of knownFiles.keys()) {
+    missingFilePaths.push(joinPath(listing.directoryPath, name));
+    yield;
+  }
+  return { directories, files, unindexedTotals, differences, missingFilePaths };
 }
 
 function buildKnownFileStatements({ listedFile, knownFile, isModified, isShifted }) {
@@ -153,11 +162,9 @@ export function createDirectoryWalker({
       return UNREADABLE_VISIT;
     }
     const toRelativeUri = (uri) => sources.toRelativeUri(sourceId, uri);
-    const { directories, files, unindexedTotals } = await scheduler.run(
-      classifyEntries({ sourceId, directoryPath: directory.path, entries, toRelativeUri }),
-      { signal },
-    );
-    const differences = await scheduler.run(compareFiles(files, knownFiles), { signal });
+    const listing = { sourceId, directoryPath: directory.path, entries, toRelativeUri };
+    const { directories, files, unindexedTotals, differences, missingFilePaths } =
+      await scheduler.run(compareEntries(listing, knownFiles), { signal });
 
     await storeDirectories(session, directories, knownDirectories);
     for (const batch of splitIntoBatches(differences, WRITE_BATCH_SIZE)) {
@@ -170,7 +177,7 @@ export function createDirectoryWalker({
       isUnreadable: false,
       subdirectoriesByPath,
       listedFileCount: files.length,
-      missingFilePaths: [...knownFiles.keys()].map((name) => joinPath(directory.path, name)),
+      missingFilePaths,
       missingDirectoryPaths: [...knownDirectories.keys()].filter(
         (path) => !subdirectoriesByPath.has(path),
       ),
@@ -184,7 +191,6 @@ export function createDirectoryWalker({
     const filesByDirectory = await repository.getKnownFilesByDirectory(sourceId, paths);
 
     async function addVisit(directory) {
-      await scheduler.waitUntilResumed();
       throwIfCancelled(signal);
       const visit = await visitDirectory(session, directory, {
         knownFiles: filesByDirectory.get(directory.path),
@@ -214,6 +220,7 @@ export function createDirectoryWalker({
     const batchSize = isFirstScan ? LISTING_CONCURRENCY : DIRECTORY_BATCH_SIZE;
     const walk = createWalk(root, visitCache);
     while (!walk.isComplete()) {
+      await scheduler.waitUntilResumed();
       const directories = await scheduler.run(walk.takeDirectories(batchSize), { signal });
       await visitDirectories(session, directories, { directoriesByParent, walk });
       if (isFirstScan) {
