@@ -85,12 +85,13 @@ export function createOperationQueue({
     if (isInProgress(operation)) {
       await saveOperations([{ ...operation, state: 'running' }]);
     }
+    const startedItems = await journal.selectItems('started');
     await runItems(journal, { ...options, stalledWrites });
     const finishedOperation = {
       ...(await finishOperation(scheduler, operation, journal.getItems())),
       emptiedDirectories: await findEmptiedDirectories(operation, journal.getItems()),
     };
-    const changesBySourceId = await collectDiskChanges(scheduler, journal.getItems());
+    const changesBySourceId = await collectDiskChanges(scheduler, journal.getItems(), startedItems);
     reportDiskChanges(changesBySourceId);
     await requestScans(changesBySourceId);
     await recordDirectoryMove(finishedOperation);

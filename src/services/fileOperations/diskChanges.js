@@ -2,6 +2,8 @@ import { getParentPath } from '@/core/paths';
 import { forEachInSlices } from '@/core/slices';
 import { isTrashPath } from '@/core/trashPaths';
 import { getMediaType } from '@/formats/mediaTypes';
+import { mayStageOriginal } from './execution/stagingNames';
+import { hasFailed } from './items';
 
 /**
  * What an exclusive task may have changed in one source.
@@ -38,8 +40,11 @@ function listAffectedLocations({ action, from, to, kept }) {
   return action === 'makeDirectory' ? [to] : [from, to, kept?.location].filter(Boolean);
 }
 
-/** Returns the DiskChanges of `items` by source id. A failed item counts: it may have written. */
-export async function collectDiskChanges(scheduler, items) {
+/**
+ * Returns the DiskChanges of `items` by source id. A failed item counts: it may have written.
+ * `startedItems` are those that an earlier run left started, as they were before this one.
+ */
+export async function collectDiskChanges(scheduler, items, startedItems = []) {
   const changesBySourceId = new Map();
 
   function getChanges({ sourceId }) {
@@ -62,5 +67,9 @@ export async function collectDiskChanges(scheduler, items) {
       getChanges(location).isIndexStale = true;
     }
   });
+  // While an item waited to be settled, a scan may have indexed its original under the staged name.
+  for (const item of startedItems.filter(hasFailed).filter(mayStageOriginal)) {
+    getChanges(item.from).isIndexStale ||= items[item.position].state !== 'started';
+  }
   return changesBySourceId;
 }

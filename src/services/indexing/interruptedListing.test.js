@@ -187,6 +187,23 @@ describe('a listing that an operation interrupts', () => {
   });
 });
 
+test('a file that was indexed under its staged name has one row and its tag after recovery', async () => {
+  const app = await launchLibrary(['a.jpg'], { isCaseInsensitive: true });
+  await app.library.addTag('a.jpg', 'Keep');
+  const plan = await app.planRename(await app.library.getRowIds('a.jpg'), 'A');
+  const matches = matchMethod('renameEntry');
+  app.device.injectFault({ matches, effect: 'fail', skipCount: 1, repeatCount: Infinity });
+  await app.runPlan(plan);
+  await app.library.rescan();
+  app.device.clearFaults();
+
+  await app.services.sources.checkSource(app.library.id);
+  await app.finishScan();
+
+  expect(await app.library.getIndexedPaths()).toEqual([LAST_PATH, 'a.jpg']);
+  expect(await app.library.getTags()).toEqual({ 'a.jpg': ['Keep'] });
+});
+
 describe('a scan that is past its listing', () => {
   async function scanUntilHash(app) {
     app.library.writeFile('new.jpg', (await buildFiles(['new.jpg']))['new.jpg']);
