@@ -29,6 +29,8 @@ const sharedOptions = {
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/',
   ],
+  // The sandbox intercepts each read of a global, which makes numeric loops several times slower.
+  sandboxInjectedGlobals: ['Array', 'Infinity', 'Math', 'Number', 'Object'],
   setupFilesAfterEnv: ['<rootDir>/dev/testing/setupTests.js'],
 };
 
