@@ -45,9 +45,9 @@ test('save to sidecars', async ({ page, device, launchApp, capture }) => {
 test('import', async ({ page, device, launchApp, capture }) => {
   const { services, library } = await addTaggedLibrary();
   await services.duplicates.addDirectoryRule({ ...library.locate('Scans'), kind: 'protected' });
-  const { text } = await services.transfer.buildExport();
+  const { bytes } = await services.transfer.buildExport();
   const volume = device.createVolume({
-    files: { 'whole.json': text, 'damaged.json': text.slice(0, -9) },
+    files: { 'whole.json': bytes, 'damaged.json': bytes.slice(0, -9) },
   });
   await launchApp();
   await page.getByRole('tab', { name: 'Settings' }).click();

@@ -47,6 +47,14 @@ export const APP_STORAGE_CASES = {
     assertEqual(await appStorage.readFile(`${appUri}/a`), encodeText('aXYde'));
   },
 
+  'writeRange appends at the end of a file': async ({ appStorage, appUri }) => {
+    await appStorage.writeText(`${appUri}/a`, 'abc');
+
+    await appStorage.writeRange(`${appUri}/a`, 3, encodeText('de'));
+
+    assertEqual(await appStorage.readFile(`${appUri}/a`), encodeText('abcde'));
+  },
+
   'writeRange reports a missing file': async ({ appStorage, appUri }) => {
     await assertRejects(appStorage.writeRange(`${appUri}/a`, 1, encodeText('a')), 'NOT_FOUND');
   },

@@ -6,6 +6,7 @@ import { needsResizing } from './sizes';
 
 /** The long side of a picture that is re-encoded because its location cannot be erased. */
 const REENCODED_SIZE = 4096;
+const WRITE_CHUNK_BYTES = 2 ** 20;
 const RENDER_FAILURE_CODES = ['DECODE_FAILED', 'TIFF_TOO_LARGE', 'CORRUPT_FILE', 'INCOMPLETE_FILE'];
 
 /** Makes the copies that other apps receive, each in a directory of its own under the cache. */
@@ -97,9 +98,14 @@ export function createFileStager({ appStorage, fileSystem, locationRemover, prev
     }
   }
 
-  async function stageText(fileName, text) {
+  /** Each call converts its bytes to base64 on the JavaScript thread, so it gets only a chunk. */
+  async function stageBytes(fileName, bytes) {
     const uri = getChildUri(await createDirectory(), fileName);
-    await appStorage.writeText(uri, text);
+    const getChunk = (position) => bytes.subarray(position, position + WRITE_CHUNK_BYTES);
+    await appStorage.writeFile(uri, getChunk(0));
+    for (let position = WRITE_CHUNK_BYTES; position < bytes.length; position += WRITE_CHUNK_BYTES) {
+      await appStorage.writeRange(uri, position, getChunk(position));
+    }
     return uri;
   }
 
@@ -111,7 +117,7 @@ export function createFileStager({ appStorage, fileSystem, locationRemover, prev
 
   return {
     stageFile,
-    stageText,
+    stageBytes,
     deleteCopies,
     deleteAllCopies: () => appStorage.deleteEntry(rootUri),
   };

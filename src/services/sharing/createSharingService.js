@@ -143,8 +143,12 @@ export function createSharingService({
     return raceWithSignal(stageDragCopy(file, signal), signal);
   }
 
-  async function shareText({ fileName, text, mimeType }) {
-    await shareSheet.shareFiles({ uris: [await stager.stageText(fileName, text)], mimeType });
+  async function shareBytes({ fileName, bytes, mimeType }) {
+    await shareSheet.shareFiles({ uris: [await stager.stageBytes(fileName, bytes)], mimeType });
+  }
+
+  function shareText({ text, ...file }) {
+    return shareBytes({ ...file, bytes: new TextEncoder().encode(text) });
   }
 
   return {
@@ -155,6 +159,7 @@ export function createSharingService({
     stageFiles,
     shareStagedFiles,
     prepareDrag,
+    shareBytes,
     shareText,
   };
 }

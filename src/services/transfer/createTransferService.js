@@ -11,12 +11,14 @@ import {
   buildPhotoMerge,
   createTransferRepository,
 } from '@/database/transferRepository';
+import { concatenateBytes } from '@/formats/bytes';
 import { createEntryMatcher } from './createEntryMatcher';
 import { createExporter } from './createExporter';
 import { checkExportHeader, formatExport, parseExport } from './exportFormat';
 
 const BATCH_SIZE = 200;
 const HEADER_BYTES = 256;
+const READ_CHUNK_BYTES = 2 ** 20;
 
 /** Export and Import of user data: docs/transfer.md. */
 export function createTransferService({
@@ -46,7 +48,8 @@ export function createTransferService({
       throw new CodedError('NOTHING_TO_EXPORT', 'There is no user data');
     }
     const [day] = toWallClock(Date.now()).split('T');
-    return { fileName: `proofsheet-${day}.json`, text: await formatExport(hasher, entries) };
+    const bytes = await formatExport({ hasher, scheduler }, entries, { signal });
+    return { fileName: `proofsheet-${day}.json`, bytes };
   }
 
   /** A slot that is in use stays, and so does the slot that the target has already. */
@@ -96,6 +99,15 @@ export function createTransferService({
     }
   }
 
+  async function readInChunks(uri) {
+    const chunks = [];
+    do {
+      const position = chunks.length * READ_CHUNK_BYTES;
+      chunks.push(await fileSystem.readRange(uri, position, READ_CHUNK_BYTES));
+    } while (chunks.at(-1).length === READ_CHUNK_BYTES);
+    return concatenateBytes(chunks);
+  }
+
   /** Another kind of file is refused by its first bytes, however large it is. */
   async function readExport(uri) {
     const readHeader = fileSystem.readRange(uri, 0, HEADER_BYTES);
@@ -103,7 +115,7 @@ export function createTransferService({
     const copyUri = `${appStorage.cacheDirectoryUri}/import.json`;
     try {
       await appStorage.importFile(uri, copyUri);
-      return await appStorage.readFile(copyUri);
+      return await readInChunks(copyUri);
     } finally {
       await appStorage.deleteEntry(copyUri);
     }
@@ -150,7 +162,7 @@ export function createTransferService({
 
   return {
     buildExport: serializeCalls(buildExport),
-    shareExport: (file) => sharing.shareText({ ...file, mimeType: 'application/json' }),
+    shareExport: (file) => sharing.shareBytes({ ...file, mimeType: 'application/json' }),
     pickFile: () => fileSystem.pickFile({ kind: 'any' }),
     importFile: serializeCalls(importFile),
     countWaitingEntries: repository.countEntries,

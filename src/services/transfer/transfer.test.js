@@ -1,3 +1,6 @@
+import { createHash } from 'node:crypto';
+import fs from 'node:fs';
+import { buildEntryInsert } from '@/database/transferRepository';
 import { buildImage, buildImages } from '@dev/testing/buildImage';
 import { buildJpeg } from '@dev/testing/formats/buildImageFiles';
 import { buildExif } from '@dev/testing/formats/buildMetadata';
@@ -42,7 +45,7 @@ async function launchPhone(files) {
     ...context,
     importText,
     readData,
-    exportText: async () => (await services.transfer.buildExport()).text,
+    exportText: async () => Buffer.from((await services.transfer.buildExport()).bytes).toString(),
     setRating: async (path, rating) =>
       services.ratings.setRating(await context.library.getRowIds(path), rating),
     protect: (path) =>
@@ -180,6 +183,34 @@ test('finds a photo whose location Android had hidden from the old phone', async
   expect((await phone.readData()).files).toEqual({ 'Trip/a.jpg': ['Keep'] });
 });
 
+test('carries a file of several chunks through the share sheet', async () => {
+  const oldPhone = await launchPhone([]);
+  const entries = Array.from({ length: 300 }, (_, index) => ({
+    sourceName: 'Übersee',
+    path: `${'é'.repeat(4000)}/${index}.jpg`,
+    tags: ['Keep'],
+  }));
+  const { database, transfer } = oldPhone.services;
+  await database.executeBatch(
+    buildEntryInsert(
+      'photo',
+      entries.map((entry) => JSON.stringify(entry)),
+    ),
+  );
+  await transfer.shareExport(await transfer.buildExport());
+  const phone = await launchPhone([]);
+
+  await phone.importText(fs.readFileSync(oldPhone.device.state.sharedItems[0].hostPaths[0]));
+
+  expect(JSON.parse(await phone.exportText()).data.photos).toEqual(entries);
+});
+
+test('has the SHA-256 of its data as its checksum', async () => {
+  const { checksum, data } = JSON.parse((await launchOldPhone()).text);
+
+  expect(checksum).toBe(createHash('sha256').update(JSON.stringify(data)).digest('hex'));
+});
+
 test('accepts a file that an editor has indented', async () => {
   const { files, text } = await launchOldPhone();
   const phone = await launchPhone(files);
@@ -192,6 +223,7 @@ test('accepts a file that an editor has indented', async () => {
 test.each([
   ['truncated', 'IMPORT_DAMAGED', (text) => text.slice(0, -20)],
   ['changed', 'IMPORT_DAMAGED', (text) => text.replace('"rating":4', '"rating":5')],
+  ['malformed', 'IMPORT_DAMAGED', (text) => text.replace('"rating":4', '"rating":')],
   ['newer', 'IMPORT_TOO_NEW', (text) => text.replace('"version":1', '"version":2')],
   ['foreign', 'IMPORT_NOT_AN_EXPORT', () => '{"photos":[]}'],
 ])('refuses a %s file with %s and changes nothing', async (_, code, changeText) => {
