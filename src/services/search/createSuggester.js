@@ -51,9 +51,33 @@ function findCompletions(entries, prefix) {
   return completions.sort(compareByCount).slice(0, SUGGESTION_LIMIT);
 }
 
+/**
+ * Completes the end of `prompt`, by as many words as possible. Each suggestion also has
+ * `leadingText`, the words before those that it completes, or '' if they are only filler words.
+ */
+function completePrompt(entries, prompt) {
+  const words = prompt.split(/\s+/).filter(Boolean);
+  const firstStart = Math.max(0, words.length - MAX_COMPLETED_WORD_COUNT);
+  for (let start = firstStart; start < words.length; start += 1) {
+    const completions = findCompletions(entries, foldSearchText(words.slice(start).join(' ')));
+    if (completions.length > 0) {
+      const leadingWords = words.slice(0, start);
+      const isFillerOnly = leadingWords.every((word) => FILLER_WORDS.has(foldSearchText(word)));
+      const leadingText = isFillerOnly ? '' : leadingWords.join(' ');
+      return completions.map((entry) => ({ ...entry, leadingText }));
+    }
+  }
+  return [];
+}
+
 /** What Search offers before and while the user types. Each result is an entry of the vocabulary. */
 export function createSuggester({ database, events, scheduler, sources }) {
-  const { getEntries, collectEntries } = createVocabulary({ database, events, scheduler, sources });
+  const { getEntries, collectEntries, getLastEntries } = createVocabulary({
+    database,
+    events,
+    scheduler,
+    sources,
+  });
 
   /** Returns the `years`, `names` and `kinds` of `scope`. Among the names, people come first. */
   async function getOverview(scope) {
@@ -64,24 +88,13 @@ export function createSuggester({ database, events, scheduler, sources }) {
     return { years, names: people.concat(words.sort(compareByCount)), kinds };
   }
 
-  /**
-   * Completes the end of `prompt`, by as many words as possible. Each suggestion also has
-   * `leadingText`, the words before those that it completes, or '' if they are only filler words.
-   */
   async function getPromptSuggestions({ scope, prompt }) {
-    const entries = await collectEntries(scope, SUGGESTED_TYPES);
-    const words = prompt.split(/\s+/).filter(Boolean);
-    const firstStart = Math.max(0, words.length - MAX_COMPLETED_WORD_COUNT);
-    for (let start = firstStart; start < words.length; start += 1) {
-      const completions = findCompletions(entries, foldSearchText(words.slice(start).join(' ')));
-      if (completions.length > 0) {
-        const leadingWords = words.slice(0, start);
-        const isFillerOnly = leadingWords.every((word) => FILLER_WORDS.has(foldSearchText(word)));
-        const leadingText = isFillerOnly ? '' : leadingWords.join(' ');
-        return completions.map((entry) => ({ ...entry, leadingText }));
-      }
-    }
-    return [];
+    return completePrompt(await collectEntries(scope, SUGGESTED_TYPES), prompt);
+  }
+
+  /** What to show until getPromptSuggestions resolves, which waits for a new count after a change. */
+  function getProvisionalSuggestions({ scope, prompt }) {
+    return completePrompt(getLastEntries(scope, SUGGESTED_TYPES), prompt);
   }
 
   /** Returns the most frequent values of the filter `field` that contain `text`. */
@@ -93,5 +106,5 @@ export function createSuggester({ database, events, scheduler, sources }) {
       .map((entry) => ({ text: entry.text, fileCount: entry.fileCount }));
   }
 
-  return { getOverview, getPromptSuggestions, getSuggestions };
+  return { getOverview, getPromptSuggestions, getProvisionalSuggestions, getSuggestions };
 }

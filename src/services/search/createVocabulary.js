@@ -9,13 +9,6 @@ import { createVocabularyRepository } from '@/database/vocabularyRepository';
 /** A scan changes the index several times a second, so meanwhile a list is kept this long. */
 const MAX_AGE_WHILE_INDEXING_MS = 10_000;
 
-const CLEARING_EVENTS = [
-  EVENTS.tagsChanged,
-  EVENTS.sourceIndexed,
-  EVENTS.sourceRemoved,
-  EVENTS.indexCleared,
-];
-
 const compareByCount = (left, right) => right.fileCount - left.fileCount;
 
 /**
@@ -25,9 +18,23 @@ const compareByCount = (left, right) => right.fileCount - left.fileCount;
 export function createVocabulary({ database, events, scheduler, sources }) {
   const repository = createVocabularyRepository(database);
   const cache = new Map();
-  let cachedScopeKey = null;
+  // The entries of each type's last finished count. They outlast a change of the index.
+  const lastEntriesByType = new Map();
+  let cachedScope = null;
 
-  CLEARING_EVENTS.forEach((eventName) => events.on(eventName, () => cache.clear()));
+  const isCachedScope = (scope) => JSON.stringify(scope) === JSON.stringify(cachedScope);
+
+  function clearLists() {
+    cache.clear();
+    lastEntriesByType.clear();
+  }
+
+  events.on(EVENTS.sourceRemoved, clearLists);
+  events.on(EVENTS.indexCleared, clearLists);
+  events.on(EVENTS.sourceIndexed, () => cache.clear());
+  events.on(EVENTS.tagsChanged, () =>
+    cachedScope?.type === 'tag' ? cache.clear() : cache.delete('tag'),
+  );
   events.on(EVENTS.filesChanged, () => cache.forEach((list) => (list.isStale = true)));
 
   const toEntry = (type, text, fields) => ({
@@ -101,19 +108,29 @@ export function createVocabulary({ database, events, scheduler, sources }) {
     return !isStale || (isIndexing && Date.now() - loadedAt < MAX_AGE_WHILE_INDEXING_MS);
   }
 
+  async function countList(list, scope, type) {
+    try {
+      const entries = await loadEntries(buildSearchCondition(scope), type);
+      if (cache.get(type) === list) {
+        lastEntriesByType.set(type, entries);
+      }
+      return entries;
+    } catch (error) {
+      cache.delete(type);
+      throw error;
+    }
+  }
+
   /** `type` is year, kind, directory, place, or a key of QUERY_FIELDS that has a `textColumn`. */
   function getEntries(scope, type) {
-    const scopeKey = JSON.stringify(scope);
-    if (scopeKey !== cachedScopeKey) {
-      cachedScopeKey = scopeKey;
-      cache.clear();
+    if (!isCachedScope(scope)) {
+      cachedScope = scope;
+      clearLists();
     }
     if (!cache.has(type) || !isUsable(cache.get(type))) {
-      const entries = loadEntries(buildSearchCondition(scope), type).catch((error) => {
-        cache.delete(type);
-        throw error;
-      });
-      cache.set(type, { entries, isStale: false, loadedAt: Date.now() });
+      const list = { isStale: false, loadedAt: Date.now() };
+      list.entries = countList(list, scope, type);
+      cache.set(type, list);
     }
     return cache.get(type).entries;
   }
@@ -127,5 +144,10 @@ export function createVocabulary({ database, events, scheduler, sources }) {
     return entries;
   }
 
-  return { getEntries, collectEntries };
+  /** Returns at once what has been counted for `scope`, which can be outdated or incomplete. */
+  function getLastEntries(scope, types) {
+    return isCachedScope(scope) ? types.flatMap((type) => lastEntriesByType.get(type) ?? []) : [];
+  }
+
+  return { getEntries, collectEntries, getLastEntries };
 }

@@ -1,5 +1,5 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { EVENTS } from '@/core/events';
 import { useAppServices, useAppStores } from '../AppContext';
 import { useRefetchOnEvents, useServiceQuery } from '../useServiceQuery';
@@ -41,14 +41,18 @@ export function useFilterSuggestions(request) {
   });
 }
 
-/** `request` is `{ scope, prompt }`. */
-export function usePromptSuggestions(request, isFocused) {
+export function usePromptSuggestions({ scope, prompt }, isFocused) {
   const { search } = useAppServices();
+  const request = { scope, prompt };
+  const provisionalSuggestions = useMemo(
+    () => search.getProvisionalSuggestions({ scope, prompt }),
+    [prompt, scope, search],
+  );
   return useServiceQuery({
     queryKey: ['promptSuggestions', request],
     queryFn: () => search.getPromptSuggestions(request),
     enabled: isFocused,
-    placeholderData: keepPreviousData,
+    placeholderData: provisionalSuggestions,
     refetchOn: VOCABULARY_EVENTS,
   });
 }

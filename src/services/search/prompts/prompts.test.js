@@ -237,6 +237,49 @@ describe('suggestions', () => {
     expect(await services.search.getPromptSuggestions(request)).toMatchObject([{ text: 'Heron' }]);
   });
 
+  async function launchAfterSuggestion() {
+    const { device, services, addSource } = await launchServices();
+    const { source } = await addSource();
+    const files = [{ path: 'a.jpg', keywords: ['Heron'] }];
+    const rowIds = await insertFiles(services.database, source.id, files);
+    const request = { scope: ALL, prompt: 'her' };
+    await services.search.getPromptSuggestions(request);
+    return { device, services, source, rowIds, request };
+  }
+
+  test('count only the tags again after a change of tags', async () => {
+    const { device, services, rowIds, request } = await launchAfterSuggestion();
+    await services.tags.addTag(rowIds, 'Print');
+    const calls = device.recordCalls();
+
+    await services.search.getPromptSuggestions(request);
+
+    expect(calls).toHaveLength(1);
+  });
+
+  test('are provisionally those from before a change of the index', async () => {
+    const { services, rowIds, request } = await launchAfterSuggestion();
+
+    await services.dates.setDate(rowIds, '1978');
+
+    expect(services.search.getProvisionalSuggestions(request)).toMatchObject([{ text: 'Heron' }]);
+  });
+
+  test('are provisionally none for another scope', async () => {
+    const { services } = await launchAfterSuggestion();
+    const request = { scope: { type: 'tag', tag: 'Print' }, prompt: 'her' };
+
+    expect(services.search.getProvisionalSuggestions(request)).toEqual([]);
+  });
+
+  test('are provisionally none after the source was removed', async () => {
+    const { services, source, request } = await launchAfterSuggestion();
+
+    await services.maintenance.removeSource(source.id);
+
+    expect(services.search.getProvisionalSuggestions(request)).toEqual([]);
+  });
+
   test('the start screen counts the tiles of each year', async () => {
     const { search } = await launchWithFiles(FILES);
 
