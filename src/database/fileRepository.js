@@ -3,6 +3,8 @@ import { FILE_COLUMNS, toFile } from './fileRows';
 import { createPairRepository } from './pairs';
 import { buildTileScopeCondition } from './scopeCondition';
 
+const RECENT_FILE_COUNT = 2000;
+
 export function createFileRepository(database) {
   async function queryFiles(clause, parameters) {
     const rows = await database.query(`SELECT ${FILE_COLUMNS} FROM files ${clause}`, parameters);
@@ -23,8 +25,20 @@ export function createFileRepository(database) {
   }
 
   /** Returns `limit` tiles of `scope` that have a thumbnail: the newest, camera photos first. */
-  function getCoverFiles(scope, limit) {
+  async function getCoverFiles(scope, limit) {
     const { sql, parameters } = buildTileScopeCondition(scope);
+    // Ordering a whole source reads each of its rows, and the newest files usually suffice.
+    const recentFiles = await queryFiles(
+      `WHERE row_id IN (SELECT row_id
+         FROM (SELECT row_id FROM files ORDER BY display_date DESC LIMIT ${RECENT_FILE_COUNT})
+         CROSS JOIN files USING (row_id)
+         WHERE ${sql} AND thumbnail_name IS NOT NULL AND camera IS NOT NULL
+         ORDER BY display_date DESC LIMIT ?) ORDER BY display_date DESC`,
+      [...parameters, limit],
+    );
+    if (recentFiles.length === limit) {
+      return recentFiles;
+    }
     const order = `ORDER BY files.camera IS NULL, ${buildKindSql('screenshot')}, display_date DESC`;
     return queryFiles(
       `WHERE row_id IN (SELECT row_id FROM files

@@ -150,6 +150,25 @@ test('a cover prefers camera photos, and takes screenshots last', async () => {
   expect(coverFiles.map(({ path }) => path)).toEqual(['photo.jpg', 'scan.jpg']);
 });
 
+test('a cover has the newest camera photos of its scope', async () => {
+  const { services, addSource } = await launchServices();
+  const { source } = await addSource();
+  const files = ['Trip/2001.jpg', 'Trip/2003.jpg', 'Trip/2002.jpg', 'Home/2004.jpg'].map(
+    (path) => ({
+      path,
+      takenAt: path.slice(5, 9),
+      camera: 'Nikon D750',
+      thumbnailName: path,
+    }),
+  );
+  await insertFiles(services.database, source.id, files);
+  const scope = { type: 'directory', sourceId: source.id, path: 'Trip' };
+
+  const coverFiles = await services.files.getCoverFiles(scope, 2);
+
+  expect(coverFiles.map(({ path }) => path)).toEqual(['Trip/2003.jpg', 'Trip/2002.jpg']);
+});
+
 describe('a released index', () => {
   async function upgradeIndex(files) {
     const { device, addSource } = await launchServices();
