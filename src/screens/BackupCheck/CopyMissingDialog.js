@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { AppText, Button } from '@/components/atoms';
-import { Dialog, ThumbnailRow } from '@/components/molecules';
+import { Dialog, DialogChoices, ThumbnailRow } from '@/components/molecules';
 import { getConflicts } from '@/services/fileOperations/planning/plans';
 import { useFormatters } from '@/translations/useFormatters';
 
@@ -24,15 +24,17 @@ export function CopyMissingDialog({ copy, backupName, onClose }) {
           {notes.join(' ')}
         </AppText>
       )}
-      <Button
-        variant="primary"
-        title={t('backup:copy.keepPaths')}
-        onPress={() => onClose('keepPaths')}
-      />
-      {hasNewPhotos && (
-        <Button title={t('backup:copy.fileByDate')} onPress={() => onClose('fileByDate')} />
-      )}
-      <Button title={t('common:cancel')} onPress={() => onClose()} />
+      <DialogChoices>
+        <Button
+          variant="primary"
+          title={t('backup:copy.keepPaths')}
+          onPress={() => onClose('keepPaths')}
+        />
+        {hasNewPhotos && (
+          <Button title={t('backup:copy.fileByDate')} onPress={() => onClose('fileByDate')} />
+        )}
+        <Button title={t('common:cancel')} onPress={() => onClose()} />
+      </DialogChoices>
     </Dialog>
   );
 }

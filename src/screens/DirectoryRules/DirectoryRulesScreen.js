@@ -12,8 +12,8 @@ import {
 } from '@/components/molecules';
 import { ScreenLayout, ScrollBody } from '@/components/templates';
 import { getBaseName, getParentPath } from '@/core/paths';
-import { useFormatLocation } from '@/screens/Duplicates/useFormatLocation';
 import { useFileActions } from '@/screens/FileActions/useFileActions';
+import { useOperationTexts } from '@/screens/FileActions/useOperationTexts';
 import { useAppServices } from '@/store/AppContext';
 import { useDirectoryRules } from '@/store/queries/duplicateQueries';
 import { styles } from './styles';
@@ -24,7 +24,7 @@ function RuleRow({ rule }) {
   const { t } = useTranslation();
   const { duplicates } = useAppServices();
   const { showError } = useToast();
-  const formatLocation = useFormatLocation();
+  const { formatLocation } = useOperationTexts();
   const name = formatLocation(rule);
   const isRoot = rule.path === '';
 

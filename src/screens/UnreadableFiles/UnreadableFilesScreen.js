@@ -1,10 +1,16 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { FlatList } from 'react-native';
 import { AppText, Button } from '@/components/atoms';
 import { useToast } from '@/components/hooks';
-import { EmptyState, ErrorState, LoadingState, ScreenHeader } from '@/components/molecules';
+import {
+  ButtonBar,
+  EmptyState,
+  ErrorState,
+  LoadingState,
+  ScreenHeader,
+} from '@/components/molecules';
 import { ScreenLayout } from '@/components/templates';
 import { toFileId } from '@/core/fileIdentity';
 import { countUnreadableItems } from '@/services/indexing/progress';
@@ -49,7 +55,6 @@ function UnreadableList({ sources }) {
 }
 
 function UnreadableFilesScreenView({ navigation, route }) {
-  const styles = useStyles();
   const { t } = useTranslation();
   const services = useAppServices();
   const stores = useAppStores();
@@ -95,15 +100,9 @@ function UnreadableFilesScreenView({ navigation, route }) {
     );
   }
   const footer = (
-    <View style={styles.footer}>
-      <Button
-        variant="primary"
-        icon="refresh"
-        title={t('common:retry')}
-        onPress={retryFiles}
-        style={styles.retry}
-      />
-    </View>
+    <ButtonBar>
+      <Button variant="primary" icon="refresh" title={t('common:retry')} onPress={retryFiles} />
+    </ButtonBar>
   );
   return (
     <ScreenLayout header={header} footer={footer}>

@@ -3,7 +3,7 @@ import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Icon, Touchable } from '@/components/atoms';
-import { getBaseName, getParentPath, joinPath } from '@/core/paths';
+import { formatPath, getBaseName, getParentPath, joinPath } from '@/core/paths';
 import { MAX_TIFF_PIXEL_COUNT } from '@/formats/limits';
 import { useAppStores } from '@/store/AppContext';
 import { useFile } from '@/store/useFile';
@@ -38,7 +38,7 @@ function LocationRowView({ icon, sourceId, path, reason, revealRowId }) {
       <View style={styles.texts}>
         <AppText variant="bodyStrong">{name}</AppText>
         <AppText variant="caption" color="secondaryText">
-          {location.replaceAll('/', ' / ')}
+          {formatPath(location)}
         </AppText>
         <AppText variant="caption" color="dangerText">
           {reason}

@@ -1,10 +1,9 @@
-import { BORDER, createStylesHook, MAX_CONTENT_WIDTH, SPACING } from '@/theme';
+import { createStylesHook, MAX_CONTENT_WIDTH, SPACING } from '@/theme';
 
 const ICON_FRAME_SIZE = 52;
-const READABLE_WIDTH = { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' };
 
 export const useStyles = createStylesHook((colors) => ({
-  list: READABLE_WIDTH,
+  list: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   introduction: { padding: SPACING.lg, paddingBottom: SPACING.xs },
   row: {
     flexDirection: 'row',
@@ -24,11 +23,4 @@ export const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.surface,
   },
   texts: { flex: 1 },
-  footer: {
-    paddingVertical: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    borderTopWidth: BORDER.thick,
-    borderColor: colors.foreground,
-  },
-  retry: { ...READABLE_WIDTH, maxWidth: MAX_CONTENT_WIDTH - 2 * SPACING.lg },
 }));

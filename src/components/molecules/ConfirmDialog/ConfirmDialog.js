@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { AppText, Button } from '@/components/atoms';
-import { useIsShortWindow } from '@/theme';
-import { DialogButtonRow } from '../ButtonRow/ButtonRow';
+import { DialogChoices } from '../ButtonRow/ButtonRow';
 import { Dialog } from '../Dialog/Dialog';
 import { Notice } from '../Notice/Notice';
 import { ThumbnailRow } from '../ThumbnailRow/ThumbnailRow';
@@ -20,18 +19,7 @@ export function ConfirmDialog({
   children,
 }) {
   const { t } = useTranslation();
-  const isShortWindow = useIsShortWindow();
   const defaultCancelTitle = confirmTitle ? t('common:cancel') : t('common:close');
-  const confirmButton = confirmTitle && (
-    <Button
-      variant={isDestructive ? 'danger' : 'primary'}
-      title={confirmTitle}
-      onPress={() => onClose(true)}
-    />
-  );
-  const cancelButton = (
-    <Button title={cancelTitle ?? defaultCancelTitle} onPress={() => onClose(false)} />
-  );
 
   return (
     <Dialog title={title} onDismiss={() => onClose(false)}>
@@ -39,17 +27,16 @@ export function ConfirmDialog({
       {message && <AppText>{message}</AppText>}
       {children}
       {warning && <Notice title={warning} hasOutline={false} />}
-      {isShortWindow ? (
-        <DialogButtonRow>
-          {cancelButton}
-          {confirmButton}
-        </DialogButtonRow>
-      ) : (
-        <>
-          {confirmButton}
-          {cancelButton}
-        </>
-      )}
+      <DialogChoices>
+        {confirmTitle && (
+          <Button
+            variant={isDestructive ? 'danger' : 'primary'}
+            title={confirmTitle}
+            onPress={() => onClose(true)}
+          />
+        )}
+        <Button title={cancelTitle ?? defaultCancelTitle} onPress={() => onClose(false)} />
+      </DialogChoices>
     </Dialog>
   );
 }

@@ -9,6 +9,5 @@ export const useStyles = createStylesHook(() => ({
   copyWarning: { minHeight: TOUCH_TARGET_SIZE },
   copyText: { flex: 1, paddingTop: 1 },
   link: { textDecorationLine: 'underline' },
-  buttons: { gap: SPACING.md },
   thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE },
 }));

@@ -3,7 +3,7 @@ import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button, SegmentedControl } from '@/components/atoms';
-import { ButtonRow, Dialog, Section } from '@/components/molecules';
+import { Dialog, DialogButtonRow, Section } from '@/components/molecules';
 import { createPatternSchema } from '@/services/fileOperations/fileNames';
 import { hasAnyToken, hasToken } from '@/services/fileOperations/namePattern';
 import { createGroupNamer } from '@/services/fileOperations/planning/filingRules';
@@ -112,10 +112,10 @@ export function BatchRenameDialog({
           totalCount={fileCount}
         />
       )}
-      <ButtonRow>
+      <DialogButtonRow>
         <Button title={t('common:cancel')} onPress={() => onClose()} />
         <Button variant="primary" title={t('operations:kinds.rename')} onPress={submitNaming} />
-      </ButtonRow>
+      </DialogButtonRow>
     </Dialog>
   );
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { AppText, Button } from '@/components/atoms';
-import { Dialog } from '@/components/molecules';
+import { Dialog, DialogChoices } from '@/components/molecules';
 import { getBaseName } from '@/core/paths';
 import { NameChanges } from './NameChanges';
 
@@ -26,15 +26,17 @@ export function ConflictDialog({ conflicts, choices, onClose }) {
         totalCount={conflicts.length}
       />
       {choices.includes('merge') && <AppText>{t('operations:conflict.mergeNote')}</AppText>}
-      {['keepBoth', ...choices].map((choice) => (
-        <Button
-          key={choice}
-          variant={choice === 'keepBoth' ? 'primary' : 'secondary'}
-          title={t(`operations:conflict.choices.${choice}`)}
-          onPress={() => onClose(choice)}
-        />
-      ))}
-      <Button title={t('common:cancel')} onPress={() => onClose()} />
+      <DialogChoices>
+        {['keepBoth', ...choices].map((choice) => (
+          <Button
+            key={choice}
+            variant={choice === 'keepBoth' ? 'primary' : 'secondary'}
+            title={t(`operations:conflict.choices.${choice}`)}
+            onPress={() => onClose(choice)}
+          />
+        ))}
+        <Button title={t('common:cancel')} onPress={() => onClose()} />
+      </DialogChoices>
     </Dialog>
   );
 }

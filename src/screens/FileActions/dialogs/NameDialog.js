@@ -3,7 +3,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button } from '@/components/atoms';
-import { ButtonRow, Dialog } from '@/components/molecules';
+import { Dialog, DialogButtonRow } from '@/components/molecules';
 import { createStemSchema } from '@/services/fileOperations/fileNames';
 import { useFormatters } from '@/translations/useFormatters';
 import { FormField } from './FormField';
@@ -48,7 +48,7 @@ export function NameDialog({
         onSubmitEditing={submitName}
       />
       {!formState.errors.baseName && renderPreview?.(text.trim())}
-      <ButtonRow>
+      <DialogButtonRow>
         <Button title={t('common:cancel')} onPress={() => onClose()} />
         <Button
           variant="primary"
@@ -56,7 +56,7 @@ export function NameDialog({
           isBusy={formState.isSubmitting}
           onPress={submitName}
         />
-      </ButtonRow>
+      </DialogButtonRow>
     </Dialog>
   );
 }

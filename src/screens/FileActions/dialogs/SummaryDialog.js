@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Button } from '@/components/atoms';
-import { Dialog, Notice } from '@/components/molecules';
+import { Dialog, DialogChoices, Notice } from '@/components/molecules';
 import { canRetryOperation, canUndoOperation } from '@/services/fileOperations/operationRecords';
 import { useOperationTexts } from '../useOperationTexts';
 import { useStyles } from './styles';
@@ -62,13 +62,19 @@ export function SummaryDialog({ operation, failures, onClose }) {
       {operation.totalCount > 1 && <AppText>{formatCounts(operation)}</AppText>}
       <FailureList failures={failures} />
       {keepsOriginals && <AppText>{t('operations:summary.originalKept')}</AppText>}
-      {canRetryOperation(operation) && (
-        <Button variant="primary" title={t('operations:retry')} onPress={() => onClose('retry')} />
-      )}
-      {canUndoOperation(operation) && (
-        <Button title={formatUndoTitle(operation)} onPress={() => onClose('undo')} />
-      )}
-      <Button title={t('common:close')} onPress={() => onClose()} />
+      <DialogChoices>
+        {canRetryOperation(operation) && (
+          <Button
+            variant="primary"
+            title={t('operations:retry')}
+            onPress={() => onClose('retry')}
+          />
+        )}
+        {canUndoOperation(operation) && (
+          <Button title={formatUndoTitle(operation)} onPress={() => onClose('undo')} />
+        )}
+        <Button title={t('common:close')} onPress={() => onClose()} />
+      </DialogChoices>
     </Dialog>
   );
 }

@@ -1,6 +1,6 @@
 import { AppText } from '@/components/atoms';
 import { ListRow } from '@/components/molecules';
-import { getParentPath, joinPath } from '@/core/paths';
+import { formatPath, getParentPath, joinPath } from '@/core/paths';
 import { useAppServices } from '@/store/AppContext';
 import { useEntryPresentation } from './useEntryPresentation';
 
@@ -15,7 +15,7 @@ export function EntryRow({ entry, onSelect }) {
     <ListRow
       icon={icon}
       title={title}
-      subtitle={location?.replace(/\//g, ' / ')}
+      subtitle={location ? formatPath(location) : undefined}
       label={location ? `${label}, ${location}` : label}
       trailing={
         <AppText variant="caption" color="secondaryText">
