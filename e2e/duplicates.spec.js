@@ -88,7 +88,7 @@ test('moves the marked file to a new folder under its relative path', async ({
   await clickButton(page, 'New folder');
   await page.getByRole('textbox', { name: 'Name' }).fill('Extra');
   await clickButton(page, 'Create');
-  await page.getByText('Photos/Extra').waitFor();
+  await page.getByLabel('Photos / Extra').waitFor();
   await clickButton(page, 'Move here');
 
   await expect(page.getByText('Moved 1 file to “Extra”.')).toBeVisible();
@@ -113,8 +113,8 @@ test('deletes the other side of a folder pair after one tap', async ({
 }) => {
   const volume = await reviewDirectoryPair({ page, device, launchApp });
 
-  await page.getByRole('radio', { name: 'Photos/Import, Marked, all 2' }).click();
-  await page.getByRole('radio', { name: 'Photos/Japan, Marked, 2 of 3' }).waitFor();
+  await page.getByRole('radio', { name: 'Photos / Import, Marked, all 2' }).click();
+  await page.getByRole('radio', { name: 'Photos / Japan, Marked, 2 of 3' }).waitFor();
   await clickButton(page, 'Delete marked');
   await clickButton(page, 'Delete permanently');
 

@@ -9,11 +9,14 @@ async function openRules(page) {
   await page.getByRole('button', { name: /^Protected folders/ }).click();
 }
 
-test('protected and excluded directories', async ({ page, device, launchApp, capture }) => {
+async function addArchive(device) {
   const { services, addLibrary } = await launchWithLibraries(device);
-  const library = await addLibrary([`${ORIGINALS_PATH}/a.jpg`, 'Duplicates/b.jpg'], {
-    name: 'Studio SSD',
-  });
+  const paths = [`${ORIGINALS_PATH}/a.jpg`, 'Duplicates/b.jpg'];
+  return { services, library: await addLibrary(paths, { name: 'Studio SSD' }) };
+}
+
+test('the first protected directory', async ({ page, device, launchApp, capture }) => {
+  await addArchive(device);
   await launchApp();
   await openRules(page);
   await page.getByRole('heading', { name: 'Protect your backup' }).waitFor();
@@ -26,10 +29,13 @@ test('protected and excluded directories', async ({ page, device, launchApp, cap
   }
   await page.getByText('No folders in here').waitFor();
   await capture('rules-choose');
+});
 
-  await pressDialogButton(page, 'Protect');
-  await page.getByRole('button', { name: /^Stop protecting/ }).waitFor();
-  await services.duplicates.addDirectoryRule({ ...library.locate('Duplicates'), kind: 'excluded' });
+test('protected and excluded directories', async ({ page, device, launchApp, capture }) => {
+  const { services, library } = await addArchive(device);
+  const { addDirectoryRule } = services.duplicates;
+  await addDirectoryRule({ ...library.locate(ORIGINALS_PATH), kind: 'protected' });
+  await addDirectoryRule({ ...library.locate('Duplicates'), kind: 'excluded' });
   await launchApp();
   await openRules(page);
   await page.getByRole('heading', { name: 'Left out' }).waitFor();

@@ -70,7 +70,7 @@ test('setup, progress and failure', async ({ page, device, launchApp, capture })
   await arrangeLibrary(device);
   await launchApp();
   await page.getByRole('tab', { name: 'Duplicates' }).click();
-  await page.getByText('Travel/Night').waitFor();
+  await page.getByText('Travel / Night').waitFor();
   await capture('duplicates-setup');
 
   await clickButton(page, /^Protected folders/);
@@ -87,12 +87,14 @@ test('setup, progress and failure', async ({ page, device, launchApp, capture })
   device.injectFault({ matches: isComparison, effect: 'fail', code: 'DATABASE_ERROR' });
   await findDuplicates(page, { level: 'Near', sourceNames: ['Studio SSD'] });
   await page.getByText('The index could not be read or updated').waitFor();
-  await capture('duplicates-failed');
+  await capture('duplicates-failed', {
+    scrollTo: page.getByRole('button', { name: 'Find duplicates' }),
+  });
 
   device.injectFault({ matches: isComparison, effect: 'hang' });
   await clickButton(page, 'Find duplicates');
   await page.getByText('groups so far').waitFor();
-  await capture('duplicates-progress');
+  await capture('duplicates-progress', { scrollTo: page.getByRole('button', { name: 'Cancel' }) });
 });
 
 test('review, compare and delete', async ({ page, device, launchApp, capture }) => {
@@ -102,7 +104,12 @@ test('review, compare and delete', async ({ page, device, launchApp, capture }) 
   await waitForComparisons(page);
   await openTab(page, /^Marked/);
   await getMember(page, 'boats-mono.jpg', 'Keep too').waitFor();
+  await page.getByText(/^Comparing pixels/).waitFor({ state: 'detached' });
   await capture('duplicates-review');
+
+  await clickButton(page, 'All groups');
+  await capture('duplicates-review-menu');
+  await clickButton(page, 'Close');
 
   await getMember(page, 'boats-mono.jpg', 'Keep too').click();
   await page.getByRole('button', { name: 'Show in folder' }).waitFor();
@@ -201,11 +208,8 @@ test('pairs of folders', async ({ page, device, launchApp, capture }) => {
 
   await clickButton(page, 'Leave alone');
   await page.getByText(/^Left alone/).waitFor();
-  await page.getByRole('radio', { name: /^Studio\/Messages\/Sent/ }).click();
-  await page
-    .getByRole('radio', { name: /^Studio\/Messages\/Sent, Keep/ })
-    .first()
-    .waitFor();
+  await page.getByRole('radio', { name: 'Studio / Messages / Sent' }).click();
+  await page.getByRole('radio', { name: 'Studio / Messages / Sent, Keep' }).first().waitFor();
   await capture('duplicates-pairs-changed');
 
   await page
@@ -264,8 +268,7 @@ test('stale and skipped groups', async ({ page, device, launchApp, capture }) =>
   await capture('duplicates-skipped');
   await page.getByRole('button', { name: 'Include again' }).first().hover();
   await page.mouse.wheel(0, 500);
-  await page.getByText(/Out of date/).scrollIntoViewIfNeeded();
-  await capture('duplicates-stale');
+  await capture('duplicates-stale', { scrollTo: page.getByText(/Out of date/) });
 });
 
 test('an unplugged drive', async ({ page, device, launchApp, capture }) => {

@@ -40,7 +40,7 @@ function ComparisonView({ group, initialRowId, onBack }) {
       groupState: group.state,
     });
     return {
-      title: `${texts.directory}/${file.name}`,
+      title: `${texts.directory} / ${file.name}`,
       details: joinTexts([texts.dimensions, texts.size, texts.format, texts.date]),
       status: texts.status,
       statusVariant: texts.statusVariant,

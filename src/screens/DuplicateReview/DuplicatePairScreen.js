@@ -3,8 +3,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/atoms';
 import { EmptyState, ErrorState, LoadingState, ScreenHeader } from '@/components/molecules';
 import { ScreenLayout } from '@/components/templates';
-import { getBaseName } from '@/core/paths';
-import { useFormatLocation } from '@/screens/Duplicates/useFormatLocation';
+import { useOperationTexts } from '@/screens/FileActions/useOperationTexts';
 import { usePairGroupIds } from '@/store/queries/duplicateQueries';
 import { GroupList } from './CardLists';
 import { useStyles } from './styles';
@@ -14,7 +13,7 @@ import { joinTexts } from './texts';
 export function DuplicatePairScreen({ navigation, route }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const formatLocation = useFormatLocation();
+  const { formatName } = useOperationTexts();
   const { pair } = route.params;
   const { data: { groupIds, pairedGroupIds } = {}, error, refetch } = usePairGroupIds(pair);
 
@@ -45,7 +44,7 @@ export function DuplicatePairScreen({ navigation, route }) {
           ? t('duplicates:review.title', { count: groupIds.length })
           : t('common:tabs.Duplicates')
       }
-      subtitle={joinTexts([...new Set(pair.map(formatLocation).map(getBaseName))])}
+      subtitle={joinTexts([...new Set(pair.map(formatName))])}
       onBack={navigation.goBack}
     />
   );

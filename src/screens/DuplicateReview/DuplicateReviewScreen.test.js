@@ -29,7 +29,7 @@ test('describes each member and says why one is not marked', async () => {
 
   expect(
     await findButton(
-      /^b\.jpg, Keep too, Better: sidecar file, 96 × 64, \d+ KB · JPEG, May 1\d, 2024, Photos\/copy$/,
+      /^b\.jpg, Keep too, Better: sidecar file, 96 × 64, \d+ KB · JPEG, May 1\d, 2024, Photos \/ copy$/,
     ),
   ).toBeOnTheScreen();
 });
@@ -166,11 +166,11 @@ test('asks before it moves files to a folder that holds other photos', async () 
   await pressControl('button', 'Move marked');
   await pressControl('button', 'Photos, 3 files');
   await pressControl('button', 'Trip');
-  await screen.findByText('Photos/Trip');
+  await screen.findByLabelText('Photos / Trip');
   await screen.findByRole('button', { name: 'Move here', disabled: false });
   await pressControl('button', 'Move here');
 
-  expect(await screen.findByText(/leave out Photos\/Trip, with the 1 file/)).toBeOnTheScreen();
+  expect(await screen.findByText(/leave out Photos \/ Trip, with the 1 file/)).toBeOnTheScreen();
 });
 
 test('refuses to move files to a folder that holds files of the groups', async () => {
@@ -189,7 +189,7 @@ test('pages to another copy in Compare and keeps it', async () => {
   await pressControl('button', 'Compare');
 
   await pressControl('button', 'Next copy');
-  await screen.findByText('Photos/x/c.jpg');
+  await screen.findByText('Photos / x / c.jpg');
   await pressControl('button', 'Keep this one');
   await screen.findByText('Copy 1 of 2');
   await pressControl('button', 'Back');

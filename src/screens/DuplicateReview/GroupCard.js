@@ -46,7 +46,7 @@ function GroupHeader({ group, isIdentical, sharedName, actions }) {
         state === 'open' ? t('duplicates:group.identical') : outcome,
         // No-break spaces keep the dimensions on one line.
         file.width && `${file.width}\u00a0×\u00a0${file.height}`,
-        formatBytes(file.sizeBytes).replace(' ', '\u00a0'),
+        formatBytes(file.sizeBytes),
       ])
     : joinTexts([sharedName && versionCount, outcome]);
 
@@ -143,7 +143,7 @@ function GroupContent({ group, companionGroups }) {
       )}
       {betterMember && (
         <CardAction
-          icon="star-outline"
+          icon="medal-outline"
           title={t('duplicates:better.keep')}
           onPress={() => actions.keepFile(betterMember)}
         />

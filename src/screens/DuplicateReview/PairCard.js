@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { AppText, Icon, Touchable } from '@/components/atoms';
 import { useProgressDialog, useToast } from '@/components/hooks';
 import { ThumbnailRow } from '@/components/molecules';
-import { getBaseName } from '@/core/paths';
-import { useFormatLocation } from '@/screens/Duplicates/useFormatLocation';
+import { joinPath } from '@/core/paths';
+import { useOperationTexts } from '@/screens/FileActions/useOperationTexts';
 import { useAppServices } from '@/store/AppContext';
 import { useDirectoryPair } from '@/store/queries/duplicateQueries';
 import { useFormatters } from '@/translations/useFormatters';
@@ -30,7 +30,7 @@ function getCountKey(sides) {
 function usePairTexts(sides, isLeftAlone) {
   const { t } = useTranslation();
   const { formatBytes } = useFormatters();
-  const formatLocation = useFormatLocation();
+  const { formatName } = useOperationTexts();
   const count = sumField(sides, 'copyCount');
   const countText = t(`duplicates:pairs.${getCountKey(sides)}`, { count });
 
@@ -42,8 +42,8 @@ function usePairTexts(sides, isLeftAlone) {
       return t('duplicates:pairs.sameDirectory');
     }
     const index = sides.findIndex((side) => side.redundantCount === side.fileCount);
-    const locations = sides.map(formatLocation);
-    const baseNames = locations.map(getBaseName);
+    const locations = sides.map((side) => joinPath(formatName({ ...side, path: '' }), side.path));
+    const baseNames = sides.map(formatName);
     const names = baseNames[0] === baseNames[1] ? shortenPaths(locations) : baseNames;
     return index < 0
       ? null

@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { AppText, Icon } from '@/components/atoms';
-import { useFormatLocation } from '@/screens/Duplicates/useFormatLocation';
+import { useOperationTexts } from '@/screens/FileActions/useOperationTexts';
 import { SOURCE_KIND_ICONS } from '@/screens/sourceKindIcons';
 import { useAppStores } from '@/store/AppContext';
 import { ReviewRow } from './ReviewRow';
@@ -33,7 +33,7 @@ function getStatus({ isOffline, isProtected, sharedCount, copyCount, markedCount
 function PairSideRowView({ side, pathText, onKeep }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const formatLocation = useFormatLocation();
+  const { formatLocation } = useOperationTexts();
   const source = useAppStores().sources.getSource(side.sourceId);
   const { sharedCount, fileCount, copyCount, markedCount } = side;
   const queuedStatus = useQueuedStatus();

@@ -8,7 +8,7 @@ export function BetterFilesNotice({ summary: { betterCount }, actions }) {
   return (
     betterCount > 0 && (
       <Notice
-        icon="star-outline"
+        icon="medal-outline"
         iconColor="foreground"
         title={t('duplicates:better.count', { count: betterCount })}
       >

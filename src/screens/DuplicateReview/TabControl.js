@@ -15,10 +15,12 @@ export function TabControl({ tabName, summary, isNarrow, onChange }) {
     marked: formatNumber(summary.markedGroupCount),
     undecided: formatNumber(summary.undecidedGroupCount),
   };
+  // A group that is not compared yet is listed, but counted in neither tab.
+  const showsCounts = !isNarrow && summary.queuedCount === 0;
   const options = TAB_NAMES.map((value) => {
     const name = t(`duplicates:tabs.${value}`);
     const label = joinTexts([name, counts[value]], ' ');
-    return { value, label, title: isNarrow ? name : label };
+    return { value, label, title: showsCounts ? label : name };
   });
 
   return (

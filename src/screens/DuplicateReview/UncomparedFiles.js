@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useOverlays } from '@/components/hooks';
 import { MenuSheet } from '@/components/molecules';
 import { getBaseName, getParentPath } from '@/core/paths';
-import { useFormatLocation } from '@/screens/Duplicates/useFormatLocation';
+import { useOperationTexts } from '@/screens/FileActions/useOperationTexts';
 import { NoteRow } from './NoteRow';
 import { useRevealFile } from './useRevealFile';
 
@@ -12,7 +12,7 @@ const MAX_NAME_COUNT = 3;
 export function UncomparedFiles({ summary: { pendingCount, unreadableCount, unreadableFiles } }) {
   const { t } = useTranslation();
   const { showOverlay } = useOverlays();
-  const formatLocation = useFormatLocation();
+  const { formatLocation } = useOperationTexts();
   const revealFile = useRevealFile();
   const names = unreadableFiles.slice(0, MAX_NAME_COUNT).map(({ path }) => getBaseName(path));
   const nameList = (unreadableCount > names.length ? [...names, '…'] : names).join(', ');

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useFormatLocation } from '@/screens/Duplicates/useFormatLocation';
+import { useOperationTexts } from '@/screens/FileActions/useOperationTexts';
 import { useFormatters } from '@/translations/useFormatters';
 import { useQueuedStatus } from './useQueuedStatus';
 
@@ -38,7 +38,7 @@ function getReason({ isProtected, isDamaged, isUnmarkedByUser, isLeftAlone, reas
 export function useFormatMember() {
   const { t } = useTranslation();
   const { formatBytes, formatDate } = useFormatters();
-  const formatLocation = useFormatLocation();
+  const { formatLocation } = useOperationTexts();
   const queuedStatus = useQueuedStatus();
 
   return function formatMember({ member, file, groupState }) {

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useOverlays, useProgressDialog, useToast } from '@/components/hooks';
 import { ConfirmDialog, MenuSheet } from '@/components/molecules';
 import { CodedError } from '@/core/errors';
-import { useFormatLocation } from '@/screens/Duplicates/useFormatLocation';
 import { useFileActions } from '@/screens/FileActions/useFileActions';
+import { useOperationTexts } from '@/screens/FileActions/useOperationTexts';
 import { useLocationAccess } from '@/screens/LocationAccess/useLocationAccess';
 import { useAppServices, useAppStores } from '@/store/AppContext';
 import { DeletionDetails } from './DeletionDetails';
@@ -18,7 +18,7 @@ export function useReviewActions({ summary, onGroupsChanged, onSourcesChecked })
   const { chooseDestination, deleteDuplicates, moveDuplicates } = useFileActions();
   const runWithProgress = useProgressDialog();
   const ensureLocationAccess = useLocationAccess();
-  const formatLocation = useFormatLocation();
+  const { formatLocation } = useOperationTexts();
 
   async function exportReport() {
     const text = await runWithProgress(t('duplicates:review.exporting'), duplicates.buildReport);
@@ -78,12 +78,12 @@ export function useReviewActions({ summary, onGroupsChanged, onSourcesChecked })
       title: t('duplicates:review.menu'),
       items: [
         {
-          icon: 'folder-star-outline',
+          icon: 'folder-check-outline',
           title: t('duplicates:prefer.title'),
           value: preferDirectory,
         },
         {
-          icon: 'star-outline',
+          icon: 'medal-outline',
           title: t('duplicates:better.keepAll'),
           isDisabled: summary.betterCount === 0,
           value: keepBetterFiles,

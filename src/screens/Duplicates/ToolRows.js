@@ -2,16 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ListRow } from '@/components/molecules';
+import { useOperationTexts } from '@/screens/FileActions/useOperationTexts';
 import { StorageToolRows } from '@/screens/Storage/StorageToolRows';
 import { useDirectoryRules } from '@/store/queries/duplicateQueries';
 import { useTrashSummaryText } from '@/store/queries/trashQueries';
-import { useFormatLocation } from './useFormatLocation';
 
 /** The other cleanup tools, each with its current state. */
 export function ToolRows() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const formatLocation = useFormatLocation();
+  const { formatLocation } = useOperationTexts();
   const trashSummary = useTrashSummaryText();
   const { data: rules = [] } = useDirectoryRules();
 

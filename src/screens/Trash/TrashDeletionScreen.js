@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
 import { AppText, Button } from '@/components/atoms';
 import {
   ButtonBar,
@@ -33,11 +33,17 @@ function FileGrid({ deletion, location, isAvailable, onPressFile }) {
     return <LoadingState />;
   }
   const renderFile = ({ item: file }) => (
-    <TrashTile file={file} isAvailable={isAvailable} onPress={() => onPressFile(file)} />
+    <TrashTile
+      file={file}
+      isAvailable={isAvailable}
+      style={{ width: `${100 / columnCount}%` }}
+      onPress={() => onPressFile(file)}
+    />
   );
 
   return (
-    <FlashList
+    <FlatList
+      key={columnCount}
       data={files}
       numColumns={columnCount}
       keyExtractor={(file) => file.path}
@@ -63,12 +69,14 @@ function DeletionContentsView({ deletion, onBack }) {
       {isAvailable ? (
         <ButtonRow>
           <Button
+            size="small"
             variant="dangerOutline"
             title={t('operations:kinds.delete')}
             label={t('trash:method.permanent')}
             onPress={() => actions.purge(deletion)}
           />
           <Button
+            size="small"
             variant="primary"
             title={t('trash:restoreAll')}
             onPress={() => actions.restore(deletion)}

@@ -39,5 +39,6 @@ export const useStyles = createStylesHook((colors) => ({
   tileName: { paddingHorizontal: SPACING.xs, textAlign: 'center' },
   sheetContent: { gap: SPACING.md },
   sheetPreview: { height: 200 },
+  smallSheetPreview: { height: 140 },
   gridNote: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 }));

@@ -30,7 +30,7 @@ export function useTrashActions() {
     ];
     const isConfirmed = await showOverlay(ConfirmDialog, {
       title,
-      message: sentences.filter(Boolean).join(' '),
+      message: sentences.filter(Boolean).join('\n\n'),
       warning: t('trash:purge.warning'),
       confirmTitle: t('trash:method.permanent'),
       isDestructive: true,

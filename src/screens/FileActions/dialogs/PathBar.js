@@ -32,7 +32,7 @@ export function PathBar({ location, onOpen, children }) {
           {location ? formatName(location) : t('common:allSources')}
         </AppText>
         {parent && (
-          <AppText variant="caption" color="secondaryText" numberOfLines={1} ellipsizeMode="head">
+          <AppText variant="caption" color="secondaryText" numberOfLines={1} ellipsizeMode="middle">
             {formatLocation(parent)}
           </AppText>
         )}
