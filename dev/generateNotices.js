@@ -10,9 +10,12 @@ const PACKAGE_PATH_PATTERN = /^.*node_modules\/(@[^/]+\/)?[^/]+/;
 
 const readText = (...segments) => fs.readFileSync(path.join(REPOSITORY_ROOT, ...segments), 'utf8');
 
-/** Joins the lines of each paragraph, so that the text wraps to the screen. */
+/** Joins the lines of each paragraph and drops ruled lines, so that the text wraps to the screen. */
 function unwrapParagraphs(text) {
-  const paragraphs = text.trim().split(/\n\s*\n/);
+  const paragraphs = text
+    .replace(/^[-=]{10,}$/gm, '')
+    .trim()
+    .split(/\n\s*\n/);
   return paragraphs.map((paragraph) => paragraph.replace(/\s+/g, ' ').trim()).join('\n\n');
 }
 

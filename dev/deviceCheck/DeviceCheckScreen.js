@@ -1,7 +1,14 @@
 import { useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { AppText, Button, ProgressBar, StatusLabel } from '@/components/atoms';
-import { ButtonRow, EmptyState, ListRow, ScreenHeader, Section } from '@/components/molecules';
+import {
+  ButtonBar,
+  ButtonRow,
+  EmptyState,
+  ListRow,
+  ScreenHeader,
+  Section,
+} from '@/components/molecules';
 import { ScreenLayout, ScrollBody } from '@/components/templates';
 import { SPACING } from '@/theme';
 import { CASES } from './cases';
@@ -10,7 +17,7 @@ import { runDeviceCheck } from './runDeviceCheck';
 
 const KEEP_AWAKE_TAG = 'device-check';
 
-const styles = StyleSheet.create({ footer: { padding: SPACING.lg, gap: SPACING.md } });
+const styles = StyleSheet.create({ footer: { gap: SPACING.md } });
 
 function useDeviceCheck(ports) {
   const { fileSystem, appStorage, permissions, display, shareSheet } = ports;
@@ -105,17 +112,19 @@ export function DeviceCheckScreen({ ports }) {
   }
 
   const footer = (
-    <View style={styles.footer}>
-      {errorText}
-      {isRunning ? (
-        <ProgressBar label="Running" progress={results.length / CASES.length} />
-      ) : (
-        <ButtonRow>
-          <Button title="Run again" onPress={onRun} />
-          <Button variant="primary" title="Share report" onPress={onShare} />
-        </ButtonRow>
-      )}
-    </View>
+    <ButtonBar>
+      <View style={styles.footer}>
+        {errorText}
+        {isRunning ? (
+          <ProgressBar label="Running" progress={results.length / CASES.length} />
+        ) : (
+          <ButtonRow>
+            <Button title="Run again" onPress={onRun} />
+            <Button variant="primary" title="Share report" onPress={onShare} />
+          </ButtonRow>
+        )}
+      </View>
+    </ButtonBar>
   );
   return (
     <ScreenLayout

@@ -38,6 +38,13 @@ test('no photo with a location', async ({ page, device, launchApp, capture }) =>
   await capture('location-empty');
 });
 
+test('locations that Android hides', async ({ page, device, launchApp, capture }) => {
+  device.state.mediaLocationStatus = 'denied';
+  await openLocationTab({ page, device, launchApp }, { files: await buildImages(['a.jpg']) });
+  await page.getByRole('button', { name: 'Allow locations' }).waitFor();
+  await capture('location-hidden');
+});
+
 test('info sheet', async ({ page, device, launchApp, capture }) => {
   await browseVolume({ page, device, launchApp }, { copyOf: SAMPLE_PHOTOS_DIRECTORY });
   await openInfoSheet(page, 'beach-from-above.jpg');

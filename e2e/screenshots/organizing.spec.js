@@ -153,6 +153,16 @@ test('settings', async ({ page, device, launchApp, capture }) => {
   await capture('settings-license-text');
 });
 
+test('a cleared index', async ({ page, device, launchApp, capture }) => {
+  const { services, addSource } = await launchServices(device);
+  await addSource({ files: await buildImages(['a.jpg']) });
+  await services.maintenance.clearIndex();
+  await launchApp();
+
+  await page.getByRole('button', { name: 'Index now' }).waitFor();
+  await capture('sources-unindexed');
+});
+
 test('failed start', async ({ device, launchApp, capture }) => {
   device.injectFault({
     matches: (call) => call.methodName === 'open',

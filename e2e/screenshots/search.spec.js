@@ -44,6 +44,8 @@ test('text search', async ({ page, device, launchApp, capture }) => {
   await page.getByRole('heading', { name: /^Without/ }).waitFor();
   await capture('search-results-long-terms');
   await closeResults(page);
+  await page.getByRole('textbox', { name: 'Search text' }).fill('a long prompt '.repeat(15));
+  await capture('search-text-too-long');
   await searchText(page, 'zebra');
   await page.getByText('Nothing found').waitFor();
   await capture('search-text-nothing-found');
@@ -114,6 +116,11 @@ test('metadata search', async ({ page, device, launchApp, capture }) => {
   await page.getByLabel('ISO from').fill('100');
   await page.getByLabel('ISO to').fill('80');
   await capture('search-metadata-invalid');
+  await page.getByLabel('ISO from').fill('70');
+  await page.getByLabel('ISO to').fill('71');
+  await page.getByText('Nothing found').waitFor();
+  await capture('search-metadata-nothing-found', { scrollTo: page.getByText('Nothing found') });
+  await page.getByLabel('ISO from').fill('100');
   await page.getByLabel('ISO to').fill('800');
   await addFilter(page, 'Date range');
   await pickDate(page, 'Date from', '2015-06-01');

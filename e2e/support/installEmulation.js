@@ -138,7 +138,7 @@ export function installEmulation() {
 
   /** Applies allowFontScaling, maxFontSizeMultiplier and adjustsFontSizeToFit as a phone does. */
   function scaleTexts(fontScale) {
-    for (const element of document.querySelectorAll('#root [dir], #root input')) {
+    for (const element of document.querySelectorAll('#root :is([dir], [dir] span, input)')) {
       const isScalable = findProp(element, 'allowFontScaling') ?? true;
       const maxScale = isScalable ? findProp(element, 'maxFontSizeMultiplier') : 1;
       const scale = Math.min(fontScale, maxScale ?? Infinity);
@@ -195,6 +195,8 @@ export function installEmulation() {
 
     /** Affects only what is mounted, so it is repeated until the layout has settled. */
     async updateTexts(fontScale) {
+      // React Navigation sets the body's height, and stops updating it once a screen has crashed.
+      document.body.style.height = '100%';
       setWindowFontScale(fontScale);
       await waitForFrame();
       if (appLanguage) {

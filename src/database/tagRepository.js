@@ -29,7 +29,7 @@ export function createTagRepository(database) {
     return database.query(
       `SELECT min(tag) AS tag, count(DISTINCT ${TILE_ROW_ID}) AS photoCount
        FROM file_tags JOIN files USING (source_id, path)
-       WHERE ${condition.sql} GROUP BY folded_tag ORDER BY folded_tag`,
+       WHERE ${condition.sql} GROUP BY folded_tag`,
       condition.parameters,
     );
   }

@@ -96,5 +96,6 @@ export const MAX_FONT_SCALES = {
   label: 1.5,
   smallLabel: 1.4,
   badge: 1.25,
+  input: 1.7,
 };
 export const DEFAULT_MAX_FONT_SCALE = 2;

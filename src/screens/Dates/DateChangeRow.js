@@ -5,6 +5,9 @@ import { hasTimeOfDay } from '@/formats/metadata/captureTime';
 import { useFormatters } from '@/translations/useFormatters';
 import { useStyles } from './styles';
 
+/** Makes the text wrap as a whole. */
+const joinWords = (text) => text.replaceAll(' ', '\u00A0');
+
 /** A file with `oldDate` and, once that is known, `newDate`. `showsTime` adds the time of day. */
 export function DateChangeRow({ file, oldDate, newDate, showsTime }) {
   const styles = useStyles();
@@ -29,7 +32,9 @@ export function DateChangeRow({ file, oldDate, newDate, showsTime }) {
         <AppText variant="caption" color="secondaryText">
           {formatPartialDate(oldDate)}
           {newDate && ' → '}
-          {newDate && <AppText variant="captionStrong">{formatPartialDate(newDate)}</AppText>}
+          {newDate && (
+            <AppText variant="captionStrong">{joinWords(formatPartialDate(newDate))}</AppText>
+          )}
         </AppText>
       </View>
     </View>

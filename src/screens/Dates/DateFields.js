@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { AppText, SegmentedControl, Touchable } from '@/components/atoms';
 import { useOverlays } from '@/components/hooks';
 import { MenuSheet, TextField } from '@/components/molecules';
+import { MAX_FONT_SCALES } from '@/theme';
 import { SHIFT_UNITS } from './dateForm';
 import { useStyles } from './styles';
 
@@ -78,6 +79,7 @@ function MonthField({ fields, invalidPart, onChange }) {
           variant="bodyStrong"
           color={fields.month === '' ? 'secondaryText' : 'foreground'}
           numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.input}
           style={styles.monthText}
         >
           {fields.month === '' ? EMPTY_TEXT : formatMonth(i18n.language, fields.month, 'short')}

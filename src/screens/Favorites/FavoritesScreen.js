@@ -68,7 +68,9 @@ function FavoritesScreenView({ navigation }) {
       {!failedQuery && query.isSuccess && (
         <ScrollBody contentContainerStyle={styles.content}>
           {slots.every(({ favorite }) => favorite === null) && (
-            <AppText color="secondaryText">{t('favorites:hint')}</AppText>
+            <AppText color="secondaryText" style={styles.hint}>
+              {t('favorites:hint')}
+            </AppText>
           )}
           <SlotGrid slots={slots} onPress={openSlot} onLongPressFilled={confirmClearing} />
           {setQuery.isPending && <LoadingState />}

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Icon, Touchable } from '@/components/atoms';
-import { Section } from '@/components/molecules';
 import { MAX_RATING, REJECTED_RATING } from '@/core/ratings';
+import { MAX_FONT_SCALES } from '@/theme';
 import { CoverRow, CoverTitle } from './CoverRow';
 import { useStyles } from './styles';
 
@@ -27,7 +27,9 @@ export function TagSets({ tagCount, tagSets, onOpenScope, onOpenTags }) {
           {t('tags:title')}
         </AppText>
         {tagCount > 0 && (
-          <AppText variant="chip">{t('favorites:allTags', { total: tagCount })}</AppText>
+          <AppText variant="chip" maxFontSizeMultiplier={MAX_FONT_SCALES.label}>
+            {t('favorites:allTags', { total: tagCount })}
+          </AppText>
         )}
         <Icon name="chevron-right" size={20} />
       </Touchable>
@@ -53,6 +55,7 @@ function StarsTitle({ minimum }) {
 }
 
 export function RatedSets({ ratedSets, onOpenScope }) {
+  const styles = useStyles();
   const { t } = useTranslation();
 
   function getSetTitles({ minimum }) {
@@ -71,12 +74,17 @@ export function RatedSets({ ratedSets, onOpenScope }) {
   });
 
   return (
-    <Section title={t('favorites:rated')}>
+    <View>
+      <View style={styles.headingRow}>
+        <AppText role="heading" variant="label">
+          {t('favorites:rated')}
+        </AppText>
+      </View>
       {sets.length > 0 ? (
         <CoverRow sets={sets} coverSize={RATED_COVER_SIZE} onOpenScope={onOpenScope} />
       ) : (
         <AppText color="secondaryText">{t('favorites:noRatings')}</AppText>
       )}
-    </Section>
+    </View>
   );
 }

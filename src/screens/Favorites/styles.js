@@ -28,7 +28,8 @@ export const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.onAccent,
   },
   directoryBadge: { paddingHorizontal: 6, paddingVertical: 5 },
-  content: { gap: SPACING.md },
+  content: { gap: SPACING.xs },
+  hint: { marginBottom: SPACING.sm },
   headingRow: { flexDirection: 'row', alignItems: 'center', minHeight: TOUCH_TARGET_SIZE },
   headingTitle: { flex: 1 },
   // The row scrolls to the edges of the screen, past the padding of the page.

@@ -8,7 +8,7 @@ import notices from '../../../assets/notices.json';
 
 function NoticeSheet({ notice, onClose }) {
   return (
-    <Sheet title={notice.name} onDismiss={onClose}>
+    <Sheet title={notice.name} titleVariant="fileHeading" onDismiss={onClose}>
       <AppText variant="caption">{notice.text}</AppText>
     </Sheet>
   );

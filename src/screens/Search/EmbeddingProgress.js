@@ -30,7 +30,6 @@ function EmbeddingProgressView({ style }) {
         <Button
           size="small"
           title={t('search:progress.continue')}
-          style={styles.inlineButton}
           onPress={() => services.embeddings.embedQueuedFiles()}
         />
       )}

@@ -2,10 +2,11 @@ import { BORDER, createStylesHook, DISABLED_OPACITY, SPACING, TOUCH_TARGET_SIZE 
 
 export const useStyles = createStylesHook((colors) => ({
   scopeChip: { maxWidth: '57%' },
-  // Always one row: stacked buttons and the keyboard would hide the form on a small screen.
+  // One row: stacked buttons and the keyboard would hide the form on a small screen.
   buttonRow: { flexDirection: 'row', gap: SPACING.md },
-  mainButton: { flex: 1, paddingHorizontal: SPACING.sm },
-  inlineButton: { alignSelf: 'flex-start' },
+  buttonColumn: { flexDirection: 'column-reverse', gap: SPACING.md },
+  mainButton: { paddingHorizontal: SPACING.sm },
+  wideButton: { flex: 1 },
   disabled: { opacity: DISABLED_OPACITY },
   progress: { gap: SPACING.sm },
   statusProgress: { paddingTop: SPACING.sm },
@@ -31,5 +32,5 @@ export const useStyles = createStylesHook((colors) => ({
     paddingVertical: SPACING.xs,
   },
   chipSwatch: { width: 18, height: 18, borderWidth: BORDER.thin, borderColor: colors.foreground },
-  bannerNote: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+  bannerNote: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
 }));

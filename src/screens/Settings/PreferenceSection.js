@@ -39,6 +39,7 @@ function PreferenceSectionView() {
   const levelItems = LEVELS.map((level) => ({
     value: level,
     title: t(`duplicates:levels.${level}`),
+    subtitle: t(`settings:levelHints.${level}`),
   }));
 
   return (
@@ -56,7 +57,9 @@ function PreferenceSectionView() {
         onChange={bindSetting('duplicateDefault')}
       />
       <View style={styles.sliderRow}>
-        <AppText variant="bodyStrong">{t('settings:slideshow')}</AppText>
+        <AppText variant="bodyStrong" style={styles.sliderTitle}>
+          {t('settings:slideshow')}
+        </AppText>
         <SlideshowIntervalSlider
           label={t('settings:slideshow')}
           textProps={{ color: 'secondaryText' }}

@@ -28,7 +28,7 @@ test('stores the default duplicate level', async () => {
   const { getStoredSettings } = await openSettings();
 
   await pressControl('button', 'Duplicate level, Exact');
-  await pressControl('radio', 'Near');
+  await pressControl('radio', 'Near, Also resized or saved again');
 
   await waitFor(async () =>
     expect(await getStoredSettings()).toMatchObject({ duplicateDefault: 'near' }),

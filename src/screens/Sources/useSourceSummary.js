@@ -51,7 +51,7 @@ export function useSourceSummary(source) {
     case 'stopped':
       return formatError({ code: source.errorCode });
     default:
-      return fileCountText;
+      return source.fileCount > 0 ? fileCountText : t('sources:summary.unindexed');
   }
 }
 

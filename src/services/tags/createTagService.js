@@ -1,5 +1,6 @@
 import { CodedError } from '@/core/errors';
 import { EVENTS } from '@/core/events';
+import { sortByText } from '@/core/sortKeys';
 import { foldText } from '@/core/text';
 import { buildScopeCondition } from '@/database/scopeCondition';
 import { createTagRepository } from '@/database/tagRepository';
@@ -71,7 +72,9 @@ export function createTagService({ database, events, files, settings }) {
     }
   }
 
-  const countTags = (scope) => repository.countTags(buildScopeCondition(scope));
+  async function countTags(scope) {
+    return sortByText(await repository.countTags(buildScopeCondition(scope)), ({ tag }) => tag);
+  }
 
   /** Returns `tagCount`, and as `tagSets` the `limit` most used tags with `scope` and `coverFile`. */
   async function getTagSets(limit) {

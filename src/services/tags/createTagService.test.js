@@ -23,6 +23,17 @@ test('counts the files of each tag', async () => {
   ]);
 });
 
+test('lists tags in natural order', async () => {
+  const { tags, rowIds } = await launchWithFiles();
+  for (const tag of ['Zoo', 'Day 10', 'Été', 'Day 2']) {
+    await tags.addTag(rowIds, tag);
+  }
+
+  const tagCounts = await tags.countTags(ALL);
+
+  expect(tagCounts.map(({ tag }) => tag)).toEqual(['Day 2', 'Day 10', 'Été', 'Zoo']);
+});
+
 test('reuses the spelling of a tag that differs only in letter case and Unicode form', async () => {
   const { tags, rowIds } = await launchWithFiles();
   await tags.addTag([rowIds[0]], 'Café');

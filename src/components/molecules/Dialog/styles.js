@@ -6,7 +6,6 @@ export const useStyles = createStylesHook((colors) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: SPACING.lg,
   },
   dialog: {
     width: '100%',
@@ -18,4 +17,5 @@ export const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.background,
     ...TILT.dialog,
   },
+  wideDialog: { maxWidth: 600, gap: SPACING.md },
 }));

@@ -29,8 +29,7 @@ export function EmptyState({ icon, title, message, children }) {
 
   return (
     <ScrollView contentContainerStyle={styles.container} keyboardShouldPersistTaps="handled">
-      {hasIllustration && <Illustration icon={icon} />}
-      {!hasIllustration && !isShortWindow && <Icon name={icon} size={48} />}
+      {hasIllustration ? <Illustration icon={icon} /> : <Icon name={icon} size={48} />}
       <AppText role="heading" variant="subtitle" style={styles.text}>
         {title}
       </AppText>

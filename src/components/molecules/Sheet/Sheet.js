@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -52,10 +52,16 @@ export function Sheet({
   useBackHandler(onDismiss, !peekHeightShare);
   useToastDismissal();
 
+  // bottom-sheet 5.2.14 ignores a move to position 0 when a rotation or the keyboard shortens its
+  // container, which leaves the content off screen. So a sheet stays one point below the top.
+  const [containerHeight, setContainerHeight] = useState(height);
+  const topInset = insets.top + SPACING.xl;
+  const maxSheetHeight = containerHeight - topInset - 1;
+
   const insetStyle = {
     paddingLeft: insets.left + SPACING.lg,
     paddingRight: insets.right + SPACING.lg,
-    paddingBottom: insets.bottom + (isFullHeight ? SPACING.sm : SPACING.lg),
+    paddingBottom: insets.bottom + SPACING.lg,
   };
   const content = (
     <View
@@ -81,25 +87,33 @@ export function Sheet({
   );
 
   return (
-    <BottomSheet
-      enablePanDownToClose
-      enableDynamicSizing={!isFullHeight}
-      snapPoints={snapPoints}
-      topInset={insets.top + SPACING.xl}
-      backdropComponent={peekHeightShare ? undefined : Backdrop}
-      backgroundStyle={styles.background}
-      handleStyle={styles.handle}
-      handleIndicatorStyle={styles.handleIndicator}
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      onClose={() => onDismiss()}
+    <View
+      style={styles.container}
+      onLayout={({ nativeEvent }) => setContainerHeight(nativeEvent.layout.height)}
     >
-      {isFullHeight ? (
-        content
-      ) : (
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">{content}</BottomSheetScrollView>
-      )}
-    </BottomSheet>
+      <BottomSheet
+        enablePanDownToClose
+        enableDynamicSizing={!isFullHeight}
+        snapPoints={snapPoints}
+        topInset={topInset}
+        maxDynamicContentSize={maxSheetHeight}
+        backdropComponent={peekHeightShare ? undefined : Backdrop}
+        backgroundStyle={styles.background}
+        handleStyle={styles.handle}
+        handleIndicatorStyle={styles.handleIndicator}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        onClose={() => onDismiss()}
+      >
+        {isFullHeight ? (
+          content
+        ) : (
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            {content}
+          </BottomSheetScrollView>
+        )}
+      </BottomSheet>
+    </View>
   );
 }

@@ -1,6 +1,7 @@
-import { BORDER, createStylesHook, MAX_CONTENT_WIDTH } from '@/theme';
+import { BORDER, createStylesHook, MAX_CONTENT_WIDTH, SPACING } from '@/theme';
 
 export const useStyles = createStylesHook((colors) => ({
+  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   background: {
     borderRadius: 0,
     borderTopWidth: BORDER.thick,
@@ -12,6 +13,6 @@ export const useStyles = createStylesHook((colors) => ({
   content: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   fullHeight: { flex: 1 },
   titleRow: { flexDirection: 'row', alignItems: 'center' },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: SPACING.sm },
   close: { marginRight: -10 },
 }));

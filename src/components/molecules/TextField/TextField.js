@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { AppText, Icon, IconButton } from '@/components/atoms';
-import { DEFAULT_MAX_FONT_SCALE, useTheme } from '@/theme';
+import { MAX_FONT_SCALES, useTheme } from '@/theme';
 import { useStyles } from './styles';
 
 /** An outlined input with `errorText` below it. Other props go to the TextInput. */
@@ -28,7 +28,7 @@ export function TextField({
           placeholderTextColor={colors.secondaryText}
           cursorColor={colors.foreground}
           keyboardAppearance={isDark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={DEFAULT_MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.input}
           disableFullscreenUI
           style={styles.input}
           {...inputProps}

@@ -79,6 +79,7 @@ function ImageTabView({ scope }) {
       <ButtonRow>
         <Button
           size="small"
+          variant={reference ? 'secondary' : 'primary'}
           icon="folder-open-outline"
           title={t('search:image.pick')}
           isDisabled={loading.isPending}

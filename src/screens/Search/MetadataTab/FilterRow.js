@@ -97,17 +97,19 @@ export function FilterRow({
       )}
       <View style={styles.rowWithHints} onLayout={onLayout}>
         <View style={[styles.row, errorName && styles.invalidRow]}>
-          <Touchable
-            label={t('search:filters.changeField', { field: fieldTitle })}
-            style={styles.field}
-            onPress={changeField}
-          >
-            <AppText variant="label" color="background" style={styles.fieldTitle}>
-              {fieldTitle}
-            </AppText>
-            <Icon name="menu-down" color="background" />
-          </Touchable>
-          <NegationToggle isNegated={row.isNegated} fieldTitle={fieldTitle} onChange={onChange} />
+          <View style={styles.condition}>
+            <Touchable
+              label={t('search:filters.changeField', { field: fieldTitle })}
+              style={styles.field}
+              onPress={changeField}
+            >
+              <AppText variant="label" color="background" style={styles.fieldTitle}>
+                {fieldTitle}
+              </AppText>
+              <Icon name="menu-down" color="background" />
+            </Touchable>
+            <NegationToggle isNegated={row.isNegated} fieldTitle={fieldTitle} onChange={onChange} />
+          </View>
           <View style={[styles.value, { flexBasis: MIN_VALUE_WIDTH * Math.max(1, fontScale) }]}>
             <ValueInput row={row} fieldTitle={fieldTitle} onFocus={onFocus} onChange={onChange} />
             <IconButton

@@ -13,8 +13,10 @@ export const useStyles = createStylesHook((colors) => ({
     borderColor: colors.foreground,
   },
   invalidRow: { borderColor: colors.dangerText },
+  condition: { flexGrow: 1, flexDirection: 'row', maxWidth: '100%' },
   field: {
     flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',

@@ -13,17 +13,17 @@ export function FixedFooter({ children }) {
   );
 }
 
-/** A tab's scrolling content. `footer` stays above the keyboard, or scrolls on a short screen. */
+/** A tab's scrolling content. `footer` stays below it, or beside it in a short window. */
 export function TabBody({ footer, children, ...scrollViewProps }) {
   const styles = useStyles();
-  const isFooterFixed = !useIsShortWindow();
+  const isShortWindow = useIsShortWindow();
   return (
-    <>
+    <View style={[styles.body, isShortWindow && styles.columns]}>
       <ScrollBody contentContainerStyle={styles.content} {...scrollViewProps}>
         {children}
-        {footer && !isFooterFixed && <View style={styles.scrollingFooter}>{footer}</View>}
       </ScrollBody>
-      {footer && isFooterFixed && <FixedFooter>{footer}</FixedFooter>}
-    </>
+      {footer && isShortWindow && <View style={styles.sideFooter}>{footer}</View>}
+      {footer && !isShortWindow && <FixedFooter>{footer}</FixedFooter>}
+    </View>
   );
 }
