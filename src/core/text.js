@@ -1,10 +1,19 @@
 const SORT_KEY_DIGIT_COUNT = 20;
+const NON_ASCII_PATTERN = /[^ -~]/;
+
+/** Returns `text` in NFC. On Hermes, normalize is a call into the platform, which ASCII skips. */
+export function toNfc(text) {
+  return NON_ASCII_PATTERN.test(text) ? text.normalize('NFC') : text;
+}
 
 /**
  * Returns a form of `text` that is equal for all letter cases and Unicode forms.
  * The uppercase step expands "ß"; the replacements unify final sigma and dotted "İ".
  */
 export function foldText(text) {
+  if (!NON_ASCII_PATTERN.test(text)) {
+    return text.toLowerCase();
+  }
   return text.toUpperCase().toLowerCase().replace(/ς/g, 'σ').replace(/i̇/g, 'i').normalize('NFC');
 }
 

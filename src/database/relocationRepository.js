@@ -1,3 +1,4 @@
+import { HAS_CURRENT_METADATA } from './fileRows';
 import { buildContentReset, buildRowCondition, KNOWN_FILE_COLUMNS } from './listingRepository';
 import { buildDescendantCondition, buildInCondition, buildUpdate } from './sql';
 
@@ -92,6 +93,23 @@ export function createRelocationRepository(database) {
     return statements;
   }
 
+  /**
+   * Returns what planning needs of `rowIds`, in their order: far fewer columns than a file object
+   * has. `hash` is null when it was made without the GPS data.
+   */
+  function getPlanningFields(rowIds) {
+    return database.query(
+      `SELECT row_id AS rowId, source_id AS sourceId, files.path, name, size_bytes AS sizeBytes, mtime,
+         iif(is_location_redacted, NULL, nullif(lower(hex(hash)), '')) AS hash,
+         taken_at AS takenAt, taken_at_source AS takenAtSource, camera,
+         coalesce(corrected_date, taken_at) AS date,
+         NOT ${HAS_CURRENT_METADATA} AND index_state <> 'failed' AS isUnread
+       FROM json_each(?) AS requested CROSS JOIN files ON row_id = requested.value
+       ORDER BY requested.key`,
+      [JSON.stringify(rowIds)],
+    );
+  }
+
   /** Returns the fields of `rowIds` that come from a listing, such as the sidecar versions. */
   function getListedFields(rowIds) {
     const { sql, parameters } = buildInCondition('row_id', rowIds);
@@ -120,5 +138,5 @@ export function createRelocationRepository(database) {
     return rows.length > 0;
   }
 
-  return { buildRowCopy, getListedFields, getAgeRanks, hasFilesBelow };
+  return { buildRowCopy, getPlanningFields, getListedFields, getAgeRanks, hasFilesBelow };
 }

@@ -71,6 +71,23 @@ export function createTrashRepository(database) {
     );
   }
 
+  /** Returns those of `rowIds` that are in a pair, in their order, with its other `pairedFiles`. */
+  async function getPairFiles(rowIds) {
+    const rows = await database.query(
+      `SELECT files.row_id AS rowId, files.source_id AS sourceId, files.path, files.name,
+         files.media_type AS mediaType, files.size_bytes AS sizeBytes, files.mtime,
+         files.index_state AS indexState,
+         json_group_array(json_object('rowId', partner.row_id, 'name', partner.name,
+           'mediaType', partner.media_type)) AS pairedFiles
+       FROM json_each(?) AS requested CROSS JOIN files ON files.row_id = requested.value
+         CROSS JOIN pair_partners ON pair_partners.row_id = files.row_id
+         CROSS JOIN files AS partner ON partner.row_id = partner_row_id
+       GROUP BY requested.key ORDER BY requested.key`,
+      [JSON.stringify(rowIds)],
+    );
+    return rows.map((row) => ({ ...row, pairedFiles: JSON.parse(row.pairedFiles) }));
+  }
+
   function getIndexedFilesIn({ sourceId, path }) {
     return database.query(
       `SELECT ${INDEXED_FILE_COLUMNS} FROM files WHERE source_id = ? AND directory_path = ?`,
@@ -102,6 +119,7 @@ export function createTrashRepository(database) {
     getSourceFiles,
     getFilesBelow,
     getIndexedFiles,
+    getPairFiles,
     getIndexedFilesIn,
     getIndexedFilesBelow,
     getIndexedFilesByHash,

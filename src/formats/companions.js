@@ -28,7 +28,9 @@ export function isSidecarName(name) {
 /** Returns the stem that a file shares with its companions: "a" for a.nef, a.xmp and a.nef.xmp. */
 export function getSharedStem(name) {
   const { stem } = splitFileName(name);
-  return isSidecarName(name) && getMediaType(stem) ? splitFileName(stem).stem : stem;
+  return stem.includes('.') && isSidecarName(name) && getMediaType(stem)
+    ? splitFileName(stem).stem
+    : stem;
 }
 
 /**
@@ -133,10 +135,8 @@ export function createSidecarIndex() {
   /** Returns the names as they were added. Within a kind, the first one takes precedence. */
   function findSidecarNames(fileName) {
     const hasTakeoutNames = takeoutNamesByFoldedName.size > 0 && getMediaType(fileName) !== null;
-    return [
-      ...(namesByCompanionKey.size > 0 ? findStemNames(fileName) : []),
-      ...(hasTakeoutNames ? findTakeoutNames(fileName) : []),
-    ];
+    const stemNames = namesByCompanionKey.size > 0 ? findStemNames(fileName) : [];
+    return hasTakeoutNames ? stemNames.concat(findTakeoutNames(fileName)) : stemNames;
   }
 
   return { addName, findSidecarNames };

@@ -1,5 +1,4 @@
 import { EVENTS } from '@/core/events';
-import { filterInSlices } from '@/core/slices';
 import { createDuplicateGroupRepository } from '@/database/duplicateGroupRepository';
 import { createOperationRepository } from '@/database/operationRepository';
 import { createRelocationRepository } from '@/database/relocationRepository';
@@ -109,7 +108,7 @@ export function createFileOperationService({
   }
 
   async function selectItems(operationId, isSelected) {
-    return filterInSlices(scheduler, await repository.getItems(operationId), isSelected);
+    return (await repository.getItems(operationId)).filter(isSelected);
   }
 
   /**

@@ -1,15 +1,5 @@
-import { foldText } from '@/core/text';
-
-const ENTRIES_PER_SLICE = 200;
-
-function* collectNames(entries) {
-  const names = new Set();
-  for (const entry of entries) {
-    names.add(entry.name);
-    yield;
-  }
-  return names;
-}
+import { forEachIndex } from '@/core/slices';
+import { foldText, toNfc } from '@/core/text';
 
 /**
  * A computation that indexes the `entries` of one directory by name. Each is held in a node,
@@ -25,7 +15,7 @@ export function* createListing(entries) {
   function addNode(name, node) {
     nodesByName.set(name, node);
     const foldedName = foldText(name);
-    namesByFoldedName.set(foldedName, (namesByFoldedName.get(foldedName) ?? []).concat(name));
+    namesByFoldedName.set(foldedName, namesByFoldedName.get(foldedName)?.concat(name) ?? [name]);
   }
 
   function removeNode(name) {
@@ -36,17 +26,16 @@ export function* createListing(entries) {
 
   // As in the index, a name is in NFC unless that is the name of another entry, and of several
   // entries with one name a path identifies the first.
-  const providerNames = yield* collectNames(entries);
-  for (const [index, entry] of entries.entries()) {
-    const normalizedName = entry.name.normalize('NFC');
+  const providerNames = new Set();
+  yield* forEachIndex(entries.length, (index) => providerNames.add(entries[index].name));
+  yield* forEachIndex(entries.length, (index) => {
+    const entry = entries[index];
+    const normalizedName = toNfc(entry.name);
     const name = providerNames.has(normalizedName) ? entry.name : normalizedName;
     if (!nodesByName.has(name)) {
       addNode(name, { entry });
     }
-    if (index % ENTRIES_PER_SLICE === 0) {
-      yield;
-    }
-  }
+  });
 
   return { nodesByName, findEquivalentNames, addNode, removeNode };
 }

@@ -1,5 +1,5 @@
 import { CodedError } from '@/core/errors';
-import { filterInSlices, mapInSlices } from '@/core/slices';
+import { mapInSlices } from '@/core/slices';
 import { isFinishedItem, requeueItem, toJournalItem } from './items';
 import {
   canUndoOperation,
@@ -64,8 +64,7 @@ export function createOperationCommands({
   /** Items keep their positions here, from which a started item's staged names are derived. */
   async function requeueItems(operation, { isSelected, changeItem = (item) => item }) {
     const storedItems = await repository.getItems(operation.id);
-    const selectedItems = await filterInSlices(scheduler, storedItems, isSelected);
-    const items = await mapInSlices(scheduler, selectedItems, (item) =>
+    const items = await mapInSlices(scheduler, storedItems.filter(isSelected), (item) =>
       requeueItem(changeItem(item)),
     );
     const queuedOperation = { ...operation, state: 'queued' };

@@ -81,11 +81,11 @@ export function createOperationQueue({
   }
 
   async function runLockedOperation(operation, { reportDiskChanges, ...options }) {
-    const journal = await openJournal({ repository, scheduler }, operation.id);
+    const journal = await openJournal(repository, operation.id);
     if (isInProgress(operation)) {
       await saveOperations([{ ...operation, state: 'running' }]);
     }
-    const startedItems = await journal.selectItems('started');
+    const startedItems = journal.selectItems('started');
     await runItems(journal, { ...options, stalledWrites });
     const finishedOperation = {
       ...(await finishOperation(scheduler, operation, journal.getItems())),

@@ -92,11 +92,10 @@ export function isCountedItem({ action, isCleanup, isAuxiliary }) {
   return action !== 'makeDirectory' && !isCleanup && !isAuxiliary;
 }
 
-/** Returns how many files the user sees in `items`. A directory with `contents` counts as those. */
-export function countFiles(items) {
-  const getFileCount = (item) => (isCountedItem(item) ? (item.contents?.fileCount ?? 1) : 0);
-  return items.reduce((count, item) => count + getFileCount(item), 0);
-}
+/** Returns how many files the user sees in `item`. A directory with `contents` counts as those. */
+export const countItemFiles = (item) => (isCountedItem(item) ? (item.contents?.fileCount ?? 1) : 0);
+
+export const countFiles = (items) => items.reduce((count, item) => count + countItemFiles(item), 0);
 
 export const isDuplicateItem = (item) => item.kept?.rowId !== undefined;
 

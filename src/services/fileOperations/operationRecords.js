@@ -1,8 +1,8 @@
 import uuid from 'react-native-uuid';
 import { toFileId } from '@/core/fileIdentity';
-import { filterInSlices, forEachInSlices, indexInSlices, mapInSlices } from '@/core/slices';
+import { forEachInSlices, indexInSlices, mapInSlices } from '@/core/slices';
 import {
-  countFiles,
+  countItemFiles,
   getFailure,
   getSourceIds,
   hasChangedDisk,
@@ -31,13 +31,17 @@ const createCounts = () => ({ done: 0, skipped: 0, failed: 0, cancelled: 0 });
 
 /** Returns the fields of an operation that are derived from a plan. */
 export async function summarizeItems(scheduler, { directory, items }) {
-  const countedItems = await filterInSlices(scheduler, items, isCountedItem);
-  const indexedItems = await filterInSlices(scheduler, countedItems, (item) => item.rowId);
   const sourceIds = new Set();
-  await forEachInSlices(scheduler, items, (item) =>
-    getSourceIds(item).forEach((sourceId) => sourceIds.add(sourceId)),
-  );
-  const firstItem = directory ?? countedItems[0] ?? items[0];
+  const previewRowIds = [];
+  let totalCount = 0;
+  await forEachInSlices(scheduler, items, (item) => {
+    getSourceIds(item).forEach((sourceId) => sourceIds.add(sourceId));
+    totalCount += countItemFiles(item);
+    if (previewRowIds.length < PREVIEW_FILE_COUNT && item.rowId && isCountedItem(item)) {
+      previewRowIds.push(item.rowId);
+    }
+  });
+  const firstItem = directory ?? items.find(isCountedItem) ?? items[0];
   return {
     ...(firstItem && {
       firstItem: { from: firstItem.plannedFrom ?? firstItem.from, to: firstItem.to },
@@ -46,8 +50,8 @@ export async function summarizeItems(scheduler, { directory, items }) {
     directory: directory
       ? { from: directory.from, to: directory.to, isMerge: directory.isMerge }
       : null,
-    previewRowIds: indexedItems.slice(0, PREVIEW_FILE_COUNT).map((item) => item.rowId),
-    totalCount: countFiles(countedItems),
+    previewRowIds,
+    totalCount,
   };
 }
 
@@ -82,12 +86,10 @@ export async function createOperation(scheduler, plan) {
 export async function listFileResults(scheduler, items) {
   const hasCleanupBegun = items.every((item) => item.isCleanup || isFinishedItem(item));
   const isOpenRemoval = (item) => hasCleanupBegun && item.isCleanup && !isFinishedItem(item);
-  const removalsByFileId = await indexInSlices(
-    scheduler,
-    await filterInSlices(scheduler, items, isOpenRemoval),
-    (item) => toFileId(item.from),
+  const removalsByFileId = await indexInSlices(scheduler, items.filter(isOpenRemoval), (item) =>
+    toFileId(item.from),
   );
-  return mapInSlices(scheduler, await filterInSlices(scheduler, items, isCountedItem), (item) => {
+  return mapInSlices(scheduler, items.filter(isCountedItem), (item) => {
     const removal = removalsByFileId.get(toFileId(item.from));
     return removal ? { ...item, ...getFailure(removal), state: removal.state } : item;
   });
@@ -103,9 +105,9 @@ export function isReplannedOnRetry({ kind, directory, undoneId, hasDuplicates })
 export async function finishOperation(scheduler, operation, items) {
   const counts = createCounts();
   await forEachInSlices(scheduler, await listFileResults(scheduler, items), (item) => {
-    counts[hasFailed(item) ? 'failed' : item.state] += countFiles([item]);
+    counts[hasFailed(item) ? 'failed' : item.state] += countItemFiles(item);
   });
-  const openItems = await filterInSlices(scheduler, items, (item) => !isFinishedItem(item));
+  const openItems = items.filter((item) => !isFinishedItem(item));
   const isDone = openItems.length === 0;
   const isRetryable = (item) =>
     isReplannedOnRetry(operation) || !FINAL_ERROR_CODES.includes(item.errorCode);

@@ -1,10 +1,9 @@
 import { toSidecarVersion } from '@/core/fileIdentity';
 import { joinPath, splitFileName } from '@/core/paths';
 import { forEachIndex } from '@/core/slices';
+import { toNfc } from '@/core/text';
 import { createSidecarIndex, getSharedStem, getSidecarKind } from '@/formats/companions';
 import { getMediaType } from '@/formats/mediaTypes';
-
-const NON_ASCII_PATTERN = /[^ -~]/;
 
 /** Thumbnail caches, recycle bins and snapshots of NAS and desktop systems, in lower case. */
 const SYSTEM_DIRECTORY_NAMES = new Set([
@@ -40,8 +39,7 @@ function isIgnoredEntry({ name, isDirectory, isSymbolicLink }) {
 
 /** Returns `name` in NFC, unless that is the name of another entry in the directory. */
 function normalizeName(name, entriesByName) {
-  // On Hermes, normalize is a call into the platform.
-  const normalizedName = NON_ASCII_PATTERN.test(name) ? name.normalize('NFC') : name;
+  const normalizedName = toNfc(name);
   return entriesByName.has(normalizedName) ? name : normalizedName;
 }
 

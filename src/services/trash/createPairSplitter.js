@@ -27,11 +27,13 @@ function isCounterpart(file, other) {
 }
 
 /** What a delete needs in order to remove one half of a RAW+JPEG pair or a Live Photo. */
-export function createPairSplitter({ createDisk, files, scheduler, userData }) {
-  function forEachFile(rowIds, signal, visit) {
-    return forEachBatch(rowIds, { batchSize: BATCH_SIZE, scheduler, signal }, async (batch) =>
-      (await files.getFiles(batch)).forEach(visit),
+export function createPairSplitter({ createDisk, files, repository, scheduler, userData }) {
+  async function loadPairFiles(rowIds, signal) {
+    const pairFiles = [];
+    await forEachBatch(rowIds, { batchSize: BATCH_SIZE, scheduler, signal }, async (batch) =>
+      pairFiles.push(...(await repository.getPairFiles(Array.from(batch)))),
     );
+    return pairFiles;
   }
 
   /** Resolves with the row ids of the `pairFiles` that are undamaged and on the disk as indexed. */
@@ -47,7 +49,7 @@ export function createPairSplitter({ createDisk, files, scheduler, userData }) {
         const [outcome] = await Promise.allSettled([disk.findEntry(file)]);
         if (outcome.status === 'rejected') {
           unreadableSourceIds.add(file.sourceId);
-        } else if (isRowCurrent({ ...file, mtime: file.providerMtime }, outcome.value)) {
+        } else if (isRowCurrent(file, outcome.value)) {
           intactRowIds.add(file.rowId);
         }
       }
@@ -60,15 +62,14 @@ export function createPairSplitter({ createDisk, files, scheduler, userData }) {
    * whose counterpart is damaged, changed or gone is in no part, because it may be the only picture.
    */
   async function findPairParts(rowIds, { listingCache, signal } = {}) {
-    const pairFiles = [];
-    await forEachFile(rowIds, signal, (file) => file.pairKind !== null && pairFiles.push(file));
+    const pairFiles = await loadPairFiles(rowIds, signal);
     const intactRowIds = await findIntactRowIds(pairFiles, { listingCache, signal });
     const hasCounterpart = (file) =>
       file.pairedFiles.some((other) => isCounterpart(file, other) && intactRowIds.has(other.rowId));
     const parts = PART_NAMES.map((name) => ({ name, rowIds: [] }));
     await forEachInSlices(scheduler, pairFiles, (file) => {
       if (hasCounterpart(file)) {
-        parts.find(({ name }) => name === getPartName(file))?.rowIds.push(file.rowId);
+        parts[PART_NAMES.indexOf(getPartName(file))]?.rowIds.push(file.rowId);
       }
     });
     return parts.filter((part) => part.rowIds.length > 0);
@@ -77,9 +78,11 @@ export function createPairSplitter({ createDisk, files, scheduler, userData }) {
   /** Stores a pair's rating as the user's where one of `keptRowIds` alone would show another. */
   async function preserveRatings(keptRowIds) {
     const ratingsByRowId = new Map();
-    await forEachFile(keptRowIds, undefined, (file) => {
-      if ((file.userRating ?? file.rating ?? NO_RATING) !== file.tileRating) {
-        ratingsByRowId.set(file.rowId, file.tileRating);
+    await forEachBatch(keptRowIds, { batchSize: BATCH_SIZE, scheduler }, async (batch) => {
+      for (const file of await files.getFiles(batch)) {
+        if ((file.userRating ?? file.rating ?? NO_RATING) !== file.tileRating) {
+          ratingsByRowId.set(file.rowId, file.tileRating);
+        }
       }
     });
     await userData.changeValues({
@@ -94,7 +97,7 @@ export function createPairSplitter({ createDisk, files, scheduler, userData }) {
     const deletedRowIds = new Set(plan.items.flatMap((item) => item.rowId ?? []));
     const keptRowIds = new Set();
     const transfers = [];
-    await forEachFile([...deletedRowIds], undefined, (file) => {
+    await forEachInSlices(scheduler, await loadPairFiles([...deletedRowIds]), (file) => {
       for (const keptFile of file.pairedFiles.filter(({ rowId }) => !deletedRowIds.has(rowId))) {
         keptRowIds.add(keptFile.rowId);
         transfers.push({ from: toLocation(file), to: getSibling(file, keptFile.name) });

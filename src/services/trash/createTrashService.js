@@ -1,6 +1,6 @@
 import { EVENTS } from '@/core/events';
 import { getParentPath, isPathWithin } from '@/core/paths';
-import { filterInSlices, mapInSlices } from '@/core/slices';
+import { mapInSlices } from '@/core/slices';
 import { createTrashRepository } from '@/database/trashRepository';
 import { createDiskView } from '@/services/fileOperations/createDiskView';
 import { createMediaReader } from '@/services/indexing/createMediaReader';
@@ -132,7 +132,7 @@ export function createTrashService({
 
   async function summarizeOperation(operationId) {
     const items = await fileOperations.getItems(operationId);
-    const doneItems = await filterInSlices(scheduler, items, (item) => item.state === 'done');
+    const doneItems = items.filter((item) => item.state === 'done');
     return summarizeItems(scheduler, doneItems);
   }
 
@@ -164,7 +164,7 @@ export function createTrashService({
 
   return {
     inspectDeletion: createDeletionInspector({ createDisk, repository, scheduler, sources }),
-    ...createPairSplitter({ createDisk, files, scheduler, userData }),
+    ...createPairSplitter({ createDisk, files, repository, scheduler, userData }),
     planTrashing,
     resumeDeletion,
     planRestore,

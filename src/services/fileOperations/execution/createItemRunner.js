@@ -1,4 +1,4 @@
-import { filterInSlices, mapInSlices, splitIntoBatches } from '@/core/slices';
+import { mapInSlices, splitIntoBatches } from '@/core/slices';
 import { changeItemState, isDuplicateItem } from '../items';
 import { COMMIT_ITEM_COUNT, createCommitBuffer } from './createCommitBuffer';
 import { createItemChecks } from './createItemChecks';
@@ -26,7 +26,7 @@ export function createItemRunner({
     const tryStep = createSourceGuard({ sources, stalledWrites });
     const { operationId } = journal;
     const settleItem = createItemSettler({ disk, operationId, sources, tryStep });
-    for (const batch of splitIntoBatches(await journal.selectItems('started'), COMMIT_ITEM_COUNT)) {
+    for (const batch of splitIntoBatches(journal.selectItems('started'), COMMIT_ITEM_COUNT)) {
       const settlements = [];
       for (const item of batch) {
         settlements.push(await settleItem(item));
@@ -39,8 +39,7 @@ export function createItemRunner({
 
   /** Fails the queued duplicates that the user no longer has marked. */
   async function failRevokedItems(journal) {
-    const queuedItems = await journal.selectItems('queued');
-    const duplicateItems = await filterInSlices(scheduler, queuedItems, isDuplicateItem);
+    const duplicateItems = journal.selectItems('queued').filter(isDuplicateItem);
     for (const page of splitIntoBatches(duplicateItems, MARK_PAGE_SIZE)) {
       const pairs = page.map(({ rowId, kept }) => ({ rowId, keptRowId: kept.rowId }));
       const revokedRowIds = new Set(await findRevokedRowIds(pairs));
@@ -70,7 +69,7 @@ export function createItemRunner({
 
   async function cancelQueuedItems(journal) {
     const cancelItem = (item) => changeItemState(item, 'cancelled');
-    const queuedItems = await journal.selectItems('queued');
+    const queuedItems = journal.selectItems('queued');
     await journal.saveItems(await mapInSlices(scheduler, queuedItems, cancelItem));
   }
 

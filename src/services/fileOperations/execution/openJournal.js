@@ -1,7 +1,5 @@
-import { filterInSlices } from '@/core/slices';
-
 /** Loads the items of one operation for a run. It is the only holder of their current state. */
-export async function openJournal({ repository, scheduler }, operationId) {
+export async function openJournal(repository, operationId) {
   const items = await repository.getItems(operationId);
 
   /** Replaces the item at the same position, in memory only. */
@@ -14,7 +12,7 @@ export async function openJournal({ repository, scheduler }, operationId) {
     return repository.saveItems(operationId, changedItems);
   }
 
-  const selectItems = (state) => filterInSlices(scheduler, items, (item) => item.state === state);
+  const selectItems = (state) => items.filter((item) => item.state === state);
 
   return { operationId, getItems: () => items, selectItems, setItem, saveItems };
 }

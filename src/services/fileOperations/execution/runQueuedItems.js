@@ -4,6 +4,7 @@ import { toSizeAndMtime } from '../createDiskView';
 import {
   changeItemState,
   countFiles,
+  countItemFiles,
   getFailure,
   hasFailed,
   isFinishedItem,
@@ -18,7 +19,7 @@ function createProgressReporter(items, queuedItems, onProgress) {
   let passedCount = items.length - queuedItems.length;
   let fileNumber = countFiles(items) - countFiles(queuedItems);
   return (item) => {
-    fileNumber += countFiles([item]);
+    fileNumber += countItemFiles(item);
     const fraction = items.length > 1 ? passedCount / items.length : null;
     onProgress({ fraction, fileNumber, name: getBaseName(item.from.path) });
     passedCount += 1;
@@ -33,7 +34,7 @@ export async function runQueuedItems(
   { checks, commitBuffer, disk, journal, performItem, scheduler, tryStep },
   { signal, onProgress },
 ) {
-  const queuedItems = await journal.selectItems('queued');
+  const queuedItems = journal.selectItems('queued');
   const reportProgress = createProgressReporter(journal.getItems(), queuedItems, onProgress);
   const unfinishedItems = createItemDependencies();
 

@@ -12,7 +12,7 @@ const getOriginId = (item) => toFileId(item.from);
 export async function indexRemovedOriginals(scheduler, items) {
   const isRemoval = ({ action, kept, state }) =>
     action === 'delete' && state === 'done' && !kept?.isOriginal;
-  return indexInSlices(scheduler, await filterInSlices(scheduler, items, isRemoval), getOriginId);
+  return indexInSlices(scheduler, items.filter(isRemoval), getOriginId);
 }
 
 /**
@@ -59,8 +59,8 @@ async function reviewItems({ disk, files, scheduler }, { directory, items }, sig
 
 /** Returns the targets of the groups of which some member has arrived, by the id of the origin. */
 async function indexPreviousTargets(scheduler, items) {
-  const transferItems = await filterInSlices(scheduler, items, isTransferItem);
-  const arrivedItems = await filterInSlices(scheduler, transferItems, isFinishedItem);
+  const transferItems = items.filter(isTransferItem);
+  const arrivedItems = transferItems.filter(isFinishedItem);
   const begunGroups = await indexInSlices(scheduler, arrivedItems, (item) => item.groupIndex);
   const targetsById = new Map();
   await forEachInSlices(scheduler, transferItems, (item) => {

@@ -1,16 +1,17 @@
 import { throwIfCancelled } from '@/core/errors';
 import { toFileId } from '@/core/fileIdentity';
 import { getBaseName } from '@/core/paths';
-import { forEachInSlices } from '@/core/slices';
+import { forEachBatch, forEachInSlices } from '@/core/slices';
 import { getCopySuffix } from '../fileNames';
 import { buildCopyRemoval } from '../items';
 import { getChild, getSibling, isSameLocation, toFoldedId, toStemKey } from '../locations';
 import { createContentFinder } from './createContentFinder';
 import { createNeighborCheck } from './createNeighborCheck';
 import { getNewNames } from './groupNames';
+import { loadTargetListings } from './loadTargetListings';
 import { orderMoves } from './orderMoves';
 
-const GROUPS_PER_SLICE = 25;
+const GROUPS_PER_BATCH = 200;
 
 /** A member of a retried directory transfer first tries its `previousTarget`. */
 function getTargets({ members, targetDirectory, targetStem }, copyNumber) {
@@ -19,6 +20,18 @@ function getTargets({ members, targetDirectory, targetStem }, copyNumber) {
     (name, index) =>
       (copyNumber === 1 && members[index].previousTarget) || getChild(targetDirectory, name),
   );
+}
+
+function createPlacement(member, to) {
+  const isPresent = Boolean(member.presentName);
+  return {
+    member,
+    from: member.from,
+    to,
+    targetId: toFoldedId(to),
+    stemKey: toStemKey(to),
+    isPresent,
+  };
 }
 
 function buildSidecarRemoval({ member: { from, ownerNames }, to }) {
@@ -92,60 +105,70 @@ export async function assignTargets({ disk, files, scheduler }, groups, options)
   const contentFinder =
     joinsPresentPhotos &&
     createContentFinder({ disk, files, scheduler }, { leavingIds, usesIndexedHashes });
-  const neighborCheck = createNeighborCheck({ disk, files, isFreed, scheduler });
+  const targetListings = await loadTargetListings({ disk, scheduler }, groups, signal);
+  const neighborCheck = createNeighborCheck({ files, isFreed, targetListings });
   const originsByTargetId = new Map();
   const nextCopyNumbers = new Map();
 
-  /** Returns the placement of `member` at `to`, or null when that name is taken. */
-  async function placeMember(member, to) {
-    const { from } = member;
-    const targetId = toFoldedId(to);
-    const placement = { member, from, to, targetId, stemKey: toStemKey(to), isPresent: false };
-    if (member.presentName) {
-      return { ...placement, isPresent: true };
-    }
+  /** Returns the files that stay under the target name of `placement`, in any letter case. */
+  function findOccupants({ from, to }) {
+    return targetListings
+      .findEquivalentNames(to)
+      .map((name) => getSibling(to, name))
+      .filter(
+        (location) => !(action === 'move' && isSameLocation(location, from)) && !isFreed(location),
+      );
+  }
+
+  const isNameTaken = (placement) =>
+    !placement.isPresent &&
+    (originsByTargetId.has(placement.targetId) || findOccupants(placement).length > 0);
+
+  /** Returns whether the file that has the taken name of `placement` can stand in for its own. */
+  async function isTakenByEqualFile(placement) {
+    const { member, from, to, targetId } = placement;
+    const isSidecar = member.ownerNames !== undefined;
     const plannedOrigin = originsByTargetId.get(targetId);
     if (plannedOrigin) {
-      const isSameSidecar =
-        joinsPresentPhotos && member.ownerNames && (await disk.hasSameContent(plannedOrigin, from));
-      const isPresent = isSameLocation(plannedOrigin, from) || Boolean(isSameSidecar);
-      return isPresent ? { ...placement, isPresent } : null;
+      return (
+        isSameLocation(plannedOrigin, from) ||
+        (joinsPresentPhotos && isSidecar && disk.hasSameContent(plannedOrigin, from))
+      );
     }
-    const isOwnName = (location) => action === 'move' && isSameLocation(location, from);
-    const occupants = (await disk.findEquivalentNames(to))
-      .map((name) => getSibling(to, name))
-      .filter((location) => !isOwnName(location) && !isFreed(location));
-    if (occupants.length === 0) {
-      return placement;
-    }
-    const isPresent =
-      (action === 'copy' || member.ownerNames !== undefined) &&
+    return (
+      (action === 'copy' || isSidecar) &&
       !isSameLocation(from, to) &&
-      occupants.some((location) => isSameLocation(location, to)) &&
-      (await disk.findEntry(from)) !== null &&
-      (await disk.hasSameContent(from, to));
-    return isPresent ? { ...placement, isPresent } : null;
+      findOccupants(placement).some((location) => isSameLocation(location, to)) &&
+      (await disk.hasEntry(from)) &&
+      disk.hasSameContent(from, to)
+    );
   }
 
   /** Returns the placements of all members under one suffix, or null. */
   async function placeGroup(group, copyNumber) {
-    const placements = [];
-    for (const [index, to] of getTargets(group, copyNumber).entries()) {
-      const placement = await placeMember(group.members[index], to);
-      if (!placement) {
+    const { members } = group;
+    const placements = getTargets(group, copyNumber).map((to, index) =>
+      createPlacement(members[index], to),
+    );
+    for (const placement of placements.filter(isNameTaken)) {
+      if (!(await isTakenByEqualFile(placement))) {
         return null;
       }
-      placements.push(placement);
+      placement.isPresent = true;
     }
     // The neighbors of a previous target are the members that have already been moved.
-    const isContinued = copyNumber === 1 && group.members.some((member) => member.previousTarget);
-    return isContinued || !(await neighborCheck.hasForeignNeighbor(placements)) ? placements : null;
+    const isContinued = copyNumber === 1 && members.some((member) => member.previousTarget);
+    const hasForeignNeighbor =
+      !isContinued &&
+      placements.some(neighborCheck.mayHaveNeighbor) &&
+      (await neighborCheck.hasForeignNeighbor(placements));
+    return hasForeignNeighbor ? null : placements;
   }
 
-  async function hasTakenName(group) {
+  function hasTakenName(group) {
     const [target] = getTargets(group, 1);
     const isPlanned = originsByTargetId.has(toFoldedId(target));
-    return isPlanned || (await disk.findEquivalentNames(target)).length > 0;
+    return isPlanned || targetListings.findEquivalentNames(target).length > 0;
   }
 
   async function findSuffixedPlacements(group) {
@@ -176,32 +199,39 @@ export async function assignTargets({ disk, files, scheduler }, groups, options)
   const items = [];
   const unusedSidecarsById = new Map();
   const keptSidecarIds = new Set();
-  for (const [groupIndex, group] of groups.entries()) {
-    throwIfCancelled(signal);
-    const { placements, isConflict } = await findPlacements(group);
-    const isStemConflict = isConflict && !(await hasTakenName(group));
+  let groupIndex = 0;
+
+  function addGroup(group, { placements, isConflict }) {
+    const isStemConflict = isConflict && !hasTakenName(group);
     const groupFields = { groupIndex, isConflict, isStemConflict };
-    for (const placement of placements) {
+    groupIndex += 1;
+    placements.forEach((placement) => {
       const { member, from, targetId } = placement;
       originsByTargetId.set(targetId, from);
       neighborCheck.addPlacement(placement);
-      if (contentFinder) {
-        await contentFinder.addPlacement(placement, isConflict);
-      }
       const memberItems = buildMemberItems(placement, placements, action);
-      items.push(...memberItems.map((item) => Object.assign(item, groupFields)));
+      memberItems.forEach((item) => items.push(Object.assign(item, groupFields)));
       if (action === 'move' && member.isUnused) {
         unusedSidecarsById.set(toFileId(from), placement);
         if (memberItems.length === 0) {
           keptSidecarIds.add(toFileId(from));
         }
       }
-    }
-    onProgress?.((groupIndex + 1) / groups.length);
-    if (groupIndex % GROUPS_PER_SLICE === GROUPS_PER_SLICE - 1) {
-      await scheduler.yieldThread(signal);
-    }
+    });
   }
+
+  const batchOptions = { batchSize: GROUPS_PER_BATCH, scheduler, signal, onProgress };
+  await forEachBatch(groups, batchOptions, async (batch) => {
+    for (const group of batch) {
+      // A comparison of contents can take long.
+      throwIfCancelled(signal);
+      const outcome = await findPlacements(group);
+      addGroup(group, outcome);
+      if (contentFinder) {
+        await contentFinder.addPlacements(outcome);
+      }
+    }
+  });
   // A sidecar that several groups share is copied for each, and removed after the last.
   keptSidecarIds.forEach((fileId) => unusedSidecarsById.delete(fileId));
   const allItems = items.concat([...unusedSidecarsById.values()].map(buildSidecarRemoval));

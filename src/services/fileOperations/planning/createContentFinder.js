@@ -92,13 +92,15 @@ export function createContentFinder({ disk, files, scheduler }, { leavingIds, us
     };
   }
 
-  /** Makes a planned file a candidate for the groups after it. */
-  async function addPlacement({ member, from, to, isPresent }, isConflict) {
-    if (!isPresent && isComparable(member)) {
-      const bucketsBySize = await getBuckets(getParent(to));
-      addToBuckets(bucketsBySize, member.expected.sizeBytes, { from, to, isConflict });
+  /** Makes the planned files of a group candidates for the groups after it. */
+  async function addPlacements({ placements, isConflict }) {
+    for (const { member, from, to, isPresent } of placements) {
+      if (!isPresent && isComparable(member)) {
+        const bucketsBySize = await getBuckets(getParent(to));
+        addToBuckets(bucketsBySize, member.expected.sizeBytes, { from, to, isConflict });
+      }
     }
   }
 
-  return { joinPresentPhoto, addPlacement };
+  return { joinPresentPhoto, addPlacements };
 }

@@ -1,12 +1,12 @@
 import { throwIfCancelled } from '@/core/errors';
 import { toFileId } from '@/core/fileIdentity';
-import { forEachInSlices, indexInSlices, mapInSlices, splitIntoBatches } from '@/core/slices';
+import { forEachInSlices, mapInSlices, splitIntoBatches } from '@/core/slices';
 import { areCompanions, isPair, isSidecarName } from '@/formats/companions';
 import { toSizeAndMtime } from '../createDiskView';
 import { getChild, getParent } from '../locations';
 import { indexRelations } from './indexRelations';
 
-const FILE_PAGE_SIZE = 250;
+const FILE_PAGE_SIZE = 500;
 
 // A group is { directory, members }: the files of one directory that get one new stem and one
 // suffix. A member is { name, role, from, rowId, expected }. Its role is selected, companion,
@@ -30,22 +30,58 @@ function toMember({ directory, listing, knownFiles }, fields) {
   };
 }
 
-/** Returns the group of `names`. `isGrouped(name)` tells whether a file is in any group. */
-function buildGroup(contents, names, { buildPhotoMember, isGrouped }) {
-  const { directory, relations } = contents;
-  const sidecars = [...new Set(names.flatMap(relations.getSidecarNames))].map((name) => {
-    const ownerNames = relations.getOwnerNames(name);
-    return ownerNames.every((ownerName) => names.includes(ownerName))
-      ? { name, ownerNames, role: 'sidecar' }
-      : { name, ownerNames, role: 'sharedSidecar', isUnused: ownerNames.every(isGrouped) };
+/** What groupFiles holds for one directory. The maps are by name; isPair compares the `shots`. */
+const createSelection = (directory) => ({
+  directory,
+  contents: null,
+  selectedFiles: new Map(),
+  shots: new Map(),
+  groupedNames: new Set(),
+});
+
+function buildPhotoMember({ contents, selectedFiles, shots }, name) {
+  const selectedFile = selectedFiles.get(name);
+  const { date, isUnread } = selectedFile ?? shots.get(name) ?? {};
+  return toMember(contents, {
+    name,
+    role: selectedFile ? 'selected' : 'companion',
+    date,
+    isUnread,
   });
-  const members = names.map(buildPhotoMember).concat(sidecars);
-  return { directory, members: members.map((fields) => toMember(contents, fields)) };
+}
+
+function buildSidecarMember({ contents, groupedNames }, name, photoNames) {
+  const ownerNames = contents.relations.getOwnerNames(name);
+  if (ownerNames.every((ownerName) => photoNames.includes(ownerName))) {
+    return toMember(contents, { name, ownerNames, role: 'sidecar' });
+  }
+  const isUnused = ownerNames.every((ownerName) => groupedNames.has(ownerName));
+  return toMember(contents, { name, ownerNames, role: 'sharedSidecar', isUnused });
+}
+
+/** Returns the group of the photos `names`, once all photos of `selection` are grouped. */
+function buildGroup({ selection, names }) {
+  const { directory, relations } = selection.contents;
+  const members = names.map((name) => buildPhotoMember(selection, name));
+  names.flatMap(relations.getSidecarNames).forEach((name, index, sidecarNames) => {
+    if (sidecarNames.indexOf(name) === index) {
+      members.push(buildSidecarMember(selection, name, names));
+    }
+  });
+  return { directory, members };
 }
 
 /** Returns `name` with the selected files of its stem and date and, on request, their companions. */
-function collectNames(name, { relatedNames, isSelected, getShot, includesCompanions }) {
+function collectNames({ contents, groupedNames, selectedFiles, shots }, name, includesCompanions) {
   const names = [name];
+  const relatedNames = contents.relations
+    .getRelatedNames(name)
+    .filter((other) => other !== name && !groupedNames.has(other));
+  if (relatedNames.length === 0) {
+    return names;
+  }
+  const isSelected = (other) => selectedFiles.has(other);
+  const getShot = (other) => shots.get(other) ?? { name: other, date: null };
   const isOtherShot = (first, second) =>
     areCompanions(first, second) && !isPair(getShot(first), getShot(second));
 
@@ -69,7 +105,7 @@ function collectNames(name, { relatedNames, isSelected, getShot, includesCompani
 }
 
 /** Divides files into the groups that are renamed, moved, copied or deleted together. */
-export function createFileGrouper({ files, listingRepository, scheduler }) {
+export function createFileGrouper({ listingRepository, relocationRepository, scheduler }) {
   /** Reads what the disk and the index hold for the files of `directory`. */
   async function readContents(directory, listing) {
     const relations = await scheduler.run(indexRelations(listing));
@@ -77,76 +113,62 @@ export function createFileGrouper({ files, listingRepository, scheduler }) {
     return { directory, listing, relations, knownFiles };
   }
 
-  /** Returns, by file id, the date, and what isPair compares, for `selectedFiles` that share their stem. */
-  async function loadShots(selectedFiles, getContents) {
-    const rowIds = new Set();
-    await forEachInSlices(scheduler, selectedFiles, (file) => {
-      const { relations, knownFiles } = getContents(file);
+  /** Fills the `shots` of `selections` for the selected files that share their stem. */
+  async function loadShots(selectedFiles, selections) {
+    const selectionsByRowId = new Map();
+    await forEachInSlices(scheduler, selectedFiles, (file, index) => {
+      const { relations, knownFiles } = selections[index].contents;
       const names = relations.getRelatedNames(file.name);
       if (names.some((name) => name !== file.name && !isSidecarName(name))) {
-        names.forEach((name) => knownFiles.has(name) && rowIds.add(knownFiles.get(name).rowId));
+        names
+          .filter((name) => knownFiles.has(name))
+          .forEach((name) => selectionsByRowId.set(knownFiles.get(name).rowId, selections[index]));
       }
     });
-    const shotsByFileId = new Map();
-    for (const page of splitIntoBatches([...rowIds], FILE_PAGE_SIZE)) {
-      for (const file of await files.getFiles(page)) {
-        const { id, name, takenAt, takenAtSource, camera, correctedDate } = file;
-        shotsByFileId.set(id, {
-          name,
-          takenAt,
-          takenAtSource,
-          camera,
-          date: correctedDate ?? takenAt,
-        });
+    for (const page of splitIntoBatches([...selectionsByRowId.keys()], FILE_PAGE_SIZE)) {
+      const rows = await relocationRepository.getPlanningFields(page);
+      for (const { rowId, name, takenAt, takenAtSource, camera, date } of rows) {
+        selectionsByRowId
+          .get(rowId)
+          .shots.set(name, { name, takenAt, takenAtSource, camera, date });
       }
     }
-    return shotsByFileId;
+  }
+
+  /** Returns the selection of the directory of each of `selectedFiles`. */
+  async function loadSelections(selectedFiles, { getListing, signal }) {
+    const selectionsById = new Map();
+    const selections = await mapInSlices(scheduler, selectedFiles, (file) => {
+      const directory = getParent(file);
+      const directoryId = toFileId(directory);
+      const selection = selectionsById.get(directoryId) ?? createSelection(directory);
+      selectionsById.set(directoryId, selection);
+      selection.selectedFiles.set(file.name, file);
+      return selection;
+    });
+    for (const selection of selectionsById.values()) {
+      throwIfCancelled(signal);
+      const { directory } = selection;
+      selection.contents = await readContents(directory, await getListing(directory));
+    }
+    await loadShots(selectedFiles, selections);
+    return selections;
   }
 
   /** Groups `selectedFiles`, each a location with a `name`, in their order. */
   async function groupFiles(selectedFiles, { getListing, includesCompanions, signal }) {
-    const filesById = await indexInSlices(scheduler, selectedFiles, toFileId);
-    const parents = await mapInSlices(scheduler, selectedFiles, getParent);
-    const contentsById = new Map();
-    for (const [directoryId, directory] of await indexInSlices(scheduler, parents, toFileId)) {
-      throwIfCancelled(signal);
-      contentsById.set(directoryId, await readContents(directory, await getListing(directory)));
-    }
-    const getContents = (file) => contentsById.get(toFileId(getParent(file)));
-    const shotsByFileId = await loadShots(selectedFiles, getContents);
-
-    function buildPhotoMember(name, fileId) {
-      const selectedFile = filesById.get(fileId);
-      const { date, isUnread } = selectedFile ?? shotsByFileId.get(fileId) ?? {};
-      return { name, role: selectedFile ? 'selected' : 'companion', date, isUnread };
-    }
-
-    const groupedIds = new Set();
+    const selections = await loadSelections(selectedFiles, { getListing, signal });
     const nameLists = [];
-    await forEachInSlices(scheduler, selectedFiles, (file) => {
-      if (groupedIds.has(toFileId(file))) {
-        return;
+    await forEachInSlices(scheduler, selectedFiles, (file, index) => {
+      const selection = selections[index];
+      if (!selection.groupedNames.has(file.name)) {
+        const names = collectNames(selection, file.name, includesCompanions);
+        names.forEach((name) => selection.groupedNames.add(name));
+        nameLists.push({ selection, names });
       }
-      const contents = getContents(file);
-      const toId = (name) => toFileId(getChild(contents.directory, name));
-      const names = collectNames(file.name, {
-        relatedNames: contents.relations
-          .getRelatedNames(file.name)
-          .filter((name) => !groupedIds.has(toId(name))),
-        isSelected: (name) => filesById.has(toId(name)),
-        getShot: (name) => shotsByFileId.get(toId(name)) ?? { name, date: null },
-        includesCompanions,
-      });
-      names.forEach((name) => groupedIds.add(toId(name)));
-      nameLists.push({ contents, names, toId });
     });
     throwIfCancelled(signal);
-    return mapInSlices(scheduler, nameLists, ({ contents, names, toId }) =>
-      buildGroup(contents, names, {
-        buildPhotoMember: (name) => buildPhotoMember(name, toId(name)),
-        isGrouped: (name) => groupedIds.has(toId(name)),
-      }),
-    );
+    return mapInSlices(scheduler, nameLists, buildGroup);
   }
 
   /** Groups every file of one branch of `listTree`, whatever its type. Each is in one group. */

@@ -3,29 +3,17 @@ import { forEachInSlices, indexInSlices, mapInSlices, splitIntoBatches } from '@
 import { getSidecarVersions } from '../execution/createSidecarChecks';
 import { toLocation } from '../locations';
 
-const FILE_PAGE_SIZE = 250;
+const FILE_PAGE_SIZE = 500;
 
 export const getRowId = ({ rowId }) => rowId;
 
-const isUnread = (file) => !file.hasCurrentMetadata && file.indexState !== 'failed';
-
 /** Loads what planning needs of indexed files: the location, `name`, `expected` and the date. */
-export function createFileLoader({ files, relocationRepository, scheduler, sources }) {
+export function createFileLoader({ relocationRepository, scheduler, sources }) {
   /** Without an mtime, only the hash shows an edit that keeps the size. */
-  function toPlannedFile(file) {
-    const { rowId, sourceId, path, name, sizeBytes, providerMtime } = file;
-    const isHashComparable = !file.isLocationRedacted && sources.hasLocationAccess();
-    const hash = providerMtime === null && isHashComparable ? file.hash : null;
-    const expected = { sizeBytes, mtime: providerMtime, hash };
-    return {
-      rowId,
-      sourceId,
-      path,
-      name,
-      expected,
-      date: file.correctedDate ?? file.takenAt,
-      isUnread: isUnread(file),
-    };
+  function toPlannedFile({ rowId, sourceId, path, name, sizeBytes, mtime, hash, date, isUnread }) {
+    const comparesHash = mtime === null && sources.hasLocationAccess();
+    const expected = { sizeBytes, mtime, hash: comparesHash ? hash : null };
+    return { rowId, sourceId, path, name, expected, date, isUnread: isUnread === 1 };
   }
 
   async function loadPages(rowIds, loadPage) {
@@ -37,7 +25,9 @@ export function createFileLoader({ files, relocationRepository, scheduler, sourc
   }
 
   const loadFiles = (rowIds) =>
-    loadPages(rowIds, async (page) => (await files.getFiles(page)).map(toPlannedFile));
+    loadPages(rowIds, async (page) =>
+      (await relocationRepository.getPlanningFields(Array.from(page))).map(toPlannedFile),
+    );
 
   async function requireFiles(rowIds) {
     const loadedFiles = await loadFiles(rowIds);

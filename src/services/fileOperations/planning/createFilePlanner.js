@@ -41,11 +41,7 @@ export function createFilePlanner({
    */
   async function selectGroups(rowIds, { signal } = {}) {
     const groups = await groupWithCompanions(await fileLoader.requireFiles(rowIds), signal);
-    const firstRowIds = await mapInSlices(
-      scheduler,
-      groups,
-      ({ members }) => members[0].rowId ?? 0,
-    );
+    const firstRowIds = groups.map(({ members }) => members[0].rowId ?? 0);
     const ageRanks = await relocationRepository.getAgeRanks(firstRowIds);
     return mapInSlices(scheduler, groups, ({ directory, members }, index) => ({
       directory,

@@ -1,8 +1,6 @@
-import { toFileId } from '@/core/fileIdentity';
 import { getBaseName } from '@/core/paths';
 import { areCompanions, isPair, isSidecarOf } from '@/formats/companions';
-import { getParent, getSibling, toFoldedId, toStemKey } from '../locations';
-import { indexNeighbors } from './indexRelations';
+import { getSibling, toFoldedId, toStemKey } from '../locations';
 
 const isRelated = (name, otherName) =>
   areCompanions(name, otherName) || isSidecarOf(name, otherName) || isSidecarOf(otherName, name);
@@ -11,32 +9,27 @@ const isRelated = (name, otherName) =>
  * Finds the files at a destination that a new name would turn into companions or sidecars. A
  * placement is `{ from, to, stemKey, isPresent }`: a file that is, or will be, at `to`.
  */
-export function createNeighborCheck({ disk, files, isFreed, scheduler }) {
-  const findersByDirectoryId = new Map();
+export function createNeighborCheck({ files, isFreed, targetListings }) {
   const placementsByStemKey = new Map();
 
-  async function loadNeighborFinder(directory) {
-    const finder = await scheduler.run(indexNeighbors(await disk.getListing(directory)));
-    findersByDirectoryId.set(toFileId(directory), finder);
-    return finder;
-  }
-
   /** Returns the existing and the planned placements that would be related to `placement`. */
-  async function findNeighbors({ from, to, stemKey }) {
-    const [directory, name] = [getParent(to), getBaseName(to.path)];
-    const findNeighborNames =
-      findersByDirectoryId.get(toFileId(directory)) ?? (await loadNeighborFinder(directory));
-    const existing = findNeighborNames(name)
+  function findNeighbors({ from, to, stemKey }) {
+    const existing = targetListings
+      .findNeighborNames(to)
       .map((neighborName) => getSibling(to, neighborName))
       .filter((location) => !isFreed(location))
       .map((location) => ({ from: location, to: location }));
     return existing.concat(placementsByStemKey.get(stemKey) ?? []).filter(
       (neighbor) =>
-        isRelated(name, getBaseName(neighbor.to.path)) &&
+        isRelated(getBaseName(to.path), getBaseName(neighbor.to.path)) &&
         // Files that already share a stem gain no new relation.
         toStemKey(neighbor.from) !== toStemKey(from),
     );
   }
+
+  /** Returns whether a file has, or will have, a name that could be related to `placement`. */
+  const mayHaveNeighbor = ({ to, stemKey }) =>
+    placementsByStemKey.has(stemKey) || targetListings.findNeighborNames(to).length > 0;
 
   async function loadShot({ from, to }) {
     const file = await files.findFile(from.sourceId, from.path);
@@ -59,7 +52,7 @@ export function createNeighborCheck({ disk, files, isFreed, scheduler }) {
     let hasJoinedOwnShot = placements.some((placement) => placement.isPresent);
     let hasSidecarNeighbor = false;
     for (const placement of placements.filter(({ isPresent }) => !isPresent)) {
-      for (const neighbor of await findNeighbors(placement)) {
+      for (const neighbor of findNeighbors(placement)) {
         if (isOwnFile(neighbor.to)) {
           continue;
         }
@@ -77,8 +70,11 @@ export function createNeighborCheck({ disk, files, isFreed, scheduler }) {
 
   function addPlacement(placement) {
     const { stemKey } = placement;
-    placementsByStemKey.set(stemKey, (placementsByStemKey.get(stemKey) ?? []).concat(placement));
+    placementsByStemKey.set(
+      stemKey,
+      placementsByStemKey.get(stemKey)?.concat(placement) ?? [placement],
+    );
   }
 
-  return { hasForeignNeighbor, addPlacement };
+  return { mayHaveNeighbor, hasForeignNeighbor, addPlacement };
 }

@@ -18,8 +18,12 @@ export function createPlanners({
 }) {
   const listingRepository = createListingRepository(database);
   const relocationRepository = createRelocationRepository(database);
-  const fileLoader = createFileLoader({ files, relocationRepository, scheduler, sources });
-  const { groupFiles, groupBranch } = createFileGrouper({ files, listingRepository, scheduler });
+  const fileLoader = createFileLoader({ relocationRepository, scheduler, sources });
+  const { groupFiles, groupBranch } = createFileGrouper({
+    listingRepository,
+    relocationRepository,
+    scheduler,
+  });
   const planTreeItems = createTreePlanner({ files, groupBranch, scheduler });
   const { planGroupRename, ...filePlanner } = createFilePlanner({
     fileLoader,

@@ -1,6 +1,6 @@
 import { toFileId } from '@/core/fileIdentity';
 import { getBaseName } from '@/core/paths';
-import { filterInSlices, forEachInSlices, mapInSlices } from '@/core/slices';
+import { forEachInSlices, mapInSlices } from '@/core/slices';
 import { isTrashPath } from '@/core/trashPaths';
 import { getSharedStem } from '@/formats/companions';
 import { buildCopyRemoval } from '../items';
@@ -67,7 +67,7 @@ export function createTreePlanner({ files, groupBranch, scheduler }) {
     );
     const originalRemovals = await mapInSlices(
       scheduler,
-      await filterInSlices(scheduler, fileItems, (item) => item.action === 'copy'),
+      fileItems.filter((item) => item.action === 'copy'),
       (item) => ({ ...buildCopyRemoval(item), isCleanup: true }),
     );
     const directoryRemovals = directoryItems

@@ -1,3 +1,4 @@
+import { forEachIndex } from '@/core/slices';
 import { foldText } from '@/core/text';
 import {
   createSidecarIndex,
@@ -13,7 +14,7 @@ function hasCaseVariants(names) {
 }
 
 function appendValue(listsByKey, key, value) {
-  listsByKey.set(key, (listsByKey.get(key) ?? []).concat(value));
+  listsByKey.set(key, listsByKey.get(key)?.concat(value) ?? [value]);
 }
 
 /**
@@ -40,13 +41,14 @@ function separateCaseVariants(names) {
 function* indexNames(listing) {
   const namesByKey = new Map();
   const sidecarIndex = createSidecarIndex();
-  for (const [name, { entry }] of listing.nodesByName) {
-    if (!entry.isDirectory) {
+  const names = Array.from(listing.nodesByName.keys());
+  yield* forEachIndex(names.length, (index) => {
+    const name = names[index];
+    if (!listing.nodesByName.get(name).entry.isDirectory) {
       appendValue(namesByKey, getCompanionKey(name), name);
       sidecarIndex.addName(name);
     }
-    yield;
-  }
+  });
   return { namesByKey, sidecarIndex };
 }
 
@@ -64,16 +66,19 @@ export function* indexNeighbors(listing) {
 export function* indexRelations(listing) {
   const { namesByKey, sidecarIndex } = yield* indexNames(listing);
   const relatedNamesByName = new Map();
-  for (const names of namesByKey.values()) {
+  const nameLists = Array.from(namesByKey.values());
+  yield* forEachIndex(nameLists.length, (index) => {
+    const names = nameLists[index];
     for (const nameList of hasCaseVariants(names) ? separateCaseVariants(names) : [names]) {
       nameList.forEach((name) => relatedNamesByName.set(name, nameList));
     }
-    yield;
-  }
+  });
 
   const ownerNamesBySidecar = new Map();
   const sidecarNamesByOwner = new Map();
-  for (const name of relatedNamesByName.keys()) {
+  const fileNames = Array.from(relatedNamesByName.keys());
+  yield* forEachIndex(fileNames.length, (index) => {
+    const name = fileNames[index];
     for (const sidecarName of sidecarIndex.findSidecarNames(name)) {
       const isOwner =
         getSidecarKind(sidecarName) === 'takeout' ||
@@ -85,11 +90,10 @@ export function* indexRelations(listing) {
         appendValue(sidecarNamesByOwner, name, sidecarName);
       }
     }
-    yield;
-  }
+  });
 
   return {
-    fileNames: [...relatedNamesByName.keys()],
+    fileNames,
     /** Returns the names that share the stem of `name`, itself included. */
     getRelatedNames: (name) => relatedNamesByName.get(name) ?? [name],
     getSidecarNames: (name) => sidecarNamesByOwner.get(name) ?? [],
