@@ -35,6 +35,7 @@ export const FILE_FIELDS = [
   { name: 'aperture', column: 'aperture' },
   { name: 'exposureSec', column: 'exposure_sec' },
   { name: 'focalLengthMm', column: 'focal_length_mm' },
+  { name: 'hasMakerNote', column: 'has_maker_note', type: 'boolean' },
   { name: 'lat', column: 'lat' },
   { name: 'lon', column: 'lon' },
   { name: 'altitudeM', column: 'altitude_m' },

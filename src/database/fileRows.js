@@ -8,7 +8,7 @@ import { FIELD_COLUMNS, parseFieldValues } from './fileFields';
 import { TILE_FILE_ROW_IDS, TILE_RATING, TILE_ROW_ID } from './pairs';
 
 /** Increase it when the readers learn a field or a format: every source is then read again. */
-export const METADATA_VERSION = 1;
+export const METADATA_VERSION = 2;
 
 /**
  * False for a row that an earlier version of the app read, or that has not been read: its fields

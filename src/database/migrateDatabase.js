@@ -15,6 +15,7 @@ import { addUserValues } from './migrations/index/013-ratings';
 import { addSearchIndexes } from './migrations/index/014-search';
 import { addStorageCounts } from './migrations/index/015-storage';
 import { addDirectoryPairs } from './migrations/index/016-directoryPairs';
+import { tightenMarking } from './migrations/index/017-stricterMarking';
 import { createSources } from './migrations/user/001-sources';
 import { createTags } from './migrations/user/002-tags';
 import { createOperations } from './migrations/user/003-operations';
@@ -29,7 +30,7 @@ import { addRatingsAndDates } from './migrations/user/011-ratings';
 import { createSidecarRecords } from './migrations/user/012-sidecars';
 
 /** A released migration never changes: append a new one. */
-const MIGRATIONS_BY_SCHEMA = {
+export const MIGRATIONS_BY_SCHEMA = {
   user: [
     createSources,
     createTags,
@@ -61,6 +62,7 @@ const MIGRATIONS_BY_SCHEMA = {
     addSearchIndexes,
     addStorageCounts,
     addDirectoryPairs,
+    tightenMarking,
   ],
 };
 

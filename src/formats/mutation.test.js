@@ -121,7 +121,7 @@ function allowErrors(promise, errorCodes) {
 
 /** Whether the index can store `value`: no NaN, infinity, undefined or byte array. */
 function isStorable(value) {
-  return value === null || typeof value === 'string' || Number.isFinite(value);
+  return value === null || ['string', 'boolean'].includes(typeof value) || Number.isFinite(value);
 }
 
 test.each(Object.keys(FILE_BUILDERS))(

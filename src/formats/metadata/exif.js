@@ -1,5 +1,6 @@
 import { readOptionalPart } from '../corruption';
 import { readNikonIso } from '../raw/makerNotes';
+import { TAG } from '../tiff/tags';
 import { formatCameraName } from './cameraName';
 import { DATE_SOURCE, parseCaptureTime } from './captureTime';
 import { compactExif } from './compactExif';
@@ -116,6 +117,7 @@ export async function parseExif(directories) {
     aperture: getAperture(tags),
     exposureSec: getExposureSec(tags),
     focalLengthMm: parseLensMeasure(tags[EXIF_TAG.focalLength]),
+    hasMakerNote: directories.exif?.entries.has(TAG.makerNote) || null,
     location: getLocation(output?.gps ?? {}),
   };
 }

@@ -23,6 +23,7 @@ export const METADATA_FIELDS = [
   { name: 'aperture', merge: 'first' },
   { name: 'exposureSec', merge: 'first' },
   { name: 'focalLengthMm', merge: 'first' },
+  { name: 'hasMakerNote', merge: 'first' },
   { name: 'location', merge: 'first', parts: ['lat', 'lon', 'altitudeM'] },
   { name: 'rating', merge: 'first' },
   { name: 'iptcKeywords', merge: 'union', isReplacedBySidecar: true },

@@ -1,12 +1,15 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import sharp from 'sharp';
+import { TAG } from '@/formats/tiff/tags';
 import { assessMember, assessPaths, isPixelDecode } from '@dev/testing/assessMember';
 import { buildImage } from '@dev/testing/buildImage';
+import { countSourceReads } from '@dev/testing/countSourceReads';
 import { encodeUint32, joinBytes } from '@dev/testing/formats/binary';
 import { buildJpeg, buildJpegSegment, buildPng } from '@dev/testing/formats/buildImageFiles';
 import { buildVideo } from '@dev/testing/formats/buildIsoMedia';
 import { buildExif, buildXmp } from '@dev/testing/formats/buildMetadata';
+import { tiffValue } from '@dev/testing/formats/buildTiffStructure';
 import { launchDuplicates } from '@dev/testing/launchDuplicates';
 
 const MARKED = { reason: null, advantages: [] };
@@ -33,10 +36,10 @@ function buildDepthPhoto() {
   });
 }
 
-async function launchWithCopy(otherFiles) {
+async function launchWithCopy(otherFiles, volumeOptions) {
   const image = await buildImage({ width: 384, height: 256 });
   const copy = await sharp(image).resize(192).toBuffer();
-  return launchDuplicates({ 'a.jpg': image, 'b.jpg': copy, ...otherFiles });
+  return launchDuplicates({ 'a.jpg': image, 'b.jpg': copy, ...otherFiles }, volumeOptions);
 }
 
 test.each([
@@ -53,6 +56,18 @@ test.each([
   const files = { kept: await buildJpeg(), member: await buildMember() };
 
   expect(await assessMember(files)).toEqual({ reason: 'better', advantages: [advantage] });
+});
+
+test('does not mark a file whose maker note the kept file has lost', async () => {
+  const camera = { make: 'Canon', model: 'EOS R6' };
+  const exifTags = { [TAG.makerNote]: tiffValue.bytes(Buffer.from('focus points')) };
+  const kept = await buildJpeg({ exif: buildExif(camera) });
+  const member = await buildJpeg({ exif: buildExif({ ...camera, exifTags }) });
+
+  expect(await assessMember({ kept, member })).toEqual({
+    reason: 'better',
+    advantages: ['camera'],
+  });
 });
 
 test.each([
@@ -165,6 +180,14 @@ describe('pixel verdicts', () => {
 
     expect(groups).toMatchObject([{ marked: ['b.jpg'] }]);
     expect(calls.filter(isPixelDecode)).toEqual([]);
+  });
+
+  test('transfer the larger file of a share once', async () => {
+    const app = await launchWithCopy({}, { kind: 'network' });
+    const calls = app.device.recordCalls();
+
+    expect(await assessPaths(app, PATHS)).toEqual(MARKED);
+    expect(countSourceReads(app.device, calls)['a.jpg'].openCount).toBe(1);
   });
 
   test('stay queued while the drive is disconnected', async () => {

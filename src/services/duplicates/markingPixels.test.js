@@ -45,6 +45,28 @@ describe('a copy of a photo', () => {
     expect(await assessMember({ kept: original, member: copy })).toEqual(MARKED);
   });
 
+  test('is marked when it was resized from a decode at half size', async () => {
+    const copy = await encodeJpeg(await encodeJpeg(original, { width: 240, quality: 100 }), {
+      width: 150,
+    });
+
+    expect(await assessMember({ kept: original, member: copy })).toEqual(MARKED);
+  });
+
+  test('is marked when the decoder clips its highlights and shadows', async () => {
+    const kept = await sharp(photo).linear(3, -256).jpeg({ quality: 95 }).toBuffer();
+
+    expect(await assessMember({ kept, member: await encodeJpeg(kept, { quality: 50 }) })).toEqual(
+      MARKED,
+    );
+  });
+
+  test('is not called the original when it is smaller and sharpened', async () => {
+    const member = await sharp(original).resize(300).sharpen({ sigma: 0.6 }).jpeg().toBuffer();
+
+    expect(await assessMember({ kept: original, member })).toMatchObject({ advantages: [] });
+  });
+
   test('is marked when it was saved again at a higher quality', async () => {
     const kept = await encodeJpeg(photo, { quality: 75 });
 
@@ -196,6 +218,14 @@ describe('a picture that differs in one digit', () => {
     const encode = (image) => encodeJpeg(image, { quality: 60 });
 
     expect(await assessDigits(photo, encode, { size: 5, color: '#333' })).toEqual(
+      buildUnmarked('unproven'),
+    );
+  });
+
+  test('is not marked when the digit is below the noise of a smaller photo', async () => {
+    const encode = (image) => encodeJpeg(image, { width: 433, quality: 60 });
+
+    expect(await assessDigits(photo, encode, { size: 6, color: '#444' })).toEqual(
       buildUnmarked('unproven'),
     );
   });

@@ -1,39 +1,17 @@
 import { createHash } from 'node:crypto';
-import { migrateDatabase } from '@/database/migrateDatabase';
-import { createFiles } from '@/database/migrations/index/001-files';
-import { createEmbeddings } from '@/database/migrations/index/002-embeddings';
-import { createBrowsingIndexes } from '@/database/migrations/index/003-browsing';
-import { createLayouts } from '@/database/migrations/index/004-layouts';
-import { createDuplicateGroups } from '@/database/migrations/index/005-duplicates';
-import { createLocationIndex } from '@/database/migrations/index/006-location';
-import { createSources } from '@/database/migrations/user/001-sources';
-import { createTags } from '@/database/migrations/user/002-tags';
-import { createOperations } from '@/database/migrations/user/003-operations';
-import { createProtectedDirectories } from '@/database/migrations/user/004-protectedDirectories';
-import { createSearchQueries } from '@/database/migrations/user/005-searchQueries';
+import { migrateDatabase, MIGRATIONS_BY_SCHEMA } from '@/database/migrateDatabase';
 import { buildInsert } from '@/database/sql';
 import { buildImage } from '@dev/testing/buildImage';
 import { createTestDevice } from '@dev/testing/createTestDevice';
 import { DEFAULT_MTIME, readGroups, setMtimes } from '@dev/testing/launchDuplicates';
 import { launchServices } from '@dev/testing/launchServices';
 
-const RELEASED_MIGRATIONS = {
-  user: [
-    createSources,
-    createTags,
-    createOperations,
-    createProtectedDirectories,
-    createSearchQueries,
-  ],
-  main: [
-    createFiles,
-    createEmbeddings,
-    createBrowsingIndexes,
-    createLayouts,
-    createDuplicateGroups,
-    createLocationIndex,
-  ],
-};
+function migrateToVersions(database, { user, main }) {
+  return migrateDatabase(database, {
+    user: MIGRATIONS_BY_SCHEMA.user.slice(0, user),
+    main: MIGRATIONS_BY_SCHEMA.main.slice(0, main),
+  });
+}
 
 const NAMES = ['a.jpg', 'bb.jpg'];
 
@@ -59,7 +37,7 @@ function buildFileInserts(image, keptRowId) {
 }
 
 /** Launches on index schema 6, which holds one group of NAMES with its other file marked. */
-async function launchAfterUpgrade({ keptRowId = 1, isSkipped = false } = {}) {
+async function launchAfterUpgrade({ keptRowId = 1, isSkipped = false, beforeLaunch } = {}) {
   const image = await buildImage();
   const device = createTestDevice();
   const volume = device.createVolume({
@@ -68,7 +46,7 @@ async function launchAfterUpgrade({ keptRowId = 1, isSkipped = false } = {}) {
   setMtimes(volume);
   const { database } = device.createAdapters();
   await database.open();
-  await migrateDatabase(database, RELEASED_MIGRATIONS);
+  await migrateToVersions(database, { user: 5, main: 6 });
   await database.executeBatch([
     [
       `INSERT INTO sources VALUES ('source', ?, '', 'Photos', 'local', '', 'indexing', NULL)`,
@@ -82,6 +60,7 @@ async function launchAfterUpgrade({ keptRowId = 1, isSkipped = false } = {}) {
     ],
     ...buildFileInserts(image, keptRowId),
   ]);
+  await beforeLaunch?.(database);
   const { services } = await launchServices(device);
   await services.indexing.waitUntilIdle();
   const { duplicates } = services;
@@ -120,4 +99,26 @@ test('keeps a skip in a new search', async () => {
   await searchAgain();
 
   expect(await duplicates.getAllGroups()).toMatchObject([{ state: 'skipped' }]);
+});
+
+describe('a Near search of index schema 16', () => {
+  async function storeNearSearch(database) {
+    await migrateToVersions(database, { user: 12, main: 16 });
+    await database.executeBatch([
+      [`UPDATE duplicate_runs SET level = 'near', is_outdated = 0`, []],
+      [`INSERT INTO pixel_verdicts VALUES (x'01', x'02', 'secondIsCopy')`, []],
+    ]);
+  }
+
+  test('is outdated', async () => {
+    const { duplicates } = await launchAfterUpgrade({ beforeLaunch: storeNearSearch });
+
+    expect(await duplicates.getSummary()).toMatchObject({ isOutdated: true, groupCount: 1 });
+  });
+
+  test('leaves no verdict for the next search', async () => {
+    const { services } = await launchAfterUpgrade({ beforeLaunch: storeNearSearch });
+
+    expect(await services.database.query('SELECT * FROM pixel_verdicts')).toEqual([]);
+  });
 });

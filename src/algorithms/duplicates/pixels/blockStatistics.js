@@ -1,7 +1,7 @@
 // What a sample of a picture's 8×8 blocks says about the whole.
 
 import { BYTES_PER_PIXEL } from './planes';
-import { BLOCK_LENGTH, BLOCK_SIZE } from './quantization';
+import { BLOCK_LENGTH, BLOCK_SIZE, transformBlock } from './quantization';
 
 /** Decoded pixels are rounded to whole levels, which moves a coefficient by up to this much. */
 const ROUNDING_ERROR = 1;
@@ -23,6 +23,8 @@ const MAX_STORED_UNMOVED_SHARE = 0.56;
 const MIN_STORED_STEP = 4;
 /** A picture with under `fineCount` fine coefficients has only the stored ones as evidence. */
 const SOFT_PICTURE = { fineCount: 30, minStoredCount: 400, maxUnmovedShare: 0.53 };
+/** Sharpening strengthens the coarse coefficients by more than this factor. */
+const MAX_COARSE_GAIN = 1.04;
 const MAX_MISMATCH_SHARE = 0.005;
 
 /**
@@ -35,7 +37,7 @@ const BACKGROUNDS = [
 ];
 
 /** Returns the range and the mean of the levels in the block of a plane at index `start`. */
-function measureBlock({ values, width }, start) {
+export function measureBlock({ values, width }, start) {
   let min = 255;
   let max = 0;
   let sum = 0;
@@ -96,10 +98,15 @@ export function isBlockClipped({ pixels, width }, start) {
 export function createCoefficientCounter(table, sourceTable) {
   const unclipped = { count: 0, mismatchCount: 0 };
   const fine = { count: 0, missingCount: 0 };
-  const coarse = { count: 0, unmovedCount: 0 };
+  const coarse = { count: 0, unmovedCount: 0, sourceSum: 0, copySum: 0 };
   const stored = { count: 0, unmovedCount: 0 };
+  const sourceCoefficients = new Float64Array(BLOCK_LENGTH);
+  const copyCoefficients = new Float64Array(BLOCK_LENGTH);
 
-  function addBlock(sourceCoefficients, copyCoefficients, { isClipped }) {
+  /** `source` and `copy` are luma planes, and each start is the index of the block in its plane. */
+  function addBlock(source, sourceStart, copy, start, { isClipped = false } = {}) {
+    transformBlock(source, sourceStart, sourceCoefficients);
+    transformBlock(copy, start, copyCoefficients);
     for (let index = 1; index < BLOCK_LENGTH; index += 1) {
       const step = table[index];
       const coefficient = copyCoefficients[index];
@@ -108,6 +115,8 @@ export function createCoefficientCounter(table, sourceTable) {
       const isCoarse = frequency <= MAX_COARSE_FREQUENCY && step >= MIN_STEP;
       if (isCoarse && Math.abs(sourceCoefficients[index]) > step / 4) {
         coarse.count += 1;
+        coarse.sourceSum += Math.abs(sourceCoefficients[index]);
+        coarse.copySum += Math.abs(coefficient);
         coarse.unmovedCount += Number(Math.abs(difference) <= step / 4);
       }
       const isStored = step >= MIN_STORED_STEP && Math.abs(coefficient) > step / 2;
@@ -153,6 +162,7 @@ export function createCoefficientCounter(table, sourceTable) {
     isTooSoft,
     /** Whether the copy has fine detail that the source lacks. */
     hasOwnDetail: () => fine.missingCount / (fine.count + 5) > MAX_MISSING_SHARE,
+    isSharpened: () => coarse.copySum > MAX_COARSE_GAIN * coarse.sourceSum,
     /** Whether encoding the source with `table` gives the copy's coefficients. */
     isExactEncoding: () =>
       (unclipped.mismatchCount + 1) / (unclipped.count + 1) <= MAX_MISMATCH_SHARE,

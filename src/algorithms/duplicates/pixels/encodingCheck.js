@@ -35,8 +35,8 @@ export function createEncodingCheck(table, sourceTable) {
 
   /** `source` and `copy` are `{ band, planes }`, and `start` is the index of the block in both. */
   function addBlock(source, copy, start) {
-    transformBlock(source.planes[0], start, sourceCoefficients, MAX_FREQUENCY);
-    transformBlock(copy.planes[0], start, coefficients, MAX_FREQUENCY);
+    transformBlock(source.planes[0], start, sourceCoefficients);
+    transformBlock(copy.planes[0], start, coefficients);
     let isNoisy = false;
     for (const index of COEFFICIENT_INDEXES) {
       const coefficient = coefficients[index];

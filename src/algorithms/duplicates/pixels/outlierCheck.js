@@ -1,63 +1,54 @@
-// At one size, encoding leaves each DCT coefficient within half a step of its source. An encoder
-// with trellis quantization exceeds that in many blocks. A changed digit exceeds it in a few.
+// What the model of an encoder misses is spread over the picture. A changed digit is in one place.
+// An excess is a result of measureExcess in blockExcess.js.
 
-import { isBlockClipped } from './blockStatistics';
-import { BLOCK_LENGTH, transformBlock } from './quantization';
+const REGIONS_PER_SIDE = 5;
+/** A changed detail lies in fewer regions than this, so the region of this rank shows the noise. */
+const REFERENCE_RANK = 4;
+/** The largest excess may be `levels` plus `factor` times that of the region of REFERENCE_RANK. */
+const OUTLIER_LIMIT = { levels: 5, factor: 2 };
+/** With more growth in the region of REFERENCE_RANK, the copy was made from another picture. */
+const MAX_REFERENCE_GROWTH = 8;
+/** Rounding and clipping between the steps of a program explain this much. */
+const NEGLIGIBLE_EXCESS = 3;
 
-/** Decoded pixels are rounded to whole levels, which moves a coefficient by up to this much. */
-const ROUNDING_ERROR = 1;
-/** In a block with a smaller sum of squared coefficients, rounding errors add up beyond that. */
-const MIN_ENERGY = 400;
-/** A changed digit lies in fewer blocks than this. */
-const RANKED_BLOCK_COUNT = 9;
-/** The largest excess may be `levels` plus `factor` times the smallest of the ranked ones. */
-const OUTLIER_LIMIT = { levels: 4, factor: 2 };
+const getReference = (excesses) => excesses.slice().sort().at(-REFERENCE_RANK);
 
-/** Finds the few blocks in which a JPEG with the luma `table` differs from its source. */
-export function createOutlierCheck(table) {
-  const sourceCoefficients = new Float64Array(BLOCK_LENGTH);
-  const coefficients = new Float64Array(BLOCK_LENGTH);
-  const largestExcesses = new Array(RANKED_BLOCK_COUNT).fill(0);
+function hasOutlier(excesses) {
+  return (
+    Math.max(...excesses) > OUTLIER_LIMIT.levels + OUTLIER_LIMIT.factor * getReference(excesses)
+  );
+}
 
-  function measureSourceEnergy() {
-    let sum = 0;
-    for (let index = 1; index < BLOCK_LENGTH; index += 1) {
-      sum += sourceCoefficients[index] * sourceCoefficients[index];
-    }
-    return sum;
+/** Finds the places in which a JPEG of `width` × `height` differs from its supposed source. */
+export function createOutlierCheck({ width, height }) {
+  const growths = new Float64Array(REGIONS_PER_SIDE ** 2);
+  const totals = new Float64Array(REGIONS_PER_SIDE ** 2);
+
+  function getRegion({ x, y }) {
+    const row = Math.floor((REGIONS_PER_SIDE * y) / height);
+    return REGIONS_PER_SIDE * row + Math.floor((REGIONS_PER_SIDE * x) / width);
   }
 
-  /** Returns the distance from `sourceCoefficients` to those that quantize to `coefficients`. */
-  function measureExcess() {
-    let sum = 0;
-    for (let index = 1; index < BLOCK_LENGTH; index += 1) {
-      const step = table[index];
-      const quantized = Math.round(coefficients[index] / step) * step;
-      const excess = Math.abs(sourceCoefficients[index] - quantized) - step / 2 - ROUNDING_ERROR;
-      sum += excess > 0 ? excess * excess : 0;
-    }
-    return Math.sqrt(sum);
+  /** Returns whether `excess`, of the block at `position`, is large enough to be added. */
+  function isNotable({ growth, total }, position) {
+    const region = getRegion(position);
+    return (
+      growth > Math.max(NEGLIGIBLE_EXCESS, growths[region]) ||
+      total > Math.max(NEGLIGIBLE_EXCESS, totals[region])
+    );
   }
 
-  /** `source` and `copy` are `{ band, planes }`, and `start` is the index of the block in both. */
-  function addBlock(source, copy, start) {
-    transformBlock(source.planes[0], start, sourceCoefficients);
-    if (measureSourceEnergy() < MIN_ENERGY) {
-      return;
-    }
-    transformBlock(copy.planes[0], start, coefficients);
-    const excess = measureExcess();
-    // A decoder that clips a channel moves the coefficients.
-    if (excess > largestExcesses[RANKED_BLOCK_COUNT - 1] && !isBlockClipped(copy.band, start)) {
-      largestExcesses[RANKED_BLOCK_COUNT - 1] = excess;
-      largestExcesses.sort((left, right) => right - left);
-    }
+  function addBlock(excess, position) {
+    const region = getRegion(position);
+    growths[region] = Math.max(growths[region], excess.growth);
+    totals[region] = Math.max(totals[region], excess.total);
   }
 
-  function hasOutlier() {
-    const { levels, factor } = OUTLIER_LIMIT;
-    return largestExcesses[0] > levels + factor * largestExcesses[RANKED_BLOCK_COUNT - 1];
+  function hasOwnContent() {
+    return (
+      getReference(growths) > MAX_REFERENCE_GROWTH || hasOutlier(growths) || hasOutlier(totals)
+    );
   }
 
-  return { addBlock, hasOutlier };
+  return { isNotable, addBlock, hasOwnContent };
 }

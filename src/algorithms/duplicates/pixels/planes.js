@@ -1,7 +1,11 @@
 // A plane is `{ values, width, height }`: one byte a pixel, top row first.
-// A band is `{ pixels, width, height }`: consecutive rows of a picture, as RGBA bytes.
+// A band is `{ pixels, width, top, height }`: consecutive rows of a picture, as RGBA bytes.
+
+import { BLOCK_LENGTH, BLOCK_SIZE } from './quantization';
 
 export const BYTES_PER_PIXEL = 4;
+/** The shares of red, green and blue in the luma: ITU-R BT.601. */
+export const LUMA_WEIGHTS = [0.299, 0.587, 0.114];
 
 const createPlane = (width, height) => ({ values: new Uint8Array(width * height), width, height });
 
@@ -34,7 +38,7 @@ export function mirrorBand({ pixels, width, height }) {
 
 function convertLumaRow(pixels, lumas, start, end) {
   for (let index = start, offset = BYTES_PER_PIXEL * start; index < end; index += 1, offset += 4) {
-    // The weights of ITU-R BT.601, times 256.
+    // LUMA_WEIGHTS, times 256.
     lumas[index] =
       (77 * pixels[offset] + 150 * pixels[offset + 1] + 29 * pixels[offset + 2] + 128) >> 8;
   }
@@ -73,6 +77,15 @@ export function* toColorPlanes(band) {
   const planes = [luma, createPlane(width >> 1, height >> 1), createPlane(width >> 1, height >> 1)];
   yield* forEachRow(0, height >> 1, (y) => convertChromaRow(band, planes, y));
   return planes;
+}
+
+/** Returns the values of the block of a plane at index `start`, row by row. */
+export function extractBlock({ values, width }, start) {
+  const block = new Float64Array(BLOCK_LENGTH);
+  for (let row = 0, first = start; row < BLOCK_SIZE; row += 1, first += width) {
+    block.set(values.subarray(first, first + BLOCK_SIZE), row * BLOCK_SIZE);
+  }
+  return block;
 }
 
 /** Returns the 3×3 binomial mean around `index`, which is not on the border of the plane. */

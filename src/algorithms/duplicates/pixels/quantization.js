@@ -3,6 +3,9 @@
 export const BLOCK_SIZE = 8;
 export const BLOCK_LENGTH = BLOCK_SIZE ** 2;
 
+/** Stands for the unknown compression of HEIC, WebP and AVIF. */
+const DEFAULT_TABLE = new Array(BLOCK_LENGTH).fill(6);
+
 const COSINES = Float64Array.from({ length: BLOCK_LENGTH }, (_, index) => {
   const frequency = Math.floor(index / BLOCK_SIZE);
   const angle = (Math.PI * frequency * ((index % BLOCK_SIZE) + 0.5)) / BLOCK_SIZE;
@@ -12,49 +15,61 @@ const COSINES = Float64Array.from({ length: BLOCK_LENGTH }, (_, index) => {
 /** The result of the first pass. Allocating it would take as long as computing it. */
 const COLUMNS = new Float64Array(BLOCK_LENGTH);
 
+/** `Cn` is cos(nπ / 16) / 2. */
+const [C1, C2, C3, C4, C5, C6, C7] = [1, 2, 3, 4, 5, 6, 7].map(
+  (frequency) => COSINES[frequency * BLOCK_SIZE],
+);
+
 /**
- * Applies the DCT-II to `rowCount` rows at `start`, `stride` apart, for the first `frequencyCount`
- * frequencies, an even number. Fills and returns `result`, transposed.
+ * Applies the DCT-II to 8 rows at `start`, `stride` apart. Fills and returns `result`, transposed.
+ * It is written out, because Hermes interprets a loop over the cosines several times more slowly.
  */
-function transformRows(values, { start, stride, rowCount, frequencyCount, result }) {
-  result.fill(0);
-  const end = frequencyCount * BLOCK_SIZE;
-  for (let row = 0; row < rowCount; row += 1) {
-    const first = start + row * stride;
-    const last = first + BLOCK_SIZE - 1;
-    for (let x = 0; x < BLOCK_SIZE / 2; x += 1) {
-      // A cosine of even frequency is symmetric and one of odd frequency antisymmetric.
-      const sum = values[first + x] + values[last - x];
-      const difference = values[first + x] - values[last - x];
-      for (let even = 0; even < end; even += 2 * BLOCK_SIZE) {
-        result[even + row] += sum * COSINES[even + x];
-        result[even + BLOCK_SIZE + row] += difference * COSINES[even + BLOCK_SIZE + x];
-      }
-    }
+function transformRows(values, start, stride, result) {
+  for (let row = 0, first = start; row < BLOCK_SIZE; row += 1, first += stride) {
+    // A cosine of even frequency is symmetric and one of odd frequency antisymmetric.
+    const even0 = values[first] + values[first + 7];
+    const even1 = values[first + 1] + values[first + 6];
+    const even2 = values[first + 2] + values[first + 5];
+    const even3 = values[first + 3] + values[first + 4];
+    const odd0 = values[first] - values[first + 7];
+    const odd1 = values[first + 1] - values[first + 6];
+    const odd2 = values[first + 2] - values[first + 5];
+    const odd3 = values[first + 3] - values[first + 4];
+    result[row] = C4 * (even0 + even1 + even2 + even3);
+    result[row + 8] = C1 * odd0 + C3 * odd1 + C5 * odd2 + C7 * odd3;
+    result[row + 16] = C2 * (even0 - even3) + C6 * (even1 - even2);
+    result[row + 24] = C3 * odd0 - C7 * odd1 - C1 * odd2 - C5 * odd3;
+    result[row + 32] = C4 * (even0 - even1 - even2 + even3);
+    result[row + 40] = C5 * odd0 - C1 * odd1 + C7 * odd2 + C3 * odd3;
+    result[row + 48] = C6 * (even0 - even3) - C2 * (even1 - even2);
+    result[row + 56] = C7 * odd0 - C5 * odd1 + C3 * odd2 - C1 * odd3;
   }
   return result;
 }
 
 /**
  * Returns the coefficients, as JPEG scales them, of the block of `plane` that starts at index `start`.
- * Those above `maxFrequency`, an odd number, are 0. They are written to `result`.
+ * They are written to `result`.
  */
-export function transformBlock({ values, width }, start, result, maxFrequency = BLOCK_SIZE - 1) {
-  const frequencyCount = maxFrequency + 1;
-  const columns = transformRows(values, {
-    start,
-    stride: width,
-    rowCount: BLOCK_SIZE,
-    frequencyCount,
-    result: COLUMNS,
-  });
-  return transformRows(columns, {
-    start: 0,
-    stride: BLOCK_SIZE,
-    rowCount: frequencyCount,
-    frequencyCount,
-    result,
-  });
+export function transformBlock({ values, width }, start, result) {
+  return transformRows(transformRows(values, start, width, COLUMNS), 0, BLOCK_SIZE, result);
+}
+
+/** Applies the inverse DCT to each row of a block. Returns the result transposed. */
+function restoreRows(coefficients) {
+  const result = new Float64Array(BLOCK_LENGTH);
+  for (let index = 0; index < BLOCK_LENGTH; index += 1) {
+    const [row, frequency] = [index >> 3, index % BLOCK_SIZE];
+    for (let x = 0; x < BLOCK_SIZE && coefficients[index] !== 0; x += 1) {
+      result[x * BLOCK_SIZE + row] += coefficients[index] * COSINES[frequency * BLOCK_SIZE + x];
+    }
+  }
+  return result;
+}
+
+/** Returns the levels of the block that has `coefficients`. It is the inverse of transformBlock. */
+export function restoreBlock(coefficients) {
+  return restoreRows(restoreRows(coefficients));
 }
 
 export function transposeTable(table) {
@@ -67,11 +82,20 @@ export function transposeTable(table) {
  * Returns the standard deviation, in levels, that quantizing with `table` adds to a 3×3 binomial
  * mean. The error of a coefficient is uniform within one step, so its variance is step² / 12.
  */
-export function estimateNoise(table) {
+function estimateNoise(table) {
   const getGain = (frequency) => Math.cos((Math.PI * frequency) / (2 * BLOCK_SIZE)) ** 2;
   const variance = table.reduce((sum, step, index) => {
     const gain = getGain(index % BLOCK_SIZE) * getGain(Math.floor(index / BLOCK_SIZE));
     return sum + (step * gain) ** 2 / 12;
   }, 0);
   return Math.sqrt(variance / BLOCK_LENGTH);
+}
+
+/** Returns the table of plane 0 (Y), 1 or 2 of a picture, or null when it is not compressed lossily. */
+export function getTable({ jpeg, isLossless }, planeIndex) {
+  return isLossless ? null : (jpeg?.tables[Math.min(planeIndex, 1)] ?? DEFAULT_TABLE);
+}
+
+export function getNoise(picture, planeIndex) {
+  return picture.isLossless ? 0 : estimateNoise(getTable(picture, planeIndex));
 }

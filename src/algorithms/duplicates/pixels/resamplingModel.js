@@ -3,7 +3,6 @@
 // the picture's derivatives. The weights hold for a whole band, so a local edit cannot be fitted.
 
 import { forEachRow, getSmoothedValue } from './planes';
-import { BLOCK_SIZE } from './quantization';
 
 /** The distance from the border of a plane within which the derivatives cannot be computed. */
 export const MODEL_MARGIN = 2;
@@ -11,7 +10,6 @@ export const MODEL_MARGIN = 2;
 const TERM_COUNT = 6;
 const SAMPLE_COUNT = 4000;
 const ITERATION_COUNT = 20;
-const INTERPOLATION_RADIUS = 4;
 
 /** Fills `terms` with the slopes, the slopes times the position, and the curvatures at (x, y). */
 function computeTerms(plane, x, y, terms) {
@@ -81,56 +79,4 @@ export function predictDifference(source, x, y, weights) {
     difference: weights ? terms.reduce((sum, term, index) => sum + term * weights[index], 0) : 0,
     contrast: Math.abs(terms[0]) + Math.abs(terms[1]) + Math.abs(terms[4]) + Math.abs(terms[5]),
   };
-}
-
-/** Returns the Lanczos weights, from -INTERPOLATION_RADIUS on, for a value `shift` pixels away. */
-function buildInterpolationKernel(shift) {
-  const kernel = Array.from({ length: 2 * INTERPOLATION_RADIUS + 1 }, (_, tap) => {
-    const angle = Math.PI * (tap - INTERPOLATION_RADIUS - shift);
-    return angle === 0
-      ? 1
-      : (INTERPOLATION_RADIUS * Math.sin(angle) * Math.sin(angle / INTERPOLATION_RADIUS)) /
-          angle ** 2;
-  });
-  const sum = kernel.reduce((total, weight) => total + weight);
-  return kernel.map((weight) => weight / sum);
-}
-
-/** Filters 8 values of each of `rowCount` rows with `kernel`. Returns the result transposed. */
-function interpolateRows({ values, width }, { start, rowCount, kernel }) {
-  const result = new Float64Array(BLOCK_SIZE * rowCount);
-  for (let row = 0; row < rowCount; row += 1) {
-    for (let x = 0; x < BLOCK_SIZE; x += 1) {
-      const first = start + row * width + x;
-      let sum = 0;
-      for (let tap = 0; tap < kernel.length; tap += 1) {
-        sum += kernel[tap] * values[first + tap];
-      }
-      result[x * rowCount + row] = sum;
-    }
-  }
-  return { values: result, width: rowCount };
-}
-
-/**
- * Returns, as a plane of its own, the block of `source` at index `start`, moved by the fraction of a
- * pixel that `weights` give there. Returns null for a block at the border.
- */
-export function alignBlock(source, start, weights) {
-  const { width, height } = source;
-  const left = (start % width) - INTERPOLATION_RADIUS;
-  const top = Math.floor(start / width) - INTERPOLATION_RADIUS;
-  const span = BLOCK_SIZE + 2 * INTERPOLATION_RADIUS;
-  if (left < 0 || top < 0 || left + span > width || top + span > height) {
-    return null;
-  }
-  const shiftX = weights[0] + weights[2] * ((left + span / 2) / width - 0.5);
-  const shiftY = weights[1] + weights[3] * ((top + span / 2) / height - 0.5);
-  const columns = interpolateRows(source, {
-    start: top * width + left,
-    rowCount: span,
-    kernel: buildInterpolationKernel(shiftX),
-  });
-  const kernel = buildInterpolationKernel(shiftY);
-  return interpolateRows(columns, { start: 0, rowCount: BLOCK_SIZE, kernel });
 }

@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 import { MIN_COSINE } from '@/algorithms/duplicates/pictureMatching';
-import { VERDICT } from '@/algorithms/duplicates/pixels/pixelComparison';
+import { VERDICT } from '@/algorithms/duplicates/pixels/verdicts';
 import { throwIfCancelled } from '@/core/errors';
 import { forEachBatch, mapInSlices } from '@/core/slices';
 import { createAssessmentRepository } from '@/database/assessmentRepository';

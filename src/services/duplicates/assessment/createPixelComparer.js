@@ -1,30 +1,22 @@
-import pLimit from 'p-limit';
-import {
-  BAND_OVERLAP,
-  createPixelComparison,
-  VERDICT,
-} from '@/algorithms/duplicates/pixels/pixelComparison';
-import {
-  BYTES_PER_PIXEL,
-  flattenBand,
-  mirrorBand,
-  toLumaPlane,
-} from '@/algorithms/duplicates/pixels/planes';
-import { BLOCK_SIZE } from '@/algorithms/duplicates/pixels/quantization';
-import { hasStamp, STAMP_ROW_COUNT } from '@/algorithms/duplicates/pixels/textDetection';
-import { getTransferTimeout } from '@/core/timeouts';
-import { createFileReader } from '@/formats/byteReader';
-import { HEADER_BYTES } from '@/formats/limits';
-import { computeScale, toUprightLayout, transformLayout } from './pictureGeometry';
-import { readQuantizationTables } from './quantizationTables';
+import { VERDICT } from '@/algorithms/duplicates/pixels/verdicts';
+import { compareResizedPictures, compareSameSizePictures } from './comparePictures';
+import { createPictureReader } from './createPictureReader';
+import { computeScale, getTransformedSize } from './pictureGeometry';
 
-const BAND_PIXEL_COUNT = 1_000_000;
 /** The native decoder holds the whole picture in memory. */
 const MAX_PIXEL_COUNT = 50_000_000;
-/** A stamp is looked for in this share of the rows at the top and at the bottom. */
-const STAMP_MARGIN_SHARE = 0.12;
-/** A stamp that the copy is too small to show is looked for at up to this many times its size. */
-const MAX_STAMP_SCALE = 2;
+/** A source that is more times larger than its copy is reduced by a whole factor. */
+const MAX_DETAIL_SCALE = 4;
+
+/** Returns the size at which the first file is decoded to repeat its downscaling by `scale`. */
+function getDetailedSize({ first, transform }, scale) {
+  const { width, height } = getTransformedSize(first, transform);
+  const divisor = Math.max(
+    Math.ceil(scale / MAX_DETAIL_SCALE),
+    Math.sqrt((width * height) / MAX_PIXEL_COUNT),
+  );
+  return { width: Math.round(width / divisor), height: Math.round(height / divisor) };
+}
 
 /**
  * Returns `comparePixels(pair, signal)`, which decodes both files of a result of orderPair at the
@@ -38,161 +30,58 @@ export function createPixelComparer({
   scheduler,
   sources,
 }) {
-  // A native decode can hold 8 bytes a pixel, so only one runs at a time.
-  const limitDecodes = pLimit(1);
+  const { withLocalFile, withImage, readEncoding, isAsIndexed } = createPictureReader({
+    appStorage,
+    fileSystem,
+    imageProcessor,
+    scheduler,
+    sources,
+  });
 
-  function withTimeout(file, promise) {
-    return scheduler.withTimeout(promise, getTransferTimeout(file.sizeBytes));
-  }
-
-  /** Resolves with the result of `handleUri(uri)`, where `uri` is a temporary file of RGBA bytes. */
-  async function withDecodedPixels(file, { width, height, rotation }, handleUri) {
-    const uri = sources.getEntryUri(file);
-    await withTimeout(file, fileSystem.prepareRead(uri));
-    const options = { uri, width, height, rotation, mode: 'stretch', format: 'rgba' };
-    const image = await limitDecodes(() => withTimeout(file, imageProcessor.resizeImage(options)));
-    try {
-      return await handleUri(image.uri);
-    } finally {
-      await appStorage.deleteEntry(image.uri);
-    }
-  }
-
-  async function readPicture(file, transform = { rotation: 0, isMirrored: false }) {
-    if (file.format !== 'jpeg') {
-      return { isLossless: file.isLossless, jpeg: null };
-    }
-    const readRange = (position, length) =>
-      withTimeout(file, fileSystem.readRange(sources.getEntryUri(file), position, length));
-    const header = await readRange(0, HEADER_BYTES);
-    const reader = createFileReader({ readRange, sizeBytes: file.sizeBytes, header });
-    const tables = await readQuantizationTables(reader);
-    const jpeg = tables && transformLayout(toUprightLayout(file, tables), file, transform);
-    return { isLossless: false, jpeg };
-  }
-
-  async function readBand(uri, { width, top, height, hasAlpha, isMirrored, signal }) {
-    const rowLength = width * BYTES_PER_PIXEL;
-    const pixels = await fileSystem.readRange(uri, top * rowLength, height * rowLength);
-    const band = { pixels, width, height };
-    if (hasAlpha) {
-      await scheduler.run(flattenBand(band), { signal });
-    }
-    if (isMirrored) {
-      await scheduler.run(mirrorBand(band), { signal });
-    }
-    return band;
-  }
-
-  async function compareBands({ first, second, transform }, { uris, scale, signal }) {
-    const { width, height } = second;
-    const pictures = await Promise.all([readPicture(first, transform), readPicture(second)]);
-    const comparison = createPixelComparison(...pictures, { width, height, scale });
-    const bandHeight = BLOCK_SIZE * Math.ceil(BAND_PIXEL_COUNT / width / BLOCK_SIZE);
-    for (let top = 0; top === 0 || top + BAND_OVERLAP < height; top += bandHeight) {
-      const area = {
-        width,
-        top,
-        height: Math.min(bandHeight + BAND_OVERLAP, height - top),
-        signal,
-      };
-      const bands = await Promise.all([
-        readBand(uris[0], { ...area, hasAlpha: first.hasAlpha, isMirrored: transform.isMirrored }),
-        readBand(uris[1], { ...area, hasAlpha: second.hasAlpha, isMirrored: false }),
-      ]);
-      if (!(await scheduler.run(comparison.compareBands(...bands), { signal }))) {
-        return VERDICT.different;
-      }
-    }
-    return comparison.getVerdict();
-  }
-
-  async function compareDecodedPixels(pair, { uris, scale, signal }) {
-    if (scale === 1 && !pair.transform.isMirrored) {
-      const [firstHash, secondHash] = await Promise.all(
-        uris.map((uri) => fileSystem.hashFile(uri)),
-      );
-      if (firstHash === secondHash) {
+  async function compareImages(pair, images, { size, scale, signal }) {
+    const { first, second, transform } = pair;
+    if (scale === 1 && !transform.isMirrored) {
+      const hashes = await Promise.all(images.map(({ uri }) => fileSystem.hashFile(uri)));
+      if (hashes[0] === hashes[1]) {
         return VERDICT.equal;
       }
-      if (pair.first.isLossless && pair.second.isLossless) {
+      if (first.isLossless && second.isLossless) {
         return VERDICT.different;
       }
     }
-    return compareBands(pair, { uris, scale, signal });
-  }
-
-  async function hasStampInMargins(uri, { width, height, hasAlpha, signal }) {
-    const marginHeight = Math.min(
-      height,
-      Math.ceil(STAMP_MARGIN_SHARE * height) + STAMP_ROW_COUNT / 2,
-    );
-    const bandHeight = Math.ceil(BAND_PIXEL_COUNT / width);
-    for (const marginTop of [0, height - marginHeight]) {
-      for (let offset = 0; offset < marginHeight; offset += bandHeight) {
-        const band = await readBand(uri, {
-          width,
-          top: marginTop + offset,
-          height: Math.min(bandHeight + STAMP_ROW_COUNT, marginHeight - offset),
-          hasAlpha,
-          signal,
-        });
-        const luma = await scheduler.run(toLumaPlane(band), { signal });
-        if (await scheduler.run(hasStamp(luma), { signal })) {
-          return true;
-        }
-      }
+    const encodings = await Promise.all([readEncoding(first, transform), readEncoding(second)]);
+    const pictures = encodings.map((encoding, index) => ({ ...encoding, ...images[index] }));
+    const run = (computation) => scheduler.run(computation, { signal });
+    if (scale === 1) {
+      return compareSameSizePictures(pictures, { size, run });
     }
-    return false;
+    const withDetailedSource = (handleImage) =>
+      withImage(first, { ...getDetailedSize(pair, scale), transform, signal }, handleImage);
+    return compareResizedPictures(pictures, { size, scale, run, withDetailedSource });
   }
 
-  /** Resolves with whether `verdict` names a copy whose source has a timestamp or a caption. */
-  async function isSourceStamped({ first, second }, { verdict, scale, signal }) {
-    const file = { [VERDICT.firstIsCopy]: second, [VERDICT.secondIsCopy]: first }[verdict];
-    if (!file) {
-      return false;
-    }
-    const factor = Math.min(
-      1,
-      MAX_STAMP_SCALE / scale,
-      Math.sqrt(MAX_PIXEL_COUNT / (file.width * file.height)),
-    );
-    const size = {
-      width: Math.round(factor * file.width),
-      height: Math.round(factor * file.height),
-    };
-    return withDecodedPixels(file, size, (uri) =>
-      hasStampInMargins(uri, { ...size, hasAlpha: file.hasAlpha, signal }),
-    );
-  }
-
-  /** The index holds a measured size where the provider reports none. */
-  async function isAsIndexed(file) {
-    const entry = await withTimeout(file, fileSystem.statFile(sources.getEntryUri(file)));
-    return (
-      (entry.sizeBytes || file.sizeBytes) === file.sizeBytes && entry.mtime === file.providerMtime
+  function compareFiles(pair, { size, scale, signal }) {
+    const { first, second, transform } = pair;
+    return withImage(first, { ...size, transform, signal }, (firstImage) =>
+      withImage(second, { ...size, signal }, (secondImage) =>
+        compareImages(pair, [firstImage, secondImage], { size, scale, signal }),
+      ),
     );
   }
 
   return async function comparePixels(pair, signal) {
-    const { first, second, transform } = pair;
-    const { width, height } = second;
+    const { first, second } = pair;
+    const size = { width: second.width, height: second.height };
     const scale = computeScale(pair);
     if (scale === null) {
       return VERDICT.different;
     }
-    if (width * height > MAX_PIXEL_COUNT) {
+    if (size.width * size.height > MAX_PIXEL_COUNT) {
       return VERDICT.alike;
     }
-    const verdict = await withDecodedPixels(first, { width, height, ...transform }, (firstUri) =>
-      withDecodedPixels(second, { width, height }, (secondUri) =>
-        compareDecodedPixels(pair, { uris: [firstUri, secondUri], scale, signal }),
-      ),
-    );
-    const isStamped = await isSourceStamped(pair, { verdict, scale, signal });
-    if (!(await isAsIndexed(first)) || !(await isAsIndexed(second))) {
-      return null;
-    }
-    return isStamped ? VERDICT.document : verdict;
+    const compareWith = (file) => compareFiles({ ...pair, first: file }, { size, scale, signal });
+    // A larger file is decoded twice.
+    const verdict = await (scale > 1 ? withLocalFile(first, compareWith) : compareWith(first));
+    return (await isAsIndexed(first)) && (await isAsIndexed(second)) ? verdict : null;
   };
 }

@@ -1,4 +1,4 @@
-import { VERDICT } from '@/algorithms/duplicates/pixels/pixelComparison';
+import { VERDICT } from '@/algorithms/duplicates/pixels/verdicts';
 import { isPair } from '@/formats/companions';
 import { ADVANTAGES } from './codes';
 import { compareMetadata } from './metadata';

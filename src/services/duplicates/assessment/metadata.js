@@ -11,7 +11,7 @@ const STORAGE_FIELD_NAMES = [
 /** A field that is not listed here counts as `caption`, so a new one is protected by default. */
 const FIELD_NAMES_BY_ADVANTAGE = {
   date: ['takenAt', 'takenAtSubseconds', 'takenAtOffset'],
-  camera: ['camera', 'lens', 'iso', 'aperture', 'exposureSec', 'focalLengthMm'],
+  camera: ['camera', 'lens', 'iso', 'aperture', 'exposureSec', 'focalLengthMm', 'hasMakerNote'],
   location: ['lat', 'lon', 'altitudeM', 'city', 'state', 'country'],
   keywords: ['iptcKeywords', 'otherKeywords'],
   rating: ['rating'],

@@ -33,10 +33,13 @@ export function orderPair(keptFile, file, orientationIndex) {
     : { first: keptFile, second: file, transform: inverse, isMemberFirst };
 }
 
+export function getTransformedSize({ width, height }, { rotation }) {
+  return rotation % 180 === 0 ? { width, height } : { width: height, height: width };
+}
+
 /** Returns how many times larger the first picture is, or null when it has another shape. */
 export function computeScale({ first, second, transform }) {
-  const [width, height] =
-    transform.rotation % 180 === 0 ? [first.width, first.height] : [first.height, first.width];
+  const { width, height } = getTransformedSize(first, transform);
   const scale = Math.max(width, height) / Math.max(second.width, second.height);
   const hasSameShape =
     Math.abs(width / scale - second.width) <= MAX_SIDE_ERROR &&
