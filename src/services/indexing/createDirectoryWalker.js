@@ -17,8 +17,8 @@ import { createWalk, UNREADABLE_VISIT } from './createWalk';
 import { requireFreeSpace } from './indexSpace';
 
 export const LISTING_CONCURRENCY = 4;
-/** The directories whose rows one query reads, and which are in memory together. */
-const DIRECTORY_BATCH_SIZE = 32;
+/** The rows of a batch are in memory together, and the next batch waits for its slowest listing. */
+const DIRECTORY_BATCH_SIZE = 128;
 const WRITE_BATCH_SIZE = 100;
 
 /** A size or mtime that the provider does not report is no evidence of a change. */
