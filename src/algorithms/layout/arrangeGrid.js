@@ -1,14 +1,16 @@
 import { forEachIndex, scaleProgress } from '@/core/slices';
 import { createRandom } from '../random';
 import { applyBoxFilter } from './boxFilter';
+import { refineGrid } from './refineGrid';
 import { snapToGrid } from './snapToGrid';
+import { swapCells } from './swapCells';
 
-const MAX_PASS_COUNT = 110;
-const MIN_PASS_COUNT = 20;
+const MAX_PASS_COUNT = 64;
+const MIN_PASS_COUNT = 18;
 /** Grids up to this size get MAX_PASS_COUNT passes. */
 const MAX_PASS_CELL_COUNT = 1000;
-/** Above that, ten times the cells get about a fifth of the passes. */
-const PASS_COUNT_EXPONENT = 0.67;
+/** Above that, ten times the cells get about a third of the passes. */
+const PASS_COUNT_EXPONENT = 0.5;
 const SWEEPS_PER_PASS = 8;
 /** The first filter radius, as a fraction of the column count. */
 const INITIAL_RADIUS_RATIO = 0.4;
@@ -19,25 +21,14 @@ const SWAP_DISTANCE_RATIO = 0.8;
  * a swap. This fraction of that contribution is subtracted.
  */
 const SELF_DISCOUNT = 0.5;
+const PASSES_PER_REFINEMENT_SWEEP = 8;
 const SNAP_PROGRESS = 0.05;
+const REFINEMENT_PROGRESS = 0.9;
 
 function getPassCount(cellCount) {
   const passFraction = (MAX_PASS_CELL_COUNT / cellCount) ** PASS_COUNT_EXPONENT;
   const passCount = Math.round(MAX_PASS_COUNT * passFraction);
   return Math.max(MIN_PASS_COUNT, Math.min(MAX_PASS_COUNT, passCount));
-}
-
-function swapCells({ order, cellVectors, dimensionCount }, cell, partner) {
-  const index = order[cell];
-  order[cell] = order[partner];
-  order[partner] = index;
-  const partnerShift = (partner - cell) * dimensionCount;
-  const endOffset = (cell + 1) * dimensionCount;
-  for (let offset = cell * dimensionCount; offset < endOffset; offset += 1) {
-    const value = cellVectors[offset];
-    cellVectors[offset] = cellVectors[offset + partnerShift];
-    cellVectors[offset + partnerShift] = value;
-  }
 }
 
 /**
@@ -106,7 +97,8 @@ export function* arrangeGrid(vectors, { dimensionCount, columnCount, seed = 1 })
   const getRandom = createRandom(seed);
   const passCount = getPassCount(order.length);
   const initialRadius = Math.max(1, columnCount * INITIAL_RADIUS_RATIO);
-  const getProgress = (pass) => SNAP_PROGRESS + ((1 - SNAP_PROGRESS) * pass) / passCount;
+  const getProgress = (pass) =>
+    SNAP_PROGRESS + ((REFINEMENT_PROGRESS - SNAP_PROGRESS) * pass) / passCount;
   for (let pass = 0; pass < passCount; pass += 1) {
     const radius = Math.round(initialRadius ** (1 - pass / (passCount - 1)));
     yield* scaleProgress(
@@ -115,5 +107,7 @@ export function* arrangeGrid(vectors, { dimensionCount, columnCount, seed = 1 })
       getProgress(pass + 1),
     );
   }
+  const sweepCount = Math.floor(passCount / PASSES_PER_REFINEMENT_SWEEP);
+  yield* scaleProgress(refineGrid(grid, sweepCount), getProgress(passCount), 1);
   return order;
 }
