@@ -37,11 +37,12 @@ export async function buildPhoto({ seed = 1, width = 480, height = 320 } = {}) {
       () => getRandom() * 256,
     );
     const image = sharp(cells, { raw }).resize(width, height, { fit: 'fill' });
-    (await image.raw().toBuffer()).forEach((value, offset) => {
-      sums[offset] += amplitude * (value / 255 - 0.5);
-    });
+    const levels = await image.raw().toBuffer();
+    for (let offset = 0; offset < levels.length; offset += 1) {
+      sums[offset] += amplitude * (levels[offset] / 255 - 0.5);
+    }
   }
-  return sharp(Uint8ClampedArray.from(sums), { raw: { width, height, channels: 3 } })
+  return sharp(new Uint8ClampedArray(sums), { raw: { width, height, channels: 3 } })
     .png({ compressionLevel: 1 })
     .toBuffer();
 }
