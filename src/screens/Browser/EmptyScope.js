@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/atoms';
+import { useToastClearance } from '@/components/hooks';
 import { EmptyState, LoadingState } from '@/components/molecules';
 import { useAppStores } from '@/store/AppContext';
 
@@ -52,6 +54,8 @@ function EmptyScopeView({ browser, refresh }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const reason = getReason(browser, useAppStores().sources);
+  // There is no bar to clear, and Undo must not lie over this state's button.
+  useToastClearance(useSafeAreaInsets().bottom);
 
   if (reason === 'indexing') {
     return <LoadingState title={t('browser:lookingForPhotos')} />;
@@ -65,7 +69,6 @@ function EmptyScopeView({ browser, refresh }) {
       {['files', 'unindexed'].includes(reason) && (
         <Button
           variant="primary"
-          icon="refresh"
           title={reason === 'files' ? t('browser:actions.rescan') : t('sources:actions.index')}
           isBusy={refresh.isRefreshing}
           onPress={refresh.startRefresh}

@@ -10,7 +10,7 @@ import { useAppServices } from '@/store/AppContext';
 import { SPACING } from '@/theme';
 import { useStyles } from './styles';
 
-const BOTTOM_BAR_CLEARANCE = 80;
+const BOTTOM_BAR_HEIGHT = 72;
 
 // react-native-toast-message 2.5 fixes `bottomOffset` when a toast appears. A margin can follow
 // the controls while it shows.
@@ -54,20 +54,21 @@ function renderToast({ type, text1, props, isVisible, hide }) {
 const TOAST_CONFIG = { info: renderToast, error: renderToast };
 
 /** Returns the largest height that useToastClearance asks for, and the function that it calls. */
-function useClearances() {
+function useClearances(defaultHeight) {
   const [clearances, setClearances] = useState([]);
   const addClearance = useCallback((height) => {
     const clearance = { height };
     setClearances((others) => [...others, clearance]);
     return () => setClearances((all) => all.filter((other) => other !== clearance));
   }, []);
-  return { maxHeight: Math.max(0, ...clearances.map(({ height }) => height)), addClearance };
+  const heights = clearances.map(({ height }) => height);
+  return { maxHeight: heights.length > 0 ? Math.max(...heights) : defaultHeight, addClearance };
 }
 
 /** Shows toasts above `children`, and the errors of work that no screen is waiting for. */
 export function ToastHost({ children }) {
-  const bottomOffset = useSafeAreaInsets().bottom + BOTTOM_BAR_CLEARANCE;
-  const { maxHeight, addClearance } = useClearances();
+  const defaultHeight = useSafeAreaInsets().bottom + BOTTOM_BAR_HEIGHT;
+  const { maxHeight, addClearance } = useClearances(defaultHeight);
   const { events } = useAppServices();
   const { showError } = useToast();
 
@@ -79,8 +80,14 @@ export function ToastHost({ children }) {
   return (
     <ToastClearanceContext value={addClearance}>
       {children}
-      <MarginContext value={Math.max(0, maxHeight + SPACING.sm - bottomOffset)}>
-        <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottomOffset} />
+      <MarginContext value={maxHeight}>
+        <Toast
+          config={TOAST_CONFIG}
+          position="bottom"
+          bottomOffset={SPACING.sm}
+          // Above the keyboard, the margin is not needed.
+          keyboardOffset={SPACING.sm - defaultHeight}
+        />
       </MarginContext>
     </ToastClearanceContext>
   );

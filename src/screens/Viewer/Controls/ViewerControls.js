@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
@@ -36,9 +35,8 @@ function ViewerControlsView({ session, file, motion, hdr, onBack }) {
       shownFraction.get() * Math.max(0, 1 - (1 - backdropOpacity.get()) / BACKDROP_FADE_RANGE),
   }));
 
-  const isFocused = useIsFocused();
-  const [lowerHeight, setLowerHeight] = useState(0);
-  useToastClearance(isShown && isFocused ? lowerHeight : 0);
+  const [lowerHeight, setLowerHeight] = useState(null);
+  useToastClearance(isShown ? lowerHeight : null);
 
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
 
