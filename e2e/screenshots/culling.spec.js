@@ -51,6 +51,7 @@ test('culling a shoot', async ({ page, device, launchApp, capture }) => {
   await launchApp();
   await openSource(page, 'Harbor');
   await page.getByRole('radio', { name: /^Rejected/ }).click();
+  await page.getByText('No photos with this rating').waitFor();
   await capture('browser-empty-rating');
   await page.getByRole('radio', { name: 'All' }).click();
   await selectFiles(page, ['DSC_01.jpg', 'DSC_02.jpg']);

@@ -20,7 +20,11 @@ async function browseSamples(fixtures, settings) {
     'coast-sunrise.jpg': readSample('sunrise-hdr.jpg'),
     'green-pass.mp4': readSample('Motion/green-pass.mp4'),
   };
-  return browseVolume(fixtures, { copyOf, files, kind: 'external' }, settings);
+  return browseVolume(
+    fixtures,
+    { copyOf, files, kind: 'external' },
+    { hasSeenDragHint: true, ...settings },
+  );
 }
 
 const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
@@ -55,10 +59,10 @@ test('rating', async ({ page, device, launchApp, capture }) => {
 test('gestures', async ({ page, device, launchApp, capture }) => {
   await browseSamples({ page, device, launchApp });
   await openViewer(page, 'harbor-village-dusk.jpg');
-  await doubleTap(page, CENTER);
-  await capture('viewer-zoomed');
-  await doubleTap(page, CENTER);
   await capture('viewer-photo');
+  await doubleTap(page, CENTER);
+  // The variants that change the window's size return the photo to its fit.
+  await capture('viewer-zoomed');
   const finger = await pressFingers(page, [CENTER]);
   await finger.moveTo([{ x: 210, y: 640 }]);
   await capture('viewer-dismissing');

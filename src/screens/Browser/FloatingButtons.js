@@ -84,7 +84,6 @@ function FloatingButtonsView({ browser, hasSearch }) {
           icon={hasIcons && 'magnify'}
           title={t('browser:search')}
           onPress={() => navigation.push('Search', { scope: getSearchScope(browser) })}
-          style={styles.searchButton}
         />
       )}
     </Animated.View>

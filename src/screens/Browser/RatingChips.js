@@ -1,8 +1,11 @@
 import { observer } from 'mobx-react-lite';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { Chip } from '@/components/atoms';
 import { MAX_RATING, NO_RATING, REJECTED_RATING } from '@/core/ratings';
+import { SPACING } from '@/theme';
 import { useFormatters } from '@/translations/useFormatters';
 import { styles } from './Directories/styles';
 import { useFormatRatingRange } from './useFormatRatingRange';
@@ -38,6 +41,14 @@ function RatingChipsView({ browser }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const formatRange = useFormatRatingRange();
+  const scrollRef = useRef(null);
+  const { width } = useWindowDimensions();
+
+  /** A new filter mounts the row again, at its start. */
+  function revealChip({ nativeEvent: { layout } }) {
+    const x = Math.max(0, layout.x + layout.width + SPACING.lg - width);
+    scrollRef.current?.scrollTo({ x, animated: false });
+  }
 
   function getChipTexts(range) {
     const countText = formatNumber(countTiles(browser.ratingCounts, range));
@@ -62,12 +73,14 @@ function RatingChipsView({ browser }) {
       variant={range === browser.ratingFilter ? 'inverted' : 'plain'}
       isDisabled={browser.selection.isSelecting}
       onPress={() => browser.setRatingFilter(range)}
+      onLayout={range === browser.ratingFilter ? revealChip : undefined}
       {...texts}
     />
   );
 
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       role="radiogroup"
       aria-label={t('browser:ratings.filter')}

@@ -19,6 +19,5 @@ export const useStyles = createStylesHook((colors) => ({
     outlineColor: colors.background,
     ...TILT.tile,
   },
-  searchButton: { borderColor: colors.onAccent },
   rearrangeChip: { position: 'absolute', top: SPACING.sm, alignSelf: 'center' },
 }));

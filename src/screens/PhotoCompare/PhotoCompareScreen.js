@@ -12,15 +12,17 @@ import { useFormatters } from '@/translations/useFormatters';
 import { styles } from './styles';
 
 /** Returns `getPaneDetails` for ComparePanes: what differs between two frames, and their ratings. */
-function usePaneDetails() {
+function usePaneDetails(files) {
   const { formatBytes, formatDate } = useFormatters();
   const { rateFile } = useRatingActions();
+  const [firstDay, secondDay] = files.map((file) => file?.displayDate.split('T')[0]);
+  const getDateStyle = ({ displayDate }) =>
+    firstDay === secondDay && displayDate.includes('T') ? 'exactTime' : 'day';
 
   return (file) => ({
     title: file.name,
     details: [
-      file.displayDate && formatDate(file.displayDate, 'day'),
-      file.displayDate.includes('T') && formatDate(file.displayDate, 'exactTime'),
+      file.displayDate && formatDate(file.displayDate, getDateStyle(file)),
       file.width && `${file.width} × ${file.height}`,
       formatBytes(file.sizeBytes),
     ]
@@ -42,8 +44,9 @@ export function PhotoCompareScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { rowIds, otherRowIds = [] } = route.params;
   const [secondRowId, setSecondRowId] = useState(rowIds[1]);
-  const getPaneDetails = usePaneDetails();
-  const isMissing = [useFile(rowIds[0]), useFile(secondRowId)].includes(null);
+  const files = [useFile(rowIds[0]), useFile(secondRowId)];
+  const getPaneDetails = usePaneDetails(files);
+  const isMissing = files.includes(null);
   const hasPages = otherRowIds.length > 1;
 
   function renderPageButton(step, icon, label) {

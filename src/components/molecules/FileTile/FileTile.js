@@ -92,6 +92,9 @@ function FileTileView({
     file?.isUndecodable || (file?.indexState === 'failed' && !file.thumbnailName);
   const Picture = pairKind && lacksPicture ? PartnerPicture : TilePicture;
   const value = badgeText ?? (file && formatValue?.(file));
+  const badges = file && (
+    <TileBadges file={file} size={size} text={!hasCaption && value} pairKind={pairKind} />
+  );
 
   return (
     <Touchable
@@ -107,8 +110,9 @@ function FileTileView({
     >
       <View style={[styles.square, hasCaption && styles.mount, isSelected && styles.selected]}>
         <Picture file={file} isWholeFrame={hasCaption} />
-        {isSelected && (
+        {isSelected ? (
           <View style={styles.selectionFrame}>
+            {badges}
             <Icon
               name="check-bold"
               size={Math.min(18, size / 3)}
@@ -116,9 +120,8 @@ function FileTileView({
               style={styles.check}
             />
           </View>
-        )}
-        {file && (
-          <TileBadges file={file} size={size} text={!hasCaption && value} pairKind={pairKind} />
+        ) : (
+          badges
         )}
       </View>
       {hasCaption && file && (

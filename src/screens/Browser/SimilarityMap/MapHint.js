@@ -24,7 +24,12 @@ export function MapHint({ geometry, fileCount }) {
   }
   return (
     <View aria-hidden style={[styles.hint, { top }]}>
-      <AppText color="secondaryText" maxFontSizeMultiplier={1.3} style={styles.hintText}>
+      <AppText
+        variant="caption"
+        color="secondaryText"
+        maxFontSizeMultiplier={1.3}
+        style={styles.hintText}
+      >
         {getSpan(cellSize, geometry) > 1
           ? t('map:summaryHint', { count: fileCount })
           : t('map:hint')}

@@ -25,7 +25,14 @@ export const useStyles = createStylesHook((colors) => ({
   // Widens FileTile's own frame, which is thin on a zoomed-out map.
   selectedTile: { backgroundColor: colors.accent },
 
-  hint: { position: 'absolute', left: 0, right: 0, padding: SPACING.lg, pointerEvents: 'none' },
+  hint: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    paddingVertical: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    pointerEvents: 'none',
+  },
   hintText: { textAlign: 'center' },
 
   overview: {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText, Checkbox, Icon } from '@/components/atoms';
 import { ListRow, Sheet } from '@/components/molecules';
 import { listPresentedFields } from '@/screens/fieldPresentation';
@@ -9,6 +9,7 @@ import { LayoutChoices } from './LayoutChoices';
 import { useStyles } from './styles';
 import { TileSizeRow } from './TileSizeRow';
 
+const MAX_DIRECTION_WIDTH_SHARE = 0.52;
 const SORT_FIELDS = listPresentedFields(FIELD_SORT_KEYS);
 const MAIN_FIELDS = SORT_FIELDS.filter((field) => field.isMainSort);
 const METADATA_FIELDS = SORT_FIELDS.filter((field) => !field.isMainSort);
@@ -17,6 +18,7 @@ const METADATA_FIELDS = SORT_FIELDS.filter((field) => !field.isMainSort);
 function FieldRow({ sortKey, icon, sort, onChoose }) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const maxWidth = useWindowDimensions().width * MAX_DIRECTION_WIDTH_SHARE;
   const title = t(`browser:sort.keys.${sortKey}`);
   const isCurrent = sort.key === sortKey;
   const directionName = `${sortKey}.${sort.direction}`;
@@ -33,7 +35,7 @@ function FieldRow({ sortKey, icon, sort, onChoose }) {
       onPress={() => onChoose(selectFieldSort(sortKey, sort))}
       trailing={
         isCurrent && (
-          <View style={styles.direction}>
+          <View style={[styles.direction, { maxWidth }]}>
             <Icon
               name={sort.direction === 'ascending' ? 'arrow-up' : 'arrow-down'}
               size={18}

@@ -5,7 +5,6 @@ export const useStyles = createStylesHook((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    maxWidth: '58%',
     minHeight: 35,
     paddingHorizontal: 10,
     backgroundColor: colors.foreground,

@@ -8,10 +8,12 @@ export const useStyles = createStylesHook((colors) => ({
   fill: { flex: 1 },
   tile: { position: 'absolute' },
   highlightedTile: {
-    padding: SPACING.xs,
-    borderWidth: BORDER.thick,
-    borderColor: colors.foreground,
-    backgroundColor: colors.accent,
+    borderWidth: 2 * BORDER.thick,
+    borderColor: colors.accent,
+    outlineWidth: BORDER.thin,
+    outlineOffset: -BORDER.thin,
+    outlineStyle: 'solid',
+    outlineColor: colors.foreground,
   },
   sectionHeader: {
     position: 'absolute',

@@ -12,6 +12,8 @@ import { VideoControls } from './VideoControls';
 
 /** A phone on its side has no height for stacked rows. */
 const MAX_SINGLE_ROW_HEIGHT = 480;
+/** From this width on, the rating bar fits beside the actions, in place of the strip. */
+const MIN_WIDTH_FOR_INLINE_RATING = 640;
 
 function FileActionBarView({ session, actions, hasTag }) {
   const { t } = useTranslation();
@@ -74,7 +76,11 @@ function BottomBarView({ session, file, actions, screenSize }) {
 
   // The strip stays mounted during a scrub, also while the current file is a video.
   const hasVideoControls = file.mediaType === 'video' && !session.isScrubbing;
-  const isStripReplaced = session.isRating && isSingleRow && !hasVideoControls;
+  const isStripReplaced =
+    session.isRating &&
+    isSingleRow &&
+    !hasVideoControls &&
+    screenSize.width >= MIN_WIDTH_FOR_INLINE_RATING;
   const ratingRow = session.isRating && (
     <View style={isStripReplaced ? styles.wideRatingRow : styles.ratingRow}>
       <RatingBar rating={file.tileRating} onChange={actions.rateAndAdvance} />

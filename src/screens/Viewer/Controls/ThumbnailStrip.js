@@ -41,8 +41,9 @@ function StripTile({ rowId, index, isCurrent, centerIndex, onPress }) {
     <Animated.View style={[styles.stripTile, placementStyle]}>
       <Touchable testID={`strip-${file?.name}`} focusable={false} onPress={onPress}>
         <Thumbnail file={file} style={styles.stripThumbnail}>
-          {file && <RatingBadge rating={file.tileRating} />}
-          {isCurrent && <View style={styles.stripOutline} />}
+          <View style={[styles.stripBadges, isCurrent && styles.stripOutline]}>
+            {file && <RatingBadge rating={file.tileRating} />}
+          </View>
         </Thumbnail>
       </Touchable>
     </Animated.View>

@@ -83,7 +83,7 @@ export const useStyles = createStylesHook((colors) => ({
   widePanel: { flex: 1 },
   wideActions: { width: '48%', minWidth: 312, maxWidth: 420 },
   ratingRow: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
-  wideRatingRow: { height: STRIP_HEIGHT, justifyContent: 'center', paddingLeft: SPACING.lg },
+  wideRatingRow: { height: STRIP_HEIGHT, justifyContent: 'center', paddingHorizontal: SPACING.lg },
 
   stripRow: { flexDirection: 'row', alignItems: 'center', paddingRight: 6 },
   // The margin mirrors the drag handle, so that the current thumbnail is centered.
@@ -95,12 +95,8 @@ export const useStyles = createStylesHook((colors) => ({
     marginLeft: -STRIP_TILE_SIZE / 2,
   },
   stripThumbnail: { width: STRIP_TILE_SIZE, height: STRIP_TILE_SIZE },
-  stripOutline: {
-    position: 'absolute',
-    inset: 0,
-    borderWidth: BORDER.thin,
-    borderColor: colors.accent,
-  },
+  stripBadges: { position: 'absolute', inset: 0 },
+  stripOutline: { borderWidth: BORDER.thin, borderColor: colors.accent },
 
   panel: {
     width: '100%',
