@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText, Checkbox, Touchable } from '@/components/atoms';
 import { useResultSectionTexts } from '@/screens/Search/useResultSectionTexts';
 import { isFieldSort } from '@/services/browsing/sorts';
@@ -9,7 +9,7 @@ import { useSectionTitle } from './useSectionTitle';
 
 const MAX_FONT_SCALE = 1.4;
 // React Native 0.86 ignores minimumFontScale, so fitting a lens name to one line makes it unreadable.
-const MAX_SHORT_TITLE_LENGTH = 24;
+const MIN_WIDTH_PER_CHARACTER = 16;
 const SHORT_TITLE_PROPS = { variant: 'heading', numberOfLines: 1, adjustsFontSizeToFit: true };
 const LONG_TITLE_PROPS = { variant: 'label', numberOfLines: 2, maxFontSizeMultiplier: 1.1 };
 const DATE_STYLE_NAMES = { day: 'weekday', month: 'month' };
@@ -32,11 +32,12 @@ function SectionHeaderView({ browser, section, dateUnit, top }) {
     count: section.count,
   });
 
+  const isLongTitle = useWindowDimensions().width / title.length < MIN_WIDTH_PER_CHARACTER;
   const heading = (
     <AppText
       role="heading"
       style={styles.sectionTitle}
-      {...(title.length > MAX_SHORT_TITLE_LENGTH ? LONG_TITLE_PROPS : SHORT_TITLE_PROPS)}
+      {...(isLongTitle ? LONG_TITLE_PROPS : SHORT_TITLE_PROPS)}
     >
       {title}
     </AppText>
