@@ -162,12 +162,12 @@ test('the slideshow advances until a touch pauses it', async ({ page, device, la
 
 test('a toast stays above the strip and the rating bar', async ({ page, device, launchApp }) => {
   await openLargePhoto({ page, device, launchApp });
+  await page.getByRole('button', { name: 'Rate', exact: true }).click();
+  await page.getByRole('radio', { name: 'Reject' }).waitFor();
+  const strip = await page.getByTestId('thumbnail-strip').boundingBox();
+
   await page.getByRole('button', { name: 'Drag to another app' }).click();
 
-  await page.getByRole('button', { name: 'Rate', exact: true }).click();
-
-  await page.getByRole('alert').hover({ trial: true });
-  const toast = await page.getByRole('alert').boundingBox();
-  const strip = await page.getByTestId('thumbnail-strip').boundingBox();
-  expect(toast.y + toast.height).toBeLessThan(strip.y);
+  const getToastBottom = (toast) => toast.getBoundingClientRect().bottom;
+  await expect.poll(() => page.getByRole('alert').evaluate(getToastBottom)).toBeLessThan(strip.y);
 });
