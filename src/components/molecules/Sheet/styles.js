@@ -13,6 +13,6 @@ export const useStyles = createStylesHook((colors) => ({
   content: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   fullHeight: { flex: 1 },
   titleRow: { flexDirection: 'row', alignItems: 'center' },
-  title: { flex: 1, paddingVertical: SPACING.sm },
+  title: { flex: 1, marginVertical: SPACING.sm },
   close: { marginRight: -10 },
 }));
