@@ -3,6 +3,27 @@ const which = require('which');
 
 const BROWSER_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+const DISABLED_FEATURES = [
+  // Chromium 156 renders two hidden address bar pages for each test, in a second of CPU time.
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // Chromium reads only the last --disable-features, so these repeat those of Playwright 1.66.
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'SuppressFullscreenFromUnfocusedView',
+  'ThirdPartyStoragePartitioning',
+];
+
 const executablePath =
   process.env.CHROMIUM_PATH ??
   BROWSER_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
@@ -25,7 +46,10 @@ module.exports = defineConfig({
     locale: 'en-US',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath, args: ['--disable-gpu', '--disable-quic'] },
+    launchOptions: {
+      executablePath,
+      args: ['--disable-gpu', '--disable-quic', `--disable-features=${DISABLED_FEATURES.join()}`],
+    },
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.js', testIgnore: 'screenshots/**' },

@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
+import os from 'node:os';
 import path from 'node:path';
 import { EXPO_ENVIRONMENT } from '@dev/expoEnvironment';
 
@@ -30,7 +31,11 @@ export default function exportPreview() {
   if (getNewestMtime(path.join(EXPORT_DIRECTORY, 'index.html')) > Math.max(...inputMtimes)) {
     return;
   }
-  const options = ['--platform', 'web', '--no-minify', '--output-dir', EXPORT_DIRECTORY];
+  const options = [
+    ...['--platform', 'web', '--no-minify', '--output-dir', EXPORT_DIRECTORY],
+    // Metro's default leaves one of two cores idle.
+    ...['--max-workers', String(Math.min(4, os.availableParallelism()))],
+  ];
   execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'export', ...options], {
     cwd: path.join(REPOSITORY_ROOT, 'dev'),
     env: { ...process.env, ...EXPO_ENVIRONMENT },
