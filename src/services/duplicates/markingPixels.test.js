@@ -53,6 +53,18 @@ describe('a copy of a photo', () => {
     expect(await assessMember({ kept: original, member: copy })).toEqual(MARKED);
   });
 
+  test('is marked when a decode at half size dropped its odd last row', async () => {
+    const lastRow = { create: { width: 60, height: 1, channels: 3, background: '#fff' } };
+    const kept = await sharp(await buildPhoto({ height: 193 }))
+      .composite([{ input: lastRow, left: 40, top: 192 }])
+      .jpeg({ quality: 90 })
+      .toBuffer();
+
+    expect(await assessMember({ kept, member: await encodeJpeg(kept, { width: 159 }) })).toEqual(
+      MARKED,
+    );
+  });
+
   test('is marked when the decoder clips its highlights and shadows', async () => {
     const kept = await sharp(photo).linear(3, -256).jpeg({ quality: 95 }).toBuffer();
 

@@ -25,7 +25,8 @@ const MIN_STORED_STEP = 4;
 const SOFT_PICTURE = { fineCount: 30, minStoredCount: 400, maxUnmovedShare: 0.53 };
 /** Sharpening strengthens the coarse coefficients by more than this factor. */
 const MAX_COARSE_GAIN = 1.04;
-const MAX_MISMATCH_SHARE = 0.005;
+/** The shares of coefficients that encoding the source does not give. */
+const MAX_MISMATCH_SHARES = { exact: 0.005, near: 0.02 };
 
 /**
  * A document has one background level on this share of its blocks: paper with scanner noise, or
@@ -140,6 +141,8 @@ export function createCoefficientCounter(table, sourceTable) {
     }
   }
 
+  const getMismatchShare = () => (unclipped.mismatchCount + 1) / (unclipped.count + 1);
+
   /** Returns whether the source already has the copy's quantization, so it was made from it. */
   function isQuantizationInherited() {
     return (
@@ -164,7 +167,7 @@ export function createCoefficientCounter(table, sourceTable) {
     hasOwnDetail: () => fine.missingCount / (fine.count + 5) > MAX_MISSING_SHARE,
     isSharpened: () => coarse.copySum > MAX_COARSE_GAIN * coarse.sourceSum,
     /** Whether encoding the source with `table` gives the copy's coefficients. */
-    isExactEncoding: () =>
-      (unclipped.mismatchCount + 1) / (unclipped.count + 1) <= MAX_MISMATCH_SHARE,
+    isExactEncoding: () => getMismatchShare() <= MAX_MISMATCH_SHARES.exact,
+    isNearEncoding: () => getMismatchShare() <= MAX_MISMATCH_SHARES.near,
   };
 }

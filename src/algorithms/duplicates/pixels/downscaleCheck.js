@@ -8,11 +8,13 @@ import { createCoefficientCounter, measureBlock } from './blockStatistics';
 import { buildInitialModel, createDownscaler, extractPatch, getPatchRange } from './downscaling';
 import { fitModel, listSimilarModels } from './downscalingFit';
 import { extractBlock, toLumaPlane } from './planes';
-import { BLOCK_SIZE } from './quantization';
+import { BLOCK_LENGTH, BLOCK_SIZE } from './quantization';
 import { VERDICT } from './verdicts';
 
 /** The model is fitted to blocks from all over the picture, so that it cannot explain a local edit. */
 const SAMPLE_GRID = { rowCount: 6, columnCount: 5 };
+/** Programs fill in what lies beyond a picture differently, which changes this many pixels inside it. */
+const EDGE_WIDTH = 2;
 /** A strip has about this many pixels of the source. */
 const STRIP_PIXEL_COUNT = 1_000_000;
 
@@ -67,14 +69,32 @@ export function createDownscaleCheck(jpeg, sourceSize, copySize) {
   }
 
   function* addBands({ sourceBand, reducedBand, copyBand }) {
+    const copyLuma = yield* toLumaPlane(copyBand);
+
+    function copyEdgePixels(block, { x, y }) {
+      for (let index = 0; index < BLOCK_LENGTH; index += 1) {
+        const column = x + (index % BLOCK_SIZE);
+        const row = y + Math.floor(index / BLOCK_SIZE);
+        const edgeDistance = Math.min(
+          column,
+          row,
+          copySize.width - 1 - column,
+          copySize.height - 1 - row,
+        );
+        if (edgeDistance < EDGE_WIDTH) {
+          block.values[index] = copyLuma.values[(row - copyBand.top) * copySize.width + column];
+        }
+      }
+      return block;
+    }
+
     function* generateBlocks(position) {
       const patch = extractPatch(sourceBand, initialModel, position);
       for (const downscalePatch of downscalers) {
-        yield downscalePatch(patch);
+        yield copyEdgePixels(downscalePatch(patch), position);
       }
     }
 
-    const copyLuma = yield* toLumaPlane(copyBand);
     const stride = getSampleStride(copySize);
     yield* forEachBlock(copyBand, { ...jpeg, stride }, (start, position) => {
       const [block] = generateBlocks(position);

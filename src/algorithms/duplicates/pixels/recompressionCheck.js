@@ -6,6 +6,8 @@ import { VERDICT } from './verdicts';
 
 /** Two files whose quantization noise is closer than this factor are equally compressed. */
 const MIN_NOISE_RATIO = 1.1;
+/** From this factor on, an original is no near encoding of its more compressed copy. */
+const DISTINCT_NOISE_RATIO = 1.5;
 
 /** Finds which of two pictures of `size`, if either, is a JPEG that was encoded from the other. */
 export function createRecompressionCheck(pictures, size) {
@@ -54,7 +56,11 @@ export function createRecompressionCheck(pictures, size) {
     if (finer?.counter.isExactEncoding()) {
       return finer.verdict;
     }
-    return coarser.counter.hasOwnDetail() ? VERDICT.alike : coarser.verdict;
+    const mayBeSavedAgain =
+      finer &&
+      coarser.noise >= DISTINCT_NOISE_RATIO * finer.noise &&
+      finer.counter.isNearEncoding();
+    return mayBeSavedAgain || coarser.counter.hasOwnDetail() ? VERDICT.alike : coarser.verdict;
   }
 
   return { addBands, getVerdict };
