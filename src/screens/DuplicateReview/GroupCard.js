@@ -57,7 +57,7 @@ function GroupHeader({ group, isIdentical, sharedName, actions }) {
         <AppText role="heading" variant="bodyStrong" numberOfLines={2} maxFontSizeMultiplier={1.5}>
           {sharedName ?? versionCount}
         </AppText>
-        <AppText variant="caption" color="secondaryText">
+        <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={1.5}>
           {details}
         </AppText>
       </View>

@@ -12,7 +12,7 @@ export const useStyles = createStylesHook((colors) => ({
   pathBar: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: 48,
+    minHeight: 54,
     borderBottomWidth: BORDER.thin,
     borderColor: colors.foreground,
   },
