@@ -1,4 +1,5 @@
 import { CodedError, throwIfCancelled } from '@/core/errors';
+import { splitIntoBatches } from '@/core/slices';
 import { createFileStager } from './createFileStager';
 import { createLocationRemover } from './createLocationRemover';
 import { omitPairedRawFiles } from './sizes';
@@ -7,6 +8,8 @@ import { omitPairedRawFiles } from './sizes';
 export const MAX_SHARED_FILE_COUNT = 500;
 /** The Viewer prepares a copy for each photo that it rests on, so only the latest ones are kept. */
 const MAX_DRAG_COPY_COUNT = 8;
+/** An inspection is about six calls in series, each of which a share delays. */
+const INSPECTION_CONCURRENCY = 4;
 const LOCATION_READABLE_STATUSES = ['granted', 'notRequired'];
 
 /** Settles as `promise` does, or rejects CANCELLED first: a read from a lost share can hang. */
@@ -73,10 +76,11 @@ export function createSharingService({
   async function countLocations(rowIds, { signal, onProgress }) {
     const sharedFiles = await loadFiles(rowIds);
     const statuses = [];
-    for (const file of sharedFiles) {
-      // A file that cannot be re-encoded may be left out, and only the sheet lets the user send it.
-      const { status } = await planRemoval(file, { signal, isExhaustive: file.isUndecodable });
-      statuses.push(status);
+    // A file that cannot be re-encoded may be left out, and only the sheet lets the user send it.
+    const inspectFile = (file) => planRemoval(file, { signal, isExhaustive: file.isUndecodable });
+    for (const batch of splitIntoBatches(sharedFiles, INSPECTION_CONCURRENCY)) {
+      const plans = await Promise.all(batch.map(inspectFile));
+      statuses.push(...plans.map(({ status }) => status));
       onProgress?.(statuses.length / sharedFiles.length);
     }
     const countStatus = (status) => statuses.filter((other) => other === status).length;

@@ -57,6 +57,22 @@ describe('inspectFiles', () => {
     expect(await sharing.inspectFiles(rowIds)).toMatchObject({ presentCount: 1, possibleCount: 1 });
   });
 
+  test('reads another file while one is slow', async () => {
+    const photo = await buildLocatedPhoto();
+    const { device, sharing, rowIds } = await launchWithFiles({ 'a.jpg': photo, 'b.jpg': photo });
+    const secondFileRead = device.injectFault({
+      matches: matchMethod('readRange'),
+      effect: 'delay',
+    });
+    device.injectFault({
+      matches: matchMethod('prepareRead'),
+      effect: 'delay',
+      result: secondFileRead,
+    });
+
+    expect((await sharing.inspectFiles(rowIds)).presentCount).toBe(2);
+  });
+
   test('counts a location that was added after indexing', async () => {
     const { sharing, rowIds, getHostPath } = await launchWithFiles({ 'a.jpg': await buildJpeg() });
 
