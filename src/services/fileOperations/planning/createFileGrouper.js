@@ -7,6 +7,7 @@ import { getChild, getParent } from '../locations';
 import { indexRelations } from './indexRelations';
 
 const FILE_PAGE_SIZE = 500;
+const CONCURRENT_LISTING_COUNT = 6;
 
 // A group is { directory, members }: the files of one directory that get one new stem and one
 // suffix. A member is { name, role, from, rowId, expected }. Its role is selected, companion,
@@ -146,10 +147,13 @@ export function createFileGrouper({ listingRepository, relocationRepository, sch
       selection.selectedFiles.set(file.name, file);
       return selection;
     });
-    for (const selection of selectionsById.values()) {
-      throwIfCancelled(signal);
+    async function loadContents(selection) {
       const { directory } = selection;
       selection.contents = await readContents(directory, await getListing(directory));
+    }
+    for (const batch of splitIntoBatches([...selectionsById.values()], CONCURRENT_LISTING_COUNT)) {
+      throwIfCancelled(signal);
+      await Promise.all(batch.map(loadContents));
     }
     await loadShots(selectedFiles, selections);
     return selections;
