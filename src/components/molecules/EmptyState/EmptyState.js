@@ -26,10 +26,13 @@ export function EmptyState({ icon, title, message, children }) {
   const { height, fontScale } = useWindowDimensions();
   const isShortWindow = useIsShortWindow();
   const hasIllustration = height / fontScale >= MIN_HEIGHT_FOR_ILLUSTRATION;
+  // In a short window the actions take the icon's height.
+  const hasIcon = !hasIllustration && !(isShortWindow && children);
 
   return (
     <ScrollView contentContainerStyle={styles.container} keyboardShouldPersistTaps="handled">
-      {hasIllustration ? <Illustration icon={icon} /> : <Icon name={icon} size={48} />}
+      {hasIllustration && <Illustration icon={icon} />}
+      {hasIcon && <Icon name={icon} size={48} />}
       <AppText role="heading" variant="subtitle" style={styles.text}>
         {title}
       </AppText>

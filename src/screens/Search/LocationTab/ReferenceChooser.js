@@ -28,7 +28,9 @@ function ReferenceChooserView({ scope, onChoose }) {
     return (
       <EmptyState
         icon="map-marker-off-outline"
-        title={t('location:noPlaces.title')}
+        title={
+          sources.hasLocationAccess ? t('location:noPlaces.title') : t('location:hidden.title')
+        }
         message={
           sources.hasLocationAccess ? t('location:noPlaces.message') : t('location:noPlaces.hidden')
         }
