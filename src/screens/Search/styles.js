@@ -1,7 +1,7 @@
 import { BORDER, createStylesHook, DISABLED_OPACITY, SPACING, TOUCH_TARGET_SIZE } from '@/theme';
 
 export const useStyles = createStylesHook((colors) => ({
-  scopeChip: { maxWidth: '57%' },
+  scopeChip: { maxWidth: '60%' },
   // One row: stacked buttons and the keyboard would hide the form on a small screen.
   buttonRow: { flexDirection: 'row', gap: SPACING.md },
   buttonColumn: { flexDirection: 'column-reverse', gap: SPACING.md },
