@@ -6,7 +6,12 @@ import { DATE_SOURCE } from '@/formats/metadata/captureTime';
 import { isAmongSubjects } from '@/formats/xmpWriting/keywords';
 import { createSidecarFinder } from './createSidecarFinder';
 import { findBaseState, getLinkKey, hasSameValues } from './savedStates';
-import { applyOutsideEdits, parseSidecar, readSidecarValues } from './sidecarContent';
+import {
+  applyOutsideEdits,
+  isFromDarktable,
+  parseSidecar,
+  readSidecarValues,
+} from './sidecarContent';
 
 const BATCH_SIZE = 50;
 
@@ -59,6 +64,9 @@ function followSidecar(link, sidecar, fileId) {
     : { link: { ...link, isLost: true } };
 }
 
+/** A state without `isInDarktable` may have been saved before or after darktable's import. */
+const mayBeOverwritten = (base, sidecar) => base.isInDarktable ?? isFromDarktable(sidecar);
+
 /** Takes over what other programs have changed in saved sidecars. The index says where to look. */
 export function createSidecarReader({ fileSystem, scheduler, sources, userData, forEachPhoto }) {
   async function readLinkedSidecar(finder, file, name) {
@@ -85,7 +93,7 @@ export function createSidecarReader({ fileSystem, scheduler, sources, userData, 
         const fileId = name && toFileId(finder.locateSidecar(file, name));
         const { base, link } = followSidecar(oldLink, sidecar, fileId);
         links[linkKey] = link;
-        if (base && !base.isInDarktable && !hasSameValues(base, link.saved)) {
+        if (base && !mayBeOverwritten(base, sidecar) && !hasSameValues(base, link.saved)) {
           statements.push(...buildValueAdoption(rowIds, base, link.saved));
         }
       }

@@ -92,13 +92,14 @@ describe('darktable', () => {
   const VERSION = 'xmlns:darktable="http://darktable.sf.net/" darktable:xmp_version="5"';
 
   /** darktable writes the rating and keywords of its library, and keeps unknown properties. */
-  async function launchWithOverwrittenSave() {
+  async function launchWithOverwrittenSave({ afterSave } = {}) {
     const app = await launchSidecars(['a.jpg']);
     app.library.writeFile(SIDECAR, buildXmp({ attributes: VERSION }));
     await app.rescan();
     await app.addTag('a.jpg', 'Keep');
     await app.setRating('a.jpg', 3);
     await app.save();
+    await afterSave?.(app);
     app.replaceText(SIDECAR, '>3<', '>1<');
     app.replaceText(SIDECAR, /<rdf:li>Keep<\/rdf:li>/g, '');
     await app.rescan();
@@ -111,6 +112,18 @@ describe('darktable', () => {
     const { tags, tileRating } = await app.library.findFile('a.jpg');
 
     expect([tags, tileRating, await app.countUnsaved()]).toEqual([['Keep'], 3, 1]);
+  });
+
+  test('keeps the values of a saved state that has no isInDarktable', async () => {
+    const sql = `UPDATE file_records
+      SET saved_sidecars = json_remove(saved_sidecars, '$.file.saved.isInDarktable')`;
+    const app = await launchWithOverwrittenSave({
+      afterSave: ({ services }) => services.database.executeBatch([[sql, []]]),
+    });
+
+    const { tags, tileRating } = await app.library.findFile('a.jpg');
+
+    expect([tags, tileRating]).toEqual([['Keep'], 3]);
   });
 
   test('the next save writes those values again', async () => {

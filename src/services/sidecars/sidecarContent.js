@@ -27,6 +27,8 @@ export function parseSidecar(bytes) {
   };
 }
 
+export const isFromDarktable = ({ document }) => document.getText('darktable:xmp_version') !== null;
+
 /** Returns the `{ subjects, rating, date }` of a sidecar as the index reads them, and `dateCreated`. */
 export function readSidecarValues({ document }) {
   const { iptcKeywords, rating, captureTime } = buildXmpRecord({
@@ -103,7 +105,7 @@ export function editSidecar(sidecar, { base, values, fileKeywords, newSidecarId 
     sidecarId: sidecar.sidecarId ?? newSidecarId,
     revision: sidecar.revision + 1,
     ...values,
-    isInDarktable: document.getText('darktable:xmp_version') !== null,
+    isInDarktable: isFromDarktable(sidecar),
     addedKeywords: writeTags(document, base, values.tags, fileKeywords),
     replaced: {
       rating: writeValue(document, bases, 'rating', values.rating),
