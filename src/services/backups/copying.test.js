@@ -56,6 +56,18 @@ test('puts a missing sidecar beside the copy that the backup has', async () => {
   expect(drive.listFiles()).toEqual(['2019/x.jpg', '2019/x.xmp']);
 });
 
+test.each(['x.jpeg', 'x.JPG'])(
+  'does not copy a photo again that the backup has as %s',
+  async (name) => {
+    const { drive } = await copyMissing(
+      { 'a.jpg': 'a.jpg', 'a.xmp': 'a.xmp' },
+      { [name]: 'a.jpg' },
+    );
+
+    expect(drive.listFiles()).toEqual([name, 'x.xmp']);
+  },
+);
+
 describe('filed by date', () => {
   async function fileMissing(baseName) {
     const { backups, drive, operations, pair, runAndSettle } = await launchBackupCheck(

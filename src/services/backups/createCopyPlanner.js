@@ -15,7 +15,7 @@ const compareGroups = (first, second) =>
 /** Sidecars go beside the backup's own copy of their photo, which is then not copied again. */
 function addSidecarTarget(group, { backupFile }) {
   const targetStem = getSharedStem(getBaseName(backupFile.path));
-  return { ...group, targetDirectory: getParent(backupFile), targetStem };
+  return { ...group, targetDirectory: getParent(backupFile), targetStem, hasPresentPhoto: true };
 }
 
 /** Returns `planCopy(pair, options)`, which plans one copy of each content that the backup lacks. */

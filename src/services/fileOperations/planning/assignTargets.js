@@ -87,7 +87,8 @@ async function collectOriginIds(scheduler, groups) {
  * the files that will have left before their names are needed; moves are ordered for that.
  *
  * With `joinsPresentPhotos`, a photo whose content is in its target directory under any name is not
- * doubled: the rest of its group joins that file, and a move only removes the original.
+ * doubled: the rest of its group joins that file, and a move only removes the original. A group with
+ * `hasPresentPhoto` joins such a file without that option.
  */
 export async function assignTargets({ disk, files, scheduler }, groups, options) {
   const { action, freedIds = new Set(), joinsPresentPhotos, usesIndexedHashes } = options;
@@ -102,9 +103,10 @@ export async function assignTargets({ disk, files, scheduler }, groups, options)
 
   const leavingGroups = joinsPresentPhotos && action === 'move' ? groups : [];
   const leavingIds = await collectOriginIds(scheduler, leavingGroups);
-  const contentFinder =
-    joinsPresentPhotos &&
-    createContentFinder({ disk, files, scheduler }, { leavingIds, usesIndexedHashes });
+  const contentFinder = createContentFinder(
+    { disk, files, scheduler },
+    { leavingIds, usesIndexedHashes },
+  );
   const targetListings = await loadTargetListings({ disk, scheduler }, groups, signal);
   const neighborCheck = createNeighborCheck({ files, isFreed, targetListings });
   const originsByTargetId = new Map();
@@ -184,7 +186,8 @@ export async function assignTargets({ disk, files, scheduler }, groups, options)
   }
 
   async function findPlacements(group) {
-    const joinedGroup = contentFinder && (await contentFinder.joinPresentPhoto(group));
+    const mayJoin = joinsPresentPhotos || group.hasPresentPhoto;
+    const joinedGroup = mayJoin && (await contentFinder.joinPresentPhoto(group));
     if (joinedGroup) {
       // A sidecar or companion that differs from the one there makes the photo's name a conflict.
       const joinedPlacements = await placeGroup(joinedGroup, 1);
@@ -227,7 +230,7 @@ export async function assignTargets({ disk, files, scheduler }, groups, options)
       throwIfCancelled(signal);
       const outcome = await findPlacements(group);
       addGroup(group, outcome);
-      if (contentFinder) {
+      if (joinsPresentPhotos) {
         await contentFinder.addPlacements(outcome);
       }
     }
