@@ -198,7 +198,9 @@ export function createDiskView(
     const listing = await getListing(directory);
     const entry = await awaitWrite(directory, startCall(await getUri(directory)), timeoutMs);
     const hashed = oldLocation && (await detachNode(oldLocation)).hashed;
-    const name = entry.name.normalize('NFC');
+    // As in createListing, a name is in NFC unless that is the name of another entry.
+    const normalizedName = entry.name.normalize('NFC');
+    const name = listing.nodesByName.has(normalizedName) ? entry.name : normalizedName;
     listing.addNode(name, { entry, hashed });
     return getChild(directory, name);
   }

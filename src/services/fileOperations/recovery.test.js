@@ -217,3 +217,46 @@ test('deletes the history of a removed source', async () => {
 
   expect([await operations.getRecentOperations(), await operations.getItems(id)]).toEqual([[], []]);
 });
+
+describe('a file whose name differs from another only in Unicode form', () => {
+  const [NFC_NAME, NFD_NAME] = ['NFC', 'NFD'].map((form) => 'é.jpg'.normalize(form));
+
+  async function launchWithBothForms(volumeOptions) {
+    const context = await launchWithLibraries();
+    const bytes = await buildImage();
+    const files = { [NFC_NAME]: bytes, [NFD_NAME]: bytes, 'Trip/a.txt': 'a' };
+    const library = await context.addLibrary(files, volumeOptions);
+    const rowIds = await library.getRowIds(NFD_NAME);
+    const planMove = () => context.operations.planTransfer('move', rowIds, library.locate('Trip'));
+    return { ...context, library, planMove };
+  }
+
+  test('is found at its target after a kill', async () => {
+    const { device, library, operations, planMove } = await launchWithBothForms();
+    await killRun({ device, operations, plan: await planMove() }, 'moveEntry', 'killAfter');
+
+    await restartApp(device);
+
+    expect(await library.getIndexedPaths()).toEqual([`Trip/${NFC_NAME}`, NFC_NAME]);
+  });
+
+  test('is moved by a provider that can only copy', async () => {
+    const { library, planMove, runPlan } = await launchWithBothForms({ canMove: false });
+
+    await runPlan(planMove());
+
+    expect(library.listFiles()).toEqual(['Trip/a.txt', `Trip/${NFC_NAME}`, NFC_NAME]);
+  });
+
+  test('is deleted as a duplicate of the other', async () => {
+    const { library, operations, runPlan } = await launchWithBothForms();
+    const duplicate = toDuplicate(
+      await library.findFile(NFD_NAME),
+      await library.findFile(NFC_NAME),
+    );
+
+    await runPlan(operations.planDuplicateDelete([duplicate]));
+
+    expect(library.listFiles()).toEqual(['Trip/a.txt', NFC_NAME]);
+  });
+});

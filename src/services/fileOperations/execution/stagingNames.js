@@ -1,4 +1,5 @@
 import { getBaseName, splitFileName } from '@/core/paths';
+import { toNfc } from '@/core/text';
 
 // Each name is unique to an item. It keeps the extension, because an Android provider appends one
 // that fits the type.
@@ -25,7 +26,7 @@ export function getStagedCopyName(operationId, item) {
 export function getStagedOriginalName(operationId, item) {
   const { stem, extension } = splitItemName(item);
   const shortStem = [...stem].slice(0, MAX_STEM_CODE_POINT_COUNT).join('');
-  return `${shortStem} (${buildTag(operationId, item)})${extension}`;
+  return toNfc(`${shortStem} (${buildTag(operationId, item)})${extension}`);
 }
 
 /** Returns whether a step of `item` can give its original the staged name. */

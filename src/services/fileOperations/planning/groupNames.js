@@ -1,13 +1,17 @@
+import { toNfc } from '@/core/text';
 import { getRenamedSidecarName, getSharedStem } from '@/formats/companions';
 import { getMediaType } from '@/formats/mediaTypes';
 import { getExtensions } from '../fileNames';
 
 export const NUMBERING_ORDERS = ['oldestFirst', 'asSelected'];
 
-/** Returns the new name of each of `members` when `getStem(oldStem)` is their new stem. */
+/**
+ * Returns the new name of each of `members` when `getStem(oldStem)` is their new stem. It is in NFC,
+ * as the target's listing will have it, even when the old name had to stay in another form.
+ */
 export function getNewNames(members, getStem) {
   const renameFile = ({ name, presentName }) =>
-    presentName ?? getStem(getSharedStem(name)) + getExtensions(name);
+    presentName ?? toNfc(getStem(getSharedStem(name)) + getExtensions(name));
   return members.map((member) => {
     const { name, ownerNames } = member;
     if (!ownerNames) {
