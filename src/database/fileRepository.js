@@ -4,6 +4,12 @@ import { createPairRepository } from './pairs';
 import { buildTileScopeCondition } from './scopeCondition';
 
 const RECENT_FILE_COUNT = 2000;
+/** A cover chooses each picture among this many files, some of which can be copies. */
+const CANDIDATES_PER_COVER_FILE = 3;
+
+/** Copies of a photo share its exact capture time, and identical files their hash. */
+const getPictureKey = (file) =>
+  file.camera && file.takenAt?.includes('T') ? file.takenAt : (file.hash ?? file.rowId);
 
 export function createFileRepository(database) {
   async function queryFiles(clause, parameters) {
@@ -25,7 +31,7 @@ export function createFileRepository(database) {
   }
 
   /** Returns `limit` tiles of `scope` that have a thumbnail: the newest, camera photos first. */
-  async function getCoverFiles(scope, limit) {
+  async function getCoverCandidates(scope, limit) {
     const { sql, parameters } = buildTileScopeCondition(scope);
     // Ordering a whole source reads each of its rows, and the newest files usually suffice.
     const recentFiles = await queryFiles(
@@ -45,6 +51,13 @@ export function createFileRepository(database) {
          WHERE ${sql} AND thumbnail_name IS NOT NULL ${order} LIMIT ?) ${order}`,
       [...parameters, limit],
     );
+  }
+
+  /** Returns the first `limit` cover candidates that show different pictures. */
+  async function getCoverFiles(scope, limit) {
+    const files = await getCoverCandidates(scope, CANDIDATES_PER_COVER_FILE * limit);
+    const keys = files.map(getPictureKey);
+    return files.filter((_, index) => keys.indexOf(keys[index]) === index).slice(0, limit);
   }
 
   /** Returns `{ sourceId, path, relativeUri }` of an indexed directory, or null. */

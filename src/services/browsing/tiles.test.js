@@ -169,6 +169,23 @@ test('a cover has the newest camera photos of its scope', async () => {
   expect(coverFiles.map(({ path }) => path)).toEqual(['Trip/2003.jpg', 'Trip/2002.jpg']);
 });
 
+test('a cover shows a photo once, however many copies it has', async () => {
+  const { services, addSource } = await launchServices();
+  const { source } = await addSource();
+  const files = ['2003.jpg', '2003 copy.jpg', '2002.jpg'].map((path) => ({
+    path,
+    takenAt: `${path.slice(0, 4)}-05-17T10:00:00`,
+    camera: 'Nikon D750',
+    thumbnailName: path,
+  }));
+  await insertFiles(services.database, source.id, files);
+  const scope = { type: 'directory', sourceId: source.id, path: '' };
+
+  const coverFiles = await services.files.getCoverFiles(scope, 2);
+
+  expect(coverFiles.map(({ path }) => path.slice(0, 4))).toEqual(['2003', '2002']);
+});
+
 describe('a released index', () => {
   async function upgradeIndex(files) {
     const { device, addSource } = await launchServices();
