@@ -1,3 +1,4 @@
+import fs from 'node:fs';
 import { buildImage } from '@dev/testing/buildImage';
 import { buildFiles, launchWithLibraries, toDuplicate } from '@dev/testing/fileOperations';
 import { buildFileNames, matchMethod } from '@dev/testing/indexInspection';
@@ -53,6 +54,25 @@ test('keeps a copy when two duplicates are the kept files of each other under ot
 
   expect(library.listFiles()).toEqual(['b.jpg']);
   expect(operation.error).toBe('KEPT_FILE_CHANGED');
+});
+
+describe.each(['runPlan', 'trashPlan'])('a duplicate that %s removes', (runnerName) => {
+  test.each([
+    ['Marked/a.jpg', 'FILE_CHANGED'],
+    ['Kept/a.jpg', 'KEPT_FILE_CHANGED'],
+  ])('stays when %s is saved over after it was hashed', async (editedPath, errorCode) => {
+    const { device, library, plan, [runnerName]: run } = await launchWithCopies(['a.jpg']);
+    const matches = ({ methodName, parameters }) =>
+      methodName === 'executeBatch' && JSON.stringify(parameters).includes('started');
+    device
+      .injectFault({ matches, effect: 'delay' })
+      .then(() => fs.appendFileSync(library.getHostPath(editedPath), 'edit'));
+
+    const operation = await run(plan);
+
+    expect(library.listFiles()).toEqual(['Kept/a.jpg', 'Marked/a.jpg']);
+    expect(operation.error).toBe(errorCode);
+  });
 });
 
 test('keeps the sidecar of a photo whose delete fails', async () => {

@@ -113,11 +113,22 @@ export function createItemChecks({ disk, sidecarChecks, onHashMismatch }) {
     return item.action === 'copy' && isCopyPresent(item);
   }
 
-  /** Returns whether the kept file opens under its name. */
-  async function canOpenKeptFile({ kept }) {
-    const entry = await failWhenMissing(disk.openFile(kept.location));
-    return entry !== false && hasName(entry, kept.location);
+  /** Throws if the file of a started item has changed since checkItem, whose hashing takes time. */
+  async function checkVersion(item) {
+    if (!isSameVersion(await disk.statEntry(item.from), item.version)) {
+      throw createItemError('FILE_CHANGED', item);
+    }
   }
 
-  return { checkItem, isRedundant, isCopyPresent, canOpenKeptFile };
+  /** Returns null if the kept file opens under its name and as checkItem saw it, or an error code. */
+  async function probeKeptFile({ kept }) {
+    const checkedEntry = await disk.findEntry(kept.location);
+    const entry = await failWhenMissing(disk.openFile(kept.location));
+    if (entry === false || !hasName(entry, kept.location)) {
+      return 'SAME_FILE';
+    }
+    return isSameVersion(entry, checkedEntry) ? null : getKeptErrorCode(kept);
+  }
+
+  return { checkItem, checkVersion, isRedundant, isCopyPresent, probeKeptFile };
 }

@@ -35,12 +35,12 @@ export function createItemSteps({ checks, disk, operationId, sources }) {
   }
 
   /** Providers expose no inode. A kept file that vanishes with this rename is the same file. */
-  async function assertDistinctFiles(item) {
+  async function assertKeptFileStays(item) {
     const staged = await stageOriginal(item);
-    const isDistinct = await checks.canOpenKeptFile(item);
+    const errorCode = await checks.probeKeptFile(item);
     await unstageOriginal(item, staged);
-    if (!isDistinct) {
-      throw createItemError('SAME_FILE', item);
+    if (errorCode) {
+      throw createItemError(errorCode, item);
     }
   }
 
@@ -140,7 +140,8 @@ export function createItemSteps({ checks, disk, operationId, sources }) {
   /** Resolves with the `to` of the item after its writes. */
   return async function performItem(item) {
     if (item.kept) {
-      await assertDistinctFiles(item);
+      await checks.checkVersion(item);
+      await assertKeptFileStays(item);
     }
     return (await stepsByAction[item.action](item)) ?? item.to;
   };
