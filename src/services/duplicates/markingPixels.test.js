@@ -120,6 +120,14 @@ describe('a copy of a photo', () => {
     },
   );
 
+  test('is marked when it is a JPEG of the kept WebP', async () => {
+    const kept = await sharp(photo).webp({ quality: 90 }).toBuffer();
+
+    expect(await assessMember({ kept, member: await encodeJpeg(kept, { quality: 80 }) })).toEqual(
+      MARKED,
+    );
+  });
+
   test('is not marked when it is a smaller WebP, whose compression is unknown', async () => {
     const copy = await sharp(original).resize(240).webp({ quality: 90 }).toBuffer();
 
@@ -150,6 +158,13 @@ describe('an original', () => {
     const kept = await encodeJpeg(original);
 
     expect(await assessMember({ kept, member: original })).toEqual(buildUnmarked('unproven'));
+  });
+
+  test.each([90, 98])('is not marked against a kept WebP copy of quality %i', async (quality) => {
+    const member = await encodeJpeg(photo, { quality: 60 });
+    const kept = await sharp(member).webp({ quality }).toBuffer();
+
+    expect(await assessMember({ kept, member })).toEqual(buildUnmarked('unproven'));
   });
 
   test('is better than a smaller kept copy', async () => {
@@ -269,6 +284,21 @@ describe('a picture that differs in one digit', () => {
     ).toEqual(buildUnmarked('document'));
   });
 
+  test.each([{ quality: 60 }, { width: 360, quality: 75 }])(
+    'is not marked when the digit is as bright as its background, in a copy of %j',
+    async (options) => {
+      const panel = { create: { width: 160, height: 60, channels: 3, background: '#a0a0a0' } };
+      const background = await sharp(photo)
+        .composite([{ input: panel, left: 20, top: 240 }])
+        .toBuffer();
+      const encode = (image) => encodeJpeg(image, options);
+
+      expect(await assessDigits(background, encode, { size: 18, color: '#ff8c1a' })).toEqual(
+        buildUnmarked('unproven'),
+      );
+    },
+  );
+
   test('is not marked when both are PNG files that differ by one level', async () => {
     const [kept, member] = await Promise.all(
       ['3', '9'].map(async (digit) => drawDigits(await buildPage(), digit, { color: '#f3f3f3' })),
@@ -343,6 +373,14 @@ test('does not mark a smaller copy with a warmer tint', async () => {
   const member = await tinted.resize(300).jpeg({ quality: 85 }).toBuffer();
 
   expect(await assessMember({ kept: original, member })).toEqual(buildUnmarked('difference'));
+});
+
+test('does not mark a photo with muted colors against its black-and-white version', async () => {
+  const muted = await sharp(photo).modulate({ saturation: 0.1 }).toBuffer();
+  const kept = await sharp(muted).grayscale().jpeg({ quality: 95 }).toBuffer();
+  const member = await encodeJpeg(muted, { quality: 60 });
+
+  expect(await assessMember({ kept, member })).toEqual(buildUnmarked('unproven'));
 });
 
 test('does not mark a soft original against its enlargement', async () => {

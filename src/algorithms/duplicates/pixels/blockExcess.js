@@ -3,7 +3,13 @@
 
 import { isBlockClipped } from './blockStatistics';
 import { BYTES_PER_PIXEL, extractBlock, LUMA_WEIGHTS } from './planes';
-import { BLOCK_LENGTH, BLOCK_SIZE, restoreBlock, transformBlock } from './quantization';
+import {
+  BLOCK_LENGTH,
+  BLOCK_SIZE,
+  LEVEL_SHIFT,
+  restoreBlock,
+  transformBlock,
+} from './quantization';
 
 /** Higher frequencies have steps that hide more than the pixels do. */
 const MAX_FREQUENCY = 5;
@@ -16,8 +22,6 @@ const MAX_CLIPPED_LEVELS = 60;
 /** It clips the luma itself too, and the color then moves it by up to this many levels. */
 const LUMA_MARGIN = 12;
 const UNCLIPPING_PASS_COUNT = 2;
-/** JPEG subtracts 128 from each level before it quantizes, which lowers the first coefficient. */
-const LEVEL_SHIFT = 128 * BLOCK_SIZE;
 
 const COEFFICIENT_INDEXES = Array.from({ length: BLOCK_LENGTH }, (_, index) => index).filter(
   (index) => index > 0 && Math.max(index % BLOCK_SIZE, index >> 3) <= MAX_FREQUENCY,

@@ -1,5 +1,8 @@
 import { BLOCK_LENGTH, BLOCK_SIZE } from './quantization';
 
+/** A block of chroma covers this many pixels a side, so a JPEG's grid repeats after them. */
+export const GRID_PERIOD = 2 * BLOCK_SIZE;
+
 const SAMPLE_BLOCK_COUNT = 400;
 
 /** Returns how many blocks of a picture lie between two of those that are sampled. */
@@ -9,8 +12,9 @@ export function getSampleStride({ width, height }) {
 
 /** Returns the position of each whole block along a side of `length` pixels. */
 export function listBlockPositions(gridStart, length) {
-  const blockCount = Math.floor((length - gridStart) / BLOCK_SIZE);
-  return Array.from({ length: blockCount }, (_, index) => gridStart + index * BLOCK_SIZE);
+  const first = gridStart & (BLOCK_SIZE - 1);
+  const blockCount = Math.floor((length - first) / BLOCK_SIZE);
+  return Array.from({ length: blockCount }, (_, index) => first + index * BLOCK_SIZE);
 }
 
 /**
@@ -19,7 +23,7 @@ export function listBlockPositions(gridStart, length) {
  */
 export function* forEachBlock(band, { gridLeft = 0, gridTop = 0, stride = 1 }, visitBlock) {
   const lefts = listBlockPositions(gridLeft, band.width);
-  const tops = listBlockPositions((gridTop - band.top) & (BLOCK_SIZE - 1), band.height);
+  const tops = listBlockPositions(gridTop - band.top, band.height);
   for (let position = 0; position < lefts.length * tops.length; position += stride) {
     const x = lefts[Math.floor(position) % lefts.length];
     const top = tops[Math.floor(position / lefts.length)];

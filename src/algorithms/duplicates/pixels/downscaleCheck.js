@@ -68,6 +68,13 @@ export function createDownscaleCheck(jpeg, sourceSize, copySize) {
     downscalers = listSimilarModels(model).map(createDownscaler);
   }
 
+  function isEdgePixel(x, y) {
+    return Math.min(x, y, copySize.width - 1 - x, copySize.height - 1 - y) < EDGE_WIDTH;
+  }
+
+  const isEdgeBlock = ({ x, y }) =>
+    isEdgePixel(x, y) || isEdgePixel(x + BLOCK_SIZE - 1, y + BLOCK_SIZE - 1);
+
   function* addBands({ sourceBand, reducedBand, copyBand }) {
     const copyLuma = yield* toLumaPlane(copyBand);
 
@@ -75,13 +82,7 @@ export function createDownscaleCheck(jpeg, sourceSize, copySize) {
       for (let index = 0; index < BLOCK_LENGTH; index += 1) {
         const column = x + (index % BLOCK_SIZE);
         const row = y + Math.floor(index / BLOCK_SIZE);
-        const edgeDistance = Math.min(
-          column,
-          row,
-          copySize.width - 1 - column,
-          copySize.height - 1 - row,
-        );
-        if (edgeDistance < EDGE_WIDTH) {
+        if (isEdgePixel(column, row)) {
           block.values[index] = copyLuma.values[(row - copyBand.top) * copySize.width + column];
         }
       }
@@ -91,7 +92,11 @@ export function createDownscaleCheck(jpeg, sourceSize, copySize) {
     function* generateBlocks(position) {
       const patch = extractPatch(sourceBand, initialModel, position);
       for (const downscalePatch of downscalers) {
-        yield copyEdgePixels(downscalePatch(patch), position);
+        const block = downscalePatch(patch);
+        yield block;
+        if (isEdgeBlock(position)) {
+          yield copyEdgePixels(block, position);
+        }
       }
     }
 

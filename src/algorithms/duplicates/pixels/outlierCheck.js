@@ -4,23 +4,19 @@
 const REGIONS_PER_SIDE = 5;
 /** A changed detail lies in fewer regions than this, so the region of this rank shows the noise. */
 const REFERENCE_RANK = 4;
-/** The largest excess may be `levels` plus `factor` times that of the region of REFERENCE_RANK. */
-const OUTLIER_LIMIT = { levels: 5, factor: 2 };
-/** With more growth in the region of REFERENCE_RANK, the copy was made from another picture. */
-const MAX_REFERENCE_GROWTH = 8;
+/**
+ * The largest excess may be `outlierLevels` plus OUTLIER_FACTOR times that of the region of
+ * REFERENCE_RANK. With over `referenceGrowth` in that region, the copy was made from another picture.
+ */
+const LUMA_LIMITS = { outlierLevels: 5, referenceGrowth: 5 };
+const OUTLIER_FACTOR = 2;
 /** Rounding and clipping between the steps of a program explain this much. */
 const NEGLIGIBLE_EXCESS = 3;
 
 const getReference = (excesses) => excesses.slice().sort().at(-REFERENCE_RANK);
 
-function hasOutlier(excesses) {
-  return (
-    Math.max(...excesses) > OUTLIER_LIMIT.levels + OUTLIER_LIMIT.factor * getReference(excesses)
-  );
-}
-
 /** Finds the places in which a JPEG of `width` × `height` differs from its supposed source. */
-export function createOutlierCheck({ width, height }) {
+export function createOutlierCheck({ width, height }, limits = LUMA_LIMITS) {
   const growths = new Float64Array(REGIONS_PER_SIDE ** 2);
   const totals = new Float64Array(REGIONS_PER_SIDE ** 2);
 
@@ -44,9 +40,13 @@ export function createOutlierCheck({ width, height }) {
     totals[region] = Math.max(totals[region], excess.total);
   }
 
+  function hasOutlier(excesses) {
+    return Math.max(...excesses) > limits.outlierLevels + OUTLIER_FACTOR * getReference(excesses);
+  }
+
   function hasOwnContent() {
     return (
-      getReference(growths) > MAX_REFERENCE_GROWTH || hasOutlier(growths) || hasOutlier(totals)
+      getReference(growths) > limits.referenceGrowth || hasOutlier(growths) || hasOutlier(totals)
     );
   }
 

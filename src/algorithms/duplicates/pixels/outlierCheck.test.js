@@ -31,6 +31,10 @@ test('finds growth in one place among coefficients that are weaker all over the 
   expect(hasOwnContent([...blocks, { x: 8, y: 8, growth: 10 }])).toBe(true);
 });
 
+test('finds a small detail that is changed in several places', () => {
+  expect(hasOwnContent(DIAGONAL.map((position) => ({ ...position, growth: 6 })))).toBe(true);
+});
+
 test('finds growth all over the picture', () => {
   expect(hasOwnContent(DIAGONAL.map((position) => ({ ...position, growth: 15 })))).toBe(true);
 });

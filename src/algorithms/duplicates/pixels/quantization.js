@@ -2,6 +2,8 @@
 
 export const BLOCK_SIZE = 8;
 export const BLOCK_LENGTH = BLOCK_SIZE ** 2;
+/** JPEG subtracts 128 from each level before it quantizes, which lowers the first coefficient. */
+export const LEVEL_SHIFT = 128 * BLOCK_SIZE;
 
 /** Stands for the unknown compression of HEIC, WebP and AVIF. */
 const DEFAULT_TABLE = new Array(BLOCK_LENGTH).fill(6);

@@ -2,6 +2,8 @@
 // its image (createPictureReader.js). Both have the `size` of the second, and `run` runs a computation.
 
 import { createBlockCheck } from '@/algorithms/duplicates/pixels/blockCheck';
+import { GRID_PERIOD } from '@/algorithms/duplicates/pixels/blockGrid';
+import { createChromaCheck } from '@/algorithms/duplicates/pixels/chromaCheck';
 import { createDownscaleCheck } from '@/algorithms/duplicates/pixels/downscaleCheck';
 import { createLikenessCheck } from '@/algorithms/duplicates/pixels/likenessCheck';
 import { toColorPlanes } from '@/algorithms/duplicates/pixels/planes';
@@ -10,8 +12,8 @@ import { createRecompressionCheck } from '@/algorithms/duplicates/pixels/recompr
 import { VERDICT } from '@/algorithms/duplicates/pixels/verdicts';
 
 const BAND_PIXEL_COUNT = 1_000_000;
-/** Consecutive bands share this many rows, because the border of a band is not compared. */
-const BAND_OVERLAP = BLOCK_SIZE;
+/** Consecutive bands share this many rows, so that every block lies within one of them. */
+const BAND_OVERLAP = GRID_PERIOD;
 
 /** Returns `{ top, height }` for each band of a picture. */
 function listBandRows({ width, height }) {
@@ -88,7 +90,8 @@ async function repeatDownscaling([reduced, copy], source, { size, run }) {
  */
 export async function compareResizedPictures(pictures, { size, scale, run, withDetailedSource }) {
   const likenessCheck = createLikenessCheck(...pictures, { ...size, scale });
-  if (!(await areBandsAlike(pictures, { size, run, likenessCheck }))) {
+  const chromaCheck = pictures[1].jpeg && createChromaCheck(pictures[1].jpeg, size);
+  if (!(await areBandsAlike(pictures, { size, run, likenessCheck, otherCheck: chromaCheck }))) {
     return VERDICT.different;
   }
   let verdict = likenessCheck.isDocument() ? VERDICT.document : VERDICT.alike;
@@ -99,5 +102,8 @@ export async function compareResizedPictures(pictures, { size, scale, run, withD
   }
   const isTooFarApart =
     likenessCheck.needsEnlargementLimits() && verdict !== VERDICT.firstIsEnlarged;
-  return isTooFarApart ? VERDICT.different : verdict;
+  if (isTooFarApart) {
+    return VERDICT.different;
+  }
+  return verdict === VERDICT.secondIsCopy && chromaCheck.hasOwnContent() ? VERDICT.alike : verdict;
 }

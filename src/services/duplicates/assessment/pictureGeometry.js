@@ -1,4 +1,5 @@
-import { transposeTable, BLOCK_SIZE } from '@/algorithms/duplicates/pixels/quantization';
+import { GRID_PERIOD } from '@/algorithms/duplicates/pixels/blockGrid';
+import { transposeTable } from '@/algorithms/duplicates/pixels/quantization';
 
 /** For each orientation index of perceptualHash.js: a clockwise rotation, then a mirroring. */
 const TRANSFORMS = [
@@ -53,8 +54,8 @@ export function toUprightLayout({ width, height, orientation }, tables) {
   // Blocks start at the stored top left corner, which EXIF orientation can move to another corner.
   return {
     tables: orientation >= 5 ? tables.map(transposeTable) : tables,
-    gridLeft: [2, 3, 6, 7].includes(orientation) ? width % BLOCK_SIZE : 0,
-    gridTop: [3, 4, 7, 8].includes(orientation) ? height % BLOCK_SIZE : 0,
+    gridLeft: [2, 3, 6, 7].includes(orientation) ? width % GRID_PERIOD : 0,
+    gridTop: [3, 4, 7, 8].includes(orientation) ? height % GRID_PERIOD : 0,
   };
 }
 
@@ -63,9 +64,9 @@ export function transformLayout(layout, file, { rotation, isMirrored }) {
   let { tables, gridLeft, gridTop } = layout;
   let { width, height } = file;
   for (let angle = 0; angle < rotation; angle += 90) {
-    [gridLeft, gridTop] = [(height - gridTop) % BLOCK_SIZE, gridLeft];
+    [gridLeft, gridTop] = [(height - gridTop) % GRID_PERIOD, gridLeft];
     [width, height] = [height, width];
     tables = tables.map(transposeTable);
   }
-  return { tables, gridLeft: isMirrored ? (width - gridLeft) % BLOCK_SIZE : gridLeft, gridTop };
+  return { tables, gridLeft: isMirrored ? (width - gridLeft) % GRID_PERIOD : gridLeft, gridTop };
 }
