@@ -43,6 +43,8 @@ import { toFileId } from '@/core/fileIdentity';
  * @property {string|null} errorCode
  * @property {string} [errorSourceId] The source that was unreachable or timed out.
  * @property {object} [version] `{ sizeBytes, mtime }` of `from` just before the first write.
+ * @property {boolean} [hasUnicodeVariant] Another entry had the name of `from` in another Unicode
+ *   form. Once `from` is gone, a listing has that entry at its path.
  * @property {object} [targetVersion] The same of `to`, once the item is done.
  * @property {boolean} [hasCopy] A move whose verified copy is at `to` while `from` still exists.
  */

@@ -240,6 +240,16 @@ describe('a file whose name differs from another only in Unicode form', () => {
     expect(await library.getIndexedPaths()).toEqual([`Trip/${NFC_NAME}`, NFC_NAME]);
   });
 
+  test('stays when a delete of the other is resumed after a kill', async () => {
+    const { device, library, operations } = await launchWithBothForms({ hasMtime: false });
+    const plan = await operations.planDelete(await library.getRowIds(NFC_NAME));
+    await killRun({ device, operations, plan }, 'deleteEntry', 'killAfter');
+
+    await restartApp(device);
+
+    expect(library.listFiles()).toEqual(['Trip/a.txt', NFD_NAME]);
+  });
+
   test('is moved by a provider that can only copy', async () => {
     const { library, planMove, runPlan } = await launchWithBothForms({ canMove: false });
 

@@ -14,6 +14,11 @@ export async function completeItem(disk, item) {
   return changeItemState(item, 'done', { targetVersion, content: undefined });
 }
 
+async function isOriginalPresent(disk, { from, hasUnicodeVariant }) {
+  const entry = await disk.findEntry(from);
+  return entry !== null && (!hasUnicodeVariant || entry.name === getBaseName(from.path));
+}
+
 /** Returns `done`, `copied` (a move whose original is still there) or `notDone`. */
 async function readOutcome(disk, item) {
   const { action, from, to } = item;
@@ -23,7 +28,7 @@ async function readOutcome(disk, item) {
   if (action === 'makeDirectory') {
     return (await disk.findEntry(to))?.isDirectory ? 'done' : 'notDone';
   }
-  const hasOriginal = (await disk.findEntry(from)) !== null;
+  const hasOriginal = await isOriginalPresent(disk, item);
   if (action === 'delete' || action === 'removeDirectory') {
     return hasOriginal ? 'notDone' : 'done';
   }

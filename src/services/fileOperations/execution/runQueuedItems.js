@@ -1,5 +1,6 @@
 import { getBaseName } from '@/core/paths';
 import { forEachInSlices } from '@/core/slices';
+import { toNfc } from '@/core/text';
 import { toSizeAndMtime } from '../createDiskView';
 import {
   changeItemState,
@@ -44,12 +45,19 @@ export async function runQueuedItems(
     return blocker && { ...getFailure(blocker), errorCode: blocker.errorCode ?? 'CANCELLED' };
   }
 
+  async function hasUnicodeVariant(location) {
+    const name = getBaseName(location.path);
+    const equivalentNames = await disk.findEquivalentNames(location);
+    return equivalentNames.some((otherName) => otherName !== name && toNfc(otherName) === name);
+  }
+
   /** Returns `item` as skipped or started. */
   async function prepareItem(item) {
     await checks.checkItem(item);
     const version = toSizeAndMtime(await disk.requireEntry(item.from));
     const state = (await checks.isRedundant(item)) ? 'skipped' : 'started';
-    return changeItemState(item, state, { version });
+    const variantFields = (await hasUnicodeVariant(item.from)) && { hasUnicodeVariant: true };
+    return changeItemState(item, state, { version, ...variantFields });
   }
 
   /** An item whose write fails stays started, and is settled at the end of the run. */
