@@ -6,8 +6,7 @@ import { useStyles } from './styles';
 
 const MAX_FONT_SCALE = 1.4;
 
-// React Native 0.86 ignores minimumFontScale and shrinks text to 4 points, so a title that is longer
-// than this is truncated instead.
+// A longer title is truncated, because fitting would make it smaller than its subtitle.
 const MAX_FITTED_LENGTH = 28;
 const MAX_FITTED_LENGTH_WITH_ACTIONS = 16;
 

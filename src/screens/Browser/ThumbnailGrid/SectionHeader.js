@@ -8,7 +8,7 @@ import { useStyles } from './styles';
 import { useSectionTitle } from './useSectionTitle';
 
 const MAX_FONT_SCALE = 1.4;
-// React Native 0.86 ignores minimumFontScale, so fitting a lens name to one line makes it unreadable.
+// A longer title, such as a lens name, wraps because it fits one line only in very small type.
 const MIN_WIDTH_PER_CHARACTER = 16;
 const SHORT_TITLE_PROPS = { variant: 'heading', numberOfLines: 1, adjustsFontSizeToFit: true };
 const LONG_TITLE_PROPS = { variant: 'label', numberOfLines: 2, maxFontSizeMultiplier: 1.1 };
