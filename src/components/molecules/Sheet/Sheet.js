@@ -54,9 +54,11 @@ export function Sheet({
 
   // bottom-sheet 5.2.14 ignores a move to position 0 when a rotation or the keyboard shortens its
   // container, which leaves the content off screen. So a sheet stays one point below the top.
-  const [containerHeight, setContainerHeight] = useState(height);
+  // The height below topInset is measured: computed, it would change one layout before the library's
+  // own container does, and the sheet would move above the top.
   const topInset = insets.top + SPACING.xl;
-  const maxSheetHeight = containerHeight - topInset - 1;
+  const [availableHeight, setAvailableHeight] = useState(height - topInset);
+  const maxSheetHeight = availableHeight - 1;
 
   const insetStyle = {
     paddingLeft: insets.left + SPACING.lg,
@@ -87,10 +89,11 @@ export function Sheet({
   );
 
   return (
-    <View
-      style={styles.container}
-      onLayout={({ nativeEvent }) => setContainerHeight(nativeEvent.layout.height)}
-    >
+    <View style={styles.container}>
+      <View
+        style={[styles.container, { top: topInset }]}
+        onLayout={({ nativeEvent }) => setAvailableHeight(nativeEvent.layout.height)}
+      />
       <BottomSheet
         enablePanDownToClose
         enableDynamicSizing={!isFullHeight}
