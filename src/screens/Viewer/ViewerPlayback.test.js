@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import { buildCamcorderClip } from '@dev/testing/archiveFiles';
 import { buildImages } from '@dev/testing/buildImage';
 import {
   adjustPage,
@@ -101,6 +102,32 @@ describe('a video', () => {
     fireEvent(await findOnStage('video'), 'error', { error: {} });
 
     expect(await screen.findByText(/^The video is damaged/)).toBeOnTheScreen();
+  });
+});
+
+describe('a video in a format that the phone lacks', () => {
+  async function launchOnUnplayableVideo() {
+    await launchViewer({ files: { 'a.mts': buildCamcorderClip() }, name: 'a.mts' });
+    fireEvent(await findOnStage('video'), 'error', { error: {} });
+    await screen.findByText(/^This phone cannot show MTS files/);
+  }
+
+  test('shows a placeholder', async () => {
+    await launchOnUnplayableVideo();
+
+    expect(await findOnStage('placeholder-a.mts')).toBeOnTheScreen();
+  });
+
+  test('has no playback controls', async () => {
+    await launchOnUnplayableVideo();
+
+    expect(screen.queryByRole('button', { name: 'Play' })).toBeNull();
+  });
+
+  test('offers no retry', async () => {
+    await launchOnUnplayableVideo();
+
+    expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
   });
 });
 

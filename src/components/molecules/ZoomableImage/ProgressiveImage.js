@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { PixelRatio, Platform, View } from 'react-native';
-import { Icon } from '@/components/atoms';
+import { AppText, Icon } from '@/components/atoms';
 import { useAppServices } from '@/store/AppContext';
 import { useViewableUri } from '@/store/queries/useViewableUri';
 import { styles } from './styles';
@@ -21,11 +21,34 @@ const LAYER_PROPS = {
   style: styles.layer,
 };
 
-/** The whole cached thumbnail of `file`, filling its parent. */
-export function ThumbnailLayer({ file, isDimmed = false }) {
+function getPlaceholderIconName({ mediaType, isUndecodable }, hasFailed) {
+  if (hasFailed && !isUndecodable) {
+    return 'image-broken-variant';
+  }
+  return mediaType === 'video' ? 'file-video-outline' : 'file-image-outline';
+}
+
+function Placeholder({ file, hasFailed }) {
+  const iconName = getPlaceholderIconName(file, hasFailed);
+  return (
+    <View aria-hidden testID={`placeholder-${file.name}`} style={[styles.layer, styles.frame]}>
+      <Icon name={iconName} size={PLACEHOLDER_SIZE} color="secondaryText" />
+      <AppText variant="heading" color="secondaryText">
+        {file.ext}
+      </AppText>
+    </View>
+  );
+}
+
+/**
+ * The whole cached thumbnail of `file`, filling its parent; dimmed when the original `hasFailed`.
+ * Without a thumbnail, a video or a failed image shows an icon and its extension.
+ */
+export function ThumbnailLayer({ file, hasFailed = false }) {
   const { appStorage, thumbnails } = useAppServices();
   if (!file.thumbnailName) {
-    return null;
+    const hasPlaceholder = hasFailed || file.mediaType === 'video';
+    return hasPlaceholder && <Placeholder file={file} hasFailed={hasFailed} />;
   }
   return (
     <Image
@@ -33,7 +56,7 @@ export function ThumbnailLayer({ file, isDimmed = false }) {
       testID={`thumbnail-${file.name}`}
       source={{ uri: appStorage.getDisplayUri(thumbnails.getThumbnailUri(file.thumbnailName)) }}
       cachePolicy="memory"
-      style={[styles.layer, isDimmed && styles.unavailable]}
+      style={[styles.layer, hasFailed && styles.unavailable]}
     />
   );
 }
@@ -115,11 +138,8 @@ function ProgressiveImageView({
 
   return (
     <>
-      {(!isLoaded || !canBeTransparent) && <ThumbnailLayer file={file} isDimmed={Boolean(error)} />}
-      {error && !file.thumbnailName && (
-        <View style={[styles.layer, styles.frame]}>
-          <Icon name="image-broken-variant" size={PLACEHOLDER_SIZE} color="secondaryText" />
-        </View>
+      {(!isLoaded || !canBeTransparent) && (
+        <ThumbnailLayer file={file} hasFailed={Boolean(error)} />
       )}
       {uri && (
         <OriginalLayer

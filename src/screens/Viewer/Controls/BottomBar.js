@@ -8,6 +8,7 @@ import { HandleHint } from './HandleHint';
 import { SlideshowControls } from './SlideshowControls';
 import { MIN_REGULAR_WIDTH, useStyles } from './styles';
 import { ThumbnailStrip } from './ThumbnailStrip';
+import { useIsPlayable } from './useIsPlayable';
 import { VideoControls } from './VideoControls';
 
 /** A phone on its side has no height for stacked rows. */
@@ -69,13 +70,14 @@ const StripRow = observer(StripRowView);
 
 function BottomBarView({ session, file, actions, screenSize }) {
   const styles = useStyles();
+  const isPlayable = useIsPlayable(file);
   const isSingleRow = screenSize.height < MAX_SINGLE_ROW_HEIGHT;
   if (session.slideshowState !== 'stopped') {
     return <SlideshowControls session={session} isSingleRow={isSingleRow} />;
   }
 
   // The strip stays mounted during a scrub, also while the current file is a video.
-  const hasVideoControls = file.mediaType === 'video' && !session.isScrubbing;
+  const hasVideoControls = isPlayable && !session.isScrubbing;
   const isStripReplaced =
     session.isRating &&
     isSingleRow &&

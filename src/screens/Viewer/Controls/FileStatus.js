@@ -24,7 +24,10 @@ function DelayedSpinner() {
   return (
     isShown && (
       <View style={styles.spinner}>
-        <ActivityIndicator aria-label={t('common:loading')} color={colors.onBadge} />
+        <ActivityIndicator aria-label={t('common:loading')} color={colors.foreground} />
+        <AppText aria-hidden variant="captionStrong" maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}>
+          {t('common:loading')}
+        </AppText>
       </View>
     )
   );
@@ -40,19 +43,25 @@ function FileStatusView({ file }) {
     return uri ? null : <DelayedSpinner />;
   }
 
+  const isUnsupported = error.code === 'DECODE_FAILED' && file.isUndecodable;
+
   function getMessage() {
     if (error.code !== 'DECODE_FAILED') {
       return formatError(error);
     }
-    if (file.isUndecodable) {
+    if (isUnsupported) {
       return t('viewer:undecodable', { format: file.ext.toUpperCase() });
     }
     return file.mediaType === 'video' ? t('viewer:video.unplayable') : formatError(error);
   }
 
   return (
-    <View aria-live="polite" style={styles.notice}>
-      <Icon name="alert" color="dangerText" />
+    <View aria-live="polite" style={[styles.notice, isUnsupported && styles.noticeWithoutButton]}>
+      {isUnsupported ? (
+        <Icon name="information-outline" />
+      ) : (
+        <Icon name="alert" color="dangerText" />
+      )}
       <View style={styles.noticeText}>
         <AppText variant="captionStrong" maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}>
           {getMessage()}
@@ -67,12 +76,14 @@ function FileStatusView({ file }) {
           </AppText>
         )}
       </View>
-      <IconButton
-        icon="refresh"
-        label={t('common:retry')}
-        isDisabled={isRetrying}
-        onPress={retry}
-      />
+      {!isUnsupported && (
+        <IconButton
+          icon="refresh"
+          label={t('common:retry')}
+          isDisabled={isRetrying}
+          onPress={retry}
+        />
+      )}
     </View>
   );
 }

@@ -6,6 +6,7 @@ import { useAppStores } from '@/store/AppContext';
 import { useFormatters } from '@/translations/useFormatters';
 import { DragHandle } from './DragHandle';
 import { MAX_OVERLAY_FONT_SCALE, MIN_REGULAR_WIDTH, useStyles } from './styles';
+import { useIsPlayable } from './useIsPlayable';
 
 const MIN_WIDE_WIDTH = 520;
 
@@ -20,6 +21,7 @@ function TopBarView({ session, file, hdr, actions, onBack }) {
   const { formatDate } = useFormatters();
   const { viewer } = useAppStores();
   const { width } = useWindowDimensions();
+  const isPlayable = useIsPlayable(file);
   const isSlideshow = session.slideshowState !== 'stopped';
   const position = t('viewer:position', {
     position: session.index + 1,
@@ -90,7 +92,7 @@ function TopBarView({ session, file, hdr, actions, onBack }) {
             onChange={(isHdrPreferred) => viewer.setHdrPreferred(isHdrPreferred)}
           />
         )}
-        {file.mediaType === 'video' && !isSlideshow && <DragHandle file={file} />}
+        {isPlayable && !isSlideshow && <DragHandle file={file} />}
         {!isSlideshow && !isCrowded && shortcuts.map(renderShortcut)}
         {!isSlideshow && (
           <IconButton

@@ -38,7 +38,7 @@ function VideoPlayerView({ file, session, shouldPlay }) {
 
   return (
     <>
-      <ThumbnailLayer file={file} isDimmed={hasFailed} />
+      <ThumbnailLayer file={file} hasFailed={hasFailed} />
       {uri && (
         <Video
           ref={playerRef}
