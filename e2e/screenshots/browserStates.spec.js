@@ -6,6 +6,7 @@ import { launchServices } from '@dev/testing/launchServices';
 import { SAMPLE_PHOTOS_DIRECTORY } from '@dev/testing/sampleLibrary';
 import { writeFiles } from '@dev/testing/temporaryDirectory';
 import { DATE_SORT } from '@/services/browsing/sorts';
+import { openCleanupTool } from '../support/backup';
 import { chooseSort, getTiles, selectFiles } from '../support/browser';
 import { expect, test } from '../support/screenshots';
 import { openSource } from '../support/sources';
@@ -77,6 +78,10 @@ test('results that lose their files', async ({ page, device, launchApp, capture 
   await getButton(page, 'More').click();
   await getButton(page, 'Find similar').click();
   await page.getByText(/best match/).waitFor();
+  await getButton(page, 'Sort').click();
+  await page.getByRole('radio', { checked: true }).first().waitFor();
+  await capture('browser-sort-sheet-ranked');
+  await getButton(page, 'Close').click();
 
   await deleteAllFiles(page);
   await page.getByText('Nothing found').waitFor();
@@ -97,6 +102,29 @@ test('a tag that loses its files', async ({ page, device, launchApp, capture }) 
   await deleteAllFiles(page);
   await page.getByText('No photos with this tag').waitFor();
   await capture('browser-empty-tag');
+});
+
+test('a list from Storage that loses its files', async ({ page, device, launchApp, capture }) => {
+  const { addSource } = await launchServices(device);
+  await addSource({ name: 'Travel', files: await buildImages(['a.jpg']) });
+  await launchApp();
+  await openCleanupTool(page, 'Storage');
+  await page.getByRole('button', { name: /^Photos, / }).click();
+  await getButton(page, 'Sort').hover({ trial: true });
+
+  await deleteAllFiles(page);
+  await page.getByText('Nothing left here').waitFor();
+  await capture('browser-empty-rows');
+});
+
+test('a source whose index was cleared', async ({ page, device, launchApp, capture }) => {
+  const { services, addSource } = await launchServices(device);
+  await addSource({ name: 'Travel', files: await buildImages(['a.jpg']) });
+  await services.maintenance.clearIndex();
+  await launchApp();
+  await openSource(page, 'Travel');
+  await page.getByText(/^Your photos are still in their folders/).waitFor();
+  await capture('browser-empty-unindexed');
 });
 
 test('a layout that lacks new files', async ({ page, device, launchApp, capture }) => {

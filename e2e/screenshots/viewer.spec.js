@@ -1,8 +1,11 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import sharp from 'sharp';
+import { buildCamcorderClip } from '@dev/testing/archiveFiles';
+import { buildImages } from '@dev/testing/buildImage';
 import { buildRaw } from '@dev/testing/formats/buildRaw';
 import { SAMPLE_BACKUP_DIRECTORY, SAMPLE_PHOTOS_DIRECTORY } from '@dev/testing/sampleLibrary';
+import { selectFiles } from '../support/browser';
 import { expect, test } from '../support/screenshots';
 import { pressFingers } from '../support/touch';
 import { browseVolume, doubleTap, openViewer } from '../support/viewer';
@@ -96,4 +99,56 @@ test('unavailable', async ({ page, device, launchApp, capture }) => {
   await openViewer(page, 'coast-sunrise.jpg');
   await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
   await capture('viewer-unavailable');
+});
+
+test('a slow original', async ({ page, device, launchApp, capture }) => {
+  await browseSamples({ page, device, launchApp });
+  await expect(page.getByRole('button', { name: 'coast-sunrise.jpg' })).toBeVisible();
+  device.injectFault({
+    matches: ({ methodName }) => methodName === 'prepareRead',
+    repeatCount: Infinity,
+    effect: 'hang',
+  });
+  await openViewer(page, 'coast-sunrise.jpg');
+  await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
+  await capture('viewer-loading');
+});
+
+test('files that cannot be decoded', async ({ page, device, launchApp, capture }) => {
+  const files = {
+    ...(await buildImages(['a.jpg'])),
+    'camcorder.MTS': buildCamcorderClip(),
+    'damaged.mp4': 'not a video',
+  };
+  await browseVolume({ page, device, launchApp }, { files }, { hasSeenDragHint: true });
+  await openViewer(page, 'camcorder.MTS');
+  await page.getByText(/^This phone cannot show MTS/).waitFor();
+  await capture('viewer-undecodable');
+
+  await page.getByTestId('strip-damaged.mp4').click();
+  await page.getByText(/^The video is damaged/).waitFor();
+  await capture('viewer-video-damaged');
+});
+
+test('a compared photo that is deleted', async ({ page, device, launchApp, capture }) => {
+  const files = await buildImages(['a.jpg', 'b.jpg']);
+  const volume = await browseVolume({ page, device, launchApp }, { files });
+  let resumeListing;
+  await page.getByRole('button', { name: 'b.jpg' }).waitFor();
+  device.injectFault({
+    matches: ({ methodName }) => methodName === 'listDirectory',
+    effect: 'delay',
+    result: new Promise((resolve) => (resumeListing = resolve)),
+  });
+  await clickButton(page, `Folder actions for ${volume.name}`);
+  await clickButton(page, 'Scan for changes');
+  await selectFiles(page, ['a.jpg', 'b.jpg']);
+  await clickButton(page, 'More');
+  await clickButton(page, 'Compare');
+  await page.getByText('Both zoom together').waitFor();
+
+  fs.rmSync(path.join(volume.directory, 'b.jpg'));
+  resumeListing();
+  await page.getByText('One of these photos is gone').waitFor();
+  await capture('photo-compare-gone');
 });

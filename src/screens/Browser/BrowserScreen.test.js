@@ -70,6 +70,25 @@ test('groups by camera', async () => {
   expect(await findHeading('No camera')).toBeOnTheScreen();
 });
 
+test.each([
+  ['Lens', (title) => ({ lens: title })],
+  ['Keyword', (title) => ({ keywords: [title] })],
+])('orders the headers of the %s sort naturally', async (sortName, buildFields) => {
+  const titles = ['Day 2', 'Day 10', 'Été', 'Zoo'];
+  await launchWithFiles(
+    titles.toReversed().map((title, index) => ({ path: `${index}.jpg`, ...buildFields(title) })),
+  );
+  await pressButton(/^Travel, /);
+
+  await pressButton('Sort');
+  await pressButton('Camera, lens, ISO, keyword, tag');
+  await pressControl('radio', sortName);
+
+  await findHeading('Zoo');
+  const headings = screen.getAllByRole('heading', { name: new RegExp(titles.join('|')) });
+  expect(headings.map((heading) => heading.props.children)).toEqual(titles);
+});
+
 test('selects a month from its header and shows the total size', async () => {
   await startSelection();
 
@@ -169,6 +188,19 @@ test('finds new files when an empty source is rescanned', async () => {
   await pressButton('Scan for changes');
 
   await expectTiles(['new.jpg']);
+});
+
+test('indexes a source from the one Index now button after the index was cleared', async () => {
+  const { device, services, addSource } = await launchServices();
+  await addSource({ name: 'Travel', files: await buildImages(['a.jpg']) });
+  await services.maintenance.clearIndex();
+  await renderApp(device);
+  await pressButton(/^Travel, /);
+  await findHeading('Not indexed yet');
+
+  await pressButton('Index now');
+
+  await expectTiles(['a.jpg']);
 });
 
 test('finds new files when the grid is pulled down', async () => {

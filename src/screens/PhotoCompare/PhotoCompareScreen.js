@@ -64,7 +64,7 @@ export function PhotoCompareScreen({ navigation, route }) {
   const header = (
     <ScreenHeader
       title={t('ratings:compare.action')}
-      subtitle={t('ratings:compare.hint')}
+      subtitle={isMissing ? undefined : t('ratings:compare.hint')}
       onBack={navigation.goBack}
     >
       {hasPages && renderPageButton(-1, 'chevron-left', t('ratings:compare.previous'))}
@@ -76,7 +76,11 @@ export function PhotoCompareScreen({ navigation, route }) {
   return (
     <ScreenLayout header={header} footer={<View />}>
       {isMissing ? (
-        <EmptyState icon="compare" title={t('ratings:compare.gone')}>
+        <EmptyState
+          icon="compare"
+          title={t('ratings:compare.gone')}
+          message={t('ratings:compare.goneMessage')}
+        >
           <Button variant="primary" title={t('common:done')} onPress={navigation.goBack} />
         </EmptyState>
       ) : (

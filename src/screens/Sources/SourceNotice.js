@@ -15,7 +15,6 @@ const ICONS = {
   revoked: 'folder-lock',
   stopped: 'alert',
   paused: 'pause',
-  unindexed: 'database-off-outline',
 };
 
 const MAX_ACTION_COUNT = 2;
@@ -59,7 +58,10 @@ function NoticeContent({ source, state }) {
   );
 }
 
-/** A banner that says what is wrong with a source and what to do. Nothing while all is well. */
+/**
+ * A banner that says what is wrong with a source and what to do. Nothing while all is well, or for an
+ * unindexed source, which the Browser's empty state explains.
+ */
 function SourceNoticeView({ sourceId }) {
   const source = useAppStores().sources.getSource(sourceId);
   const state = source && getSourceState(source);
