@@ -4,8 +4,6 @@
  */
 export function installEmulation() {
   const MIN_HELD_DELAY_MS = 1000;
-  // React Native 0.86 ignores minimumFontScale and stops at 4 points.
-  const MIN_FITTED_SCALE = 0.25;
   const translationCalls = new Map();
   let overlayTexts = [];
   let heldCallbacks = null;
@@ -136,6 +134,15 @@ export function installEmulation() {
   const isTruncated = (element) =>
     element.scrollWidth > element.clientWidth || element.scrollHeight > element.clientHeight + 2;
 
+  function shrinkToFit(element, minimumFontSize) {
+    let scale = element.fontScale ?? 1;
+    const minScale = (scale * minimumFontSize) / parseFloat(getComputedStyle(element).fontSize);
+    while (isTruncated(element) && scale > minScale) {
+      scale = Math.max(minScale, scale - 0.04);
+      scaleText(element, scale);
+    }
+  }
+
   /** Applies allowFontScaling, maxFontSizeMultiplier and adjustsFontSizeToFit as a phone does. */
   function scaleTexts(fontScale) {
     for (const element of document.querySelectorAll('#root :is([dir], [dir] span, input)')) {
@@ -146,9 +153,7 @@ export function installEmulation() {
         scaleText(element, scale);
       }
       if (findProp(element, 'adjustsFontSizeToFit')) {
-        while (isTruncated(element) && (element.fontScale ?? 1) > MIN_FITTED_SCALE) {
-          scaleText(element, (element.fontScale ?? 1) - 0.04);
-        }
+        shrinkToFit(element, findProp(element, 'minimumFontSize'));
       }
     }
   }
