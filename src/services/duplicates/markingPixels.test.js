@@ -383,6 +383,14 @@ test('does not mark a photo with muted colors against its black-and-white versio
   expect(await assessMember({ kept, member })).toEqual(buildUnmarked('unproven'));
 });
 
+test('does not mark a faintly colored photo against its black-and-white version', async () => {
+  const faintPhoto = await sharp(photo).modulate({ saturation: 0.05 }).toBuffer();
+  const kept = await sharp(faintPhoto).grayscale().jpeg({ quality: 95 }).toBuffer();
+  const member = await encodeJpeg(faintPhoto, { width: 300, quality: 75 });
+
+  expect(await assessMember({ kept, member })).toEqual(buildUnmarked('unproven'));
+});
+
 test('does not mark a soft original against its enlargement', async () => {
   const member = await sharp(photo).blur(1.5).jpeg().toBuffer();
   const kept = await encodeJpeg(member, { width: 960 });

@@ -14,6 +14,9 @@ const COLOR_SHARE = 0.04;
 /** They are wider than those of the luma, because the downscaling of the chroma is not repeated. */
 const OUTLIER_LIMITS = { outlierLevels: 9, referenceGrowth: 8 };
 
+/** A copy with a mean tint of over `factor` times that of its source, plus `margin`, has its own color. */
+const TINT_LIMIT = { factor: 3, margin: 2 };
+
 /** A decoder that interpolates the chroma to full size weakens each frequency by this factor. */
 const getInterpolationGain = (frequency) => (3 + Math.cos((Math.PI * frequency) / BLOCK_SIZE)) / 4;
 
@@ -31,8 +34,10 @@ function listComparedCoefficients(table) {
   );
 }
 
+const getTint = (coefficients) => Math.abs(coefficients[0] - LEVEL_SHIFT);
+
 function measureDistanceFromGray(coefficients) {
-  let energy = (coefficients[0] - LEVEL_SHIFT) ** 2;
+  let energy = getTint(coefficients) ** 2;
   for (let index = 1; index < BLOCK_LENGTH; index += 1) {
     energy += coefficients[index] * coefficients[index];
   }
@@ -52,10 +57,13 @@ export function createChromaCheck({ tables, gridLeft, gridTop }, { width, height
   );
   const sourceCoefficients = new Float64Array(BLOCK_LENGTH);
   const coefficients = new Float64Array(BLOCK_LENGTH);
+  let tintExcess = 0;
 
   function measureExcess(source, copy, start) {
     transformBlock(source, start, sourceCoefficients);
     transformBlock(copy, start, coefficients);
+    tintExcess +=
+      getTint(coefficients) - TINT_LIMIT.factor * getTint(sourceCoefficients) - TINT_LIMIT.margin;
     let energy = 0;
     for (const { index, gain, limit } of comparedCoefficients) {
       const distance = Math.min(
@@ -81,5 +89,5 @@ export function createChromaCheck({ tables, gridLeft, gridTop }, { width, height
     }
   }
 
-  return { addBands, hasOwnContent: outlierCheck.hasOwnContent };
+  return { addBands, hasOwnContent: () => tintExcess > 0 || outlierCheck.hasOwnContent() };
 }
