@@ -30,7 +30,6 @@ export function LastSearchCard() {
 
   return (
     <View>
-      {' '}
       <Touchable
         label={`${title}, ${details}`}
         style={styles.lastSearch}
