@@ -4,8 +4,9 @@
  */
 export function installEmulation() {
   const MIN_HELD_DELAY_MS = 1000;
+  const TEXT_SEPARATOR_PATTERN = /(\n| · |, |\.(?= )|(?<=\.) )/;
   const translationCalls = new Map();
-  let overlayTexts = [];
+  const translationsByNode = new Map();
   let heldCallbacks = null;
   let reactRoot;
   let i18n;
@@ -66,43 +67,56 @@ export function installEmulation() {
     );
   };
 
+  /** A parameter with a digit, such as a size, may be a translation itself; a name is not. */
   function repeatTranslationCall(text) {
-    if (!translationCalls.has(text)) {
-      return text;
-    }
-    const { key, options } = translationCalls.get(text);
-    return i18n.t(key, { ...options, lng: i18n.language, lngs: undefined });
+    const { key, options = {} } = translationCalls.get(text);
+    const parameters = Object.entries(options).map(([name, value]) => {
+      const isQuantity = typeof value === 'string' && value !== text && /\d/.test(value);
+      return [name, isQuantity ? translateAgain(value) : value];
+    });
+    return i18n.t(key, { ...Object.fromEntries(parameters), lng: i18n.language, lngs: undefined });
   }
 
-  /** Translates `text` as a whole, or else by its lines, sentences and " · " parts. */
+  /** Translates the longest runs of lines, sentences and list items in `text` that were recorded. */
   function translateAgain(text) {
-    const parts = translationCalls.has(text) ? [text] : text.split(/(\n| · |(?<=\.) )/);
-    return parts.map(repeatTranslationCall).join('');
+    const parts = text.split(TEXT_SEPARATOR_PATTERN).filter(Boolean);
+    let translatedText = '';
+    while (parts.length > 0) {
+      const isRecordedUpTo = (_, index) => translationCalls.has(parts.slice(0, index + 1).join(''));
+      const partCount = parts.findLastIndex(isRecordedUpTo) + 1;
+      translatedText +=
+        partCount > 0 ? repeatTranslationCall(parts.splice(0, partCount).join('')) : parts.shift();
+    }
+    return translatedText;
   }
 
-  function listOverlayTexts() {
+  function listOverlayTextNodes() {
     return [...document.querySelectorAll('[role=dialog] *, [role=alert] *')]
       .flatMap((element) => [...element.childNodes])
-      .filter((node) => node instanceof Text)
-      .map((node) => ({ node, originalText: node.data }));
+      .filter((node) => node instanceof Text);
   }
 
-  /** A dialog, sheet or toast receives its texts already translated, and keeps them while open. */
+  /**
+   * A dialog, sheet or toast receives texts already translated, and keeps them while open. It may
+   * join them with texts of its own, which follow the language.
+   */
   function translateOverlays() {
-    for (const entry of overlayTexts) {
-      if (entry.node.data === entry.originalText) {
-        entry.translatedText = translateAgain(entry.originalText);
-        entry.node.data = entry.translatedText;
+    for (const node of listOverlayTextNodes()) {
+      if (node.data !== translationsByNode.get(node)?.translatedText) {
+        const translatedText = translateAgain(node.data);
+        translationsByNode.set(node, { originalText: node.data, translatedText });
+        node.data = translatedText;
       }
     }
   }
 
   function restoreOverlays() {
-    for (const { node, originalText, translatedText } of overlayTexts) {
+    for (const [node, { originalText, translatedText }] of translationsByNode) {
       if (node.data === translatedText) {
         node.data = originalText;
       }
     }
+    translationsByNode.clear();
   }
 
   /** Sets the `fontScale` of every useWindowDimensions(), which react-native-web fixes at 1. */
@@ -183,10 +197,7 @@ export function installEmulation() {
     /** Switches as the Language setting does. Without `language`, returns to the app's own. */
     async setLanguage(language) {
       if (language || appLanguage) {
-        if (!appLanguage) {
-          appLanguage = i18n.language;
-          overlayTexts = listOverlayTexts();
-        }
+        appLanguage ??= i18n.language;
         restoreOverlays();
         await i18n.changeLanguage(language ?? appLanguage);
         appLanguage = language && appLanguage;
