@@ -178,6 +178,20 @@ test('lists each file of a recent change with its result', async () => {
   expect(screen.getByLabelText(/^b.jpg, Photos \/ Trip, The file could not/)).toBeOnTheScreen();
 });
 
+test('names the photo that kept a sidecar from moving', async () => {
+  const { device, operations, addLibrary, runPlan } = await launchWithLibraries();
+  const phone = await addLibrary(['a.jpg', 'a.xmp']);
+  const drive = await addLibrary(['c.jpg'], { name: 'Drive' });
+  device.injectFault({ matches: matchMethod('copyFile'), effect: 'corrupt' });
+  await runPlan(operations.planTransfer('move', await phone.getRowIds('a.jpg'), drive.locate()));
+  await openRecentOperations(device);
+
+  await pressButton(/^Details/);
+
+  expect(await screen.findByLabelText(/^a.jpg, Photos, The copy did not match/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^a.xmp, Photos, Not done because .* “a.jpg”/)).toBeOnTheScreen();
+});
+
 test('rolls back an unfinished move from the recent changes', async () => {
   const { drive } = await failMoveToDrive();
 

@@ -26,8 +26,18 @@ export function FileResultRow({ item }) {
   const color = rowState === 'failed' ? 'dangerText' : 'foreground';
   const name = oldName === newName ? oldName : t('operations:nameChange', { oldName, newName });
   const directory = formatLocation(getParent(from));
-  const result =
-    rowState === 'failed' ? formatFailure(item) : t(`operations:recent.fileStates.${rowState}`);
+
+  function formatResult() {
+    if (rowState !== 'failed') {
+      return t(`operations:recent.fileStates.${rowState}`);
+    }
+    // The failure of a source is this file's own reason too.
+    return item.blockerName && item.errorSourceId === undefined
+      ? t('operations:recent.blocked', { name: item.blockerName })
+      : formatFailure(item);
+  }
+
+  const result = formatResult();
 
   return (
     <View accessible aria-label={[name, directory, result].join(', ')} style={styles.fileRow}>

@@ -42,6 +42,7 @@ import { toFileId } from '@/core/fileIdentity';
  * @property {keyof NEXT_STATES} state
  * @property {string|null} errorCode
  * @property {string} [errorSourceId] The source that was unreachable or timed out.
+ * @property {string} [blockerName] The file whose failure kept this item from running.
  * @property {object} [version] `{ sizeBytes, mtime }` of `from` just before the first write.
  * @property {boolean} [hasUnicodeVariant] Another entry had the name of `from` in another Unicode
  *   form. Once `from` is gone, a listing has that entry at its path.
@@ -67,7 +68,8 @@ export function changeItemState(item, state, fields) {
   if (!NEXT_STATES[item.state].includes(state)) {
     throw new RangeError(`Item ${item.position} cannot change from ${item.state} to ${state}`);
   }
-  return { ...item, errorCode: null, errorSourceId: undefined, ...fields, state };
+  const noFailure = { errorCode: null, errorSourceId: undefined, blockerName: undefined };
+  return { ...item, ...noFailure, ...fields, state };
 }
 
 /** Returns an item of a plan as the journal stores it. A retried plan includes finished items. */

@@ -8,6 +8,7 @@ import {
   countItemFiles,
   getFailure,
   hasFailed,
+  isCountedItem,
   isFinishedItem,
   splitIntoGroups,
 } from '../items';
@@ -27,6 +28,16 @@ function createProgressReporter(items, queuedItems, onProgress) {
   };
 }
 
+/** Returns `item` as failed with the error of `blocker`, which may be `item` itself. */
+function failBlockedItem(item, blocker) {
+  const isOtherFile = blocker.position !== item.position && isCountedItem(blocker);
+  const name = isOtherFile ? getBaseName((blocker.plannedFrom ?? blocker.from).path) : undefined;
+  const failure = hasFailed(blocker)
+    ? { ...getFailure(blocker), blockerName: blocker.blockerName ?? name }
+    : { errorCode: 'CANCELLED' };
+  return changeItemState(item, 'failed', failure);
+}
+
 /**
  * Runs the queued items of `journal` until `signal` is aborted. An item is saved as `started`
  * before its first write, and as `done` after the index has followed it.
@@ -39,10 +50,9 @@ export async function runQueuedItems(
   const reportProgress = createProgressReporter(journal.getItems(), queuedItems, onProgress);
   const unfinishedItems = createItemDependencies();
 
-  /** Returns the failure of an earlier item without which `item` cannot run, or undefined. */
-  function findInheritedFailure(item) {
-    const blocker = unfinishedItems.findPredecessor(item) ?? unfinishedItems.findOwner(item);
-    return blocker && { ...getFailure(blocker), errorCode: blocker.errorCode ?? 'CANCELLED' };
+  /** Returns an earlier, unfinished item without which `item` cannot run, or undefined. */
+  function findBlocker(item) {
+    return unfinishedItems.findPredecessor(item) ?? unfinishedItems.findOwner(item);
   }
 
   async function hasUnicodeVariant(location) {
@@ -77,15 +87,19 @@ export async function runQueuedItems(
       : completeItem(disk, { ...item, to });
   }
 
-  /** Returns the failure of the first item of a group that cannot run, or undefined. */
+  /** Returns the first item that keeps `group` from running, with its failure, or undefined. */
   async function checkGroup(group) {
     for (const item of group) {
       if (signal?.aborted) {
         break;
       }
-      const failure = findInheritedFailure(item) ?? (await tryStep(item, checks.checkItem)).failure;
+      const blocker = findBlocker(item);
+      if (blocker) {
+        return blocker;
+      }
+      const { failure } = await tryStep(item, checks.checkItem);
       if (failure) {
-        return failure;
+        return changeItemState(item, 'failed', failure);
       }
     }
     return undefined;
@@ -94,22 +108,20 @@ export async function runQueuedItems(
   /** Companions and their sidecars are not separated, by a failure or by Cancel. */
   async function runGroup(group) {
     await scheduler.waitUntilResumed();
-    const groupFailure = group.length > 1 ? await checkGroup(group) : undefined;
-    let companionFailure;
+    const groupBlocker = group.length > 1 ? await checkGroup(group) : undefined;
+    let failedCompanion;
     for (const [index, queuedItem] of group.entries()) {
       if (index === 0 || queuedItem.pairId !== group[index - 1].pairId) {
         if (signal?.aborted) {
           return;
         }
-        companionFailure = undefined;
+        failedCompanion = undefined;
       }
       reportProgress(queuedItem);
-      const failure = groupFailure ?? companionFailure ?? findInheritedFailure(queuedItem);
-      const item = failure
-        ? changeItemState(queuedItem, 'failed', failure)
-        : await runItem(queuedItem);
+      const blocker = groupBlocker ?? failedCompanion ?? findBlocker(queuedItem);
+      const item = blocker ? failBlockedItem(queuedItem, blocker) : await runItem(queuedItem);
       if (hasFailed(item)) {
-        companionFailure = getFailure(item);
+        failedCompanion = item;
         unfinishedItems.addItem(item);
       }
       await commitBuffer.addItem(item);
