@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppText, Button, SegmentedControl, Toggle } from '@/components/atoms';
 import { ListRow, Notice, Section, Sheet, ThumbnailRow } from '@/components/molecules';
 import { estimateSharedBytes, REDUCED_SIZE } from '@/services/sharing/sizes';
+import { useIsShortWindow } from '@/theme';
 import { useFormatters } from '@/translations/useFormatters';
 import { styles } from './styles';
 
@@ -18,6 +19,7 @@ function formatLocationCount(t, { files, presentCount, possibleCount }) {
 export function ShareOptionsSheet({ inspection, onClose }) {
   const { t } = useTranslation();
   const { formatBytes } = useFormatters();
+  const isShortWindow = useIsShortWindow();
   const [removesLocation, setRemovesLocation] = useState(true);
   const [maxSize, setMaxSize] = useState(null);
   const { files } = inspection;
@@ -38,7 +40,7 @@ export function ShareOptionsSheet({ inspection, onClose }) {
   return (
     <Sheet title={t('sharing:title', { count: files.length })} onDismiss={onClose}>
       <View style={styles.content}>
-        <ThumbnailRow rowIds={files.map(({ rowId }) => rowId)} />
+        {!isShortWindow && <ThumbnailRow rowIds={files.map(({ rowId }) => rowId)} />}
         <ListRow
           role="switch"
           aria-checked={removesLocation}

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button, SegmentedControl } from '@/components/atoms';
 import { useDebouncedValue } from '@/components/hooks';
-import { ListRow, Section, Sheet } from '@/components/molecules';
+import { ListRow, Section } from '@/components/molecules';
 import { getParentPath } from '@/core/paths';
 import { SOURCE_KIND_ICONS } from '@/screens/sourceKindIcons';
 import { findPatternError } from '@/services/fileOperations/fileNames';
@@ -13,8 +12,8 @@ import { useFilingPlanQuery } from '@/store/queries/operationQueries';
 import { useFormatters } from '@/translations/useFormatters';
 import { useOperationTexts } from '../useOperationTexts';
 import { FilingPreview } from './FilingPreview';
+import { FormSheet } from './FormSheet';
 import { PatternField } from './PatternField';
-import { useStyles } from './styles';
 
 function DestinationRow({ destination, onPress }) {
   const { t } = useTranslation();
@@ -46,7 +45,6 @@ export function FilingSheet({
   chooseDestination,
   onClose,
 }) {
-  const styles = useStyles();
   const { t } = useTranslation();
   const { formatError } = useFormatters();
   const [destination, setDestination] = useState(initialDestination);
@@ -68,38 +66,43 @@ export function FilingSheet({
     onClose({ destination, filing, plan: isPreviewCurrent ? query.data?.plan : undefined });
   }
 
+  const submitButton = (
+    <Button
+      variant="primary"
+      title={t(`operations:kinds.${kind}`)}
+      isDisabled={patternError !== null || (isPreviewCurrent && query.isError)}
+      onPress={submitFiling}
+    />
+  );
+
   return (
-    <Sheet title={t(`operations:filing.title.${kind}`, { count: fileCount })} onDismiss={onClose}>
-      <View style={styles.form}>
-        <DestinationRow destination={destination} onPress={changeDestination} />
-        <Section title={t('operations:filing.schemeTitle')}>
-          <SegmentedControl
-            label={t('operations:filing.schemeTitle')}
-            options={DIRECTORY_SCHEMES.map((value) => ({
-              value,
-              title: t(`operations:filing.schemes.${value}`),
-            }))}
-            value={scheme}
-            onChange={setScheme}
-          />
-        </Section>
-        <Section title={t('operations:filing.namesTitle')}>
-          <PatternField
-            label={t('operations:rename.name')}
-            placeholder={t('operations:filing.keepNames')}
-            value={baseName}
-            errorText={patternError ? formatError(patternError) : undefined}
-            onChange={setBaseName}
-          />
-        </Section>
-        {!patternError && <FilingPreview kind={kind} filing={previewFiling} query={query} />}
-        <Button
-          variant="primary"
-          title={t(`operations:kinds.${kind}`)}
-          isDisabled={patternError !== null || (isPreviewCurrent && query.isError)}
-          onPress={submitFiling}
+    <FormSheet
+      title={t(`operations:filing.title.${kind}`, { count: fileCount })}
+      submitButton={submitButton}
+      onDismiss={onClose}
+    >
+      <DestinationRow destination={destination} onPress={changeDestination} />
+      <Section title={t('operations:filing.schemeTitle')}>
+        <SegmentedControl
+          label={t('operations:filing.schemeTitle')}
+          options={DIRECTORY_SCHEMES.map((value) => ({
+            value,
+            title: t(`operations:filing.schemes.${value}`),
+          }))}
+          value={scheme}
+          onChange={setScheme}
         />
-      </View>
-    </Sheet>
+      </Section>
+      <Section title={t('operations:filing.namesTitle')}>
+        <PatternField
+          label={t('operations:rename.name')}
+          placeholder={t('operations:filing.keepNames')}
+          value={baseName}
+          errorText={patternError ? formatError(patternError) : undefined}
+          onChange={setBaseName}
+        />
+      </Section>
+      {!patternError && <FilingPreview kind={kind} filing={previewFiling} query={query} />}
+    </FormSheet>
   );
 }

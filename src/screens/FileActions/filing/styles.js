@@ -4,6 +4,9 @@ const patternText = { fontFamily: FONTS.semiBold, fontSize: 17, lineHeight: 22 }
 
 export const useStyles = createStylesHook((colors) => ({
   form: { gap: SPACING.md },
+  body: { flex: 1 },
+  scrollingForm: { paddingBottom: SPACING.sm },
+  footer: { paddingTop: SPACING.md, borderTopWidth: 1, borderColor: colors.divider },
   preview: { gap: 2, minHeight: 78, padding: 10, backgroundColor: colors.surface },
   retryButton: { marginTop: SPACING.sm },
   pattern: { gap: SPACING.xs },
