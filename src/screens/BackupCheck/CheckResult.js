@@ -56,6 +56,7 @@ function Summary({ result, onCheckAgain }) {
         </View>
         <IconButton icon="refresh" label={t('backup:checkAgain')} onPress={onCheckAgain} />
       </View>
+      <CheckNotices result={result} />
       {barListNames.length > 0 && (
         <View aria-hidden style={styles.bar}>
           {barListNames.map((name) => (
@@ -113,7 +114,6 @@ export function CheckResult({ pair, result, onCheckAgain, onDeleteBackedUp }) {
   return (
     <>
       <Summary result={result} onCheckAgain={onCheckAgain} />
-      <CheckNotices result={result} />
       <View>
         {listNames.map((name) => (
           <FileListRow
