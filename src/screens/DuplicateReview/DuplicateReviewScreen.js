@@ -4,7 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Button, IconButton } from '@/components/atoms';
 import { useToast } from '@/components/hooks';
-import { ButtonRow, ErrorState, LoadingState, ScreenHeader } from '@/components/molecules';
+import {
+  ButtonBar,
+  ButtonRow,
+  ErrorState,
+  LoadingState,
+  ScreenHeader,
+} from '@/components/molecules';
 import { ScreenLayout } from '@/components/templates';
 import { ComparisonBar } from '@/screens/Duplicates/ComparisonBar';
 import { useFormatSummary } from '@/screens/Duplicates/useFormatSummary';
@@ -36,6 +42,7 @@ export function DuplicateReviewScreen({ navigation }) {
   const summary = summaryQuery.data;
   const error = summaryQuery.error ?? listsQuery.error;
   const hasGroups = !error && summary?.groupCount > 0;
+  const isEmpty = !error && summaryQuery.isSuccess && !hasGroups;
 
   /** With null, the lists decide which tab opens. */
   function openTab(nextTabName) {
@@ -63,8 +70,8 @@ export function DuplicateReviewScreen({ navigation }) {
       const retry = () => [summaryQuery, listsQuery].forEach((query) => query.refetch());
       return <ErrorState error={error} onRetry={retry} />;
     }
-    if (summaryQuery.isSuccess && !hasGroups) {
-      return <NoGroupsState summary={summary} onBack={navigation.goBack} />;
+    if (isEmpty) {
+      return <NoGroupsState summary={summary} />;
     }
     if (!hasGroups || tabName === null) {
       return <LoadingState />;
@@ -125,7 +132,7 @@ export function DuplicateReviewScreen({ navigation }) {
     style: styles.footerButton,
   };
   const isFooterSplit = height < MIN_REGULAR_HEIGHT && summary?.queuedCount > 0;
-  const footer = hasGroups && (
+  const reviewFooter = hasGroups && (
     <View style={[styles.footer, isFooterSplit && styles.splitFooter]}>
       <ComparisonBar
         queuedCount={summary.queuedCount}
@@ -148,9 +155,15 @@ export function DuplicateReviewScreen({ navigation }) {
       </ButtonRow>
     </View>
   );
+  // In the footer, Done stays clear of the toast of the operation that emptied the review.
+  const doneFooter = (
+    <ButtonBar>
+      <Button variant="primary" title={t('common:done')} onPress={navigation.goBack} />
+    </ButtonBar>
+  );
 
   return (
-    <ScreenLayout header={header} footer={footer}>
+    <ScreenLayout header={header} footer={isEmpty ? doneFooter : reviewFooter}>
       {renderBody()}
     </ScreenLayout>
   );

@@ -10,7 +10,7 @@ import { CardLoader } from './CardLoader';
 import { MemberRow } from './MemberRow';
 import { arrangeCards, hasIdenticalMembers } from './pairedGroups';
 import { useStyles } from './styles';
-import { joinTexts, shortenPaths } from './texts';
+import { joinTexts, useShortenedPaths } from './texts';
 import { useMemberActions } from './useMemberActions';
 
 /** Compare pages through the rest. */
@@ -97,7 +97,7 @@ function GroupContent({ group, companionGroups }) {
   const hasOneName = files.every(({ name }) => name === files[0].name);
   const sharedName = isIdentical || hasOneName ? files[0].name : null;
   const hasOneSource = members.every(({ sourceId }) => sourceId === members[0].sourceId);
-  const pathTexts = shortenPaths(
+  const pathTexts = useShortenedPaths(
     files.map((file) => (file.name === sharedName ? file.directoryPath : file.path)),
   );
   const betterMember = findBetterMember(group);

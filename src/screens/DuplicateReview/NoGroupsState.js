@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '@/components/atoms';
 import { EmptyState } from '@/components/molecules';
 import { useAppStores } from '@/store/AppContext';
 import { useStyles } from './styles';
@@ -8,7 +7,7 @@ import { joinTexts } from './texts';
 import { UncomparedFiles } from './UncomparedFiles';
 
 /** `summary` is null after the index was cleared. */
-export function NoGroupsState({ summary, onBack }) {
+export function NoGroupsState({ summary }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { sources } = useAppStores();
@@ -33,9 +32,7 @@ export function NoGroupsState({ summary, onBack }) {
         icon="check-bold"
         title={isCleared ? t('duplicates:cleared.title') : t('duplicates:noGroups.title')}
         message={joinTexts(sentences, ' ')}
-      >
-        <Button variant="primary" title={t('common:done')} onPress={onBack} />
-      </EmptyState>
+      />
     </>
   );
 }

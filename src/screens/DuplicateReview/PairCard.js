@@ -2,9 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Icon, Touchable } from '@/components/atoms';
 import { useProgressDialog, useToast } from '@/components/hooks';
-import { ThumbnailRow } from '@/components/molecules';
 import { joinPath } from '@/core/paths';
 import { useOperationTexts } from '@/screens/FileActions/useOperationTexts';
 import { useAppServices } from '@/store/AppContext';
@@ -12,9 +10,10 @@ import { useDirectoryPair } from '@/store/queries/duplicateQueries';
 import { useFormatters } from '@/translations/useFormatters';
 import { CardAction } from './CardAction';
 import { CardLoader } from './CardLoader';
+import { PairHeader } from './PairHeader';
 import { PairSideRow } from './PairSideRow';
 import { useStyles } from './styles';
-import { joinTexts, shortenPaths } from './texts';
+import { joinTexts, shortenPaths, useShortenedPaths } from './texts';
 
 const sumField = (sides, fieldName) => sides.reduce((sum, side) => sum + side[fieldName], 0);
 
@@ -67,7 +66,7 @@ function PairContentView({ pair, summary: { sides, sampleRowIds }, onSideKept })
   const isLeftAlone = !hasMarks && sumField(sides, 'leftAloneCount') > 0;
   const isActive = !isLeftAlone && !sides.some((side) => side.isOffline);
   const { title, note } = usePairTexts(sides, isLeftAlone);
-  const pathTexts = shortenPaths(sides.map(({ path }) => path));
+  const pathTexts = useShortenedPaths(sides.map(({ path }) => path));
   const toggleTitle = isLeftAlone
     ? t('duplicates:group.include')
     : t('duplicates:pairs.leaveAlone');
@@ -84,21 +83,13 @@ function PairContentView({ pair, summary: { sides, sampleRowIds }, onSideKept })
 
   return (
     <View style={[styles.card, !isActive && styles.inactiveCard]}>
-      <Touchable
-        label={joinTexts([title, note, t('duplicates:pairs.showGroups')], ', ')}
+      <PairHeader
+        title={title}
+        note={note}
+        rowIds={sampleRowIds}
+        totalCount={groupCount}
         onPress={() => navigation.navigate('DuplicatePair', { pair })}
-      >
-        <View style={styles.pairPictures}>
-          <ThumbnailRow rowIds={sampleRowIds} totalCount={groupCount} />
-        </View>
-        <View style={styles.pairHeader}>
-          <View style={styles.pairTitles}>
-            <AppText variant="label">{title}</AppText>
-            {note && <AppText variant="caption">{note}</AppText>}
-          </View>
-          <Icon name="chevron-right" />
-        </View>
-      </Touchable>
+      />
       <View role="radiogroup" aria-label={t('duplicates:pairs.keptSide')}>
         {sides.map((side, index) => (
           <PairSideRow

@@ -52,11 +52,7 @@ export const useStyles = createStylesHook((colors) => ({
   cardTitles: { flex: 1, paddingLeft: SPACING.xs },
   cardButtons: { flexDirection: 'row' },
   cardNotice: { marginBottom: SPACING.sm, marginHorizontal: SPACING.sm },
-  pairPictures: {
-    borderBottomWidth: BORDER.thin,
-    borderColor: colors.foreground,
-    backgroundColor: colors.surface,
-  },
+  pairPictures: { borderBottomWidth: BORDER.thin, borderColor: colors.foreground },
   pairHeader: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, padding: SPACING.sm },
   pairTitles: { flex: 1 },
   cardActionIcon: { marginHorizontal: 2 },

@@ -7,17 +7,20 @@ import { styles } from './styles';
 
 const CELL_COUNT = 5;
 
-function ThumbnailCell({ rowId, hiddenCount }) {
+function ThumbnailCell({ rowId, hiddenCount, style }) {
   const { formatNumber } = useFormatters();
   return (
-    <Thumbnail file={useFile(rowId)} style={styles.cell}>
+    <Thumbnail file={useFile(rowId)} style={style}>
       {hiddenCount > 0 && <Badge title={`+${formatNumber(hiddenCount)}`} />}
     </Thumbnail>
   );
 }
 
-/** The first files of `rowIds` and how many of `totalCount` are not shown, for a confirmation. */
-export function ThumbnailRow({ rowIds, totalCount = rowIds.length }) {
+/**
+ * The first files of `rowIds` and how many of `totalCount` are not shown, for a confirmation. With
+ * `isFilling`, fewer files widen to fill the row.
+ */
+export function ThumbnailRow({ rowIds, totalCount = rowIds.length, isFilling = false }) {
   const shownRowIds = Array.from(rowIds.slice(0, CELL_COUNT));
   const isShortWindow = useIsShortWindow();
   return (
@@ -26,6 +29,7 @@ export function ThumbnailRow({ rowIds, totalCount = rowIds.length }) {
         <ThumbnailCell
           key={rowId}
           rowId={rowId}
+          style={[styles.cell, isFilling && styles.fillingCell]}
           hiddenCount={index === shownRowIds.length - 1 ? totalCount - shownRowIds.length : 0}
         />
       ))}

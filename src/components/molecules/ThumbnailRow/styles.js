@@ -5,4 +5,5 @@ export const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: GRID_GAP },
   smallRow: { maxWidth: 280 },
   cell: { flexBasis: '20%', flexShrink: 1, aspectRatio: 1 },
+  fillingCell: { flexGrow: 1 },
 });
