@@ -1,3 +1,4 @@
+import fs from 'node:fs';
 import { launchWithLibraries } from '@dev/testing/fileOperations';
 import { matchMethod } from '@dev/testing/indexInspection';
 import { launchBackupCheck } from '@dev/testing/launchBackupCheck';
@@ -64,6 +65,41 @@ test('a complete backup', async ({ page, device, launchApp, capture }) => {
   await pressDialogButton(page, 'Copy');
   await waitForHeading(page, 'No photo is missing');
   await capture('backup-complete');
+});
+
+test('a share that was added twice', async ({ page, device, launchApp, capture }) => {
+  const { services, addLibrary } = await launchWithLibraries(device);
+  const share = await addLibrary(
+    {},
+    { name: 'Family NAS', kind: 'network', copyOf: SAMPLE_BACKUP_DIRECTORY },
+  );
+  const { directory, kind } = share.volume;
+  const alias = device.addVolume({ directory, kind, id: 'alias', name: 'Archive' });
+  await services.sources.addSource(device.grantAccess(alias));
+  await launchApp();
+  await checkBackup(page, 'Family NAS', 'Archive');
+  await page.getByText('one share that was added twice').waitFor();
+  await capture('backup-same-share');
+});
+
+test('an emptied backup', async ({ page, device, launchApp, capture }) => {
+  const files = { 'a.jpg': 'a.jpg' };
+  const { drive } = await launchBackupCheck(files, files, device);
+  fs.rmSync(drive.getHostPath('a.jpg'));
+  await launchApp();
+  await checkBackup(page, 'Phone', 'Drive');
+  await page.getByText('Drive looks empty now').waitFor();
+  await capture('backup-emptied');
+});
+
+test('a backup without access to locations', async ({ page, device, launchApp, capture }) => {
+  device.state.mediaLocationStatus = 'denied';
+  const files = { 'a.jpg': 'a.jpg' };
+  await launchBackupCheck(files, files, device);
+  await launchApp();
+  await checkBackup(page, 'Phone', 'Drive');
+  await page.getByText('Android hides part of each file').waitFor();
+  await capture('backup-location-access');
 });
 
 test('Storage without files', async ({ page, device, launchApp, capture }) => {

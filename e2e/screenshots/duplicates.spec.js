@@ -6,6 +6,7 @@ import { launchServices } from '@dev/testing/launchServices';
 import { setMtimes } from '@dev/testing/launchDuplicates';
 import { SAMPLE_BACKUP_DIRECTORY, SAMPLE_PHOTOS_DIRECTORY } from '@dev/testing/sampleLibrary';
 import { findDuplicates, getMember } from '../support/duplicates';
+import { pressDialogButton } from '../support/fileOperations';
 import { test } from '../support/screenshots';
 
 const clickButton = (page, name) => page.getByRole('button', { name }).first().click();
@@ -282,4 +283,49 @@ test('an unplugged drive', async ({ page, device, launchApp, capture }) => {
   await clickButton(page, /^Review/);
   await page.getByText('Offline').first().waitFor();
   await capture('duplicates-offline');
+});
+
+async function findCopiesOfCoast(device) {
+  const { services, addSource } = await launchServices(device);
+  const photos = listPhotos('Coast').slice(0, 3);
+  const files = { 'Spare/other.jpg': listPhotos('Night')[0][1] };
+  for (const [name, bytes] of photos) {
+    files[`Coast/${name}`] = bytes;
+    files[`Old laptop/${name}`] = bytes;
+  }
+  const { source } = await addSource({ name: 'Studio', files });
+  await services.duplicates.findDuplicates({ sourceIds: [source.id], level: 'near' });
+  return services;
+}
+
+async function openReview(page) {
+  await page.getByRole('tab', { name: 'Duplicates' }).click();
+  await clickButton(page, /^Review/);
+}
+
+test('outdated groups', async ({ page, device, launchApp, capture }) => {
+  const { database } = await findCopiesOfCoast(device);
+  await database.executeBatch([['UPDATE duplicate_runs SET is_outdated = 1']]);
+  await launchApp();
+  await openReview(page);
+  await page.getByText('These groups need a new search').waitFor();
+  await capture('duplicates-outdated');
+});
+
+test('moving every duplicate away', async ({ page, device, launchApp, capture }) => {
+  await findCopiesOfCoast(device);
+  await launchApp();
+  await openReview(page);
+  await clickButton(page, 'Move marked');
+  await page.getByRole('dialog').getByText('Studio').click();
+  await pressDialogButton(page, 'Spare');
+  await pressDialogButton(page, 'Move here');
+  await waitForHeading(page, 'Use this folder?');
+  await capture('duplicates-exclusion');
+  await pressDialogButton(page, 'Move here');
+  await waitForHeading(page, 'All clear');
+  await capture('duplicates-all-clear');
+  await clickButton(page, 'Done');
+  const rulesButton = page.getByRole('button', { name: /1 left out/ });
+  await capture('duplicates-exclusion-setup', { scrollTo: rulesButton });
 });

@@ -1,5 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import { TRASH_DIRECTORY_NAME } from '@/core/trashPaths';
+import { getOpenedNames } from '@dev/testing/indexInspection';
 import { launchTrash } from '@dev/testing/launchTrash';
 import { SAMPLE_PHOTOS_DIRECTORY } from '@dev/testing/sampleLibrary';
 import { listFiles } from '@dev/testing/temporaryDirectory';
@@ -125,4 +127,18 @@ test('trash', async ({ page, device, launchApp, capture }) => {
   await page.getByRole('button', { name: /SD card/ }).click();
   await page.getByText('Connect SD card').waitFor();
   await capture('trash-deletion-offline');
+});
+
+test('a trash that cannot be read', async ({ page, device, launchApp, capture }) => {
+  const { addLibrary, trashFiles } = await launchTrash(device);
+  const files = readPhotos('Import', 0, 4);
+  const laptop = await addLibrary(files, { name: 'Old laptop' });
+  await trashFiles(laptop, ...Object.keys(files));
+  await launchApp();
+  const matches = (call) =>
+    getOpenedNames(device, [call], ['listDirectory']).includes(TRASH_DIRECTORY_NAME);
+  device.injectFault({ matches, effect: 'fail', repeatCount: Infinity });
+  await openTrash(page);
+  await page.getByText('The trash on Old laptop could not be read').waitFor();
+  await capture('trash-read-failed');
 });
