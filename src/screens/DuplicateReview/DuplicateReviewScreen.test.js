@@ -232,7 +232,7 @@ describe('a RAW and JPEG pair with a copy', () => {
     await renderApp(device);
     await pressControl('tab', 'Duplicates');
     await pressControl('button', /^Review 2 groups/);
-    await pressControl('radio', /^Marked/);
+    await pressControl('radio', /^Marked \d/);
     await findButton(/, Marked, .*JPG \+ NEF$/);
   }
 
