@@ -6,4 +6,6 @@ const repositoryRoot = path.resolve(__dirname, '..');
 require('@babel/register')({
   cwd: repositoryRoot,
   configFile: path.join(repositoryRoot, 'babel.config.js'),
+  // Babel then keeps the classes and async functions that the phone's Hermes runs.
+  caller: { engine: 'hermes' },
 });

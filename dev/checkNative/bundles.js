@@ -1,8 +1,11 @@
+import os from 'node:os';
 import path from 'node:path';
+import pLimit from 'p-limit';
 import {
   createOutputDirectory,
   PLATFORMS,
   readJson,
+  resolvePath,
   runNodeScript,
   runProgram,
 } from './repository';
@@ -29,48 +32,60 @@ function compileBundle(bundlePath) {
   return runProgram(compilerPath, [...options, bundlePath]);
 }
 
-async function checkBundle({ outputDirectory, platform, expectedSources, forbiddenPattern }) {
-  const { bundle } = readJson(outputDirectory, 'metadata.json').fileMetadata[platform];
-  await compileBundle(path.join(outputDirectory, bundle));
-  const { sources } = readJson(outputDirectory, `${bundle}.map`);
+async function checkBundle(bundlePath, { expectedSources, forbiddenPattern }) {
+  await compileBundle(bundlePath);
+  const { sources } = readJson(`${bundlePath}.map`);
+  const name = path.relative(resolvePath('.'), bundlePath);
   return [
     ...expectedSources
       .filter((expectedSource) => !sources.some((source) => source.endsWith(expectedSource)))
-      .map((source) => `The ${platform} bundle lacks ${source}`),
+      .map((source) => `The bundle ${name} lacks ${source}`),
     ...sources
       .filter((source) => forbiddenPattern.test(source))
-      .map((source) => `The ${platform} bundle contains ${source}`),
+      .map((source) => `The bundle ${name} contains ${source}`),
   ];
 }
 
-/** Bundles the Expo project in `projectDirectory`, compiles it for Hermes and checks its files. */
-async function checkProject({ projectDirectory, outputDirectory, ...expectations }) {
-  const parameters = [
+/** One bundler runs at a time, so that the next finds the shared modules in Metro's cache. */
+const limitBundlers = pLimit(1);
+
+function runBundler(parameters) {
+  // Metro's default leaves one of two cores idle.
+  const workerOptions = ['--max-workers', String(Math.min(4, os.availableParallelism()))];
+  return limitBundlers(() => runNodeScript('expo/bin/cli', [...parameters, ...workerOptions]));
+}
+
+export async function checkBundles() {
+  const outputDirectory = createOutputDirectory('bundles');
+  await runBundler([
     'export',
     ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
     ...['--output-dir', outputDirectory, '--source-maps', '--no-bytecode', '--no-minify'],
-  ];
-  await runNodeScript('expo/bin/cli', parameters, projectDirectory);
+  ]);
+  const { fileMetadata } = readJson(outputDirectory, 'metadata.json');
   const checks = PLATFORMS.map((platform) =>
-    checkBundle({ outputDirectory, platform, ...expectations }),
+    checkBundle(path.join(outputDirectory, fileMetadata[platform].bundle), {
+      expectedSources: [LIBRARIES_SOURCE],
+      forbiddenPattern: FORBIDDEN_SOURCE_PATTERN,
+    }),
   );
   return (await Promise.all(checks)).flat();
 }
 
-export function checkBundles() {
-  return checkProject({
-    projectDirectory: '.',
-    outputDirectory: createOutputDirectory('bundles'),
-    expectedSources: [LIBRARIES_SOURCE],
-    forbiddenPattern: FORBIDDEN_SOURCE_PATTERN,
+/** Uses the command of the native builds, which takes an entry file of the app's own project. */
+export async function checkDeviceCheckBundles() {
+  const outputDirectory = createOutputDirectory('deviceCheck');
+  const checks = PLATFORMS.map(async (platform) => {
+    const bundlePath = path.join(outputDirectory, `${platform}.js`);
+    await runBundler([
+      ...['export:embed', '--entry-file', 'dev/deviceCheck/index.js', '--platform', platform],
+      ...['--dev', 'false', '--minify', 'false'],
+      ...['--bundle-output', bundlePath, '--sourcemap-output', `${bundlePath}.map`],
+    ]);
+    return checkBundle(bundlePath, {
+      expectedSources: [LIBRARIES_SOURCE, '/runDeviceCheck.js'],
+      forbiddenPattern: STAND_IN_SOURCE_PATTERN,
+    });
   });
-}
-
-export function checkDeviceCheckBundles() {
-  return checkProject({
-    projectDirectory: 'dev/deviceCheck',
-    outputDirectory: createOutputDirectory('deviceCheck'),
-    expectedSources: [LIBRARIES_SOURCE, '/runDeviceCheck.js'],
-    forbiddenPattern: STAND_IN_SOURCE_PATTERN,
-  });
+  return (await Promise.all(checks)).flat();
 }

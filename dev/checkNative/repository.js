@@ -16,18 +16,18 @@ export const hasPath = (...segments) => fs.existsSync(resolvePath(...segments));
 
 export const listNames = (...segments) => fs.readdirSync(resolvePath(...segments));
 
-/** Runs `program` in `directory` of the repository and resolves with its output. */
-export async function runProgram(program, parameters, directory = '.') {
+/** Runs `program` in the repository and resolves with its output. */
+export async function runProgram(program, parameters) {
   const { stdout } = await promisify(execFile)(program, parameters, {
-    cwd: resolvePath(directory),
+    cwd: resolvePath('.'),
     env: { ...process.env, ...EXPO_ENVIRONMENT },
     maxBuffer: Infinity,
   });
   return stdout;
 }
 
-export function runNodeScript(moduleName, parameters, directory) {
-  return runProgram(process.execPath, [require.resolve(moduleName), ...parameters], directory);
+export function runNodeScript(moduleName, parameters) {
+  return runProgram(process.execPath, [require.resolve(moduleName), ...parameters]);
 }
 
 /** Returns the tracked and new files that match `patterns`, without build output. */
