@@ -4,7 +4,7 @@ import { MIN_LARGE_FILE_BYTES } from './createDecodeGuard';
 import { MIN_FREE_BYTES } from './indexSpace';
 
 /** A copy cannot be cancelled, and holds one of the source's reads for as long as it runs. */
-export const MAX_COPY_BYTES = 256_000_000;
+const MAX_COPY_BYTES = 256_000_000;
 
 /** Copies a file of a drive or share to the cache, where reading it again costs no transfer. */
 export function createCacheCopier({ appStorage, fileSystem, scheduler }) {

@@ -33,7 +33,7 @@ export function getPanRanges(cellSize, { width, height, bottomInset, columnCount
   };
 }
 
-export function clampCamera({ cellSize, x, y }, geometry) {
+function clampCamera({ cellSize, x, y }, geometry) {
   'worklet';
   const { xRange, yRange } = getPanRanges(cellSize, geometry);
   return { cellSize, x: clampValue(x, xRange), y: clampValue(y, yRange) };
