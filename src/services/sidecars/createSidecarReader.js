@@ -14,6 +14,8 @@ import {
 } from './sidecarContent';
 
 const BATCH_SIZE = 50;
+// What darktable writes for a photo that was never rated there.
+const DARKTABLE_INITIAL_RATINGS = [NO_RATING, 1];
 
 /** The index keeps an embedded date that the sidecar's only repeats less precisely. */
 function hasIndexedDate({ takenAt, takenAtSource }, date) {
@@ -64,8 +66,21 @@ function followSidecar(link, sidecar, fileId) {
     : { link: { ...link, isLost: true } };
 }
 
-/** A state without `isInDarktable` may have been saved before or after darktable's import. */
-const mayBeOverwritten = (base, sidecar) => base.isInDarktable ?? isFromDarktable(sidecar);
+/**
+ * Returns whether the change from `base` to `saved` can come from a darktable library that never read
+ * the save. darktable can hold a photo without having written a sidecar for it.
+ */
+function mayBeOverwritten(base, saved, sidecar) {
+  // A state without `isInDarktable` may have been saved before or after darktable's import.
+  if (base.isInDarktable ?? isFromDarktable(sidecar)) {
+    return true;
+  }
+  const hasReadSave = saved.addedKeywords.length > 0;
+  const isRatingEdit =
+    hasSameValues(base, { ...saved, rating: base.rating }) &&
+    !DARKTABLE_INITIAL_RATINGS.includes(saved.rating);
+  return isFromDarktable(sidecar) && !hasReadSave && !isRatingEdit;
+}
 
 /** Takes over what other programs have changed in saved sidecars. The index says where to look. */
 export function createSidecarReader({ fileSystem, scheduler, sources, userData, forEachPhoto }) {
@@ -93,7 +108,8 @@ export function createSidecarReader({ fileSystem, scheduler, sources, userData, 
         const fileId = name && toFileId(finder.locateSidecar(file, name));
         const { base, link } = followSidecar(oldLink, sidecar, fileId);
         links[linkKey] = link;
-        if (base && !mayBeOverwritten(base, sidecar) && !hasSameValues(base, link.saved)) {
+        const isChanged = base && !hasSameValues(base, link.saved);
+        if (isChanged && !mayBeOverwritten(base, link.saved, sidecar)) {
           statements.push(...buildValueAdoption(rowIds, base, link.saved));
         }
       }

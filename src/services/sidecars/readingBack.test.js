@@ -143,6 +143,34 @@ describe('darktable', () => {
 
     expect((await app.getShownValues()).rating).toBe(5);
   });
+
+  test('keeps the values that its first sidecar for a photo writes over', async () => {
+    const app = await launchWithSavedPhoto();
+    app.replaceText(SIDECAR, 'rdf:about=""', VERSION);
+    app.replaceText(SIDECAR, '>3<', '>1<');
+    app.replaceText(SIDECAR, '>1987<', '>2021-08-28<');
+    app.replaceText(SIDECAR, /<rdf:li>Keep<\/rdf:li>/g, '');
+
+    await app.rescan();
+
+    expect([await app.getShownValues(), await app.countUnsaved()]).toEqual([SAVED_VALUES, 1]);
+  });
+
+  test.each([
+    [0, 3],
+    [1, 3],
+    [5, 5],
+  ])('its rating %i over a lone saved rating of 3 shows %i', async (rating, expectedRating) => {
+    const app = await launchSidecars(['a.jpg']);
+    await app.setRating('a.jpg', 3);
+    await app.save();
+    app.replaceText(SIDECAR, 'rdf:about=""', VERSION);
+    app.replaceText(SIDECAR, '>3<', `>${rating}<`);
+
+    await app.rescan();
+
+    expect((await app.library.findFile('a.jpg')).tileRating).toBe(expectedRating);
+  });
 });
 
 test('does not take an older version from a backup for an edit', async () => {
