@@ -1,68 +1,48 @@
-import { buffer as readBody } from 'node:stream/consumers';
-import { decode, encode } from '@msgpack/msgpack';
-import { CodedError } from '@/core/errors';
-import { createDeviceControls } from './createDeviceControls';
+import { createCallServer } from './createCallServer';
 import { sendMedia } from './sendMedia';
 
 const LOOPBACK_HOST_PATTERN = /^(localhost|127\.0\.0\.1|\[::1\]):\d+$/;
 
 /** The API can delete files, so only a page served from this loopback address may call it. */
-function isTrustedRequest({ method, headers }) {
-  if (!LOOPBACK_HOST_PATTERN.test(headers.host)) {
-    return false;
-  }
-  // Browsers send no Origin with the GET of an image or a video.
-  return method === 'GET'
-    ? headers['sec-fetch-site'] === 'same-origin'
-    : headers.origin === `http://${headers.host}`;
+function isTrustedRequest({ headers }) {
+  // Browsers send an Origin with each WebSocket, and none with the GET of an image or a video.
+  const isSameOrigin = headers.upgrade
+    ? headers.origin === `http://${headers.host}`
+    : headers['sec-fetch-site'] === 'same-origin';
+  return isSameOrigin && LOOPBACK_HOST_PATTERN.test(headers.host);
 }
 
-function listPortMembers(ports) {
-  const listMembers = (port) => ({
-    methodNames: Object.keys(port).filter((name) => typeof port[name] === 'function'),
-    properties: Object.fromEntries(
-      Object.entries(port).filter(([, member]) => typeof member !== 'function'),
-    ),
-  });
-  return Object.fromEntries(Object.entries(ports).map(([name, port]) => [name, listMembers(port)]));
-}
-
-/** Serves `POST /api/<port>/<method>` with MessagePack bodies, and `GET /api/media?uri=`. */
+/** Serves `GET /api/media?uri=`, and the calls of the ports on a WebSocket at `/api/calls`. */
 export function createApiMiddleware(device) {
-  let adapters = {};
+  const handleCallUpgrade = createCallServer(device);
+  const attachedServers = new WeakSet();
 
-  /** A page load is an app launch: it kills the process of the previous page. */
-  function launchApp() {
-    adapters = device.createAdapters();
-    return listPortMembers(adapters);
+  /** Expo has no option for another WebSocket, and its listener closes those that it does not know. */
+  function attachCallServer(httpServer) {
+    const otherListeners = httpServer.listeners('upgrade');
+    httpServer.removeAllListeners('upgrade').on('upgrade', (request, socket, head) => {
+      if (request.url !== '/api/calls') {
+        otherListeners.forEach((listener) => listener(request, socket, head));
+      } else if (isTrustedRequest(request)) {
+        handleCallUpgrade(request, socket, head);
+      } else {
+        socket.end('HTTP/1.1 403 Forbidden\r\n\r\n');
+      }
+    });
+    attachedServers.add(httpServer);
   }
 
-  const controls = { ...createDeviceControls(device), launchApp };
-
-  async function callMethod(request, portName, methodName) {
-    const port = portName === 'controls' ? controls : adapters[portName];
-    if (!port || !Object.hasOwn(port, methodName)) {
-      throw new CodedError('UNKNOWN_METHOD', `Port ${portName} has no method ${methodName}`);
+  return function handleRequest(request, response, next) {
+    // A middleware first sees its server when the page is loaded.
+    if (!attachedServers.has(request.socket.server)) {
+      attachCallServer(request.socket.server);
     }
-    return port[methodName](...decode(await readBody(request)));
-  }
-
-  return async function handleRequest(request, response, next) {
     const { pathname, searchParams } = new URL(request.url, 'http://localhost');
-    const [, prefix, portName, methodName] = pathname.split('/');
-    if (prefix !== 'api') {
+    if (pathname !== '/api/media') {
       return next();
     }
-    if (!isTrustedRequest(request)) {
-      return response.writeHead(403).end();
-    }
-    if (request.method === 'GET') {
-      return sendMedia(device, searchParams.get('uri'), request, response);
-    }
-    const outcome = await callMethod(request, portName, methodName).then(
-      (result) => ({ result }),
-      ({ code, message }) => ({ error: { code, message } }),
-    );
-    return response.end(encode(outcome, { ignoreUndefined: true }));
+    return isTrustedRequest(request)
+      ? sendMedia(device, searchParams.get('uri'), request, response)
+      : response.writeHead(403).end();
   };
 }

@@ -3,31 +3,42 @@ import fs from 'node:fs';
 import http from 'node:http';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
-import { encode } from '@msgpack/msgpack';
+import { decode, encode } from '@msgpack/msgpack';
+import { WebSocket } from 'ws';
 import { addCleanup } from '../testing/cleanup';
 import { createTestDevice } from '../testing/createTestDevice';
 import { createTemporaryDirectory, writeFiles } from '../testing/temporaryDirectory';
 import { createApiMiddleware } from './createApiMiddleware';
 
-async function startServer() {
+async function startServer({ onUpgrade = () => {} } = {}) {
   const device = createTestDevice();
-  const server = http.createServer(createApiMiddleware(device));
-  await once(server.listen(0, '127.0.0.1'), 'listening');
+  const handleRequest = createApiMiddleware(device);
+  const server = http.createServer((request, response) =>
+    handleRequest(request, response, () => response.end()),
+  );
+  await once(server.on('upgrade', onUpgrade).listen(0, '127.0.0.1'), 'listening');
   addCleanup(() => server.close());
   const { port } = server.address();
 
-  async function getStatus(options, body) {
-    const request = http.request({ host: '127.0.0.1', port, agent: false, ...options }).end(body);
+  async function getStatus(options) {
+    const request = http.request({ host: '127.0.0.1', port, agent: false, ...options }).end();
     const [response] = await once(request, 'response');
     response.resume();
     return response.statusCode;
   }
 
+  async function openSocket(headers, socketPath = '/api/calls') {
+    await getStatus({ path: '/' });
+    const socket = new WebSocket(`ws://127.0.0.1:${port}${socketPath}`, { headers });
+    await once(socket, 'open');
+    addCleanup(() => socket.terminate());
+    return socket;
+  }
+
   return {
     device,
     port,
-    postCall: (headers) =>
-      getStatus({ method: 'POST', path: '/api/controls/getSnapshot', headers }, encode([])),
+    openSocket,
     getMedia: (uri, site = 'same-origin') =>
       getStatus({
         path: `/api/media?uri=${encodeURIComponent(uri)}`,
@@ -46,22 +57,35 @@ const getDocumentUri = (device, volume, volumePath) =>
   device.resolveDocument(device.grantAccess(volume)).getChild(volumePath).uri;
 
 test('answers a call from its own origin', async () => {
-  const { port, postCall } = await startServer();
+  const { port, openSocket } = await startServer();
+  const socket = await openSocket({ origin: `http://127.0.0.1:${port}` });
 
-  expect(await postCall({ origin: `http://127.0.0.1:${port}` })).toBe(200);
+  socket.send(
+    encode({ callId: 7, portName: 'controls', methodName: 'hasQueuedPick', parameters: [] }),
+  );
+
+  const [message] = await once(socket, 'message');
+  expect(decode(message)).toEqual({ callId: 7, result: false });
 });
 
-test('refuses a call from another origin', async () => {
-  const { postCall } = await startServer();
+test('refuses calls from another origin', async () => {
+  const { openSocket } = await startServer();
 
-  expect(await postCall({ origin: 'http://example.test' })).toBe(403);
+  await expect(openSocket({ origin: 'http://example.test' })).rejects.toThrow('403');
 });
 
-test('refuses a call under another host name', async () => {
-  const { port, postCall } = await startServer();
+test('refuses calls under another host name', async () => {
+  const { port, openSocket } = await startServer();
   const host = `example.test:${port}`;
 
-  expect(await postCall({ host, origin: `http://${host}` })).toBe(403);
+  await expect(openSocket({ host, origin: `http://${host}` })).rejects.toThrow('403');
+});
+
+test("leaves other WebSockets to the server's own listener", async () => {
+  const onUpgrade = (request, socket) => socket.end('HTTP/1.1 410 Gone\r\n\r\n');
+  const { openSocket } = await startServer({ onUpgrade });
+
+  await expect(openSocket({}, '/hot')).rejects.toThrow('410');
 });
 
 test.each([
