@@ -15,6 +15,7 @@ export function createDestinationBrowser({
   getRecentOperations,
   indexDirectory,
   openDisk,
+  openWritableDisk,
   scheduler,
   sources,
 }) {
@@ -39,7 +40,7 @@ export function createDestinationBrowser({
     return sources.runExclusive([parent.sourceId], async (reportDiskChanges) => {
       const item = { action: 'makeDirectory', from: parent, to: directory, isDirectory: true };
       reportDiskChanges(await collectDiskChanges(scheduler, [item]));
-      const disk = openDisk();
+      const disk = openWritableDisk();
       if ((await disk.findEquivalentNames(directory)).length > 0) {
         throw new CodedError('ALREADY_EXISTS', `Name ${name} is taken in path ${parent.path}`);
       }

@@ -4,6 +4,7 @@ import { createOperationRepository } from '@/database/operationRepository';
 import { createRelocationRepository } from '@/database/relocationRepository';
 import { createDestinationBrowser } from './createDestinationBrowser';
 import { createDiskView } from './createDiskView';
+import { createDiskWriter } from './createDiskWriter';
 import { createOperationCommands } from './createOperationCommands';
 import { createOperationQueue } from './createOperationQueue';
 import { createCommitter } from './execution/createCommitter';
@@ -40,8 +41,13 @@ export function createFileOperationService({
 }) {
   const repository = createOperationRepository(database);
   const { findRevokedRowIds } = createDuplicateGroupRepository(database);
-  const openDisk = (options) =>
-    createDiskView({ appStorage, fileSystem, scheduler, sources }, options);
+  const openDisk = (options) => createDiskView({ fileSystem, scheduler, sources }, options);
+
+  function openWritableDisk(options) {
+    const view = openDisk(options);
+    return { ...view, ...createDiskWriter({ appStorage, fileSystem, scheduler, view }, options) };
+  }
+
   const { indexDirectory, ...committer } = createCommitter({
     database,
     events,
@@ -55,7 +61,7 @@ export function createFileOperationService({
     committer,
     files,
     findRevokedRowIds,
-    openDisk,
+    openWritableDisk,
     scheduler,
     sources,
   });
@@ -146,6 +152,7 @@ export function createFileOperationService({
       getRecentOperations,
       indexDirectory,
       openDisk,
+      openWritableDisk,
       scheduler,
       sources,
     }),

@@ -15,14 +15,14 @@ export function createItemRunner({
   committer,
   files,
   findRevokedRowIds,
-  openDisk,
+  openWritableDisk,
   scheduler,
   sources,
 }) {
   const { commitItems, storeVerifiedHash } = committer;
 
   async function settleStartedItems(journal, stalledWrites) {
-    const disk = openDisk({ onWriteTimeout: stalledWrites.addWrite });
+    const disk = openWritableDisk({ onWriteTimeout: stalledWrites.addWrite });
     const tryStep = createSourceGuard({ sources, stalledWrites });
     const { operationId } = journal;
     const settleItem = createItemSettler({ disk, operationId, sources, tryStep });
@@ -52,7 +52,7 @@ export function createItemRunner({
   }
 
   function performQueuedItems(journal, stalledWrites, { listingCache, ...options }) {
-    const disk = openDisk({ listingCache, onWriteTimeout: stalledWrites.addWrite });
+    const disk = openWritableDisk({ listingCache, onWriteTimeout: stalledWrites.addWrite });
     const sidecarChecks = createSidecarChecks({ disk, files, scheduler });
     const checks = createItemChecks({ disk, sidecarChecks, onHashMismatch: storeVerifiedHash });
     const dependencies = {
