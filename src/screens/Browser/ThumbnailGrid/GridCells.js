@@ -1,6 +1,6 @@
 import { computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { FileTile } from '@/components/molecules';
 import { SectionHeader } from './SectionHeader';
 import { useStyles } from './styles';
@@ -30,17 +30,23 @@ function GridTileView({ browser, rowId, x, y, isHighlighted, ...tileProps }) {
 
 const GridTile = observer(GridTileView);
 
+/** Mounts the rows around the screen one a frame, because all at once exceed the task budget. */
+function useOverscanGrowth(viewport) {
+  const { overscan, canExtendOverscan } = viewport;
+  useEffect(() => {
+    if (!canExtendOverscan) {
+      return undefined;
+    }
+    const frameId = requestAnimationFrame(() => viewport.extendOverscan());
+    return () => cancelAnimationFrame(frameId);
+  }, [viewport, overscan, canExtendOverscan]);
+}
+
 /** The mounted headers and tiles, in reading order. A tile that moves keeps its image. */
-function GridCellsView({
-  browser,
-  viewport,
-  view,
-  highlightedRowId,
-  onPressFile,
-  onLongPressFile,
-}) {
+function GridCellsView({ browser, viewport, highlightedRowId, onPressFile, onLongPressFile }) {
   const { geometry, mountedRange } = viewport;
-  const formatValue = useFormatValue(browser, view);
+  const formatValue = useFormatValue(browser, geometry);
+  useOverscanGrowth(viewport);
   const cells = [];
   for (let index = mountedRange.start; index < mountedRange.end; index += 1) {
     const sectionIndex = geometry.getSectionIndex(index);
@@ -51,7 +57,7 @@ function GridCellsView({
           key={JSON.stringify({ section: section.key })}
           browser={browser}
           section={section}
-          dateUnit={view.dateUnit}
+          dateUnit={geometry.dateUnit}
           top={geometry.getSectionTop(sectionIndex)}
         />,
       );

@@ -1,4 +1,4 @@
-import { action, computedStruct, makeObservable, observable, observableRef } from 'mobx';
+import { action, computed, computedStruct, makeObservable, observable, observableRef } from 'mobx';
 import { clampNumber, MAX_MOUNTED_TILE_COUNT } from './gridGeometry';
 
 const ANCHOR_SAMPLE_COUNT = 5;
@@ -23,7 +23,9 @@ export class GridViewport {
   scrollRequest = null;
   /** The requested offsets whose scroll events have not arrived yet, oldest first. */
   pendingOffsets = [];
-  /** While the fast scroller skips whole screens, the rows around the visible ones are not mounted. */
+  /** The height that is mounted above and below the screen. `extendOverscan` raises it. */
+  overscan = 0;
+  /** While the fast scroller skips whole screens, the overscan stays 0. */
   isJumping = false;
   pinnedPoint = null;
 
@@ -35,9 +37,12 @@ export class GridViewport {
       height: observable,
       offset: observable,
       scrollRequest: observableRef,
+      overscan: observable,
       isJumping: observable,
+      canExtendOverscan: computed,
       visibleRange: computedStruct,
       mountedRange: computedStruct,
+      extendOverscan: action,
       setOffset: action,
       scrollTo: action,
       jumpTo: action,
@@ -54,13 +59,26 @@ export class GridViewport {
     return this.geometry.getIndexRange(this.offset, this.offset + this.height);
   }
 
-  /** The visible rows and up to one more screen on each side, within MAX_MOUNTED_TILE_COUNT. */
-  get mountedRange() {
+  /** One screen, or what MAX_MOUNTED_TILE_COUNT leaves. */
+  get maxOverscan() {
     const { columnCount, stride } = this.geometry;
     const maxRowCount = Math.floor(MAX_MOUNTED_TILE_COUNT / columnCount);
     const spareHeight = (maxRowCount - 2) * stride - this.height;
-    const margin = this.isJumping ? 0 : clampNumber(spareHeight / 2, 0, this.height);
+    return clampNumber(spareHeight / 2, 0, this.height);
+  }
+
+  get canExtendOverscan() {
+    return !this.isJumping && this.overscan < this.maxOverscan;
+  }
+
+  get mountedRange() {
+    const margin = Math.min(this.overscan, this.maxOverscan);
     return this.geometry.getIndexRange(this.offset - margin, this.offset + this.height + margin);
+  }
+
+  /** Mounts one more row on each side. */
+  extendOverscan() {
+    this.overscan += this.geometry.stride;
   }
 
   toContentPoint({ x, y }) {
@@ -86,7 +104,10 @@ export class GridViewport {
   }
 
   jumpTo(offset) {
-    this.isJumping ||= Math.abs(offset - this.offset) > this.height;
+    if (Math.abs(offset - this.offset) > this.height) {
+      this.isJumping = true;
+      this.overscan = 0;
+    }
     this.scrollTo(offset);
   }
 
@@ -101,6 +122,10 @@ export class GridViewport {
 
   /** Takes a new list or size and scrolls so that what was on screen stays there. */
   setGeometry(geometry, height) {
+    // A new tile size renders every mounted tile again.
+    if (geometry.stride !== this.geometry.stride) {
+      this.overscan = 0;
+    }
     if (geometry !== this.geometry) {
       const shift = this.pinnedPoint ? this.getPinnedShift(geometry) : this.getShift(geometry);
       Object.assign(this, { geometry, height, pinnedPoint: null });

@@ -24,9 +24,16 @@ function buildGeometry({ rowIds, sections = [], columnCount = 4, width = 390, ca
 const getSquaresView = (portraitColumnCount) =>
   getGridView({ gridView: 'squares', portraitColumnCount });
 
+function fillOverscan(viewport) {
+  while (viewport.canExtendOverscan) {
+    viewport.extendOverscan();
+  }
+}
+
 function buildScrolledViewport() {
   const viewport = new GridViewport(buildGeometry({ rowIds: buildRowIds(1000) }), 700);
   viewport.setOffset(5000);
+  fillOverscan(viewport);
   return viewport;
 }
 
@@ -104,6 +111,7 @@ describe('columns', () => {
       const viewport = new GridViewport(geometry, window.height);
 
       viewport.setOffset(3333);
+      fillOverscan(viewport);
 
       const { start, end } = viewport.mountedRange;
       expect(end - start).toBeLessThanOrEqual(MAX_MOUNTED_TILE_COUNT);
@@ -186,11 +194,41 @@ describe('scroll events', () => {
   });
 });
 
+describe('the rows around the screen', () => {
+  test('mount one at a time on each side', () => {
+    const viewport = new GridViewport(buildGeometry({ rowIds: buildRowIds(1000) }), 700);
+    viewport.setOffset(5000);
+
+    viewport.extendOverscan();
+
+    const { start, end } = viewport.visibleRange;
+    expect(viewport.mountedRange).toEqual({ start: start - 4, end: end + 4 });
+  });
+
+  test('unmount for a new tile size', () => {
+    const viewport = buildScrolledViewport();
+
+    viewport.setGeometry(buildGeometry({ rowIds: buildRowIds(1000), columnCount: 3 }), 700);
+
+    expect(viewport.mountedRange).toEqual(viewport.visibleRange);
+  });
+
+  test('stay mounted when the list changes', () => {
+    const viewport = buildScrolledViewport();
+    const expectedRange = viewport.mountedRange;
+
+    viewport.setGeometry(buildGeometry({ rowIds: buildRowIds(1001) }), 700);
+
+    expect(viewport.mountedRange).toEqual(expectedRange);
+  });
+});
+
 describe('a jump of more than one screen', () => {
   test('mounts only the visible rows', () => {
     const viewport = buildScrolledViewport();
 
     viewport.jumpTo(9000);
+    fillOverscan(viewport);
 
     expect(viewport.mountedRange).toEqual(viewport.visibleRange);
   });
@@ -200,6 +238,7 @@ describe('a jump of more than one screen', () => {
     viewport.jumpTo(9000);
 
     viewport.finishJump();
+    fillOverscan(viewport);
 
     expect(viewport.mountedRange.start).toBeLessThan(viewport.visibleRange.start);
   });

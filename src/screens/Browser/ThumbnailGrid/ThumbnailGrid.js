@@ -44,14 +44,14 @@ function useViewport({ browser, listing, view, size, topInset, bottomInset }) {
   const geometry = useMemo(
     () =>
       createGridGeometry({
-        listing: { rowIds, sections },
+        listing: { rowIds, sections, dateUnit },
         columnCount,
         width,
         captionHeight,
         topInset,
         bottomInset,
       }),
-    [rowIds, sections, columnCount, width, captionHeight, topInset, bottomInset],
+    [rowIds, sections, dateUnit, columnCount, width, captionHeight, topInset, bottomInset],
   );
   const [viewport] = useState(() => new GridViewport(geometry, size.height));
   useLayoutEffect(
@@ -162,7 +162,6 @@ function ThumbnailGridView({
               <GridCells
                 browser={browser}
                 viewport={viewport}
-                view={view}
                 highlightedRowId={highlightedRowId}
                 onPressFile={onPressFile}
                 onLongPressFile={onLongPressFile}

@@ -34,7 +34,7 @@ export function createGridGeometry({
   topInset,
   bottomInset,
 }) {
-  const { rowIds, sections } = listing;
+  const { rowIds, sections, dateUnit } = listing;
   const columnStride = (width + GRID_GAP) / columnCount;
   const stride = columnStride + captionHeight;
   const headerHeight = sections.length > 0 ? SECTION_HEADER_HEIGHT : 0;
@@ -84,6 +84,7 @@ export function createGridGeometry({
   return {
     rowIds,
     sections,
+    dateUnit,
     columnCount,
     stride,
     tileSize: columnStride - GRID_GAP,
