@@ -5,11 +5,12 @@ import { I18nextProvider } from 'react-i18next';
 import { AppState, StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { ScreenLayout } from '@/components/templates';
+import { EVENTS } from '@/core/events';
 import { AppNavigator } from '@/navigators/AppNavigator';
 import { CrashScreen } from '@/screens/Failure/CrashScreen';
 import { ErrorBoundary } from '@/screens/Failure/ErrorBoundary';
 import { LaunchFailureScreen } from '@/screens/Failure/LaunchFailureScreen';
+import { LaunchScreen } from '@/screens/Launch/LaunchScreen';
 import { createServices, startServices } from '@/services/createServices';
 import { recoverUserData } from '@/services/maintenance/openDatabase';
 import { AppContext } from '@/store/AppContext';
@@ -21,20 +22,24 @@ import { createI18n, getLocale } from '@/translations/createI18n';
 // Services that started twice would each run the same file operation.
 const launchesByAdapters = new WeakMap();
 
-async function launchApp(adapters) {
+/** `onSettingsLoaded` is called before the databases open, which can be slow or fail. */
+async function launchApp(adapters, onSettingsLoaded) {
   const services = createServices(adapters);
+  services.events.on(EVENTS.settingsChanged, onSettingsLoaded);
   try {
     await startServices(services);
   } catch (error) {
     await services.errorLog.recordError('launch', error);
     throw error;
+  } finally {
+    services.events.off(EVENTS.settingsChanged, onSettingsLoaded);
   }
   return { services, stores: createStores(services) };
 }
 
-function launchAppOnce(adapters) {
+function launchAppOnce(adapters, onSettingsLoaded) {
   if (!launchesByAdapters.has(adapters)) {
-    const launch = launchApp(adapters);
+    const launch = launchApp(adapters, onSettingsLoaded);
     launchesByAdapters.set(adapters, launch);
     launch.catch(() => launchesByAdapters.delete(adapters));
   }
@@ -99,11 +104,11 @@ function AppLauncher({ adapters, i18n }) {
   const { context, error, attemptCount } = launch;
 
   useEffect(() => {
-    launchAppOnce(adapters).then(
+    launchAppOnce(adapters, ({ language }) => i18n.changeLanguage(getLocale(language))).then(
       (newContext) => setLaunch({ attemptCount, context: newContext }),
       (newError) => setLaunch({ attemptCount, error: newError }),
     );
-  }, [adapters, attemptCount]);
+  }, [adapters, attemptCount, i18n]);
 
   const retryLaunch = () => setLaunch({ attemptCount: attemptCount + 1 });
 
@@ -124,7 +129,7 @@ function AppLauncher({ adapters, i18n }) {
           onDeleteIndex={() => repairAndLaunch(adapters.database.deleteIndex)}
         />
       )}
-      {!context && !error && <ScreenLayout />}
+      {!context && !error && <LaunchScreen />}
     </>
   );
 }

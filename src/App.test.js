@@ -1,5 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { buildImages } from '@dev/testing/buildImage';
+import { addCleanup } from '@dev/testing/cleanup';
 import { damageTable, rewriteDatabase } from '@dev/testing/databaseFiles';
 import { createTestDevice } from '@dev/testing/createTestDevice';
 import { launchServices } from '@dev/testing/launchServices';
@@ -13,6 +14,42 @@ function failDatabaseOnce(device) {
     code: 'DATABASE_ERROR',
   });
 }
+
+/** Renders the app, whose databases open once the returned function is called. */
+function renderSlowLaunch(device = createTestDevice()) {
+  let finishLaunch;
+  device.injectFault({
+    matches: (call) => call.methodName === 'open',
+    effect: 'delay',
+    result: new Promise((resolve) => (finishLaunch = resolve)),
+  });
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  addCleanup(render(<App adapters={device.createAdapters()} />).unmount);
+  return finishLaunch;
+}
+
+describe('a slow launch', () => {
+  test('shows no text at first', async () => {
+    const finishLaunch = renderSlowLaunch();
+
+    expect(screen.queryByText(/./)).toBeNull();
+
+    finishLaunch();
+    await screen.findByRole('tab', { name: 'Sources' });
+  });
+
+  test('says what is happening, in the stored language, until Sources shows', async () => {
+    const { device, services } = await launchServices();
+    await services.settings.updateSettings({ language: 'de' });
+    const finishLaunch = renderSlowLaunch(device);
+    await screen.findByRole('heading', { name: 'Der Fotoindex wird vorbereitet' });
+
+    finishLaunch();
+
+    await screen.findByRole('tab', { name: 'Quellen' });
+    expect(screen.queryByText('Der Fotoindex wird vorbereitet')).toBeNull();
+  });
+});
 
 test('switches screens through the bottom bar', async () => {
   await renderApp();

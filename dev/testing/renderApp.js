@@ -1,4 +1,4 @@
-import { configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { View } from 'react-native';
 import { App } from '@/App';
 import { addCleanup } from './cleanup';
@@ -30,6 +30,7 @@ export async function renderApp(device = createTestDevice(), { platformComponent
   const { unmount } = render(<App adapters={adapters} />);
   addCleanup(unmount);
   await screen.findAllByRole('heading');
+  await waitFor(() => expect(screen.queryByTestId('slow-launch')).toBeNull());
   return { device, adapters };
 }
 

@@ -28,6 +28,20 @@ test('a failed screen, the log and the policy', async ({ page, device, launchApp
   await capture('privacy-policy');
 });
 
+test('a slow launch', async ({ page, device, launchApp, capture }) => {
+  let finishLaunch;
+  device.injectFault({
+    matches: (call) => call.methodName === 'open',
+    effect: 'delay',
+    result: new Promise((resolve) => (finishLaunch = resolve)),
+  });
+  const launch = launchApp();
+  await page.getByTestId('slow-launch').waitFor();
+  await capture('launch-slow');
+  finishLaunch();
+  await launch;
+});
+
 test('damaged user data', async ({ device, launchApp, capture }) => {
   await indexSameNamedSources(device);
   await damageTable(device, 'user', 'search_queries');

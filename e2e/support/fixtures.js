@@ -24,6 +24,7 @@ export const test = baseTest.extend({
     await provideFixture(async (entryName = 'app') => {
       await page.goto(`${origin}/?${entryName}`);
       await page.getByRole('heading').first().waitFor();
+      await page.getByTestId('slow-launch').waitFor({ state: 'detached', timeout: 0 });
     });
 
     expect(pageErrors).toEqual([]);

@@ -266,8 +266,8 @@ export function createServices(adapters) {
 export async function startServices(services) {
   const launchSteps = [
     () => deleteTemporaryFiles(services),
-    () => openDatabase(services),
     services.settings.start,
+    () => openDatabase(services),
     services.userData.start,
     services.sharing.start,
     services.search.start,
