@@ -22,6 +22,11 @@ export function* scaleProgress(computation, start, end) {
   return step.value;
 }
 
+/** Returns the `onProgress` of the part of a job that spans progress `start` to `end`. */
+export function scaleOnProgress(onProgress, start, end) {
+  return (progress) => onProgress?.(start + (end - start) * progress);
+}
+
 export function forEachInSlices(scheduler, items, visit) {
   return scheduler.run(forEachIndex(items.length, (index) => visit(items[index], index)));
 }
