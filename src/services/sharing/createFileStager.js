@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import uuid from 'react-native-uuid';
 import { throwIfCancelled } from '@/core/errors';
 import { splitFileName } from '@/core/paths';
@@ -12,6 +13,8 @@ const RENDER_FAILURE_CODES = ['DECODE_FAILED', 'TIFF_TOO_LARGE', 'CORRUPT_FILE',
 /** Makes the copies that other apps receive, each in a directory of its own under the cache. */
 export function createFileStager({ appStorage, fileSystem, locationRemover, previews, sources }) {
   const rootUri = `${appStorage.cacheDirectoryUri}/share`;
+  // Files are staged several at a time, and a decoded photo takes much memory.
+  const limitRendering = pLimit(1);
 
   const getChildUri = (directoryUri, name) => `${directoryUri}/${encodeURIComponent(name)}`;
 
@@ -41,7 +44,7 @@ export function createFileStager({ appStorage, fileSystem, locationRemover, prev
 
   /** Resolves with the URI of a re-encoded picture that has the original's date, or with null. */
   async function writeJpeg(original, directoryUri, { info, maxSize, removesLocation }) {
-    const jpeg = await renderJpeg(original, info, maxSize);
+    const jpeg = await limitRendering(() => renderJpeg(original, info, maxSize));
     if (!jpeg) {
       return null;
     }
@@ -57,7 +60,8 @@ export function createFileStager({ appStorage, fileSystem, locationRemover, prev
   async function writeCopy(file, directoryUri, { removesLocation, maxSize, signal }) {
     const original = { uri: sources.getEntryUri(file), name: file.name };
     await fileSystem.prepareRead(original.uri);
-    const info = await locationRemover.readInfo(original, { signal });
+    const readOriginalInfo = () => locationRemover.readInfo(original, { signal });
+    let info = maxSize === null ? null : await readOriginalInfo();
     if (info && needsResizing(info, maxSize)) {
       const uri = await writeJpeg(original, directoryUri, { info, maxSize, removesLocation });
       if (uri) {
@@ -72,6 +76,7 @@ export function createFileStager({ appStorage, fileSystem, locationRemover, prev
     }
     await appStorage.deleteEntry(copy.uri);
 
+    info ??= await readOriginalInfo();
     const reencoding = { info, maxSize: maxSize ?? REENCODED_SIZE, removesLocation };
     const uri =
       info?.mediaType === 'image' ? await writeJpeg(original, directoryUri, reencoding) : null;

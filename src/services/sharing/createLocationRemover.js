@@ -20,40 +20,46 @@ function isIntactWithoutLocation(info, originalInfo) {
   );
 }
 
+/** Resolves with the result of readMediaInfo and `sizeBytes`, or null for an unreadable file. */
+async function readInfo(input) {
+  try {
+    const header = await input.readRange(0, HEADER_BYTES);
+    return { ...(await readMediaInfo({ ...input, header })), sizeBytes: input.sizeBytes };
+  } catch (error) {
+    if (UNREADABLE_FILE_CODES.includes(error.code)) {
+      return null;
+    }
+    throw error;
+  }
+}
+
+/** Resolves with the result of planLocationRemoval. `patches` is null when it is not removable. */
+async function planRemoval(input, options) {
+  try {
+    return await planLocationRemoval(input, options);
+  } catch (error) {
+    if (error.code === 'LOCATION_NOT_REMOVABLE') {
+      return { status: 'possible', patches: null };
+    }
+    throw error;
+  }
+}
+
 /** Reads and edits files by ranges. A `target` is `{ uri, name }`. */
 export function createLocationRemover({ appStorage, fileSystem }) {
+  /** The input holds the header as it is now, so a file is opened again after a write. */
   async function openInput({ uri, name }, signal) {
-    function readRange(position, length) {
+    const [{ sizeBytes }, header] = await Promise.all([
+      fileSystem.statFile(uri),
+      fileSystem.readRange(uri, 0, HEADER_BYTES),
+    ]);
+    async function readRange(position, length) {
       throwIfCancelled(signal);
-      return fileSystem.readRange(uri, position, length);
+      return position + length <= HEADER_BYTES
+        ? header.slice(position, position + length)
+        : fileSystem.readRange(uri, position, length);
     }
-    return { readRange, sizeBytes: (await fileSystem.statFile(uri)).sizeBytes, fileName: name };
-  }
-
-  /** Resolves with the result of readMediaInfo and `sizeBytes`, or null for an unreadable file. */
-  async function readInfo(target, { signal }) {
-    const input = await openInput(target, signal);
-    try {
-      const header = await input.readRange(0, HEADER_BYTES);
-      return { ...(await readMediaInfo({ ...input, header })), sizeBytes: input.sizeBytes };
-    } catch (error) {
-      if (UNREADABLE_FILE_CODES.includes(error.code)) {
-        return null;
-      }
-      throw error;
-    }
-  }
-
-  /** Resolves with the result of planLocationRemoval. `patches` is null when it is not removable. */
-  async function planRemoval(target, { signal, isExhaustive }) {
-    try {
-      return await planLocationRemoval(await openInput(target, signal), { isExhaustive });
-    } catch (error) {
-      if (error.code === 'LOCATION_NOT_REMOVABLE') {
-        return { status: 'possible', patches: null };
-      }
-      throw error;
-    }
+    return { readRange, sizeBytes, fileName: name };
   }
 
   async function writePatch(uri, { position, length, bytes }, signal) {
@@ -70,8 +76,9 @@ export function createLocationRemover({ appStorage, fileSystem }) {
    * it is shown to have none; otherwise the caller must delete it.
    */
   async function removeLocation(copy, { signal }) {
-    const originalInfo = await readInfo(copy, { signal });
-    const { patches } = await planRemoval(copy, { signal });
+    const input = await openInput(copy, signal);
+    const originalInfo = await readInfo(input);
+    const { patches } = await planRemoval(input);
     if (patches === null) {
       return false;
     }
@@ -81,12 +88,18 @@ export function createLocationRemover({ appStorage, fileSystem }) {
     for (const patch of patches) {
       await writePatch(copy.uri, patch, signal);
     }
-    const secondPlan = await planRemoval(copy, { signal });
+    const editedInput = await openInput(copy, signal);
+    const secondPlan = await planRemoval(editedInput);
     return (
       secondPlan.patches?.length === 0 &&
-      isIntactWithoutLocation(await readInfo(copy, { signal }), originalInfo)
+      isIntactWithoutLocation(await readInfo(editedInput), originalInfo)
     );
   }
 
-  return { readInfo, planRemoval, removeLocation };
+  return {
+    readInfo: async (target, { signal }) => readInfo(await openInput(target, signal)),
+    planRemoval: async (target, { signal, isExhaustive }) =>
+      planRemoval(await openInput(target, signal), { isExhaustive }),
+    removeLocation,
+  };
 }

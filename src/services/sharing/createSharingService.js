@@ -8,8 +8,8 @@ import { omitPairedRawFiles } from './sizes';
 export const MAX_SHARED_FILE_COUNT = 500;
 /** The Viewer prepares a copy for each photo that it rests on, so only the latest ones are kept. */
 const MAX_DRAG_COPY_COUNT = 8;
-/** An inspection is about six calls in series, each of which a share delays. */
-const INSPECTION_CONCURRENCY = 4;
+/** Inspecting or staging a file is several calls in series, each of which a share delays. */
+const FILE_CONCURRENCY = 4;
 const LOCATION_READABLE_STATUSES = ['granted', 'notRequired'];
 
 /** Settles as `promise` does, or rejects CANCELLED first: a read from a lost share can hang. */
@@ -78,7 +78,7 @@ export function createSharingService({
     const statuses = [];
     // A file that cannot be re-encoded may be left out, and only the sheet lets the user send it.
     const inspectFile = (file) => planRemoval(file, { signal, isExhaustive: file.isUndecodable });
-    for (const batch of splitIntoBatches(sharedFiles, INSPECTION_CONCURRENCY)) {
+    for (const batch of splitIntoBatches(sharedFiles, FILE_CONCURRENCY)) {
       const plans = await Promise.all(batch.map(inspectFile));
       statuses.push(...plans.map(({ status }) => status));
       onProgress?.(statuses.length / sharedFiles.length);
@@ -103,11 +103,17 @@ export function createSharingService({
   ) {
     const allFiles = await loadFiles(rowIds);
     const sharedFiles = maxSize === null ? allFiles : omitPairedRawFiles(allFiles);
+    const stageFile = (file) => stager.stageFile(file, { removesLocation, maxSize, signal });
     const stagedFiles = [];
     try {
-      for (const file of sharedFiles) {
+      for (const batch of splitIntoBatches(sharedFiles, FILE_CONCURRENCY)) {
         throwIfCancelled(signal);
-        stagedFiles.push(await stager.stageFile(file, { removesLocation, maxSize, signal }));
+        const outcomes = await Promise.allSettled(batch.map(stageFile));
+        stagedFiles.push(...outcomes.flatMap((outcome) => outcome.value ?? []));
+        const rejection = outcomes.find((outcome) => outcome.status === 'rejected');
+        if (rejection) {
+          throw rejection.reason;
+        }
         onProgress?.(stagedFiles.length / sharedFiles.length);
       }
     } catch (error) {

@@ -159,6 +159,34 @@ describe('stageFiles', () => {
     expect(listCopies()).toEqual([]);
   });
 
+  test('keeps no copy of a slow file when another one fails first', async () => {
+    const photo = await buildLocatedPhoto();
+    const { device, sharing, rowIds, listCopies } = await launchWithFiles({
+      'a.jpg': photo,
+      'b.jpg': photo,
+    });
+    const failure = device.injectFault({ matches: matchMethod('writeRange'), effect: 'fail' });
+    device.injectFault({ matches: matchMethod('importFile'), effect: 'delay', result: failure });
+
+    await expect(sharing.stageFiles(rowIds)).rejects.toMatchObject({ code: 'IO_ERROR' });
+
+    expect(listCopies()).toEqual([]);
+  });
+
+  test('reads a photo from its source only to copy it', async () => {
+    const { device, sharing, rowIds, getHostPath } = await launchWithFiles({
+      'a.jpg': await buildLocatedPhoto(),
+    });
+    const calls = device.recordCalls();
+
+    await sharing.stageFiles(rowIds);
+
+    const readPaths = calls
+      .filter(matchMethod('readRange'))
+      .map(({ parameters }) => device.resolveHostPath(parameters[0]));
+    expect(readPaths).not.toContain(getHostPath('a.jpg'));
+  });
+
   test('resizes a photo upright, with its date and without its location', async () => {
     const exif = buildExif({ ...EXIF_FIELDS, orientation: 6 });
     const { sharing, rowIds } = await launchWithFiles({ 'a.jpg': await buildJpeg({ exif }) });
