@@ -1,3 +1,4 @@
+import { toFileId } from '@/core/fileIdentity';
 import { buildKindSql } from './fileKinds';
 import { FILE_COLUMNS, toFile } from './fileRows';
 import { createPairRepository } from './pairs';
@@ -28,6 +29,15 @@ export function createFileRepository(database) {
   async function findFile(sourceId, path) {
     const [file] = await queryFiles('WHERE source_id = ? AND path = ?', [sourceId, path]);
     return file ?? null;
+  }
+
+  /** Returns the files at `locations`, each `{ sourceId, path }`, by file id. */
+  async function findFiles(locations) {
+    const files = await queryFiles(
+      'WHERE (source_id, path) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))',
+      [JSON.stringify(locations.map(({ sourceId, path }) => [sourceId, path]))],
+    );
+    return new Map(files.map((file) => [toFileId(file), file]));
   }
 
   /** Returns `limit` tiles of `scope` that have a thumbnail: the newest, camera photos first. */
@@ -70,5 +80,12 @@ export function createFileRepository(database) {
     return directory ?? null;
   }
 
-  return { getFiles, findFile, getCoverFiles, findDirectory, ...createPairRepository(database) };
+  return {
+    getFiles,
+    findFile,
+    findFiles,
+    getCoverFiles,
+    findDirectory,
+    ...createPairRepository(database),
+  };
 }

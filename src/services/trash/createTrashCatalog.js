@@ -1,4 +1,5 @@
 import { EVENTS } from '@/core/events';
+import { toFileId } from '@/core/fileIdentity';
 import { forEachBatch } from '@/core/slices';
 import { isTrashPath } from '@/core/trashPaths';
 import { createTrashRepository } from '@/database/trashRepository';
@@ -35,18 +36,23 @@ export function createTrashCatalog({
   /** Returns a number that changes whenever an operation changes the trash of `sourceId`. */
   const getRevision = (sourceId) => revisions.get(sourceId) ?? 0;
 
-  /** The thumbnail is moved, not copied, so that trashing also works on a full phone. */
-  function takeThumbnail({ thumbnailName, ...trashFile }) {
-    return (
-      thumbnailName &&
-      thumbnailStore.storeThumbnail(trashFile, thumbnails.getThumbnailUri(thumbnailName))
+  /**
+   * Thumbnails are moved, not copied, so that trashing also works on a full phone. One that is
+   * missing or cannot be moved is rendered again when it is shown.
+   */
+  async function takeThumbnails(trashFiles) {
+    const sourceIds = new Set(trashFiles.map((file) => file.sourceId));
+    await Promise.allSettled([...sourceIds].map(thumbnailStore.ensureDirectory));
+    await Promise.allSettled(
+      trashFiles.map((file) =>
+        thumbnailStore.storeThumbnail(file, thumbnails.getThumbnailUri(file.thumbnailName)),
+      ),
     );
   }
 
   function addFiles(trashFiles) {
     return forEachBatch(trashFiles, batchOptions, async (batch) => {
-      // A thumbnail that is missing or cannot be moved is rendered again when it is shown.
-      await Promise.allSettled(batch.map(takeThumbnail));
+      await takeThumbnails(batch.filter((file) => file.thumbnailName));
       await repository.insertFiles(batch);
     });
   }
@@ -59,7 +65,7 @@ export function createTrashCatalog({
   }
 
   /** The unindexed files of a directory are added by the next refresh, which reads the disk. */
-  async function getArrivedFiles({ action, from, to, isDirectory, version }) {
+  async function getArrivedFiles({ action, from, to, isDirectory, version }, filesById) {
     if (action !== 'move') {
       return [];
     }
@@ -69,7 +75,7 @@ export function createTrashCatalog({
         ...toTrashKey(rebaseLocation(file, from, to)),
       }));
     }
-    const file = await files.findFile(from.sourceId, from.path);
+    const file = filesById.get(toFileId(from));
     return {
       ...toTrashKey(to),
       mediaType: getFileMediaType(to.path),
@@ -98,7 +104,11 @@ export function createTrashCatalog({
     const redatedItems = arrivals.filter((item) => !item.isDirectory && hasLostMtime(item));
     await userData.storeMtimes(redatedItems.map((item) => item.from));
     await removeFiles((await Promise.all(departures.map(getDepartedFiles))).flat());
-    await addFiles((await Promise.all(arrivals.map(getArrivedFiles))).flat());
+    const filesById = await files.findFiles(arrivals.map((item) => item.from));
+    const arrivedFiles = await Promise.all(
+      arrivals.map((item) => getArrivedFiles(item, filesById)),
+    );
+    await addFiles(arrivedFiles.flat());
     events.emit(EVENTS.trashChanged);
   }
 

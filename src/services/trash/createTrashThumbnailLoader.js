@@ -16,6 +16,7 @@ export function createTrashThumbnailLoader({ createDisk, mediaReader, sources, t
     const entry = await sharedDisk.requireEntry(toTrashLocation(trashFile));
     const { info } = await mediaReader.readInfo(entry);
     const jpegUri = await mediaReader.renderThumbnail({ ...entry, ...info });
+    await thumbnailStore.ensureDirectory(trashFile.sourceId);
     await thumbnailStore.storeThumbnail(trashFile, jpegUri);
     return thumbnailStore.findThumbnail(trashFile);
   }

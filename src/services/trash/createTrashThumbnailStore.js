@@ -21,12 +21,11 @@ export function createTrashThumbnailStore({ appStorage, hasher }) {
     return (await appStorage.hasEntry(uri)) ? uri : null;
   }
 
-  /** Moves the JPEG at `jpegUri` into the store. */
+  const ensureDirectory = (sourceId) => appStorage.makeDirectory(getDirectoryUri(sourceId));
+
+  /** Moves the JPEG at `jpegUri` into the store, after ensureDirectory for its source. */
   function storeThumbnail(trashKey, jpegUri) {
-    return limitCalls(async () => {
-      await appStorage.makeDirectory(getDirectoryUri(trashKey.sourceId));
-      await appStorage.moveFile(jpegUri, await getUri(trashKey));
-    });
+    return limitCalls(async () => appStorage.moveFile(jpegUri, await getUri(trashKey)));
   }
 
   function deleteThumbnail(trashKey) {
@@ -35,5 +34,11 @@ export function createTrashThumbnailStore({ appStorage, hasher }) {
 
   const deleteSourceThumbnails = (sourceId) => appStorage.deleteEntry(getDirectoryUri(sourceId));
 
-  return { findThumbnail, storeThumbnail, deleteThumbnail, deleteSourceThumbnails };
+  return {
+    findThumbnail,
+    ensureDirectory,
+    storeThumbnail,
+    deleteThumbnail,
+    deleteSourceThumbnails,
+  };
 }

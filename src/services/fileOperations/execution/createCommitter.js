@@ -32,8 +32,16 @@ export function createCommitter({
   const relocationRepository = createRelocationRepository(database);
   const directoryIndexer = createDirectoryIndexer({ database, events, sources, thumbnails });
 
-  const createBatch = (disk) =>
-    createIndexBatch({ database, disk, events, files, relocationRepository, sources, thumbnails });
+  const createBatch = (disk, filesById) =>
+    createIndexBatch({
+      database,
+      disk,
+      events,
+      filesById,
+      relocationRepository,
+      sources,
+      thumbnails,
+    });
 
   async function addToBatch(batch, item) {
     if (!item.isDirectory) {
@@ -46,7 +54,8 @@ export function createCommitter({
   }
 
   async function updateIndex(disk, items) {
-    const batch = createBatch(disk);
+    const locations = items.filter(isFile).flatMap(({ from, to }) => (to ? [from, to] : [from]));
+    const batch = createBatch(disk, await files.findFiles(locations));
     for (const item of items) {
       await addToBatch(batch, item);
     }
@@ -91,7 +100,7 @@ export function createCommitter({
   }
 
   async function indexDirectory(disk, directory) {
-    const batch = createBatch(disk);
+    const batch = createBatch(disk, new Map());
     await batch.addDirectory(directory);
     await batch.commit();
   }

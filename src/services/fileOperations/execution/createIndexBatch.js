@@ -32,13 +32,14 @@ function buildDateColumns(file, version, entry) {
 
 /**
  * Collects changes to the index for one transaction. Rows are found by location, so a change is
- * safe to repeat, also after a scan has seen the disk in between.
+ * safe to repeat, also after a scan has seen the disk in between. `filesById` holds the rows at the
+ * locations of the files that change.
  */
 export function createIndexBatch({
   database,
   disk,
   events,
-  files,
+  filesById,
   relocationRepository,
   sources,
   thumbnails,
@@ -48,7 +49,7 @@ export function createIndexBatch({
   const rowIdsBySource = new Map();
   const directoryIds = new Set();
 
-  const findFile = ({ sourceId, path }) => files.findFile(sourceId, path);
+  const findFile = (location) => filesById.get(toFileId(location));
 
   function recordChange(sourceId, rowIds = []) {
     rowIdsBySource.set(sourceId, [...(rowIdsBySource.get(sourceId) ?? []), ...rowIds]);
@@ -77,8 +78,8 @@ export function createIndexBatch({
     recordChange(sourceId, [rowId]);
   }
 
-  async function removeFile(location) {
-    const file = await findFile(location);
+  function removeFile(location) {
+    const file = findFile(location);
     if (file) {
       removeRow(file);
     }
@@ -138,7 +139,7 @@ export function createIndexBatch({
       transferSidecar(item, entry);
       return;
     }
-    const [file, targetFile] = [await findFile(item.from), await findFile(item.to)];
+    const [file, targetFile] = [findFile(item.from), findFile(item.to)];
     if (file) {
       const transferRow = item.action === 'copy' ? copyRow : moveRow;
       await transferRow({ file, targetFile, entry, version: item.version });
