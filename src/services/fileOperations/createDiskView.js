@@ -1,6 +1,7 @@
 import { CodedError, throwIfCancelled } from '@/core/errors';
 import { toFileId } from '@/core/fileIdentity';
 import { getBaseName } from '@/core/paths';
+import { awaitAll } from '@/core/promises';
 import { CALL_TIMEOUT_MS, getTransferTimeout } from '@/core/timeouts';
 import { createListing } from './createListing';
 import { getChild, getParent } from './locations';
@@ -126,13 +127,17 @@ export function createDiskView({ fileSystem, scheduler, sources }, { listingCach
     return node.entry;
   }
 
-  /** Reads a file again unless statEntry found the size and mtime at which this view hashed it. */
+  /**
+   * Reads a file again unless statEntry found the size and mtime at which this view hashed it.
+   * Overlapping callers share one read, and a failure is not kept.
+   */
   async function hashEntry(location) {
     const node = await requireNode(location);
     const { entry } = node;
     if (!isHashCurrent(node.hashed, entry)) {
-      const hash = await callWithTimeout(fileSystem.hashFile(entry.uri), getEntryTimeout(entry));
+      const hash = callWithTimeout(fileSystem.hashFile(entry.uri), getEntryTimeout(entry));
       node.hashed = { ...toSizeAndMtime(entry), hash };
+      hash.catch(() => (node.hashed = undefined));
     }
     return node.hashed.hash;
   }
@@ -159,12 +164,15 @@ export function createDiskView({ fileSystem, scheduler, sources }, { listingCach
     );
   }
 
+  /** Resolves with the result of statEntry if the file can also be read. */
   async function openFile(location) {
-    const entry = await statEntry(location);
-    if (!entry.isSymbolicLink) {
-      await callWithTimeout(fileSystem.readRange(entry.uri, 0, 1), getEntryTimeout(entry));
-    }
-    return entry;
+    const entry = await requireEntry(location);
+    const [currentEntry] = await awaitAll([
+      statEntry(location),
+      entry.isSymbolicLink ||
+        callWithTimeout(fileSystem.readRange(entry.uri, 0, 1), getEntryTimeout(entry)),
+    ]);
+    return currentEntry;
   }
 
   async function hasText(location, text) {

@@ -39,6 +39,60 @@ test('deletes a duplicate while an unrelated one is still being verified', async
   expect(library.listFiles()).toEqual(['Kept/a.jpg', 'Kept/b.jpg']);
 });
 
+describe('copies of one kept file', () => {
+  async function launchWithOneKeptFile() {
+    const context = await launchWithLibraries();
+    const image = await buildImage();
+    const names = buildFileNames(8);
+    const files = ['kept.jpg', ...names].map((name) => [name, image]);
+    const library = await context.addLibrary(Object.fromEntries(files));
+    const keptFile = await library.findFile('kept.jpg');
+    const findDuplicate = async (name) => toDuplicate(await library.findFile(name), keptFile);
+    const duplicates = await Promise.all(names.map(findDuplicate));
+    const plan = await context.operations.planDuplicateDelete(duplicates);
+    return { ...context, library, names, plan };
+  }
+
+  test('are verified while the read of the first one is slow', async () => {
+    const { device, library, plan, runPlan } = await launchWithOneKeptFile();
+    const releaseHash = holdFirstCall(device, 'hashFile');
+    device
+      .injectFault({ matches: matchMethod('hashFile'), effect: 'delay', skipCount: 1 })
+      .then(releaseHash);
+
+    await runPlan(plan);
+
+    expect(library.listFiles()).toEqual(['kept.jpg']);
+  });
+
+  test('share one read of the kept file', async () => {
+    const { device, names, plan, runPlan } = await launchWithOneKeptFile();
+    const calls = device.recordCalls();
+
+    await runPlan(plan);
+
+    expect(calls.filter(matchMethod('hashFile'))).toHaveLength(names.length + 1);
+  });
+
+  test('all stay when the last one has changed', async () => {
+    const { library, names, plan, runPlan } = await launchWithOneKeptFile();
+    fs.appendFileSync(library.getHostPath(names.at(-1)), 'edit');
+
+    await runPlan(plan);
+
+    expect(library.listFiles()).toHaveLength(names.length + 1);
+  });
+
+  test('stay from the moment that another app deletes the kept file', async () => {
+    const { device, library, names, plan, runPlan } = await launchWithOneKeptFile();
+    waitForCall(device, 'deleteEntry').then(() => fs.rmSync(library.getHostPath('kept.jpg')));
+
+    await runPlan(plan);
+
+    expect(library.listFiles()).toHaveLength(names.length - 1);
+  });
+});
+
 test('keeps a copy when two duplicates are the kept files of each other under other paths', async () => {
   const { device, services, operations, addLibrary, runPlan } = await launchWithLibraries();
   const image = await buildImage();

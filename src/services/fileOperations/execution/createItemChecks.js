@@ -1,4 +1,5 @@
 import { getBaseName } from '@/core/paths';
+import { awaitAll } from '@/core/promises';
 import { isSameVersion } from '../createDiskView';
 import { sumTree } from '../sumTree';
 import { createItemError, isTransferItem } from '../items';
@@ -33,8 +34,19 @@ async function failWhenMissing(check) {
  * `onHashMismatch(location, hash)` is awaited with the hash of a file that has an unexpected one.
  */
 export function createItemChecks({ disk, sidecarChecks, onHashMismatch }) {
-  async function matchesExpected(location, expected) {
-    const entry = await disk.statEntry(location);
+  /**
+   * Asks for both entries at once; that of a missing kept file is false. No call outlives this one,
+   * because a late answer would replace the entry that a later item has checked.
+   */
+  function statFiles({ from, expected, kept }) {
+    const statKeptFile = () => failWhenMissing(disk.statEntry(kept.location));
+    return awaitAll([
+      expected && disk.statEntry(from),
+      kept?.location && !kept.isCopy && statKeptFile(),
+    ]);
+  }
+
+  async function matchesExpected(location, entry, expected) {
     if (!hasName(entry, location) || !isSameVersion(entry, expected)) {
       return false;
     }
@@ -48,15 +60,15 @@ export function createItemChecks({ disk, sidecarChecks, onHashMismatch }) {
     return hash === expected.hash;
   }
 
-  async function isUnchanged({ from, expected, contents }) {
+  async function isUnchanged({ from, expected, contents }, entry) {
     if (contents) {
       const currentContents = sumTree(await disk.listTree(from));
       return Object.entries(contents).every(([name, value]) => currentContents[name] === value);
     }
-    return !expected || matchesExpected(from, expected);
+    return !expected || matchesExpected(from, entry, expected);
   }
 
-  async function isKeptFileIntact({ from, kept }) {
+  async function isKeptFileIntact({ from, kept }, keptEntry) {
     if (kept.location === null) {
       return false;
     }
@@ -64,7 +76,8 @@ export function createItemChecks({ disk, sidecarChecks, onHashMismatch }) {
       return disk.hasSameContent(from, kept.location);
     }
     return (
-      (await matchesExpected(kept.location, kept.expected)) &&
+      keptEntry &&
+      (await matchesExpected(kept.location, keptEntry, kept.expected)) &&
       sidecarChecks.hasExpectedSidecars(kept.location, kept.expected)
     );
   }
@@ -85,13 +98,14 @@ export function createItemChecks({ disk, sidecarChecks, onHashMismatch }) {
   /** Throws unless the files are as the plan saw them and the target name is free. */
   async function checkItem(item) {
     const { isDirectory } = await disk.requireEntry(item.from);
-    if (isDirectory !== Boolean(item.isDirectory) || !(await isUnchanged(item))) {
+    const [entry, keptEntry] = await statFiles(item);
+    if (isDirectory !== Boolean(item.isDirectory) || !(await isUnchanged(item, entry))) {
       throw createItemError('FILE_CHANGED', item);
     }
     if (await sidecarChecks.hasUnreviewedFiles(item.from, item.expected)) {
       throw createItemError('SIDECAR_CHANGED', item);
     }
-    if (item.kept && !(await failWhenMissing(isKeptFileIntact(item)))) {
+    if (item.kept && !(await failWhenMissing(isKeptFileIntact(item, keptEntry)))) {
       throw createItemError(getKeptErrorCode(item.kept), item);
     }
     if (isTransferItem(item) && !(await isTargetAvailable(item))) {

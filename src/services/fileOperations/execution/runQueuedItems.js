@@ -1,5 +1,6 @@
+import pLimit from 'p-limit';
 import { getBaseName } from '@/core/paths';
-import { forEachInSlices } from '@/core/slices';
+import { forEachInSlices, splitIntoBatches } from '@/core/slices';
 import { toNfc } from '@/core/text';
 import { toSizeAndMtime } from '../createDiskView';
 import {
@@ -15,6 +16,9 @@ import {
 import { createItemDependencies } from './createItemDependencies';
 import { completeItem } from './createItemSettler';
 import { runOverlappingGroups } from './runOverlappingGroups';
+
+/** The check of a group only reads, so its items overlap. All running groups share this limit. */
+const CHECK_CONCURRENCY = 6;
 
 /** Returns a function to call as each of `queuedItems` begins. */
 function createProgressReporter(items, queuedItems, onProgress) {
@@ -49,6 +53,7 @@ export async function runQueuedItems(
   const queuedItems = journal.selectItems('queued');
   const reportProgress = createProgressReporter(journal.getItems(), queuedItems, onProgress);
   const unfinishedItems = createItemDependencies();
+  const limitChecks = pLimit(CHECK_CONCURRENCY);
 
   /** Returns an earlier, unfinished item without which `item` cannot run, or undefined. */
   function findBlocker(item) {
@@ -87,19 +92,24 @@ export async function runQueuedItems(
       : completeItem(disk, { ...item, to });
   }
 
-  /** Returns the first item that keeps `group` from running, with its failure, or undefined. */
+  /** Returns the item that keeps `item` from running, with its failure, or undefined. */
+  async function checkMember(item) {
+    const blocker = findBlocker(item);
+    if (blocker || signal?.aborted) {
+      return blocker;
+    }
+    const { failure } = await tryStep(item, checks.checkItem);
+    return failure && changeItemState(item, 'failed', failure);
+  }
+
+  /** Returns the first result of checkMember for `group`, or undefined. */
   async function checkGroup(group) {
-    for (const item of group) {
-      if (signal?.aborted) {
-        break;
-      }
-      const blocker = findBlocker(item);
+    for (const batch of splitIntoBatches(group, CHECK_CONCURRENCY)) {
+      const blocker = (await Promise.all(batch.map((item) => limitChecks(checkMember, item)))).find(
+        Boolean,
+      );
       if (blocker) {
         return blocker;
-      }
-      const { failure } = await tryStep(item, checks.checkItem);
-      if (failure) {
-        return changeItemState(item, 'failed', failure);
       }
     }
     return undefined;
