@@ -27,13 +27,21 @@ export function scaleOnProgress(onProgress, start, end) {
   return (progress) => onProgress?.(start + (end - start) * progress);
 }
 
-export function forEachInSlices(scheduler, items, visit) {
-  return scheduler.run(forEachIndex(items.length, (index) => visit(items[index], index)));
+/** Returns the `options` of a job for its part that spans progress `start` to `end`. */
+export function scaleOptions(options, start, end) {
+  return { ...options, onProgress: scaleOnProgress(options?.onProgress, start, end) };
 }
 
-export async function mapInSlices(scheduler, items, transform) {
+/** `options` are those of scheduler.run. */
+export function forEachInSlices(scheduler, items, visit, options) {
+  const computation = forEachIndex(items.length, (index) => visit(items[index], index));
+  return scheduler.run(computation, options);
+}
+
+export async function mapInSlices(scheduler, items, transform, options) {
   const results = [];
-  await forEachInSlices(scheduler, items, (item, index) => results.push(transform(item, index)));
+  const addResult = (item, index) => results.push(transform(item, index));
+  await forEachInSlices(scheduler, items, addResult, options);
   return results;
 }
 

@@ -5,6 +5,10 @@ import { buildDescendantCondition, buildInCondition, buildUpdate } from './sql';
 /** The tables with a `row_id` whose rows a copy of a file inherits, parents first. */
 const INHERITED_TABLE_NAMES = ['file_features', 'file_keywords', 'embeddings', 'embedding_codes'];
 
+/** What isPair compares, and the best known date. */
+const SHOT_COLUMNS = `row_id AS rowId, taken_at AS takenAt, taken_at_source AS takenAtSource, camera,
+  coalesce(corrected_date, taken_at) AS date`;
+
 /** Gives row `rowId` the `columns` of a new location, in place of any other row there. */
 export function buildRowMove(rowId, columns) {
   return [
@@ -95,18 +99,26 @@ export function createRelocationRepository(database) {
 
   /**
    * Returns what planning needs of `rowIds`, in their order: far fewer columns than a file object
-   * has. `hash` is null when it was made without the GPS data.
+   * has. Only a file without an mtime has a `hash`, unless it was made without the GPS data.
    */
   function getPlanningFields(rowIds) {
     return database.query(
-      `SELECT row_id AS rowId, source_id AS sourceId, files.path, name, size_bytes AS sizeBytes, mtime,
-         iif(is_location_redacted, NULL, nullif(lower(hex(hash)), '')) AS hash,
-         taken_at AS takenAt, taken_at_source AS takenAtSource, camera,
-         coalesce(corrected_date, taken_at) AS date,
+      `SELECT ${SHOT_COLUMNS}, source_id AS sourceId, files.path, size_bytes AS sizeBytes, mtime,
+         iif(mtime IS NULL AND NOT is_location_redacted, nullif(lower(hex(hash)), ''), NULL) AS hash,
          NOT ${HAS_CURRENT_METADATA} AND index_state <> 'failed' AS isUnread
        FROM json_each(?) AS requested CROSS JOIN files ON row_id = requested.value
        ORDER BY requested.key`,
       [JSON.stringify(rowIds)],
+    );
+  }
+
+  /** Returns SHOT_COLUMNS for each of `locations` that has a row, with its `locationIndex`. */
+  function getShotsAt(locations) {
+    return database.query(
+      `SELECT ${SHOT_COLUMNS}, requested.key AS locationIndex
+       FROM json_each(?) AS requested CROSS JOIN files
+         ON source_id = requested.value ->> 0 AND files.path = requested.value ->> 1`,
+      [JSON.stringify(locations.map(({ sourceId, path }) => [sourceId, path]))],
     );
   }
 
@@ -138,5 +150,12 @@ export function createRelocationRepository(database) {
     return rows.length > 0;
   }
 
-  return { buildRowCopy, getPlanningFields, getListedFields, getAgeRanks, hasFilesBelow };
+  return {
+    buildRowCopy,
+    getPlanningFields,
+    getShotsAt,
+    getListedFields,
+    getAgeRanks,
+    hasFilesBelow,
+  };
 }

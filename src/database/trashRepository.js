@@ -6,8 +6,13 @@ const TRASH_FILE_COLUMNS = `source_id AS sourceId, deletion_name AS deletionName
   media_type AS mediaType, size_bytes AS sizeBytes`;
 
 const INDEXED_FILE_COLUMNS = `row_id AS rowId, source_id AS sourceId, path,
-  media_type AS mediaType, size_bytes AS sizeBytes, mtime, thumbnail_name AS thumbnailName,
-  iif(is_location_redacted, NULL, nullif(lower(hex(hash)), '')) AS hash`;
+  media_type AS mediaType, size_bytes AS sizeBytes, mtime, thumbnail_name AS thumbnailName`;
+
+/** `sharedHash` is null unless another row has it too, and when it was made without the GPS data. */
+const VERSION_COLUMNS = `row_id AS rowId, size_bytes AS sizeBytes, mtime,
+  iif(NOT is_location_redacted AND EXISTS (
+    SELECT 1 FROM files AS other WHERE other.hash = files.hash AND other.row_id <> files.row_id
+  ), lower(hex(hash)), NULL) AS sharedHash`;
 
 /** Inserts nothing for a source that has been removed meanwhile. */
 function buildInsert({ sourceId, deletionName, path, mediaType, sizeBytes }) {
@@ -63,10 +68,9 @@ export function createTrashRepository(database) {
     );
   }
 
-  /** `hash` is null in the results below when it is unknown or was made without the GPS data. */
-  function getIndexedFiles(rowIds) {
+  function getFileVersions(rowIds) {
     return database.query(
-      `SELECT ${INDEXED_FILE_COLUMNS} FROM files WHERE row_id IN (SELECT value FROM json_each(?))`,
+      `SELECT ${VERSION_COLUMNS} FROM files WHERE row_id IN (SELECT value FROM json_each(?))`,
       [JSON.stringify(rowIds)],
     );
   }
@@ -88,9 +92,9 @@ export function createTrashRepository(database) {
     return rows.map((row) => ({ ...row, pairedFiles: JSON.parse(row.pairedFiles) }));
   }
 
-  function getIndexedFilesIn({ sourceId, path }) {
+  function getFileVersionsIn({ sourceId, path }) {
     return database.query(
-      `SELECT ${INDEXED_FILE_COLUMNS} FROM files WHERE source_id = ? AND directory_path = ?`,
+      `SELECT ${VERSION_COLUMNS}, path FROM files WHERE source_id = ? AND directory_path = ?`,
       [sourceId, path],
     );
   }
@@ -105,8 +109,9 @@ export function createTrashRepository(database) {
 
   function getIndexedFilesByHash(hashes) {
     return database.query(
-      `SELECT ${INDEXED_FILE_COLUMNS} FROM files
-       WHERE files.hash IN (SELECT unhex(value) FROM json_each(?)) AND NOT is_location_redacted`,
+      `SELECT row_id AS rowId, source_id AS sourceId, path, size_bytes AS sizeBytes, mtime,
+         lower(hex(hash)) AS hash
+       FROM files WHERE files.hash IN (SELECT unhex(value) FROM json_each(?)) AND NOT is_location_redacted`,
       [JSON.stringify(hashes)],
     );
   }
@@ -118,9 +123,9 @@ export function createTrashRepository(database) {
     getFilePage,
     getSourceFiles,
     getFilesBelow,
-    getIndexedFiles,
+    getFileVersions,
     getPairFiles,
-    getIndexedFilesIn,
+    getFileVersionsIn,
     getIndexedFilesBelow,
     getIndexedFilesByHash,
   };

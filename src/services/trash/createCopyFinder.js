@@ -1,27 +1,20 @@
+import { forEachPage } from '@/core/concurrency';
 import { throwIfCancelled } from '@/core/errors';
 import { getBaseName } from '@/core/paths';
-import { forEachBatch, forEachInSlices } from '@/core/slices';
+import { forEachInSlices } from '@/core/slices';
+import { createRowChecker } from './createRowChecker';
 
-const BATCH_SIZE = 500;
-
-/** Returns whether `entry`, as the provider lists it now, is the file that `row` was read from. */
-export function isRowCurrent(row, entry) {
-  return (
-    entry !== null &&
-    (entry.sizeBytes ?? row.sizeBytes) === row.sizeBytes &&
-    entry.mtime === row.mtime
-  );
-}
+const HASH_PAGE_SIZE = 1000;
 
 const toAliasKey = ({ hash, mtime, path }) => `${hash}/${mtime}/${getBaseName(path)}`;
 
 /**
- * Returns `findCopyStates(deletedFiles, signal)`. It resolves with a Map of each hash that a file
+ * Returns `findCopyStates(deletedFiles, options)`. It resolves with a Map of each hash that a file
  * outside the deletion has to present, or to unverified when that copy cannot be confirmed.
  */
 export function createCopyFinder({ disk, repository, scheduler, sources }) {
   const failedSources = sources.getSources().filter((source) => source.errorCode !== null);
-  const unreadableIds = new Set(failedSources.map((source) => source.id));
+  const checkRow = createRowChecker(disk, new Set(failedSources.map((source) => source.id)));
   const deletedRowIds = new Set();
   const shareIdsByAliasKey = new Map();
 
@@ -34,19 +27,9 @@ export function createCopyFinder({ disk, repository, scheduler, sources }) {
   }
 
   /** Another app may have changed the copy since the last scan, so its directory is listed. */
-  async function getCopyState(row) {
-    if (unreadableIds.has(row.sourceId) || mayBeDeletedFile(row)) {
-      return 'unverified';
-    }
-    const [outcome] = await Promise.allSettled([disk.findEntry(row)]);
-    if (outcome.status === 'rejected') {
-      unreadableIds.add(row.sourceId);
-      return 'unverified';
-    }
-    return isRowCurrent(row, outcome.value) ? 'present' : 'none';
-  }
+  const getCopyState = (row) => (mayBeDeletedFile(row) ? 'unverified' : checkRow(row));
 
-  return async function findCopyStates(deletedFiles, signal) {
+  return async function findCopyStates(deletedFiles, { signal, onProgress }) {
     const hashes = new Set();
     await forEachInSlices(scheduler, deletedFiles, (file) => {
       deletedRowIds.add(file.rowId);
@@ -58,8 +41,8 @@ export function createCopyFinder({ disk, repository, scheduler, sources }) {
     hashes.delete(null);
 
     const statesByHash = new Map();
-    await forEachBatch([...hashes], { batchSize: BATCH_SIZE, scheduler, signal }, async (batch) => {
-      for (const row of await repository.getIndexedFilesByHash(batch)) {
+    async function checkCopies(pageHashes) {
+      for (const row of await repository.getIndexedFilesByHash(pageHashes)) {
         throwIfCancelled(signal);
         const isNeeded = !deletedRowIds.has(row.rowId) && statesByHash.get(row.hash) !== 'present';
         const copyState = isNeeded ? await getCopyState(row) : 'none';
@@ -67,7 +50,8 @@ export function createCopyFinder({ disk, repository, scheduler, sources }) {
           statesByHash.set(row.hash, copyState);
         }
       }
-    });
+    }
+    await forEachPage([...hashes], checkCopies, { pageSize: HASH_PAGE_SIZE, signal, onProgress });
     return statesByHash;
   };
 }

@@ -1,8 +1,9 @@
+import { loadInPages } from '@/core/concurrency';
 import { NO_RATING } from '@/core/ratings';
-import { forEachBatch, forEachInSlices } from '@/core/slices';
+import { forEachBatch, forEachInSlices, scaleOptions } from '@/core/slices';
 import { hasRawExtension } from '@/formats/mediaTypes';
 import { getSibling, toLocation } from '@/services/fileOperations/locations';
-import { isRowCurrent } from './createCopyFinder';
+import { createRowChecker } from './createRowChecker';
 
 const BATCH_SIZE = 250;
 
@@ -28,42 +29,23 @@ function isCounterpart(file, other) {
 
 /** What a delete needs in order to remove one half of a RAW+JPEG pair or a Live Photo. */
 export function createPairSplitter({ createDisk, files, repository, scheduler, userData }) {
-  async function loadPairFiles(rowIds, signal) {
-    const pairFiles = [];
-    await forEachBatch(rowIds, { batchSize: BATCH_SIZE, scheduler, signal }, async (batch) =>
-      pairFiles.push(...(await repository.getPairFiles(Array.from(batch)))),
-    );
-    return pairFiles;
-  }
-
-  /** Resolves with the row ids of the `pairFiles` that are undamaged and on the disk as indexed. */
-  async function findIntactRowIds(pairFiles, { listingCache, signal }) {
-    const disk = createDisk({ listingCache });
-    const unreadableSourceIds = new Set();
-    const intactRowIds = new Set();
-    await forEachBatch(pairFiles, { batchSize: BATCH_SIZE, scheduler, signal }, async (batch) => {
-      for (const file of batch) {
-        if (file.indexState === 'failed' || unreadableSourceIds.has(file.sourceId)) {
-          continue;
-        }
-        const [outcome] = await Promise.allSettled([disk.findEntry(file)]);
-        if (outcome.status === 'rejected') {
-          unreadableSourceIds.add(file.sourceId);
-        } else if (isRowCurrent(file, outcome.value)) {
-          intactRowIds.add(file.rowId);
-        }
-      }
-    });
-    return intactRowIds;
-  }
-
   /**
    * Resolves with `{ name, rowIds }` for each part of the pairs that are whole in `rowIds`. A file
    * whose counterpart is damaged, changed or gone is in no part, because it may be the only picture.
    */
-  async function findPairParts(rowIds, { listingCache, signal } = {}) {
-    const pairFiles = await loadPairFiles(rowIds, signal);
-    const intactRowIds = await findIntactRowIds(pairFiles, { listingCache, signal });
+  async function findPairParts(rowIds, options = {}) {
+    const checkRow = createRowChecker(createDisk({ listingCache: options.listingCache }));
+    const intactRowIds = new Set();
+    async function loadPage(pageRowIds) {
+      const pageFiles = await repository.getPairFiles(pageRowIds);
+      for (const file of pageFiles) {
+        if (file.indexState !== 'failed' && (await checkRow(file)) === 'present') {
+          intactRowIds.add(file.rowId);
+        }
+      }
+      return pageFiles;
+    }
+    const pairFiles = await loadInPages(rowIds, loadPage, options);
     const hasCounterpart = (file) =>
       file.pairedFiles.some((other) => isCounterpart(file, other) && intactRowIds.has(other.rowId));
     const parts = PART_NAMES.map((name) => ({ name, rowIds: [] }));
@@ -76,15 +58,19 @@ export function createPairSplitter({ createDisk, files, repository, scheduler, u
   }
 
   /** Stores a pair's rating as the user's where one of `keptRowIds` alone would show another. */
-  async function preserveRatings(keptRowIds) {
+  async function preserveRatings(keptRowIds, options) {
     const ratingsByRowId = new Map();
-    await forEachBatch(keptRowIds, { batchSize: BATCH_SIZE, scheduler }, async (batch) => {
-      for (const file of await files.getFiles(batch)) {
-        if ((file.userRating ?? file.rating ?? NO_RATING) !== file.tileRating) {
-          ratingsByRowId.set(file.rowId, file.tileRating);
+    await forEachBatch(
+      keptRowIds,
+      { ...options, batchSize: BATCH_SIZE, scheduler },
+      async (batch) => {
+        for (const file of await files.getFiles(batch)) {
+          if ((file.userRating ?? file.rating ?? NO_RATING) !== file.tileRating) {
+            ratingsByRowId.set(file.rowId, file.tileRating);
+          }
         }
-      }
-    });
+      },
+    );
     await userData.changeValues({
       name: 'userRating',
       rowIds: [...ratingsByRowId.keys()],
@@ -93,20 +79,26 @@ export function createPairSplitter({ createDisk, files, repository, scheduler, u
   }
 
   /** A tag, a rating or a favorite slot may be on one half alone, so the files that stay take it. */
-  async function preservePairData(plan) {
-    const deletedRowIds = new Set(plan.items.flatMap((item) => item.rowId ?? []));
+  async function preservePairData(plan, options) {
+    const deletedRowIds = new Set();
+    await forEachInSlices(scheduler, plan.items, ({ rowId }) => rowId && deletedRowIds.add(rowId));
+    const pairFiles = await loadInPages(
+      [...deletedRowIds],
+      repository.getPairFiles,
+      scaleOptions(options, 0, 0.2),
+    );
     const keptRowIds = new Set();
     const transfers = [];
-    await forEachInSlices(scheduler, await loadPairFiles([...deletedRowIds]), (file) => {
+    await forEachInSlices(scheduler, pairFiles, (file) => {
       for (const keptFile of file.pairedFiles.filter(({ rowId }) => !deletedRowIds.has(rowId))) {
         keptRowIds.add(keptFile.rowId);
         transfers.push({ from: toLocation(file), to: getSibling(file, keptFile.name) });
       }
     });
-    await preserveRatings([...keptRowIds]);
+    await preserveRatings([...keptRowIds], scaleOptions(options, 0.2, 0.5));
     await forEachBatch(
       transfers,
-      { batchSize: BATCH_SIZE, scheduler },
+      { ...scaleOptions(options, 0.5, 1), batchSize: BATCH_SIZE, scheduler },
       userData.mergeIntoKeptFiles,
     );
   }

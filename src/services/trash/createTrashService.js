@@ -75,11 +75,10 @@ export function createTrashService({
   }
 
   /** Returns the delete plan `plan` with a move to the app's trash for each permanent delete. */
-  async function planTrashing(plan) {
+  async function planTrashing(plan, options) {
     const toTrashItem = startDeletion(plan.items);
-    const items = await mapInSlices(scheduler, plan.items, (item) =>
-      item.isPermanent ? toTrashItem(item) : item,
-    );
+    const mapItem = (item) => (item.isPermanent ? toTrashItem(item) : item);
+    const items = await mapInSlices(scheduler, plan.items, mapItem, options);
     return { ...plan, items };
   }
 

@@ -100,7 +100,11 @@ export async function planFileRetry(dependencies, { operation, items }, options)
   });
 
   const photosById = await indexInSlices(scheduler, photos, toFileId);
-  const groupOptions = { ...options, getListing: disk.getListing, includesCompanions: followsDisk };
+  const groupOptions = {
+    signal: options.signal,
+    getListing: disk.getListing,
+    includesCompanions: followsDisk,
+  };
   const groups = await mapInSlices(scheduler, await groupFiles(photos, groupOptions), (group) => {
     const { targetDirectory, targetStem } = photosById.get(toFileId(group.members[0].from));
     return { ...group, targetDirectory, targetStem };

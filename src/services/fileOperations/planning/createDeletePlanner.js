@@ -1,5 +1,5 @@
 import { toFileId } from '@/core/fileIdentity';
-import { forEachInSlices, indexInSlices } from '@/core/slices';
+import { forEachInSlices, indexInSlices, scaleOptions } from '@/core/slices';
 import { createListing } from '../createListing';
 import { sumTree } from '../sumTree';
 import { assertNotRoot } from '../locations';
@@ -84,8 +84,9 @@ export function createDeletePlanner({
       }
     }
 
-    const groups = await groupReachableFiles(selectedFiles, options);
-    await forEachInSlices(scheduler, groups, ({ members }) => members.forEach(addItem));
+    const groups = await groupReachableFiles(selectedFiles, scaleOptions(options, 0, 0.9));
+    const addItems = ({ members }) => members.forEach(addItem);
+    await forEachInSlices(scheduler, groups, addItems, scaleOptions(options, 0.9, 1));
     // Each sidecar comes after all its owners.
     const items = (await scheduler.run(groupDuplicateItems(duplicateItems))).concat(otherItems, [
       ...sharedSidecarItemsById.values(),
@@ -95,16 +96,22 @@ export function createDeletePlanner({
 
   /** The run only finds these files in a listing and then checks each, so it reuses the cache. */
   async function planDelete(rowIds, options = {}) {
-    const { includesCompanions = false, listingCache = createListingCache(), signal } = options;
-    const selectedFiles = await fileLoader.requireFiles(rowIds);
-    const plan = await planFileDelete(selectedFiles, { includesCompanions, listingCache, signal });
+    const { listingCache = createListingCache() } = options;
+    const selectedFiles = await fileLoader.requireFiles(rowIds, scaleOptions(options, 0, 0.3));
+    const plan = await planFileDelete(selectedFiles, {
+      ...scaleOptions(options, 0.3, 1),
+      listingCache,
+    });
     return { ...plan, listingCache };
   }
 
   /** The run lists the directories again, to find a sidecar that has arrived since this plan. */
-  async function planDuplicateDelete(duplicates, { listingCache, signal } = {}) {
-    const markedFiles = await fileLoader.loadDuplicates(duplicates, { includesSidecars: true });
-    return planFileDelete(markedFiles, { listingCache, signal });
+  async function planDuplicateDelete(duplicates, { listingCache, signal, onProgress } = {}) {
+    const markedFiles = await fileLoader.loadDuplicates(duplicates, {
+      includesSidecars: true,
+      signal,
+    });
+    return planFileDelete(markedFiles, { listingCache, signal, onProgress });
   }
 
   /** The plan also has the `rowIds` that the app shows and the `contents` of the whole tree. */

@@ -1,12 +1,11 @@
-import { throwIfCancelled } from '@/core/errors';
+import { forEachPage, mapConcurrently } from '@/core/concurrency';
 import { toFileId } from '@/core/fileIdentity';
-import { forEachInSlices, mapInSlices, splitIntoBatches } from '@/core/slices';
+import { forEachInSlices, mapInSlices, scaleOptions } from '@/core/slices';
 import { areCompanions, isPair, isSidecarName } from '@/formats/companions';
 import { toSizeAndMtime } from '../createDiskView';
 import { getChild, getParent } from '../locations';
 import { indexRelations } from './indexRelations';
 
-const FILE_PAGE_SIZE = 500;
 const CONCURRENT_LISTING_COUNT = 6;
 
 // A group is { directory, members }: the files of one directory that get one new stem and one
@@ -15,8 +14,8 @@ const CONCURRENT_LISTING_COUNT = 6;
 // have `ownerNames`. A sharedSidecar has `isUnused` when all its owners are in some group. A photo
 // has its best known `date`, and `isUnread` until the index has read it.
 
-function toMember({ directory, listing, knownFiles }, fields) {
-  const { name, role, date, isUnread, ownerNames, isUnused } = fields;
+function toMember({ directory, listing }, fields) {
+  const { name, role, rowId = null, date, isUnread, ownerNames, isUnused } = fields;
   const entry = listing.nodesByName.get(name)?.entry;
   return {
     name,
@@ -26,12 +25,15 @@ function toMember({ directory, listing, knownFiles }, fields) {
     ownerNames,
     isUnused,
     from: getChild(directory, name),
-    rowId: knownFiles.get(name)?.rowId ?? null,
+    rowId,
     expected: entry && toSizeAndMtime(entry),
   };
 }
 
-/** What groupFiles holds for one directory. The maps are by name; isPair compares the `shots`. */
+/**
+ * What groupFiles holds for one directory. The maps are by name. `shots` has the row id, the date
+ * and what isPair compares, of the indexed files that are selected or share the stem of one.
+ */
 const createSelection = (directory) => ({
   directory,
   contents: null,
@@ -42,12 +44,12 @@ const createSelection = (directory) => ({
 
 function buildPhotoMember({ contents, selectedFiles, shots }, name) {
   const selectedFile = selectedFiles.get(name);
-  const { date, isUnread } = selectedFile ?? shots.get(name) ?? {};
   return toMember(contents, {
     name,
     role: selectedFile ? 'selected' : 'companion',
-    date,
-    isUnread,
+    rowId: shots.get(name)?.rowId,
+    date: shots.get(name)?.date,
+    isUnread: selectedFile?.isUnread,
   });
 }
 
@@ -107,77 +109,84 @@ function collectNames({ contents, groupedNames, selectedFiles, shots }, name, in
 
 /** Divides files into the groups that are renamed, moved, copied or deleted together. */
 export function createFileGrouper({ listingRepository, relocationRepository, scheduler }) {
-  /** Reads what the disk and the index hold for the files of `directory`. */
   async function readContents(directory, listing) {
-    const relations = await scheduler.run(indexRelations(listing));
-    const knownFiles = await listingRepository.getKnownFiles(directory.sourceId, directory.path);
-    return { directory, listing, relations, knownFiles };
+    return { directory, listing, relations: await scheduler.run(indexRelations(listing)) };
   }
 
-  /** Fills the `shots` of `selections` for the selected files that share their stem. */
-  async function loadShots(selectedFiles, selections) {
-    const selectionsByRowId = new Map();
-    await forEachInSlices(scheduler, selectedFiles, (file, index) => {
-      const { relations, knownFiles } = selections[index].contents;
-      const names = relations.getRelatedNames(file.name);
-      if (names.some((name) => name !== file.name && !isSidecarName(name))) {
-        names
-          .filter((name) => knownFiles.has(name))
-          .forEach((name) => selectionsByRowId.set(knownFiles.get(name).rowId, selections[index]));
-      }
-    });
-    for (const page of splitIntoBatches([...selectionsByRowId.keys()], FILE_PAGE_SIZE)) {
-      const rows = await relocationRepository.getPlanningFields(page);
-      for (const { rowId, name, takenAt, takenAtSource, camera, date } of rows) {
-        selectionsByRowId
-          .get(rowId)
-          .shots.set(name, { name, takenAt, takenAtSource, camera, date });
+  function loadContents(selections, { getListing, signal, onProgress }) {
+    async function loadDirectory(selection) {
+      const { directory } = selection;
+      selection.contents = await readContents(directory, await getListing(directory));
+    }
+    const options = { concurrency: CONCURRENT_LISTING_COUNT, signal, onProgress };
+    return mapConcurrently(selections, loadDirectory, options);
+  }
+
+  /** Looks up the `shots` that `selections` lack. Selecting whole pairs leaves none. */
+  async function loadShots(selectedFiles, selections, options) {
+    const requestsById = new Map();
+    function addRequests(file, index) {
+      const { directory, contents, shots } = selections[index];
+      for (const name of contents.relations.getRelatedNames(file.name)) {
+        if (!shots.has(name) && !isSidecarName(name)) {
+          const location = getChild(directory, name);
+          requestsById.set(toFileId(location), { location, name, shots });
+        }
       }
     }
+    async function loadPage(requests) {
+      const rows = await relocationRepository.getShotsAt(requests.map(({ location }) => location));
+      for (const row of rows) {
+        const { name, shots } = requests[row.locationIndex];
+        shots.set(name, Object.assign(row, { name }));
+      }
+    }
+    await forEachInSlices(scheduler, selectedFiles, addRequests, { signal: options.signal });
+    await forEachPage([...requestsById.values()], loadPage, options);
   }
 
   /** Returns the selection of the directory of each of `selectedFiles`. */
-  async function loadSelections(selectedFiles, { getListing, signal }) {
+  async function loadSelections(selectedFiles, options) {
     const selectionsById = new Map();
-    const selections = await mapInSlices(scheduler, selectedFiles, (file) => {
+    function addFile(file) {
       const directory = getParent(file);
       const directoryId = toFileId(directory);
       const selection = selectionsById.get(directoryId) ?? createSelection(directory);
       selectionsById.set(directoryId, selection);
       selection.selectedFiles.set(file.name, file);
+      if (file.rowId !== undefined) {
+        selection.shots.set(file.name, file);
+      }
       return selection;
+    }
+    const selections = await mapInSlices(scheduler, selectedFiles, addFile, {
+      signal: options.signal,
     });
-    async function loadContents(selection) {
-      const { directory } = selection;
-      selection.contents = await readContents(directory, await getListing(directory));
-    }
-    for (const batch of splitIntoBatches([...selectionsById.values()], CONCURRENT_LISTING_COUNT)) {
-      throwIfCancelled(signal);
-      await Promise.all(batch.map(loadContents));
-    }
-    await loadShots(selectedFiles, selections);
+    await loadContents([...selectionsById.values()], scaleOptions(options, 0, 0.9));
+    await loadShots(selectedFiles, selections, scaleOptions(options, 0.9, 1));
     return selections;
   }
 
-  /** Groups `selectedFiles`, each a location with a `name`, in their order. */
-  async function groupFiles(selectedFiles, { getListing, includesCompanions, signal }) {
-    const selections = await loadSelections(selectedFiles, { getListing, signal });
+  /** Groups `selectedFiles` in their order. Each is a file of the loader, or a location with a `name`. */
+  async function groupFiles(selectedFiles, options) {
+    const selections = await loadSelections(selectedFiles, scaleOptions(options, 0, 0.8));
     const nameLists = [];
-    await forEachInSlices(scheduler, selectedFiles, (file, index) => {
+    function addNameList(file, index) {
       const selection = selections[index];
       if (!selection.groupedNames.has(file.name)) {
-        const names = collectNames(selection, file.name, includesCompanions);
+        const names = collectNames(selection, file.name, options.includesCompanions);
         names.forEach((name) => selection.groupedNames.add(name));
         nameLists.push({ selection, names });
       }
-    });
-    throwIfCancelled(signal);
-    return mapInSlices(scheduler, nameLists, buildGroup);
+    }
+    await forEachInSlices(scheduler, selectedFiles, addNameList, scaleOptions(options, 0.8, 0.9));
+    return mapInSlices(scheduler, nameLists, buildGroup, scaleOptions(options, 0.9, 1));
   }
 
   /** Groups every file of one branch of `listTree`, whatever its type. Each is in one group. */
   async function groupBranch({ directory, listing }) {
     const contents = await readContents(directory, listing);
+    const knownFiles = await listingRepository.getKnownFiles(directory.sourceId, directory.path);
     const { fileNames, getOwnerNames, getRelatedNames, getSidecarNames } = contents.relations;
     const hasOwner = (name) => getOwnerNames(name).length > 0;
     const groupedNames = new Set();
@@ -192,7 +201,7 @@ export function createFileGrouper({ listingRepository, relocationRepository, sch
         .map((name) =>
           hasOwner(name)
             ? { name, role: 'sidecar', ownerNames: getOwnerNames(name) }
-            : { name, role: 'selected' },
+            : { name, role: 'selected', rowId: knownFiles.get(name)?.rowId },
         );
       members.forEach(({ name }) => groupedNames.add(name));
       groups.push({ directory, members: members.map((fields) => toMember(contents, fields)) });

@@ -1,36 +1,40 @@
 import { CodedError } from '@/core/errors';
-import { forEachInSlices, indexInSlices, mapInSlices, splitIntoBatches } from '@/core/slices';
+import { loadInPages } from '@/core/concurrency';
+import { getBaseName } from '@/core/paths';
+import { forEachInSlices, indexInSlices, mapInSlices } from '@/core/slices';
 import { getSidecarVersions } from '../execution/createSidecarChecks';
 import { toLocation } from '../locations';
 
-const FILE_PAGE_SIZE = 500;
-
 export const getRowId = ({ rowId }) => rowId;
 
-/** Loads what planning needs of indexed files: the location, `name`, `expected` and the date. */
+/** Loads what planning needs of indexed files: the location, `name`, `expected` and the shot. */
 export function createFileLoader({ relocationRepository, scheduler, sources }) {
   /** Without an mtime, only the hash shows an edit that keeps the size. */
-  function toPlannedFile({ rowId, sourceId, path, name, sizeBytes, mtime, hash, date, isUnread }) {
-    const comparesHash = mtime === null && sources.hasLocationAccess();
-    const expected = { sizeBytes, mtime, hash: comparesHash ? hash : null };
-    return { rowId, sourceId, path, name, expected, date, isUnread: isUnread === 1 };
+  function toPlannedFile(row) {
+    const { rowId, sourceId, path, sizeBytes, mtime, takenAt, takenAtSource, camera, date } = row;
+    const name = getBaseName(path);
+    const expected = { sizeBytes, mtime, hash: sources.hasLocationAccess() ? row.hash : null };
+    const isUnread = row.isUnread === 1;
+    return {
+      rowId,
+      sourceId,
+      path,
+      name,
+      expected,
+      takenAt,
+      takenAtSource,
+      camera,
+      date,
+      isUnread,
+    };
   }
 
-  async function loadPages(rowIds, loadPage) {
-    const rows = [];
-    for (const page of splitIntoBatches(rowIds, FILE_PAGE_SIZE)) {
-      rows.push(...(await loadPage(page)));
-    }
-    return rows;
-  }
+  const loadPage = async (rowIds) =>
+    (await relocationRepository.getPlanningFields(rowIds)).map(toPlannedFile);
+  const loadFiles = (rowIds, options) => loadInPages(rowIds, loadPage, options);
 
-  const loadFiles = (rowIds) =>
-    loadPages(rowIds, async (page) =>
-      (await relocationRepository.getPlanningFields(Array.from(page))).map(toPlannedFile),
-    );
-
-  async function requireFiles(rowIds) {
-    const loadedFiles = await loadFiles(rowIds);
+  async function requireFiles(rowIds, options) {
+    const loadedFiles = await loadFiles(rowIds, options);
     if (loadedFiles.length === 0) {
       throw new CodedError('NOT_FOUND', 'None of rowIds is indexed');
     }
@@ -41,16 +45,16 @@ export function createFileLoader({ relocationRepository, scheduler, sources }) {
    * Returns the files of `duplicates`, each with its `kept` file. `expected` is what the search
    * saw. With `includesSidecars` it also has the sidecars that the index knows.
    */
-  async function loadDuplicates(duplicates, { includesSidecars }) {
+  async function loadDuplicates(duplicates, { includesSidecars, signal }) {
     const keptRowIds = new Set();
     await forEachInSlices(scheduler, duplicates, ({ kept }) => keptRowIds.add(kept.rowId));
     const markedRowIds = duplicates.map(getRowId);
     const indexByRowId = (rows) => indexInSlices(scheduler, rows, getRowId);
-    const keptFilesByRowId = await indexByRowId(await loadFiles([...keptRowIds]));
+    const keptFilesByRowId = await indexByRowId(await loadFiles([...keptRowIds], { signal }));
     const duplicatesByRowId = await indexByRowId(duplicates);
     const sidecarRowIds = includesSidecars ? markedRowIds.concat([...keptRowIds]) : [];
     const listedFieldsByRowId = await indexByRowId(
-      await loadPages(sidecarRowIds, relocationRepository.getListedFields),
+      await loadInPages(sidecarRowIds, relocationRepository.getListedFields, { signal }),
     );
 
     function toExpected({ rowId, sizeBytes, mtime, hash }) {
@@ -59,7 +63,7 @@ export function createFileLoader({ relocationRepository, scheduler, sources }) {
       return { sizeBytes, mtime, hash, sidecarVersions };
     }
 
-    return mapInSlices(scheduler, await requireFiles(markedRowIds), (file) => {
+    return mapInSlices(scheduler, await requireFiles(markedRowIds, { signal }), (file) => {
       const duplicate = duplicatesByRowId.get(file.rowId);
       const { kept, destinationPath = '', companionRowIds = [] } = duplicate;
       const keptFile = keptFilesByRowId.get(kept.rowId);

@@ -1,6 +1,12 @@
 import { CodedError } from '@/core/errors';
 import { getBaseName } from '@/core/paths';
-import { filterInSlices, forEachInSlices, indexInSlices, mapInSlices } from '@/core/slices';
+import {
+  filterInSlices,
+  forEachInSlices,
+  indexInSlices,
+  mapInSlices,
+  scaleOptions,
+} from '@/core/slices';
 import { getSharedStem } from '@/formats/companions';
 import { parseStem } from '../fileNames';
 import { getChild, isSameLocation, toFoldedId } from '../locations';
@@ -30,17 +36,17 @@ export function createFilePlanner({
   relocationRepository,
   scheduler,
 }) {
-  function groupWithCompanions(selectedFiles, signal) {
-    const { getListing } = openDisk();
-    return groupFiles(selectedFiles, { getListing, includesCompanions: true, signal });
-  }
-
   /**
    * Returns the groups of `rowIds`, for planRename and planFiling. `ageRank`
    * is the index of a group by date and then by name.
    */
-  async function selectGroups(rowIds, { signal } = {}) {
-    const groups = await groupWithCompanions(await fileLoader.requireFiles(rowIds), signal);
+  async function selectGroups(rowIds, options) {
+    const selectedFiles = await fileLoader.requireFiles(rowIds, scaleOptions(options, 0, 0.3));
+    const groups = await groupFiles(selectedFiles, {
+      ...scaleOptions(options, 0.3, 1),
+      getListing: openDisk().getListing,
+      includesCompanions: true,
+    });
     const firstRowIds = groups.map(({ members }) => members[0].rowId ?? 0);
     const ageRanks = await relocationRepository.getAgeRanks(firstRowIds);
     return mapInSlices(scheduler, groups, ({ directory, members }, index) => ({
@@ -135,6 +141,7 @@ export function createFilePlanner({
         targetDirectory: getChild(destination, getFilingPath(filing, getCaptureTime(group))),
         targetStem: getStem(group, index),
       }),
+      { signal: options.signal },
     );
     const transferOptions = { ...options, joinsPresentPhotos: hasDirectories || hasNames };
     const allGroups = targetedGroups.concat(groups.filter(hasTarget));
@@ -147,19 +154,33 @@ export function createFilePlanner({
 
   /** Moves or copies files into `destination` itself, under their names. */
   async function planTransfer(kind, rowIds, destination, options) {
-    const groups = await selectGroups(rowIds, options);
-    return planFiling(kind, groups, destination, { ...options, filing: NO_FILING });
+    const groups = await selectGroups(rowIds, scaleOptions(options, 0, 0.5));
+    return planFiling(kind, groups, destination, {
+      ...scaleOptions(options, 0.5, 1),
+      filing: NO_FILING,
+    });
   }
 
   async function planDuplicateMove(duplicates, destination, options = {}) {
-    const markedFiles = await fileLoader.loadDuplicates(duplicates, { includesSidecars: false });
+    const markedFiles = await fileLoader.loadDuplicates(duplicates, {
+      includesSidecars: false,
+      signal: options.signal,
+    });
     const filesByRowId = await indexInSlices(scheduler, markedFiles, getRowId);
-    const groups = await groupFiles(markedFiles, { ...options, getListing: openDisk().getListing });
+    const groups = await groupFiles(markedFiles, {
+      ...scaleOptions(options, 0, 0.5),
+      getListing: openDisk().getListing,
+    });
     const targetedGroups = await mapInSlices(scheduler, groups, (group) => {
       const { destinationPath } = filesByRowId.get(group.members[0].rowId);
       return { ...group, targetDirectory: getChild(destination, destinationPath) };
     });
-    const plan = await planGroupTransfer('move', targetedGroups, destination, options);
+    const plan = await planGroupTransfer(
+      'move',
+      targetedGroups,
+      destination,
+      scaleOptions(options, 0.5, 1),
+    );
     const items = await mapInSlices(scheduler, plan.items, (item) => {
       const markedFile = filesByRowId.get(item.rowId);
       return markedFile ? { ...item, expected: markedFile.expected, kept: markedFile.kept } : item;
