@@ -1,8 +1,6 @@
 import { IS_PROTECTED } from './directoryRuleRepository';
 import { buildDescendantCondition } from './sql';
 
-export const PAGE_SIZE = 500;
-
 /** NULL for a file without sidecars. It changes when a scan finds a changed sidecar. */
 const SIDECAR_VERSIONS = `nullif(coalesce(sidecar_version, '') || '|' ||
   coalesce(edit_sidecar_version, '') || '|' || coalesce(takeout_version, '') || '|' ||
@@ -12,22 +10,32 @@ const SIDECAR_VERSIONS = `nullif(coalesce(sidecar_version, '') || '|' ||
 const IS_COMPARABLE = `(hash IS NOT NULL AND index_state <> 'failed' AND NOT is_location_redacted)`;
 
 export function createBackupRepository(database) {
+  /** Returns the row ids of the files below a directory, by path. */
+  async function getRowIds({ sourceId, path }) {
+    const { sql, parameters } = buildDescendantCondition('path', path);
+    const [{ rowIds }] = await database.query(
+      `SELECT json_group_array(row_id ORDER BY path) AS rowIds
+       FROM files WHERE source_id = ? AND ${sql}`,
+      [sourceId, ...parameters],
+    );
+    return JSON.parse(rowIds);
+  }
+
   /**
-   * Returns the next PAGE_SIZE files below `directory` after `afterPath`, by path. `hash` is null
-   * when it cannot be compared. `storedSidecarHashes` is JSON, or null when it is out of date.
+   * Returns the files `rowIds` in their order. `hash` is null when it cannot be compared.
+   * `storedSidecarHashes` is JSON, or null when it is out of date.
    */
-  function getFilePage({ sourceId, path }, afterPath) {
-    const upperBound = path === '' ? '' : 'AND path < ?';
-    const [lowerPath = '', ...upperParameters] = buildDescendantCondition('path', path).parameters;
+  function getFiles(rowIds) {
     return database.query(
-      `SELECT row_id AS rowId, source_id AS sourceId, path, size_bytes AS sizeBytes, mtime,
+      `SELECT row_id AS rowId, source_id AS sourceId, files.path, size_bytes AS sizeBytes, mtime,
          iif(${IS_COMPARABLE}, lower(hex(hash)), NULL) AS hash, ${IS_PROTECTED} AS isProtected,
          user_rating AS userRating, corrected_date AS correctedDate,
          ${SIDECAR_VERSIONS} AS sidecarVersions,
          (SELECT hashes FROM sidecar_hashes AS stored WHERE stored.row_id = files.row_id
            AND stored.versions = ${SIDECAR_VERSIONS}) AS storedSidecarHashes
-       FROM files WHERE source_id = ? AND path > ? ${upperBound} ORDER BY path LIMIT ?`,
-      [sourceId, afterPath ?? lowerPath, ...upperParameters, PAGE_SIZE],
+       FROM json_each(?) AS requested CROSS JOIN files ON row_id = requested.value
+       ORDER BY requested.key`,
+      [JSON.stringify(rowIds)],
     );
   }
 
@@ -58,5 +66,5 @@ export function createBackupRepository(database) {
     );
   }
 
-  return { getFilePage, storeSidecarHashes, hasFinishedScan, getCopies };
+  return { getRowIds, getFiles, storeSidecarHashes, hasFinishedScan, getCopies };
 }

@@ -57,7 +57,7 @@ function BackupCheckScreenView({ navigation }) {
   const pairSources = [pair.directory, pair.backup].map((side) =>
     sources.getSource(side?.sourceId),
   );
-  const query = useBackupCheckQuery(pair, {
+  const { query, progress } = useBackupCheckQuery(pair, {
     rescans,
     accessErrorCodes: pairSources.map((source) => source?.accessErrorCode),
     lastScan: Math.max(...pairSources.map((source) => source?.lastScan ?? 0)),
@@ -91,7 +91,14 @@ function BackupCheckScreenView({ navigation }) {
     }
     if (!result) {
       const skipScan = () => setRequest({ pair, rescans: false });
-      return <CheckProgress pair={pair} rescans={rescans} onSkipScan={skipScan} />;
+      return (
+        <CheckProgress
+          pair={pair}
+          rescans={rescans}
+          comparisonProgress={progress}
+          onSkipScan={skipScan}
+        />
+      );
     }
     return (
       <CheckResult

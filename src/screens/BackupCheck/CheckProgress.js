@@ -5,7 +5,7 @@ import { AppText, Button, ProgressBar } from '@/components/atoms';
 import { useAppStores } from '@/store/AppContext';
 import { useStyles } from './styles';
 
-function CheckProgressView({ pair, rescans, onSkipScan }) {
+function CheckProgressView({ pair, rescans, comparisonProgress, onSkipScan }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { sources } = useAppStores();
@@ -15,11 +15,12 @@ function CheckProgressView({ pair, rescans, onSkipScan }) {
   const title = scannedSource
     ? t('backup:scanning', { name: scannedSource.name })
     : t('backup:comparing');
+  const progress = scannedSource ? (scannedSource.progress?.fraction ?? null) : comparisonProgress;
 
   return (
     <View style={styles.progress}>
       <AppText variant="label">{title}</AppText>
-      <ProgressBar label={title} progress={scannedSource?.progress?.fraction ?? null} />
+      <ProgressBar label={title} progress={progress} />
       {scannedSource && scannedSource.lastScan !== null && (
         <Button size="small" title={t('backup:skipScan')} onPress={onSkipScan} />
       )}

@@ -43,7 +43,8 @@ function UnsavedChanges({ rawCount, otherCount, onSave }) {
 function SheetBody({ scope, onClose }) {
   const { t } = useTranslation();
   const { formatError } = useFormatters();
-  const { data: counts, error, refetch } = useUnsavedCounts(scope);
+  const { query, progress } = useUnsavedCounts(scope);
+  const { data: counts, error, refetch } = query;
 
   if (error) {
     return (
@@ -57,7 +58,7 @@ function SheetBody({ scope, onClose }) {
     return (
       <>
         <AppText color="secondaryText">{t('sidecars:counting')}</AppText>
-        <ProgressBar label={t('sidecars:counting')} progress={null} />
+        <ProgressBar label={t('sidecars:counting')} progress={progress} />
       </>
     );
   }

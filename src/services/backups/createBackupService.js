@@ -111,7 +111,7 @@ export function createBackupService({
    * each list of compareFiles. `outdatedScans` has `{ sourceId, lastScan, errorCode }` of each source
    * that was not scanned just now.
    */
-  async function checkBackup(pair, { rescans = true, signal } = {}) {
+  async function checkBackup(pair, { rescans = true, signal, onProgress } = {}) {
     assertSeparate(pair);
     if (rescans) {
       await Promise.all(getSourceIds(pair).map(rescanSource));
@@ -120,7 +120,7 @@ export function createBackupService({
     const lastScans = getSourceIds(pair).map(
       (sourceId) => sources.getSource(sourceId)?.lastScan ?? 0,
     );
-    const { backupFileCount, ...lists } = await compareFiles(pair, { signal });
+    const { backupFileCount, ...lists } = await compareFiles(pair, { signal, onProgress });
     const { missing, backedUp, unchecked } = lists;
     const summaries = {};
     for (const [name, listedFiles] of Object.entries(lists)) {

@@ -1,6 +1,7 @@
+import { loadInPages } from '@/core/concurrency';
 import { isPathWithin } from '@/core/paths';
-import { filterInSlices, forEachInSlices } from '@/core/slices';
-import { PAGE_SIZE } from '@/database/backupRepository';
+import { filterInSlices, forEachInSlices, scaleOptions } from '@/core/slices';
+import { isLocationWithin } from '@/services/fileOperations/locations';
 import { createContentIndex } from './createContentIndex';
 
 const isComparable = (file) => file.hash !== null;
@@ -9,17 +10,15 @@ const hasSidecars = (file) => isComparable(file) && file.sidecarVersions !== nul
 /** Returns `compareFiles(pair, options)`, which compares two directories as the index has them. */
 export function createComparer({ createHasher, repository, scheduler, sources }) {
   /** The rows of a directory that the last scan could not list may be out of date. */
-  async function loadFiles(directory, signal) {
+  async function loadFiles(directory, options) {
     const { unreadablePaths } = sources.getSource(directory.sourceId);
     const isUnlisted = (file) => unreadablePaths.some((path) => isPathWithin(file.path, path));
-    const files = [];
-    let page = [];
-    do {
-      await scheduler.yieldThread(signal);
-      page = await repository.getFilePage(directory, page.at(-1)?.path);
-      page.forEach((file) => files.push(isUnlisted(file) ? { ...file, hash: null } : file));
-    } while (page.length === PAGE_SIZE);
-    return files;
+    // A file operation may have moved a row since its id was read.
+    const loadPage = async (rowIds) =>
+      (await repository.getFiles(rowIds))
+        .filter((file) => isLocationWithin(file, directory))
+        .map((file) => (isUnlisted(file) ? { ...file, hash: null } : file));
+    return loadInPages(await repository.getRowIds(directory), loadPage, options);
   }
 
   async function collectHashes(files, isSelected) {
@@ -49,8 +48,8 @@ export function createComparer({ createHasher, repository, scheduler, sources })
    * `backupFile`, and so has a file in `missing` of which only a sidecar is missing.
    */
   return async function compareFiles({ directory, backup }, options) {
-    const files = await loadFiles(directory, options.signal);
-    const backupFiles = await loadFiles(backup, options.signal);
+    const files = await loadFiles(directory, scaleOptions(options, 0, 0.5));
+    const backupFiles = await loadFiles(backup, scaleOptions(options, 0.5, 1));
     const undecidedHashes = await hashComparedSidecars(files, backupFiles, options);
     const hashes = await collectHashes(files, isComparable);
     const backupIndex = createContentIndex();

@@ -1,5 +1,11 @@
 import { getBaseName } from '@/core/paths';
-import { filterInSlices, forEachInSlices, indexInSlices, mapInSlices } from '@/core/slices';
+import {
+  filterInSlices,
+  forEachInSlices,
+  indexInSlices,
+  mapInSlices,
+  scaleOptions,
+} from '@/core/slices';
 import { getSharedStem } from '@/formats/companions';
 import { getParent, rebaseLocation } from '@/services/fileOperations/locations';
 import { isCountedItem } from '@/services/fileOperations/items';
@@ -73,17 +79,22 @@ export function createCopyPlanner({ compareFiles, createHasher, fileOperations, 
    * planFiling makes another plan from its `groups`.
    */
   return async function planCopy(pair, options = {}) {
-    const { missing } = await compareFiles(pair, options);
+    const { missing } = await compareFiles(pair, scaleOptions(options, 0, 0.25));
     if (missing.length === 0) {
       return null;
     }
     await hashRepeatedSidecars(missing, options.signal);
-    const selection = await selectGroups(missing, options);
+    const selection = await selectGroups(missing, scaleOptions(options, 0.25, 0.7));
     const groups = await mapInSlices(scheduler, selection.groups, (group) => ({
       targetDirectory: rebaseLocation(group.directory, pair.directory, pair.backup),
       ...group,
     }));
-    const plan = await fileOperations.planGroupTransfer('copy', groups, pair.backup, options);
+    const plan = await fileOperations.planGroupTransfer(
+      'copy',
+      groups,
+      pair.backup,
+      scaleOptions(options, 0.7, 1),
+    );
     return { plan, ...selection, ...(await summarizeCopies(plan, groups)) };
   };
 }

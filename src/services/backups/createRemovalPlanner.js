@@ -1,6 +1,6 @@
 import { throwIfCancelled } from '@/core/errors';
 import { toFileId } from '@/core/fileIdentity';
-import { forEachInSlices, indexInSlices, mapInSlices } from '@/core/slices';
+import { forEachInSlices, indexInSlices, mapInSlices, scaleOptions } from '@/core/slices';
 import { getChild, getParent, isSameLocation } from '@/services/fileOperations/locations';
 import { findValueConflicts } from './findValueConflicts';
 
@@ -77,11 +77,15 @@ export function createRemovalPlanner({ compareFiles, createDisk, fileOperations,
    */
   return async function planRemoval(pair, options = {}) {
     // The delete itself hashes only photos, and checks sidecars by their size and mtime.
-    const { backedUp } = await compareFiles(pair, { ...options, rereadsSidecars: true });
+    const { backedUp } = await compareFiles(pair, {
+      ...scaleOptions(options, 0, 0.25),
+      rereadsSidecars: true,
+    });
     const unprotectedFiles = backedUp.filter((file) => !file.isProtected);
     const conflictRowIds = await scheduler.run(findValueConflicts(unprotectedFiles));
     const files = unprotectedFiles.filter((file) => !conflictRowIds.has(file.rowId));
-    const duplicates = files.length > 0 ? await selectDuplicates(files, options) : [];
+    const duplicates =
+      files.length > 0 ? await selectDuplicates(files, scaleOptions(options, 0.25, 0.6)) : [];
     const counts = {
       protectedCount: backedUp.length - unprotectedFiles.length,
       conflictCount: conflictRowIds.size,
@@ -90,7 +94,10 @@ export function createRemovalPlanner({ compareFiles, createDisk, fileOperations,
     if (duplicates.length === 0) {
       return { plan: null, directoryRemovals: [], ...counts };
     }
-    const plan = await fileOperations.planDuplicateDelete(duplicates, options);
+    const plan = await fileOperations.planDuplicateDelete(
+      duplicates,
+      scaleOptions(options, 0.6, 1),
+    );
     const items = await mapInSlices(scheduler, plan.items, removeMarkCondition);
     const directoryRemovals = await planDirectoryRemovals(pair.directory, items, options.signal);
     return { plan: { ...plan, items }, directoryRemovals, ...counts };

@@ -1,13 +1,13 @@
 import { Mutex } from 'async-mutex';
+import { forEachPage } from '@/core/concurrency';
 import { EVENTS } from '@/core/events';
-import { forEachBatch } from '@/core/slices';
 import { createSidecarRepository } from '@/database/sidecarRepository';
 import { isProprietaryRaw } from './createSidecarFinder';
 import { createSidecarReader } from './createSidecarReader';
 import { createSidecarSaver } from './createSidecarSaver';
 import { hasUnsavedChanges } from './savedStates';
 
-const BATCH_SIZE = 200;
+const PHOTO_PAGE_SIZE = 1000;
 
 /** Saves tags, ratings and dates to XMP sidecars, and reads later edits back: docs/sidecars.md. */
 export function createSidecarService({
@@ -27,17 +27,16 @@ export function createSidecarService({
   const readBack = createSidecarReader({ ...diskParts, forEachPhoto });
 
   /** Calls `visit` with the files of each photo in `scope` that has user data. */
-  async function forEachPhoto(scope, { isSavedOnly = false, signal }, visit) {
+  async function forEachPhoto(scope, { isSavedOnly = false, signal, onProgress }, visit) {
     const tileRowIds = await repository.getTileRowIds(scope, { isSavedOnly });
-    await forEachBatch(tileRowIds, { batchSize: BATCH_SIZE, scheduler, signal }, async (batch) =>
-      (await repository.getPhotos(batch)).forEach(visit),
-    );
+    const visitPage = async (page) => (await repository.getPhotos(page)).forEach(visit);
+    await forEachPage(tileRowIds, visitPage, { pageSize: PHOTO_PAGE_SIZE, signal, onProgress });
   }
 
   /** Returns how many photos have unsaved changes: with a proprietary RAW file, and without one. */
-  async function countUnsavedPhotos(scope) {
+  async function countUnsavedPhotos(scope, options = {}) {
     const counts = { rawCount: 0, otherCount: 0 };
-    await forEachPhoto(scope, {}, (files) => {
+    await forEachPhoto(scope, options, (files) => {
       if (hasUnsavedChanges(files)) {
         counts[files.some(isProprietaryRaw) ? 'rawCount' : 'otherCount'] += 1;
       }
@@ -65,7 +64,8 @@ export function createSidecarService({
   );
 
   return {
-    countUnsavedPhotos: (scope) => mutex.runExclusive(() => countUnsavedPhotos(scope)),
+    countUnsavedPhotos: (scope, options) =>
+      mutex.runExclusive(() => countUnsavedPhotos(scope, options)),
     saveSidecars: (scope, options) => mutex.runExclusive(() => saveSidecars(scope, options)),
     waitUntilIdle: () => mutex.runExclusive(() => {}),
   };

@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
 import { EVENTS } from '@/core/events';
 import { useAppServices } from '../AppContext';
+import { useProgressQuery } from '../useProgressQuery';
 import { useRefetchOnEvents, useServiceQuery } from '../useServiceQuery';
 
 const LISTED_COPY_COUNT = 3;
@@ -26,9 +27,9 @@ export function useBackupCheckQuery(pair, { rescans, accessErrorCodes, lastScan,
     [queryClient],
   );
   useRefetchOnEvents(invalidateCheck, OUTDATING_EVENTS);
-  const query = useServiceQuery({
+  const { query, progress } = useProgressQuery({
     queryKey: [...CHECK_KEY, pair, rescans, accessErrorCodes],
-    queryFn: ({ signal }) => backups.checkBackup(pair, { rescans, signal }),
+    queryFn: (options) => backups.checkBackup(pair, { ...options, rescans }),
     staleTime: Infinity,
     enabled: isEnabled,
   });
@@ -38,7 +39,7 @@ export function useBackupCheckQuery(pair, { rescans, accessErrorCodes, lastScan,
       invalidateCheck();
     }
   }, [invalidateCheck, isOutdated]);
-  return query;
+  return { query, progress };
 }
 
 /** Lists the subdirectories from the index, so that a drive that is away can be browsed. */

@@ -1,15 +1,16 @@
 import { useId } from 'react';
 import { EVENTS } from '@/core/events';
 import { useAppServices } from '../AppContext';
+import { useProgressQuery } from '../useProgressQuery';
 import { useServiceQuery } from '../useServiceQuery';
 
-/** Returns the query for `{ rawCount, otherCount }`: the photos of `scope` with unsaved changes. */
+/** `data` is `{ rawCount, otherCount }`: the photos of `scope` with unsaved changes. */
 export function useUnsavedCounts(scope) {
   const { sidecars } = useAppServices();
-  return useServiceQuery({
+  return useProgressQuery({
     // A scope can hold 100,000 row ids, and the query lasts only as long as its sheet.
     queryKey: ['unsavedCounts', useId()],
-    queryFn: () => sidecars.countUnsavedPhotos(scope),
+    queryFn: (options) => sidecars.countUnsavedPhotos(scope, options),
   });
 }
 
