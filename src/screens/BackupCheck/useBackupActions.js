@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { useOverlays, useProgressDialog } from '@/components/hooks';
+import { useOverlays } from '@/components/hooks';
 import { ConfirmDialog } from '@/components/molecules';
 import { useDeletionPrompts } from '@/screens/FileActions/deletion/useDeletionPrompts';
 import { useOperationRunner } from '@/screens/FileActions/useOperationRunner';
 import { usePlanning } from '@/screens/FileActions/usePlanning';
+import { usePreparation } from '@/screens/FileActions/usePreparation';
 import { useAppServices } from '@/store/AppContext';
 import { CopyMissingDialog } from './CopyMissingDialog';
 import { useFormatPair } from './useFormatPair';
@@ -17,9 +18,7 @@ export function useBackupActions(pair, { onOutdated }) {
   const { runPlan, showOperationError } = useOperationRunner();
   const { promptBackedUpDelete } = useDeletionPrompts();
   const formatPair = useFormatPair();
-  const runWithProgress = useProgressDialog();
-
-  const prepare = (task) => runWithProgress(t('operations:progress.preparing'), task);
+  const prepare = usePreparation();
 
   async function copyMissing() {
     const copy = await prepare((options) => backups.planCopy(pair, options));
@@ -32,7 +31,7 @@ export function useBackupActions(pair, { onOutdated }) {
       await runPlan(copy.plan);
     } else if (choice === 'fileByDate') {
       const defaults = { destination: pair.backup, scheme: 'month' };
-      await runPlan(await promptFiling('copy', copy.groups, defaults));
+      await runPlan(await promptFiling('copy', () => copy.groups, defaults));
     }
   }
 

@@ -87,6 +87,35 @@ test('copies into a directory created in the chooser', async () => {
   expect(library.listFiles()).toEqual(['Best/a.jpg', 'a.jpg']);
 });
 
+describe('the sheet of a move', () => {
+  /** The `fault` hits the listing that finds the sidecars of the selection. */
+  async function openSheet(fault) {
+    const { device } = await openLibrary(['Trip/a.jpg', 'Trip/a.xmp']);
+    await selectFiles('a.jpg');
+    const isTripListing = ({ methodName, parameters }) =>
+      methodName === 'listDirectory' && device.resolveHostPath(parameters[0]).endsWith('Trip');
+    device.injectFault({ matches: isTripListing, ...fault });
+    await pressButton('Move');
+    await pressButton('Choose this folder');
+  }
+
+  test('opens while the files are counted, and cannot be confirmed until then', async () => {
+    await openSheet({ effect: 'hang' });
+
+    await screen.findByRole('progressbar', { name: 'Checking files' });
+
+    expect(screen.getByRole('button', { name: 'Move', disabled: true })).toBeOnTheScreen();
+  });
+
+  test('counts the files again after a failure', async () => {
+    await openSheet({ effect: 'fail' });
+
+    await pressButton('Try again');
+
+    expect(await screen.findByRole('heading', { name: 'Move 2 files' })).toBeOnTheScreen();
+  });
+});
+
 test('names the files of a batch rename by a token', async () => {
   const { library } = await openLibrary(['a.jpg', 'b.jpg']);
   await startRename('a.jpg', 'b.jpg');

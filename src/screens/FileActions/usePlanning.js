@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useOverlays, useProgressDialog } from '@/components/hooks';
+import { useOverlays } from '@/components/hooks';
 import { getBaseName } from '@/core/paths';
 import { getParent } from '@/services/fileOperations/locations';
 import { getConflicts, omitConflicts } from '@/services/fileOperations/planning/plans';
@@ -10,15 +10,14 @@ import { DestinationSheet } from './dialogs/DestinationSheet';
 import { NameDialog } from './dialogs/NameDialog';
 import { RenameFileDialog } from './dialogs/RenameFileDialog';
 import { FilingSheet } from './filing/FilingSheet';
+import { usePreparation } from './usePreparation';
 
 /** The questions before each operation. Each function resolves with a plan, or with undefined. */
 export function usePlanning() {
   const { t } = useTranslation();
-  const { fileOperations } = useAppServices();
+  const { fileOperations, files } = useAppServices();
   const { showOverlay } = useOverlays();
-  const runWithProgress = useProgressDialog();
-
-  const prepare = (task) => runWithProgress(t('operations:progress.preparing'), task);
+  const prepare = usePreparation();
 
   /** Resolves with keepBoth when no name is taken. `choices` are offered beside Keep both. */
   async function askAboutConflicts(plan, choices) {
@@ -74,40 +73,43 @@ export function usePlanning() {
     return choice === 'skip' ? otherPlan : choice && plan;
   }
 
-  /** The sheet opens on `destination`, else on the last one. The very first is asked for. */
-  async function promptFiling(kind, groups, { destination, scheme } = {}) {
-    const chooseDestination = (initialLocation) =>
-      promptDestination(kind, {
-        initialLocation,
-        confirmTitle: t('operations:destination.choose'),
-      });
-    const initialDestination =
-      destination ??
-      (await fileOperations.getRecentDestinations())[0] ??
-      (await chooseDestination({ sourceId: groups[0].directory.sourceId, path: '' }));
-    const request =
-      initialDestination &&
-      (await showOverlay(FilingSheet, {
-        kind,
-        groups,
-        initialDestination,
-        initialScheme: scheme,
-        chooseDestination,
-      }));
+  function chooseFilingDestination(kind, initialLocation) {
+    const confirmTitle = t('operations:destination.choose');
+    return promptDestination(kind, { initialLocation, confirmTitle });
+  }
+
+  /** `loadGroups(options)` resolves with the groups to file. The sheet is usable meanwhile. */
+  async function promptFiling(kind, loadGroups, { destination, scheme }) {
+    const request = await showOverlay(FilingSheet, {
+      kind,
+      loadGroups,
+      initialDestination: destination,
+      initialScheme: scheme,
+      chooseDestination: (location) => chooseFilingDestination(kind, location),
+    });
     if (!request) {
       return undefined;
     }
     const planFiling = (options) =>
-      fileOperations.planFiling(kind, groups, request.destination, {
+      fileOperations.planFiling(kind, request.groups, request.destination, {
         ...options,
         filing: request.filing,
       });
     return resolveFileConflicts(request.plan ?? (await prepare(planFiling)));
   }
 
+  async function chooseFirstDestination(kind, rowId) {
+    const [file] = await files.getFiles([rowId]);
+    return chooseFilingDestination(kind, file ? { sourceId: file.sourceId, path: '' } : null);
+  }
+
+  /** The sheet opens on the last destination. The very first is asked for. */
   async function promptFileTransfer(kind, rowIds) {
-    const groups = await prepare((options) => fileOperations.selectGroups(rowIds, options));
-    return promptFiling(kind, groups);
+    const destination =
+      (await fileOperations.getRecentDestinations())[0] ??
+      (await chooseFirstDestination(kind, rowIds[0]));
+    const loadGroups = (options) => fileOperations.selectGroups(rowIds, options);
+    return destination && promptFiling(kind, loadGroups, { destination });
   }
 
   async function promptDirectoryTransfer(kind, location) {

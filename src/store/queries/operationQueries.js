@@ -1,6 +1,7 @@
 import { useId } from 'react';
 import { EVENTS } from '@/core/events';
 import { useAppServices } from '../AppContext';
+import { useProgressQuery } from '../useProgressQuery';
 import { useServiceQuery } from '../useServiceQuery';
 
 const JOURNAL_EVENTS = [EVENTS.operationsChanged, EVENTS.indexCleared];
@@ -47,15 +48,32 @@ export function useRecentDestinationsQuery() {
   });
 }
 
-/** `data` is `{ plan, summary }`. `groups` must stay the same: they are too many for a key. */
+/** `data` is `{ groups, fileCount }` for the result of `loadGroups`, which runs once. */
+export function useFilingGroupsQuery(loadGroups) {
+  return useProgressQuery({
+    queryKey: ['operations', 'filingGroups', useId()],
+    queryFn: async (options) => {
+      const groups = await loadGroups(options);
+      const fileCount = groups.reduce((count, group) => count + group.members.length, 0);
+      return { groups, fileCount };
+    },
+    staleTime: Infinity,
+  });
+}
+
+/** `data` is `{ plan, summary }`. It waits for `groups`, which are too many for a key. */
 export function useFilingPlanQuery({ kind, groups, destination, filing }) {
   const { fileOperations } = useAppServices();
-  return useServiceQuery({
+  return useProgressQuery({
     queryKey: ['operations', 'filingPlan', useId(), kind, destination, filing],
-    queryFn: async ({ signal }) => {
-      const plan = await fileOperations.planFiling(kind, groups, destination, { filing, signal });
+    queryFn: async (options) => {
+      const plan = await fileOperations.planFiling(kind, groups, destination, {
+        ...options,
+        filing,
+      });
       return { plan, summary: await fileOperations.buildTransferPreview(plan) };
     },
+    enabled: groups !== undefined,
   });
 }
 

@@ -9,14 +9,10 @@ import { MethodButtons } from './MethodButtons';
 import { PairPartChoice } from './PairPartChoice';
 import { useStyles } from './styles';
 import { summarizeDeletedFiles } from './summarizeDeletedFiles';
+import { useChosenSelection } from './useChosenSelection';
 import { useConfirmationTexts } from './useConfirmationTexts';
 
 const EXAMPLE_COUNT = 2;
-
-const NO_PARTS = {};
-
-const selectItems = (selection, role) =>
-  selection?.plan.items.filter((item) => item.role === role) ?? [];
 
 function OptionRow({ title, items, isChecked, onChange }) {
   const styles = useStyles();
@@ -35,14 +31,15 @@ function OptionRow({ title, items, isChecked, onChange }) {
 }
 
 /**
- * Confirms the delete of files, duplicates or a directory. `selection`, the optional
- * `selectionWithCompanions` and each of `selectionsByPart` are `{ plan, deletedFiles }`.
- * `directoryRemovals` are offered as further items. Closes with `{ plan, method }`.
+ * Confirms the delete of files, duplicates or a directory. `selection` is `{ plan, deletedFiles }`.
+ * `loadSelection(name)` resolves with that of one of `partNames`, or of "companions", which adds the
+ * items `companions`. `directoryRemovals` are offered as further items. Closes with `{ plan, method }`.
  */
 export function DeleteDialog({
   selection,
-  selectionWithCompanions,
-  selectionsByPart = NO_PARTS,
+  companions = [],
+  partNames = [],
+  loadSelection,
   directoryRemovals = [],
   hasSidecarCopies = false,
   message,
@@ -50,15 +47,16 @@ export function DeleteDialog({
   onClose,
 }) {
   const { t } = useTranslation();
-  const [partName, setPartName] = useState('all');
-  const [includesCompanions, setIncludesCompanions] = useState(false);
+  const {
+    choice,
+    selection: chosenSelection,
+    changeChoice,
+  } = useChosenSelection(selection, loadSelection);
   const [includesDirectories, setIncludesDirectories] = useState(false);
   // The sidecar of a duplicate may hold edits that the kept file lacks.
   const [includesSidecars, setIncludesSidecars] = useState(
     () => hasSidecarCopies || !selection.plan.items.some((item) => item.kept),
   );
-  const chosenSelection =
-    selectionsByPart[partName] ?? (includesCompanions ? selectionWithCompanions : selection);
   const { plan, summary } = useMemo(() => {
     const isIncluded = (file) => includesSidecars || !file.isSidecar;
     return {
@@ -67,9 +65,9 @@ export function DeleteDialog({
     };
   }, [chosenSelection, includesSidecars]);
   const { title, contents, explanation, permanentTitle } = useConfirmationTexts(plan, summary);
-  const partNames = Object.keys(selectionsByPart);
-  const companions = partName === 'all' ? selectItems(selectionWithCompanions, 'companion') : [];
-  const sidecars = hasSidecarCopies ? [] : selectItems(chosenSelection, 'sidecar');
+  const sidecars = hasSidecarCopies
+    ? []
+    : chosenSelection.plan.items.filter((item) => item.role === 'sidecar');
 
   function chooseMethod(method) {
     const items = includesDirectories ? plan.items.concat(directoryRemovals) : plan.items;
@@ -82,14 +80,18 @@ export function DeleteDialog({
       <AppText>{message ? `${contents} ${message}` : contents}</AppText>
       {children}
       {partNames.length > 0 && (
-        <PairPartChoice partNames={partNames} value={partName} onChange={setPartName} />
+        <PairPartChoice
+          partNames={partNames}
+          value={choice.partName}
+          onChange={(partName) => changeChoice({ partName })}
+        />
       )}
-      {companions.length > 0 && (
+      {companions.length > 0 && choice.partName === 'all' && (
         <OptionRow
           title={t('trash:delete.companions', { count: companions.length })}
           items={companions}
-          isChecked={includesCompanions}
-          onChange={setIncludesCompanions}
+          isChecked={choice.includesCompanions}
+          onChange={(includesCompanions) => changeChoice({ includesCompanions })}
         />
       )}
       {sidecars.length > 0 && (

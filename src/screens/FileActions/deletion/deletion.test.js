@@ -1,3 +1,4 @@
+import fs from 'node:fs';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { buildImage } from '@dev/testing/buildImage';
 import { launchWithLibraries } from '@dev/testing/fileOperations';
@@ -18,7 +19,7 @@ async function openLibrary(files, volumeOptions) {
   const library = await addLibrary(files, volumeOptions);
   await renderApp(device);
   await pressControl('button', /^Photos, /);
-  return library;
+  return { ...library, device };
 }
 
 test('restores trashed files through Undo', async () => {
@@ -48,10 +49,63 @@ test('deletes only the RAW of a pair when that is chosen', async () => {
   await startDelete('a.jpg', 'b.nef');
 
   await pressControl('radio', 'Only the RAW');
+  await screen.findByRole('heading', { name: 'Delete 1 file?' });
   await pressControl('button', 'Delete permanently');
 
   expect(await screen.findByText(/^Deleted 1 file and freed/)).toBeOnTheScreen();
   expect(library.listFiles()).toEqual(['a.jpg', 'a.xmp', 'b.nef']);
+});
+
+describe('a part of the pairs', () => {
+  const isPlanningQuery = ({ methodName, parameters }) =>
+    methodName === 'query' && parameters[0].includes('AS isUnread');
+
+  test('is not planned before it is chosen', async () => {
+    const { device } = await openLibrary(['a.jpg', 'a.nef']);
+    const calls = device.recordCalls();
+
+    await startDelete('a.jpg');
+
+    expect(calls.filter(isPlanningQuery)).toHaveLength(1);
+  });
+
+  test('lets nothing be deleted until it is planned', async () => {
+    const { device } = await openLibrary(['a.jpg', 'a.nef']);
+    await startDelete('a.jpg');
+    device.injectFault({ matches: isPlanningQuery, effect: 'hang' });
+
+    await pressControl('radio', 'Only the RAW');
+
+    expect(
+      screen.queryByRole('button', { name: /^(Move to trash|Delete permanently)$/ }),
+    ).toBeNull();
+  });
+
+  test('is not shown as chosen when its plan fails', async () => {
+    const { device } = await openLibrary(['a.jpg', 'a.nef']);
+    await startDelete('a.jpg');
+    device.injectFault({ matches: isPlanningQuery, effect: 'fail' });
+
+    await pressControl('radio', 'Only the RAW');
+
+    await screen.findByRole('button', { name: 'Move to trash' });
+    expect(screen.getByRole('radio', { name: 'Only the RAW' })).not.toBeChecked();
+    expect(screen.getByRole('heading', { name: 'Delete 2 files?' })).toBeOnTheScreen();
+  });
+});
+
+test('deletes a paired file that the index lacks when that is ticked', async () => {
+  const library = await openLibrary(['a.jpg', 'b.jpg']);
+  await screen.findByRole('button', { name: 'a.jpg' });
+  fs.writeFileSync(library.getHostPath('a.nef'), 'raw');
+  await startDelete('a.jpg');
+
+  await pressControl('checkbox', /^Also 1 paired file/);
+  await screen.findByRole('heading', { name: 'Delete 2 files?' });
+  await pressControl('button', 'Delete permanently');
+
+  await screen.findByText(/^Deleted 2 files and freed/);
+  expect(library.listFiles()).toEqual(['b.jpg']);
 });
 
 test('lists the directory once to delete a pair', async () => {

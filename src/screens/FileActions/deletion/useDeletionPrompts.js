@@ -1,54 +1,70 @@
-import { useTranslation } from 'react-i18next';
-import { useOverlays, useProgressDialog } from '@/components/hooks';
+import { useOverlays } from '@/components/hooks';
+import { scaleOptions } from '@/core/slices';
 import { useAppServices } from '@/store/AppContext';
+import { usePreparation } from '../usePreparation';
 import { DeleteDialog } from './DeleteDialog';
 import { NoSystemTrashDialog } from './NoSystemTrashDialog';
 import { summarizeDeletedFiles } from './summarizeDeletedFiles';
 
 /** The questions of every delete. Each resolves with undefined when the user cancels. */
 export function useDeletionPrompts() {
-  const { t } = useTranslation();
   const { fileOperations, trash } = useAppServices();
   const { showOverlay } = useOverlays();
-  const runWithProgress = useProgressDialog();
+  const prepareTask = usePreparation();
 
-  const prepare = (task) =>
-    runWithProgress(t('operations:progress.preparing'), (options) =>
-      task({ ...options, listingCache: fileOperations.createListingCache() }),
-    );
+  const prepare = (task, listingCache = fileOperations.createListingCache()) =>
+    prepareTask((options) => task({ ...options, listingCache }));
 
   async function inspectPlan(plan, options) {
     return { plan, deletedFiles: await trash.inspectDeletion(plan, options) };
+  }
+
+  /** Resolves with the selection of DeleteDialog for the plan of `makePlan(options)`. */
+  async function planSelection(makePlan, options) {
+    const plan = await makePlan(scaleOptions(options, 0, 0.7));
+    return inspectPlan(plan, scaleOptions(options, 0.7, 1));
   }
 
   /** Resolves with the plan to run. */
   async function confirmDeletion(dialogProps) {
     const choice = await showOverlay(DeleteDialog, dialogProps);
     return choice?.method === 'trash'
-      ? prepare(() => trash.planTrashing(choice.plan))
+      ? prepare((options) => trash.planTrashing(choice.plan, options))
       : choice?.plan;
   }
 
-  async function planSelections(rowIds, options) {
-    const planSelection = async (selectedRowIds, includesCompanions) =>
-      inspectPlan(
-        await fileOperations.planDelete(selectedRowIds, { ...options, includesCompanions }),
-        options,
+  /** Resolves with the props of DeleteDialog. Its other choices are prepared when they are chosen. */
+  async function prepareFileDelete(rowIds, options) {
+    const planOptions = { ...scaleOptions(options, 0, 0.5), includesCompanions: true };
+    const planWithCompanions = await fileOperations.planDelete(rowIds, planOptions);
+    const companions = planWithCompanions.items.filter((item) => item.role === 'companion');
+    const plan =
+      companions.length > 0
+        ? await fileOperations.planDelete(rowIds, scaleOptions(options, 0.5, 0.6))
+        : planWithCompanions;
+    const selection = await inspectPlan(plan, scaleOptions(options, 0.6, 0.85));
+    const parts = await trash.findPairParts(rowIds, scaleOptions(options, 0.85, 1));
+
+    function loadSelection(choiceName) {
+      const part = parts.find(({ name }) => name === choiceName);
+      const planPart = (partOptions) => fileOperations.planDelete(part.rowIds, partOptions);
+      return prepare(
+        (choiceOptions) =>
+          part
+            ? planSelection(planPart, choiceOptions)
+            : inspectPlan(planWithCompanions, choiceOptions),
+        options.listingCache,
       );
-    const selectionWithCompanions = await planSelection(rowIds, true);
-    const selectionsByPart = {};
-    for (const part of await trash.findPairParts(rowIds, options)) {
-      selectionsByPart[part.name] = await planSelection(part.rowIds, false);
     }
-    return selectionWithCompanions.plan.items.some((item) => item.role === 'companion')
-      ? { selection: await planSelection(rowIds, false), selectionWithCompanions, selectionsByPart }
-      : { selection: selectionWithCompanions, selectionsByPart };
+    return { selection, companions, partNames: parts.map(({ name }) => name), loadSelection };
   }
 
   async function promptFileDelete(rowIds) {
-    const plan = await confirmDeletion(await prepare((options) => planSelections(rowIds, options)));
+    const plan = await confirmDeletion(
+      await prepare((options) => prepareFileDelete(rowIds, options)),
+    );
     if (plan) {
-      await prepare(() => trash.preservePairData(plan));
+      await prepare((options) => trash.preservePairData(plan, options));
     }
     return plan;
   }
@@ -60,9 +76,8 @@ export function useDeletionPrompts() {
   }
 
   async function promptDuplicateDelete({ duplicates, message, children }) {
-    const selection = await prepare(async (options) =>
-      inspectPlan(await fileOperations.planDuplicateDelete(duplicates, options), options),
-    );
+    const makePlan = (options) => fileOperations.planDuplicateDelete(duplicates, options);
+    const selection = await prepare((options) => planSelection(makePlan, options));
     return confirmDeletion({ selection, message, children });
   }
 

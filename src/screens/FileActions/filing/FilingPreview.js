@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Button } from '@/components/atoms';
+import { AppText, Button, ProgressBar } from '@/components/atoms';
 import { formatPath } from '@/core/paths';
 import { useFormatters } from '@/translations/useFormatters';
 import { useOperationTexts } from '../useOperationTexts';
@@ -48,7 +48,7 @@ function Summary({ kind, filing, summary }) {
 }
 
 /** Shows the result of `query`, which plans a move or copy with `filing`. */
-export function FilingPreview({ kind, filing, query }) {
+export function FilingPreview({ kind, filing, query, progress, pendingText }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatError } = useFormatters();
@@ -58,9 +58,12 @@ export function FilingPreview({ kind, filing, query }) {
   return (
     <View aria-live="polite" aria-busy={query.isFetching} style={styles.preview}>
       {query.isPending && (
-        <AppText variant="caption" color="secondaryText">
-          {t('operations:filing.checking')}
-        </AppText>
+        <>
+          <AppText variant="caption" color="secondaryText">
+            {pendingText}
+          </AppText>
+          <ProgressBar label={pendingText} progress={progress} style={styles.progress} />
+        </>
       )}
       {query.isSuccess && <Summary kind={kind} filing={filing} summary={data.summary} />}
       {error && (

@@ -8,7 +8,7 @@ import { SOURCE_KIND_ICONS } from '@/screens/sourceKindIcons';
 import { findPatternError } from '@/services/fileOperations/fileNames';
 import { DIRECTORY_SCHEMES } from '@/services/fileOperations/planning/filingRules';
 import { useAppServices } from '@/store/AppContext';
-import { useFilingPlanQuery } from '@/store/queries/operationQueries';
+import { useFilingGroupsQuery, useFilingPlanQuery } from '@/store/queries/operationQueries';
 import { useFormatters } from '@/translations/useFormatters';
 import { useOperationTexts } from '../useOperationTexts';
 import { FilingPreview } from './FilingPreview';
@@ -33,13 +33,13 @@ function DestinationRow({ destination, onPress }) {
 }
 
 /**
- * Asks where and under which names `groups` are moved or copied. Closes with
- * `{ destination, filing, plan }`; `plan` is that of the preview, unless it is still being made.
+ * Asks where and under which names the groups of `loadGroups` are moved or copied. Closes with
+ * `{ groups, destination, filing, plan }`; `plan` is that of the preview, unless it is still being made.
  * `chooseDestination(current)` resolves with another destination, or with undefined.
  */
 export function FilingSheet({
   kind,
-  groups,
+  loadGroups,
   initialDestination,
   initialScheme = DIRECTORY_SCHEMES[0],
   chooseDestination,
@@ -54,30 +54,36 @@ export function FilingSheet({
   const patternError = baseName.trim() === '' ? null : findPatternError(baseName);
   const previewName = useDebouncedValue(patternError ? '' : baseName);
   const previewFiling = { ...filing, baseName: previewName };
-  const query = useFilingPlanQuery({ kind, groups, destination, filing: previewFiling });
+  const grouping = useFilingGroupsQuery(loadGroups);
+  const { groups, fileCount } = grouping.query.data ?? {};
+  const planning = useFilingPlanQuery({ kind, groups, destination, filing: previewFiling });
+  const { query, progress } = groups ? planning : grouping;
   const isPreviewCurrent = previewName === baseName && !query.isFetching;
-  const fileCount = groups.reduce((count, group) => count + group.members.length, 0);
 
   async function changeDestination() {
     setDestination((await chooseDestination(destination)) ?? destination);
   }
 
   function submitFiling() {
-    onClose({ destination, filing, plan: isPreviewCurrent ? query.data?.plan : undefined });
+    onClose({ groups, destination, filing, plan: isPreviewCurrent ? query.data?.plan : undefined });
   }
 
   const submitButton = (
     <Button
       variant="primary"
       title={t(`operations:kinds.${kind}`)}
-      isDisabled={patternError !== null || (isPreviewCurrent && query.isError)}
+      isDisabled={!groups || patternError !== null || (isPreviewCurrent && query.isError)}
       onPress={submitFiling}
     />
   );
 
   return (
     <FormSheet
-      title={t(`operations:filing.title.${kind}`, { count: fileCount })}
+      title={
+        groups
+          ? t(`operations:filing.title.${kind}`, { count: fileCount })
+          : t(`operations:kinds.${kind}`)
+      }
       submitButton={submitButton}
       onDismiss={onClose}
     >
@@ -102,7 +108,17 @@ export function FilingSheet({
           onChange={setBaseName}
         />
       </Section>
-      {!patternError && <FilingPreview kind={kind} filing={previewFiling} query={query} />}
+      {!patternError && (
+        <FilingPreview
+          kind={kind}
+          filing={previewFiling}
+          query={query}
+          progress={progress}
+          pendingText={
+            groups ? t('operations:filing.checking') : t('operations:progress.preparing')
+          }
+        />
+      )}
     </FormSheet>
   );
 }

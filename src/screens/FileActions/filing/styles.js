@@ -8,6 +8,7 @@ export const useStyles = createStylesHook((colors) => ({
   scrollingForm: { paddingBottom: SPACING.sm },
   footer: { paddingTop: SPACING.md, borderTopWidth: 1, borderColor: colors.divider },
   preview: { gap: 2, minHeight: 78, padding: 10, backgroundColor: colors.surface },
+  progress: { marginTop: SPACING.xs },
   retryButton: { marginTop: SPACING.sm },
   pattern: { gap: SPACING.xs },
   patternField: {
