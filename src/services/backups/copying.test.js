@@ -69,10 +69,10 @@ test.each(['x.jpeg', 'x.JPG'])(
 );
 
 describe('filed by date', () => {
-  async function fileMissing(baseName) {
+  async function fileMissing(baseName, backupPath = 'Trip/x.jpg') {
     const { backups, drive, operations, pair, runAndSettle } = await launchBackupCheck(
       { 'a.jpg': 'a.jpg', 'a.xmp': 'a.xmp', 'b.jpg': 'b.jpg', 'c.jpg': 'b.jpg', 'd.jpg': 'd.jpg' },
-      { 'Trip/x.jpg': 'a.jpg' },
+      { [backupPath]: 'a.jpg' },
     );
     const { groups } = await backups.planCopy(pair);
     const filing = { scheme: 'year', undatedName: 'Undated', baseName };
@@ -90,6 +90,12 @@ describe('filed by date', () => {
     const expectedPaths = ['Trip/x.jpg', 'Trip/x.xmp', 'Undated/01.jpg', 'Undated/02.jpg'];
 
     expect(await fileMissing('<counter>')).toEqual(expectedPaths);
+  });
+
+  test('a sidecar joins a photo whose name could not be typed', async () => {
+    const expectedPaths = ['Trip/x?.jpg', 'Trip/x?.xmp', 'Undated/01.jpg', 'Undated/02.jpg'];
+
+    expect(await fileMissing('<counter>', 'Trip/x?.jpg')).toEqual(expectedPaths);
   });
 });
 

@@ -19,37 +19,53 @@ function isTooLong(name) {
   return name.length * 3 > MAX_NAME_BYTES && new TextEncoder().encode(name).length > MAX_NAME_BYTES;
 }
 
-/** Returns `{ code, details }` for why `stem` followed by `extension` is no valid name, or null. */
-export function findNameError(stem, extension = '') {
+function findCharacterError(stem) {
   const [character] = INVALID_CHARACTER_PATTERN.exec(stem) ?? [];
-  if (stem === '') {
-    return { code: 'NAME_EMPTY' };
-  }
   if (character) {
     return { code: 'NAME_INVALID_CHARACTER', details: { character } };
   }
-  if (CONTROL_CHARACTER_PATTERN.test(stem)) {
-    return { code: 'NAME_CONTROL_CHARACTER' };
-  }
-  if (stem.startsWith('.')) {
+  return CONTROL_CHARACTER_PATTERN.test(stem) ? { code: 'NAME_CONTROL_CHARACTER' } : null;
+}
+
+function findFormError(name) {
+  if (name.startsWith('.')) {
     return { code: 'NAME_LEADING_DOT' };
   }
   // FAT volumes and SMB shares drop a trailing dot.
-  if ((stem + extension).endsWith('.')) {
+  if (name.endsWith('.')) {
     return { code: 'NAME_TRAILING_DOT' };
   }
-  return isTooLong(stem + extension) ? { code: 'NAME_TOO_LONG' } : null;
+  return isTooLong(name) ? { code: 'NAME_TOO_LONG' } : null;
+}
+
+/** Returns `{ code, details }` for why `stem` followed by `extension` is no valid name, or null. */
+export function findNameError(stem, extension = '') {
+  if (stem === '') {
+    return { code: 'NAME_EMPTY' };
+  }
+  return findCharacterError(stem) ?? findFormError(stem + extension);
+}
+
+function throwNameError(name, nameError) {
+  if (nameError) {
+    const { code, details } = nameError;
+    throw new CodedError(code, `Name ${name} is invalid, code ${code}`, { details });
+  }
 }
 
 /** Returns `text` as the stem of a name, or throws the code of findNameError. */
 export function parseStem(text, extension = '') {
   const stem = normalizeName(text);
-  const nameError = findNameError(stem, extension);
-  if (nameError) {
-    const { code, details } = nameError;
-    throw new CodedError(code, `Name ${stem}${extension} is invalid, code ${code}`, { details });
-  }
+  throwNameError(stem + extension, findNameError(stem, extension));
   return stem;
+}
+
+/**
+ * Throws if a pattern has made `name` hidden or too long. Its characters are not checked: those of
+ * the pattern have been, and the others come from a name that a volume already holds.
+ */
+export function assertGeneratedName(name) {
+  throwNameError(name, findFormError(name));
 }
 
 /** Returns the result of findNameError for the text of a name pattern. */

@@ -61,6 +61,39 @@ describe('directories and names', () => {
     ]);
   });
 
+  test.each(['why?', '18:22 "best"', 'a\u0007b'])('keeps the stem %j in a name', async (stem) => {
+    const files = { [`${stem}.jpg`]: await buildPhoto(1, JULY), [`${stem}.xmp`]: 'edits' };
+    const { drive, runFiling } = await arrangeFiling(files);
+
+    await runFiling('move', { scheme: 'none', baseName: '<date>_<name>' });
+
+    expect(drive.listFiles()).toEqual([`2019-07-14_${stem}.jpg`, `2019-07-14_${stem}.xmp`]);
+  });
+
+  test('joins an identical photo whose name could not be typed', async () => {
+    const photo = await buildPhoto(1, JULY);
+    const { drive, runFiling } = await arrangeFiling(
+      { 'a.jpg': photo, 'a.xmp': 'edits' },
+      { '2019/07/why?.jpg': photo },
+    );
+
+    await runFiling('move', { baseName: '<date>' });
+
+    expect(drive.listFiles()).toEqual(['2019/07/why?.jpg', '2019/07/why?.xmp']);
+  });
+
+  test.each([
+    ['a'.repeat(245), '<date>_<name>', 'NAME_TOO_LONG'],
+    [' .a', '<name>', 'NAME_LEADING_DOT'],
+  ])(
+    'refuses a generated name that is too long or hidden, case %#',
+    async (stem, baseName, code) => {
+      const { planFiling } = await arrangeFiling({ [`${stem}.jpg`]: await buildPhoto(1, JULY) });
+
+      await expect(planFiling('move', { baseName })).rejects.toMatchObject({ code });
+    },
+  );
+
   test('files by year under names with the known parts of the date', async () => {
     const { drive, runFiling } = await arrangeFiling(await buildDump());
 

@@ -53,6 +53,12 @@ test('refuses an invalid name with its reason', async () => {
   }
 });
 
+test('keeps a character of the old name that could not be typed', async () => {
+  const { library } = await renameFiles(['why?.jpg', 'why?.xmp'], ['why?.jpg'], 'Trip <name>');
+
+  expect(library.listFiles()).toEqual(['Trip why?.jpg', 'Trip why?.xmp']);
+});
+
 test('renames companions and sidecars with the file', async () => {
   const paths = ['a.jpg', 'a.jpg.xmp', 'a.nef', 'a.xmp', 'a.txt'];
 

@@ -8,7 +8,7 @@ import {
   scaleOptions,
 } from '@/core/slices';
 import { getSharedStem } from '@/formats/companions';
-import { parseStem } from '../fileNames';
+import { assertGeneratedName } from '../fileNames';
 import { getChild, isSameLocation, toFoldedId } from '../locations';
 import { usesCaptureTime } from '../namePattern';
 import { assignTargets } from './assignTargets';
@@ -57,7 +57,12 @@ export function createFilePlanner({
   }
 
   function assertValidNames(items) {
-    return forEachInSlices(scheduler, items, ({ to }) => to && parseStem(getBaseName(to.path)));
+    return forEachInSlices(scheduler, items, ({ from, to, isDirectory, isPresent }) => {
+      const name = to && !isDirectory && !isPresent && getBaseName(to.path);
+      if (name && name !== getBaseName(from.path)) {
+        assertGeneratedName(name);
+      }
+    });
   }
 
   /** Returns the items that give `groups` their `targetStem`, which may be that of another. */
