@@ -15,7 +15,7 @@ const buildAttachedCondition = (rowIds) =>
 /** Stores each `{ rowId, links }` in the record of that file. */
 export function buildLinkUpdate(updates) {
   return [
-    ...buildRecordCreation(updates.map(({ rowId }) => rowId)),
+    buildRecordCreation(updates.map(({ rowId }) => rowId)),
     ...updates.map(({ rowId, links }) => [
       `UPDATE file_records SET saved_sidecars = ?
        WHERE state = 'attached'

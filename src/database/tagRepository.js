@@ -10,7 +10,7 @@ function buildAttachedRecordCondition(rowIds) {
 export function buildTagInsert(rowIds, tag) {
   const { sql, parameters } = buildAttachedRecordCondition(rowIds);
   return [
-    ...buildRecordCreation(rowIds),
+    buildRecordCreation(rowIds),
     [
       `INSERT OR IGNORE INTO record_tags (record_id, folded_tag, tag)
          SELECT record_id, ?, ? FROM file_records AS records WHERE ${sql}`,

@@ -1,4 +1,3 @@
-import { splitIntoBatches } from '@/core/slices';
 import { foldText } from '@/core/text';
 import { buildInCondition } from './sql';
 import {
@@ -6,9 +5,7 @@ import {
   IS_AT_RECORD_PATH,
   RECORDS_WITH_FILES,
 } from './userData/fingerprints';
-import { buildRecordCreation } from './userData/recordStatements';
-
-const INSERT_BATCH_SIZE = 500;
+import { buildRecordCreation, buildValueUpsert } from './userData/recordStatements';
 
 /** The values of an exported photo, with their columns in table file_records. */
 const VALUE_COLUMNS = {
@@ -21,8 +18,6 @@ const VALUE_COLUMNS = {
 
 /** A source that is being indexed may not have shown the best match yet. */
 const IS_SCANNED = `sources.status <> 'indexing'`;
-const MATCH_COLUMNS = `entries.entry_id AS entryId, files.row_id AS rowId,
-  files.source_id AS sourceId, sources.name AS sourceName, files.path`;
 
 // Android zeroes GPS tags without the location permission, which changes both hashes.
 const HAS_SAME_PARTIAL_CONTENT = `files.size_bytes = entry ->> 'sizeBytes' AND iif(
@@ -34,29 +29,53 @@ const HAS_SAME_PARTIAL_CONTENT = `files.size_bytes = entry ->> 'sizeBytes' AND i
 
 // Tested before the files, of which thousands can have one size.
 const NEEDS_PARTIAL_MATCH = `(entry ->> 'hash' IS NULL OR entry ->> 'isLocationRedacted'
-  OR EXISTS (SELECT 1 FROM files WHERE is_location_redacted))`;
+  OR EXISTS (SELECT 1 FROM files WHERE is_location_redacted = 1))`;
 
 const toHex = (column) => `nullif(lower(hex(${column})), '')`;
 
-/** `entryTexts` are JSON. An entry that is waiting already is not stored again. */
-export function buildEntryInsert(kind, entryTexts) {
-  return splitIntoBatches(entryTexts, INSERT_BATCH_SIZE).map((batch) => [
-    'INSERT OR IGNORE INTO imported_entries (kind, entry) SELECT ?, value FROM json_each(?)',
-    [kind, `[${batch.join()}]`],
-  ]);
+// json_patch drops the nulls of its second argument at any depth, and those in sidecars must stay.
+const buildPhotoJson = (sourceName) => `json_patch(
+  iif(saved_sidecars IS NULL, '{}', json_object('sidecars', json(saved_sidecars))),
+  json_object('sourceName', ${sourceName}, 'path', records.path,
+    'hash', ${toHex('hash')}, 'headerHash', ${toHex('header_hash')}, 'sizeBytes', size_bytes,
+    'isLocationRedacted', json(iif(is_location_redacted, 'true', NULL)),
+    'capturedAt', captured_at, 'capturedAtSubseconds', captured_at_subseconds,
+    'rating', rating, 'date', corrected_date, 'originalMtime', original_mtime, 'nameDate', name_date,
+    'tags', json((SELECT json_group_array(tag) FROM record_tags WHERE record_id = records.record_id))))`;
+
+// Entries reach the database in batches, and are then stored in one transaction. Until then they
+// are in a temporary table, which a kill leaves no trace of.
+
+export function buildStagingCreation() {
+  return ['CREATE TEMP TABLE staged_entries (kind TEXT NOT NULL, entry TEXT NOT NULL)', []];
+}
+
+export function buildStagingDrop() {
+  return ['DROP TABLE IF EXISTS temp.staged_entries', []];
+}
+
+/** `entryTexts` are JSON. */
+export function buildStagedEntryInsert(kind, entryTexts) {
+  return [
+    'INSERT INTO temp.staged_entries SELECT ?, value FROM json_each(?)',
+    [kind, `[${entryTexts.join()}]`],
+  ];
+}
+
+/** An entry that is waiting already is not stored again. */
+export function buildStagedEntryImport() {
+  return [
+    `INSERT OR IGNORE INTO imported_entries (kind, entry)
+     SELECT kind, entry FROM temp.staged_entries ORDER BY rowid`,
+    [],
+  ];
 }
 
 /** Lets the data of the records whose source is lost wait for its photos, as an import does. */
 export function buildOrphanedRecordImport() {
-  // json_patch drops the nulls.
   return [
     `INSERT OR IGNORE INTO imported_entries (kind, entry)
-     SELECT 'photo', json_patch('{}', json_object('sourceName', '', 'path', path,
-       'hash', ${toHex('hash')}, 'headerHash', ${toHex('header_hash')}, 'sizeBytes', size_bytes,
-       'rating', rating, 'date', corrected_date, 'originalMtime', original_mtime,
-       'nameDate', name_date, 'sidecars', json(saved_sidecars), 'tags',
-       json((SELECT json_group_array(tag) FROM record_tags WHERE record_id = records.record_id))))
-     FROM file_records AS records
+     SELECT 'photo', ${buildPhotoJson("''")} FROM file_records AS records
      WHERE state IN ('attached', 'unverified') AND source_id NOT IN (SELECT id FROM sources)`,
     [],
   ];
@@ -67,71 +86,75 @@ export function buildEntryDelete(entryIds) {
   return [`DELETE FROM imported_entries WHERE ${sql}`, parameters];
 }
 
+/** A tag that is in use keeps its spelling, and a new one gets its first spelling in `merges`. */
+function buildTagMerge(merges) {
+  const spellingsByFoldedTag = new Map();
+  const rows = merges.flatMap(({ rowId, photo }) =>
+    photo.tags.map((tag) => {
+      const foldedTag = foldText(tag);
+      spellingsByFoldedTag.set(foldedTag, spellingsByFoldedTag.get(foldedTag) ?? tag);
+      return [rowId, foldedTag, spellingsByFoldedTag.get(foldedTag)];
+    }),
+  );
+  return [
+    `INSERT OR IGNORE INTO record_tags (record_id, folded_tag, tag)
+     SELECT record_id, value ->> 1,
+       coalesce((SELECT tag FROM record_tags WHERE folded_tag = value ->> 1), value ->> 2)
+     FROM json_each(?) CROSS JOIN files ON files.row_id = value ->> 0
+     CROSS JOIN file_records AS records ON ${IS_AT_RECORD_PATH} AND records.state = 'attached'`,
+    [JSON.stringify(rows)],
+  ];
+}
+
+function buildValueMerge(merges) {
+  const names = Object.keys(VALUE_COLUMNS);
+  const rows = merges
+    .filter(({ photo }) => names.some((name) => photo[name] !== undefined))
+    .map(({ rowId, photo }) => [rowId, ...names.map((name) => photo[name])]);
+  const keepOwnValue = (column) => `coalesce(${column}, excluded.${column})`;
+  return buildValueUpsert(Object.values(VALUE_COLUMNS), rows, keepOwnValue);
+}
+
 /** Gives the file of each `{ rowId, photo }` the tags of `photo`, and the values that it lacks. */
 export function buildPhotoMerge(merges) {
-  const recordId = `SELECT record_id FROM files CROSS JOIN file_records AS records
-    ON ${IS_AT_RECORD_PATH} WHERE files.row_id = ? AND records.state = 'attached'`;
-  const columns = Object.values(VALUE_COLUMNS);
-  const assignments = columns.map((column) => `${column} = coalesce(${column}, ?)`).join(', ');
-
-  function buildMerge({ rowId, photo }) {
-    const values = { ...photo, sidecars: photo.sidecars && JSON.stringify(photo.sidecars) };
-    return [
-      [
-        `UPDATE file_records SET ${assignments} WHERE record_id = (${recordId})`,
-        [...Object.keys(VALUE_COLUMNS).map((name) => values[name] ?? null), rowId],
-      ],
-      ...photo.tags.map((tag) => [
-        `INSERT OR IGNORE INTO record_tags (record_id, folded_tag, tag)
-         SELECT record_id, ?, coalesce((SELECT tag FROM record_tags WHERE folded_tag = ?), ?)
-         FROM (${recordId})`,
-        [foldText(tag), foldText(tag), tag, rowId],
-      ]),
-    ];
-  }
-  return [...buildRecordCreation(merges.map(({ rowId }) => rowId)), ...merges.flatMap(buildMerge)];
+  return [
+    buildRecordCreation(merges.map(({ rowId }) => rowId)),
+    buildValueMerge(merges),
+    buildTagMerge(merges),
+  ];
 }
 
 export function createTransferRepository(database) {
-  async function queryIds(sql, parameters = []) {
-    const [{ ids }] = await database.query(
-      `SELECT json_group_array(id) AS ids FROM (${sql})`,
+  /** Returns `expression` for each row of `select`. One text crosses the port faster than rows do. */
+  async function queryValues(expression, select, parameters = []) {
+    const [{ list }] = await database.query(
+      `SELECT json_group_array(${expression}) AS list FROM (${select})`,
       parameters,
     );
-    return JSON.parse(ids);
+    return JSON.parse(list);
   }
 
   /** The data of a deleted duplicate is left out, because the kept file would match it. */
   function getExportedRecordIds() {
-    return queryIds(
-      `SELECT record_id AS id FROM file_records AS records
+    return queryValues(
+      'record_id',
+      `SELECT record_id FROM file_records AS records
        WHERE state IN ('attached', 'unverified')
          OR (state = 'detached' AND NOT EXISTS (SELECT 1 FROM files WHERE hash = records.hash))
        ORDER BY record_id`,
     );
   }
 
-  /** Returns the records in the shape of exported photos, with nulls. */
-  async function getRecords(recordIds) {
+  /** Returns `{ sourceId, state, photo }` of each record. `photo` is an entry without its slot. */
+  function getRecords(recordIds) {
     const { sql, parameters } = buildInCondition('record_id', recordIds);
-    const values = Object.entries(VALUE_COLUMNS).map(([name, column]) => `${column} AS ${name}`);
-    const rows = await database.query(
-      `SELECT source_id AS sourceId, state, sources.name AS sourceName, path,
-         ${toHex('hash')} AS hash, ${toHex('header_hash')} AS headerHash, size_bytes AS sizeBytes,
-         is_location_redacted AS isLocationRedacted,
-         captured_at AS capturedAt, captured_at_subseconds AS capturedAtSubseconds,
-         ${values.join(', ')},
-         (SELECT json_group_array(tag) FROM record_tags WHERE record_id = records.record_id) AS tags
-       FROM file_records AS records JOIN sources ON sources.id = source_id
+    return queryValues(
+      `json_object('sourceId', source_id, 'state', state, 'photo', json(photo))`,
+      `SELECT source_id, state, ${buildPhotoJson('sources.name')} AS photo
+       FROM file_records AS records CROSS JOIN sources ON sources.id = source_id
        WHERE ${sql} ORDER BY record_id`,
       parameters,
     );
-    return rows.map((row) => ({
-      ...row,
-      isLocationRedacted: row.isLocationRedacted === 1 || null,
-      tags: JSON.parse(row.tags),
-      sidecars: JSON.parse(row.sidecars),
-    }));
   }
 
   /** Returns `{ rowId, sourceId }` of the files that have a record and no SHA-256. */
@@ -142,23 +165,27 @@ export function createTransferRepository(database) {
     );
   }
 
-  /** The latest import comes first, and entries with the same content are adjacent. */
-  function getEntryIds(kind) {
-    return queryIds(
-      `SELECT entry_id AS id FROM imported_entries WHERE kind = ?
-       ORDER BY entry ->> 'hash', entry_id DESC`,
+  /**
+   * Returns an array of entry ids for each content, the latest import first. The arrays have the order
+   * of the export, so that a batch of them touches few pages of the databases.
+   */
+  function getEntryIdGroups(kind) {
+    return queryValues(
+      'json(entry_ids)',
+      `SELECT json_group_array(entry_id ORDER BY entry_id DESC) AS entry_ids FROM imported_entries
+       WHERE kind = ? GROUP BY coalesce(entry ->> 'hash', entry_id) ORDER BY min(entry_id)`,
       [kind],
     );
   }
 
   /** Returns `{ entryId, entry }` in the order of `entryIds`. */
-  async function getEntries(entryIds) {
-    const rows = await database.query(
-      `SELECT entry_id AS entryId, entry FROM json_each(?) AS requested
+  function getEntries(entryIds) {
+    return queryValues(
+      `json_object('entryId', entry_id, 'entry', json(entry))`,
+      `SELECT entry_id, entry FROM json_each(?) AS requested
        CROSS JOIN imported_entries ON entry_id = requested.value ORDER BY requested.key`,
       [JSON.stringify(entryIds)],
     );
-    return rows.map(({ entryId, entry }) => ({ entryId, entry: JSON.parse(entry) }));
   }
 
   /** Returns `{ photoCount, directoryCount }` of the entries that are waiting. */
@@ -170,36 +197,40 @@ export function createTransferRepository(database) {
     return counts;
   }
 
-  /** Returns the files with one of `hashes`, short paths first. */
-  function findFilesByHash(hashes) {
-    return database.query(
-      `SELECT files.row_id AS rowId, files.source_id AS sourceId, sources.name AS sourceName,
-         files.path, ${toHex('files.hash')} AS hash
-       FROM files CROSS JOIN sources ON sources.id = files.source_id
-       WHERE files.hash IN (SELECT unhex(value) FROM json_each(?)) AND ${IS_SCANNED}
-       ORDER BY length(files.path), files.path, sources.rowid`,
-      [JSON.stringify(hashes)],
-    );
-  }
-
-  /** Returns, with their `entryId`, the files that fit entries whose SHA-256 cannot decide. */
-  function findPartialMatches(entryIds) {
-    const { sql, parameters } = buildInCondition('entries.entry_id', entryIds);
-    return database.query(
-      `SELECT ${MATCH_COLUMNS} FROM imported_entries AS entries
-       CROSS JOIN files ON ${HAS_SAME_PARTIAL_CONTENT}
-       CROSS JOIN sources ON sources.id = files.source_id
-       WHERE ${sql} AND ${NEEDS_PARTIAL_MATCH} AND ${IS_SCANNED}
+  /** Returns `{ key, rowId, sourceId, sourceName, path }` of the files that `sql` joins, short paths first. */
+  function findFiles(keyExpression, { sql, parameters }) {
+    return queryValues(
+      `json_object('key', key, 'rowId', row_id, 'sourceId', source_id, 'sourceName', name, 'path', path)`,
+      `SELECT ${keyExpression} AS key, files.row_id, files.source_id, sources.name, files.path
+       FROM ${sql} CROSS JOIN sources ON sources.id = files.source_id WHERE ${IS_SCANNED}
        ORDER BY length(files.path), files.path, sources.rowid`,
       parameters,
     );
+  }
+
+  /** Returns the files with one of `hashes`, which is their `key`. */
+  function findFilesByHash(hashes) {
+    return findFiles('hashes.value', {
+      sql: 'json_each(?) AS hashes CROSS JOIN files ON files.hash = unhex(hashes.value)',
+      parameters: [JSON.stringify([...new Set(hashes)])],
+    });
+  }
+
+  /** Returns the files that fit entries whose SHA-256 cannot decide. Their `key` is the entry's id. */
+  function findPartialMatches(entryIds) {
+    const { sql, parameters } = buildInCondition('entry_id', entryIds);
+    return findFiles('entry_id', {
+      sql: `imported_entries CROSS JOIN files
+        ON ${sql} AND ${NEEDS_PARTIAL_MATCH} AND ${HAS_SAME_PARTIAL_CONTENT}`,
+      parameters,
+    });
   }
 
   return {
     getExportedRecordIds,
     getRecords,
     getUnhashedFiles,
-    getEntryIds,
+    getEntryIdGroups,
     getEntries,
     countEntries,
     findFilesByHash,

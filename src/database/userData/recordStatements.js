@@ -5,12 +5,7 @@ import {
   HAS_OTHER_CONTENT,
   IS_AT_RECORD_PATH,
 } from './fingerprints';
-import {
-  buildFileCondition,
-  buildIdCondition,
-  buildLocationCondition,
-  narrowCondition,
-} from './recordConditions';
+import { buildIdCondition, buildLocationCondition, narrowCondition } from './recordConditions';
 
 // A rejected duplicate must not make the kept file a reject, and no rating may be lowered.
 const RAISES_RATING = `givers.rating > max(0, coalesce(receivers.rating,
@@ -51,14 +46,30 @@ export function buildFingerprintUpdate({ sql, parameters }) {
 /** Gives each of the index rows an attached record. Call it in the batch that writes user data. */
 export function buildRecordCreation(rowIds) {
   const { sql, parameters } = buildInCondition('row_id', rowIds);
-  const isNew = `${IS_ATTACHED} AND records.size_bytes IS NULL AND records.hash IS NULL`;
+  const columns = Object.keys(FINGERPRINT_EXPRESSIONS);
   return [
-    [
-      `INSERT OR IGNORE INTO file_records (source_id, path)
-       SELECT source_id, path FROM files WHERE ${sql}`,
-      parameters,
-    ],
-    buildFingerprintUpdate(narrowCondition(buildFileCondition(rowIds), isNew)),
+    `INSERT INTO file_records (source_id, path, ${columns.join(', ')})
+     SELECT source_id, path, ${Object.values(FINGERPRINT_EXPRESSIONS).join(', ')}
+     FROM files WHERE ${sql}
+     ON CONFLICT (source_id, path) WHERE state = 'attached'
+     DO UPDATE SET ${columns.map((column) => `${column} = excluded.${column}`).join(', ')}
+     WHERE size_bytes IS NULL AND hash IS NULL`,
+    parameters,
+  ];
+}
+
+/**
+ * Writes each of `rows`, `[rowId, ...values]`, to `columns` of its file's record, in order. A column
+ * becomes `getExpression(column)`, in which `excluded` has the values of the row.
+ */
+export function buildValueUpsert(columns, rows, getExpression) {
+  return [
+    `INSERT INTO file_records (source_id, path, ${columns.join(', ')})
+     SELECT source_id, files.path, ${columns.map((_, index) => `value ->> ${index + 1}`).join(', ')}
+     FROM json_each(?) CROSS JOIN files WHERE files.row_id = value ->> 0
+     ON CONFLICT (source_id, path) WHERE state = 'attached'
+     DO UPDATE SET ${columns.map((column) => `${column} = ${getExpression(column)}`).join(', ')}`,
+    [JSON.stringify(rows)],
   ];
 }
 

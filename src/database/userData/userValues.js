@@ -4,7 +4,7 @@
 import { TILE_ROW_ID } from '../pairs';
 import { buildInCondition } from '../sql';
 import { IS_AT_RECORD_PATH, RECORDS_WITH_FILES } from './fingerprints';
-import { buildRecordCreation } from './recordStatements';
+import { buildRecordCreation, buildValueUpsert } from './recordStatements';
 
 /** The column of each value in table file_records, by its name in a row of getValues. */
 const RECORD_COLUMNS = { userRating: 'rating', userDate: 'corrected_date' };
@@ -13,24 +13,18 @@ const ATTACHED_RECORD_JOIN = `LEFT JOIN file_records AS records
   ON ${IS_AT_RECORD_PATH} AND records.state = 'attached'`;
 const HAS_OTHER_VALUES = `(files.user_rating, files.user_date)
   IS NOT (records.rating, records.corrected_date)`;
-const STALE_ROW_COLUMNS = 'files.row_id AS rowId, files.source_id AS sourceId';
 
 /** Stores each `{ rowId, value }` as the value `name` of that file. null removes the value. */
 export function buildValueUpdate(name, entries) {
-  const rowIds = entries.filter(({ value }) => value !== null).map(({ rowId }) => rowId);
+  const rows = entries.map(({ rowId, value }) => [rowId, value]);
   return [
-    ...buildRecordCreation(rowIds),
-    ...entries.map(({ rowId, value }) => [
-      `UPDATE file_records SET ${RECORD_COLUMNS[name]} = ? WHERE state = 'attached'
-       AND (source_id, path) = (SELECT source_id, path FROM files WHERE row_id = ?)`,
-      [value, rowId],
-    ]),
+    buildRecordCreation(entries.map(({ rowId }) => rowId)),
+    buildValueUpsert([RECORD_COLUMNS[name]], rows, (column) => `excluded.${column}`),
   ];
 }
 
-/** Gives the index rows the values of their attached records, or none. */
-export function buildIndexValueUpdate(rowIds) {
-  const { sql, parameters } = buildInCondition('row_id', rowIds);
+/** Gives the index rows that match `condition` the values of their attached records, or none. */
+export function buildIndexValueUpdate({ sql, parameters }) {
   return [
     `UPDATE files SET (user_rating, user_date) = (SELECT records.rating, records.corrected_date
        FROM file_records AS records WHERE ${IS_AT_RECORD_PATH} AND records.state = 'attached')
@@ -39,42 +33,51 @@ export function buildIndexValueUpdate(rowIds) {
   ];
 }
 
+export function buildQueuedValueUpdate() {
+  return buildIndexValueUpdate({
+    sql: `row_id IN (SELECT row_id FROM unapplied_locations AS queued
+      CROSS JOIN files USING (source_id, path) ${ATTACHED_RECORD_JOIN} WHERE ${HAS_OTHER_VALUES})`,
+    parameters: [],
+  });
+}
+
 export function buildLocationQueueDelete() {
   return ['DELETE FROM unapplied_locations', []];
 }
 
 export function createUserValueRepository(database) {
-  /** Returns `{ rowId, userRating, userDate, knownDate }`. That is the tile's date, if not an mtime. */
-  function getValues(rowIds) {
+  /**
+   * Returns `{ rowId, tileRowId, value, knownDate }`: the value `name` of each file, and the date of
+   * its tile unless that is an mtime.
+   */
+  async function getValues(name, rowIds) {
     const { sql, parameters } = buildInCondition('files.row_id', rowIds);
-    return database.query(
-      `SELECT files.row_id AS rowId, records.rating AS userRating,
-         records.corrected_date AS userDate,
-         (SELECT coalesce(tiles.corrected_date, tiles.taken_at) FROM files AS tiles
-          WHERE tiles.row_id = ${TILE_ROW_ID}) AS knownDate
-       FROM files ${ATTACHED_RECORD_JOIN} WHERE ${sql}`,
+    const [{ rows }] = await database.query(
+      `SELECT json_group_array(json_object('rowId', files.row_id, 'tileRowId', tiles.row_id,
+         'value', records.${RECORD_COLUMNS[name]},
+         'knownDate', coalesce(tiles.corrected_date, tiles.taken_at))) AS rows
+       FROM files CROSS JOIN files AS tiles ON tiles.row_id = ${TILE_ROW_ID} ${ATTACHED_RECORD_JOIN}
+       WHERE ${sql}`,
       parameters,
     );
+    return JSON.parse(rows);
   }
 
-  /** Returns `{ rowId, sourceId, isStale }` for each queued location, with or without a row. */
-  function getQueuedRows() {
-    return database.query(
-      `SELECT ${STALE_ROW_COLUMNS}, ${HAS_OTHER_VALUES} AS isStale
-       FROM unapplied_locations AS queued
-       LEFT JOIN files ON files.source_id = queued.source_id AND files.path = queued.path
-       ${ATTACHED_RECORD_JOIN}`,
+  async function getQueuedSourceIds() {
+    const rows = await database.query(
+      'SELECT DISTINCT source_id FROM unapplied_locations AS queued',
     );
+    return rows.map((row) => row.source_id);
   }
 
   /** Returns the index rows that lack a value of their record, which matches `condition`. */
   function getStaleRows({ sql, parameters }) {
     return database.query(
-      `SELECT ${STALE_ROW_COLUMNS} FROM ${RECORDS_WITH_FILES}
+      `SELECT files.row_id AS rowId, files.source_id AS sourceId FROM ${RECORDS_WITH_FILES}
        WHERE ${sql} AND records.state = 'attached' AND ${HAS_OTHER_VALUES}`,
       parameters,
     );
   }
 
-  return { getValues, getQueuedRows, getStaleRows };
+  return { getValues, getQueuedSourceIds, getStaleRows };
 }

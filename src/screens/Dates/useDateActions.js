@@ -40,7 +40,9 @@ export function useDateActions() {
   }
 
   async function undoChange(change) {
-    await runWithProgress(t('operations:progress.undo'), () => dates.undoChange(change));
+    await runWithProgress(t('operations:progress.undo'), (options) =>
+      dates.undoChange(change, options),
+    );
     showToast(t('operations:undone'));
   }
 

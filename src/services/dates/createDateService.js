@@ -21,9 +21,9 @@ export function createDateService({ userData }) {
     if (!Object.values(amount).every(Number.isInteger)) {
       throw new RangeError(`amount must hold integers, received ${JSON.stringify(amount)}`);
     }
-    function getShiftedDate({ knownDate, userDate }) {
+    function getShiftedDate({ knownDate, value }) {
       const date = shiftPartialDate(knownDate, amount) ?? knownDate;
-      return date === knownDate ? userDate : date;
+      return date === knownDate ? value : date;
     }
     return changeDates(rowIds, getShiftedDate, options);
   }

@@ -164,6 +164,21 @@ describe('a damaged user database', () => {
     expect(await getIndexedFiles(services)).toMatchObject([{ tags: ['Keep'] }]);
   });
 
+  test('keeps the nulls in the saved sidecar state of a lost source', async () => {
+    const { device, services } = await indexTaggedFile();
+    const sidecars = { file: { saved: { rating: null } } };
+    await services.database.executeBatch([
+      ['UPDATE file_records SET saved_sidecars = ?', [JSON.stringify(sidecars)]],
+    ]);
+    await damageTable(device, 'user', 'sources');
+    await recoverUserData(device.ports);
+
+    const { database } = await restartApp(device);
+
+    const [{ entry }] = await database.query('SELECT entry FROM imported_entries');
+    expect(JSON.parse(entry).sidecars).toEqual(sidecars);
+  });
+
   test.each([0, 1])('loses no tag when the phone is full at write %i', async (skipCount) => {
     const { device } = await indexTaggedFile();
     await damageTable(device, 'user', 'search_queries');

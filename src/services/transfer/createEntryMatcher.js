@@ -8,28 +8,34 @@ import { matchByPath } from '../userData/matchByPath';
 const toFullPath = ({ sourceName, path }) => joinPath(sourceName, path);
 
 /**
- * A computation that returns `{ entryId, photo, file }` for each of `entries` that has one of `files`
- * with its `key`. Identical files are paired by their paths, and entries left over share a file.
+ * A computation that returns `{ entryId, photo, file }` for each of `rows` whose `getKey(row)` is the
+ * `key` of one of `files`. Identical files are paired by their paths, and entries left over share a file.
  */
-function* pairEntries(entries, files) {
-  const origins = entries.map((row) => ({ ...row, hash: row.key, path: toFullPath(row.entry) }));
+function* pairEntries(rows, files, getKey) {
   const targets = files.map((file) => ({ key: file.key, path: toFullPath(file), file }));
-  const pairs = yield* matchByPath(origins, targets, ({ key }) => key);
-  const targetsByOrigin = new Map(pairs.map(({ from, to }) => [from, to]));
   const targetsByKey = new Map([...targets].reverse().map((target) => [target.key, target]));
   const targetsByPath = new Map(targets.map((target) => [`${target.key}/${target.path}`, target]));
+  yield;
+  const origins = rows
+    .filter((row) => targetsByKey.has(getKey(row)))
+    .map((row) => ({ key: getKey(row), hash: getKey(row), path: toFullPath(row.entry), row }));
+  // Two imports can both have an entry for one file, so an equal path comes first.
+  const findByPath = ({ key, path }) => targetsByPath.get(`${key}/${path}`);
+  const pairs = origins.every(findByPath)
+    ? []
+    : yield* matchByPath(origins, targets, ({ key }) => key);
+  const targetsByOrigin = new Map(pairs.map(({ from, to }) => [from, to]));
   const matches = [];
   const surplusMatches = [];
   for (const origin of origins) {
-    const { entryId, entry, key, path } = origin;
-    // Two imports can both have an entry for one file, so an equal path comes first.
-    const target = targetsByPath.get(`${key}/${path}`) ?? targetsByOrigin.get(origin);
+    const { entryId, entry } = origin.row;
+    const target = findByPath(origin) ?? targetsByOrigin.get(origin);
     if (target) {
       matches.push({ entryId, photo: entry, file: target.file });
-    } else if (targetsByKey.has(key)) {
+    } else {
       // A rejected duplicate must not make the only copy a reject.
       const rating = entry.rating === REJECTED_RATING ? undefined : entry.rating;
-      const { file } = targetsByKey.get(key);
+      const { file } = targetsByKey.get(origin.key);
       surplusMatches.push({ entryId, photo: { ...entry, rating }, file });
     }
   }
@@ -42,27 +48,14 @@ export function createEntryMatcher({ database, files, repository, scheduler, sou
 
   /** Returns `{ entryId, photo, file }` for those of the rows of getEntries that have a file. */
   async function matchPhotos(entries) {
-    const hashedEntries = entries.filter(({ entry }) => entry.hash !== undefined);
-    const hashedFiles = await repository.findFilesByHash(
-      hashedEntries.map((row) => row.entry.hash),
-    );
-    const matches = await scheduler.run(
-      pairEntries(
-        hashedEntries.map((row) => ({ ...row, key: row.entry.hash })),
-        hashedFiles.map((file) => ({ ...file, key: file.hash })),
-      ),
-    );
-    const matchedIds = new Set(matches.map(({ entryId }) => entryId));
+    const getHash = ({ entry }) => entry.hash;
+    const getEntryId = ({ entryId }) => entryId;
+    const hashedFiles = await repository.findFilesByHash(entries.map(getHash).filter(Boolean));
+    const matches = await scheduler.run(pairEntries(entries, hashedFiles, getHash));
+    const matchedIds = new Set(matches.map(getEntryId));
     const otherEntries = entries.filter(({ entryId }) => !matchedIds.has(entryId));
-    const similarFiles = await repository.findPartialMatches(
-      otherEntries.map((row) => row.entryId),
-    );
-    const partialMatches = await scheduler.run(
-      pairEntries(
-        otherEntries.map((row) => ({ ...row, key: row.entryId })),
-        similarFiles.map((file) => ({ ...file, key: file.entryId })),
-      ),
-    );
+    const similarFiles = await repository.findPartialMatches(otherEntries.map(getEntryId));
+    const partialMatches = await scheduler.run(pairEntries(otherEntries, similarFiles, getEntryId));
     return [...matches, ...partialMatches];
   }
 

@@ -1,15 +1,13 @@
 import { toFileId } from '@/core/fileIdentity';
-import { forEachBatch } from '@/core/slices';
+import { forEachBatch, scaleOnProgress } from '@/core/slices';
 import { createDirectorySampleRepository } from '@/database/userData/directorySampleRepository';
 
-const BATCH_SIZE = 500;
+const BATCH_SIZE = 1000;
+const HASHING_PROGRESS = 0.1;
 const VALUE_NAMES = ['slot', 'rating', 'date', 'originalMtime', 'nameDate'];
 
-const omitNulls = (entry) =>
-  Object.fromEntries(Object.entries(entry).filter(([, value]) => value !== null));
-
 const hasUserData = (photo) =>
-  photo.tags.length > 0 || VALUE_NAMES.some((name) => photo[name] !== null);
+  photo.tags.length > 0 || VALUE_NAMES.some((name) => photo[name] !== undefined);
 
 /** Collects all user data that can be matched by content, as the argument of formatExport. */
 export function createExporter({
@@ -24,24 +22,27 @@ export function createExporter({
   const sampleRepository = createDirectorySampleRepository(database);
 
   /** A file of an absent source keeps its size and header hash, which also identify it. */
-  async function hashMissingFiles(signal) {
+  async function hashMissingFiles(options) {
     const rowIds = (await repository.getUnhashedFiles())
       .filter(({ sourceId }) => sources.getSource(sourceId)?.errorCode === null)
       .map(({ rowId }) => rowId);
-    await indexing.hashFiles(rowIds, { signal });
+    await indexing.hashFiles(rowIds, options);
   }
 
-  function findFavorite(targetType, location) {
+  function findFavorite(targetType, { sourceId, path }) {
     return userData
       .getFavorites()
-      .find((other) => other.targetType === targetType && toFileId(other) === toFileId(location));
+      .find(
+        (other) =>
+          other.targetType === targetType && other.path === path && other.sourceId === sourceId,
+      );
   }
 
-  function toPhoto({ sourceId, state, ...record }) {
-    const favorite = findFavorite('file', { sourceId, path: record.path });
+  function toPhoto({ sourceId, state, photo }) {
+    const favorite = findFavorite('file', { sourceId, path: photo.path });
     // A photo that is away shares its path with the one that has replaced it.
     const isTarget = favorite && (favorite.targetId !== null) === (state === 'attached');
-    return { ...record, slot: isTarget ? favorite.slot : null };
+    return isTarget ? { ...photo, slot: favorite.slot } : photo;
   }
 
   async function collectPhotos({ signal, onProgress }) {
@@ -49,7 +50,7 @@ export function createExporter({
     const options = { batchSize: BATCH_SIZE, scheduler, signal, onProgress };
     await forEachBatch(await repository.getExportedRecordIds(), options, async (recordIds) => {
       const photos = (await repository.getRecords(recordIds)).map(toPhoto).filter(hasUserData);
-      texts.push(...photos.map((photo) => JSON.stringify(omitNulls(photo))));
+      texts.push(...photos.map((photo) => JSON.stringify(photo)));
     });
     return texts;
   }
@@ -82,19 +83,24 @@ export function createExporter({
   async function collectWaitingEntries(kind, signal) {
     const texts = [];
     const options = { batchSize: BATCH_SIZE, scheduler, signal };
-    await forEachBatch(await repository.getEntryIds(kind), options, async (entryIds) => {
-      const entries = await repository.getEntries(entryIds);
+    await forEachBatch(await repository.getEntryIdGroups(kind), options, async (groups) => {
+      const entries = await repository.getEntries(groups.flat());
       texts.push(...entries.map(({ entry }) => JSON.stringify(entry)));
     });
     return texts;
   }
 
   return async function collectEntries({ signal, onProgress }) {
-    await hashMissingFiles(signal);
+    await hashMissingFiles({
+      signal,
+      onProgress: scaleOnProgress(onProgress, 0, HASHING_PROGRESS),
+    });
+    const photoTexts = await collectPhotos({
+      signal,
+      onProgress: scaleOnProgress(onProgress, HASHING_PROGRESS, 1),
+    });
     return {
-      photoTexts: (await collectPhotos({ signal, onProgress })).concat(
-        await collectWaitingEntries('photo', signal),
-      ),
+      photoTexts: photoTexts.concat(await collectWaitingEntries('photo', signal)),
       directoryTexts: (await collectDirectories()).concat(
         await collectWaitingEntries('directory', signal),
       ),

@@ -1,13 +1,12 @@
 import { Mutex } from 'async-mutex';
-import { CodedError, throwIfCancelled } from '@/core/errors';
+import { CodedError } from '@/core/errors';
 import { EVENTS } from '@/core/events';
 import { toFileId } from '@/core/fileIdentity';
-import { forEachBatch } from '@/core/slices';
+import { forEachBatch, scaleOnProgress } from '@/core/slices';
 import { getTransferTimeout } from '@/core/timeouts';
 import { toWallClock } from '@/core/wallClock';
 import {
   buildEntryDelete,
-  buildEntryInsert,
   buildPhotoMerge,
   createTransferRepository,
 } from '@/database/transferRepository';
@@ -15,10 +14,15 @@ import { concatenateBytes } from '@/formats/bytes';
 import { createEntryMatcher } from './createEntryMatcher';
 import { createExporter } from './createExporter';
 import { checkExportHeader, formatExport, parseExport } from './exportFormat';
+import { storeEntries } from './storeEntries';
 
-const BATCH_SIZE = 200;
+const BATCH_SIZE = 1000;
 const HEADER_BYTES = 256;
 const READ_CHUNK_BYTES = 2 ** 20;
+
+/** The progress of an import when its file is checked, and when its entries are stored. */
+const CHECKED_PROGRESS = 0.35;
+const STORED_PROGRESS = 0.45;
 
 /** Export and Import of user data: docs/transfer.md. */
 export function createTransferService({
@@ -62,13 +66,13 @@ export function createTransferService({
   }
 
   /** An entry is deleted last, and every step before that can be repeated. */
-  async function applyPhotos(entryIds) {
+  async function applyPhotos(entryIds, commitBatch) {
     const matches = await matcher.matchPhotos(await repository.getEntries(entryIds));
-    for (const { photo, file } of matches) {
+    for (const { photo, file } of matches.filter((match) => match.photo.slot !== undefined)) {
       await fillSlot(photo.slot, 'file', file);
     }
     if (matches.length > 0) {
-      await userData.commitChange([
+      await commitBatch([
         ...buildPhotoMerge(matches.map(({ photo, file }) => ({ photo, rowId: file.rowId }))),
         buildEntryDelete(matches.map(({ entryId }) => entryId)),
       ]);
@@ -88,14 +92,23 @@ export function createTransferService({
   }
 
   async function applyEntries(onProgress) {
-    const directoryIds = await repository.getEntryIds('directory');
-    const photoIds = await repository.getEntryIds('photo');
-    if (directoryIds.length > 0 || photoIds.length > 0) {
+    const directoryIds = (await repository.getEntryIdGroups('directory')).flat();
+    // The entries of identical files are paired with those files together, so they share a batch.
+    const photoIdGroups = await repository.getEntryIdGroups('photo');
+    if (directoryIds.length === 0 && photoIdGroups.length === 0) {
+      return;
+    }
+    try {
       for (const row of await repository.getEntries(directoryIds)) {
         await applyDirectory(row);
       }
-      await forEachBatch(photoIds, { batchSize: BATCH_SIZE, scheduler, onProgress }, applyPhotos);
+      const options = { batchSize: BATCH_SIZE, scheduler, onProgress };
+      await userData.runBulkChange((commitBatch) =>
+        forEachBatch(photoIdGroups, options, (groups) => applyPhotos(groups.flat(), commitBatch)),
+      );
+    } finally {
       events.emit(EVENTS.importedEntriesChanged);
+      events.emit(EVENTS.tagsChanged);
     }
   }
 
@@ -127,19 +140,18 @@ export function createTransferService({
    * stored, `signal` has no effect.
    */
   async function importFile(uri, { signal, onProgress } = {}) {
-    const bytes = await readExport(uri);
-    const { photoTexts, directoryTexts } = await parseExport({ hasher, scheduler }, bytes, {
+    const entries = await parseExport({ hasher, scheduler }, await readExport(uri), {
       signal,
+      onProgress: scaleOnProgress(onProgress, 0, CHECKED_PROGRESS),
     });
-    throwIfCancelled(signal);
-    await database.executeBatch([
-      ...buildEntryInsert('photo', photoTexts),
-      ...buildEntryInsert('directory', directoryTexts),
-    ]);
-    await applyEntries(onProgress);
+    await storeEntries({ database, scheduler }, entries, {
+      signal,
+      onProgress: scaleOnProgress(onProgress, CHECKED_PROGRESS, STORED_PROGRESS),
+    });
+    await applyEntries(scaleOnProgress(onProgress, STORED_PROGRESS, 1));
     return {
-      photoCount: photoTexts.length,
-      directoryCount: directoryTexts.length,
+      photoCount: entries.photoTexts.length,
+      directoryCount: entries.directoryTexts.length,
       waitingCounts: await repository.countEntries(),
     };
   }

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { CodedError } from '@/core/errors';
 import { isPartialDate } from '@/core/partialDates';
 import { isRating } from '@/core/ratings';
-import { forEachIndex, splitIntoBatches } from '@/core/slices';
+import { forEachIndex, scaleProgress, splitIntoBatches } from '@/core/slices';
 import { parseStoredJson } from '@/core/storedJson';
 import { concatenateBytes, decodeText } from '@/formats/bytes';
 import { LINKS_SCHEMA } from '../sidecars/savedStates';
@@ -19,6 +19,8 @@ const FORMAT_VERSION = 1;
 /** The file, its `data` and a list enclose each entry. */
 const ENTRY_DEPTH = 3;
 const ENTRIES_PER_CHUNK = 100;
+/** The share of the time of parseExport that splitJson takes. */
+const SPLITTING_PROGRESS = 0.4;
 
 const HASH_SCHEMA = z.string().regex(/^[\da-f]{64}$/);
 const DATE_SCHEMA = z.string().refine(isPartialDate);
@@ -103,58 +105,56 @@ export function checkExportHeader(header) {
   }
 }
 
-/** Replaces each part that `indexes` names with its serialization without spaces, and returns those. */
-function* normalizeEntries(parts, indexes) {
-  const texts = [];
+/**
+ * A computation that checks the `parts` that `indexes` names. It returns each without spaces, as the
+ * checksum covers it, in `writtenTexts`, and as `schema` normalizes it in `validTexts`.
+ */
+function* checkEntries(parts, indexes, schema) {
+  const writtenTexts = [];
+  const validTexts = [];
   yield* forEachIndex(indexes.length, (position) => {
-    const index = indexes[position];
-    const entry = parseStoredJson(parts[index]);
-    if (entry === undefined) {
-      throw createDamageError(`entry ${position} is not JSON`);
+    const entry = parseStoredJson(parts[indexes[position]]);
+    const { data, error } = schema.safeParse(entry);
+    if (error) {
+      throw createDamageError(`entry ${position} is invalid: ${error.message}`);
     }
-    parts[index] = JSON.stringify(entry);
-    texts.push(parts[index]);
+    writtenTexts.push(JSON.stringify(entry));
+    validTexts.push(JSON.stringify(data));
   });
-  return texts;
+  return { writtenTexts, validTexts };
 }
 
-/** A computation that returns the `checksum` of a file and its unvalidated `entries`. */
+/** A computation that returns the valid `entries` of a file, its `checksum` and the `dataBytes` for that. */
 function* readEntries(bytes) {
-  const { outline, parts } = yield* splitJson(bytes, ENTRY_DEPTH);
+  const splitting = splitJson(bytes, ENTRY_DEPTH);
+  const { outline, parts } = yield* scaleProgress(splitting, 0, SPLITTING_PROGRESS);
   const file = parseStoredJson(outline.replace(/^\uFEFF/, ''));
-  const { photos, directories } = file?.data ?? {};
-  if (!Array.isArray(photos) || !Array.isArray(directories)) {
+  if (!Array.isArray(file?.data?.photos) || !Array.isArray(file.data.directories)) {
     throw createDamageError('it is not JSON with photos and directories');
   }
-  const photoTexts = yield* normalizeEntries(parts, photos);
-  const directoryTexts = yield* normalizeEntries(parts, directories);
-  return { checksum: file.checksum, entries: { photoTexts, directoryTexts } };
-}
-
-function* validateEntries(entryTexts, schema) {
-  const texts = [];
-  for (const [index, text] of entryTexts.entries()) {
-    const { data, error } = schema.safeParse(JSON.parse(text));
-    if (error) {
-      throw createDamageError(`entry ${index} is invalid: ${error.message}`);
-    }
-    texts.push(JSON.stringify(data));
-    yield index / entryTexts.length;
-  }
-  return texts;
+  const checking = checkEntries(parts, file.data.photos, PHOTO_SCHEMA);
+  const photos = yield* scaleProgress(checking, SPLITTING_PROGRESS, 1);
+  const directories = yield* scaleProgress(
+    checkEntries(parts, file.data.directories, DIRECTORY_SCHEMA),
+    1,
+    1,
+  );
+  return {
+    entries: { photoTexts: photos.validTexts, directoryTexts: directories.validTexts },
+    checksum: file.checksum,
+    dataBytes: yield* encodeData({
+      photoTexts: photos.writtenTexts,
+      directoryTexts: directories.writtenTexts,
+    }),
+  };
 }
 
 /** Returns the `entries` of formatExport, or throws IMPORT_DAMAGED if any part is not as written. */
-export async function parseExport({ hasher, scheduler }, bytes, { signal } = {}) {
-  const { checksum, entries } = await scheduler.run(readEntries(bytes), { signal });
-  const dataBytes = await scheduler.run(encodeData(entries), { signal });
-  await scheduler.yieldThread(signal);
+export async function parseExport({ hasher, scheduler }, bytes, options = {}) {
+  const { entries, checksum, dataBytes } = await scheduler.run(readEntries(bytes), options);
+  await scheduler.yieldThread(options.signal);
   if (checksum !== (await hasher.hashBytes(dataBytes))) {
     throw createDamageError('its checksum differs');
   }
-  const validate = (texts, schema) => scheduler.run(validateEntries(texts, schema), { signal });
-  return {
-    photoTexts: await validate(entries.photoTexts, PHOTO_SCHEMA),
-    directoryTexts: await validate(entries.directoryTexts, DIRECTORY_SCHEMA),
-  };
+  return entries;
 }

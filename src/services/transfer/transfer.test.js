@@ -1,15 +1,18 @@
 import { createHash } from 'node:crypto';
 import fs from 'node:fs';
-import { buildEntryInsert } from '@/database/transferRepository';
 import { buildImage, buildImages } from '@dev/testing/buildImage';
 import { buildJpeg } from '@dev/testing/formats/buildImageFiles';
 import { buildExif } from '@dev/testing/formats/buildMetadata';
 import { launchWithUserData } from '@dev/testing/userData';
+import { formatExport } from './exportFormat';
+import { storeEntries } from './storeEntries';
 
 const PATHS = ['Trip/a.jpg', 'Trip/b.jpg', 'Scans/c.jpg'];
 const TAKEN_AT = '2021:03:05 18:22:41';
 const NO_WAITING = { photoCount: 0, directoryCount: 0 };
 const NO_DATA = { files: {}, slots: {}, protectedPaths: [] };
+
+const hashContent = (content) => createHash('sha256').update(content).digest('hex');
 
 const addPrefix = (prefix, files) =>
   Object.fromEntries(Object.entries(files).map(([path, bytes]) => [prefix + path, bytes]));
@@ -160,6 +163,68 @@ test('does not reject the only copy for a rejected duplicate', async () => {
   expect((await phone.readData()).files).toEqual({ 'a.jpg': ['Keep'] });
 });
 
+test('pairs the entries of identical files that are far apart in the file', async () => {
+  const bytes = await buildImage({ seed: 1 });
+  const phone = await launchPhone({ 'a.jpg': bytes });
+  const entry = { sourceName: 'Old', hash: hashContent(bytes), tags: [] };
+  const photoTexts = [
+    { ...entry, path: 'Copies/b.jpg', rating: -1 },
+    ...Array.from({ length: 1000 }, (_, index) => ({
+      ...entry,
+      path: 'c.jpg',
+      hash: hashContent(`${index}`),
+    })),
+    { ...entry, path: 'a.jpg', tags: ['Keep'] },
+  ].map((photo) => JSON.stringify(photo));
+
+  await phone.importText(
+    await formatExport(
+      { ...phone.device.ports, scheduler: phone.services.scheduler },
+      { photoTexts, directoryTexts: [] },
+    ),
+  );
+
+  expect((await phone.readData()).files).toEqual({ 'a.jpg': ['Keep'] });
+});
+
+test('takes the rating of the latest import when two wait for one photo', async () => {
+  const oldPhone = await launchOldPhone();
+  await oldPhone.setRating('Trip/a.jpg', 2);
+  const phone = await launchPhone([]);
+  await phone.importText(oldPhone.text);
+  await phone.importText(await oldPhone.exportText());
+
+  const library = await phone.addLibrary(oldPhone.files, { name: 'Drive' });
+
+  expect((await phone.readData(library)).files['Trip/a.jpg']).toEqual(['Größe "1"', 2]);
+});
+
+describe('an import that fails between its photos and its directories', () => {
+  async function launchAfterFailure() {
+    const { files, text } = await launchOldPhone();
+    const phone = await launchPhone(files);
+    const matches = ({ methodName, parameters }) =>
+      methodName === 'executeBatch' && parameters[0][0][1]?.[0] === 'directory';
+    phone.device.injectFault({ matches, effect: 'fail', code: 'NO_SPACE' });
+    await expect(phone.importText(text)).rejects.toMatchObject({ code: 'NO_SPACE' });
+    return { phone, text };
+  }
+
+  test('stores no entry', async () => {
+    const { phone } = await launchAfterFailure();
+
+    expect(await phone.services.transfer.countWaitingEntries()).toEqual(NO_WAITING);
+  });
+
+  test('can be repeated', async () => {
+    const { phone, text } = await launchAfterFailure();
+
+    await phone.importText(text);
+
+    expect(await phone.readData()).toEqual(getExpectedData(''));
+  });
+});
+
 test('exports all data after Clear index', async () => {
   const oldPhone = await launchOldPhone();
   await oldPhone.services.maintenance.clearIndex();
@@ -190,13 +255,9 @@ test('carries a file of several chunks through the share sheet', async () => {
     path: `${'é'.repeat(4000)}/${index}.jpg`,
     tags: ['Keep'],
   }));
-  const { database, transfer } = oldPhone.services;
-  await database.executeBatch(
-    buildEntryInsert(
-      'photo',
-      entries.map((entry) => JSON.stringify(entry)),
-    ),
-  );
+  const { transfer } = oldPhone.services;
+  const photoTexts = entries.map((entry) => JSON.stringify(entry));
+  await storeEntries(oldPhone.services, { photoTexts, directoryTexts: [] });
   await transfer.shareExport(await transfer.buildExport());
   const phone = await launchPhone([]);
 
@@ -208,7 +269,7 @@ test('carries a file of several chunks through the share sheet', async () => {
 test('has the SHA-256 of its data as its checksum', async () => {
   const { checksum, data } = JSON.parse((await launchOldPhone()).text);
 
-  expect(checksum).toBe(createHash('sha256').update(JSON.stringify(data)).digest('hex'));
+  expect(checksum).toBe(hashContent(JSON.stringify(data)));
 });
 
 test('accepts a file that an editor has indented', async () => {

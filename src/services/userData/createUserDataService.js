@@ -19,8 +19,8 @@ export function createUserDataService({ database, events, files, keyValueStorage
   const runExclusive = (task) => mutex.runExclusive(task);
   const repository = createRecordRepository(database);
   const slots = createFavoriteSlots({ database, events, keyValueStorage, repository });
-  const indexWriter = createIndexWriter({ database, events, files, scheduler });
-  const editor = createValueEditor({ database, files, scheduler, indexWriter, runExclusive });
+  const indexWriter = createIndexWriter({ database, events, scheduler });
+  const editor = createValueEditor({ database, files, scheduler, runBulkChange });
   const verifier = createRecordVerifier({ database, events, repository, slots, indexWriter });
   const mover = createEntryMover({ database, repository, slots, verifier });
   const directoryFollower = createDirectoryFollower({ database, events, slots });
@@ -36,6 +36,24 @@ export function createUserDataService({ database, events, files, keyValueStorage
 
   function serializeCalls(method) {
     return (...parameters) => runExclusive(() => method(...parameters));
+  }
+
+  /**
+   * Runs `task(commitBatch)`, whose batches of statements write values and move no record. Each is
+   * applied to the index at once. The change is announced only when the task ends, because every
+   * event reloads the open lists.
+   */
+  async function runBulkChange(task) {
+    const sourceIds = [];
+    const commitBatch = serializeCalls(async (statements) => {
+      await database.executeBatch(statements);
+      sourceIds.push(...(await indexWriter.applyQueue()));
+    });
+    try {
+      return await task(commitBatch);
+    } finally {
+      indexWriter.announceChange(sourceIds);
+    }
   }
 
   /** Stores the fingerprints of the targets of new slots. */
@@ -67,6 +85,7 @@ export function createUserDataService({ database, events, files, keyValueStorage
     clearSlot: serializeCalls(slots.clearSlot),
     changeValues: editor.changeValues,
     undoChange: editor.undoChange,
+    runBulkChange,
     commitChange: serializeCalls(verifier.commitChange),
 
     storeMtimes: serializeCalls(mover.storeMtimes),

@@ -1,43 +1,64 @@
-import { forEachBatch } from '@/core/slices';
+import { forEachBatch, forEachInSlices, indexInSlices, scaleOnProgress } from '@/core/slices';
 import { buildValueUpdate, createUserValueRepository } from '@/database/userData/userValues';
 
-const BATCH_SIZE = 500;
+const BATCH_SIZE = 2000;
+/** The share of a change's time in which the previous values are read. */
+const READING_PROGRESS = 0.15;
 
 /**
  * Changes one value, `userRating` or `userDate`, of many files. A change is `{ name, entries,
  * changedCount }`: `{ rowId, value, previousValue }` for each changed file, and their photo count.
  */
-export function createValueEditor({ database, files, scheduler, indexWriter, runExclusive }) {
+export function createValueEditor({ database, files, scheduler, runBulkChange }) {
   const repository = createUserValueRepository(database);
 
-  async function readRows(rowIds, signal) {
-    const rows = [];
-    await forEachBatch(rowIds, { batchSize: BATCH_SIZE, scheduler, signal }, async (batch) => {
-      rows.push(...(await repository.getValues(batch)));
-    });
-    return rows;
-  }
-
-  /** Calls `onStored` with each batch of `entries` as soon as the user database has it. */
-  function writeEntries({ name, entries }, { signal, onProgress, onStored }) {
+  /** Returns the change that gives each of `rowIds` the value `getValue(row)`. */
+  async function planChange({ name, rowIds, getValue }, { signal, onProgress }) {
+    const entries = [];
+    const tileRowIds = new Set();
     const options = { batchSize: BATCH_SIZE, scheduler, signal, onProgress };
-    return forEachBatch(entries, options, (batch) =>
-      runExclusive(async () => {
-        await database.executeBatch(buildValueUpdate(name, batch));
-        onStored?.(batch);
-        await indexWriter.applyRecordChanges();
+    await forEachBatch(rowIds, options, async (batch) =>
+      forEachInSlices(scheduler, await repository.getValues(name, batch), (row) => {
+        const value = getValue(row);
+        if (value !== row.value) {
+          entries.push({ rowId: row.rowId, value, previousValue: row.value });
+          tileRowIds.add(row.tileRowId);
+        }
       }),
     );
+    return { name, entries, changedCount: tileRowIds.size };
+  }
+
+  /** Calls `onBatch` with each batch of entries before it is written. */
+  async function applyChange(request, { signal, onProgress, onBatch }) {
+    // All rows are read first, because writing one file of a pair changes the date of the other.
+    const change = await planChange(request, {
+      signal,
+      onProgress: scaleOnProgress(onProgress, 0, READING_PROGRESS),
+    });
+    const options = {
+      batchSize: BATCH_SIZE,
+      scheduler,
+      signal,
+      onProgress: scaleOnProgress(onProgress, READING_PROGRESS, 1),
+    };
+    await runBulkChange((commitBatch) =>
+      forEachBatch(change.entries, options, (batch) => {
+        onBatch?.(batch);
+        return commitBatch(buildValueUpdate(change.name, batch));
+      }),
+    );
+    return change;
   }
 
   /** Restores the previous values. A file whose value has changed again keeps it. */
   async function undoChange({ name, entries }, { onProgress } = {}) {
-    const rows = await readRows(entries.map(({ rowId }) => rowId));
-    const valuesByRowId = new Map(rows.map((row) => [row.rowId, row[name]]));
-    const reversedEntries = entries
-      .filter(({ rowId, value }) => valuesByRowId.get(rowId) === value)
-      .map(({ rowId, previousValue }) => ({ rowId, value: previousValue }));
-    await writeEntries({ name, entries: reversedEntries }, { onProgress });
+    const entriesByRowId = await indexInSlices(scheduler, entries, ({ rowId }) => rowId);
+    function getValue(row) {
+      const { value, previousValue } = entriesByRowId.get(row.rowId);
+      return row.value === value ? previousValue : row.value;
+    }
+    await applyChange({ name, rowIds: [...entriesByRowId.keys()], getValue }, { onProgress });
   }
 
   /**
@@ -45,21 +66,15 @@ export function createValueEditor({ database, files, scheduler, indexWriter, run
    * and returns the change. A cancelled or failed change is undone, so it can be repeated.
    */
   async function changeValues({ name, rowIds, getValue }, { signal, onProgress } = {}) {
-    // All rows are read first, because writing one file of a pair changes the date of the other.
-    const rows = await readRows(await files.expandPairs(rowIds), signal);
-    const entries = rows
-      .map((row) => ({ rowId: row.rowId, value: getValue(row), previousValue: row[name] }))
-      .filter(({ value, previousValue }) => value !== previousValue);
-    const storedEntries = [];
-    const onStored = (batch) => storedEntries.push(...batch);
+    const request = { name, rowIds: await files.expandPairs(rowIds), getValue };
+    const startedEntries = [];
+    const onBatch = (batch) => startedEntries.push(...batch);
     try {
-      await writeEntries({ name, entries }, { signal, onProgress, onStored });
+      return await applyChange(request, { signal, onProgress, onBatch });
     } catch (error) {
-      await undoChange({ name, entries: storedEntries });
+      await undoChange({ name, entries: startedEntries });
       throw error;
     }
-    const tileRowIds = await files.getTileRowIds(entries.map(({ rowId }) => rowId));
-    return { name, entries, changedCount: tileRowIds.length };
   }
 
   return { changeValues, undoChange };
