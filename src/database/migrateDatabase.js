@@ -16,6 +16,7 @@ import { addSearchIndexes } from './migrations/index/014-search';
 import { addStorageCounts } from './migrations/index/015-storage';
 import { addDirectoryPairs } from './migrations/index/016-directoryPairs';
 import { tightenMarking } from './migrations/index/017-stricterMarking';
+import { createSignBitIndex } from './migrations/index/018-signBits';
 import { createSources } from './migrations/user/001-sources';
 import { createTags } from './migrations/user/002-tags';
 import { createOperations } from './migrations/user/003-operations';
@@ -63,6 +64,7 @@ export const MIGRATIONS_BY_SCHEMA = {
     addStorageCounts,
     addDirectoryPairs,
     tightenMarking,
+    createSignBitIndex,
   ],
 };
 

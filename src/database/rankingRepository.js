@@ -1,6 +1,7 @@
 import { HASH_BIT_COUNT } from '@/algorithms/similarity';
 import { buildHueScore } from './colorScores';
 import { buildMembershipSql, MATCH_ALL } from './filterCondition';
+import { IS_TILE } from './pairs';
 import { joinConditions, toFloat32Array } from './sql';
 
 const STORED_COVERAGE_SQL = `
@@ -12,6 +13,12 @@ const STORED_COVERAGE_SQL = `
 // One call on the tripled bits is faster than one call for each probe.
 const PROBE_DISTANCE_SQL =
   'vec_distance_hamming(vec_bit(CAST(sign_bits || sign_bits || sign_bits AS BLOB)), vec_bit(?))';
+
+/** Every nth row id from that of the first code to that of the last. Its parameter is n. */
+const SAMPLED_ROW_IDS_SQL = `WITH RECURSIVE sampled (row_id) AS (
+    SELECT min(row_id) FROM embedding_codes
+    UNION ALL SELECT row_id + ? FROM sampled WHERE row_id < (SELECT max(row_id) FROM embedding_codes)
+  ) SELECT row_id FROM sampled`;
 
 /** Each ranking takes a condition on `files` and returns `{ rowId, score }`, best first. */
 export function createRankingRepository(database) {
@@ -60,15 +67,34 @@ export function createRankingRepository(database) {
   }
 
   /**
-   * As rankByCosine, but scores only the `candidateCount` embeddings whose sign bits are nearest to
-   * `probes`, and those that have no code yet.
+   * Returns the distance to `probes` within which about `candidateCount` codes lie, or null if
+   * `condition` has fewer. A sample is far faster than sorting all codes.
    */
-  async function rankCandidatesByCosine({ condition, vector, probes, candidateCount, limit }) {
+  async function estimateMaxDistance({ condition, probes, candidateCount, sampleStride }) {
+    const [row] = await database.query(
+      `SELECT ${PROBE_DISTANCE_SQL} AS distance
+       FROM (${SAMPLED_ROW_IDS_SQL}) CROSS JOIN embedding_codes USING (row_id)
+       CROSS JOIN files USING (row_id)
+       WHERE ${condition.sql} AND ${IS_TILE} ORDER BY distance LIMIT 1 OFFSET ?`,
+      [probes, sampleStride, ...condition.parameters, Math.ceil(candidateCount / sampleStride) - 1],
+    );
+    return row?.distance ?? null;
+  }
+
+  /**
+   * As rankByCosine, but scores only about `candidateCount` embeddings, those whose sign bits are
+   * nearest to `probes`, and those that have no code yet.
+   */
+  async function rankCandidatesByCosine({ condition, vector, limit, probes, ...sampling }) {
+    const maxDistance = await estimateMaxDistance({ condition, probes, ...sampling });
+    if (maxDistance === null) {
+      return rankByCosine({ condition, vector, limit });
+    }
     const membershipSql = buildMembershipSql(condition);
     const nearest = {
-      sql: `row_id IN (SELECT row_id FROM embedding_codes WHERE ${membershipSql}
-        ORDER BY ${PROBE_DISTANCE_SQL} LIMIT ?)`,
-      parameters: [...condition.parameters, probes, candidateCount],
+      sql: `row_id IN (SELECT row_id FROM embedding_codes
+        WHERE ${PROBE_DISTANCE_SQL} <= ? AND ${membershipSql})`,
+      parameters: [probes, maxDistance, ...condition.parameters],
     };
     const uncoded = {
       sql: `row_id IN (SELECT row_id FROM embeddings INDEXED BY embeddings_by_model

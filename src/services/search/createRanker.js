@@ -2,16 +2,16 @@ import { HUE_NAMES, MIN_HUE_SCORE } from '@/algorithms/hues';
 import { buildSignProbes } from '@/algorithms/signProbes';
 import { CodedError } from '@/core/errors';
 import { createEmbeddingRepository } from '@/database/embeddingRepository';
+import { MATCH_ALL } from '@/database/filterCondition';
 import { createRankingRepository } from '@/database/rankingRepository';
 
 export const RESULT_LIMIT = 100;
 
-/** Above twice this many embeddings, only this many are scored exactly. */
-const CANDIDATE_COUNT = 4250;
+/** About this many embeddings are scored exactly. */
+const CANDIDATE_COUNT = 5000;
 
-function toCoverage(coveredCount, totalCount) {
-  return coveredCount < totalCount ? { coveredCount, totalCount } : null;
-}
+/** A prime, so that the sample is not in step with periodic files such as RAW+JPEG pairs. */
+const SAMPLE_STRIDE = 97;
 
 function toResult(method, matches, coverage) {
   return {
@@ -23,27 +23,39 @@ function toResult(method, matches, coverage) {
 }
 
 /** The searches that score pictures. Each takes a condition on `files`. */
-export function createRanker({ database, embeddings }, { candidateCount = CANDIDATE_COUNT } = {}) {
+export function createRanker(
+  { database, embeddings },
+  { candidateCount = CANDIDATE_COUNT, sampleStride = SAMPLE_STRIDE } = {},
+) {
   const repository = createRankingRepository(database);
   const embeddingRepository = createEmbeddingRepository(database);
 
+  /**
+   * `countName` is analyzedCount or embeddedCount. The counts of the whole index are stored, so the
+   * files of `condition` are counted only if those show a gap.
+   */
+  async function getCoverage(condition, countName) {
+    if (condition !== MATCH_ALL && (await getCoverage(MATCH_ALL, countName)) === null) {
+      return null;
+    }
+    const { [countName]: coveredCount, totalCount } = await repository.getCoverage(condition);
+    return coveredCount < totalCount ? { coveredCount, totalCount } : null;
+  }
+
+  const getFeatureCoverage = (condition) => getCoverage(condition, 'analyzedCount');
+
   async function rankByVector(condition, vector) {
-    const { embeddedCount, totalCount } = await repository.getCoverage(condition);
     const basis = await embeddingRepository.findBasis(embeddings.getModelName());
     const request = { condition, vector, limit: RESULT_LIMIT };
-    const matches = await (basis !== null && embeddedCount > 2 * candidateCount
+    const matches = await (basis !== null
       ? repository.rankCandidatesByCosine({
           ...request,
           probes: buildSignProbes(vector, basis.mean),
           candidateCount,
+          sampleStride,
         })
       : repository.rankByCosine(request));
-    return toResult('ai', matches, toCoverage(embeddedCount, totalCount));
-  }
-
-  async function getFeatureCoverage(condition) {
-    const { analyzedCount, totalCount } = await repository.getCoverage(condition);
-    return toCoverage(analyzedCount, totalCount);
+    return toResult('ai', matches, await getCoverage(condition, 'embeddedCount'));
   }
 
   async function rankByFeatures(condition, features) {

@@ -166,12 +166,25 @@ describe('AI search', () => {
     await services.embeddings.ensureCodes();
     const [, uncodedRowId] = await addEmbeddedFiles(services, { 'out/new': 0.9, 'in/new': 0.2 });
     const scope = { type: 'directory', sourceId: 'source', path: 'in', isRecursive: true };
-    const ranker = createRanker(services, { candidateCount: 5 });
+    const ranker = createRanker(services, { candidateCount: 5, sampleStride: 1 });
 
     const { rowIds } = await ranker.rankByVector(buildScopeCondition(scope), QUERY_VECTOR);
 
     expect(rowIds.slice(0, 2)).toEqual([codedRowId, uncodedRowId]);
     expect(rowIds).toHaveLength(5 + 1);
+  });
+
+  test('scores the whole scope when too few of its files are in the sample', async () => {
+    const { services } = await launchServices();
+    const cosines = Array.from({ length: 20 }, (_, index) => [`${index}`, index / 100]);
+    const embeddedRowIds = await addEmbeddedFiles(services, Object.fromEntries(cosines));
+    await services.embeddings.ensureCodes();
+    const scope = { type: 'rows', rowIds: embeddedRowIds.slice(1) };
+    const ranker = createRanker(services, { candidateCount: 5, sampleStride: 97 });
+
+    const { rowIds } = await ranker.rankByVector(buildScopeCondition(scope), QUERY_VECTOR);
+
+    expect(rowIds).toEqual(scope.rowIds.toReversed());
   });
 });
 
