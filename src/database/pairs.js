@@ -33,11 +33,20 @@ export function buildTileCondition({ sql, parameters }) {
 /** Matches the files that meet `condition`, and the other files of their pairs. */
 export function buildPairCondition({ sql, parameters }) {
   return {
-    sql: `files.row_id IN (SELECT coalesce(other.row_id, files.row_id) FROM files
-      LEFT JOIN pair_members AS own ON own.row_id = files.row_id
-      LEFT JOIN pair_members AS other ON other.tile_row_id = own.tile_row_id
-      WHERE files.row_id IN (SELECT row_id FROM files WHERE ${sql}))`,
+    sql: `files.row_id IN (SELECT coalesce(other.row_id, matched.row_id)
+      FROM (SELECT row_id FROM files WHERE ${sql}) AS matched
+      LEFT JOIN pair_members AS own ON own.row_id = matched.row_id
+      LEFT JOIN pair_members AS other ON other.tile_row_id = own.tile_row_id)`,
     parameters,
+  };
+}
+
+/** Matches all files of the tiles `tileRowIds`. */
+export function buildTileFileCondition(tileRowIds) {
+  return {
+    sql: `files.row_id IN (SELECT coalesce(pair_members.row_id, value)
+      FROM json_each(?) LEFT JOIN pair_members ON tile_row_id = value)`,
+    parameters: [JSON.stringify(tileRowIds)],
   };
 }
 

@@ -3,7 +3,6 @@ import { foldText } from '@/core/text';
 import { buildColorScore } from './colorScores';
 import { FILE_FIELDS } from './fileFields';
 import { buildDayCondition, buildSearchedKindSql } from './filterCondition';
-import { TILE_ROW_ID } from './pairs';
 import { QUERY_FIELDS } from './queryFields';
 import { buildInCondition, joinConditions } from './sql';
 import { buildTextMatch } from './textMatching';
@@ -14,13 +13,10 @@ const WORD_COLUMNS = [
   ...FILE_FIELDS.filter((field) => field.isWordSearchable).map((field) => field.foldedColumn),
 ];
 
-const KEYWORDS_SQL = `iif(iptc_keywords = '[]', NULL,
-  (SELECT group_concat(folded_keyword, char(10)) FROM file_keywords WHERE row_id = files.row_id))`;
-
-const TAGS_JOIN = `LEFT JOIN (
-    SELECT row_id, group_concat(folded_tag, char(10)) AS folded_tags
-    FROM file_tags CROSS JOIN files USING (source_id, path) GROUP BY row_id
-  ) USING (row_id)`;
+/** The distinct keywords and tags. They are few, so each is tested once and not for each file. */
+const LABELS_CTE = `labels (label) AS MATERIALIZED (
+  SELECT DISTINCT folded_keyword FROM file_keywords
+  UNION SELECT DISTINCT folded_tag FROM record_tags)`;
 
 const WHOLE_WORD_BONUS = 2;
 
@@ -62,15 +58,30 @@ function buildWordsColumn(sources) {
   const branches = sources.map(() => 'WHEN ? THEN ?').join(' ');
   const sourceNameSql = sources.length > 0 ? `CASE files.source_id ${branches} END` : 'NULL';
   return {
-    sql: `concat_ws(char(10), ${WORD_COLUMNS.join()}, ${KEYWORDS_SQL}, folded_tags, ${sourceNameSql})`,
+    sql: `concat_ws(char(10), ${WORD_COLUMNS.join()}, ${sourceNameSql})`,
     parameters: sources.flatMap(({ id, name }) => [id, foldText(name)]),
   };
+}
+
+/** Matches a file that has `text` in its `words`, a keyword or a tag. It needs LABELS_CTE. */
+function buildWordMatch(text, position) {
+  const labelMatch = buildTextMatch('label', text, position);
+  return joinConditions('OR', [
+    buildTextMatch('words', text, position),
+    mapSql(
+      labelMatch,
+      (sql) => `row_id IN (WITH matching AS (SELECT label FROM labels WHERE ${sql})
+        SELECT row_id FROM file_keywords WHERE folded_keyword IN matching UNION ALL
+        SELECT row_id FROM file_tags CROSS JOIN files USING (source_id, path)
+        WHERE folded_tag IN matching)`,
+    ),
+  ]);
 }
 
 function buildCriterionMatch({ spellings, fact, factColumn }) {
   return joinConditions('OR', [
     ...(fact ? [toExpression(`${factColumn} >= ${MIN_HUE_SCORE}`)] : []),
-    ...spellings.map(({ text, position }) => buildTextMatch('words', text, position)),
+    ...spellings.map(({ text, position }) => buildWordMatch(text, position)),
   ]);
 }
 
@@ -83,15 +94,15 @@ function buildQuality(criteria, { phrase, fillerWords, allTermBits }) {
     .filter(({ fact }) => !['dates', 'day', 'kind'].includes(fact?.type))
     .map(({ spellings, termBit }) =>
       mapSql(
-        buildTextMatch('words', spellings[0].text, 'wholeWord'),
+        buildWordMatch(spellings[0].text, 'wholeWord'),
         (sql) => `iif(term_bits & ${termBit}, ${WHOLE_WORD_BONUS} * ${sql}, 0)`,
       ),
     );
   const fillerMatches = fillerWords.map((word) =>
-    mapSql(buildTextMatch('words', word, 'wholeWord'), (sql) => `${FILLER_WORD_BONUS} * ${sql}`),
+    mapSql(buildWordMatch(word, 'wholeWord'), (sql) => `${FILLER_WORD_BONUS} * ${sql}`),
   );
   const phraseMatch = mapSql(
-    buildTextMatch('words', phrase, 'wholeWord'),
+    buildWordMatch(phrase, 'wholeWord'),
     (sql) => `iif(term_bits = ${allTermBits}, ${PHRASE_BONUS} * ${sql}, 0)`,
   );
   return sumExpressions([
@@ -102,66 +113,108 @@ function buildQuality(criteria, { phrase, fillerWords, allTermBits }) {
   ]);
 }
 
-export function createPromptRepository(database) {
-  /**
-   * Groups the tiles of `condition` by the terms that they match, and leaves out those that match
-   * none. `criteriaByTerm` has the result of buildCriteria for each term. Returns a
-   * `{ termIndexes, rowIds }` for each group, with its best and then its newest files first.
-   */
-  async function findGroups({ condition, criteriaByTerm, phrase, fillerWords, sources }) {
-    const terms = criteriaByTerm.map((termCriteria, termIndex) =>
-      termCriteria.map((criterion, index) => ({
-        ...criterion,
-        termBit: 2 ** termIndex,
-        factColumn: `fact_${termIndex}_${index}`,
-      })),
-    );
-    const criteria = terms.flat();
-    const bits = terms.map((_, index) => 2 ** index);
-    const columns = [
-      mapSql(buildWordsColumn(sources), (sql) => `${sql} AS words`),
-      ...criteria
-        .filter(({ fact }) => fact)
-        .map(({ fact, factColumn }) =>
-          mapSql(FACT_BUILDERS[fact.type](fact), (sql) => `${sql} AS ${factColumn}`),
-        ),
-    ];
-    const termBits = sumExpressions(
-      terms.map((termCriteria, index) =>
-        mapSql(
-          joinConditions('AND', termCriteria.map(buildCriterionMatch)),
-          (sql) => `iif(${sql}, ${bits[index]}, 0)`,
-        ),
-      ),
-    );
-    const allTermBits = 2 ** terms.length - 1;
-    const quality = buildQuality(criteria, { phrase, fillerWords, allTermBits });
+const listTermBits = (criteriaByTerm) => criteriaByTerm.map((_, index) => 2 ** index);
 
-    // LIMIT -1 keeps SQLite from merging the steps, which would compute `words` for each use.
-    const rows = await database.query(
-      `WITH texts AS (
-         SELECT ${TILE_ROW_ID} AS tile_id, display_date, ${columns.map(({ sql }) => sql).join()}
-         FROM files LEFT JOIN file_features USING (row_id) ${TAGS_JOIN}
-         WHERE ${condition.sql} LIMIT -1
-       ), tested AS (SELECT *, ${termBits.sql} AS term_bits FROM texts LIMIT -1),
-       matched AS (
-         SELECT tile_id, display_date, term_bits, ${quality.sql} AS quality
-         FROM tested WHERE term_bits > 0 LIMIT -1
-       ), tiles AS (
-         SELECT tile_id, max(display_date) AS display_date, max(quality) AS quality,
-           ${bits.map((bit) => `max(term_bits & ${bit})`).join(' + ')} AS tile_bits
-         FROM matched GROUP BY tile_id
-       )
-       SELECT tile_bits AS tileBits,
-         json_group_array(tile_id ORDER BY quality DESC, display_date DESC, tile_id DESC) AS rowIds
-       FROM tiles GROUP BY tile_bits`,
-      [...columns, condition, termBits, quality].flatMap(({ parameters }) => parameters),
-    );
+/** Gives each criterion the bit of its term and the name of the column that holds its fact. */
+function numberCriteria(criteriaByTerm) {
+  return criteriaByTerm.map((termCriteria, termIndex) =>
+    termCriteria.map((criterion, index) => ({
+      ...criterion,
+      termBit: 2 ** termIndex,
+      factColumn: `fact_${termIndex}_${index}`,
+    })),
+  );
+}
+
+/**
+ * Returns a select of the files that match a term, with `words`, a column for each fact, `term_bits`
+ * and `tile_id`. LIMIT -1 keeps SQLite from merging the steps, which would compute `words` for each
+ * use.
+ */
+function buildMatchSelect({ condition, criteriaByTerm, sources }) {
+  const terms = numberCriteria(criteriaByTerm);
+  const columns = [
+    mapSql(buildWordsColumn(sources), (sql) => `${sql} AS words`),
+    ...terms
+      .flat()
+      .filter(({ fact }) => fact)
+      .map(({ fact, factColumn }) =>
+        mapSql(FACT_BUILDERS[fact.type](fact), (sql) => `${sql} AS ${factColumn}`),
+      ),
+  ];
+  const termBits = sumExpressions(
+    terms.map((termCriteria, index) =>
+      mapSql(
+        joinConditions('AND', termCriteria.map(buildCriterionMatch)),
+        (sql) => `iif(${sql}, ${2 ** index}, 0)`,
+      ),
+    ),
+  );
+  return {
+    sql: `WITH texts AS (
+        SELECT row_id, display_date, ${columns.map(({ sql }) => sql).join()}
+        FROM files LEFT JOIN file_features USING (row_id)
+        WHERE ${condition.sql} LIMIT -1
+      ), tested AS (SELECT *, ${termBits.sql} AS term_bits FROM texts LIMIT -1)
+      SELECT *, coalesce(tile_row_id, row_id) AS tile_id
+      FROM tested LEFT JOIN pair_members USING (row_id) WHERE term_bits > 0`,
+    parameters: [...columns, condition, termBits].flatMap(({ parameters }) => parameters),
+  };
+}
+
+/** The terms of a tile are those of all its files. */
+const buildTileBitsSql = (bits) => bits.map((bit) => `max(term_bits & ${bit})`).join(' + ');
+
+/**
+ * A request is `{ condition, criteriaByTerm, sources }`, with the result of buildCriteria for each
+ * term. A group is `{ termIndexes, rowIds }`: the tiles of `condition` that match exactly those terms.
+ */
+export function createPromptRepository(database) {
+  async function queryGroups(bits, sql, parameters) {
+    const rows = await database.query(sql, parameters);
     return rows.map(({ tileBits, rowIds }) => ({
       termIndexes: [...bits.keys()].filter((index) => tileBits & bits[index]),
       rowIds: JSON.parse(rowIds),
     }));
   }
 
-  return { findGroups };
+  /** Returns the groups with at least one term. Their tiles are in no order. */
+  function findGroups(request) {
+    const bits = listTermBits(request.criteriaByTerm);
+    const matches = buildMatchSelect(request);
+    return queryGroups(
+      bits,
+      `WITH ${LABELS_CTE}
+       SELECT tile_bits AS tileBits, json_group_array(tile_id) AS rowIds FROM (
+         SELECT tile_id, ${buildTileBitsSql(bits)} AS tile_bits FROM (${matches.sql}) GROUP BY tile_id
+       ) GROUP BY tile_bits`,
+      matches.parameters,
+    );
+  }
+
+  /** As findGroups, with the best and then the newest tiles first, which takes twice as long. */
+  function findRankedGroups({ phrase, fillerWords, ...request }) {
+    const bits = listTermBits(request.criteriaByTerm);
+    const matches = buildMatchSelect(request);
+    const criteria = numberCriteria(request.criteriaByTerm).flat();
+    const allTermBits = 2 ** bits.length - 1;
+    const quality = buildQuality(criteria, { phrase, fillerWords, allTermBits });
+    return queryGroups(
+      bits,
+      `WITH ${LABELS_CTE}, scored AS (
+         SELECT tile_id, display_date, term_bits, ${quality.sql} AS quality
+         FROM (${matches.sql}) LIMIT -1
+       ), tiles AS (
+         SELECT tile_id, max(display_date) AS display_date, max(quality) AS quality,
+           ${buildTileBitsSql(bits)} AS tile_bits
+         FROM scored GROUP BY tile_id
+       )
+       SELECT tile_bits AS tileBits,
+         json_group_array(tile_id ORDER BY quality DESC, display_date DESC, tile_id DESC) AS rowIds
+       FROM tiles GROUP BY tile_bits`,
+      [...quality.parameters, ...matches.parameters],
+    );
+  }
+
+  return { findGroups, findRankedGroups };
 }

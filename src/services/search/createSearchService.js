@@ -1,16 +1,14 @@
 import uuid from 'react-native-uuid';
 import { EVENTS } from '@/core/events';
 import { buildSearchCondition } from '@/database/filterCondition';
-import { createPromptRepository } from '@/database/promptRepository';
 import { createSearchQueryRepository } from '@/database/searchQueryRepository';
 import { createSearchRepository } from '@/database/searchRepository';
 import { createColorRefresher } from './createColorRefresher';
 import { createRanker } from './createRanker';
 import { createReferenceLoader } from './createReferenceLoader';
 import { createSuggester } from './createSuggester';
-import { arrangeGroups } from './prompts/arrangeGroups';
-import { listShortFillerWords, parsePrompt, toPhrase } from './prompts/parsePrompt';
-import { buildCriteria } from './prompts/termCriteria';
+import { createPromptMatcher } from './prompts/createPromptMatcher';
+import { parsePrompt } from './prompts/parsePrompt';
 import { splitByStrength } from './splitByStrength';
 
 const RECENT_PROMPT_LIMIT = 6;
@@ -38,7 +36,7 @@ export function createSearchService({
 }) {
   const repository = createSearchRepository(database);
   const queryRepository = createSearchQueryRepository(database);
-  const promptRepository = createPromptRepository(database);
+  const matchPrompt = createPromptMatcher({ database, sources });
   const suggester = createSuggester({ database, events, scheduler, sources });
   const colorRefresher = createColorRefresher({
     appStorage,
@@ -66,16 +64,10 @@ export function createSearchService({
     if (terms.length === 0) {
       return { method: 'words', terms, rowIds: [] };
     }
-    const groups = await promptRepository.findGroups({
-      condition,
-      criteriaByTerm: terms.map(buildCriteria),
-      phrase: toPhrase(prompt),
-      fillerWords: listShortFillerWords(prompt),
-      sources: sources.getSources(),
-    });
+    const matches = await matchPrompt({ condition, prompt, terms });
     const hasColor = terms.some(({ type }) => type === 'color');
     const coverage = hasColor ? await ranker.getFeatureCoverage(condition) : null;
-    return { method: 'words', terms, coverage, ...arrangeGroups(groups, terms) };
+    return { method: 'words', terms, coverage, ...matches };
   }
 
   async function findNearby(condition, { center, radiusKm }) {
@@ -109,6 +101,13 @@ export function createSearchService({
     }
   }
 
+  /** A search by text or image uses its condition in several statements, and filters are slow. */
+  async function buildQueryCondition({ type, scope, filterGroups = [] }) {
+    const condition = buildSearchCondition(scope, filterGroups);
+    const isReused = filterGroups.length > 0 && (type === 'text' || type === 'image');
+    return isReused ? repository.resolveCondition(condition) : condition;
+  }
+
   /** An unread file passes no filter, so it is counted in the whole scope. */
   function getCoverage(scope) {
     return repository.getMetadataCoverage(buildSearchCondition(scope));
@@ -120,7 +119,7 @@ export function createSearchService({
    * `key` and a `count`. `coverage` is `{ coveredCount, totalCount }` if files were not searched.
    */
   async function runQuery(query) {
-    const result = await findMatches(buildSearchCondition(query.scope, query.filterGroups), query);
+    const result = await findMatches(await buildQueryCondition(query), query);
     return {
       ...result,
       sections: result.sections ?? splitByStrength(query, result),

@@ -1,3 +1,5 @@
+// A group is `{ termIndexes, rowIds }`: the files that match exactly those of the prompt's terms.
+
 const isPlainTerm = ({ type }) => type === 'word' || type === 'phrase';
 
 /** A word says more about a photo than its color, date or kind. */
@@ -5,46 +7,56 @@ const getWeight = (term) => (isPlainTerm(term) ? 2 : 1);
 
 const sumValues = (values) => values.reduce((sum, value) => sum + value, 0);
 
-/**
- * Chooses and orders the groups of files to show. A group is `{ termIndexes, rowIds }`: the files
- * that match exactly those of `terms`. The group with all terms is first. Then come the groups
- * with the most terms and those with every word; among equals, a rarer term counts more.
- * Returns `{ rowIds, sections }`, with one `{ key, count, matchedTerms, missingTerms }` a group.
- */
-export function arrangeGroups(groups, terms) {
-  const fileCounts = terms.map((_, index) =>
+const listMissingTerms = ({ termIndexes }, terms) =>
+  terms.filter((_, index) => !termIndexes.includes(index));
+
+export const concatRowIds = (groups) => [].concat(...groups.map(({ rowIds }) => rowIds));
+
+/** Returns how many files match each of `terms`. */
+export function countTermFiles(groups, terms) {
+  return terms.map((_, index) =>
     sumValues(
       groups
         .filter((group) => group.termIndexes.includes(index))
         .map(({ rowIds }) => rowIds.length),
     ),
   );
-  const scoredGroups = groups.map(({ termIndexes, rowIds }) => ({
-    key: termIndexes.join(),
-    rowIds,
-    matchedTerms: terms.filter((_, index) => termIndexes.includes(index)),
-    missingTerms: terms.filter((_, index) => !termIndexes.includes(index)),
-    weight: sumValues(termIndexes.map((index) => getWeight(terms[index]))),
-    frequency: sumValues(termIndexes.map((index) => Math.log(fileCounts[index]))),
-  }));
+}
 
-  const missingCounts = scoredGroups.map(({ missingTerms }) => missingTerms.length);
-  const closestMissingCount = missingCounts
+/** Returns the group with all terms, those that lack the fewest, and those with every word. */
+export function selectShownGroups(groups, terms) {
+  const closestMissingCount = groups
+    .map((group) => listMissingTerms(group, terms).length)
     .filter((count) => count > 0)
     .reduce((minimum, count) => Math.min(minimum, count), Infinity);
-  const hasEveryWord = ({ missingTerms }) =>
-    terms.some(isPlainTerm) && !missingTerms.some(isPlainTerm);
-  const shownGroups = scoredGroups
-    .filter((group) => group.missingTerms.length <= closestMissingCount || hasEveryWord(group))
+  return groups.filter((group) => {
+    const missingTerms = listMissingTerms(group, terms);
+    const hasEveryWord = terms.some(isPlainTerm) && !missingTerms.some(isPlainTerm);
+    return missingTerms.length <= closestMissingCount || hasEveryWord;
+  });
+}
+
+/**
+ * Orders `groups` by the weight of their terms; among equals, a term that is rarer by `fileCounts`
+ * counts more. Returns `{ rowIds, sections }`, with one `{ key, count, matchedTerms, missingTerms }`
+ * a group.
+ */
+export function arrangeGroups(groups, terms, fileCounts) {
+  const orderedGroups = groups
+    .map((group) => ({
+      ...group,
+      weight: sumValues(group.termIndexes.map((index) => getWeight(terms[index]))),
+      frequency: sumValues(group.termIndexes.map((index) => Math.log(fileCounts[index]))),
+    }))
     .sort((left, right) => right.weight - left.weight || left.frequency - right.frequency);
 
   return {
-    rowIds: [].concat(...shownGroups.map((group) => group.rowIds)),
-    sections: shownGroups.map(({ key, rowIds, matchedTerms, missingTerms }) => ({
-      key,
-      count: rowIds.length,
-      matchedTerms,
-      missingTerms,
+    rowIds: concatRowIds(orderedGroups),
+    sections: orderedGroups.map((group) => ({
+      key: group.termIndexes.join(),
+      count: group.rowIds.length,
+      matchedTerms: group.termIndexes.map((index) => terms[index]),
+      missingTerms: listMissingTerms(group, terms),
     })),
   };
 }

@@ -72,17 +72,31 @@ describe('words', () => {
     expect((await runPrompt(services, 'photos of deer')).paths).toEqual(['deer.jpg']);
   });
 
-  test('the words of the two files of a pair add up to its one tile', async () => {
-    const files = [
-      { path: 'a.jpg', caption: 'Lake' },
-      { path: 'a.nef', keywords: ['Heron'] },
-    ];
+  test.each(['keywords', 'tags'])('a whole word in %s ranks above a part of one', async (field) => {
+    const { services, addSource } = await launchServices();
+    const { source } = await addSource();
+    await insertFiles(services.database, source.id, [
+      { path: 'a.jpg', [field]: ['Lake'] },
+      { path: 'b.jpg', [field]: ['Snowflake'] },
+    ]);
 
-    expect(await searchFiles(files, 'heron lake')).toMatchObject({
-      paths: ['a.jpg'],
-      sections: [{ count: 1, missingTerms: [] }],
-    });
+    expect((await runPrompt(services, 'lake')).paths).toEqual(['a.jpg', 'b.jpg']);
   });
+
+  test.each(['heron lake', 'heron lake dawn'])(
+    'the two files of a pair add up to "%s"',
+    async (prompt) => {
+      const files = [
+        { path: 'a.jpg', caption: 'Lake at dawn' },
+        { path: 'a.nef', keywords: ['Heron'] },
+      ];
+
+      expect(await searchFiles(files, prompt)).toMatchObject({
+        paths: ['a.jpg'],
+        sections: [{ count: 1, missingTerms: [] }],
+      });
+    },
+  );
 });
 
 describe('dates', () => {
@@ -170,6 +184,15 @@ describe('sections', () => {
     expect(listMissingTerms(result)).toEqual([[], ['lake'], ['heron']]);
   });
 
+  test('files that are not shown count towards how common a word is', async () => {
+    const files = ['dawn heron', 'dawn lake', 'heron 1', 'heron 2'];
+
+    expect((await searchFiles(files, 'dawn heron lake')).paths).toEqual([
+      'dawn lake',
+      'dawn heron',
+    ]);
+  });
+
   test('a useless word does not hide the photo', async () => {
     const { paths } = await searchFiles(['lake heron', 'lake', 'fox'], 'beautiful lake heron');
 
@@ -196,6 +219,18 @@ test.each([
 
   expect(coverage).toEqual({ coveredCount: 1, totalCount: 2 });
 });
+
+test.each(['metadata', 'hashed', 'embedded'])(
+  'a file in state %s that an earlier version read counts as unread',
+  async (indexState) => {
+    const services = await launchWithFiles(['a.jpg', 'b.jpg']);
+    await services.database.executeBatch([
+      [`UPDATE files SET index_state = ?, metadata_version = 1 WHERE path = 'a.jpg'`, [indexState]],
+    ]);
+
+    expect(await services.search.getCoverage(ALL)).toEqual({ coveredCount: 1, totalCount: 2 });
+  },
+);
 
 describe('suggestions', () => {
   const FILES = [
