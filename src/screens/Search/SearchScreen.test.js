@@ -13,7 +13,7 @@ function DateTimePickerModal({ isVisible, onConfirm }) {
   );
 }
 
-async function openSearch({ tab, aiEnabled = false, hasEndpoint = true } = {}) {
+async function openSearch({ tab, fault, aiEnabled = false, hasEndpoint = true } = {}) {
   const { device, services, addSource } = await launchServices(createTestDevice({ hasEndpoint }));
   const files = {
     'red-dog.jpg': await buildImage({ color: '#ff0000', exif: CAMERA_EXIF }),
@@ -23,6 +23,9 @@ async function openSearch({ tab, aiEnabled = false, hasEndpoint = true } = {}) {
   await services.settings.updateSettings({ aiEnabled });
   await services.embeddings.waitUntilIdle();
   await renderApp(device, { platformComponents: { DateTimePickerModal } });
+  if (fault) {
+    device.injectFault(fault);
+  }
   await pressControl('tab', 'Search');
   if (tab) {
     await pressControl('tab', tab);
@@ -68,6 +71,22 @@ describe('Text', () => {
     await searchText('blue');
 
     expect(await findButton('blue-dog.jpg')).toBeOnTheScreen();
+  });
+
+  test('counts the start screen only after the results of an earlier search are closed', async () => {
+    const isQueryOf = (text) => (call) => String(call.parameters[0]).includes(text);
+    let releaseYears;
+    const result = new Promise((resolve) => (releaseYears = resolve));
+    const fault = { matches: isQueryOf('AS year'), effect: 'delay', result };
+    const calls = (await openSearch({ fault })).recordCalls();
+
+    await searchText('blue');
+    releaseYears();
+    await findButton('blue-dog.jpg');
+
+    expect(calls.filter(isQueryOf('AS panorama'))).toEqual([]);
+    await pressControl('button', 'Back');
+    expect(await findButton(/^2021, /)).toBeOnTheScreen();
   });
 
   test('searches without a term when its chip is removed', async () => {

@@ -80,16 +80,16 @@ export function createSuggester({ database, events, scheduler, sources }) {
   });
 
   /** Returns the `years`, `names` and `kinds` of `scope`. Among the names, people come first. */
-  async function getOverview(scope) {
-    const years = await getEntries(scope, 'year');
-    const people = await getEntries(scope, 'people');
-    const words = await collectEntries(scope, ['keyword', 'tag']);
-    const kinds = await getEntries(scope, 'kind');
+  async function getOverview(scope, { signal } = {}) {
+    const years = await collectEntries(scope, ['year'], signal);
+    const kinds = await collectEntries(scope, ['kind'], signal);
+    const people = await collectEntries(scope, ['people'], signal);
+    const words = await collectEntries(scope, ['keyword', 'tag'], signal);
     return { years, names: people.concat(words.sort(compareByCount)), kinds };
   }
 
-  async function getPromptSuggestions({ scope, prompt }) {
-    return completePrompt(await collectEntries(scope, SUGGESTED_TYPES), prompt);
+  async function getPromptSuggestions({ scope, prompt }, { signal } = {}) {
+    return completePrompt(await collectEntries(scope, SUGGESTED_TYPES, signal), prompt);
   }
 
   /** What to show until getPromptSuggestions resolves, which waits for a new count after a change. */

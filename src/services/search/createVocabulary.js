@@ -1,3 +1,4 @@
+import { throwIfCancelled } from '@/core/errors';
 import { EVENTS } from '@/core/events';
 import { getBaseName, getParentPath } from '@/core/paths';
 import { foldSearchText } from '@/core/searchText';
@@ -135,10 +136,14 @@ export function createVocabulary({ database, events, scheduler, sources }) {
     return cache.get(type).entries;
   }
 
-  /** Loads one type after another, so that a search waits for at most one of the queries. */
-  async function collectEntries(scope, types) {
+  /**
+   * Loads one type after another, and none after `signal` is aborted. The read connection is
+   * serial, so a search then waits only for the query that is running.
+   */
+  async function collectEntries(scope, types, signal) {
     let entries = [];
     for (const type of types) {
+      throwIfCancelled(signal);
       entries = entries.concat(await getEntries(scope, type));
     }
     return entries;

@@ -1,4 +1,4 @@
-import { keepPreviousData } from '@tanstack/react-query';
+import { keepPreviousData, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { EVENTS } from '@/core/events';
 import { useAppServices, useAppStores } from '../AppContext';
@@ -41,29 +41,44 @@ export function useFilterSuggestions(request) {
   });
 }
 
-export function usePromptSuggestions({ scope, prompt }, isFocused) {
+/** Stops counting while it is not `isEnabled`, so that a search and its results wait for no count. */
+function useVocabularyQuery({ isEnabled, ...queryOptions }) {
+  const queryClient = useQueryClient();
+  const query = useServiceQuery({
+    ...queryOptions,
+    enabled: isEnabled,
+    refetchOn: VOCABULARY_EVENTS,
+  });
+  const [queryName] = queryOptions.queryKey;
+  useEffect(() => {
+    if (!isEnabled) {
+      queryClient.cancelQueries({ queryKey: [queryName], type: 'inactive' });
+    }
+  }, [isEnabled, queryClient, queryName]);
+  return query;
+}
+
+export function usePromptSuggestions({ scope, prompt }, isEnabled) {
   const { search } = useAppServices();
   const request = { scope, prompt };
   const provisionalSuggestions = useMemo(
     () => search.getProvisionalSuggestions({ scope, prompt }),
     [prompt, scope, search],
   );
-  return useServiceQuery({
+  return useVocabularyQuery({
     queryKey: ['promptSuggestions', request],
-    queryFn: () => search.getPromptSuggestions(request),
-    enabled: isFocused,
+    queryFn: ({ signal }) => search.getPromptSuggestions(request, { signal }),
+    isEnabled,
     placeholderData: provisionalSuggestions,
-    refetchOn: VOCABULARY_EVENTS,
   });
 }
 
-export function useSearchOverview(scope, isFocused) {
+export function useSearchOverview(scope, isEnabled) {
   const { search } = useAppServices();
-  return useServiceQuery({
+  return useVocabularyQuery({
     queryKey: ['searchOverview', scope],
-    queryFn: () => search.getOverview(scope),
-    enabled: isFocused,
-    refetchOn: VOCABULARY_EVENTS,
+    queryFn: ({ signal }) => search.getOverview(scope, { signal }),
+    isEnabled,
   });
 }
 

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { AppText, Badge, Chip, Thumbnail, Touchable } from '@/components/atoms';
@@ -94,12 +93,12 @@ function selectNames(names, nameCount) {
 }
 
 /** The years, people, keywords and kinds that the files of `scope` have. */
-export function Overview({ scope, onSelect }) {
+export function Overview({ scope, canCount, onSelect }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatError } = useFormatters();
   const { width } = useWindowDimensions();
-  const { data, error } = useSearchOverview(scope, useIsFocused());
+  const { data, error } = useSearchOverview(scope, canCount);
 
   if (error) {
     return <AppText color="dangerText">{formatError(error)}</AppText>;

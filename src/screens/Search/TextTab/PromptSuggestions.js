@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { View } from 'react-native';
 import { AppText } from '@/components/atoms';
 import { usePromptSuggestions } from '@/store/queries/searchQueries';
@@ -6,9 +5,9 @@ import { useFormatters } from '@/translations/useFormatters';
 import { EntryRow } from './EntryRow';
 
 /** An empty `prompt` shows nothing, but has the vocabulary counted before the first keystroke. */
-export function PromptSuggestions({ scope, prompt, onSelect }) {
+export function PromptSuggestions({ scope, prompt, canCount, onSelect }) {
   const { formatError } = useFormatters();
-  const { data: suggestions = [], error } = usePromptSuggestions({ scope, prompt }, useIsFocused());
+  const { data: suggestions = [], error } = usePromptSuggestions({ scope, prompt }, canCount);
 
   if (prompt === '') {
     return null;

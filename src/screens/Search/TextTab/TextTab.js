@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,6 +27,7 @@ function TextTabView({ scope }) {
   const navigation = useNavigation();
   const { embeddings, search } = useAppStores();
   const run = useSearchRun(scope);
+  const canCount = useIsFocused() && !run.isPending;
   const scrollRef = useRef(null);
   const characterCount = countPromptCharacters(search.prompt);
   const isTooLong = characterCount > MAX_PROMPT_LENGTH;
@@ -126,11 +127,12 @@ function TextTabView({ scope }) {
           <PromptSuggestions
             scope={scope}
             prompt={isValid ? search.prompt : ''}
+            canCount={canCount}
             onSelect={selectEntry}
           />
           <AiStatus />
           {embeddings.isEnabled && isValid && <View style={styles.spaced}>{wordSearchButton}</View>}
-          <Overview scope={scope} onSelect={selectEntry} />
+          <Overview scope={scope} canCount={canCount} onSelect={selectEntry} />
           <Section title={t('search:text.colorTitle')} style={styles.section}>
             {hueGrid}
           </Section>
