@@ -2,6 +2,7 @@
 // lies within half a step of the picture that it was made from, however much it is compressed.
 
 import { isBlockClipped } from './blockStatistics';
+import { createDifferenceCheck } from './differenceCheck';
 import { BYTES_PER_PIXEL, extractBlock, LUMA_WEIGHTS } from './planes';
 import {
   BLOCK_LENGTH,
@@ -31,23 +32,6 @@ const NO_EXCESS = { growth: 0, total: 0 };
 
 export const selectSmallerExcess = (left, right) => (right.total < left.total ? right : left);
 
-/** Returns the sum of the squared differences of two blocks, apart from the difference of their means. */
-function measureDifferenceEnergy(source, sourceStart, copy, start) {
-  const [sourceValues, copyValues] = [source.values, copy.values];
-  let sum = 0;
-  let squareSum = 0;
-  for (let row = 0; row < BLOCK_SIZE; row += 1) {
-    const sourceFirst = sourceStart + row * source.width;
-    const first = start + row * copy.width;
-    for (let x = 0; x < BLOCK_SIZE; x += 1) {
-      const difference = sourceValues[sourceFirst + x] - copyValues[first + x];
-      sum += difference;
-      squareSum += difference * difference;
-    }
-  }
-  return squareSum - (sum * sum) / BLOCK_LENGTH;
-}
-
 /** Returns the range that each luma of the block at `start` had before the decoder clipped it. */
 function findUnclippedRanges({ band: { pixels, width }, luma }, start) {
   const minLumas = extractBlock(luma, start);
@@ -74,6 +58,11 @@ function findUnclippedRanges({ band: { pixels, width }, luma }, start) {
  */
 export function createExcessMeter(table) {
   const limits = table.map((step) => step / 2 + ROUNDING_ERROR);
+  const exceedsLimits = createDifferenceCheck({
+    indexes: COEFFICIENT_INDEXES,
+    limits,
+    minEnergy: MAX_ROUNDING_ENERGY,
+  });
   const sourceCoefficients = new Float64Array(BLOCK_LENGTH);
   const coefficients = new Float64Array(BLOCK_LENGTH);
 
@@ -114,7 +103,7 @@ export function createExcessMeter(table) {
   }
 
   return function measureExcess(source, sourceStart, copy, start) {
-    if (measureDifferenceEnergy(source, sourceStart, copy.luma, start) <= MAX_ROUNDING_ENERGY) {
+    if (!exceedsLimits(source, sourceStart, copy.luma, start)) {
       return NO_EXCESS;
     }
     transformBlock(source, sourceStart, sourceCoefficients);

@@ -105,7 +105,8 @@ export function createDownscaleCheck(jpeg, sourceSize, copySize) {
       const [block] = generateBlocks(position);
       counter.addBlock(block, 0, copyLuma, start);
     });
-    yield* blockCheck.addBands(reducedBand, copyBand, generateBlocks);
+    const reducedLuma = yield* toLumaPlane(reducedBand);
+    yield* blockCheck.addBands(reducedLuma, { band: copyBand, luma: copyLuma }, generateBlocks);
   }
 
   function getVerdict() {

@@ -67,10 +67,11 @@ function* selectFilter(model, samples) {
   for (const filter of listFilters(model)) {
     yield;
     const downscalePatch = createDownscaler({ ...model, filter });
-    const error = samples.reduce(
-      (sum, { patch, measureError }) => sum + measureError(downscalePatch(patch)),
-      0,
-    );
+    let error = 0;
+    for (let index = 0; index < samples.length && error < best.error; index += 1) {
+      const { patch, measureError } = samples[index];
+      error += measureError(downscalePatch(patch));
+    }
     best = error < best.error ? { filter, error } : best;
   }
   return { ...model, filter: best.filter };

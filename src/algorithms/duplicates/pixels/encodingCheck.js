@@ -2,6 +2,7 @@
 // towards zero, so only a coefficient that has grown by more shows content of the copy's own.
 
 import { isBlockClipped } from './blockStatistics';
+import { createDifferenceCheck } from './differenceCheck';
 import { BLOCK_LENGTH, BLOCK_SIZE, transformBlock } from './quantization';
 
 /** The coefficients with a higher frequency have steps that hide more than the pixels do. */
@@ -27,6 +28,7 @@ export function createEncodingCheck(table, sourceTable) {
   const limits = table.map(
     (step, index) => (step + (sourceTable?.[index] ?? 0)) / 2 + ROUNDING_ERROR,
   );
+  const exceedsLimits = createDifferenceCheck({ indexes: COEFFICIENT_INDEXES, limits });
   const sourceCoefficients = new Float64Array(BLOCK_LENGTH);
   const coefficients = new Float64Array(BLOCK_LENGTH);
   let blockCount = 0;
@@ -35,6 +37,10 @@ export function createEncodingCheck(table, sourceTable) {
 
   /** `source` and `copy` are `{ band, planes }`, and `start` is the index of the block in both. */
   function addBlock(source, copy, start) {
+    blockCount += 1;
+    if (!exceedsLimits(source.planes[0], start, copy.planes[0], start)) {
+      return;
+    }
     transformBlock(source.planes[0], start, sourceCoefficients);
     transformBlock(copy.planes[0], start, coefficients);
     let isNoisy = false;
@@ -49,7 +55,6 @@ export function createEncodingCheck(table, sourceTable) {
         hasOwnBlock ||= excess > MAX_EXCESS + (isClipped ? table[index] / 2 : 0);
       }
     }
-    blockCount += 1;
     noisyCount += Number(isNoisy);
   }
 

@@ -3,7 +3,6 @@ import { createBackgroundCounter } from './blockStatistics';
 import { hasLocalDifference, hasMeanDifference } from './localDifference';
 import { countPrintedCells } from './printDetection';
 import { getNoise } from './quantization';
-import { fitResamplingWeights } from './resamplingModel';
 
 /** A document has this many cells of printed lines, and one in every `pixelCount` pixels. */
 const MIN_PRINT = { cellCount: 12, pixelCount: 100_000 };
@@ -30,7 +29,7 @@ export function createLikenessCheck(first, second, { width, height, scale }) {
   let limitFactor = 1;
   let printedCellCount = 0;
 
-  function getLimits(planeIndex, weights) {
+  function getLimits(planeIndex) {
     const { levels, deviations, contrastShare } = planeIndex === 0 ? LUMA_LIMITS : CHROMA_LIMITS;
     const noise = Math.hypot(getNoise(first, planeIndex) / scale, getNoise(second, planeIndex));
     const noiseFactor = deviations * (isResized ? 1 : REQUANTIZATION_FACTOR);
@@ -38,15 +37,13 @@ export function createLikenessCheck(first, second, { width, height, scale }) {
       meanLimit: 1 + noise / 2,
       noiseLimit: limitFactor * (levels + noiseFactor * noise),
       contrastShare: limitFactor * contrastShare,
-      weights,
+      // Chroma is resampled by every JPEG encoder that stores it at half size.
+      isResampled: isResized || planeIndex > 0,
     };
   }
 
   function* arePlanesAlike(firstPlane, secondPlane, planeIndex) {
-    // Chroma is resampled by every JPEG encoder that stores it at half size.
-    const isResampled = isResized || planeIndex > 0;
-    const weights = isResampled ? yield* fitResamplingWeights(firstPlane, secondPlane) : null;
-    const limits = getLimits(planeIndex, weights);
+    const limits = getLimits(planeIndex);
     if (hasMeanDifference(firstPlane, secondPlane, limits)) {
       return false;
     }
@@ -57,7 +54,7 @@ export function createLikenessCheck(first, second, { width, height, scale }) {
       return false;
     }
     limitFactor = ENLARGEMENT_LIMIT_FACTOR;
-    return !(yield* hasLocalDifference(firstPlane, secondPlane, getLimits(planeIndex, weights)));
+    return !(yield* hasLocalDifference(firstPlane, secondPlane, getLimits(planeIndex)));
   }
 
   /** A computation that returns whether two bands, each `{ band, planes }`, are alike. */

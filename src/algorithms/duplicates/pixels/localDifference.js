@@ -1,4 +1,4 @@
-import { MODEL_MARGIN, predictDifference } from './resamplingModel';
+import { fitResamplingWeights, MODEL_MARGIN, predictDifference } from './resamplingModel';
 
 /** The sum of the weights of the 3×3 binomial filter. */
 const FILTER_GAIN = 16;
@@ -34,13 +34,14 @@ function findOutliers([above, middle, below], limit) {
 }
 
 /**
- * A computation that returns whether the planes differ anywhere by more than compression and the
- * resampling `weights`, which can be null, explain. It compares 3×3 means at every pixel. They may
+ * A computation that returns whether the planes differ anywhere by more than compression and, if
+ * `isResampled`, a fitted resampling explain. It compares 3×3 means at every pixel. They may
  * differ by `noiseLimit` levels and by `contrastShare` of the local contrast.
  */
-export function* hasLocalDifference(source, copy, { noiseLimit, contrastShare, weights }) {
+export function* hasLocalDifference(source, copy, { noiseLimit, contrastShare, isResampled }) {
   const { width, height } = source;
   const rows = [0, 1, 2].map(() => new Int16Array(width));
+  let weights = null;
   filterDifferenceRow(source, copy, MODEL_MARGIN - 1, rows[1]);
   filterDifferenceRow(source, copy, MODEL_MARGIN, rows[2]);
 
@@ -48,6 +49,9 @@ export function* hasLocalDifference(source, copy, { noiseLimit, contrastShare, w
     rows.push(rows.shift());
     filterDifferenceRow(source, copy, y + 1, rows[2]);
     for (const { x, difference } of findOutliers(rows, noiseLimit)) {
+      if (isResampled) {
+        weights ??= yield* fitResamplingWeights(source, copy);
+      }
       const predicted = predictDifference(source, x, y, weights);
       const limit = noiseLimit + contrastShare * predicted.contrast;
       if (Math.abs(difference - predicted.difference) > limit) {

@@ -13,8 +13,11 @@ function measurePrintColumn({ values, width, height }, left) {
   for (let y = 0; y < height; y += 1) {
     const start = y * width + left;
     let sum = 0;
-    for (let index = start; index < start + PRINT.cellWidth; index += 1) {
-      sum += Math.abs(values[index + 1] - values[index]);
+    let previous = values[start];
+    for (let index = start + 1, last = start + PRINT.cellWidth; index <= last; index += 1) {
+      const value = values[index];
+      sum += value > previous ? value - previous : previous - value;
+      previous = value;
     }
     activities[y] = sum / PRINT.cellWidth;
   }

@@ -28,15 +28,23 @@ const [C1, C2, C3, C4, C5, C6, C7] = [1, 2, 3, 4, 5, 6, 7].map(
  */
 function transformRows(values, start, stride, result) {
   for (let row = 0, first = start; row < BLOCK_SIZE; row += 1, first += stride) {
+    const value0 = values[first];
+    const value1 = values[first + 1];
+    const value2 = values[first + 2];
+    const value3 = values[first + 3];
+    const value4 = values[first + 4];
+    const value5 = values[first + 5];
+    const value6 = values[first + 6];
+    const value7 = values[first + 7];
     // A cosine of even frequency is symmetric and one of odd frequency antisymmetric.
-    const even0 = values[first] + values[first + 7];
-    const even1 = values[first + 1] + values[first + 6];
-    const even2 = values[first + 2] + values[first + 5];
-    const even3 = values[first + 3] + values[first + 4];
-    const odd0 = values[first] - values[first + 7];
-    const odd1 = values[first + 1] - values[first + 6];
-    const odd2 = values[first + 2] - values[first + 5];
-    const odd3 = values[first + 3] - values[first + 4];
+    const even0 = value0 + value7;
+    const even1 = value1 + value6;
+    const even2 = value2 + value5;
+    const even3 = value3 + value4;
+    const odd0 = value0 - value7;
+    const odd1 = value1 - value6;
+    const odd2 = value2 - value5;
+    const odd3 = value3 - value4;
     result[row] = C4 * (even0 + even1 + even2 + even3);
     result[row + 8] = C1 * odd0 + C3 * odd1 + C5 * odd2 + C7 * odd3;
     result[row + 16] = C2 * (even0 - even3) + C6 * (even1 - even2);
@@ -61,9 +69,11 @@ export function transformBlock({ values, width }, start, result) {
 function restoreRows(coefficients) {
   const result = new Float64Array(BLOCK_LENGTH);
   for (let index = 0; index < BLOCK_LENGTH; index += 1) {
-    const [row, frequency] = [index >> 3, index % BLOCK_SIZE];
-    for (let x = 0; x < BLOCK_SIZE && coefficients[index] !== 0; x += 1) {
-      result[x * BLOCK_SIZE + row] += coefficients[index] * COSINES[frequency * BLOCK_SIZE + x];
+    const coefficient = coefficients[index];
+    const row = index >> 3;
+    const firstCosine = (index % BLOCK_SIZE) * BLOCK_SIZE;
+    for (let x = 0; x < BLOCK_SIZE && coefficient !== 0; x += 1) {
+      result[x * BLOCK_SIZE + row] += coefficient * COSINES[firstCosine + x];
     }
   }
   return result;

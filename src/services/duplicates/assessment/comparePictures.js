@@ -6,7 +6,7 @@ import { GRID_PERIOD } from '@/algorithms/duplicates/pixels/blockGrid';
 import { createChromaCheck } from '@/algorithms/duplicates/pixels/chromaCheck';
 import { createDownscaleCheck } from '@/algorithms/duplicates/pixels/downscaleCheck';
 import { createLikenessCheck } from '@/algorithms/duplicates/pixels/likenessCheck';
-import { toColorPlanes } from '@/algorithms/duplicates/pixels/planes';
+import { toColorPlanes, toLumaPlane } from '@/algorithms/duplicates/pixels/planes';
 import { BLOCK_SIZE } from '@/algorithms/duplicates/pixels/quantization';
 import { createRecompressionCheck } from '@/algorithms/duplicates/pixels/recompressionCheck';
 import { VERDICT } from '@/algorithms/duplicates/pixels/verdicts';
@@ -47,7 +47,9 @@ async function areBandsAlike(pictures, { size, run, likenessCheck, otherCheck })
 async function hasOwnContent(copy, source, { size, run }) {
   const check = createBlockCheck(copy.jpeg, size);
   for (const rows of listBandRows(size)) {
-    await run(check.addBands(await source.readBand(rows), await copy.readBand(rows)));
+    const sourceLuma = await run(toLumaPlane(await source.readBand(rows)));
+    const band = await copy.readBand(rows);
+    await run(check.addBands(sourceLuma, { band, luma: await run(toLumaPlane(band)) }));
   }
   return check.hasOwnContent();
 }
