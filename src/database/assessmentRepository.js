@@ -17,41 +17,58 @@ export const SIBLINGS = `(
     AND siblings.folded_name < ${FOLDED_STEM} || '/'
     AND siblings.row_id <> files.row_id)`;
 
+const COMMON_COLUMNS = `files.row_id AS rowId, files.source_id AS sourceId, name,
+  directory_path AS directoryPath, directories.relative_uri AS directoryRelativeUri,
+  nullif(lower(hex(hash)), '') AS hash, ${HAS_CURRENT_METADATA} AS hasCurrentMetadata,
+  coalesce(sidecar_version, edit_sidecar_version, takeout_version) IS NOT NULL AS hasSidecars,
+  ${SIBLINGS} AS siblings`;
+
+const FILES_WITH_DIRECTORIES = `files LEFT JOIN directories
+  ON directories.source_id = files.source_id AND directories.path = files.directory_path`;
+
+// These convert a row in place, because copying its columns is slow on Hermes.
 function toComparedFile(row) {
-  return {
-    ...row,
-    ...parseFieldValues(row),
+  return Object.assign(row, {
     hasCurrentMetadata: row.hasCurrentMetadata === 1,
     hasSidecars: row.hasSidecars === 1,
+    siblings: JSON.parse(row.siblings),
+  });
+}
+
+function toComparedPicture(row) {
+  return Object.assign(toComparedFile(row), parseFieldValues(row), {
     isScreenshot: row.isScreenshot === 1,
     colorVector: row.colorVector && toFloat32Array(row.colorVector),
-    siblings: JSON.parse(row.siblings),
-  };
+  });
 }
 
 /** What the assessment of duplicates reads, and its stored pixel verdicts. */
 export function createAssessmentRepository(database) {
-  /** Returns the facts and features of each file, read at one instant. Exact needs no features. */
-  async function getComparedFiles(rowIds, level) {
+  /** Returns the facts of each file that decide about a copy with the same bytes. */
+  async function getComparedFiles(rowIds) {
     const selection = buildInCondition('files.row_id', rowIds);
     const rows = await database.query(
-      `SELECT files.row_id AS rowId, files.source_id AS sourceId, name,
-         directory_path AS directoryPath, files.relative_uri AS relativeUri,
-         directories.relative_uri AS directoryRelativeUri, size_bytes AS sizeBytes,
-         mtime AS providerMtime, nullif(lower(hex(hash)), '') AS hash, index_state AS indexState,
-         ${FIELD_COLUMNS}, ${HAS_CURRENT_METADATA} AS hasCurrentMetadata,
-         coalesce(sidecar_version, edit_sidecar_version, takeout_version) IS NOT NULL AS hasSidecars,
-         oriented_hashes AS orientedHashes, luma, color_vector AS colorVector,
-         ${SIBLINGS} AS siblings, ${buildKindSql('screenshot')} AS isScreenshot
-       FROM files
-       LEFT JOIN directories
-         ON directories.source_id = files.source_id AND directories.path = files.directory_path
-       LEFT JOIN file_features
-         ON file_features.row_id = files.row_id AND files.media_type = 'image' AND ?
-       WHERE ${selection.sql}`,
-      [Number(level !== 'exact'), ...selection.parameters],
+      `SELECT ${COMMON_COLUMNS}, taken_at AS takenAt, taken_at_source AS takenAtSource, camera
+       FROM ${FILES_WITH_DIRECTORIES} WHERE ${selection.sql}`,
+      selection.parameters,
     );
     return rows.map(toComparedFile);
+  }
+
+  /** Returns those facts with all fields and the features of each file, read at one instant. */
+  async function getComparedPictures(rowIds) {
+    const selection = buildInCondition('files.row_id', rowIds);
+    const rows = await database.query(
+      `SELECT ${COMMON_COLUMNS}, ${FIELD_COLUMNS}, files.relative_uri AS relativeUri,
+         size_bytes AS sizeBytes, mtime AS providerMtime, index_state AS indexState,
+         oriented_hashes AS orientedHashes, luma, color_vector AS colorVector,
+         ${buildKindSql('screenshot')} AS isScreenshot
+       FROM ${FILES_WITH_DIRECTORIES} LEFT JOIN file_features
+         ON file_features.row_id = files.row_id AND files.media_type = 'image'
+       WHERE ${selection.sql}`,
+      selection.parameters,
+    );
+    return rows.map(toComparedPicture);
   }
 
   /** Returns the stored verdict, or null, of each `[firstHash, secondHash]`. */
@@ -85,5 +102,5 @@ export function createAssessmentRepository(database) {
     ]);
   }
 
-  return { getComparedFiles, getVerdicts, saveVerdict, deleteUnusedVerdicts };
+  return { getComparedFiles, getComparedPictures, getVerdicts, saveVerdict, deleteUnusedVerdicts };
 }

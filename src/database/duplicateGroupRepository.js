@@ -7,6 +7,11 @@ import {
 import { buildScopeCondition } from './scopeCondition';
 import { buildInCondition } from './sql';
 
+const QUEUED_GROUPS = {
+  sql: `duplicate_groups.group_id IN (SELECT group_id FROM duplicate_members WHERE reason = 'queued')`,
+  parameters: [],
+};
+
 /** Returns why a member is not marked: the rule that overrides its stored mark, or its assessment. */
 function getUnmarkedReason(row) {
   if (row.has_file_mark && !row.is_marked) {
@@ -99,8 +104,8 @@ export function createDuplicateGroupRepository(database, getOfflineSourceIds = (
   /** Returns the `entries` `{ groupId, queuedCount }` to compare, largest first. */
   async function getQueue() {
     const [{ entries, storedGroupCount }] = await queryGroups(
-      ALL_GROUPS,
-      `SELECT (SELECT count(*) FROM group_states) AS storedGroupCount, json_group_array(
+      QUEUED_GROUPS,
+      `SELECT (SELECT count(*) FROM duplicate_groups) AS storedGroupCount, json_group_array(
          json_object('groupId', group_id, 'queuedCount', queued_count) ORDER BY bytes DESC, group_id
        ) AS entries FROM (
          SELECT group_id, count(*) AS queued_count, sum(iif(is_staying, 0, size_bytes)) AS bytes

@@ -85,6 +85,7 @@ export function createDuplicateSearchRepository(database) {
       `SELECT json_group_array(row_id) AS items FROM (
          SELECT row_id, hash, count(*) OVER (PARTITION BY size_bytes, header_hash) AS peer_count
          FROM files WHERE ${scope.sql} AND header_hash IS NOT NULL
+           AND size_bytes IN (SELECT size_bytes FROM files WHERE hash IS NULL)
        ) WHERE peer_count > 1 AND hash IS NULL`,
       scope.parameters,
     );

@@ -4,7 +4,7 @@ import { buildStoredGroup, createGroup, splitGroup } from './groupAssembly';
 import { alignKeptPairs, findCompanionRowIds, restoreKeeperChoice } from './keptFiles';
 
 const READ_BATCH_SIZE = 500;
-const WRITE_BATCH_SIZE = 200;
+const WRITE_BATCH_SIZE = 500;
 
 /**
  * Returns `runSearch`, which replaces the stored groups only when it has finished. It decodes

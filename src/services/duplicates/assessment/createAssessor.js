@@ -67,10 +67,22 @@ export function createAssessor({
     sources,
   });
 
+  /** Returns a Map of the files of `pairs`. Only those whose bytes differ need fields and features. */
+  async function loadFiles(pairs, level) {
+    const filesByRowId = new Map();
+    const addFile = (file) => filesByRowId.set(file.rowId, file);
+    const getHash = (rowId) => filesByRowId.get(rowId)?.hash;
+    (await repository.getComparedFiles(pairs.flat())).forEach(addFile);
+    const differingPairs = pairs.filter(([first, second]) => getHash(first) !== getHash(second));
+    if (level !== 'exact' && differingPairs.length > 0) {
+      (await repository.getComparedPictures(differingPairs.flat())).forEach(addFile);
+    }
+    return filesByRowId;
+  }
+
   /** Returns each pair's files and its result of screenPair, with `pixelPair` if pixels decide. */
   async function screenPairs(pairs, level) {
-    const files = await repository.getComparedFiles(pairs.flat(), level);
-    const filesByRowId = new Map(files.map((file) => [file.rowId, file]));
+    const filesByRowId = await loadFiles(pairs, level);
     const similarPairIndexes = new Set(
       level === 'loose' ? await selectSimilarPairs(pairs, MIN_COSINE) : [],
     );

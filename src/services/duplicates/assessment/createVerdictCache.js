@@ -12,6 +12,9 @@ export function createVerdictCache({ repository, computeVerdict }) {
   const verdictsByKey = new Map();
 
   async function loadVerdicts(pairs) {
+    if (pairs.length === 0) {
+      return;
+    }
     const hashPairs = pairs.map(toHashPair);
     (await repository.getVerdicts(hashPairs)).forEach((verdict, index) => {
       if (verdict !== null) {
