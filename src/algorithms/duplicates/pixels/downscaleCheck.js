@@ -25,8 +25,8 @@ const splitIntoParts = (items, partCount) =>
  * `jpeg` is the `{ tables, gridLeft, gridTop }` of the copy. The caller passes the bands of each of
  * `sampleStrips` to addSamples, runs fitSamples, and passes the bands of each of `strips` to addBands.
  *
- * A strip is `{ copyRows, sourceRows }`, each `{ top, height }`. Its bands are `sourceBand`,
- * `copyBand` and `reducedBand`, which is the source as the decoder scales it to the size of the copy.
+ * A strip is `{ copyRows, sourceRows }`, each `{ top, height }`. Its bands are `sourceBand` and
+ * `copyBand`. addBands also takes `reducedBand`: the source as the decoder scales it to the copy's size.
  */
 export function createDownscaleCheck(jpeg, sourceSize, copySize) {
   const initialModel = buildInitialModel(sourceSize, copySize);

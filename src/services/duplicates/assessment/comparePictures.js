@@ -73,7 +73,6 @@ async function repeatDownscaling([reduced, copy], source, { size, run }) {
   const check = createDownscaleCheck(copy.jpeg, source, size);
   const readBands = async ({ copyRows, sourceRows }) => ({
     sourceBand: await source.readBand(sourceRows),
-    reducedBand: await reduced.readBand(copyRows),
     copyBand: await copy.readBand(copyRows),
   });
   for (const strip of check.sampleStrips) {
@@ -81,7 +80,8 @@ async function repeatDownscaling([reduced, copy], source, { size, run }) {
   }
   await run(check.fitSamples());
   for (const strip of check.strips) {
-    await run(check.addBands(await readBands(strip)));
+    const reducedBand = await reduced.readBand(strip.copyRows);
+    await run(check.addBands({ ...(await readBands(strip)), reducedBand }));
   }
   return check.getVerdict();
 }
