@@ -161,7 +161,7 @@ test('comparisons in progress', async ({ page, device, launchApp, capture }) => 
   await page.getByText('Waiting').first().waitFor();
   await capture('duplicates-comparing-stopped');
 
-  const isSecondBatch = ({ parameters: [sql] }) => String(sql).includes('AS siblings');
+  const isSecondBatch = ({ parameters: [sql] }) => String(sql).includes('AS colorVector');
   device.injectFault({ matches: isSecondBatch, effect: 'hang', skipCount: 1 });
   await clickButton(page, 'Continue');
   await page
