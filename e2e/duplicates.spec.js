@@ -159,6 +159,50 @@ test('mounts only a few cards of 40,000 groups', async ({ page, device, launchAp
   expect(await page.getByRole('button', { name: 'More for this group' }).count()).toBeLessThan(20);
 });
 
+test('mounts no further cards while another screen covers the review', async ({
+  page,
+  device,
+  launchApp,
+}) => {
+  const { duplicates, services, source } = await launchDuplicates({}, { device });
+  const files = Array.from({ length: 400 }, (_, index) => ({
+    name: `${index}.jpg`,
+    directoryPath: `${Math.floor(index / 2)}`,
+    contentId: index % 200,
+  }));
+  await insertDuplicateFiles(services, source.id, files);
+  await duplicates.findDuplicates({ sourceIds: [source.id], level: 'exact' });
+  await launchApp();
+  await page.getByRole('tab', { name: 'Duplicates' }).click();
+  await clickButton(page, /^Review 200 groups/);
+
+  await page
+    .getByRole('button', { name: /^2 copies/ })
+    .first()
+    .click();
+  await page.getByRole('button', { name: 'Compare' }).first().click();
+  await page.getByRole('img', { name: /, Keep$/ }).waitFor({ state: 'attached' });
+
+  expect(await page.getByText('Leave alone').count()).toBeLessThan(20);
+});
+
+test('shows the whole result of a search without duplicates in landscape', async ({
+  page,
+  device,
+  launchApp,
+}) => {
+  const files = { 'a.jpg': await buildImage(), 'broken.jpg': 'text' };
+  const { addSource } = await launchDuplicates(files, { device });
+  await addSource({ name: 'Backup', kind: 'external' });
+  await launchApp();
+  await findDuplicates(page, { level: 'Near' });
+  await page.getByText(/so it was not compared/).waitFor();
+
+  await page.setViewportSize({ width: 844, height: 360 });
+
+  await expect(page.getByText(/A looser level/)).toBeInViewport({ ratio: 1 });
+});
+
 test('zooms both pictures of Compare together', async ({ page, device, launchApp }) => {
   await findByteCopy({ page, device, launchApp });
   await clickButton(page, 'Compare');

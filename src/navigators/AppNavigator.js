@@ -50,22 +50,33 @@ const VIEWER_OPTIONS = {
 /** Search is a tab, and with parameters a screen that the Browser or the Viewer pushed. */
 const getSearchOptions = ({ route }) => (route.params ? {} : TAB_OPTIONS);
 
+/**
+ * A detached screen can get `display: 'none'`. FlashList 2.3 then measures its cards as 0 high, mounts
+ * all of them and loses its position, so the screens above the review detach none.
+ */
+function isAboveDuplicateReview({ navigation, route }) {
+  const { routes } = navigation.getState();
+  const reviewIndex = routes.findIndex(({ name }) => name === 'DuplicateReview');
+  return reviewIndex >= 0 && routes.findIndex(({ key }) => key === route.key) > reviewIndex;
+}
+
 export function AppNavigator() {
   const { colors, isDark } = useTheme();
   const isMotionReduced = useReducedMotion();
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
-  const screenOptions = {
+  const getScreenOptions = (screen) => ({
     headerShown: false,
     animation: isMotionReduced ? 'none' : 'default',
     cardStyle: { flex: 1 },
-  };
+    ...(isAboveDuplicateReview(screen) && { detachPreviousScreen: false }),
+  });
 
   return (
     <NavigationContainer theme={theme}>
       <ToastHost>
         <OverlayHost>
-          <Stack.Navigator screenOptions={screenOptions}>
+          <Stack.Navigator screenOptions={getScreenOptions}>
             <Stack.Screen name="Sources" component={SourcesScreen} options={TAB_OPTIONS} />
             <Stack.Screen name="Search" component={SearchScreen} options={getSearchOptions} />
             <Stack.Screen name="Duplicates" component={DuplicatesScreen} options={TAB_OPTIONS} />

@@ -26,8 +26,8 @@ export function EmptyState({ icon, title, message, children }) {
   const { height, fontScale } = useWindowDimensions();
   const isShortWindow = useIsShortWindow();
   const hasIllustration = height / fontScale >= MIN_HEIGHT_FOR_ILLUSTRATION;
-  // In a short window the actions take the icon's height.
-  const hasIcon = !hasIllustration && !(isShortWindow && children);
+  // In a short window the text and the actions take the icon's height.
+  const hasIcon = !hasIllustration && !isShortWindow;
 
   return (
     <ScrollView contentContainerStyle={styles.container} keyboardShouldPersistTaps="handled">
