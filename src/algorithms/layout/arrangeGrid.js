@@ -17,10 +17,10 @@ const INITIAL_RADIUS_RATIO = 0.4;
 /** The largest row or column distance of a swap, as a fraction of the filter radius. */
 const SWAP_DISTANCE_RATIO = 0.8;
 /**
- * The box filter includes a cell's own vector in that cell's target, which biases the cost against
- * a swap. This fraction of that contribution is subtracted.
+ * Each cell's own vector is subtracted from its target, this many times the filter radius. That
+ * favors swaps, so the early passes leave local minima. Twice as much scatters clusters.
  */
-const SELF_DISCOUNT = 0.5;
+const SELF_DISCOUNT_RATIO = 0.25;
 const PASSES_PER_REFINEMENT_SWEEP = 8;
 const SNAP_PROGRESS = 0.05;
 const REFINEMENT_PROGRESS = 0.9;
@@ -35,7 +35,7 @@ function getPassCount(cellCount) {
  * Pairs each cell of `row` with the cell `rowShift` and `columnShift` away, and swaps the pairs for
  * which that lowers the squared distance to their targets.
  */
-function swapAlongRow(grid, row, rowShift, columnShift) {
+function swapAlongRow(grid, row, rowShift, columnShift, selfDiscount) {
   const { order, cellVectors, targets, dimensionCount, columnCount } = grid;
   const cellShift = rowShift * columnCount + columnShift;
   const rowStart = row * columnCount;
@@ -52,7 +52,7 @@ function swapAlongRow(grid, row, rowShift, columnShift) {
     for (let offset = cell * dimensionCount; offset < endOffset; offset += 1) {
       const partnerOffset = offset + partnerShift;
       const difference = cellVectors[offset] - cellVectors[partnerOffset];
-      gain += difference * (targets[partnerOffset] - targets[offset] + SELF_DISCOUNT * difference);
+      gain += difference * (targets[partnerOffset] - targets[offset] + selfDiscount * difference);
     }
     if (gain > 0) {
       swapCells(grid, cell, cell + cellShift);
@@ -68,7 +68,7 @@ function* runPass(grid, radius, getRandom) {
   const drawShift = () => Math.floor(getRandom() * (2 * maxShift + 1)) - maxShift;
   for (let sweep = 0; sweep < SWEEPS_PER_PASS; sweep += 1) {
     for (let row = 0; row * columnCount < order.length; row += 1) {
-      swapAlongRow(grid, row, drawShift(), drawShift());
+      swapAlongRow(grid, row, drawShift(), drawShift(), radius * SELF_DISCOUNT_RATIO);
       yield sweep / SWEEPS_PER_PASS;
     }
   }

@@ -10,7 +10,8 @@ const PARTNER_SHIFTS = [
   [1, -1],
 ];
 
-function computeDistance({ cellVectors, dimensionCount }, cell, otherCell) {
+/** Returns the square root of the Euclidean distance between two cells. */
+function computeCost({ cellVectors, dimensionCount }, cell, otherCell) {
   const otherShift = (otherCell - cell) * dimensionCount;
   const endOffset = (cell + 1) * dimensionCount;
   let sum = 0;
@@ -18,7 +19,7 @@ function computeDistance({ cellVectors, dimensionCount }, cell, otherCell) {
     const difference = cellVectors[offset] - cellVectors[offset + otherShift];
     sum += difference * difference;
   }
-  return Math.sqrt(sum);
+  return Math.sqrt(Math.sqrt(sum));
 }
 
 /** Returns how much nearer the other neighbors of `cell` are to the vector of `partner` than to its own. */
@@ -34,15 +35,16 @@ function computeGain(grid, cell, partner) {
   let gain = 0;
   for (const neighbor of neighbors) {
     if (neighbor >= 0 && neighbor < order.length && neighbor !== partner) {
-      gain += computeDistance(grid, cell, neighbor) - computeDistance(grid, partner, neighbor);
+      gain += computeCost(grid, cell, neighbor) - computeCost(grid, partner, neighbor);
     }
   }
   return gain;
 }
 
 /**
- * Swaps cells that touch wherever that lowers the summed distance of cells that share an edge. The
- * passes before it lower squared distances, which spares outliers at the cost of close neighbors.
+ * Swaps cells that touch wherever that lowers the summed cost of cells that share an edge. The
+ * passes before it lower squared distances, which spares outliers at the expense of close
+ * neighbors; the square root in the cost does the opposite.
  */
 export function* refineGrid(grid, sweepCount) {
   const { order, columnCount } = grid;

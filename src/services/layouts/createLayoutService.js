@@ -3,7 +3,7 @@ import { throwIfCancelled } from '@/core/errors';
 import { createLayoutRepository } from '@/database/layoutRepository';
 
 /** Raise it when the algorithms change, so that cached layouts are computed again. */
-const ALGORITHM_VERSION = 3;
+const ALGORITHM_VERSION = 4;
 const PAGE_SIZE = 1000;
 const LOADING_PROGRESS = 0.1;
 
