@@ -1,4 +1,4 @@
-import { buildDescendantCondition } from './sql';
+import { buildDescendantCondition, buildInCondition } from './sql';
 
 // A trash file is { sourceId, deletionName, path, mediaType, sizeBytes }, with its original path.
 
@@ -92,6 +92,20 @@ export function createTrashRepository(database) {
     return rows.map((row) => ({ ...row, pairedFiles: JSON.parse(row.pairedFiles) }));
   }
 
+  /** Returns the files of one pair in `rowIds` for each combination of extensions that it has. */
+  async function getSamplePairRowIds(rowIds) {
+    const { sql, parameters } = buildInCondition('row_id', rowIds);
+    const pairs = await database.query(
+      `SELECT min(row_ids) AS rowIds FROM (
+         SELECT json_group_array(row_id) AS row_ids, group_concat(ext ORDER BY ext) AS extensions
+         FROM pair_members CROSS JOIN files USING (row_id) WHERE ${sql}
+         GROUP BY tile_row_id HAVING count(*) > 1)
+       GROUP BY extensions`,
+      parameters,
+    );
+    return pairs.flatMap((pair) => JSON.parse(pair.rowIds));
+  }
+
   function getFileVersionsIn({ sourceId, path }) {
     return database.query(
       `SELECT ${VERSION_COLUMNS}, path FROM files WHERE source_id = ? AND directory_path = ?`,
@@ -125,6 +139,7 @@ export function createTrashRepository(database) {
     getFilesBelow,
     getFileVersions,
     getPairFiles,
+    getSamplePairRowIds,
     getFileVersionsIn,
     getIndexedFilesBelow,
     getIndexedFilesByHash,

@@ -29,11 +29,8 @@ function isCounterpart(file, other) {
 
 /** What a delete needs in order to remove one half of a RAW+JPEG pair or a Live Photo. */
 export function createPairSplitter({ createDisk, files, repository, scheduler, userData }) {
-  /**
-   * Resolves with `{ name, rowIds }` for each part of the pairs that are whole in `rowIds`. A file
-   * whose counterpart is damaged, changed or gone is in no part, because it may be the only picture.
-   */
-  async function findPairParts(rowIds, options = {}) {
+  /** Resolves with the files of pairs in `rowIds`, and which are undamaged and on the disk as indexed. */
+  async function inspectPairFiles(rowIds, options = {}) {
     const checkRow = createRowChecker(createDisk({ listingCache: options.listingCache }));
     const intactRowIds = new Set();
     async function loadPage(pageRowIds) {
@@ -45,7 +42,10 @@ export function createPairSplitter({ createDisk, files, repository, scheduler, u
       }
       return pageFiles;
     }
-    const pairFiles = await loadInPages(rowIds, loadPage, options);
+    return { pairFiles: await loadInPages(rowIds, loadPage, options), intactRowIds };
+  }
+
+  async function splitIntoParts({ pairFiles, intactRowIds }) {
     const hasCounterpart = (file) =>
       file.pairedFiles.some((other) => isCounterpart(file, other) && intactRowIds.has(other.rowId));
     const parts = PART_NAMES.map((name) => ({ name, rowIds: [] }));
@@ -55,6 +55,23 @@ export function createPairSplitter({ createDisk, files, repository, scheduler, u
       }
     });
     return parts.filter((part) => part.rowIds.length > 0);
+  }
+
+  /**
+   * Resolves with `{ name, rowIds }` for each part of the pairs that are whole in `rowIds`. A file
+   * whose counterpart is damaged, changed or gone is in no part, because it may be the only picture.
+   */
+  async function findPairParts(rowIds, options) {
+    return splitIntoParts(await inspectPairFiles(rowIds, options));
+  }
+
+  /** Resolves with the names of findPairParts. One intact pair of each kind has them all. */
+  async function findPairPartNames(rowIds, options) {
+    const sampleRowIds = await repository.getSamplePairRowIds(rowIds);
+    const sample = await inspectPairFiles(sampleRowIds, { ...options, onProgress: undefined });
+    const isSampleIntact = sample.intactRowIds.size === sampleRowIds.length;
+    const parts = await (isSampleIntact ? splitIntoParts(sample) : findPairParts(rowIds, options));
+    return parts.map(({ name }) => name);
   }
 
   /** Stores a pair's rating as the user's where one of `keptRowIds` alone would show another. */
@@ -103,5 +120,5 @@ export function createPairSplitter({ createDisk, files, repository, scheduler, u
     );
   }
 
-  return { findPairParts, preservePairData };
+  return { findPairParts, findPairPartNames, preservePairData };
 }

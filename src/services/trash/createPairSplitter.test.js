@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import { createTagRepository } from '@/database/tagRepository';
 import { buildFiles } from '@dev/testing/fileOperations';
+import { buildVideo } from '@dev/testing/formats/buildIsoMedia';
 import { launchTrash } from '@dev/testing/launchTrash';
 
 test('finds the parts of the pairs that are selected whole', async () => {
@@ -34,6 +35,34 @@ test('offers no JPEG whose RAW file is damaged', async () => {
   const parts = await trash.findPairParts(await library.getRowIds('a.jpg', 'a.nef'));
 
   expect(parts.map((part) => part.name)).not.toContain('jpeg');
+});
+
+describe('the names of the parts', () => {
+  test('cover each kind of pair that is selected whole', async () => {
+    const { addLibrary, trash } = await launchTrash();
+    const names = ['a.jpg', 'a.nef', 'b.jpg', 'b.nef', 'c.jpg'];
+    const library = await addLibrary({ ...(await buildFiles(names)), 'c.mov': buildVideo() });
+    const rowIds = await library.getRowIds('a.nef', 'b.jpg', 'b.nef', 'c.jpg', 'c.mov');
+
+    const partNames = await trash.findPairPartNames(rowIds);
+
+    expect(partNames).toEqual(['raw', 'jpeg', 'video']);
+  });
+
+  test.each([
+    [['a.jpg'], ['raw', 'jpeg']],
+    [['b.jpg'], ['raw', 'jpeg']],
+    [['a.jpg', 'b.jpg'], ['jpeg']],
+  ])('after another app has deleted %j are %j', async (deletedNames, expectedNames) => {
+    const { addLibrary, trash } = await launchTrash();
+    const names = ['a.jpg', 'a.nef', 'b.jpg', 'b.nef'];
+    const library = await addLibrary(names);
+    deletedNames.forEach((name) => fs.rmSync(library.getHostPath(name)));
+
+    const partNames = await trash.findPairPartNames(await library.getRowIds(...names));
+
+    expect(partNames).toEqual(expectedNames);
+  });
 });
 
 test('leaves the tags of a deleted half on the other', async () => {

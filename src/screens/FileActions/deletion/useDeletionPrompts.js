@@ -33,30 +33,39 @@ export function useDeletionPrompts() {
       : choice?.plan;
   }
 
+  async function planPart(rowIds, partName, options) {
+    const parts = await trash.findPairParts(rowIds, scaleOptions(options, 0, 0.4));
+    const partRowIds = parts.find(({ name }) => name === partName)?.rowIds ?? [];
+    return fileOperations.planDelete(partRowIds, scaleOptions(options, 0.4, 1));
+  }
+
   /** Resolves with the props of DeleteDialog. Its other choices are prepared when they are chosen. */
   async function prepareFileDelete(rowIds, options) {
-    const planOptions = { ...scaleOptions(options, 0, 0.5), includesCompanions: true };
+    const planOptions = { ...scaleOptions(options, 0, 0.7), includesCompanions: true };
     const planWithCompanions = await fileOperations.planDelete(rowIds, planOptions);
     const companions = planWithCompanions.items.filter((item) => item.role === 'companion');
     const plan =
       companions.length > 0
-        ? await fileOperations.planDelete(rowIds, scaleOptions(options, 0.5, 0.6))
+        ? await fileOperations.planDelete(rowIds, scaleOptions(options, 0.7, 0.8))
         : planWithCompanions;
-    const selection = await inspectPlan(plan, scaleOptions(options, 0.6, 0.85));
-    const parts = await trash.findPairParts(rowIds, scaleOptions(options, 0.85, 1));
 
     function loadSelection(choiceName) {
-      const part = parts.find(({ name }) => name === choiceName);
-      const planPart = (partOptions) => fileOperations.planDelete(part.rowIds, partOptions);
+      const makePlan = (choiceOptions) =>
+        choiceName === 'companions'
+          ? planWithCompanions
+          : planPart(rowIds, choiceName, choiceOptions);
       return prepare(
-        (choiceOptions) =>
-          part
-            ? planSelection(planPart, choiceOptions)
-            : inspectPlan(planWithCompanions, choiceOptions),
+        (choiceOptions) => planSelection(makePlan, choiceOptions),
         options.listingCache,
       );
     }
-    return { selection, companions, partNames: parts.map(({ name }) => name), loadSelection };
+
+    return {
+      selection: await inspectPlan(plan, scaleOptions(options, 0.8, 0.95)),
+      partNames: await trash.findPairPartNames(rowIds, scaleOptions(options, 0.95, 1)),
+      companions,
+      loadSelection,
+    };
   }
 
   async function promptFileDelete(rowIds) {

@@ -11,7 +11,7 @@ import { getNewNames } from './groupNames';
 import { loadTargetListings } from './loadTargetListings';
 import { orderMoves } from './orderMoves';
 
-const GROUPS_PER_BATCH = 200;
+const GROUPS_PER_BATCH = 500;
 
 /** A member of a retried directory transfer first tries its `previousTarget`. */
 function getTargets({ members, targetDirectory, targetStem }, copyNumber) {
