@@ -4,5 +4,6 @@ export { useHaptics } from './useHaptics';
 export { useOpenViewer } from './useOpenViewer';
 export { useOverlays } from './useOverlays';
 export { useProgressDialog } from './useProgressDialog';
+export { useThrottledState } from './useThrottledState';
 export { useToast } from './useToast';
 export { useToastClearance } from './useToastClearance';

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ProgressBar } from '@/components/atoms';
 import { useBackHandler } from '@/components/hooks/useBackHandler';
+import { useThrottledState } from '@/components/hooks/useThrottledState';
 import { Dialog } from '../Dialog/Dialog';
 
 const APPEARANCE_DELAY_MS = 400;
@@ -10,7 +11,7 @@ const APPEARANCE_DELAY_MS = 400;
 export function ProgressDialog({ title, task, onClose, children }) {
   const { t } = useTranslation();
   const [controller] = useState(() => new AbortController());
-  const [progress, setProgress] = useState(null);
+  const [progress, setProgress] = useThrottledState(null);
   const [isVisible, setIsVisible] = useState(false);
   const [isCancelling, setIsCancelling] = useState(false);
 
@@ -19,7 +20,7 @@ export function ProgressDialog({ title, task, onClose, children }) {
     const runTask = async () => task({ signal: controller.signal, onProgress: setProgress });
     Promise.allSettled([runTask()]).then(([outcome]) => onClose(outcome));
     return () => clearTimeout(timer);
-  }, [controller, onClose, task]);
+  }, [controller, onClose, setProgress, task]);
 
   function cancelTask() {
     setIsCancelling(true);

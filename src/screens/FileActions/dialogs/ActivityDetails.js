@@ -1,15 +1,20 @@
-import { observer } from 'mobx-react-lite';
+import { autorun } from 'mobx';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/atoms';
+import { useThrottledState } from '@/components/hooks';
 import { useAppStores } from '@/store/AppContext';
 import { useStyles } from './styles';
 
 /** The file that the running operation is working on, for its progress dialog. */
-function ActivityDetailsView() {
+export function ActivityDetails() {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { operation, progress } = useAppStores().fileOperations.activity ?? {};
+  const store = useAppStores().fileOperations;
+  const [activity, setActivity] = useThrottledState(store.activity);
+  useEffect(() => autorun(() => setActivity(store.activity)), [setActivity, store]);
+  const { operation, progress } = activity ?? {};
 
   return (
     <View style={styles.activity}>
@@ -24,5 +29,3 @@ function ActivityDetailsView() {
     </View>
   );
 }
-
-export const ActivityDetails = observer(ActivityDetailsView);
