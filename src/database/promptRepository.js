@@ -128,8 +128,8 @@ function numberCriteria(criteriaByTerm) {
 
 /**
  * Returns a select of the files that match a term, with `words`, a column for each fact, `term_bits`
- * and `tile_id`. LIMIT -1 keeps SQLite from merging the steps, which would compute `words` for each
- * use.
+ * and, in a pair, `tile_row_id`. LIMIT -1 keeps SQLite from merging the steps, which would compute
+ * `words` for each use.
  */
 function buildMatchSelect({ condition, criteriaByTerm, sources }) {
   const terms = numberCriteria(criteriaByTerm);
@@ -156,8 +156,7 @@ function buildMatchSelect({ condition, criteriaByTerm, sources }) {
         FROM files LEFT JOIN file_features USING (row_id)
         WHERE ${condition.sql} LIMIT -1
       ), tested AS (SELECT *, ${termBits.sql} AS term_bits FROM texts LIMIT -1)
-      SELECT *, coalesce(tile_row_id, row_id) AS tile_id
-      FROM tested LEFT JOIN pair_members USING (row_id) WHERE term_bits > 0`,
+      SELECT * FROM tested LEFT JOIN pair_members USING (row_id) WHERE term_bits > 0`,
     parameters: [...columns, condition, termBits].flatMap(({ parameters }) => parameters),
   };
 }
@@ -182,17 +181,20 @@ export function createPromptRepository(database) {
   function findGroups(request) {
     const bits = listTermBits(request.criteriaByTerm);
     const matches = buildMatchSelect(request);
+    // The inner step makes one row of each pair, and one of all single files with the same terms.
     return queryGroups(
       bits,
       `WITH ${LABELS_CTE}
-       SELECT tile_bits AS tileBits, json_group_array(tile_id) AS rowIds FROM (
-         SELECT tile_id, ${buildTileBitsSql(bits)} AS tile_bits FROM (${matches.sql}) GROUP BY tile_id
+       SELECT tile_bits AS tileBits, '[' || group_concat(tile_ids) || ']' AS rowIds FROM (
+         SELECT coalesce(tile_row_id, group_concat(row_id)) AS tile_ids,
+           ${buildTileBitsSql(bits)} AS tile_bits
+         FROM (${matches.sql}) GROUP BY coalesce(tile_row_id, -term_bits)
        ) GROUP BY tile_bits`,
       matches.parameters,
     );
   }
 
-  /** As findGroups, with the best and then the newest tiles first, which takes twice as long. */
+  /** As findGroups, with the best and then the newest tiles first. */
   function findRankedGroups({ phrase, fillerWords, ...request }) {
     const bits = listTermBits(request.criteriaByTerm);
     const matches = buildMatchSelect(request);
@@ -202,7 +204,8 @@ export function createPromptRepository(database) {
     return queryGroups(
       bits,
       `WITH ${LABELS_CTE}, scored AS (
-         SELECT tile_id, display_date, term_bits, ${quality.sql} AS quality
+         SELECT coalesce(tile_row_id, row_id) AS tile_id, display_date, term_bits,
+           ${quality.sql} AS quality
          FROM (${matches.sql}) LIMIT -1
        ), tiles AS (
          SELECT tile_id, max(display_date) AS display_date, max(quality) AS quality,
