@@ -12,13 +12,16 @@ export function buildThumbnailRenewal(rowIds) {
 }
 
 export function createThumbnailRepository(database) {
-  /** Returns the thumbnail names of all rows, from one snapshot. */
-  async function getAllNames() {
-    // Splitting 100,000 names is faster than receiving as many rows. No name contains "/".
-    const [{ names }] = await database.query(
-      `SELECT group_concat(thumbnail_name, '/') AS names FROM files`,
+  /** Returns up to `limit` thumbnail `names` of the rows above `afterRowId`, and their `lastRowId`. */
+  async function getNamePage(afterRowId, limit) {
+    // Splitting the names is faster than receiving as many rows. No name contains "/".
+    const [{ names, lastRowId }] = await database.query(
+      `SELECT group_concat(thumbnail_name, '/') AS names, max(row_id) AS lastRowId
+       FROM (SELECT row_id, thumbnail_name FROM files
+         WHERE row_id > ? AND thumbnail_name IS NOT NULL ORDER BY row_id LIMIT ?)`,
+      [afterRowId, limit],
     );
-    return names === null ? [] : names.split('/');
+    return { names: names === null ? [] : names.split('/'), lastRowId };
   }
 
   /** Returns `{ rowId, sourceId }` of the rows with one of `thumbnailNames` that are not queued. */
@@ -31,5 +34,5 @@ export function createThumbnailRepository(database) {
     );
   }
 
-  return { getAllNames, findUnqueuedFiles };
+  return { getNamePage, findUnqueuedFiles };
 }

@@ -2,6 +2,7 @@ import { forEachBatch, forEachInSlices } from '@/core/slices';
 import { buildThumbnailRenewal, createThumbnailRepository } from '@/database/thumbnailRepository';
 
 const BATCH_SIZE = 1000;
+export const NAME_PAGE_SIZE = 5000;
 
 /**
  * Makes the thumbnail files match the index. `onFilesQueued({ sourceId })` is called for each source
@@ -22,11 +23,20 @@ export function createThumbnailAudit({ database, scheduler, sources, thumbnails,
     }
   }
 
+  /** Pages miss no name of an earlier launch, because a name never passes to another row. */
+  async function readIndexedNames() {
+    const names = new Set();
+    let page = { lastRowId: 0 };
+    do {
+      page = await repository.getNamePage(page.lastRowId, NAME_PAGE_SIZE);
+      page.names.forEach((name) => names.add(name));
+    } while (page.names.length === NAME_PAGE_SIZE);
+    return names;
+  }
+
   /** The index is read first: a row names a file only after that file has been stored. */
   async function compareNames() {
-    const indexedNames = await repository.getAllNames();
-    const missingNames = new Set();
-    await forEachInSlices(scheduler, indexedNames, (name) => missingNames.add(name));
+    const missingNames = await readIndexedNames();
     const orphanNames = [];
     await forEachInSlices(scheduler, await thumbnails.listThumbnailNames(), (name) => {
       const isIndexed = missingNames.delete(name);

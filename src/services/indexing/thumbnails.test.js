@@ -9,6 +9,8 @@ import {
   relaunchUntilIdle,
 } from '@dev/testing/indexInspection';
 import { indexSource } from '@dev/testing/indexSource';
+import { insertFiles } from '@dev/testing/insertFiles';
+import { createThumbnailAudit, NAME_PAGE_SIZE } from './createThumbnailAudit';
 
 const toThumbnailPath = (services, name) =>
   fileURLToPath(services.thumbnails.getThumbnailUri(name));
@@ -147,6 +149,22 @@ test('a thumbnail that a kill left without a row is deleted at the next launch',
   const services = await relaunchUntilIdle(device);
 
   expect(listThumbnailNames(services)).toEqual(await getIndexedThumbnailNames(services));
+});
+
+test('the audit keeps a thumbnail whose row is beyond the first page of names', async () => {
+  const { services, source } = await indexSource(['a.jpg']);
+  const [firstName] = listThumbnailNames(services);
+  fs.writeFileSync(toThumbnailPath(services, 'last.jpg'), '');
+  const thumbnailNames = [...Array(NAME_PAGE_SIZE - 1).fill(firstName), 'last.jpg'];
+  const files = thumbnailNames.map((thumbnailName, index) => ({
+    path: `${index}.jpg`,
+    thumbnailName,
+  }));
+  await insertFiles(services.database, source.id, files);
+
+  await createThumbnailAudit(services).auditThumbnails();
+
+  expect(listThumbnailNames(services)).toContain('last.jpg');
 });
 
 test('a scan keeps a new thumbnail whose row is not written yet', async () => {
