@@ -19,8 +19,8 @@ export function useTransferActions() {
   const runWithProgress = useProgressDialog();
 
   async function exportData() {
-    const file = await runWithProgress(t('sidecars:transfer.exporting'), transfer.buildExport);
-    await transfer.shareExport(file);
+    const uri = await runWithProgress(t('sidecars:transfer.exporting'), transfer.stageExport);
+    await transfer.shareExport(uri);
   }
 
   async function importData() {

@@ -104,11 +104,12 @@ export function createFileStager({ appStorage, fileSystem, locationRemover, prev
   }
 
   /** Each call converts its bytes to base64 on the JavaScript thread, so it gets only a chunk. */
-  async function stageBytes(fileName, bytes) {
+  async function stageBytes(fileName, bytes, { onProgress } = {}) {
     const uri = getChildUri(await createDirectory(), fileName);
     const getChunk = (position) => bytes.subarray(position, position + WRITE_CHUNK_BYTES);
     await appStorage.writeFile(uri, getChunk(0));
     for (let position = WRITE_CHUNK_BYTES; position < bytes.length; position += WRITE_CHUNK_BYTES) {
+      onProgress?.(position / bytes.length);
       await appStorage.writeRange(uri, position, getChunk(position));
     }
     return uri;

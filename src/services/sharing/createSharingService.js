@@ -153,12 +153,14 @@ export function createSharingService({
     return raceWithSignal(stageDragCopy(file, signal), signal);
   }
 
-  async function shareBytes({ fileName, bytes, mimeType }) {
-    await shareSheet.shareFiles({ uris: [await stager.stageBytes(fileName, bytes)], mimeType });
+  /** `uri` is a result of stageBytes. */
+  async function shareFile({ uri, mimeType }) {
+    await shareSheet.shareFiles({ uris: [uri], mimeType });
   }
 
-  function shareText({ text, ...file }) {
-    return shareBytes({ ...file, bytes: new TextEncoder().encode(text) });
+  async function shareText({ fileName, text, mimeType }) {
+    const uri = await stager.stageBytes(fileName, new TextEncoder().encode(text));
+    await shareFile({ uri, mimeType });
   }
 
   return {
@@ -169,7 +171,8 @@ export function createSharingService({
     stageFiles,
     shareStagedFiles,
     prepareDrag,
-    shareBytes,
+    stageBytes: stager.stageBytes,
+    shareFile,
     shareText,
   };
 }

@@ -1,7 +1,7 @@
 // A record's column saved_sidecars holds `{ file, stem }`: a link to each sidecar that was written,
 // "a.jpg.xmp" and "a.xmp". docs/sidecars.md describes how the states in a link are used.
 
-import { z } from 'zod';
+import * as z from 'zod';
 import { getBaseName, splitFileName } from '@/core/paths';
 import { MAX_RATING, NO_RATING, REJECTED_RATING } from '@/core/ratings';
 import { foldText } from '@/core/text';

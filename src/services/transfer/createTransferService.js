@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { CodedError } from '@/core/errors';
+import { CodedError, throwIfCancelled } from '@/core/errors';
 import { EVENTS } from '@/core/events';
 import { toFileId } from '@/core/fileIdentity';
 import { forEachBatch, scaleOnProgress } from '@/core/slices';
@@ -20,6 +20,8 @@ const BATCH_SIZE = 1000;
 const HEADER_BYTES = 256;
 const READ_CHUNK_BYTES = 2 ** 20;
 
+/** The progress of an export when its bytes are built. */
+const BUILT_PROGRESS = 0.75;
 /** The progress of an import when its file is checked, and when its entries are stored. */
 const CHECKED_PROGRESS = 0.35;
 const STORED_PROGRESS = 0.45;
@@ -45,7 +47,7 @@ export function createTransferService({
   const matcher = createEntryMatcher({ ...parts, files });
   const mutex = new Mutex();
 
-  /** Resolves with the argument of shareExport. */
+  /** Resolves with the `fileName` and `bytes` of an export. */
   async function buildExport({ signal, onProgress } = {}) {
     const entries = await collectEntries({ signal, onProgress });
     if (entries.photoTexts.length === 0 && entries.directoryTexts.length === 0) {
@@ -54,6 +56,19 @@ export function createTransferService({
     const [day] = toWallClock(Date.now()).split('T');
     const bytes = await formatExport({ hasher, scheduler }, entries, { signal });
     return { fileName: `proofsheet-${day}.json`, bytes };
+  }
+
+  /** Writes an export to the cache, and resolves with its URI for shareExport. */
+  async function stageExport({ signal, onProgress } = {}) {
+    const { fileName, bytes } = await buildExport({
+      signal,
+      onProgress: scaleOnProgress(onProgress, 0, BUILT_PROGRESS),
+    });
+    const uri = await sharing.stageBytes(fileName, bytes, {
+      onProgress: scaleOnProgress(onProgress, BUILT_PROGRESS, 1),
+    });
+    throwIfCancelled(signal);
+    return uri;
   }
 
   /** A slot that is in use stays, and so does the slot that the target has already. */
@@ -174,7 +189,8 @@ export function createTransferService({
 
   return {
     buildExport: serializeCalls(buildExport),
-    shareExport: (file) => sharing.shareBytes({ ...file, mimeType: 'application/json' }),
+    stageExport: serializeCalls(stageExport),
+    shareExport: (uri) => sharing.shareFile({ uri, mimeType: 'application/json' }),
     pickFile: () => fileSystem.pickFile({ kind: 'any' }),
     importFile: serializeCalls(importFile),
     countWaitingEntries: repository.countEntries,

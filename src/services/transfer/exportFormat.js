@@ -1,7 +1,7 @@
 // The exported file is JSON: `{ format, version, checksum, data: { photos, directories } }`.
 // docs/transfer.md describes it.
 
-import { z } from 'zod';
+import * as z from 'zod';
 import { CodedError } from '@/core/errors';
 import { isPartialDate } from '@/core/partialDates';
 import { isRating } from '@/core/ratings';

@@ -258,7 +258,7 @@ test('carries a file of several chunks through the share sheet', async () => {
   const { transfer } = oldPhone.services;
   const photoTexts = entries.map((entry) => JSON.stringify(entry));
   await storeEntries(oldPhone.services, { photoTexts, directoryTexts: [] });
-  await transfer.shareExport(await transfer.buildExport());
+  await transfer.shareExport(await transfer.stageExport());
   const phone = await launchPhone([]);
 
   await phone.importText(fs.readFileSync(oldPhone.device.state.sharedItems[0].hostPaths[0]));

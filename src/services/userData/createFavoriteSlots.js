@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { EVENTS } from '@/core/events';
 import { toFileId } from '@/core/fileIdentity';
 import { isPathWithin, rebasePath } from '@/core/paths';
