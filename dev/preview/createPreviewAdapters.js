@@ -27,6 +27,12 @@ function copyBlobs(row) {
   return row;
 }
 
+/** The phone hashes in the app's process, so the 30 MB of an export do not go to the server. */
+async function hashBytes(bytes) {
+  const digest = new Uint8Array(await crypto.subtle.digest('SHA-256', bytes));
+  return Array.from(digest, (byte) => byte.toString(16).padStart(2, '0')).join('');
+}
+
 /** Asks the user what to pick, unless a test has queued the answer. */
 async function pickEntry(entryType, takePick) {
   if (!(await callControl('hasQueuedPick'))) {
@@ -56,6 +62,7 @@ export async function createPreviewAdapters() {
       ...database,
       query: async (sql, parameters = []) => (await database.query(sql, parameters)).map(copyBlobs),
     },
+    hasher: { hashBytes },
     platformComponents: { DateTimePickerModal, DragDropView, Pager, Video },
   };
 }

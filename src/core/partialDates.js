@@ -36,5 +36,5 @@ export function shiftPartialDate(text, amount) {
   date.setUTCDate(Math.min(dayOfMonth, date.getUTCDate()) + days);
   date.setUTCSeconds(date.getUTCSeconds() + 3600 * hours + 60 * minutes + seconds);
   const shiftedText = toText(date, text.length);
-  return isPartialDate(shiftedText) ? shiftedText : null;
+  return PARTIAL_DATE_PATTERN.test(shiftedText) ? shiftedText : null;
 }

@@ -63,12 +63,14 @@ export function buildRecordCreation(rowIds) {
  * becomes `getExpression(column)`, in which `excluded` has the values of the row.
  */
 export function buildValueUpsert(columns, rows, getExpression) {
+  const names = columns.join(', ');
+  const expressions = columns.map(getExpression).join(', ');
   return [
-    `INSERT INTO file_records (source_id, path, ${columns.join(', ')})
+    `INSERT INTO file_records (source_id, path, ${names})
      SELECT source_id, files.path, ${columns.map((_, index) => `value ->> ${index + 1}`).join(', ')}
      FROM json_each(?) CROSS JOIN files WHERE files.row_id = value ->> 0
      ON CONFLICT (source_id, path) WHERE state = 'attached'
-     DO UPDATE SET ${columns.map((column) => `${column} = ${getExpression(column)}`).join(', ')}`,
+     DO UPDATE SET (${names}) = (${expressions}) WHERE (${names}) IS NOT (${expressions})`,
     [JSON.stringify(rows)],
   ];
 }

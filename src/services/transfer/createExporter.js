@@ -2,7 +2,7 @@ import { toFileId } from '@/core/fileIdentity';
 import { forEachBatch, scaleOnProgress } from '@/core/slices';
 import { createDirectorySampleRepository } from '@/database/userData/directorySampleRepository';
 
-const BATCH_SIZE = 1000;
+const BATCH_SIZE = 2000;
 const HASHING_PROGRESS = 0.1;
 const VALUE_NAMES = ['slot', 'rating', 'date', 'originalMtime', 'nameDate'];
 

@@ -16,7 +16,7 @@ import { createExporter } from './createExporter';
 import { checkExportHeader, formatExport, parseExport } from './exportFormat';
 import { storeEntries } from './storeEntries';
 
-const BATCH_SIZE = 1000;
+const BATCH_SIZE = 2000;
 const HEADER_BYTES = 256;
 const READ_CHUNK_BYTES = 2 ** 20;
 

@@ -169,7 +169,7 @@ test('pairs the entries of identical files that are far apart in the file', asyn
   const entry = { sourceName: 'Old', hash: hashContent(bytes), tags: [] };
   const photoTexts = [
     { ...entry, path: 'Copies/b.jpg', rating: -1 },
-    ...Array.from({ length: 1000 }, (_, index) => ({
+    ...Array.from({ length: 2000 }, (_, index) => ({
       ...entry,
       path: 'c.jpg',
       hash: hashContent(`${index}`),
