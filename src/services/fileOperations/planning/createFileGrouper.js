@@ -7,6 +7,7 @@ import { getChild, getParent } from '../locations';
 import { indexRelations } from './indexRelations';
 
 const CONCURRENT_LISTING_COUNT = 6;
+const ENTRIES_PER_TASK = 2000;
 
 // A group is { directory, members }: the files of one directory that get one new stem and one
 // suffix. A member is { name, role, from, rowId, expected }. Its role is selected, companion,
@@ -114,9 +115,18 @@ export function createFileGrouper({ listingRepository, relocationRepository, sch
   }
 
   function loadContents(selections, { getListing, signal, onProgress }) {
+    let entryCount = 0;
+    let lastYield;
     async function loadDirectory(selection) {
-      const { directory } = selection;
-      selection.contents = await readContents(directory, await getListing(directory));
+      const listing = await getListing(selection.directory);
+      // Cached listings resolve without a new task, so many small ones would hold the thread.
+      entryCount += listing.nodesByName.size;
+      if (entryCount >= ENTRIES_PER_TASK) {
+        entryCount = 0;
+        lastYield = scheduler.yieldThread(signal);
+      }
+      await lastYield;
+      selection.contents = await readContents(selection.directory, listing);
     }
     const options = { concurrency: CONCURRENT_LISTING_COUNT, signal, onProgress };
     return mapConcurrently(selections, loadDirectory, options);
