@@ -22,7 +22,8 @@ export const EVENTS = Object.freeze({
   favoritesChanged: 'favoritesChanged',
   /**
    * `{ sourceId, rowIds, isStructural }`, after each committed batch. `rowIds` is null for any row.
-   * `isStructural` means that rows were added, removed or moved, or that sort fields changed.
+   * `isStructural` means that rows were added, removed or moved, or that sort fields changed. Where
+   * only user data changed, `rowIds` is empty and one event can follow several batches.
    */
   filesChanged: 'filesChanged',
   /** Imported data has found its photos, or has started or stopped waiting for them. */

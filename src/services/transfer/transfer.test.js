@@ -3,6 +3,8 @@ import fs from 'node:fs';
 import { buildImage, buildImages } from '@dev/testing/buildImage';
 import { buildJpeg } from '@dev/testing/formats/buildImageFiles';
 import { buildExif } from '@dev/testing/formats/buildMetadata';
+import { launchServices } from '@dev/testing/launchServices';
+import { waitForSidecars } from '@dev/testing/launchSidecars';
 import { launchWithUserData } from '@dev/testing/userData';
 import { formatExport } from './exportFormat';
 import { storeEntries } from './storeEntries';
@@ -223,6 +225,40 @@ describe('an import that fails between its photos and its directories', () => {
 
     expect(await phone.readData()).toEqual(getExpectedData(''));
   });
+});
+
+test('exports the saved sidecar state that it has imported', async () => {
+  const oldPhone = await launchOldPhone();
+  await oldPhone.services.sidecars.saveSidecars({ type: 'all' });
+  await waitForSidecars(oldPhone.services);
+  const text = await oldPhone.exportText();
+  const phone = await launchPhone(oldPhone.files);
+  const getStates = (exportText) =>
+    JSON.parse(exportText).data.photos.flatMap(({ sidecars }) => sidecars ?? []);
+
+  await phone.importText(text);
+
+  expect(getStates(text)).toHaveLength(2);
+  expect(getStates(await phone.exportText())).toEqual(expect.arrayContaining(getStates(text)));
+});
+
+test('merges the entries that a kill left waiting, after the next scan', async () => {
+  const { files, text } = await launchOldPhone();
+  const phone = await launchPhone(files);
+  const matches = ({ methodName, parameters }) =>
+    methodName === 'executeBatch' &&
+    parameters[0].some(([sql]) => sql.includes('INTO record_tags'));
+  const kill = phone.device.injectFault({ matches, effect: 'killBefore' });
+  phone.importText(text);
+  await kill;
+
+  const { services } = await launchServices(phone.device);
+  await services.indexing.scanSource(phone.library.id);
+  await services.transfer.waitUntilIdle();
+
+  expect(await services.tags.countTags({ type: 'all' })).toEqual([
+    { tag: 'Größe "1"', photoCount: 1 },
+  ]);
 });
 
 test('exports all data after Clear index', async () => {
