@@ -91,7 +91,7 @@ export function createPairSplitter({ createDisk, files, repository, scheduler, u
     await userData.changeValues({
       name: 'userRating',
       rowIds: [...ratingsByRowId.keys()],
-      getValue: ({ rowId, userRating }) => ratingsByRowId.get(rowId) ?? userRating,
+      getValue: ({ rowId, value }) => ratingsByRowId.get(rowId) ?? value,
     });
   }
 

@@ -101,3 +101,17 @@ test("leaves a deleted half's own rating on the other", async () => {
 
   expect((await library.findFile('a.nef')).tileRating).toBe(5);
 });
+
+test("keeps the user's rating on the half that is about to be deleted", async () => {
+  const { addLibrary, operations, services, trash } = await launchTrash();
+  const library = await addLibrary(['a.jpg']);
+  await services.ratings.setRating(await library.getRowIds('a.jpg'), 4);
+  fs.writeFileSync(library.getHostPath('a.nef'), (await buildFiles(['a.nef']))['a.nef']);
+  await services.indexing.scanSource(library.id);
+  const plan = await operations.planDelete(await library.getRowIds('a.jpg'));
+
+  await trash.preservePairData(plan);
+
+  const files = await services.files.getFiles(await library.getRowIds('a.jpg', 'a.nef'));
+  expect(files.map((file) => file.userRating)).toEqual([4, 4]);
+});
