@@ -75,7 +75,8 @@ function mayBeOverwritten(base, saved, sidecar) {
   if (base.isInDarktable ?? isFromDarktable(sidecar)) {
     return true;
   }
-  const hasReadSave = saved.addedKeywords.length > 0;
+  const { subjects } = readSidecarValues(sidecar);
+  const hasReadSave = base.addedKeywords.some((keyword) => isAmongSubjects(subjects, keyword));
   const isRatingEdit =
     hasSameValues(base, { ...saved, rating: base.rating }) &&
     !DARKTABLE_INITIAL_RATINGS.includes(saved.rating);

@@ -156,6 +156,16 @@ describe('darktable', () => {
     expect([await app.getShownValues(), await app.countUnsaved()]).toEqual([SAVED_VALUES, 1]);
   });
 
+  test('keeps the rating when its first sidecar replaces the saved one', async () => {
+    const app = await launchWithSavedPhoto();
+    const attributes = `${VERSION} xmlns:xmp="http://ns.adobe.com/xap/1.0/" xmp:Rating="1"`;
+    app.library.writeFile(SIDECAR, buildXmp({ attributes }));
+
+    await app.rescan();
+
+    expect(await app.getShownValues()).toEqual(SAVED_VALUES);
+  });
+
   test.each([
     [0, 3],
     [1, 3],
