@@ -141,6 +141,20 @@ describe('duplicates', () => {
     return { ...context, duplicates, deleteMarked };
   }
 
+  test('keeps the sidecar of a duplicate whose name another app takes during its check', async () => {
+    const image = await buildImage();
+    const files = { 'a.jpg': image, 'a.xmp': 'edits', 'b.jpg': image, 'b.xmp': 'edits' };
+    const { device, library, operations, runPlan } = await launchWithLibrary(files);
+    const duplicate = toDuplicate(await library.findFile('b.jpg'), await library.findFile('a.jpg'));
+    device
+      .injectFault({ matches: matchMethod('renameEntry'), effect: 'delay', skipCount: 1 })
+      .then(() => fs.writeFileSync(library.getHostPath('b.jpg'), 'new'));
+
+    await runPlan(operations.planDuplicateDelete([duplicate]));
+
+    expect(library.listFiles()).toEqual(['a.jpg', 'a.xmp', 'b (1).jpg', 'b.jpg', 'b.xmp']);
+  });
+
   test('passes tags and favorite slots to the kept file', async () => {
     const { services, library, deleteMarked } = await launchWithDuplicates();
     await services.tags.addTag(await library.getRowIds('b.jpg'), 'Family');

@@ -132,7 +132,8 @@ export async function runQueuedItems(
       const item = blocker ? failBlockedItem(queuedItem, blocker) : await runItem(queuedItem);
       if (hasFailed(item)) {
         failedCompanion = item;
-        unfinishedItems.addItem(item);
+        // A provider may have renamed the file, and its sidecars know only the planned name.
+        unfinishedItems.addItem({ ...item, from: queuedItem.from });
       }
       await commitBuffer.addItem(item);
     }
