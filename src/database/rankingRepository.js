@@ -68,37 +68,49 @@ export function createRankingRepository(database) {
 
   /**
    * Returns the distance to `probes` within which about `candidateCount` codes lie, or null if
-   * `condition` has fewer. A sample is far faster than sorting all codes.
+   * `condition` has at most about twice as many. A sample is far faster than sorting all codes.
    */
   async function estimateMaxDistance({ condition, probes, candidateCount, sampleStride }) {
-    const [row] = await database.query(
+    const candidateRank = Math.ceil(candidateCount / sampleStride);
+    const rows = await database.query(
       `SELECT ${PROBE_DISTANCE_SQL} AS distance
        FROM (${SAMPLED_ROW_IDS_SQL}) CROSS JOIN embedding_codes USING (row_id)
        CROSS JOIN files USING (row_id)
-       WHERE ${condition.sql} AND ${IS_TILE} ORDER BY distance LIMIT 1 OFFSET ?`,
-      [probes, sampleStride, ...condition.parameters, Math.ceil(candidateCount / sampleStride) - 1],
+       WHERE ${condition.sql} AND ${IS_TILE} ORDER BY distance LIMIT ?`,
+      [probes, sampleStride, ...condition.parameters, 2 * candidateRank + 1],
     );
-    return row?.distance ?? null;
+    return rows.length > 2 * candidateRank ? rows[candidateRank - 1].distance : null;
   }
 
   /**
-   * As rankByCosine, but scores only about `candidateCount` embeddings, those whose sign bits are
-   * nearest to `probes`, and those that have no code yet.
+   * Returns a condition that lists the about `candidateCount` codes nearest to `probes`, or null if
+   * the whole of `condition` has to be scored: it is small, or the sample did not represent it.
    */
-  async function rankCandidatesByCosine({ condition, vector, limit, probes, ...sampling }) {
-    const maxDistance = await estimateMaxDistance({ condition, probes, ...sampling });
+  async function selectNearestCodes(request) {
+    const { condition, probes, candidateCount } = request;
+    const maxDistance = await estimateMaxDistance(request);
     if (maxDistance === null) {
+      return null;
+    }
+    const [{ rowIds, codeCount }] = await database.query(
+      `SELECT json_group_array(row_id) AS rowIds, count(*) AS codeCount FROM embedding_codes
+       WHERE ${PROBE_DISTANCE_SQL} <= ? AND ${buildMembershipSql(condition)}`,
+      [probes, maxDistance, ...condition.parameters],
+    );
+    const nearest = { sql: 'row_id IN (SELECT value FROM json_each(?))', parameters: [rowIds] };
+    return codeCount >= candidateCount / 2 ? nearest : null;
+  }
+
+  /** As rankByCosine, but scores only the result of selectNearestCodes and what has no code yet. */
+  async function rankCandidatesByCosine({ vector, limit, ...request }) {
+    const { condition } = request;
+    const nearest = await selectNearestCodes(request);
+    if (nearest === null) {
       return rankByCosine({ condition, vector, limit });
     }
-    const membershipSql = buildMembershipSql(condition);
-    const nearest = {
-      sql: `row_id IN (SELECT row_id FROM embedding_codes
-        WHERE ${PROBE_DISTANCE_SQL} <= ? AND ${membershipSql})`,
-      parameters: [probes, maxDistance, ...condition.parameters],
-    };
     const uncoded = {
       sql: `row_id IN (SELECT row_id FROM embeddings INDEXED BY embeddings_by_model
-        WHERE row_id NOT IN (SELECT row_id FROM embedding_codes) AND ${membershipSql})`,
+        WHERE row_id NOT IN (SELECT row_id FROM embedding_codes) AND ${buildMembershipSql(condition)})`,
       parameters: condition.parameters,
     };
     const candidates = (await hasUncodedEmbeddings())

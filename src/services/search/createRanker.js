@@ -7,7 +7,7 @@ import { createRankingRepository } from '@/database/rankingRepository';
 
 export const RESULT_LIMIT = 100;
 
-/** About this many embeddings are scored exactly. */
+/** Above about twice this many embeddings, only about this many are scored exactly. */
 const CANDIDATE_COUNT = 5000;
 
 /** A prime, so that the sample is not in step with periodic files such as RAW+JPEG pairs. */

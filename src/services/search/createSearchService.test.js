@@ -186,6 +186,22 @@ describe('AI search', () => {
 
     expect(rowIds).toEqual(scope.rowIds.toReversed());
   });
+
+  test.each([
+    ['has at most twice as many files as are candidates', { candidateCount: 10, sampleStride: 1 }],
+    ['has too many of its files in the sample', { candidateCount: 20, sampleStride: 4 }],
+  ])('scores the whole scope when it %s', async (caseName, sampling) => {
+    const { services } = await launchServices();
+    const cosines = Array.from({ length: 80 }, (_, index) => [`${index}`, index / 100]);
+    const embeddedRowIds = await addEmbeddedFiles(services, Object.fromEntries(cosines));
+    await services.embeddings.ensureCodes();
+    const scope = { type: 'rows', rowIds: embeddedRowIds.filter((_, index) => index % 4 === 0) };
+    const ranker = createRanker(services, sampling);
+
+    const { rowIds } = await ranker.rankByVector(buildScopeCondition(scope), QUERY_VECTOR);
+
+    expect(rowIds).toEqual(scope.rowIds.toReversed());
+  });
 });
 
 describe('Find similar', () => {
