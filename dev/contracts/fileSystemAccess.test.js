@@ -18,6 +18,7 @@ describe.each(IMPLEMENTATIONS)('fileSystem access on %s', (_, createDevice) => {
       locationKey: expect.any(String),
       trashSupport: expect.stringMatching(/^(supported|unsupported|unknown)$/),
       isCloudBacked: false,
+      replacesCharacters: expect.any(Boolean),
     });
   });
 

@@ -9,6 +9,7 @@ import { foldText } from '@/core/text';
 import { withCodedErrors } from './hostErrors';
 
 const HASH_CHUNK_BYTES = 256 * 1024;
+const FAT_RESERVED_PATTERN = /[\u0000-\u001f\u007f"*:<>?\\|]/g;
 
 async function readEntry({ uri, hostPath, volume }) {
   const stats = await fs.lstat(hostPath);
@@ -45,8 +46,11 @@ async function readNameKeys(directory) {
   return { has: (name) => keys.has(toKey(name)) };
 }
 
-/** Returns the child called `name`, or "name (1)" on a collision, as Android does silently. */
-async function getUnusedChild(directory, name) {
+/** Returns the child of that name, or "name (1)" on a collision, as Android does silently. */
+async function getUnusedChild(directory, requestedName) {
+  const name = directory.volume.replacesCharacters
+    ? requestedName.replace(FAT_RESERVED_PATTERN, '_')
+    : requestedName;
   if (name.includes('/') || name === '.' || name === '..') {
     throw new CodedError('IO_ERROR', `name must be one path segment, received ${name}`);
   }
@@ -101,6 +105,7 @@ export function createFileSystemStandIn({ volumes, picker, trashDirectory }) {
       locationKey: joinPath(volume.mountId, volumePath),
       trashSupport: volume.trashSupport ?? (volume.hasTrash ? 'supported' : 'unsupported'),
       isCloudBacked: volume.isCloudBacked,
+      replacesCharacters: volume.replacesCharacters,
     };
   }
 

@@ -14,6 +14,7 @@ const DEFAULT_VOLUME_OPTIONS = {
   isFull: false,
   isCaseInsensitive: false,
   isCloudBacked: false,
+  replacesCharacters: false,
   hasTrash: false,
   // What restoreAccess reports; null reports the truth, as Android does. iOS reports 'unknown'.
   trashSupport: null,

@@ -56,6 +56,8 @@ export function buildAndroidAccess(accessToken, root, apiLevel) {
     locationKey: joinKeySegments(`${authority}/${path}`),
     trashSupport: getAndroidTrashSupport(root, path, apiLevel),
     isCloudBacked: kind === 'network',
+    // The system's providers pass each new name through FileUtils.buildValidFatFilename.
+    replacesCharacters: kind !== 'network',
   };
 }
 
@@ -87,5 +89,6 @@ export function buildIosAccess(root) {
     // iOS reveals whether a volume has a trash only when trashItem fails.
     trashSupport: 'unknown',
     isCloudBacked: root.isUbiquitous,
+    replacesCharacters: false,
   };
 }

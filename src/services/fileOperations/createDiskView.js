@@ -4,6 +4,7 @@ import { getBaseName } from '@/core/paths';
 import { awaitAll } from '@/core/promises';
 import { CALL_TIMEOUT_MS, getTransferTimeout } from '@/core/timeouts';
 import { createListing } from './createListing';
+import { replaceReservedCharacters } from './fileNames';
 import { getChild, getParent } from './locations';
 
 const UNKNOWN_SIZE_BYTES = 1e9;
@@ -54,6 +55,11 @@ export function createDiskView({ fileSystem, scheduler, sources }, { listingCach
     } catch (cause) {
       throw new CodedError(cause.code, cause.message, { cause, details: { sourceId } });
     }
+  }
+
+  /** Returns the form of `name` that a write in the source of `location` keeps unchanged. */
+  function toWritableName({ sourceId }, name) {
+    return sources.getSource(sourceId)?.replacesCharacters ? replaceReservedCharacters(name) : name;
   }
 
   async function loadRootNode(sourceId) {
@@ -187,6 +193,7 @@ export function createDiskView({ fileSystem, scheduler, sources }, { listingCach
 
   return {
     requireSource,
+    toWritableName,
     findEntry,
     hasEntry: async (location) => (await findEntry(location)) !== null,
     requireNode,

@@ -9,6 +9,10 @@ const MAX_NAME_BYTES = 255;
 const LONGEST_TAIL = ' 0000000.jpeg.xmp';
 const INVALID_CHARACTER_PATTERN = /[/\\:*?"<>|]/;
 const CONTROL_CHARACTER_PATTERN = /[\u0000-\u001f\u007f-\u009f]/;
+const FAT_RESERVED_PATTERN = /[\u0000-\u001f\u007f/\\:*?"<>|]/g;
+
+/** Returns `name` as a source with `replacesCharacters` stores it. */
+export const replaceReservedCharacters = (name) => name.replace(FAT_RESERVED_PATTERN, '_');
 
 export function normalizeName(text) {
   return text.normalize('NFC').trim();

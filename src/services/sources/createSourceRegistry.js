@@ -9,6 +9,7 @@ const SESSION_DEFAULTS = {
   baseUri: null,
   trashSupport: 'unknown',
   isCloudBacked: false,
+  replacesCharacters: false,
   // Why restoreAccess failed, and why the last scan stopped.
   accessErrorCode: null,
   scanErrorCode: null,

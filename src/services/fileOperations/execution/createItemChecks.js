@@ -17,6 +17,17 @@ function getKeptErrorCode({ isCopy, isOriginal }) {
 const hasName = (entry, { path }) =>
   entry.name.normalize('NFC') === getBaseName(path).normalize('NFC');
 
+/** Returns the locations whose name the steps of `item` pass to a provider. */
+function listNamedLocations(item) {
+  const { action, from, to, kept, isPresent } = item;
+  const keepsName =
+    action === 'move' &&
+    from.sourceId === to.sourceId &&
+    getBaseName(from.path) === getBaseName(to.path);
+  const namesTarget = action === 'write' || (isTransferItem(item) && !isPresent && !keepsName);
+  return [...(kept ? [from] : []), ...(namesTarget ? [to] : [])];
+}
+
 /** Resolves with false when `check` rejects with NOT_FOUND. */
 async function failWhenMissing(check) {
   try {
@@ -95,12 +106,20 @@ export function createItemChecks({ disk, sidecarChecks, onHashMismatch }) {
     return names.every(isOwnName) || isCopyPresent(item);
   }
 
+  function hasWritableName(location) {
+    const name = getBaseName(location.path);
+    return disk.toWritableName(location, name) === name;
+  }
+
   /** Throws unless the files are as the plan saw them and the target name is free. */
   async function checkItem(item) {
     const { isDirectory } = await disk.requireEntry(item.from);
     const [entry, keptEntry] = await statFiles(item);
     if (isDirectory !== Boolean(item.isDirectory) || !(await isUnchanged(item, entry))) {
       throw createItemError('FILE_CHANGED', item);
+    }
+    if (!listNamedLocations(item).every(hasWritableName)) {
+      throw createItemError('NAME_UNSUPPORTED', item);
     }
     if (await sidecarChecks.hasUnreviewedFiles(item.from, item.expected)) {
       throw createItemError('SIDECAR_CHANGED', item);

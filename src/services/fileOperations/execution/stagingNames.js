@@ -1,5 +1,6 @@
 import { getBaseName, splitFileName } from '@/core/paths';
 import { toNfc } from '@/core/text';
+import { replaceReservedCharacters } from '../fileNames';
 
 // Each name is unique to an item. It keeps the extension, because an Android provider appends one
 // that fits the type.
@@ -35,8 +36,12 @@ export function mayStageOriginal({ action, from, to, kept }) {
   return Boolean(kept) || (changesName && from.sourceId === to.sourceId);
 }
 
-/** Includes the hidden name that an item journaled before user schema 8 can have left. */
+/**
+ * Includes the name under which a provider that replaces characters stores it, and the hidden name
+ * that an item journaled before user schema 8 can have left.
+ */
 export function listStagedOriginalNames(operationId, item) {
   const hiddenName = `.${buildTag(operationId, item)}-original${splitItemName(item).extension}`;
-  return [getStagedOriginalName(operationId, item), hiddenName];
+  const stagedName = getStagedOriginalName(operationId, item);
+  return [stagedName, replaceReservedCharacters(stagedName), hiddenName];
 }

@@ -14,8 +14,9 @@ import { orderMoves } from './orderMoves';
 const GROUPS_PER_BATCH = 500;
 
 /** A member of a retried directory transfer first tries its `previousTarget`. */
-function getTargets({ members, targetDirectory, targetStem }, copyNumber) {
-  const getStem = (oldStem) => (targetStem ?? oldStem) + getCopySuffix(copyNumber);
+function getTargets(disk, { members, targetDirectory, targetStem }, copyNumber) {
+  const getStem = (oldStem) =>
+    disk.toWritableName(targetDirectory, targetStem ?? oldStem) + getCopySuffix(copyNumber);
   return getNewNames(members, getStem).map(
     (name, index) =>
       (copyNumber === 1 && members[index].previousTarget) || getChild(targetDirectory, name),
@@ -149,7 +150,7 @@ export async function assignTargets({ disk, files, scheduler }, groups, options)
   /** Returns the placements of all members under one suffix, or null. */
   async function placeGroup(group, copyNumber) {
     const { members } = group;
-    const placements = getTargets(group, copyNumber).map((to, index) =>
+    const placements = getTargets(disk, group, copyNumber).map((to, index) =>
       createPlacement(members[index], to),
     );
     for (const placement of placements.filter(isNameTaken)) {
@@ -168,14 +169,14 @@ export async function assignTargets({ disk, files, scheduler }, groups, options)
   }
 
   function hasTakenName(group) {
-    const [target] = getTargets(group, 1);
+    const [target] = getTargets(disk, group, 1);
     const isPlanned = originsByTargetId.has(toFoldedId(target));
     return isPlanned || targetListings.findEquivalentNames(target).length > 0;
   }
 
   async function findSuffixedPlacements(group) {
     // Without the last number, many files of one name would each try all earlier suffixes.
-    const key = toFoldedId(getTargets(group, 1)[0]);
+    const key = toFoldedId(getTargets(disk, group, 1)[0]);
     for (let copyNumber = nextCopyNumbers.get(key) ?? 2; ; copyNumber += 1) {
       const placements = await placeGroup(group, copyNumber);
       if (placements) {

@@ -56,7 +56,8 @@ export function createDirectoryPlanner({ openDisk, planTreeItems, sources }) {
     assertCanTransfer(kind, from, destination);
     const disk = openDisk();
     await disk.requireEntry(destination);
-    const stem = getBaseName(from.path) || toDirectoryName(sources.getSource(from.sourceId).name);
+    const name = getBaseName(from.path) || toDirectoryName(sources.getSource(from.sourceId).name);
+    const stem = disk.toWritableName(destination, name);
     const mergeTarget = await findMergeTarget(disk, from, destination, stem);
     if (isMerge && mergeTarget) {
       return planRelocation(kind, { from, to: mergeTarget, isMerge }, options);

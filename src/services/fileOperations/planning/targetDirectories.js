@@ -6,14 +6,15 @@ import { findFreeLocation } from './findFreeLocation';
 
 /** Returns the directory in `parent` that has `name` in any letter case, or a free location. */
 export async function findTargetDirectory(disk, parent, name) {
-  const location = getChild(parent, name);
+  const stem = disk.toWritableName(parent, name);
+  const location = getChild(parent, stem);
   const equivalentNames = await disk.findEquivalentNames(location);
   for (const candidate of [name, ...equivalentNames].map((other) => getSibling(location, other))) {
     if ((await disk.findEntry(candidate))?.isDirectory) {
       return candidate;
     }
   }
-  return (await findFreeLocation(disk, { directory: parent, stem: name })).location;
+  return (await findFreeLocation(disk, { directory: parent, stem })).location;
 }
 
 /** Returns `groups` with each `targetDirectory` below `destination` spelled as on the disk. */
