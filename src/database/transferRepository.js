@@ -166,14 +166,16 @@ export function createTransferRepository(database) {
   }
 
   /**
-   * Returns an array of entry ids for each content, the latest import first. The arrays have the order
-   * of the export, so that a batch of them touches few pages of the databases.
+   * Returns an array of entry ids for each SHA-256, the latest import first. The arrays have the order
+   * of the export, so that a batch of them touches few pages of the databases. Each entry without a
+   * SHA-256 has its own array, and those come before the others, also the latest import first.
    */
   function getEntryIdGroups(kind) {
     return queryValues(
       'json(entry_ids)',
       `SELECT json_group_array(entry_id ORDER BY entry_id DESC) AS entry_ids FROM imported_entries
-       WHERE kind = ? GROUP BY coalesce(entry ->> 'hash', entry_id) ORDER BY min(entry_id)`,
+       WHERE kind = ? GROUP BY coalesce(entry ->> 'hash', entry_id)
+       ORDER BY min(iif(entry ->> 'hash' IS NULL, -entry_id, entry_id))`,
       [kind],
     );
   }

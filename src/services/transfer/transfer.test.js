@@ -19,6 +19,13 @@ const hashContent = (content) => createHash('sha256').update(content).digest('he
 const addPrefix = (prefix, files) =>
   Object.fromEntries(Object.entries(files).map(([path, bytes]) => [prefix + path, bytes]));
 
+/** Returns the export `text` as if its photos had not been hashed. */
+function omitHashes(text) {
+  const file = JSON.parse(text);
+  file.data.photos.forEach((photo) => delete photo.hash);
+  return JSON.stringify({ ...file, checksum: hashContent(JSON.stringify(file.data)) });
+}
+
 async function launchPhone(files) {
   const context = await launchWithUserData(files);
   const { device, services } = context;
@@ -199,6 +206,30 @@ test('takes the rating of the latest import when two wait for one photo', async 
   const library = await phone.addLibrary(oldPhone.files, { name: 'Drive' });
 
   expect((await phone.readData(library)).files['Trip/a.jpg']).toEqual(['Größe "1"', 2]);
+});
+
+test('takes the latest of two imports that wait for a photo without a SHA-256', async () => {
+  const oldPhone = await launchOldPhone();
+  await oldPhone.setRating('Trip/a.jpg', 2);
+  const phone = await launchPhone([]);
+  await phone.importText(omitHashes(oldPhone.text));
+  await phone.importText(omitHashes(await oldPhone.exportText()));
+
+  const library = await phone.addLibrary(oldPhone.files, { name: 'Drive' });
+
+  expect((await phone.readData(library)).files['Trip/a.jpg']).toEqual(['Größe "1"', 2]);
+});
+
+test('takes the latest of two imports that wait for a directory in one slot', async () => {
+  const oldPhone = await launchOldPhone();
+  await oldPhone.library.assignSlot(2, 'directory', 'Scans');
+  const phone = await launchPhone([]);
+  await phone.importText(oldPhone.text);
+  await phone.importText(await oldPhone.exportText());
+
+  await phone.addLibrary(oldPhone.files, { name: 'Drive' });
+
+  expect((await phone.readData()).slots[2]).toBe('Scans');
 });
 
 describe('an import that fails between its photos and its directories', () => {
