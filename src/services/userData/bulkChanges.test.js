@@ -55,6 +55,16 @@ test('Undo keeps a value that has changed again', async () => {
   expect(await readDates()).toEqual(new Set(['1965', TAKEN_AT]));
 });
 
+test('an undefined value is refused and removes nothing', async () => {
+  const { dates, userData, rowIds, readDates } = await launchWithRows(1);
+  await dates.setDate(rowIds, '1978');
+
+  const change = userData.changeValues({ name: 'userDate', rowIds, getValue: () => undefined });
+
+  await expect(change).rejects.toThrow(TypeError);
+  expect(await readDates()).toEqual(new Set(['1978']));
+});
+
 test('a shift that is cancelled after its first batch moves no photo', async () => {
   const { dates, device, rowIds, readDates } = await launchWithRows();
   const calls = device.recordCalls();

@@ -20,6 +20,10 @@ export function createValueEditor({ database, files, scheduler, runBulkChange })
     await forEachBatch(rowIds, options, async (batch) =>
       forEachInSlices(scheduler, await repository.getValues(name, batch), (row) => {
         const value = getValue(row);
+        if (value === undefined) {
+          // JSON would turn it into null, which removes the stored value.
+          throw new TypeError(`getValue returned undefined for ${name} of row ${row.rowId}`);
+        }
         if (value !== row.value) {
           entries.push({ rowId: row.rowId, value, previousValue: row.value });
           tileRowIds.add(row.tileRowId);
