@@ -17,6 +17,7 @@ import { hasFailed } from './items';
 const STALE_INDEX_CODES = [
   'FILE_CHANGED',
   'KEPT_FILE_CHANGED',
+  'COUNTERPART_CHANGED',
   'ORIGINAL_CHANGED',
   'SIDECAR_CHANGED',
   'NOT_FOUND',

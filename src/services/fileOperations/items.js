@@ -19,6 +19,8 @@ import { toFileId } from '@/core/fileIdentity';
  * @property {object} [contents] The totals of sumTree that a directory must have.
  * @property {object} [kept] The file that makes `from` redundant: `{ rowId, location, expected }`
  *   for a duplicate, or `{ location, isCopy, isOriginal }` for a file that must have equal bytes.
+ * @property {object} [counterpart] `{ name, sizeBytes, mtime }` of the other half of a pair, which
+ *   must be beside `from`.
  * @property {number} [groupIndex] Adjacent items with one value are all checked before any runs.
  * @property {number} [pairId] Divides a group of duplicates into the parts that go together.
  * @property {string} [role] For the delete confirmation: selected, companion or sidecar.

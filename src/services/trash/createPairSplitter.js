@@ -1,6 +1,7 @@
 import { loadInPages } from '@/core/concurrency';
+import { getBaseName } from '@/core/paths';
 import { NO_RATING } from '@/core/ratings';
-import { forEachBatch, forEachInSlices, scaleOptions } from '@/core/slices';
+import { forEachBatch, forEachInSlices, mapInSlices, scaleOptions } from '@/core/slices';
 import { hasRawExtension } from '@/formats/mediaTypes';
 import { getSibling, toLocation } from '@/services/fileOperations/locations';
 import { createRowChecker } from './createRowChecker';
@@ -28,50 +29,73 @@ function isCounterpart(file, other) {
 }
 
 /** What a delete needs in order to remove one half of a RAW+JPEG pair or a Live Photo. */
-export function createPairSplitter({ createDisk, files, repository, scheduler, userData }) {
+export function createPairSplitter({
+  createDisk,
+  fileOperations,
+  files,
+  repository,
+  scheduler,
+  userData,
+}) {
   /** Resolves with the files of pairs in `rowIds`, and which are undamaged and on the disk as indexed. */
   async function inspectPairFiles(rowIds, options = {}) {
     const checkRow = createRowChecker(createDisk({ listingCache: options.listingCache }));
-    const intactRowIds = new Set();
+    const intactFilesByRowId = new Map();
     async function loadPage(pageRowIds) {
       const pageFiles = await repository.getPairFiles(pageRowIds);
       for (const file of pageFiles) {
         if (file.indexState !== 'failed' && (await checkRow(file)) === 'present') {
-          intactRowIds.add(file.rowId);
+          intactFilesByRowId.set(file.rowId, file);
         }
       }
       return pageFiles;
     }
-    return { pairFiles: await loadInPages(rowIds, loadPage, options), intactRowIds };
-  }
-
-  async function splitIntoParts({ pairFiles, intactRowIds }) {
-    const hasCounterpart = (file) =>
-      file.pairedFiles.some((other) => isCounterpart(file, other) && intactRowIds.has(other.rowId));
-    const parts = PART_NAMES.map((name) => ({ name, rowIds: [] }));
-    await forEachInSlices(scheduler, pairFiles, (file) => {
-      if (hasCounterpart(file)) {
-        parts[PART_NAMES.indexOf(getPartName(file))]?.rowIds.push(file.rowId);
-      }
-    });
-    return parts.filter((part) => part.rowIds.length > 0);
+    return { pairFiles: await loadInPages(rowIds, loadPage, options), intactFilesByRowId };
   }
 
   /**
-   * Resolves with `{ name, rowIds }` for each part of the pairs that are whole in `rowIds`. A file
+   * Resolves with `{ name, counterpartsByRowId }` for each part of the pairs that are whole. A file
    * whose counterpart is damaged, changed or gone is in no part, because it may be the only picture.
    */
-  async function findPairParts(rowIds, options) {
-    return splitIntoParts(await inspectPairFiles(rowIds, options));
+  async function splitIntoParts({ pairFiles, intactFilesByRowId }) {
+    const parts = PART_NAMES.map((name) => ({ name, counterpartsByRowId: new Map() }));
+    await forEachInSlices(scheduler, pairFiles, (file) => {
+      const counterpart = file.pairedFiles
+        .map(({ rowId }) => intactFilesByRowId.get(rowId))
+        .find((other) => other && isCounterpart(file, other));
+      if (counterpart) {
+        const { path, sizeBytes, mtime } = counterpart;
+        const part = parts[PART_NAMES.indexOf(getPartName(file))];
+        part?.counterpartsByRowId.set(file.rowId, { name: getBaseName(path), sizeBytes, mtime });
+      }
+    });
+    return parts;
   }
 
-  /** Resolves with the names of findPairParts. One intact pair of each kind has them all. */
+  /** Resolves with the names of the parts that `rowIds` has. One intact pair of each kind has them all. */
   async function findPairPartNames(rowIds, options) {
     const sampleRowIds = await repository.getSamplePairRowIds(rowIds);
     const sample = await inspectPairFiles(sampleRowIds, { ...options, onProgress: undefined });
-    const isSampleIntact = sample.intactRowIds.size === sampleRowIds.length;
-    const parts = await (isSampleIntact ? splitIntoParts(sample) : findPairParts(rowIds, options));
-    return parts.map(({ name }) => name);
+    const isSampleIntact = sample.intactFilesByRowId.size === sampleRowIds.length;
+    const parts = await splitIntoParts(
+      isSampleIntact ? sample : await inspectPairFiles(rowIds, options),
+    );
+    return parts.filter((part) => part.counterpartsByRowId.size > 0).map(({ name }) => name);
+  }
+
+  /** Plans the delete of one part of the pairs. Each file goes only while its counterpart is there. */
+  async function planPartDelete(rowIds, partName, options = {}) {
+    const parts = await splitIntoParts(
+      await inspectPairFiles(rowIds, scaleOptions(options, 0, 0.4)),
+    );
+    const { counterpartsByRowId } = parts.find(({ name }) => name === partName);
+    const partRowIds = [...counterpartsByRowId.keys()];
+    const plan = await fileOperations.planDelete(partRowIds, scaleOptions(options, 0.4, 1));
+    const addCounterpart = (item) => ({
+      ...item,
+      counterpart: counterpartsByRowId.get(item.rowId),
+    });
+    return { ...plan, items: await mapInSlices(scheduler, plan.items, addCounterpart) };
   }
 
   /** Stores a pair's rating as the user's where one of `keptRowIds` alone would show another. */
@@ -120,5 +144,5 @@ export function createPairSplitter({ createDisk, files, repository, scheduler, u
     );
   }
 
-  return { findPairParts, findPairPartNames, preservePairData };
+  return { findPairPartNames, planPartDelete, preservePairData };
 }

@@ -163,7 +163,7 @@ export function createTrashService({
 
   return {
     inspectDeletion: createDeletionInspector({ createDisk, repository, scheduler, sources }),
-    ...createPairSplitter({ createDisk, files, repository, scheduler, userData }),
+    ...createPairSplitter({ createDisk, fileOperations, files, repository, scheduler, userData }),
     planTrashing,
     resumeDeletion,
     planRestore,

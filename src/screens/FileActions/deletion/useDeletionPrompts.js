@@ -33,12 +33,6 @@ export function useDeletionPrompts() {
       : choice?.plan;
   }
 
-  async function planPart(rowIds, partName, options) {
-    const parts = await trash.findPairParts(rowIds, scaleOptions(options, 0, 0.4));
-    const partRowIds = parts.find(({ name }) => name === partName)?.rowIds ?? [];
-    return fileOperations.planDelete(partRowIds, scaleOptions(options, 0.4, 1));
-  }
-
   /** Resolves with the props of DeleteDialog. Its other choices are prepared when they are chosen. */
   async function prepareFileDelete(rowIds, options) {
     const planOptions = { ...scaleOptions(options, 0, 0.7), includesCompanions: true };
@@ -53,7 +47,7 @@ export function useDeletionPrompts() {
       const makePlan = (choiceOptions) =>
         choiceName === 'companions'
           ? planWithCompanions
-          : planPart(rowIds, choiceName, choiceOptions);
+          : trash.planPartDelete(rowIds, choiceName, choiceOptions);
       return prepare(
         (choiceOptions) => planSelection(makePlan, choiceOptions),
         options.listingCache,

@@ -93,6 +93,11 @@ export function createItemChecks({ disk, sidecarChecks, onHashMismatch }) {
     );
   }
 
+  async function isCounterpartIntact({ from, counterpart }) {
+    const location = getSibling(from, counterpart.name);
+    return matchesExpected(location, await disk.statEntry(location), counterpart);
+  }
+
   /** Returns whether the target already holds the bytes that the item would copy there. */
   async function isCopyPresent({ action, from, to, hasCopy }) {
     const canReuseTarget = action === 'copy' || Boolean(hasCopy);
@@ -126,6 +131,9 @@ export function createItemChecks({ disk, sidecarChecks, onHashMismatch }) {
     }
     if (item.kept && !(await failWhenMissing(isKeptFileIntact(item, keptEntry)))) {
       throw createItemError(getKeptErrorCode(item.kept), item);
+    }
+    if (item.counterpart && !(await failWhenMissing(isCounterpartIntact(item)))) {
+      throw createItemError('COUNTERPART_CHANGED', item);
     }
     if (isTransferItem(item) && !(await isTargetAvailable(item))) {
       throw createItemError('ALREADY_EXISTS', item);
