@@ -4,7 +4,7 @@ import pLimit from 'p-limit';
 import { throwIfCancelled } from './errors';
 import { splitIntoBatches } from './slices';
 
-const PAGE_SIZE = 2000;
+const PAGE_SIZE = 1000;
 /** SQLite has its own thread, so it reads the next page while JavaScript handles this one. */
 const CONCURRENT_PAGE_COUNT = 2;
 
