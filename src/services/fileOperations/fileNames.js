@@ -43,7 +43,7 @@ function findFormError(name) {
 }
 
 /** Returns `{ code, details }` for why `stem` followed by `extension` is no valid name, or null. */
-export function findNameError(stem, extension = '') {
+function findNameError(stem, extension = '') {
   if (stem === '') {
     return { code: 'NAME_EMPTY' };
   }
