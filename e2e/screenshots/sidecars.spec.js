@@ -45,7 +45,7 @@ test('save to sidecars', async ({ page, device, launchApp, capture }) => {
 test('import', async ({ page, device, launchApp, capture }) => {
   const { services, library } = await addTaggedLibrary();
   await services.duplicates.addDirectoryRule({ ...library.locate('Scans'), kind: 'protected' });
-  const { bytes } = await services.transfer.buildExport();
+  const bytes = await services.appStorage.readFile(await services.transfer.stageExport());
   const volume = device.createVolume({
     files: { 'whole.json': bytes, 'damaged.json': bytes.slice(0, -9) },
   });

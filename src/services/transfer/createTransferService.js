@@ -188,7 +188,6 @@ export function createTransferService({
   );
 
   return {
-    buildExport: serializeCalls(buildExport),
     stageExport: serializeCalls(stageExport),
     shareExport: (uri) => sharing.shareFile({ uri, mimeType: 'application/json' }),
     pickFile: () => fileSystem.pickFile({ kind: 'any' }),

@@ -53,11 +53,16 @@ async function launchPhone(files) {
     return { files: valuesByPath, slots: await context.getSlotPaths(), protectedPaths };
   }
 
+  async function exportText() {
+    const uri = await services.transfer.stageExport();
+    return Buffer.from(await services.appStorage.readFile(uri)).toString();
+  }
+
   return {
     ...context,
     importText,
     readData,
-    exportText: async () => Buffer.from((await services.transfer.buildExport()).bytes).toString(),
+    exportText,
     setRating: async (path, rating) =>
       services.ratings.setRating(await context.library.getRowIds(path), rating),
     protect: (path) =>
